@@ -1,0 +1,102 @@
+import * as z from 'zod';
+import {
+  email,
+  isBlank,
+  latitude,
+  line,
+  longitude,
+  optional,
+  phone,
+  positionErrors,
+  yesOrNo,
+} from './fields.js';
+import { incidentFields, timeWindowErrors } from './incidents.js';
+import { validate } from './validate.js';
+
+export const COMPLAINT_CATEGORIES = {
+  minor_served: 'Alcohol served to a minor',
+  over_service: 'Serving someone who is drunk',
+  fight: 'Fight or violence',
+  drugs: 'Illegal drugs',
+  gambling: 'Gambling',
+  prostitution: 'Prostitution',
+  human_trafficking: 'Human trafficking',
+  other: 'Something else',
+};
+
+/** In order. "queued" and "failed" come before these, on the device only. */
+export const COMPLAINT_STATUSES = [
+  'submitted',
+  'received',
+  'under_review',
+  'closed',
+];
+
+export const MAX_PHOTOS = 3;
+export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+export const COMPLAINTS_PER_DEVICE_PER_DAY = 10;
+export const MAX_REF_CODES_PER_POLL = 50;
+export const DEVICE_TOKEN_HEADER = 'x-device-token';
+
+const anonymousFlag = optional(yesOrNo('Use true or false.'));
+
+export const complaintSchema = z.object({
+  ...incidentFields,
+  businessId: optional(line('Choose a business.', 64)),
+  placeName: optional(line('Enter the name of the place.')),
+  placeAddress: optional(line('Enter the address of the place.', 300)),
+  lat: optional(latitude),
+  lon: optional(longitude),
+  category: z.enum(Object.keys(COMPLAINT_CATEGORIES), 'Choose what happened.'),
+  anonymous: anonymousFlag,
+  reporterName: optional(line('Enter your name.', 100)),
+  reporterEmail: optional(email),
+  reporterPhone: optional(phone),
+});
+
+/** A complaint is anonymous unless it clearly says otherwise. */
+export const isAnonymous = ({ anonymous }) =>
+  anonymousFlag.safeParse(anonymous).data !== false;
+
+export function withoutReporterIfAnonymous(complaint) {
+  if (!isAnonymous(complaint)) return complaint;
+  const { reporterEmail, reporterName, reporterPhone, ...rest } = complaint;
+  return rest;
+}
+
+function placeErrors({ businessId, placeAddress, placeName }) {
+  if (!isBlank(businessId)) return {};
+  const errors = {};
+  if (isBlank(placeName)) errors.placeName = 'Enter the name of the place.';
+  if (isBlank(placeAddress)) {
+    errors.placeAddress = 'Enter the address, or the street and city.';
+  }
+  if (errors.placeName && errors.placeAddress) {
+    errors.businessId = 'Choose a business, or type its name and address.';
+  }
+  return errors;
+}
+
+function reporterErrors(complaint) {
+  if (isAnonymous(complaint)) return {};
+  const errors = {};
+  if (isBlank(complaint.reporterName)) errors.reporterName = 'Enter your name.';
+  if (isBlank(complaint.reporterEmail) && isBlank(complaint.reporterPhone)) {
+    errors.reporterEmail = 'Enter an e-mail address or a phone number.';
+  }
+  return errors;
+}
+
+/** Every rule for a complaint's fields. Returns `{ value }` or `{ fields }`. */
+export function checkComplaint(input, now) {
+  const complaint = withoutReporterIfAnonymous(input);
+  const { fields, value } = validate(complaintSchema, complaint, {
+    ...placeErrors(complaint),
+    ...positionErrors(complaint),
+    ...timeWindowErrors(complaint, now),
+    ...reporterErrors(complaint),
+  });
+  return fields
+    ? { fields }
+    : { value: { ...value, anonymous: isAnonymous(value) } };
+}

@@ -1,0 +1,38 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const CENTRAL = 'America/Chicago';
+const MOUNTAIN_COUNTIES = ['el paso', 'hudspeth'];
+
+export const zoneOfCounty = (county) =>
+  MOUNTAIN_COUNTIES.includes(county?.toLowerCase())
+    ? 'America/Denver'
+    : CENTRAL;
+
+/** "Jan 5, 2027, 9:30 PM CST". With no zone, in the device's own. */
+export const formatMoment = (moment, timeZone) =>
+  new Date(moment)
+    .toLocaleString('en-US', {
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+      month: 'short',
+      timeZone,
+      timeZoneName: 'short',
+      year: 'numeric',
+    })
+    .replace(/\s/g, ' ');
+
+const texasCalendar = new Intl.DateTimeFormat('en-US', {
+  day: '2-digit',
+  month: '2-digit',
+  timeZone: CENTRAL,
+  year: 'numeric',
+});
+
+/** The day that daily limits count in, as YYYY-MM-DD. */
+export function texasDay(moment) {
+  const [month, day, year] = texasCalendar.format(moment).split('/');
+  return `${year}-${month}-${day}`;
+}

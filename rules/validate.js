@@ -1,0 +1,19 @@
+/** The first message for each field of a list of zod issues. */
+export function messagesByField(issues) {
+  const fields = {};
+  for (const { message, path } of issues) {
+    fields[path[0] ?? 'body'] ??= message;
+  }
+  return fields;
+}
+
+/**
+ * Returns `{ value }`, or `{ fields }` with a message for each wrong field.
+ * `crossErrors` holds the findings of rules that span fields, so that a person
+ * sees every mistake at once.
+ */
+export function validate(schema, input, crossErrors = {}) {
+  const { data, error } = schema.safeParse(input);
+  const fields = { ...crossErrors, ...messagesByField(error?.issues ?? []) };
+  return Object.keys(fields).length > 0 ? { fields } : { value: data };
+}
