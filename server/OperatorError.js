@@ -1,0 +1,2 @@
+/** A failure whose message is a whole sentence for the person at the command line. */
+export default class OperatorError extends Error {}
