@@ -1,0 +1,59 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { connect } from './db/connect.js';
+import OperatorError from './OperatorError.js';
+import { readSettings } from './settings.js';
+import { description, version } from './version.js';
+
+/** An action that loads only its own code, and runs it on the open database. */
+const run =
+  (file, name) =>
+  async (...args) => {
+    const settings = readSettings(process.env);
+    const command = (await import(`./commands/${file}.js`))[name];
+    const db = await connect(settings);
+    try {
+      await command({ db, settings }, ...args);
+    } finally {
+      await db.destroy();
+    }
+  };
+
+program.name('liquor-search').description(description).version(version);
+
+program
+  .command('start')
+  .description('serve the API and the app, and run the mail and refresh jobs')
+  .action(run('start', 'start'));
+
+const imports = program.command('import').description('import a data file');
+imports
+  .command('licenses <file-or-url>')
+  .description("import the regulator's license file")
+  .option('--force', 'accept a file that lost a column or many permits')
+  .action(run('imports', 'licenses'));
+imports
+  .command('violations <file>')
+  .description('import public cases: permit number, date, category, outcome')
+  .action(run('imports', 'violations'));
+imports
+  .command('addresses <file>')
+  .description('import address points, and place the businesses again')
+  .action(run('imports', 'addresses'));
+
+const reviewer = program.command('reviewer').description('manage reviewers');
+reviewer
+  .command('add <email>')
+  .description('let this account review reports and permit links')
+  .action(run('reviewers', 'add'));
+reviewer
+  .command('remove <email>')
+  .description('take the role away')
+  .action(run('reviewers', 'remove'));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}

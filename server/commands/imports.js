@@ -1,0 +1,21 @@
+import { importAddresses } from '../geocoding/importAddresses.js';
+import { importLicenses } from '../licenses/importLicenses.js';
+import { importViolations } from '../violations/importViolations.js';
+import { withProgress } from './progress.js';
+
+const command =
+  (importer) =>
+  async ({ db, settings }, source, { force }) => {
+    const { report } = await withProgress((onProgress) =>
+      importer(db, source, {
+        appToken: settings.licenseAppToken,
+        force,
+        onProgress,
+      }),
+    );
+    console.log(report);
+  };
+
+export const addresses = command(importAddresses);
+export const licenses = command(importLicenses);
+export const violations = command(importViolations);

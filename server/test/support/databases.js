@@ -1,0 +1,70 @@
+import { after, before, describe } from 'node:test';
+import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
+import { skipPostgres, startPostgres } from '../../../test/support/postgres.js';
+import { connect } from '../../db/connect.js';
+import { createLogger } from '../../logger.js';
+import { readSettings } from '../../settings.js';
+
+// One PostgreSQL serves a whole test file.
+let postgres;
+after(async () => (await postgres)?.stop());
+
+function tools(name, newDatabaseUrl) {
+  const cleanups = [];
+  const cleanUp = async () => {
+    while (cleanups.length > 0) await cleanups.pop()();
+  };
+  after(cleanUp);
+
+  /** The environment variables that name a new, empty database. */
+  async function newEnv() {
+    const folder = makeTempFolder();
+    cleanups.push(() => removeFolder(folder));
+    return { DATA_DIR: folder, DATABASE_URL: await newDatabaseUrl() };
+  }
+
+  /** A migrated, empty database: `{ db, settings }`. */
+  async function newDatabase(env) {
+    const settings = readSettings({
+      ...(await newEnv()),
+      RATE_LIMIT_PER_MINUTE: '0',
+      ...env,
+    });
+    const db = await connect(settings);
+    cleanups.push(() => db.destroy());
+    return { db, settings };
+  }
+
+  /**
+   * A ready app on a new database, which holds the sample unless `load(db)`
+   * fills it. `app.logText()` gives what it has logged.
+   */
+  async function newApp({ env, load } = {}) {
+    const { db, settings } = await newDatabase(env);
+    await (load ?? (await import('../../sample/loadSample.js')).loadSample)(db);
+    const { buildApp } = await import('../../app.js');
+    const lines = [];
+    const logger = createLogger({ write: (line) => lines.push(line) });
+    const app = await buildApp({ db, logger, settings });
+    app.decorate('logText', () => lines.join(''));
+    cleanups.push(() => app.close());
+    await app.ready();
+    return app;
+  }
+
+  return { name, newApp, newDatabase, newEnv };
+}
+
+/**
+ * Declares a suite once for SQLite and once for PostgreSQL. All that its tools
+ * make is closed and deleted when the suite ends.
+ */
+export function onEachDatabase(title, declare) {
+  describe(`${title} on SQLite`, () => {
+    declare(tools('SQLite', () => undefined));
+  });
+  describe(`${title} on PostgreSQL`, { skip: skipPostgres }, () => {
+    before(() => (postgres ??= startPostgres()));
+    declare(tools('PostgreSQL', async () => (await postgres).newDatabase()));
+  });
+}
