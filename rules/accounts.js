@@ -7,5 +7,9 @@ export const codeRequestSchema = z.object({ email });
 
 export const signInSchema = z.object({
   email,
-  code: typedCode(/^\d{6}$/, 'Enter the 6-digit code from the e-mail.'),
+  // The long code in the same e-mail works when the short one's tries are used up.
+  code: typedCode(
+    /^(\d{6}|\d{15})$/,
+    'Enter the 6-digit code from the e-mail.',
+  ),
 });
