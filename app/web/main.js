@@ -1,0 +1,6 @@
+import './withoutEval.js';
+import '../index.js';
+import { AppRegistry } from 'react-native';
+import { name } from '../app.json';
+
+AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

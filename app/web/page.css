@@ -1,0 +1,34 @@
+@font-face {
+  font-display: block;
+  font-family: MaterialIcons-Regular;
+  src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  background: #eeeeee;
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial,
+    sans-serif;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* For screen readers only. */
+#announcements {
+  clip-path: inset(50%);
+  height: 1px;
+  overflow: hidden;
+  position: absolute;
+  top: 0;
+  width: 1px;
+}

@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig, transformWithOxc } from 'vite';
+
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
+
+/** Resolves `./name.js` to `./name.web.js` where there is one. */
+const webTwins = {
+  enforce: 'pre',
+  name: 'web-twins',
+  resolveId: {
+    filter: { id: /^\..*\.js$/ },
+    handler(source, importer) {
+      const twin = path.resolve(
+        path.dirname(importer),
+        source.replace(/\.js$/, '.web.js'),
+      );
+      return existsSync(twin) ? this.resolve(twin, importer) : null;
+    },
+  },
+};
+
+/** React Native code, ours and @rneui's, has JSX in `.js` files. */
+const jsxInJs = {
+  enforce: 'pre',
+  name: 'jsx-in-js',
+  transform: {
+    filter: { code: /<\/|\/>/, id: /\.js$/ },
+    handler: (code, id) =>
+      transformWithOxc(code, id, {
+        jsx: { runtime: 'automatic' },
+        lang: 'jsx',
+      }),
+  },
+};
+
+export default defineConfig({
+  build: {
+    chunkSizeWarningLimit: 1500,
+    emptyOutDir: true,
+    outDir: '../dist',
+    rolldownOptions: {
+      onLog(level, log, print) {
+        if (!log.id?.includes('node_modules')) print(level, log);
+      },
+    },
+  },
+  define: { __DEV__: 'false', global: 'globalThis' },
+  plugins: [webTwins, jsxInJs],
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: EXTENSIONS,
+  },
+  root: import.meta.dirname,
+});
