@@ -1,22 +1,19 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { connect } from './db/connect.js';
 import OperatorError from './OperatorError.js';
 import { readSettings } from './settings.js';
 import { description, version } from './version.js';
 
-/** An action that loads only its own code, and runs it on the open database. */
+// All that this process writes, the database and its backups too, is private.
+process.umask(0o077);
+
+/** An action that loads only its own code. */
 const run =
   (file, name) =>
   async (...args) => {
     const settings = readSettings(process.env);
     const command = (await import(`./commands/${file}.js`))[name];
-    const db = await connect(settings);
-    try {
-      await command({ db, settings }, ...args);
-    } finally {
-      await db.destroy();
-    }
+    await command(settings, ...args);
   };
 
 program.name('liquor-search').description(description).version(version);
@@ -50,6 +47,11 @@ reviewer
   .command('remove <email>')
   .description('take the role away')
   .action(run('reviewers', 'remove'));
+
+program
+  .command('backup <file>')
+  .description('write a consistent copy of the embedded database')
+  .action(run('backup', 'backup'));
 
 try {
   await program.parseAsync();

@@ -2,10 +2,10 @@ import { importAddresses } from '../geocoding/importAddresses.js';
 import { importLicenses } from '../licenses/importLicenses.js';
 import { importViolations } from '../violations/importViolations.js';
 import { withProgress } from './progress.js';
+import { withDatabase } from './withDatabase.js';
 
-const command =
-  (importer) =>
-  async ({ db, settings }, source, { force }) => {
+const command = (importer) =>
+  withDatabase(async ({ db, settings }, source, { force }) => {
     const { report } = await withProgress((onProgress) =>
       importer(db, source, {
         appToken: settings.licenseAppToken,
@@ -14,7 +14,7 @@ const command =
       }),
     );
     console.log(report);
-  };
+  });
 
 export const addresses = command(importAddresses);
 export const licenses = command(importLicenses);

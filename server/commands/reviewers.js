@@ -1,11 +1,12 @@
 import { addReviewer, removeReviewer } from '../review/reviewers.js';
+import { withDatabase } from './withDatabase.js';
 
-export async function add({ db }, email) {
+export const add = withDatabase(async ({ db }, email) => {
   await addReviewer(db, email);
   console.log(`${email} is a reviewer, and signs in like anyone.`);
-}
+});
 
-export async function remove({ db }, email) {
+export const remove = withDatabase(async ({ db }, email) => {
   await removeReviewer(db, email);
   console.log(`${email} is no longer a reviewer.`);
-}
+});

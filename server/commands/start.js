@@ -2,21 +2,51 @@ import { once } from 'node:events';
 import { buildApp } from '../app.js';
 import { currentDataset } from '../licenses/queries.js';
 import { createLogger } from '../logger.js';
+import OperatorError from '../OperatorError.js';
 import { loadSample } from '../sample/loadSample.js';
+import { announce } from './announce.js';
+import { withDatabase } from './withDatabase.js';
 
-export async function start({ db, settings }) {
+const GRACE_MS = 8000;
+
+const LISTEN_FAILURES = {
+  EACCES: 'this user may not use that PORT',
+  EADDRINUSE: 'another program has that port. Stop it, or set PORT',
+  EADDRNOTAVAIL: 'HOST is not an address of this machine',
+  EAI_AGAIN: 'HOST is not a known name',
+  ENOTFOUND: 'HOST is not a known name',
+};
+
+async function listen(app, { host, port }) {
+  await app.ready();
+  try {
+    await app.listen({ host, listenTextResolver: () => 'Listening.', port });
+  } catch (error) {
+    const cause = LISTEN_FAILURES[error.code] ?? error.message;
+    throw new OperatorError(`Cannot listen on ${host}:${port}: ${cause}.`);
+  }
+}
+
+/** Lets the requests under way finish, but waits for no idle or stalled client. */
+async function close(app) {
+  const idle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const stalled = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(idle);
+  clearTimeout(stalled);
+}
+
+export const start = withDatabase(async ({ db, settings }) => {
   if (!settings.licenseSource && !(await currentDataset(db))) {
     await loadSample(db);
   }
   const app = await buildApp({ db, logger: createLogger(), settings });
   try {
-    const address = await app.listen({
-      host: settings.host,
-      port: settings.port,
-    });
-    console.log(`Liquor Search is running at ${address}`);
-    await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    await listen(app, settings);
+    const told = [once(process, 'SIGINT'), once(process, 'SIGTERM')];
+    await announce(app);
+    await Promise.race(told);
   } finally {
-    await app.close();
+    await close(app);
   }
-}
+});

@@ -1,6 +1,6 @@
 import OperatorError from '../OperatorError.js';
 import { migrate } from './migrate.js';
-import { openDatabase } from './open.js';
+import { openDatabase, sqliteFile } from './open.js';
 
 /** Opens the database and brings its tables up to date. */
 export async function connect(settings) {
@@ -10,6 +10,11 @@ export async function connect(settings) {
     return db;
   } catch (error) {
     await db.destroy();
-    throw new OperatorError(error.message);
+    const name = settings.databaseUrl
+      ? 'that DATABASE_URL names'
+      : `in DATA_DIR (${sqliteFile(settings)})`;
+    throw new OperatorError(
+      `The database ${name} cannot be opened: ${error.message || error.code}.`,
+    );
   }
 }

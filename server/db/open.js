@@ -1,35 +1,31 @@
-import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import Database from 'better-sqlite3';
 import {
   CamelCasePlugin,
-  CompiledQuery,
   Kysely,
   PostgresDialect,
+  SqliteAdapter,
   SqliteDialect,
-  SqliteDriver,
 } from 'kysely';
 import pg from 'pg';
+import SharedSqliteDriver from './SharedSqliteDriver.js';
+import SqliteFile from './SqliteFile.js';
 
 export const sqliteFile = ({ dataDir }) =>
   path.join(dataDir, 'liquor-search.sqlite');
 
-// A deferred transaction that later writes fails at once if another process
-// wrote meanwhile; an immediate one waits its turn.
-class ImmediateDriver extends SqliteDriver {
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+// Kysely then migrates in one transaction, so that two processes that start at
+// once take turns, and one that is killed leaves no half-made tables.
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
   }
 }
 
 function sqliteDialect(settings) {
-  mkdirSync(settings.dataDir, { mode: 0o700, recursive: true });
-  const database = new Database(sqliteFile(settings), { timeout: 15_000 });
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new ImmediateDriver({ database });
+  const dialect = new SqliteDialect({});
+  dialect.createAdapter = () => new TransactionalAdapter();
+  dialect.createDriver = () =>
+    new SharedSqliteDriver(new SqliteFile(sqliteFile(settings)));
   return dialect;
 }
 
@@ -39,6 +35,8 @@ function postgresDialect({ databaseUrl }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types,
   });
   // A lost connection fails the query that uses it; unheard, it ends the process.

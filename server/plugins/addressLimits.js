@@ -20,13 +20,20 @@ export const tooManyRequests = ({ ttl }) =>
  * With the setting at 0 none of this is registered.
  */
 export default fp(async (app) => {
-  if (app.settings.rateLimitPerMinute === 0) return;
+  const max = app.settings.rateLimitPerMinute;
+  if (max === 0) return;
+  app.addHook('onRoute', (route) => {
+    const own = route.config?.rateLimit;
+    if (own?.max > max && !own.timeWindow) {
+      route.config = { ...route.config, rateLimit: { ...own, max } };
+    }
+  });
   await app.register(rateLimit, {
     addHeaders: NO_COUNT_HEADERS,
     addHeadersOnExceeding: NO_COUNT_HEADERS,
     cache: 50_000,
     errorResponseBuilder: (request, context) => tooManyRequests(context),
-    max: app.settings.rateLimitPerMinute,
+    max,
     timeWindow: MINUTE_MS,
   });
 });

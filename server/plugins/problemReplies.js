@@ -26,7 +26,15 @@ function toProblem(error) {
     : new Problem('internal_error');
 }
 
+// A client that is still sending when the connection closes sees a network
+// error, not the refusal. So the rest is read and thrown away.
+function discardBody(request, reply) {
+  request.raw.unpipe().resume();
+  reply.removeHeader('connection');
+}
+
 export function replyWithProblem(error, request, reply) {
+  discardBody(request, reply);
   const problem = toProblem(error);
   if (problem !== error && problem.statusCode >= 500) {
     request.log.error({ err: error, req: request }, 'A request failed.');

@@ -1,0 +1,26 @@
+import path from 'node:path';
+import { currentDataset } from '../licenses/queries.js';
+import { hasBrowserBuild } from '../pages/routes.js';
+
+/** Tells the operator where the server is, and what keeps it a trial. */
+export async function announce({ db, listeningOrigin, settings }) {
+  const dataset = await currentDataset(db);
+  const lacking = [
+    (!dataset || dataset.sample) && 'the real license file',
+    !settings.smtpUrl && 'SMTP_URL',
+    !settings.agencyName && 'AGENCY_NAME',
+  ].filter(Boolean);
+
+  const lines = [
+    `Liquor Search is running at ${listeningOrigin}`,
+    `The API's reference is at ${listeningOrigin}/docs`,
+    !hasBrowserBuild() &&
+      'The browser build is missing, so only the API is served. "npm ci" makes it.',
+    dataset?.sample && 'The businesses are a fictional sample.',
+    lacking.length > 0 &&
+      `This is a trial, and reports reach no regulator. It lacks ${new Intl.ListFormat('en').format(lacking)}.`,
+    !settings.smtpUrl &&
+      `E-mail is printed here and saved in ${path.join(settings.dataDir, 'mail')}.`,
+  ];
+  console.log(lines.filter(Boolean).join('\n'));
+}

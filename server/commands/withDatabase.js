@@ -1,0 +1,20 @@
+import { connect } from '../db/connect.js';
+import { isOutage } from '../db/outages.js';
+import OperatorError from '../OperatorError.js';
+
+/** Makes a command of `run({ db, settings }, ...arguments)`. */
+export const withDatabase =
+  (run) =>
+  async (settings, ...args) => {
+    const db = await connect(settings);
+    try {
+      await run({ db, settings }, ...args);
+    } catch (error) {
+      if (!isOutage(error)) throw error;
+      throw new OperatorError(
+        `The database failed: ${error.message || error.code}.`,
+      );
+    } finally {
+      await db.destroy();
+    }
+  };

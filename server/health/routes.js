@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { currentDataset } from '../licenses/queries.js';
+import { dataWarnings } from '../licenses/warnings.js';
+import { mailWarnings } from '../mail/warnings.js';
+import { reviewerWarnings } from '../review/reviewers.js';
+import { version } from '../version.js';
+
+const schema = {
+  summary: 'Get the state of the server and its data',
+  description: 'Answers 503 when the database cannot be reached.',
+  tags: ['Server'],
+  response: {
+    200: z.object({
+      status: z.literal('ok'),
+      trial: z.boolean(),
+      businesses: z.number(),
+      permits: z.number(),
+      dataAsOf: z.string().nullable(),
+      warnings: z.array(z.string()),
+      sample: z.boolean(),
+      agencyName: z.string().nullable(),
+      breachChannel: z.string(),
+      version: z.string(),
+    }),
+  },
+};
+
+export default async function healthRoutes(app) {
+  const { db, settings } = app;
+
+  // Phones ask this to learn whether they are online. A 429 would tell them no,
+  // and block a breach of peace report.
+  app.get('/health', { config: { rateLimit: false }, schema }, async () => {
+    const [dataset, trial, ...warnings] = await Promise.all([
+      currentDataset(db),
+      app.isTrial(),
+      dataWarnings(db, settings),
+      mailWarnings(db),
+      reviewerWarnings(db),
+      app.proxyWarnings(),
+    ]);
+    return {
+      status: 'ok',
+      trial,
+      businesses: dataset?.businesses ?? 0,
+      permits: dataset?.permits ?? 0,
+      dataAsOf: dataset?.asOf ?? null,
+      warnings: warnings.flat(),
+      sample: Boolean(dataset?.sample),
+      agencyName: settings.agencyName ?? null,
+      breachChannel: settings.breachChannel,
+      version,
+    };
+  });
+}

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import { isPostgres } from '../db/dialect.js';
+
+const ROWS_PER_INSERT = 2000;
+const LOCK_NOT_AVAILABLE = '55P03';
+
+async function rewrite(trx, now, empty) {
+  const rows = await trx
+    .selectFrom('counters')
+    .selectAll()
+    .where('expiresAt', '>', new Date(now).toISOString())
+    .orderBy('key')
+    .execute();
+  await empty.execute(trx);
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await trx
+      .insertInto('counters')
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .execute();
+  }
+}
+
+async function sweepPostgres(db, now) {
+  try {
+    await db.transaction().execute(async (trx) => {
+      // Reports queue behind this lock, so it never waits out a long dump.
+      await sql`set local lock_timeout = '200ms'`.execute(trx);
+      await sql`lock table counters`.execute(trx);
+      await rewrite(trx, now, sql`truncate counters`);
+    });
+  } catch (error) {
+    if (error.code !== LOCK_NOT_AVAILABLE) throw error;
+  }
+}
+
+async function sweepSqlite(db, now) {
+  await db.transaction().execute(async (trx) => {
+    await sql`pragma secure_delete = on`.execute(trx);
+    await rewrite(trx, now, sql`delete from counters`);
+    await sql`pragma secure_delete = fast`.execute(trx);
+  });
+  await sql`pragma wal_checkpoint(truncate)`.execute(db);
+}
+
+/**
+ * Drops the counts that have ended, and writes the rest anew in key order.
+ *
+ * A device's count is written in the same transaction as its complaint, and the
+ * storage remembers that: PostgreSQL in each row's transaction id and old
+ * versions, SQLite in its write-ahead log and the order within a page. This
+ * leaves none of those. It gives way to a busy database until the next time.
+ */
+export const sweepCounters = (db, now = Date.now()) =>
+  isPostgres(db) ? sweepPostgres(db, now) : sweepSqlite(db, now);

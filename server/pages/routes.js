@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import helmet from '@fastify/helmet';
+import serveFiles from '@fastify/static';
+import swaggerUi from '@fastify/swagger-ui';
+
+const BROWSER_BUILD = path.join(import.meta.dirname, '../../app/dist');
+
+export const hasBrowserBuild = () =>
+  existsSync(path.join(BROWSER_BUILD, 'index.html'));
+
+const HELMET = {
+  contentSecurityPolicy: {
+    // The defaults upgrade requests to https, which breaks a plain-http trial.
+    useDefaults: false,
+    directives: {
+      baseUri: ["'none'"],
+      connectSrc: ["'self'", 'blob:', 'data:'],
+      defaultSrc: ["'self'"],
+      fontSrc: ["'self'", 'data:'],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      objectSrc: ["'none'"],
+      // react-native-web writes its styles at run time.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+    },
+  },
+  // It is for whatever ends TLS to say, since it binds the whole host.
+  strictTransportSecurity: false,
+};
+
+// The build names each file under assets/ for its content.
+const cachePolicy = (file) =>
+  path.relative(BROWSER_BUILD, file).startsWith(`assets${path.sep}`)
+    ? 'public, max-age=31536000, immutable'
+    : 'no-cache';
+
+/** What a browser opens: the app at /, and the API's reference page at /docs. */
+export default async function pageRoutes(app) {
+  await app.register(helmet, HELMET);
+  await app.register(swaggerUi, {
+    routePrefix: '/docs',
+    theme: { title: 'Liquor Search API' },
+    uiConfig: { layout: 'BaseLayout' },
+  });
+  await app.register(serveFiles, {
+    cacheControl: false,
+    decorateReply: false,
+    dotfiles: 'ignore',
+    preCompressed: true,
+    root: BROWSER_BUILD,
+    setHeaders: (reply, file) =>
+      reply.header('cache-control', cachePolicy(file)),
+    suppressWarning: true,
+  });
+}
