@@ -1,0 +1,61 @@
+import { Linking, Platform } from 'react-native';
+import { openDirections } from '../../../app/src/device/directions.js';
+import { phone } from '../../support/phone/index.js';
+
+const BAR = {
+  address: '12 Elm St #4',
+  city: 'Austin',
+  lat: 30.25,
+  locationPrecision: 'address',
+  lon: -97.75,
+  state: 'TX',
+  tradeName: 'Salt & Lime (East)',
+  zip: '78701',
+};
+const ADDRESS = '12%20Elm%20St%20%234%2C%20Austin%2C%20TX%2C%2078701';
+
+beforeEach(phone.reset);
+
+test.each([
+  [
+    'an exact pin goes by its coordinates',
+    BAR,
+    {
+      android: 'geo:30.25,-97.75?q=30.25,-97.75(Salt%20%26%20Lime%20East)',
+      ios: 'maps:?daddr=30.25,-97.75',
+    },
+  ],
+  [
+    'an approximate pin goes with its street address',
+    { ...BAR, locationPrecision: 'zip' },
+    {
+      android: `geo:30.25,-97.75?q=${ADDRESS}`,
+      ios: `maps:?daddr=${ADDRESS}&sll=30.25,-97.75`,
+    },
+  ],
+  [
+    'a business with no pin goes by its address',
+    { ...BAR, lat: null, locationPrecision: 'none', lon: null },
+    {
+      android: `geo:0,0?q=${ADDRESS}`,
+      ios: `maps:?daddr=${ADDRESS}`,
+    },
+  ],
+])('%s', async (title, business, links) => {
+  await openDirections(business);
+
+  expect(phone.openedLinks()).toEqual([links[Platform.OS]]);
+});
+
+test('the link opens although canOpenURL says no', async () => {
+  await openDirections(BAR);
+
+  const [link] = phone.openedLinks();
+  expect(await Linking.canOpenURL(link)).toBe(false);
+});
+
+test('it rejects when no app takes the link', async () => {
+  phone.removeMapsApp();
+
+  await expect(openDirections(BAR)).rejects.toThrow('Could not open');
+});

@@ -1,0 +1,133 @@
+import { existsSync } from 'node:fs';
+import sharp from 'sharp';
+import {
+  choosePhotos,
+  deletePhoto,
+  listPhotos,
+  openAppSettings,
+  photoUri,
+  readPhoto,
+  takePhoto,
+} from '../../../app/src/device/photos.js';
+import { MAX_PHOTO_BYTES } from '../../../rules/complaints.js';
+import { phone } from '../../support/phone/index.js';
+import {
+  appearance,
+  cameraPhoto,
+  exifOf,
+  heicPhoto,
+  ORIENTATIONS,
+  UPRIGHT,
+} from '../../support/phone/photoFixtures.js';
+
+beforeEach(phone.reset);
+
+async function keep(original) {
+  phone.offerPhotos(original);
+  const [name] = await takePhoto();
+  return name;
+}
+
+test('a photo too small to need resizing still loses its GPS tags', async () => {
+  const original = await cameraPhoto();
+  expect((await exifOf(original)).latitude).toBeCloseTo(30.267);
+
+  const kept = await readPhoto(await keep(original));
+
+  expect(await exifOf(kept)).toBeUndefined();
+  expect(await sharp(kept).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 120,
+  });
+});
+
+test.each(ORIENTATIONS)(
+  'orientation %i comes out upright',
+  async (orientation) => {
+    const original = await cameraPhoto({ orientation });
+    if (orientation !== 1)
+      expect(await appearance(original)).not.toEqual(UPRIGHT);
+
+    expect(await appearance(await readPhoto(await keep(original)))).toEqual(
+      UPRIGHT,
+    );
+  },
+);
+
+test('a 9.6 MB HEIC named .jpg becomes a JPEG, and is measured after', async () => {
+  const kept = await readPhoto(await keep(heicPhoto(9_600_000)));
+
+  expect(kept.length).toBeLessThan(MAX_PHOTO_BYTES);
+  expect((await sharp(kept).metadata()).format).toBe('jpeg');
+  expect(await appearance(kept)).toEqual(UPRIGHT);
+});
+
+test('a large photo is scaled down in proportion', async () => {
+  const kept = await readPhoto(await keep(await cameraPhoto({ width: 4032 })));
+
+  expect(await sharp(kept).metadata()).toMatchObject({
+    height: 1365,
+    width: 2048,
+  });
+});
+
+test('a photo outlives an emptied cache folder and a moved documents folder', async () => {
+  const name = await keep(await cameraPhoto());
+  const before = await readPhoto(name);
+
+  phone.emptyCacheFolder();
+  phone.moveDocumentsFolder();
+
+  expect(name).not.toContain('/');
+  expect(await readPhoto(name)).toEqual(before);
+  expect(existsSync(new URL(await photoUri(name)))).toBe(true);
+  expect(await listPhotos()).toEqual([name]);
+});
+
+test('no copy with GPS tags is left on the phone', async () => {
+  await keep(await cameraPhoto());
+
+  expect(phone.cacheFiles()).toEqual([]);
+  expect(phone.documentFiles()).toHaveLength(1);
+});
+
+test('a deleted photo is gone, and deleting it again is harmless', async () => {
+  const name = await keep(await cameraPhoto());
+
+  await deletePhoto(name);
+  await deletePhoto(name);
+
+  expect(await readPhoto(name)).toBeNull();
+  expect(await listPhotos()).toEqual([]);
+});
+
+test('when one photo cannot be re-encoded, none is kept', async () => {
+  phone.offerPhotos(await cameraPhoto(), Buffer.from('not a picture'));
+
+  await expect(choosePhotos(3)).rejects.toMatchObject({ code: 'unusable' });
+  expect([...phone.documentFiles(), ...phone.cacheFiles()]).toEqual([]);
+});
+
+test('a picker that ignores the limit is held to it', async () => {
+  phone.offerPhotos(...Array(4).fill(await cameraPhoto()));
+
+  expect(new Set(await choosePhotos(2)).size).toBe(2);
+  expect(phone.documentFiles()).toHaveLength(2);
+  expect(phone.cacheFiles()).toEqual([]);
+});
+
+test('backing out keeps nothing', async () => {
+  expect(await takePhoto()).toEqual([]);
+  expect(await choosePhotos(3)).toEqual([]);
+  expect(await listPhotos()).toEqual([]);
+});
+
+test('a denied camera and a missing one are told apart', async () => {
+  phone.denyCamera();
+  await expect(takePhoto()).rejects.toMatchObject({ code: 'denied' });
+  await openAppSettings();
+  expect(phone.openedLinks()).toEqual(['app-settings:']);
+
+  phone.removeCamera();
+  await expect(takePhoto()).rejects.toMatchObject({ code: 'no_camera' });
+});

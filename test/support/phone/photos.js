@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { isAndroid } from './events.js';
+import { cacheFolder, state } from './state.js';
+
+/** The picker copies the bytes as they are, and calls any of them a JPEG. */
+function toAsset(bytes) {
+  const prefix = isAndroid() ? 'rn_image_picker_lib_temp_' : '';
+  const fileName = `${prefix}${randomUUID()}.jpg`;
+  const file = path.join(cacheFolder(), fileName);
+  writeFileSync(file, bytes);
+  const uri = pathToFileURL(file).href;
+  return { fileName, fileSize: bytes.length, type: 'image/jpg', uri };
+}
+
+function pick() {
+  const photos = state.photos.splice(0);
+  return photos.length > 0
+    ? { assets: photos.map(toAsset) }
+    : { didCancel: true };
+}
+
+const CAMERA_ERRORS = { denied: 'permission', missing: 'camera_unavailable' };
+
+export const ImagePicker = {
+  launchCamera(options, callback) {
+    const errorCode = CAMERA_ERRORS[state.camera];
+    callback(errorCode ? { errorCode } : pick());
+  },
+  // Android's older pickers ignore `selectionLimit`, and so does this.
+  launchImageLibrary: (options, callback) => callback(pick()),
+};
+
+/** Both platforms choose the decoder by the bytes, and apply the orientation. */
+async function decode(bytes) {
+  const sharp = jest.requireActual('sharp');
+  const { compression } = await sharp(bytes).metadata();
+  if (compression !== 'hevc') return sharp(bytes).autoOrient();
+  const { data, height, width } = await jest.requireActual('heic-decode')({
+    buffer: bytes,
+  });
+  return sharp(Buffer.from(data), { raw: { channels: 4, height, width } });
+}
+
+const FITS = { contain: 'inside', cover: 'outside', stretch: 'fill' };
+
+export const ImageResizer = {
+  async createResizedImage(
+    uri,
+    width,
+    height,
+    format,
+    quality,
+    mode,
+    onlyScaleDown,
+    rotation,
+    outputPath,
+    keepMeta,
+  ) {
+    const image = await decode(readFileSync(new URL(uri)));
+    const name = `${randomUUID()}.${isAndroid() ? format : 'jpg'}`;
+    const file = path.join(outputPath ?? cacheFolder(), name);
+    const info = await (keepMeta ? image.keepExif() : image)
+      .rotate(rotation)
+      .resize(width, height, {
+        fit: FITS[mode],
+        withoutEnlargement: onlyScaleDown,
+      })
+      .toFormat(format.toLowerCase(), { quality })
+      .toFile(file);
+    return { ...info, name, path: file, uri: pathToFileURL(file).href };
+  },
+};
