@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Worker } from 'node:worker_threads';
+import { currentDataset } from '../licenses/queries.js';
+import Searcher from './index/Searcher.js';
+
+const POLL_MS = 250;
+const RETRY_MS = 3000;
+
+/** Keeps `searcher` in step with the database. The old one answers while a new one is built. */
+export default class LiveIndex {
+  searcher;
+  #version;
+  #worker;
+  #following;
+  #stopping = new AbortController();
+
+  constructor({ db, log, settings }) {
+    Object.assign(this, { db, log, settings });
+  }
+
+  async start() {
+    await this.#catchUp();
+    this.#following = this.#follow();
+  }
+
+  async stop() {
+    this.#stopping.abort();
+    await this.#worker?.terminate();
+    await this.#following;
+  }
+
+  async #follow() {
+    const { signal } = this.#stopping;
+    for (let wait = POLL_MS; !signal.aborted;) {
+      try {
+        await sleep(wait, undefined, { ref: false, signal });
+        await this.#catchUp();
+        wait = POLL_MS;
+      } catch (error) {
+        if (wait === POLL_MS && !signal.aborted) {
+          this.log.error(
+            { err: error },
+            'Search could not be brought up to date.',
+          );
+        }
+        wait = RETRY_MS;
+      }
+    }
+  }
+
+  async #catchUp() {
+    const dataset = await currentDataset(this.db);
+    if (this.searcher && dataset?.version === this.#version) return;
+    this.searcher = new Searcher(await this.#build(dataset?.businesses));
+    this.#version = dataset?.version;
+  }
+
+  async #build(expectedRows) {
+    const { signal } = this.#stopping;
+    signal.throwIfAborted();
+    const { databaseUrl, dataDir } = this.settings;
+    this.#worker = new Worker(new URL('indexWorker.js', import.meta.url), {
+      workerData: { expectedRows, settings: { databaseUrl, dataDir } },
+    });
+    const built = once(this.#worker, 'message', { signal });
+    this.#worker.on('error', () => {});
+    return (await built)[0];
+  }
+}

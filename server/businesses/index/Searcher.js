@@ -1,0 +1,149 @@
+import { NEAR_RADIUS_KM } from '../../../rules/businesses.js';
+import { parseQuery } from '../text/parseQuery.js';
+import BestRows from './BestRows.js';
+import { listingKey, listingOf, TYPES } from './buildIndex.js';
+import { collectNearby } from './cells.js';
+import { rowsOf } from './groups.js';
+import { LOWEST_EXACT, PERFECT } from './ranking.js';
+import {
+  chordOfKm,
+  chordTo,
+  kmOfChord,
+  pointAt,
+  rankOfChord,
+} from './sphere.js';
+import TextMatcher from './TextMatcher.js';
+
+const circleOf = ({ lat, lon, radiusKm = NEAR_RADIUS_KM }) => ({
+  lat,
+  lon,
+  point: pointAt(lat, lon),
+  radiusKm,
+  reach: chordOfKm(radiusKm),
+});
+
+/** Answers searches from the result of `buildIndex`. */
+export default class Searcher {
+  constructor(index) {
+    this.index = index;
+    this.matcher = new TextMatcher(index.trie, index.types.length);
+  }
+
+  /**
+   * Up to `count` of the results' `rows` after the first `skip`, and their `total`.
+   * With `onMap`, only rows that have a position are given, and counted as `mappable`.
+   */
+  search(filters, { count, onMap = false, skip = 0 }) {
+    const { cities } = this.index;
+    const { city: cityText, lat, match, q, type } = filters;
+    const query = q === undefined ? undefined : parseQuery(q, cities);
+    const givenCity = cityText && parseQuery(cityText, cities).city;
+    const matchedCity = cityText || match === 'name' ? undefined : query?.city;
+    const city = givenCity ?? matchedCity;
+    const scope = {
+      city: city?.number,
+      onMap,
+      query: matchedCity ? undefined : query,
+      type: type && TYPES.indexOf(type),
+    };
+
+    let found;
+    if (cityText && !givenCity) found = { mappable: 0, rows: [], total: 0 };
+    else if (lat !== undefined)
+      found = this.#near(scope, circleOf(filters), skip, count);
+    else if (scope.query) found = this.#byScore(scope, skip, count);
+    else found = this.#listed(scope, skip, count);
+    found.city = city?.name;
+    found.matchedCity = matchedCity?.name ?? null;
+    return found;
+  }
+
+  #listing({ city, type }) {
+    return rowsOf(
+      this.index.listings[listingOf(city, type)],
+      listingKey(city, type),
+    );
+  }
+
+  #isOnMap = (row) => !Number.isNaN(this.index.points[3 * row]);
+
+  #listed(scope, skip, count) {
+    const all = this.#listing(scope);
+    const shown = scope.onMap ? all.filter(this.#isOnMap) : all;
+    return {
+      mappable: shown.length,
+      rows: shown.subarray(skip, skip + count),
+      total: all.length,
+    };
+  }
+
+  #matches({ city, query, type }) {
+    const { cityOf, types } = this.index;
+    const { rows, scores } = this.matcher.match(query);
+    if (city === undefined && type === undefined) return { rows, scores };
+    let kept = 0;
+    for (const row of rows) {
+      if (type !== undefined && types[row] !== type) continue;
+      if (city === undefined || cityOf[row] === city) rows[kept++] = row;
+    }
+    return { rows: rows.subarray(0, kept), scores };
+  }
+
+  #byScore(scope, skip, count) {
+    const { rows, scores } = this.#matches(scope);
+    const shown = scope.onMap ? rows.filter(this.#isOnMap) : rows;
+    const best = new BestRows(skip + count);
+    for (let i = 0; i < shown.length; i += 1) {
+      const rank = PERFECT - scores[shown[i]];
+      if (rank <= best.worstRank) best.offer(rank, shown[i]);
+    }
+    return {
+      mappable: shown.length,
+      rows: best.take(skip),
+      total: rows.length,
+    };
+  }
+
+  #near(scope, circle, skip, count) {
+    const { points } = this.index;
+    const best = new BestRows(skip + count);
+    let total;
+    if (scope.query) {
+      // A list by distance cannot put typos behind, so they only stand in.
+      const { rows, scores } = this.#matches(scope);
+      total =
+        collectWithin(points, circle, rows, best, scores, LOWEST_EXACT) ||
+        collectWithin(points, circle, rows, best);
+    } else if (scope.city === undefined) {
+      total = collectNearby(this.index, circle, scope.type, best);
+    } else total = collectWithin(points, circle, this.#listing(scope), best);
+
+    const rows = best.take(skip);
+    const distancesKm = rows.map(
+      (row) =>
+        Math.round(kmOfChord(chordTo(points, row, circle.point)) * 1000) / 1000,
+    );
+    return { distancesKm, mappable: total, rows, total };
+  }
+}
+
+/** Offers `best` those of `rows` that are in the circle, and counts them. */
+function collectWithin(
+  points,
+  { point, reach },
+  rows,
+  best,
+  scores,
+  lowestScore,
+) {
+  let total = 0;
+  for (let i = 0; i < rows.length; i += 1) {
+    const row = rows[i];
+    const chord = chordTo(points, row, point);
+    if (!(chord <= reach) || (scores && scores[row] < lowestScore)) continue;
+    total += 1;
+    const rank = rankOfChord(chord);
+    if (rank <= best.worstRank) best.offer(rank, row);
+  }
+  return total;
+}

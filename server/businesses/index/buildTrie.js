@@ -1,0 +1,96 @@
+import Column from './Column.js';
+import { END, LONGEST_LABEL } from './trie.js';
+
+/** How many more symbols the phrases from `start` to `end` have in common. */
+function sharedLength(text, unreadAt, start, end) {
+  const first = unreadAt[start];
+  let length = 1;
+  while (length < LONGEST_LABEL && text[first + length - 1] !== END)
+    length += 1;
+  for (let i = start + 1; i < end && length > 1; i += 1) {
+    const other = unreadAt[i];
+    let same = 1;
+    while (same < length && text[first + same] === text[other + same])
+      same += 1;
+    length = same;
+  }
+  return length;
+}
+
+/** Returns a counting sort of a run of phrases by the symbol after a label. */
+function symbolSorter(text, unreadAt, postings) {
+  const places = new Uint32Array(256);
+  const seen = new Uint8Array(256);
+  const sortedAt = new Uint32Array(postings.length);
+  const sortedPostings = new Uint32Array(postings.length);
+
+  return (start, end, labelLength, onGroup) => {
+    let kinds = 0;
+    for (let i = start; i < end; i += 1) {
+      const symbol = text[unreadAt[i] + labelLength];
+      if (places[symbol]++ > 0) continue;
+      let at = kinds++;
+      for (; at > 0 && seen[at - 1] > symbol; at -= 1) seen[at] = seen[at - 1];
+      seen[at] = symbol;
+    }
+    for (let kind = 0, place = start; kind < kinds; kind += 1) {
+      const size = places[seen[kind]];
+      onGroup(seen[kind], place, place + size);
+      places[seen[kind]] = place;
+      place += size;
+    }
+    for (let i = start; i < end; i += 1) {
+      const place = places[text[unreadAt[i] + labelLength]]++;
+      sortedAt[place] = unreadAt[i] + labelLength;
+      sortedPostings[place] = postings[i];
+    }
+    for (let i = start; i < end; i += 1) {
+      unreadAt[i] = sortedAt[i];
+      postings[i] = sortedPostings[i];
+    }
+    for (let kind = 0; kind < kinds; kind += 1) places[seen[kind]] = 0;
+  };
+}
+
+/**
+ * Builds the trie of trie.js by sorting the phrases, each of which runs from its
+ * `unreadAt` in `text` to the next END. Both lists are reordered in place.
+ */
+export function buildTrie(text, unreadAt, postings) {
+  const column = (Type) => new Column(Type, postings.length);
+  const [firstSymbol, labelLength] = [Uint8Array, Uint8Array].map(column);
+  const [labelAt, firstChild, start, end] = Array(4)
+    .fill(Uint32Array)
+    .map(column);
+  const sortBySymbol = symbolSorter(text, unreadAt, postings);
+
+  function addNode(symbol, from, to) {
+    firstSymbol.push(symbol);
+    start.push(from);
+    end.push(to);
+  }
+
+  addNode(END, 0, postings.length);
+  for (let node = 0; node < start.length; node += 1) {
+    const from = start.values[node];
+    const to = end.values[node];
+    const length = node === 0 ? 0 : sharedLength(text, unreadAt, from, to);
+    const isLeaf = length > 0 && text[unreadAt[from] + length - 1] === END;
+    labelAt.push(unreadAt[from]);
+    labelLength.push(length);
+    firstChild.push(start.length);
+    if (!isLeaf) sortBySymbol(from, to, length, addNode);
+  }
+  firstChild.push(start.length);
+
+  return {
+    end: end.toArray(),
+    firstChild: firstChild.toArray(),
+    firstSymbol: firstSymbol.toArray(),
+    labelAt: labelAt.toArray(),
+    labelLength: labelLength.toArray(),
+    postings,
+    start: start.toArray(),
+    text,
+  };
+}

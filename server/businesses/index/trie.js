@@ -1,0 +1,57 @@
+// A radix tree of phrases in flat arrays, so that a worker can hand it over
+// without a copy. Nodes are numbered breadth first. The phrases below a node are
+// `postings[start[node]]` up to `postings[end[node]]`.
+//
+// A cursor is a node and the count of its label's symbols that have been read.
+
+export const END = 0;
+export const SPACE = 32;
+export const ROOT = 0;
+export const NOWHERE = -1;
+
+const LABEL_BITS = 5;
+export const LONGEST_LABEL = 2 ** LABEL_BITS - 1;
+
+/** From one cursor of `firstBranch` to the next. */
+export const BRANCH_STRIDE = 2 ** LABEL_BITS;
+
+export const nodeAt = (cursor) => cursor >> LABEL_BITS;
+
+const entering = (node) => (node << LABEL_BITS) | 1;
+
+const isInsideLabel = (trie, cursor) =>
+  (cursor & LONGEST_LABEL) < trie.labelLength[nodeAt(cursor)];
+
+/** The symbol that was read to reach a cursor. */
+export function symbolAt(trie, cursor) {
+  const read = cursor & LONGEST_LABEL;
+  return read === 1
+    ? trie.firstSymbol[nodeAt(cursor)]
+    : trie.text[trie.labelAt[nodeAt(cursor)] + read - 1];
+}
+
+/** The cursors that are one symbol further run from this to `lastBranch`. */
+export const firstBranch = (trie, cursor) =>
+  isInsideLabel(trie, cursor)
+    ? cursor + 1
+    : entering(trie.firstChild[nodeAt(cursor)]);
+
+export const lastBranch = (trie, cursor) =>
+  isInsideLabel(trie, cursor)
+    ? cursor + 1
+    : entering(trie.firstChild[nodeAt(cursor) + 1] - 1);
+
+/** The cursor after reading `symbol`, or NOWHERE. */
+export function step(trie, cursor, symbol) {
+  if (isInsideLabel(trie, cursor)) {
+    return symbolAt(trie, cursor + 1) === symbol ? cursor + 1 : NOWHERE;
+  }
+  const { firstChild, firstSymbol } = trie;
+  const end = firstChild[nodeAt(cursor) + 1];
+  for (let child = firstChild[nodeAt(cursor)]; child < end; child += 1) {
+    if (firstSymbol[child] >= symbol) {
+      return firstSymbol[child] === symbol ? entering(child) : NOWHERE;
+    }
+  }
+  return NOWHERE;
+}
