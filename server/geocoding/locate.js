@@ -1,0 +1,63 @@
+import { NOWHERE, postalCity, zipArea } from './centers.js';
+import { cityKey } from './cityNames.js';
+import { place } from './place.js';
+import { DIRECTIONS, SUFFIXES } from './streetWords.js';
+
+const COUNTRY = /[, ]+(?:usa?|u\.s\.a?\.?|united states)$/i;
+const ZIP = /(?<!\b(?:ste|suite|unit|box|#))(?:^|[, ]+)(\d{5})(?:-?\d{4})?$/i;
+const TEXAS = /[, ]+(?:tx|tex|texas)\.?$/i;
+// Two letters after a comma or before a ZIP, or a state that borders Texas.
+const ANOTHER_STATE =
+  /,[^,]+[, ](?!tx)[a-z]{2}$|[, ](?:ok|la|ar|nm|oklahoma|louisiana|arkansas|new mexico)$/i;
+const LONGEST_CITY_WORDS = 4;
+
+/** Splits "12 Elm St Fort Worth", which has no comma, before a known city. */
+function splitAtCity(text) {
+  const words = text.split(' ');
+  const starts = [...words.keys()].slice(-LONGEST_CITY_WORDS);
+  const at = starts.find((start) => {
+    const city = words.slice(start).join(' ');
+    // "100 Houston" and "100 Main St West" name no city.
+    const isStreet =
+      (start === 1 && /^\d/.test(text)) ||
+      (start === 2 &&
+        /^\d/.test(text) &&
+        DIRECTIONS.has(words[1].toUpperCase())) ||
+      DIRECTIONS.has(city.toUpperCase()) ||
+      SUFFIXES.has(words[start].toUpperCase()) ||
+      city.toUpperCase() === 'CENTER';
+    return !isStreet && postalCity(cityKey(city));
+  });
+  return [words.slice(0, at), words.slice(at ?? words.length)].map((part) =>
+    part.join(' '),
+  );
+}
+
+function readTypedAddress(typed) {
+  const whole = typed
+    .replace(/\s*[\r\n]+\s*/g, ', ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[, ]+|[,. ]+$/g, '')
+    .replace(COUNTRY, '');
+  const zip = ZIP.exec(whole)?.[1] ?? '';
+  const beforeZip = whole.replace(ZIP, '');
+  if (!zipArea(zip) && ANOTHER_STATE.test(beforeZip)) return undefined;
+  const parts = beforeZip.replace(TEXAS, '').split(/ ?, ?/);
+  const last = parts.pop();
+  const isCity =
+    parts.length > 0 &&
+    (postalCity(cityKey(last)) || !/\d|^\w+ \w$/.test(last));
+  const [before, city] = isCity ? ['', last] : splitAtCity(last);
+  // A place's name may come first: "The Owl, 12 Elm St, Austin".
+  const address = [...parts, before].find((part) => /^\d/.test(part)) ?? '';
+  return { address, city, state: 'TX', zip };
+}
+
+/** Where an address is, as a person typed it on one line. */
+export async function locatePlace(db, typedAddress) {
+  const spot = readTypedAddress(typedAddress);
+  if (!spot) return { ...NOWHERE };
+  await place(db, [spot]);
+  const { lat, lon, locationPrecision } = spot;
+  return { lat, lon, locationPrecision };
+}

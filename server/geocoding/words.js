@@ -1,0 +1,17 @@
+/** Capital words without accents or punctuation: "O'Peña-Ray" -> OPENA, RAY. */
+export const wordsOf = (text) =>
+  text
+    .normalize('NFKD')
+    .toUpperCase()
+    .replace(/[\u0300-\u036f'’‘`]/g, '')
+    .replaceAll('&', ' AND ')
+    .match(/[\p{L}\d]+/gu) ?? [];
+
+/** From "ST STREET STR, AVE AVENUE": each spelling -> the first of its group. */
+export const spellings = (groups) =>
+  new Map(
+    groups.split(',').flatMap((group) => {
+      const words = group.trim().split(/\s+/);
+      return words.map((word) => [word, words[0]]);
+    }),
+  );

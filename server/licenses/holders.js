@@ -1,0 +1,6 @@
+const OWN_HOLDER = 'permit-';
+
+/** The holder of a permit for which the file names none. */
+export const ownHolderId = (permitNumber) => OWN_HOLDER + permitNumber;
+
+export const isOwnHolder = (holderId) => holderId.startsWith(OWN_HOLDER);
