@@ -56,10 +56,12 @@ async function fillDraft(db, base, edition, businesses, onProgress) {
   }
   onProgress?.('Saving permit numbers');
   const permits = permitsByKey(businesses);
+  const holders = new Map(sorted.map((one) => [one.id, one.permitHolderId]));
   for (const keys of inBatches([...permits.keys()].sort(), 2000)) {
     const rows = keys.map((key) => {
       const { businessId, number } = permits.get(key);
-      return { businessId, edition, key, number };
+      const holderId = holders.get(businessId);
+      return { businessId, edition, holderId, key, number };
     });
     await insert('permitKeys', rows);
   }

@@ -1,6 +1,6 @@
 import { formatCount } from '../imports/RowTally.js';
 import OperatorError from '../OperatorError.js';
-import { isOwnHolder } from './holders.js';
+import { isChangeOfHolder } from './holders.js';
 import { LICENSE_FILE } from './licenseFile.js';
 
 const MAX_SHARE_HARMED = 0.1;
@@ -27,11 +27,7 @@ export function countChanges(stored, licenses) {
         continue;
       }
       changes.added -= 1;
-      if (
-        now.holderId &&
-        now.holderId !== permitHolderId &&
-        !isOwnHolder(permitHolderId)
-      ) {
+      if (now.holderId && isChangeOfHolder(permitHolderId, now.holderId)) {
         changes.newHolder += 1;
       } else if (permit.status === 'active' && now.permit.status !== 'active') {
         changes.deactivated += 1;

@@ -4,3 +4,7 @@ const OWN_HOLDER = 'permit-';
 export const ownHolderId = (permitNumber) => OWN_HOLDER + permitNumber;
 
 export const isOwnHolder = (holderId) => holderId.startsWith(OWN_HOLDER);
+
+/** A blank on either day is never a change of holder. */
+export const isChangeOfHolder = (before, after) =>
+  before !== after && !isOwnHolder(before) && !isOwnHolder(after);

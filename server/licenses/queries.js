@@ -1,4 +1,5 @@
 import { permitKey } from '../../rules/permitNumbers.js';
+import { inBatches } from '../imports/batches.js';
 import { publishedUploads } from '../imports/Upload.js';
 import { everyPermit, fromRow, publicPart } from './records.js';
 
@@ -131,13 +132,33 @@ export async function findPermit(db, typedNumber) {
   return permit?.class === permitClass ? permit : undefined;
 }
 
-/** key (see `permitKey`) -> permit number, for the keys that have one. */
-export async function permitNumbersOf(db, keys) {
-  const rows = await db
-    .selectFrom('permitKeys')
-    .select(['key', 'number'])
-    .where('edition', '=', current(db).select('id'))
-    .where('key', 'in', keys)
-    .execute();
-  return new Map(rows.map(({ key, number }) => [key, number]));
+const currentKeys = (db) =>
+  db.selectFrom('permitKeys').where('edition', '=', current(db).select('id'));
+
+/** key (see `permitKey`) -> `{number, holderId}`, for the keys of permits. */
+export async function permitsOfKeys(db, keys) {
+  const found = new Map();
+  for (const batch of inBatches(keys)) {
+    const rows = await currentKeys(db)
+      .select(['key', 'number', 'holderId'])
+      .where('key', 'in', batch)
+      .execute();
+    for (const row of rows) found.set(row.key, row);
+  }
+  return found;
 }
+
+/** permit number -> holder id */
+export async function holdersOfPermits(db, numbers) {
+  const found = await permitsOfKeys(db, [...numbers].map(permitKey));
+  return new Map([...found.values()].map((one) => [one.number, one.holderId]));
+}
+
+export const isKnownHolder = async (db, holderId) =>
+  Boolean(
+    await currentKeys(db)
+      .select('key')
+      .where('holderId', '=', holderId)
+      .limit(1)
+      .executeTakeFirst(),
+  );

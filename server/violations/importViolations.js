@@ -8,7 +8,7 @@ import Upload from '../imports/Upload.js';
 import {
   currentDataset,
   findPermit,
-  permitNumbersOf,
+  permitsOfKeys,
 } from '../licenses/queries.js';
 import OperatorError from '../OperatorError.js';
 import { caseKey, casesOf } from './queries.js';
@@ -17,18 +17,17 @@ import { readCases } from './violationFile.js';
 /** The file's cases that have a permit, without repeats, by `caseKey`. */
 async function matchPermits(db, cases, tally) {
   const matched = new Map();
-  for (const batch of inBatches(cases)) {
-    const keys = batch.map(({ permit, row }) => permitKey(readId(permit, row)));
-    const numbers = await permitNumbersOf(db, keys);
-    for (const [at, { permit, row, ...facts }] of batch.entries()) {
-      const permitNumber =
-        numbers.get(keys[at]) ?? (await findPermit(db, keys[at]))?.number;
-      const one = { ...facts, permitNumber };
-      const key = `${caseKey(one)}\n${one.outcome}`;
-      if (!permitNumber) tally.skip(row, 'It matches no permit', permit);
-      else if (matched.has(key)) tally.skip(row, 'It repeats an earlier row');
-      else matched.set(key, one);
-    }
+  const keys = cases.map(({ permit, row }) => permitKey(readId(permit, row)));
+  const permits = await permitsOfKeys(db, new Set(keys));
+  for (const [at, { permit, row, ...facts }] of cases.entries()) {
+    const key = keys[at];
+    if (!permits.has(key)) permits.set(key, await findPermit(db, key));
+    const permitNumber = permits.get(key)?.number;
+    const one = { ...facts, permitNumber };
+    const whole = `${caseKey(one)}\n${one.outcome}`;
+    if (!permitNumber) tally.skip(row, 'It matches no permit', permit);
+    else if (matched.has(whole)) tally.skip(row, 'It repeats an earlier row');
+    else matched.set(whole, one);
   }
   return [...matched.values()];
 }

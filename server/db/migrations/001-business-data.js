@@ -36,6 +36,7 @@ async function createEditions(db) {
     .addColumn('key', 'text', required)
     .addColumn('number', 'text', required)
     .addColumn('businessId', 'text', required)
+    .addColumn('holderId', 'text', required)
     .addPrimaryKeyConstraint('permitKeysKey', ['edition', 'key'])
     .execute();
 
