@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { defineConfig, transformWithOxc } from 'vite';
 
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
@@ -34,6 +35,20 @@ const jsxInJs = {
   },
 };
 
+/** The server sends these copies to browsers that accept them. */
+const precompress = {
+  name: 'precompress',
+  writeBundle({ dir }, bundle) {
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    for (const name of Object.keys(bundle)) {
+      const file = path.join(dir, name);
+      const bytes = readFileSync(file);
+      writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
+      writeFileSync(`${file}.gz`, gzipSync(bytes));
+    }
+  },
+};
+
 export default defineConfig({
   build: {
     chunkSizeWarningLimit: 1500,
@@ -46,7 +61,7 @@ export default defineConfig({
     },
   },
   define: { __DEV__: 'false', global: 'globalThis' },
-  plugins: [webTwins, jsxInJs],
+  plugins: [webTwins, jsxInJs, precompress],
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,

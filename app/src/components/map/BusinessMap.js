@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { boundsAround, boundsOf, centerOf, project, TEXAS } from './camera.js';
+import { toPoints } from './clustering.js';
+import { FullMap } from './renderers.js';
+import useSize from './useSize.js';
+
+const CITY_SPAN_KM = 30;
+// Pins that are close together still show some of their surroundings.
+const LEAST_SPAN_KM = 4;
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});
+
+function homeBounds(points, center) {
+  if (center)
+    return boundsAround(project(center), center.spanKm ?? CITY_SPAN_KM);
+  if (points.length === 0) return TEXAS;
+  const { bottom, left, right, top } = boundsAround(
+    centerOf(boundsOf(points)),
+    LEAST_SPAN_KM,
+  );
+  return boundsOf([...points, { x: left, y: top }, { x: right, y: bottom }]);
+}
+
+/**
+ * Clustered pins, filling the parent. It frames the pins, or shows `center`
+ * (`{lat, lon, spanKm?}`). `onSelect` gets the pins on a tapped spot, and none
+ * for a tap beside them.
+ */
+export default function BusinessMap({ center, onSelect, pins, selectedId }) {
+  const [size, onLayout] = useSize();
+  const points = useMemo(() => toPoints(pins), [pins]);
+
+  // Equal bounds are the same object, so that a redraw leaves the view alone.
+  const boundsText = JSON.stringify(homeBounds(points, center));
+  const home = useMemo(() => JSON.parse(boundsText), [boundsText]);
+
+  return (
+    <View onLayout={onLayout} style={styles.map}>
+      <FullMap
+        home={home}
+        onSelect={onSelect}
+        points={points}
+        selectedId={selectedId}
+        size={size}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+// Points are Web Mercator, from 0 to 1 across the world, as on both platform
+// maps. A camera is `{x, y, zoom}`, and a view's size is `{width, height}`.
+
+const EQUATOR_KM = 40_075;
+const RADIANS = Math.PI / 180;
+// Room for markers, and above and below for what lies over the map.
+const PADDING = { across: 44, down: 80 };
+
+export const MIN_ZOOM = 4;
+export const MAX_ZOOM = 18;
+
+export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
+
+export const project = ({ lat, lon }) => ({
+  x: lon / 360 + 0.5,
+  y: 0.5 - Math.atanh(Math.sin(lat * RADIANS)) / (2 * Math.PI),
+});
+
+export const unproject = ({ x, y }) => ({
+  lat: Math.asin(Math.tanh((0.5 - y) * 2 * Math.PI)) / RADIANS,
+  lon: (x - 0.5) * 360,
+});
+
+/** The world's width in screen points. */
+export const scaleAt = (zoom) => 256 * 2 ** zoom;
+
+export const zoomOf = (scale) => Math.log2(scale / 256);
+
+/** The world's width in kilometers, at a point's latitude. */
+export const kmAcross = (point) =>
+  EQUATOR_KM * Math.cos(unproject(point).lat * RADIANS);
+
+export function boundsOf(points) {
+  const bounds = { bottom: 0, left: 1, right: 0, top: 1 };
+  for (const { x, y } of points) {
+    bounds.left = Math.min(bounds.left, x);
+    bounds.right = Math.max(bounds.right, x);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.bottom = Math.max(bounds.bottom, y);
+  }
+  return bounds;
+}
+
+export const centerOf = ({ bottom, left, right, top }) => ({
+  x: (left + right) / 2,
+  y: (top + bottom) / 2,
+});
+
+export const TEXAS = boundsOf([
+  project({ lat: 36.5, lon: -106.65 }),
+  project({ lat: 25.84, lon: -93.51 }),
+]);
+
+export function boundsAround(point, spanKm) {
+  const half = spanKm / 2 / kmAcross(point);
+  const { x, y } = point;
+  return { bottom: y + half, left: x - half, right: x + half, top: y - half };
+}
+
+/** The closest camera that shows all of the bounds, with room for markers. */
+export function frame(bounds, { height, width }) {
+  const room = (side, padding) => Math.max(side - 2 * padding, side / 2);
+  const scale = Math.min(
+    room(width, PADDING.across) / (bounds.right - bounds.left),
+    room(height, PADDING.down) / (bounds.bottom - bounds.top),
+  );
+  return {
+    ...centerOf(bounds),
+    zoom: clamp(zoomOf(scale), MIN_ZOOM, MAX_ZOOM),
+  };
+}
+
+/** What a camera shows, and `margin` screen points beyond. */
+export function viewBounds({ x, y, zoom }, { height, width }, margin = 0) {
+  const across = (width / 2 + margin) / scaleAt(zoom);
+  const down = (height / 2 + margin) / scaleAt(zoom);
+  return {
+    bottom: y + down,
+    left: x - across,
+    right: x + across,
+    top: y - down,
+  };
+}
+
+export const contains = ({ bottom, left, right, top }, { x, y }) =>
+  x >= left && x <= right && y >= top && y <= bottom;
+
+export const toScreen = ({ x, y }, camera, { height, width }) => ({
+  x: (x - camera.x) * scaleAt(camera.zoom) + width / 2,
+  y: (y - camera.y) * scaleAt(camera.zoom) + height / 2,
+});
+
+/**
+ * Zooms by `steps`, and brings what was under the screen point `from` to `to`.
+ * Both count from the view's middle, which stays within Texas.
+ */
+export function move(camera, { from = { x: 0, y: 0 }, steps = 0, to = from }) {
+  const zoom = clamp(camera.zoom + steps, MIN_ZOOM, MAX_ZOOM);
+  const along = (axis) =>
+    camera[axis] + from[axis] / scaleAt(camera.zoom) - to[axis] / scaleAt(zoom);
+  return {
+    x: clamp(along('x'), TEXAS.left, TEXAS.right),
+    y: clamp(along('y'), TEXAS.top, TEXAS.bottom),
+    zoom,
+  };
+}

@@ -1,0 +1,2 @@
+/** A phone has neither. */
+export default function useWheelAndKeys() {}

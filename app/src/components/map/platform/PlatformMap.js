@@ -1,0 +1,95 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+import { contains, frame, viewBounds } from '../camera.js';
+import MarkerBadge, { MARKER_SIZE } from '../MarkerBadge.js';
+import useClusters from '../useClusters.js';
+import {
+  fromCoordinate,
+  fromRegion,
+  toCoordinate,
+  toRegion,
+} from './regions.js';
+
+const MIDDLE = { x: 0.5, y: 0.5 };
+const MARKER_BOX = { height: MARKER_SIZE, width: MARKER_SIZE };
+// Markers just out of view are there already when a pan brings them in.
+const MARGIN = 120;
+
+/** Apple's map on iOS and Google's on Android, under our own clusters. */
+export default function PlatformMap({
+  home,
+  onSelect,
+  points,
+  selectedId,
+  size,
+}) {
+  const map = useRef(null);
+  const [isReady, setReady] = useState(false);
+  const [region, setRegion] = useState(() => toRegion(frame(home, size), size));
+  const [initialRegion] = useState(region);
+  const camera = fromRegion(region, size);
+
+  const onMove = (next) => map.current.animateToRegion(toRegion(next, size));
+  const goHome = useEffectEvent(() => onMove(frame(home, size)));
+  useEffect(() => {
+    if (isReady) goHome();
+  }, [home, isReady]);
+
+  const { press, visible } = useClusters({
+    camera,
+    margin: MARGIN,
+    onMove,
+    onSelect,
+    points,
+    selectedId,
+    size,
+  });
+
+  // The map can also be told of a tap that was a marker's.
+  const pressBackground = ({ nativeEvent: { action, coordinate } }) => {
+    const finger = viewBounds(
+      { ...fromCoordinate(coordinate), zoom: camera.zoom },
+      MARKER_BOX,
+    );
+    const isMarkers =
+      action === 'marker-press' ||
+      visible.some((cluster) => contains(finger, cluster));
+    if (!isMarkers) onSelect([]);
+  };
+
+  return (
+    <MapView
+      initialRegion={initialRegion}
+      moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
+      onPress={pressBackground}
+      onRegionChangeComplete={(next) => setRegion(next)}
+      pitchEnabled={false}
+      ref={map}
+      rotateEnabled={false}
+      showsPointsOfInterests={false}
+      style={StyleSheet.absoluteFill}
+      toolbarEnabled={false}
+      userInterfaceStyle="light"
+    >
+      {visible.map((cluster) => (
+        <Marker
+          accessibilityLabel={cluster.name}
+          accessibilityRole="button"
+          accessible
+          anchor={MIDDLE}
+          coordinate={toCoordinate(cluster)}
+          // Android draws a marker into a bitmap, which a new key renews.
+          key={`${cluster.id} ${cluster.points.length} ${cluster.isSelected}`}
+          onPress={() => press(cluster)}
+        >
+          <MarkerBadge
+            count={cluster.points.length}
+            isSelected={cluster.isSelected}
+          />
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

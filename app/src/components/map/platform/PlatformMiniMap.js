@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import MapView, { Circle, Marker } from 'react-native-maps';
+import { PALETTE } from '../../../theme.js';
+import { boundsAround, frame, project } from '../camera.js';
+import { MAP_COLORS } from '../colors.js';
+import { toRegion } from './regions.js';
+
+const STREET_SPAN_KM = 0.4;
+
+export default function PlatformMiniMap({ business, radiusKm, size }) {
+  const spanKm = radiusKm ? 2 * radiusKm : STREET_SPAN_KM;
+  const camera = frame(boundsAround(project(business), spanKm), size);
+  const coordinate = { latitude: business.lat, longitude: business.lon };
+
+  return (
+    <MapView
+      liteMode
+      region={toRegion(camera, size)}
+      style={StyleSheet.absoluteFill}
+      toolbarEnabled={false}
+      userInterfaceStyle="light"
+    >
+      {radiusKm ? (
+        <Circle
+          center={coordinate}
+          fillColor={MAP_COLORS.area}
+          radius={radiusKm * 1000}
+          strokeColor={MAP_COLORS.areaEdge}
+          strokeWidth={2}
+        />
+      ) : (
+        <Marker coordinate={coordinate} pinColor={PALETTE.teal} />
+      )}
+    </MapView>
+  );
+}
