@@ -45,9 +45,13 @@ export const makerType = ({ certificates, permit }) =>
 function typeByName(name, trade) {
   const words = wordsOf(name).join(' ');
   return NAME_RULES.find(
-    (rule) => rule.trades.includes(trade) && rule.pattern.test(words),
+    (rule) => rule.trades.includes(trade) && rule.matches(words),
   );
 }
+
+// Owners are often shells ("Lone Star Beverage LLC") that say nothing of the place.
+const typeByOwner = (name, trade) =>
+  typeByName(name.replace(/\b(?:beverages?|catering|foods?)\b/gi, ''), trade);
 
 /**
  * The type of the business that has these licenses, the best first: from their
@@ -63,7 +67,7 @@ export function businessType(licenses) {
     held.some((one) => TRADE_OF.get(one.permit.class) === kind),
   );
   if (!trade) return 'other';
-  const rule = typeByName(tradeName, trade) ?? typeByName(ownerName, trade);
+  const rule = typeByName(tradeName, trade) ?? typeByOwner(ownerName, trade);
   const servesFood =
     (trade === 'drinks' || trade === 'beerAndWine') &&
     held.some(
