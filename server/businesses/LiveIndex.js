@@ -61,6 +61,7 @@ export default class LiveIndex {
     signal.throwIfAborted();
     const { databaseUrl, dataDir } = this.settings;
     this.#worker = new Worker(new URL('indexWorker.js', import.meta.url), {
+      resourceLimits: { maxYoungGenerationSizeMb: 12 },
       workerData: { expectedRows, settings: { databaseUrl, dataDir } },
     });
     const built = once(this.#worker, 'message', { signal });

@@ -7,23 +7,26 @@ const ROW_RANGE = 2 ** 24;
 export default class BestRows {
   #heap = [];
   #size;
-
-  /** No row that ranks above this can get in any more. */
-  worstRank = Infinity;
+  #worstKey = Infinity;
 
   constructor(size) {
     this.#size = size;
   }
 
+  couldKeep(rank) {
+    return rank * ROW_RANGE < this.#worstKey;
+  }
+
   offer(rank, row) {
-    const heap = this.#heap;
     const key = rank * ROW_RANGE + row;
+    if (key < this.#worstKey) this.#keep(key);
+  }
+
+  #keep(key) {
+    const heap = this.#heap;
     if (heap.length < this.#size) this.#rise(key);
-    else if (key < heap[0]) this.#sink(key);
-    else return;
-    if (heap.length === this.#size) {
-      this.worstRank = Math.floor(heap[0] / ROW_RANGE);
-    }
+    else this.#sink(key);
+    if (heap.length === this.#size) this.#worstKey = heap[0];
   }
 
   #rise(key) {

@@ -5,7 +5,7 @@ import { END, SPACE } from './trie.js';
 
 /** A posting is a row, shifted by this, and the FIELD that its phrase is of. */
 export const FIELD_BITS = 3;
-export const FIELD_MASK = 2 ** FIELD_BITS - 1;
+const FIELD_MASK = 2 ** FIELD_BITS - 1;
 
 /** Gathers the phrases of each business in turn, then makes their trie. */
 export default class PhraseList {
@@ -14,7 +14,7 @@ export default class PhraseList {
   constructor(expectedBusinesses) {
     this.text = new Column(Uint8Array, expectedBusinesses * 160);
     this.starts = new Column(Uint32Array, expectedBusinesses * 24);
-    this.postings = new Column(Uint32Array, expectedBusinesses * 24);
+    this.postings = new Column(Int32Array, expectedBusinesses * 24);
   }
 
   add(business) {

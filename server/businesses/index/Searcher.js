@@ -3,8 +3,9 @@ import { parseQuery } from '../text/parseQuery.js';
 import BestRows from './BestRows.js';
 import { listingKey, listingOf, TYPES } from './buildIndex.js';
 import { collectNearby } from './cells.js';
+import { keepExact, keepInside, keepSame } from './filters.js';
 import { rowsOf } from './groups.js';
-import { LOWEST_EXACT, PERFECT } from './ranking.js';
+import { PERFECT } from './ranking.js';
 import {
   chordOfKm,
   chordTo,
@@ -79,14 +80,10 @@ export default class Searcher {
 
   #matches({ city, query, type }) {
     const { cityOf, types } = this.index;
-    const { rows, scores } = this.matcher.match(query);
-    if (city === undefined && type === undefined) return { rows, scores };
-    let kept = 0;
-    for (const row of rows) {
-      if (type !== undefined && types[row] !== type) continue;
-      if (city === undefined || cityOf[row] === city) rows[kept++] = row;
-    }
-    return { rows: rows.subarray(0, kept), scores };
+    const matches = this.matcher.match(query);
+    if (type !== undefined) matches.rows = keepSame(matches.rows, types, type);
+    if (city !== undefined) matches.rows = keepSame(matches.rows, cityOf, city);
+    return matches;
   }
 
   #byScore(scope, skip, count) {
@@ -94,8 +91,7 @@ export default class Searcher {
     const shown = scope.onMap ? rows.filter(this.#isOnMap) : rows;
     const best = new BestRows(skip + count);
     for (let i = 0; i < shown.length; i += 1) {
-      const rank = PERFECT - scores[shown[i]];
-      if (rank <= best.worstRank) best.offer(rank, shown[i]);
+      best.offer(PERFECT - scores[shown[i]], shown[i]);
     }
     return {
       mappable: shown.length,
@@ -104,19 +100,29 @@ export default class Searcher {
     };
   }
 
+  #inside(scope, circle) {
+    const { points } = this.index;
+    if (!scope.query)
+      return keepInside(this.#listing(scope).slice(), points, circle);
+    const { rows, scores } = this.#matches(scope);
+    const inside = keepInside(rows, points, circle);
+    // A list by distance cannot put typos behind, so they only stand in.
+    const exact = keepExact(inside, scores);
+    return exact.length > 0 ? exact : inside;
+  }
+
   #near(scope, circle, skip, count) {
     const { points } = this.index;
     const best = new BestRows(skip + count);
     let total;
-    if (scope.query) {
-      // A list by distance cannot put typos behind, so they only stand in.
-      const { rows, scores } = this.#matches(scope);
-      total =
-        collectWithin(points, circle, rows, best, scores, LOWEST_EXACT) ||
-        collectWithin(points, circle, rows, best);
-    } else if (scope.city === undefined) {
-      total = collectNearby(this.index, circle, scope.type, best);
-    } else total = collectWithin(points, circle, this.#listing(scope), best);
+    if (scope.query || scope.city !== undefined) {
+      const inside = this.#inside(scope, circle);
+      for (let i = 0; i < inside.length; i += 1) {
+        const chord = chordTo(points, inside[i], circle.point);
+        best.offer(rankOfChord(chord), inside[i]);
+      }
+      total = inside.length;
+    } else total = collectNearby(this.index, circle, scope.type, best);
 
     const rows = best.take(skip);
     const distancesKm = rows.map(
@@ -125,25 +131,4 @@ export default class Searcher {
     );
     return { distancesKm, mappable: total, rows, total };
   }
-}
-
-/** Offers `best` those of `rows` that are in the circle, and counts them. */
-function collectWithin(
-  points,
-  { point, reach },
-  rows,
-  best,
-  scores,
-  lowestScore,
-) {
-  let total = 0;
-  for (let i = 0; i < rows.length; i += 1) {
-    const row = rows[i];
-    const chord = chordTo(points, row, point);
-    if (!(chord <= reach) || (scores && scores[row] < lowestScore)) continue;
-    total += 1;
-    const rank = rankOfChord(chord);
-    if (rank <= best.worstRank) best.offer(rank, row);
-  }
-  return total;
 }

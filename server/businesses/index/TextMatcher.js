@@ -1,20 +1,46 @@
 import { findSpans, TYPOS } from './findSpans.js';
-import { FIELD_BITS, FIELD_MASK } from './PhraseList.js';
-import { costsOf, LOWEST_EXACT, PERFECT, scoreAfter } from './ranking.js';
+import { FIELD_BITS } from './PhraseList.js';
+import { LOWEST_EXACT, PERFECT, scoreTableOf } from './ranking.js';
+
+// Local, because V8 folds only a module's own constants into a loop.
+const ROW_SHIFT = FIELD_BITS;
+const FIELD_MASK = 2 ** FIELD_BITS - 1;
+
+/**
+ * Raises the scores of a span's rows from `before` into `after`. Adds the rows that
+ * had none to the `count` in `found`, and returns the new count. Most of a search
+ * is spent here, so arithmetic replaces the branches that a CPU cannot predict.
+ */
+function scoreSpan(postings, span, before, after, found, count) {
+  const table = scoreTableOf(span);
+  const { end } = span;
+  for (let i = span.start; i < end; i += 1) {
+    const posting = postings[i];
+    const row = posting >> ROW_SHIFT;
+    const earlier = before[row];
+    if (earlier === 0) continue;
+    const old = after[row];
+    const gain = table[(earlier << ROW_SHIFT) | (posting & FIELD_MASK)] - old;
+    after[row] = old + (gain & ~(gain >> 31));
+    found[count] = row;
+    count += (old - 1) >>> 31;
+  }
+  return count;
+}
 
 /** Finds and scores the rows that match every word of a query. */
 export default class TextMatcher {
   #trie;
   #found;
-  #foundCount = 0;
-  #bestScore = 0;
+  #passed;
 
   // At [n], each row's best score for the first n words, or 0. Kept for reuse.
   #scores;
 
   constructor(trie, rowCount) {
     this.#trie = trie;
-    this.#found = new Uint32Array(rowCount + 1);
+    this.#found = new Int32Array(rowCount + 1);
+    this.#passed = new Int32Array(rowCount + 1);
     this.#scores = [new Uint8Array(rowCount).fill(PERFECT)];
   }
 
@@ -23,51 +49,31 @@ export default class TextMatcher {
    * call. Likely typos stand behind exact matches; others only stand in for them.
    */
   match(query) {
-    this.#score(query, TYPOS.likely);
-    if (this.#bestScore < LOWEST_EXACT) this.#score(query, TYPOS.any);
-    return {
-      rows: this.#found.subarray(0, this.#foundCount),
-      scores: this.#scores[query.words.length],
-    };
+    if (findSpans(this.#trie, query, TYPOS.none).length > 0) {
+      const matches = this.#score(query, TYPOS.likely);
+      const { rows, scores } = matches;
+      if (rows.some((row) => scores[row] >= LOWEST_EXACT)) return matches;
+    }
+    return this.#score(query, TYPOS.any);
   }
 
   #score(query, typos) {
+    const { postings } = this.#trie;
+    const scores = this.#scores;
     const wordCount = query.words.length;
     const spans = findSpans(this.#trie, query, typos);
-    this.#foundCount = 0;
-    this.#bestScore = 0;
-    if (spans.length === 0) return;
-    for (let words = 1; words <= wordCount; words += 1) {
-      this.#scores[words] ??= new Uint8Array(this.#scores[0].length);
-      this.#scores[words].fill(0);
+    for (let words = 1; words <= wordCount && spans.length > 0; words += 1) {
+      scores[words] ??= new Uint8Array(scores[0].length);
+      scores[words].fill(0);
     }
-    for (const span of spans)
-      this.#scoreSpan(span, span.nextWord === wordCount);
-  }
-
-  #scoreSpan(span, endsQuery) {
-    const { end, hasTypo, start } = span;
-    const { postings } = this.#trie;
-    const before = this.#scores[span.firstWord];
-    const after = this.#scores[span.nextWord];
-    const costs = costsOf(span);
-    const found = this.#found;
-    let count = this.#foundCount;
-    let bestScore = 0;
-    for (let i = start; i < end; i += 1) {
-      const row = postings[i] >> FIELD_BITS;
-      if (before[row] === 0) continue;
-      const score = scoreAfter(
-        before[row],
-        costs[postings[i] & FIELD_MASK],
-        hasTypo,
-      );
-      if (score <= after[row]) continue;
-      if (endsQuery && after[row] === 0) found[count++] = row;
-      if (score > bestScore) bestScore = score;
-      after[row] = score;
+    let count = 0;
+    for (const span of spans) {
+      const before = scores[span.firstWord];
+      const after = scores[span.nextWord];
+      if (span.nextWord === wordCount) {
+        count = scoreSpan(postings, span, before, after, this.#found, count);
+      } else scoreSpan(postings, span, before, after, this.#passed, 0);
     }
-    this.#foundCount = count;
-    if (endsQuery) this.#bestScore = Math.max(this.#bestScore, bestScore);
+    return { rows: this.#found.subarray(0, count), scores: scores[wordCount] };
   }
 }

@@ -21,13 +21,18 @@ function sharedLength(text, unreadAt, start, end) {
 function symbolSorter(text, unreadAt, postings) {
   const places = new Uint32Array(256);
   const seen = new Uint8Array(256);
+  const symbols = new Uint8Array(postings.length);
   const sortedAt = new Uint32Array(postings.length);
-  const sortedPostings = new Uint32Array(postings.length);
+  const sortedPostings = new Int32Array(postings.length);
 
   return (start, end, labelLength, onGroup) => {
+    // A loop of its own, so that the CPU fetches many symbols at once.
+    for (let i = start; i < end; i += 1) {
+      symbols[i] = text[unreadAt[i] + labelLength];
+    }
     let kinds = 0;
     for (let i = start; i < end; i += 1) {
-      const symbol = text[unreadAt[i] + labelLength];
+      const symbol = symbols[i];
       if (places[symbol]++ > 0) continue;
       let at = kinds++;
       for (; at > 0 && seen[at - 1] > symbol; at -= 1) seen[at] = seen[at - 1];
@@ -40,7 +45,7 @@ function symbolSorter(text, unreadAt, postings) {
       place += size;
     }
     for (let i = start; i < end; i += 1) {
-      const place = places[text[unreadAt[i] + labelLength]]++;
+      const place = places[symbols[i]]++;
       sortedAt[place] = unreadAt[i] + labelLength;
       sortedPostings[place] = postings[i];
     }

@@ -85,7 +85,7 @@ export function collectNearby({ cells, points, types }, circle, type, best) {
     if (nearest > reach) continue;
     if (
       toCenter + radii[cell] <= reach &&
-      rankOfChord(nearest) > best.worstRank
+      !best.couldKeep(rankOfChord(nearest))
     ) {
       total +=
         type === undefined
@@ -99,8 +99,7 @@ export function collectNearby({ cells, points, types }, circle, type, best) {
       const chord = chordTo(points, row, point);
       if (chord > reach) continue;
       total += 1;
-      const rank = rankOfChord(chord);
-      if (rank <= best.worstRank) best.offer(rank, row);
+      best.offer(rankOfChord(chord), row);
     }
   }
   return total;

@@ -29,11 +29,23 @@ const isLetter = (symbol) => symbol >= 97;
 class Walk {
   spans = [];
   firstWord = 0;
+  mayHaveTypo = false;
 
   constructor(trie, words, typos) {
     this.trie = trie;
     this.typos = typos;
     this.spellings = words.map(spellingsOf);
+  }
+
+  /** Adds the spans that begin with a word. */
+  walkFrom(word) {
+    let mostLetters = 1;
+    for (const texts of this.spellings.slice(word)) {
+      mostLetters += Math.max(...texts.map(({ length }) => length));
+    }
+    this.firstWord = word;
+    this.mayHaveTypo = mostLetters >= this.typos.shortest;
+    this.beginWord(ROOT, word, 0, false);
   }
 
   beginWord(cursor, word, letters, hasTypo) {
@@ -45,7 +57,9 @@ class Walk {
   read(cursor, word, text, at, letters, hasTypo, isStrained) {
     const { trie } = this;
     for (; cursor !== NOWHERE; at += 1) {
-      if (!hasTypo) this.tryTypos(cursor, word, text, at, letters, isStrained);
+      if (!hasTypo && this.mayHaveTypo) {
+        this.tryTypos(cursor, word, text, at, letters, isStrained);
+      }
       if (at === text.length) {
         this.endWord(cursor, word, text, letters, hasTypo, isStrained);
         return;
@@ -63,8 +77,7 @@ class Walk {
   /** One letter too many, swapped, missing or wrong. A digit is never a typo. */
   tryTypos(cursor, word, text, at, letters, isStrained) {
     const { trie, typos } = this;
-    if (typos === TYPOS.none || (cursor === ROOT && !typos.inFirstLetter))
-      return;
+    if (cursor === ROOT && !typos.inFirstLetter) return;
     if (text !== this.spellings[word][0] || !isLetter(text.charCodeAt(0)))
       return;
     const symbol = at < text.length ? text.charCodeAt(at) : END;
@@ -151,8 +164,7 @@ export function findSpans(trie, { permit, words }, typos) {
   walk.spans = spans;
   for (let word = 0; word < words.length; word += 1) {
     if (word > 0 && !spans.some(({ nextWord }) => nextWord === word)) continue;
-    walk.firstWord = word;
-    walk.beginWord(ROOT, word, 0, false);
+    walk.walkFrom(word);
   }
   return leadingToEnd(spans, words.length);
 }

@@ -4,7 +4,7 @@ export function groupRows(keys, keyCount) {
   for (const key of keys) if (key >= 0) starts[key + 1] += 1;
   for (let key = 0; key < keyCount; key += 1) starts[key + 1] += starts[key];
 
-  const rows = new Uint32Array(starts[keyCount]);
+  const rows = new Int32Array(starts[keyCount]);
   const next = starts.slice();
   keys.forEach((key, row) => {
     if (key >= 0) rows[next[key]++] = row;

@@ -42,27 +42,34 @@ const LATER_COSTS = {
 
 const TYPO_COST = 16;
 
-function costsByField(costs, fit, extra) {
-  const byField = new Uint8Array(2 ** FIELD_BITS);
-  for (const [name, field] of Object.entries(FIELD)) {
-    byField[field] = costs[name][fit] + extra;
+function scoreAfter(score, cost, hasTypo) {
+  if (!hasTypo && score >= LOWEST_EXACT) {
+    return Math.max(score - cost, LOWEST_EXACT);
   }
-  return byField;
+  const behind = score >= LOWEST_EXACT ? score - LOWEST_EXACT : score;
+  return Math.max(behind - cost - (hasTypo ? TYPO_COST : 0), 1);
+}
+
+function scoreTable(costs, fit, hasTypo) {
+  const table = new Uint8Array((PERFECT + 1) << FIELD_BITS);
+  for (const [name, field] of Object.entries(FIELD)) {
+    for (let score = 1; score <= PERFECT; score += 1) {
+      table[(score << FIELD_BITS) | field] = scoreAfter(
+        score,
+        costs[name][fit],
+        hasTypo,
+      );
+    }
+  }
+  return table;
 }
 
 const TABLES = [OPENING_COSTS, LATER_COSTS].map((costs) =>
-  [0, TYPO_COST].map((extra) =>
-    Object.values(FIT).map((fit) => costsByField(costs, fit, extra)),
+  [false, true].map((hasTypo) =>
+    Object.values(FIT).map((fit) => scoreTable(costs, fit, hasTypo)),
   ),
 );
 
-/** What a span costs a row, by the FIELD that it is found in. */
-export const costsOf = ({ firstWord, fit, hasTypo }) =>
+/** A row's score after a span, at `(its score before << FIELD_BITS) | field`. */
+export const scoreTableOf = ({ firstWord, fit, hasTypo }) =>
   TABLES[firstWord === 0 ? 0 : 1][hasTypo ? 1 : 0][fit];
-
-export function scoreAfter(score, cost, hasTypo) {
-  if (score < LOWEST_EXACT) return Math.max(score - cost, 1);
-  return hasTypo
-    ? Math.max(score - LOWEST_EXACT - cost, 1)
-    : Math.max(score - cost, LOWEST_EXACT);
-}

@@ -1,0 +1,34 @@
+// Each moves the rows that pass to the front of their list, and returns that part.
+import { LOWEST_EXACT } from './ranking.js';
+
+export function keepSame(rows, column, value) {
+  let kept = 0;
+  for (let i = 0; i < rows.length; i += 1) {
+    if (column[rows[i]] === value) rows[kept++] = rows[i];
+  }
+  return rows.subarray(0, kept);
+}
+
+/** If none passes, the list is as it was. */
+export function keepExact(rows, scores) {
+  let kept = 0;
+  for (let i = 0; i < rows.length; i += 1) {
+    if (scores[rows[i]] >= LOWEST_EXACT) rows[kept++] = rows[i];
+  }
+  return rows.subarray(0, kept);
+}
+
+/** With no branch, so that the CPU fetches many rows' points at once. */
+export function keepInside(rows, points, { point, reach }) {
+  const [x, y, z] = point;
+  let kept = 0;
+  for (let i = 0; i < rows.length; i += 1) {
+    const row = rows[i];
+    const dx = points[3 * row] - x;
+    const dy = points[3 * row + 1] - y;
+    const dz = points[3 * row + 2] - z;
+    rows[kept] = row;
+    kept += +(dx * dx + dy * dy + dz * dz <= reach * reach);
+  }
+  return rows.subarray(0, kept);
+}
