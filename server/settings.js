@@ -17,7 +17,8 @@ const wholeNumber = (max, message) =>
 
 const url = (protocols, message) =>
   text.refine(
-    (value) => protocols.includes(URL.parse(value)?.protocol),
+    (value) =>
+      protocols.includes(URL.parse(value)?.protocol) && URL.parse(value).host,
     message,
   );
 
@@ -32,9 +33,9 @@ function isProxyAddress(entry) {
 /** What Fastify's `trustProxy` takes, or undefined for a wrong value. */
 function readProxies(value) {
   if (['off', 'false', 'no', '0'].includes(value)) return false;
-  // To believe every hop would let a client state any address it likes.
-  const hops = ['on', 'true', 'yes'].includes(value) ? '1' : value;
-  if (/^\d$/.test(hops)) return (address, hop) => hop < Number(hops);
+  // To believe every sender would let a client state any address it likes.
+  if (['on', 'true', 'yes', '1'].includes(value))
+    return ['loopback', 'uniquelocal'];
   const entries = value.split(/[\s,]+/).filter(Boolean);
   return entries.every(isProxyAddress) ? entries : undefined;
 }
@@ -76,7 +77,7 @@ const VARIABLES = {
     .transform(readProxies)
     .refine(
       (proxies) => proxies !== undefined,
-      "must be off, a number of proxies, or the proxies' addresses, like 127.0.0.1,10.0.0.0/8.",
+      "must be off, on, or the proxies' addresses, like 127.0.0.1,10.0.0.0/8.",
     ),
 };
 

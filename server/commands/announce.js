@@ -19,6 +19,9 @@ export async function announce({ db, listeningOrigin, settings }) {
     dataset?.sample && 'The businesses are a fictional sample.',
     lacking.length > 0 &&
       `This is a trial, and reports reach no regulator. It lacks ${new Intl.ListFormat('en').format(lacking)}.`,
+    settings.smtpUrl &&
+      !settings.mailFrom &&
+      'MAIL_FROM is not set. Most mail servers refuse the default sender.',
     !settings.smtpUrl &&
       `E-mail is printed here and saved in ${path.join(settings.dataDir, 'mail')}.`,
   ];

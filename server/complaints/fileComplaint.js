@@ -17,7 +17,7 @@ const digest = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const contentOf = ({ id, ...fields }, photos) => ({
   ...withoutReporterIfAnonymous(fields),
   anonymous: isAnonymous(fields),
-  photos: photos.map(digest),
+  photos: photos.map(digest).join(),
 });
 
 /**

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { isBlank, tidyText } from '../../rules/fields.js';
 
+// No valid field holds an object, and one may be nested too deep to write out.
 const spelled = (value) =>
-  typeof value === 'string' ? tidyText(value) : JSON.stringify(value);
+  typeof value === 'object' ? {} : tidyText(String(value));
 
 /**
  * A digest of a report's fields as they arrived, valid or not. Their order,

@@ -1,8 +1,10 @@
 import { after, before, describe } from 'node:test';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
 import { skipPostgres, startPostgres } from '../../../test/support/postgres.js';
+import { buildApp } from '../../app.js';
 import { connect } from '../../db/connect.js';
 import { createLogger } from '../../logger.js';
+import { loadSample } from '../../sample/loadSample.js';
 import { readSettings } from '../../settings.js';
 
 // One PostgreSQL serves a whole test file.
@@ -39,10 +41,9 @@ function tools(name, newDatabaseUrl) {
    * A ready app on a new database, which holds the sample unless `load(db)`
    * fills it. `app.logText()` gives what it has logged.
    */
-  async function newApp({ env, load } = {}) {
+  async function newApp({ env, load = loadSample } = {}) {
     const { db, settings } = await newDatabase(env);
-    await (load ?? (await import('../../sample/loadSample.js')).loadSample)(db);
-    const { buildApp } = await import('../../app.js');
+    await load(db);
     const lines = [];
     const logger = createLogger({ write: (line) => lines.push(line) });
     const app = await buildApp({ db, logger, settings });
@@ -55,14 +56,18 @@ function tools(name, newDatabaseUrl) {
   return { name, newApp, newDatabase, newEnv };
 }
 
+export function onSqlite(title, declare) {
+  describe(`${title} on SQLite`, () => {
+    declare(tools('SQLite', () => undefined));
+  });
+}
+
 /**
  * Declares a suite once for SQLite and once for PostgreSQL. All that its tools
  * make is closed and deleted when the suite ends.
  */
 export function onEachDatabase(title, declare) {
-  describe(`${title} on SQLite`, () => {
-    declare(tools('SQLite', () => undefined));
-  });
+  onSqlite(title, declare);
   describe(`${title} on PostgreSQL`, { skip: skipPostgres }, () => {
     before(() => (postgres ??= startPostgres()));
     declare(tools('PostgreSQL', async () => (await postgres).newDatabase()));

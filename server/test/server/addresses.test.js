@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { onEachDatabase } from '../support/databases.js';
+
+const SEARCH = '/businesses?q=austin';
+
+async function statuses(app, requests) {
+  const found = [];
+  for (const request of requests) {
+    found.push((await app.inject({ url: SEARCH, ...request })).statusCode);
+  }
+  return found;
+}
+
+const forwardedFor = (address, remoteAddress) => ({
+  headers: { 'x-forwarded-for': address },
+  remoteAddress,
+});
+
+const warnsOfProxy = async (app) =>
+  (await app.inject('/health'))
+    .json()
+    .warnings.some((warning) => warning.includes('TRUST_PROXY'));
+
+onEachDatabase('the limit per network address', ({ newApp }) => {
+  const limitedApp = (env) =>
+    newApp({ env: { RATE_LIMIT_PER_MINUTE: '2', ...env } });
+
+  it('refuses one address, in memory, and spares /health', async () => {
+    const app = await limitedApp();
+    const other = { remoteAddress: '127.0.0.2' };
+    assert.deepEqual(
+      await statuses(app, [{}, {}, {}, other, { url: '/health' }]),
+      [200, 200, 429, 200, 200],
+    );
+    const refusal = await app.inject(SEARCH);
+    assert.equal(refusal.json().code, 'too_many_requests');
+    assert.ok(refusal.headers['retry-after'] > 0);
+
+    const report = { method: 'POST', url: '/complaints' };
+    assert.deepEqual(
+      await statuses(app, Array(3).fill(report)),
+      [400, 400, 429],
+    );
+    assert.deepEqual(
+      await app.db.selectFrom('counters').selectAll().execute(),
+      [],
+    );
+  });
+
+  it('ignores forwarded headers by default, and warns of them', async () => {
+    const app = await limitedApp();
+    assert.equal(await warnsOfProxy(app), false);
+    const claims = [1, 2, 3].map((n) => forwardedFor(`203.0.113.${n}`));
+    assert.deepEqual(await statuses(app, claims), [200, 200, 429]);
+    assert.equal(await warnsOfProxy(app), true);
+  });
+
+  it('believes a trusted proxy, and not the client behind it', async () => {
+    const app = await limitedApp({ TRUST_PROXY: '127.0.0.1' });
+    const clients = [1, 2, 3].map((n) => forwardedFor(`203.0.113.${n}`));
+    assert.deepEqual(await statuses(app, clients), [200, 200, 200]);
+    const liar = [1, 2, 3].map((n) =>
+      forwardedFor(`198.51.100.${n}, 203.0.113.50`),
+    );
+    assert.deepEqual(await statuses(app, liar), [200, 200, 429]);
+    assert.equal(await warnsOfProxy(app), false);
+
+    await statuses(app, [forwardedFor('203.0.113.1', '127.0.0.2')]);
+    assert.equal(await warnsOfProxy(app), true);
+  });
+});

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { statSync, writeFileSync } from 'node:fs';
+import http from 'node:http';
+import net from 'node:net';
+import path from 'node:path';
+import { it } from 'node:test';
+import {
+  onEachDatabase,
+  onSqlite,
+} from '../../server/test/support/databases.js';
+import { complaintForm, newComplaint } from '../support/complaints.js';
+import { eventually } from '../support/eventually.js';
+import { call } from '../support/http.js';
+import { freePort, listen } from '../support/loopback.js';
+import { runCommand, startServer } from '../support/server.js';
+
+function assertRefused({ code, stderr }, cause) {
+  assert.equal(code, 1);
+  assert.match(stderr, /^[^\n]+\.\n$/);
+  assert.match(stderr, cause);
+}
+
+/** Sends a complaint's headers now, and its body when `finish` is called. */
+async function beginComplaint(url) {
+  const encoded = new Response(complaintForm(newComplaint()));
+  const request = http.request(`${url}/complaints`, {
+    headers: { ...Object.fromEntries(encoded.headers), expect: '100-continue' },
+    method: 'POST',
+  });
+  await once(request, 'continue');
+  return async function finish() {
+    request.end(Buffer.from(await encoded.arrayBuffer()));
+    return (await once(request, 'response'))[0].resume().statusCode;
+  };
+}
+
+const isRefused = (url) =>
+  call(`${url}/health`).then(
+    () => false,
+    () => true,
+  );
+
+onEachDatabase('start', ({ newDatabase, newEnv }) => {
+  it('is safe in three processes at once, on an empty database', async (t) => {
+    const env = await newEnv();
+    const starts = [1, 2, 3].map(() => startServer(env));
+    t.after(() =>
+      Promise.allSettled(starts.map(async (s) => (await s).stop())),
+    );
+    const counts = [];
+    for (const { url } of await Promise.all(starts)) {
+      counts.push((await call(`${url}/health`)).body.businesses);
+    }
+    assert.ok(counts[0] > 0);
+    assert.equal(new Set(counts).size, 1);
+
+    const { db } = await newDatabase(env);
+    const secrets = await db.selectFrom('secrets').select('value').execute();
+    assert.deepEqual(
+      secrets.map(({ value }) => value.length),
+      [32],
+    );
+  });
+
+  it('finishes the report under way on SIGTERM, then exits with 0', async () => {
+    const server = await startServer(await newEnv());
+    const finish = await beginComplaint(server.url);
+    const stopping = server.stop();
+    await eventually(() => isRefused(server.url), 'the port to close');
+    assert.equal(await finish(), 201);
+    const { code, stderr } = await stopping;
+    assert.deepEqual({ code, stderr }, { code: 0, stderr: '' });
+  });
+});
+
+onSqlite('a command', ({ newEnv }) => {
+  const start = async (env) =>
+    runCommand(['start'], { ...(await newEnv()), ...env });
+
+  it('names a wrong setting', async () => {
+    assertRefused(await start({ PORT: 'eighty' }), /^PORT must/);
+  });
+
+  it('names a port that is taken', async (t) => {
+    const other = net.createServer();
+    t.after(() => other.close());
+    assertRefused(await start({ PORT: await listen(other) }), /set PORT/);
+  });
+
+  it('names a database that it cannot reach, but not its password', async () => {
+    const url = `postgres://app:hunter2@127.0.0.1:${await freePort()}/reports`;
+    const result = await start({ DATABASE_URL: url });
+    assertRefused(result, /DATABASE_URL.*ECONNREFUSED/);
+    assert.doesNotMatch(result.stderr, /hunter2/);
+  });
+
+  it('names a DATA_DIR that it cannot use', async () => {
+    const { DATA_DIR } = await newEnv();
+    const file = path.join(DATA_DIR, 'liquor-search.sqlite');
+    writeFileSync(file, 'These are not the bytes of a database. '.repeat(50));
+    assertRefused(await start({ DATA_DIR }), /DATA_DIR.*not a database/);
+    assertRefused(await start({ DATA_DIR: file }), /DATA_DIR/);
+  });
+
+  it('names a file that is not there, and keeps its own private', async () => {
+    const env = await newEnv();
+    const args = ['import', 'licenses', 'missing.csv'];
+    assertRefused(await runCommand(args, env), /missing\.csv/);
+    const { mode } = statSync(path.join(env.DATA_DIR, 'liquor-search.sqlite'));
+    assert.equal(mode & 0o077, 0);
+  });
+});
