@@ -1,0 +1,23 @@
+import { actAs } from '../accounts/guards.js';
+import { renameAccount } from '../accounts/queries.js';
+import { linkEmployee, tryAuthCode } from './employees.js';
+import { claimAsHolder } from './holders.js';
+import { requirePermit } from './permits.js';
+
+/** Links an account to a permit, or leaves its claim pending. Gives the id. */
+export async function requestLink(app, caller, request) {
+  const { authCode, displayName, permitNumber, role } = request;
+  const outcome = await actAs(app.db, caller, async (trx, account) => {
+    const permit = await requirePermit(trx, permitNumber);
+    if (role === 'employee') {
+      const problem = await tryAuthCode(trx, app, account, permit, authCode);
+      if (problem) return { problem };
+    }
+    if (displayName) await renameAccount(trx, account.userId, displayName);
+    return role === 'employee'
+      ? linkEmployee(trx, account, permit)
+      : claimAsHolder(trx, app, account, permit);
+  });
+  if (outcome.problem) throw outcome.problem;
+  return outcome.id;
+}

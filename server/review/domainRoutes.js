@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { line } from '../../rules/fields.js';
+import { actAsReviewer } from '../accounts/guards.js';
+import {
+  domainSchema,
+  recordDomain,
+  withdrawDomain,
+} from '../permit-links/domains.js';
+
+const PATH = '/admin/holders/:permitHolderId/domain';
+
+const params = z.object({ permitHolderId: line('Give the holder’s id.') });
+const response = {
+  200: z.object({ permitHolderId: z.string(), domain: z.string() }),
+};
+
+export function addDomainRoutes(app) {
+  const { db, settings } = app;
+
+  app.put(PATH, {
+    schema: {
+      summary: 'Record the e-mail domain whose addresses act for a holder',
+      params,
+      body: z.object({ domain: domainSchema }),
+      response,
+    },
+    handler: ({ account, body: { domain }, params: { permitHolderId } }) =>
+      actAsReviewer(db, account, async (trx, reviewer) => {
+        await recordDomain(trx, reviewer, permitHolderId, domain);
+        return { domain, permitHolderId };
+      }),
+  });
+
+  app.delete(PATH, {
+    schema: {
+      summary: 'Withdraw a holder’s domain, and revoke the links that it made',
+      params,
+      response,
+    },
+    handler: ({ account, params: { permitHolderId } }) =>
+      actAsReviewer(db, account, async (trx, reviewer) => ({
+        domain: await withdrawDomain(trx, settings, reviewer, permitHolderId),
+        permitHolderId,
+      })),
+  });
+}

@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { useAgency } from '../support/agency.js';
+import { onEachDatabase } from '../support/databases.js';
+import { answered, newEmail } from '../support/people.js';
+
+const BLANK = { master_file_id: '' };
+
+onEachDatabase('links and the daily license file', ({ newApp }) => {
+  const agency = useAgency(newApp);
+  const refCodesSeenBy = async (who) =>
+    (await who.reports()).map(({ refCode }) => refCode);
+
+  async function approvedHolder(permit) {
+    const owner = await agency.claimant(permit);
+    answered(await agency.approve(owner.link), 200);
+    return owner;
+  }
+
+  it('revokes a permit’s links, code and letters when it has a new holder', async () => {
+    const seller = await agency.linkedHolder({}, {});
+    const { authCode, owner, permit, permits } = seller;
+    await owner.claim(permits[1]);
+    const employee = await agency.hire(seller);
+    const claimant = await agency.claimant(permit);
+    const letter = answered(await agency.issueLetter(claimant.link), 200);
+    const buyer = await agency.linkedHolder();
+
+    const { report } = await agency.licenses.change(permit, {
+      master_file_id: buyer.id,
+    });
+    assert.match(report, /3 .*links?/);
+    for (const who of [owner, employee, claimant]) {
+      assert.equal((await who.linkTo(permit)).state, 'revoked');
+      answered(await who.file(permit), 403);
+    }
+    answered(await claimant.confirm(permit, letter.code), 403);
+    assert.equal((await owner.claim(permit)).body.state, 'pending');
+    answered(await owner.file(permits[1]), 201);
+
+    assert.equal((await buyer.owner.claim(permit)).body.state, 'linked');
+    answered(await employee.join(permit, authCode), 403);
+  });
+
+  it('shows a new holder none of the old one’s reports, and the old one none of the new', async () => {
+    const seller = await agency.linkedHolder();
+    const { permit } = seller;
+    const old = answered(await seller.owner.file(permit), 201);
+    const buyer = await agency.linkedHolder();
+    await agency.licenses.change(permit, { master_file_id: buyer.id });
+    await buyer.owner.claim(permit);
+    const recent = answered(await buyer.owner.file(permit), 201);
+
+    assert.deepEqual(await refCodesSeenBy(buyer.owner), [recent.refCode]);
+    assert.deepEqual(await refCodesSeenBy(seller.owner), [old.refCode]);
+  });
+
+  it('keeps links through a blank holder id, and still sees a change after it', async () => {
+    const holder = await agency.linkedHolder();
+    const { id, owner, permit } = holder;
+    const employee = await agency.hire(holder);
+    for (const columns of [BLANK, { master_file_id: id }, BLANK]) {
+      await agency.licenses.change(permit, columns);
+      assert.equal((await owner.linkTo(permit)).authCode, holder.authCode);
+      answered(await employee.file(permit), 201);
+    }
+    assert.equal((await owner.reports()).length, 3);
+    await agency.licenses.change(permit, { master_file_id: '42' });
+    answered(await employee.file(permit), 403);
+  });
+
+  it('keeps links and reports when a blank holder id is filled in', async () => {
+    const { permit } = await agency.licenses.addHolder(BLANK);
+    const owner = await approvedHolder(permit);
+    const employee = await agency.hire({ owner, permit });
+    const { refCode } = answered(await employee.file(permit), 201);
+    const impostor = await agency.claimant(permit, newEmail('named.example'));
+    await agency.revoke(impostor.link);
+
+    await agency.licenses.change(permit, { master_file_id: '43' });
+    assert.deepEqual(await refCodesSeenBy(owner), [refCode]);
+    answered(await employee.file(permit), 201);
+    answered(await agency.recordDomain('43', 'named.example'), 200);
+    assert.equal((await impostor.claim(permit)).body.state, 'pending');
+
+    await agency.licenses.change(permit, { master_file_id: '44' });
+    answered(await owner.file(permit), 403);
+  });
+
+  it('does not take two blank holder ids for one holder', async () => {
+    const { permits } = await agency.licenses.addHolder(BLANK, BLANK);
+    const owner = await approvedHolder(permits[0]);
+    assert.equal((await owner.claim(permits[1])).body.state, 'pending');
+  });
+
+  it('keeps links through a rename, and through a day out of the file', async () => {
+    const { owner, permit } = await agency.linkedHolder();
+    answered(await owner.file(permit), 201);
+    await agency.licenses.change(permit, {
+      address: '9 Elm St',
+      trade_name: 'Gray Heron',
+    });
+    answered(await owner.file(permit), 201);
+    const names = (await owner.reports()).map(({ tradeName }) => tradeName);
+    assert.deepEqual(names, ['Gray Heron', 'Blue Heron Bar']);
+
+    await agency.licenses.drop(permit);
+    assert.equal((await owner.linkTo(permit)).state, 'linked');
+    answered(await owner.file(permit), 409, 'permit_not_active');
+  });
+});
