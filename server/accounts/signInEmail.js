@@ -11,6 +11,6 @@ export const signInEmail = (code, longCode) => ({
     {
       paragraph: `If the app says that there were too many wrong tries, enter this long code instead: ${longCode.match(/.{5}/g).join('-')}`,
     },
-    { paragraph: 'If you did not ask to sign in, you need do nothing.' },
+    { paragraph: 'If you did not ask to sign in, you can ignore this e-mail.' },
   ],
 });

@@ -14,7 +14,7 @@ const section = (title, facts) => ({
 const statement = (sender, received) =>
   sender.trial
     ? `This trial server received the report below on ${received}. Outside a trial, this e-mail would be the authorized incident report. This one is not, and it meets no deadline: send a real breach of peace to ${sender.breachChannel}. ${BREACH_DEADLINE}`
-    : `${sender.name} received the report below on ${received}. This is the authorized incident report under its administrative rules (16 TAC §35.1). Keep this e-mail as proof that you reported.`;
+    : `Received by ${sender.name} on ${received}. This is the authorized incident report under the regulator’s administrative rules (16 TAC §35.1). Keep this e-mail as proof that you reported.`;
 
 /** The filer's proof. Their own free text comes last, set off as a quotation. */
 export function confirmationEmail(sender, report, permit) {

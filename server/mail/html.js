@@ -2,16 +2,16 @@ import escape from 'escape-html';
 
 // Mail readers drop style sheets, so every style is inline.
 const STYLES = {
-  body: 'margin:0;padding:12px;background:#eef1f2;color:#22292b;font:16px/1.45 Helvetica,Arial,sans-serif',
+  body: 'margin:0;padding:12px;background:#eef1f2;color:#22292b;font:15px/1.4 Helvetica,Arial,sans-serif',
   code: 'font:bold 28px/1.3 Menlo,Consolas,monospace;letter-spacing:3px',
-  codeBox: 'margin:0 0 16px;padding:12px 16px;background:#e8f3f5',
-  content: 'padding:20px 20px 8px;overflow-wrap:anywhere;word-wrap:break-word',
+  codeBox: 'margin:0 0 16px;padding:8px 16px;background:#e8f3f5',
+  content: 'padding:16px 20px 1px;overflow-wrap:anywhere;word-wrap:break-word',
   header:
-    'padding:18px 20px;border-top:6px solid #1e717e;border-bottom:1px solid #d5dcde',
+    'padding:14px 20px;border-top:6px solid #1e717e;border-bottom:1px solid #d5dcde',
   heading: 'margin:2px 0 0;font-size:22px;line-height:1.25',
   label: 'color:#505c60;font-size:14px',
   labelCell:
-    'width:36%;padding:7px 12px 6px 0;border-top:1px solid #d5dcde;text-align:left;vertical-align:top;font-weight:normal',
+    'width:36%;padding:5px 12px 4px 0;border-top:1px solid #d5dcde;text-align:left;vertical-align:top;font-weight:normal',
   page: 'max-width:640px;margin:0 auto;background:#ffffff',
   paragraph: 'margin:0 0 16px',
   quotation:
@@ -20,7 +20,7 @@ const STYLES = {
   table:
     'width:100%;margin:0 0 16px;border-collapse:collapse;table-layout:fixed',
   title: 'margin:0 0 6px;color:#1e717e;font-size:16px',
-  valueCell: 'padding:6px 0;border-top:1px solid #d5dcde;vertical-align:top',
+  valueCell: 'padding:4px 0;border-top:1px solid #d5dcde;vertical-align:top',
   warning:
     'margin:0 0 16px;padding:12px 16px;background:#fff3d6;border-left:4px solid #b97a00;font-weight:bold',
 };

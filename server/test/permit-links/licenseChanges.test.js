@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
-import { answered, newEmail } from '../support/people.js';
+import { answered, atOnce, newEmail } from '../support/people.js';
 
 const BLANK = { master_file_id: '' };
 
@@ -40,6 +40,24 @@ onEachDatabase('links and the daily license file', ({ newApp }) => {
 
     assert.equal((await buyer.owner.claim(permit)).body.state, 'linked');
     answered(await employee.join(permit, authCode), 403);
+  });
+
+  it('leaves no link of the old holder that was made while the import ran', async () => {
+    const { domain, permit } = await agency.linkedHolder();
+    let isImporting = true;
+    const claims = atOnce(6, async () => {
+      while (isImporting) {
+        answered(
+          await (await agency.signIn(newEmail(domain))).claim(permit),
+          200,
+        );
+      }
+    });
+    await agency.licenses.change(permit, { master_file_id: '41' });
+    isImporting = false;
+    await claims;
+    const path = `/admin/permit-links?state=linked&permitNumber=${permit}`;
+    assert.equal(answered(await agency.reviewer.get(path), 200).total, 0);
   });
 
   it('shows a new holder none of the old one’s reports, and the old one none of the new', async () => {

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { sql } from 'kysely';
+import { eventually } from '../../../test/support/eventually.js';
+import Courier from '../../mail/courier.js';
+import { enqueue, hold, HOLD_MS, requeue } from '../../mail/outbox.js';
+import { onEachDatabase } from '../support/databases.js';
+
+const MESSAGE = {
+  html: '',
+  recipient: 'a@people.example',
+  subject: '',
+  text: '',
+};
+
+onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
+  /** Each send waits until the test calls its entry in `sends` with the outcome. */
+  async function startSending(t, columns) {
+    const { db } = await newDatabase();
+    const id = await enqueue(db, MESSAGE, { keep: true });
+    if (columns) await db.updateTable('outbox').set(columns).execute();
+    const [errors, sends] = [[], []];
+    const courier = new Courier({
+      db,
+      log: { error: ({ err }) => errors.push(err) },
+      send: () => new Promise((resolve) => sends.push(resolve)),
+    });
+    courier.start();
+    t.after(() => courier.stop());
+    await eventually(() => sends.length > 0);
+    const row = () => db.selectFrom('outbox').selectAll().executeTakeFirst();
+    const untilSent = () =>
+      eventually(async () => (await row()).state === 'sent');
+    return { courier, db, errors, id, row, sends, untilSent };
+  }
+
+  it('keeps other nodes off the message for as long as the send takes', async (t) => {
+    t.mock.timers.enable({ apis: ['Date', 'setInterval'], now: Date.now() });
+    const { db, id, row, sends } = await startSending(t);
+    for (let step = 0; step < 6; step += 1) {
+      const { heldUntil } = await row();
+      t.mock.timers.tick(HOLD_MS / 2);
+      await eventually(async () => (await row()).heldUntil > heldUntil);
+      assert.equal(await hold(db, id), undefined);
+    }
+    sends[0](true);
+  });
+
+  it('does not send again what it could not record at once', async (t) => {
+    const { db, errors, sends, untilSent } = await startSending(t);
+    await sql`alter table outbox rename to away`.execute(db);
+    sends[0](true);
+    await eventually(() => errors.length > 0);
+    await sql`alter table away rename to outbox`.execute(db);
+    await untilSent();
+    assert.equal(sends.length, 1);
+  });
+
+  it('honors a resend that comes during the last failing try', async (t) => {
+    const { db, id, sends, untilSent } = await startSending(t, { failures: 5 });
+    await requeue(db, id);
+    sends[0](false);
+    (await eventually(() => sends[1]))(true);
+    await untilSent();
+  });
+
+  it('records the send before it stops', async (t) => {
+    const { courier, row, sends } = await startSending(t);
+    const stopped = courier.stop();
+    sends[0](true);
+    await stopped;
+    assert.equal((await row()).state, 'sent');
+  });
+});

@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import OperatorError from '../../OperatorError.js';
+import {
+  addReviewer,
+  removeReviewer,
+  reviewerWarnings,
+} from '../../review/reviewers.js';
+import { useAgency } from '../support/agency.js';
+import { onEachDatabase } from '../support/databases.js';
+import { answered, newEmail, signInByMail } from '../support/people.js';
+
+onEachDatabase('reviewers', ({ newApp, newDatabase }) => {
+  const agency = useAgency(newApp);
+  const read = async (path) =>
+    answered(await agency.reviewer.get(`/admin${path}`), 200);
+  const trailOf = async (id) =>
+    (await read(`/audit?subjectId=${id}`)).items.map(({ action, actor }) => [
+      actor,
+      action,
+    ]);
+
+  it('sign in like anyone, and lose the role on the request after their removal', async () => {
+    const email = newEmail();
+    await addReviewer(agency.db, ` ${email.toUpperCase()} `);
+    const reviewer = await signInByMail(agency.url, agency.mail, email);
+    assert.equal(answered(await reviewer.get('/account'), 200).reviewer, true);
+    answered(await reviewer.get('/admin/complaints'), 200);
+
+    await removeReviewer(agency.db, email);
+    answered(await reviewer.get('/admin/complaints'), 403, 'reviewer_required');
+    assert.deepEqual(await trailOf(email), [
+      ['operator', 'reviewer_added'],
+      ['operator', 'reviewer_removed'],
+    ]);
+  });
+
+  it('tell the operator of a mistake, and when there is none of them', async () => {
+    const { db } = await newDatabase();
+    await assert.rejects(addReviewer(db, 'nobody'), OperatorError);
+    await assert.rejects(removeReviewer(db, newEmail()), /is not a reviewer/);
+    assert.match((await reviewerWarnings(db))[0], /no reviewer/);
+    await addReviewer(db, newEmail());
+    assert.deepEqual(await reviewerWarnings(db), []);
+  });
+
+  it('list the pending claims, oldest first, with what is needed to judge them', async () => {
+    const holder = await agency.linkedHolder({ legacy_clp: 'MB55' });
+    const claimants = [
+      await agency.claimant(holder.permit),
+      await agency.claimant(holder.permit),
+    ];
+    const { items, total } = await read(
+      '/permit-links?state=pending&permitNumber=mb-55',
+    );
+    assert.equal(total, 2);
+    assert.deepEqual(
+      items.map(({ email }) => email),
+      claimants.map(({ email }) => email),
+    );
+    assert.equal(items[0].permitHolderId, holder.id);
+    assert.match(items[0].mailingAddress, /PO Box 77/);
+
+    const all = await read(`/permit-links?permitHolderId=${holder.id}`);
+    assert.equal(all.total, 3);
+    assert.doesNotMatch(JSON.stringify(all), /authCode|Hash/);
+  });
+
+  it('leave a record of each domain, letter, approval and revocation', async () => {
+    const { id, permit } = await agency.linkedHolder();
+    const { link } = await agency.claimant(permit);
+    const { code } = answered(await agency.issueLetter(link), 200);
+    for (const act of ['approve', 'approve', 'revoke', 'revoke'])
+      answered(await agency[act](link), 200);
+
+    const byReviewer = (action) => [agency.reviewer.email, action];
+    assert.deepEqual(await trailOf(id), [byReviewer('domain_recorded')]);
+    assert.deepEqual(
+      await trailOf(link.id),
+      ['letter_issued', 'holder_linked', 'link_revoked'].map(byReviewer),
+    );
+    assert.ok(!JSON.stringify(await agency.rows('auditRecord')).includes(code));
+  });
+});
