@@ -3,13 +3,11 @@ import { pointsNear } from './streets.js';
 
 // A block has 100 numbers and is 100 to 200 m long.
 const NEIGHBOR_REACH = 40;
+const OTHER_SIDE_PENALTY = 10;
 // Points of one address that lie further apart than this are different places.
 const SAME_PLACE_KM = 0.3;
-// How far from the center of its ZIP or city an address can be believed.
-const MAX_KM = { city: 45, none: Infinity, zip: 45 };
-const MAX_KM_OUTSIDE_ZIP = 12;
 
-const sameStreet = (a, b) =>
+const spelledAlike = (a, b) =>
   a.direction === b.direction && a.suffix === b.suffix;
 
 // "Main" may be "N Main St", but "S Main St" and "Main Ave" are other streets.
@@ -17,20 +15,36 @@ const couldBeSame = (a, b) =>
   (a.direction.includes(b.direction) || b.direction.includes(a.direction)) &&
   (a.suffix === b.suffix || !a.suffix || !b.suffix);
 
-/** The streets to look in, the surest first, each with how far off it may be. */
-function areasToTry({ city, zip }, center, streets) {
-  const precision = center.locationPrecision;
-  const inZip = (street) => zip !== '' && street.zip === zip;
-  const inCity = (street) =>
-    city !== '' && (street.city || zipArea(street.zip)?.city) === city;
-  const unlabeled = (street) => !street.zip && !street.city;
-  const nearby = precision === 'zip' ? MAX_KM_OUTSIDE_ZIP : MAX_KM[precision];
-  return [
-    [streets.filter(inZip), MAX_KM[precision]],
-    [streets.filter((street) => !inZip(street) && inCity(street)), nearby],
-    [precision === 'none' ? [] : streets.filter(unlabeled), MAX_KM_OUTSIDE_ZIP],
-  ];
-}
+const inCity = (street, { city }) =>
+  city !== '' && (street.city === city || zipArea(street.zip)?.city === city);
+
+// Where to look, the surest first. `maxKm` is how far from the center of the
+// address's ZIP or city a point can be believed.
+const AREAS = [
+  {
+    has: (street, { zip }) => zip !== '' && street.zip === zip,
+    maxKm: 80,
+    reach: NEIGHBOR_REACH,
+  },
+  {
+    has: (street, address) =>
+      !(street.zip && address.zip) && inCity(street, address),
+    maxKm: 45,
+    reach: NEIGHBOR_REACH,
+  },
+  {
+    has: (street, { spot }) => !street.zip && !street.city && spot.lat !== null,
+    maxKm: 10,
+    reach: NEIGHBOR_REACH,
+  },
+  // One of the two files has a neighboring ZIP.
+  {
+    has: (street, address) =>
+      address.spot.lat !== null && inCity(street, address),
+    maxKm: 6,
+    reach: 0,
+  },
+];
 
 /** The point that all of the newest upload's agree on, or null if in doubt. */
 function agreed(points) {
@@ -43,43 +57,44 @@ function agreed(points) {
   return points.some(differs) ? null : newest;
 }
 
-/** The nearest numbers, favoring the same side of the street. */
+/** The points of the nearest number, favoring the same side of the street. */
 function closest(points, wanted) {
   const gap = ({ number }) =>
-    Math.abs(number - wanted) + (number % 2 === wanted % 2 ? 0 : 10);
+    Math.abs(number - wanted) +
+    ((number - wanted) % 2 ? OTHER_SIDE_PENALTY : 0);
   const { number } = points.reduce((a, b) => (gap(b) < gap(a) ? b : a));
   return points.filter((point) => point.number === number);
 }
 
+/** A point, null if in doubt, or undefined if these streets have none. */
+function matchIn(streets, address, { maxKm, reach }) {
+  const { number, spot } = address;
+  const points = streets
+    .flatMap((street) => pointsNear(street, number, reach))
+    .filter((point) => spot.lat === null || kmBetween(point, spot) < maxKm);
+  const alike = points.filter(({ street }) => spelledAlike(street, address));
+  const exact = [alike, points]
+    .map((some) => some.filter((point) => point.number === number))
+    .find((some) => some.length > 0);
+  if (exact) return agreed(exact);
+  if (alike.length > 0) return agreed(closest(alike, number));
+  if (points.length === 0) return undefined;
+  const oneStreet = streets.every((street) => spelledAlike(street, streets[0]));
+  return oneStreet ? agreed(closest(points, number)) : null;
+}
+
 /**
- * The point for a normalized address with its `city` key and `zip`, among the
- * stored streets of its name. `center` is its approximate position. A doubtful
- * match gives nothing.
+ * The point of a normalized address, among the stored streets of its name. The
+ * address also has a `city` key, a `zip`, and its approximate position as
+ * `spot`. A doubtful match gives null.
  */
-export function matchAddress(address, center, streets) {
-  const candidates = streets.filter((street) => couldBeSame(street, address));
-  const areas = areasToTry(address, center, candidates).map(([found, maxKm]) =>
-    found
-      .flatMap((street) => pointsNear(street, address.number, NEIGHBOR_REACH))
-      .filter(
-        (point) => maxKm === Infinity || kmBetween(point, center) < maxKm,
-      ),
-  );
-  const preferSpelledAlike = (points) => {
-    const alike = points.filter(({ street }) => sameStreet(street, address));
-    return alike.length > 0 ? alike : points;
-  };
-  for (const points of areas) {
-    const exact = preferSpelledAlike(points).filter(
-      ({ number }) => number === address.number,
+export function matchAddress(address, streets) {
+  for (const area of AREAS) {
+    const there = streets.filter(
+      (street) => area.has(street, address) && couldBeSame(street, address),
     );
-    if (exact.length > 0) return agreed(exact);
+    const point = matchIn(there, address, area);
+    if (point !== undefined) return point;
   }
-  const near = preferSpelledAlike(areas.find((found) => found.length) ?? []);
-  const oneStreet = near.every(({ street }) =>
-    couldBeSame(street, near[0].street),
-  );
-  return near.length > 0 && oneStreet
-    ? agreed(closest(near, address.number))
-    : null;
+  return null;
 }

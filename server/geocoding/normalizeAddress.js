@@ -1,33 +1,37 @@
 // The one address normalizer: for the license file, address points and what
 // reporters type.
+import { asNamedStreet, asRoute } from './streetForms.js';
 import {
   DIRECTIONS,
   NAME_WORDS,
   NICKNAMES,
-  ROUTE_SYSTEMS,
   SUFFIXES,
   UNIT_WORDS,
 } from './streetWords.js';
 import { wordsOf } from './words.js';
 
-// "1200", "1200B", "1200-B", "1200 1/2", "1200-1204", "1200 & 1204".
-const HOUSE_NUMBER =
-  /^\s*(\d{1,6})(?:\s+1\/2|\s*(?:[-&/,]|and)\s*\d+(?![a-z\d])|-?[a-df-mo-rt-vx-z](?![a-z])|-[nsew](?![a-z]))*(?:[\s,.-]+|$|(?=[nsew]\b))/i;
-const ROUTE_RUN_TOGETHER = /^(IH?|US|SH|TX|FM|RM|RR|CR|HWY|LOOP)(\d+[NSEW]?)$/;
-const ROUTE_NUMBER = /^(\d{1,4})([NSEW]?)$/;
-
-const isDirection = (word) => DIRECTIONS.has(word);
-const joinDirections = (words) => [...new Set(words)].sort().join('');
+const HALF = String.raw`\s+1/2|\s*½|\.5`;
+const RANGE = String.raw`\s*(?:[-&/,]|and|to|thru)\s*\d+(?![a-z\d])`;
+// N, S, E and W with no hyphen are the street's direction.
+const LETTER = String.raw`(?:-[a-z]|[a-df-mo-rt-vx-z])(?![a-z])`;
+const HOUSE_NUMBER = new RegExp(
+  String.raw`^\s*(\d{1,6})(?:${HALF}|${RANGE}|${LETTER}){0,9}(?:[\s,.-]+|$|(?=[nsew]\b|[a-z]{3}))`,
+  'i',
+);
+const ROUTE_RUN_TOGETHER = /^(IH?|US|SH|TX|FM|RM|RR|CR|HWY|LOOP)(\d+[A-Z]?)$/;
 
 function standardWords(text) {
-  const words = wordsOf(text.replace(/[#(]/g, ' UNIT '))
+  const marked = text
+    .replace(/^([ns])\.? ?([ew])\b\.?(?= \w)/i, '$1$2')
+    .replace(/(?<=\w{2}\.?),|[#(]|\bno\.? ?(?=\d+$)/gi, ' UNIT ');
+  const words = wordsOf(marked)
     .flatMap((word) => ROUTE_RUN_TOGETHER.exec(word)?.slice(1) ?? word)
     .map(
       (word) =>
         DIRECTIONS.get(word) ??
         SUFFIXES.get(word) ??
         NAME_WORDS.get(word) ??
-        word.replace(/^(\d+)(?:ST|ND|RD|TH)$/, '$1'),
+        word.replace(/^0*(\d+)(?:ST|ND|RD|TH)$/, '$1'),
     );
   return NICKNAMES.reduce(
     (line, [pattern, name]) => line.replace(pattern, name),
@@ -35,59 +39,15 @@ function standardWords(text) {
   ).split(' ');
 }
 
-// In "Golden Gate Dr" and "Terminal Rd" the word is part of the street's name.
-const startsUnit = (word, at, words) =>
-  at > 0 &&
-  UNIT_WORDS.has(word) &&
-  (words.slice(1, at).some((before) => SUFFIXES.has(before)) ||
-    !words.slice(at + 1, at + 3).some((after) => SUFFIXES.has(after)));
-
-function asRoute(words) {
-  const at = words.findIndex((word) => ROUTE_NUMBER.test(word));
-  if (at < 1) return undefined;
-  for (const start of isDirection(words[0]) ? [1, 0] : [0]) {
-    const before = words.slice(start, at).join(' ');
-    const system = ROUTE_SYSTEMS.find(([pattern]) => pattern.test(before))?.[1];
-    if (system === undefined) continue;
-    const [, number, branch] = ROUTE_NUMBER.exec(words[at]);
-    const after = words.slice(at + 1);
-    const directions = [...words.slice(0, start), branch, ...after];
-    return {
-      direction: joinDirections(directions.filter(isDirection)),
-      name: `#${Number(number)}${after.includes('BUS') ? 'BUS' : ''}`,
-      rest: after.filter((word) => /\d/.test(word)),
-      suffix: system,
-    };
-  }
-  return undefined;
-}
-
-// A unit may follow the suffix with no word to announce it: "Elm St B-12".
-const isBareUnit = (word) =>
-  /\d/.test(word) || (word.length === 1 && !isDirection(word));
-
-function asNamedStreet(all) {
-  const first = isDirection(all[0]) && all.length > 2 ? 1 : 0;
-  const last = all.findLastIndex((word) => SUFFIXES.has(word));
-  const cut = all.findIndex(
-    (word, at) => last > first && at > last && isBareUnit(word),
+// In "Golden Gate Dr" and "W RM 620" the word is part of the street's name.
+function startsUnit(word, at, words) {
+  if (at === 0 || !UNIT_WORDS.has(word)) return false;
+  if (word === 'UNIT') return true;
+  const hasSuffix = (some) => some.some((one) => SUFFIXES.has(one));
+  if (at === 1 && DIRECTIONS.has(words[0])) return false;
+  return (
+    hasSuffix(words.slice(1, at)) || !hasSuffix(words.slice(at + 1, at + 3))
   );
-  const words = cut < 0 ? [...all] : all.slice(0, cut);
-  const directions = [];
-  // "Avenue N" is a name, like "Avenue K".
-  const lettered = words.length === 2 && words[0] === 'AVE';
-  if (words.length > 1 && isDirection(words.at(-1)) && !lettered) {
-    directions.push(words.pop());
-  }
-  const suffix =
-    words.length > 1 && SUFFIXES.has(words.at(-1)) ? words.pop() : '';
-  if (words.length > 1 && isDirection(words[0])) directions.push(words.shift());
-  return {
-    direction: joinDirections(directions),
-    name: words.join(''),
-    rest: cut < 0 ? [] : all.slice(cut),
-    suffix,
-  };
 }
 
 /**
@@ -96,7 +56,7 @@ function asNamedStreet(all) {
  * system (IH, US, FM) as the suffix.
  */
 export function normalizeStreet(text) {
-  const words = standardWords(text.replace(',', ' UNIT '));
+  const words = standardWords(text);
   const unitAt = words.findIndex(startsUnit);
   const street = unitAt < 0 ? words : words.slice(0, unitAt);
   const { direction, name, rest, suffix } =
@@ -107,8 +67,7 @@ export function normalizeStreet(text) {
   return { direction, name, suffix, unit };
 }
 
-/** The street of an address line, and its `number` (null if it has none). */
-export function normalizeAddress(line) {
+function afterHouseNumber(line) {
   const [written = '', number] = HOUSE_NUMBER.exec(line) ?? [];
   const address = normalizeStreet(line.slice(written.length));
   address.number = number ? Number(number) : null;
@@ -116,4 +75,13 @@ export function normalizeAddress(line) {
   address.unit =
     written.replace(/^\s*\d+|\W/g, '').toUpperCase() + address.unit;
   return address;
+}
+
+/** The street of an address line, and its `number` (null if it has none). */
+export function normalizeAddress(line) {
+  const address = afterHouseNumber(line);
+  if (address.number !== null || address.name.startsWith('#')) return address;
+  // A building's name may come first: "Arts Center 300 N 5th St".
+  const later = afterHouseNumber(/ \d{2,6} [a-z].*/i.exec(line)?.[0] ?? '');
+  return later.suffix ? later : address;
 }

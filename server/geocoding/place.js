@@ -26,7 +26,7 @@ async function placeOnStreets(db, spots, keyOf, ownUpload) {
     const stored = groupBy(await streetsNamed(db, names, ownUpload), byName);
     for (const [name, streets] of stored) {
       for (const address of wanted.get(name)) {
-        const point = matchAddress(address, address.spot, streets);
+        const point = matchAddress(address, streets);
         if (!point) continue;
         const { lat, lon } = point;
         Object.assign(address.spot, { lat, lon, locationPrecision: 'address' });
