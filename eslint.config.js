@@ -79,6 +79,11 @@ export default [
     },
   },
   {
+    // Babel writes the build settings in.
+    files: ['app/src/config.js'],
+    languageOptions: { globals: { process: 'readonly' } },
+  },
+  {
     files: ['**/*.web.js', 'app/web/**'],
     languageOptions: { globals: globals.browser },
   },
