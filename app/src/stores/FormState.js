@@ -1,0 +1,79 @@
+import {
+  makeAutoObservable,
+  observableRef,
+  observableShallow,
+  runInAction,
+} from 'mobx';
+
+/** A form's values, errors and submitting state. */
+export default class FormState {
+  errors = {};
+  /** Why the last submit failed, when no field is to blame. */
+  failure = null;
+  /** Counts refused submits, so that the view can show the first error each time. */
+  refusals = 0;
+  submitting = false;
+  values;
+  #options;
+
+  /**
+   * - `initial()` gives the values of an empty form.
+   * - `check(values)` is a rule from rules/, and gives `{ value }` or `{ fields }`.
+   * - `send(value)` does the work.
+   * - `fieldByCode` puts a server's refusal beside a field.
+   * - `onChange()` follows each edit.
+   */
+  constructor(options) {
+    this.#options = options;
+    this.values = options.initial();
+    makeAutoObservable(
+      this,
+      { failure: observableRef, values: observableShallow },
+      { autoBind: true },
+    );
+  }
+
+  set(changes) {
+    Object.assign(this.values, changes);
+    const shown = Object.keys(this.errors);
+    if (shown.length > 0) {
+      const { fields = {} } = this.#options.check(this.values);
+      for (const name of shown) {
+        if (fields[name]) this.errors[name] = fields[name];
+        else delete this.errors[name];
+      }
+    }
+    this.#options.onChange?.();
+  }
+
+  reset(values) {
+    Object.assign(this.values, this.#options.initial(), values);
+    this.errors = {};
+    this.failure = null;
+  }
+
+  refuse(errors, failure = null) {
+    Object.assign(this, { errors, failure });
+    this.refusals += 1;
+  }
+
+  /** Resolves to what `send` gave, or to undefined if it was refused. */
+  async submit() {
+    if (this.submitting) return undefined;
+    const { check, fieldByCode, send } = this.#options;
+    const { fields, value } = check(this.values);
+    if (fields) return this.refuse(fields);
+
+    Object.assign(this, { errors: {}, failure: null, submitting: true });
+    try {
+      return await send(value);
+    } catch (error) {
+      const field = fieldByCode?.[error.code];
+      return field
+        ? this.refuse({ [field]: error.message })
+        : this.refuse(error.fields ?? {}, error);
+    } finally {
+      runInAction(() => (this.submitting = false));
+    }
+  }
+}

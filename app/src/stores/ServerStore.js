@@ -1,0 +1,49 @@
+import { makeAutoObservable } from 'mobx';
+import { DEFAULT_BREACH_CHANNEL } from '../../../rules/regulator.js';
+import { bestEffort } from './inOrder.js';
+import Loadable from './Loadable.js';
+
+const KEY = 'server';
+
+/** What the server last said of itself, and whether it answers now. */
+export default class ServerStore {
+  unreachable = false;
+  #health;
+  #storage;
+
+  constructor({ api, storage }) {
+    this.#storage = storage;
+    this.#health = new Loadable(async () => {
+      const { warnings, ...facts } = await api.health();
+      bestEffort(storage.set(KEY, facts));
+      return facts;
+    });
+    makeAutoObservable(this, {}, { autoBind: true });
+  }
+
+  /** Undefined until the server has answered once. */
+  get facts() {
+    return this.#health.value;
+  }
+
+  get checking() {
+    return this.#health.loading;
+  }
+
+  get breachChannel() {
+    return this.facts?.breachChannel ?? DEFAULT_BREACH_CHANNEL;
+  }
+
+  async restore() {
+    this.#health.replace(await this.#storage.get(KEY));
+  }
+
+  async check() {
+    await this.#health.load();
+    if (!this.checking) this.noteAnswer(!this.#health.error);
+  }
+
+  noteAnswer(answered) {
+    this.unreachable = !answered;
+  }
+}

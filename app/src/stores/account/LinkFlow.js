@@ -1,0 +1,68 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import {
+  checkPermitLink,
+  displayName,
+  permitLinkSchema,
+} from '../../../../rules/permitLinks.js';
+import { validate } from '../../../../rules/validate.js';
+import FormState from '../FormState.js';
+
+const numberSchema = permitLinkSchema.pick({ permitNumber: true });
+const namedLinkSchema = permitLinkSchema.extend({ displayName });
+
+/** The two steps of linking: find the permit, then say who you are to it. */
+export default class LinkFlow {
+  linkForm;
+  numberForm;
+  permit = null;
+
+  constructor({ account, api, onLink }) {
+    let knownName = account.displayName ?? '';
+    this.numberForm = new FormState({
+      check: (values) => validate(numberSchema, values),
+      fieldByCode: {
+        not_found: 'permitNumber',
+        permit_not_found: 'permitNumber',
+      },
+      initial: () => ({ permitNumber: '' }),
+      send: async ({ permitNumber }) => {
+        const permit = await api.permit(permitNumber);
+        runInAction(() => (this.permit = permit));
+      },
+    });
+    this.linkForm = new FormState({
+      check: ({ authCode, ...values }) =>
+        checkPermitLink(
+          {
+            ...values,
+            ...(values.role === 'employee' && { authCode }),
+            permitNumber: this.permit.number,
+          },
+          namedLinkSchema,
+        ),
+      fieldByCode: { wrong_auth_code: 'authCode' },
+      initial: () => ({
+        authCode: '',
+        displayName: knownName,
+        role: undefined,
+      }),
+      send: async (body) => {
+        const link = await api.link(body);
+        knownName = body.displayName;
+        runInAction(() => {
+          this.permit = null;
+          this.numberForm.reset();
+          this.linkForm.reset();
+          onLink(link);
+        });
+        return link;
+      },
+    });
+    makeAutoObservable(this, { permit: observableRef }, { autoBind: true });
+  }
+
+  changePermit() {
+    this.permit = null;
+    this.linkForm.reset({ ...this.linkForm.values });
+  }
+}

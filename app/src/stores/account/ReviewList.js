@@ -1,0 +1,28 @@
+import { makeAutoObservable } from 'mobx';
+import Pages from '../Pages.js';
+
+/** A reviewer's read-only list of one kind of report. */
+export default class ReviewList {
+  /** "complaints" or "breach-reports". */
+  kind = 'complaints';
+  pages;
+  status = undefined;
+
+  constructor(api) {
+    this.pages = new Pages((page) =>
+      api.reviewList(this.kind, { page, status: this.status }),
+    );
+    makeAutoObservable(this, {}, { autoBind: true });
+  }
+
+  chooseKind(kind) {
+    this.kind = kind;
+    this.chooseStatus(undefined);
+  }
+
+  chooseStatus(status) {
+    this.status = status;
+    this.pages.clear();
+    this.pages.load();
+  }
+}

@@ -1,0 +1,114 @@
+import { computedStruct, makeAutoObservable, reaction } from 'mobx';
+import { bestPermitStatus } from '../../../../rules/businesses.js';
+import Loadable from '../Loadable.js';
+import Pages from '../Pages.js';
+import NearMe from './NearMe.js';
+import TypedText from './TypedText.js';
+
+const asPin = (business) => ({
+  ...business,
+  status: bestPermitStatus(business.permits),
+});
+
+/** One search: what is asked, its rows and its pins. */
+export default class SearchStore {
+  nearMe;
+  /** The text for which the user chose names over the city of that name. */
+  namesOnlyFor = null;
+  pinsReply;
+  results;
+  showsMap = false;
+  text = new TypedText();
+  type = undefined;
+  #api;
+  #cache;
+
+  constructor({ api, cache, currentPosition }) {
+    this.#api = api;
+    this.#cache = cache;
+    this.nearMe = new NearMe(currentPosition);
+    this.pinsReply = new Loadable((signal) => api.pins(this.query, signal));
+    this.results = new Pages((page, signal) => this.#fetchPage(page, signal));
+    makeAutoObservable(this, { query: computedStruct }, { autoBind: true });
+
+    reaction(
+      () => this.query,
+      (query) => (query ? this.results.load() : this.results.clear()),
+    );
+    reaction(
+      () => this.showsMap && this.query,
+      (query) => (query ? this.pinsReply.load() : this.pinsReply.replace()),
+    );
+  }
+
+  /** Null while there is nothing to search for. */
+  get query() {
+    const q = this.text.term;
+    const match = q === this.namesOnlyFor ? 'name' : undefined;
+    const query = { match, q, type: this.type, ...this.nearMe.filter };
+    return Object.values(query).some((value) => value != null) ? query : null;
+  }
+
+  /** True if the text was taken as a city's name. */
+  get listsCity() {
+    const { head, loading } = this.results;
+    return Boolean(
+      head?.matchedCity && !head.savedQuery && !loading && this.text.term,
+    );
+  }
+
+  /** With no answer from the server, the map shows the rows at hand. */
+  get pins() {
+    const { error, value } = this.pinsReply;
+    return value && !error
+      ? value.items
+      : this.results.items.filter(({ lat }) => lat != null).map(asPin);
+  }
+
+  /** A search that failed or found nothing explains itself in the list. */
+  get hasMapToShow() {
+    const { error, head } = this.results;
+    return this.showsMap && !error && head?.total !== 0;
+  }
+
+  get mapCenter() {
+    return (!this.pinsReply.error && this.pinsReply.value?.center) || undefined;
+  }
+
+  chooseType(type) {
+    this.type = type === this.type ? undefined : type;
+  }
+
+  searchNames() {
+    this.namesOnlyFor = this.text.term;
+  }
+
+  showMap(showsMap) {
+    this.showsMap = showsMap;
+  }
+
+  retry() {
+    this.results.load();
+    if (this.showsMap) this.pinsReply.load();
+  }
+
+  async #fetchPage(page, signal) {
+    const query = { ...this.query, page };
+    try {
+      return await this.#cache.through(query, () =>
+        this.#api.search(query, signal),
+      );
+    } catch (error) {
+      const last =
+        page === 1 &&
+        !error.refused &&
+        (await this.#cache.newest(
+          ({ answer, question }) => question.page === 1 && answer.total > 0,
+        ));
+      if (!last) throw error;
+      // `savedQuery` tells the screen that these rows answer another search.
+      const { answer, question, savedAt } = last;
+      return { ...answer, ended: true, savedAt, savedQuery: question };
+    }
+  }
+}
