@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import Copy from './Copy.js';
+import Glyph from './Glyph.js';
+import Tappable from './Tappable.js';
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});
+
+export default function GlyphButton({
+  color,
+  icon,
+  label,
+  labeled,
+  onPress,
+  style,
+}) {
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, style]}
+    >
+      <Glyph color={color} name={icon} />
+      {labeled && (
+        <Copy kind="caption" maxFontSizeMultiplier={1.3} style={{ color }}>
+          {label}
+        </Copy>
+      )}
+    </Tappable>
+  );
+}

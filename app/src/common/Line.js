@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+const styles = StyleSheet.create({
+  line: {
+    alignItems: 'center',
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 4,
+  },
+  spread: { justifyContent: 'space-between' },
+});
+
+/** Things side by side, which wrap when there is no room. */
+export default function Line({ children, spread, style }) {
+  return (
+    <View style={[styles.line, spread && styles.spread, style]}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import ActionButton from './ActionButton.js';
+import Outcome from './Outcome.js';
+
+export default function LoadFailure({ error, onRetry, title }) {
+  const [fieldMessage] = Object.values(error.fields ?? {});
+  return (
+    <Outcome
+      icon={error.code ? 'error-outline' : 'cloud-off'}
+      text={fieldMessage ?? error.message}
+      title={title}
+      tone="bad"
+    >
+      <ActionButton icon="refresh" onPress={onRetry} title="Try again" />
+    </Outcome>
+  );
+}

@@ -1,0 +1,29 @@
+import { ListItem } from '@rneui/themed';
+import { StyleSheet, View } from 'react-native';
+import { PALETTE, RULED, SIZE } from '../theme.js';
+import Copy from './Copy.js';
+import Glyph from './Glyph.js';
+import Tappable from './Tappable.js';
+
+const styles = StyleSheet.create({
+  row: { ...RULED, minHeight: 56, padding: SIZE.gutter },
+  words: { flex: 1 },
+});
+
+/** A row of a menu. `leadsOn` says that it opens another screen. */
+export default function MenuRow({ detail, icon, leadsOn, onPress, title }) {
+  return (
+    <ListItem
+      Component={onPress ? Tappable : View}
+      containerStyle={styles.row}
+      onPress={onPress}
+    >
+      <Glyph name={icon} />
+      <View style={styles.words}>
+        <Copy kind={onPress ? 'label' : 'body'}>{title}</Copy>
+        {detail ? <Copy kind="caption">{detail}</Copy> : null}
+      </View>
+      {leadsOn && <Glyph color={PALETTE.inkMuted} name="chevron-right" />}
+    </ListItem>
+  );
+}

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { SIZE, TONES } from '../theme.js';
+import ActionButton from './ActionButton.js';
+import Copy from './Copy.js';
+import Glyph from './Glyph.js';
+import useAnnouncement from './useAnnouncement.js';
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 6 },
+  notice: {
+    flexDirection: 'row',
+    gap: SIZE.gap,
+    paddingHorizontal: SIZE.gutter,
+    paddingVertical: SIZE.gap,
+  },
+  words: { flex: 1, gap: 2 },
+});
+
+/**
+ * A message that stays on screen. Errors and `live` ones are announced.
+ * `actions` are the props of its buttons.
+ */
+export default function Notice({
+  actions = [],
+  icon,
+  live,
+  text,
+  title,
+  tone = 'info',
+}) {
+  const { icon: toneIcon, ink, tint } = TONES[tone];
+  const shown = actions.filter(Boolean);
+  useAnnouncement(
+    (live || tone === 'bad') && [title, text].filter(Boolean).join('. '),
+  );
+
+  return (
+    <View style={[styles.notice, { backgroundColor: tint }]}>
+      <Glyph color={ink} name={icon ?? toneIcon} size={22} />
+      <View style={styles.words}>
+        {title && (
+          <Copy kind="label" style={{ color: ink }}>
+            {title}
+          </Copy>
+        )}
+        {text && (
+          <Copy kind="note" selectable>
+            {text}
+          </Copy>
+        )}
+        {shown.length > 0 && (
+          <View style={styles.actions}>
+            {shown.map((action) => (
+              <ActionButton key={action.title} look="outline" {...action} />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { observer } from 'mobx-react';
+import { useEffect, useRef } from 'react';
+import LoadFailure from './LoadFailure.js';
+import Notice from './Notice.js';
+import RowList from './RowList.js';
+import Spinner from './Spinner.js';
+
+const Footer = observer(function Footer({ pages }) {
+  if (pages.loadingMore) return <Spinner label="Loading more" />;
+  if (!pages.moreError) return null;
+  return (
+    <Notice
+      actions={[{ onPress: pages.loadMore, title: 'Try again' }]}
+      text={pages.moreError.message}
+      title="Could not load more"
+      tone="bad"
+    />
+  );
+});
+
+const Empty = observer(function Empty({ children, failureTitle, pages }) {
+  if (pages.loading) return <Spinner />;
+  if (!pages.error) return children;
+  return (
+    <LoadFailure
+      error={pages.error}
+      onRetry={pages.load}
+      title={failureTitle}
+    />
+  );
+});
+
+/** The rows of a `Pages` store, with its loading, empty and error states. */
+export default observer(function PagedRows({
+  empty,
+  failureTitle,
+  header,
+  pages,
+  renderItem,
+}) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ animated: false, offset: 0 });
+  }, [pages.head]);
+
+  return (
+    <RowList
+      empty={
+        <Empty failureTitle={failureTitle} pages={pages}>
+          {empty}
+        </Empty>
+      }
+      footer={<Footer pages={pages} />}
+      header={header}
+      items={pages.items}
+      onEndReached={pages.loadMore}
+      onEndReachedThreshold={1}
+      onRefresh={pages.load}
+      ref={list}
+      renderItem={renderItem}
+    />
+  );
+});

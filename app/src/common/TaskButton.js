@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import ActionButton from './ActionButton.js';
+import ErrorText from './ErrorText.js';
+import Question from './Question.js';
+
+/**
+ * A button that runs `task`, shows progress and keeps a failure on screen. Given
+ * a `question` (the props of a Question), it asks first.
+ */
+export default function TaskButton({ question, task, ...button }) {
+  const [state, setState] = useState({});
+
+  async function run() {
+    setState({ busy: true });
+    try {
+      await task();
+      setState({});
+    } catch (error) {
+      setState({ error });
+    }
+  }
+
+  return (
+    <View>
+      <ActionButton
+        busy={state.busy}
+        look="outline"
+        onPress={question ? () => setState({ asking: true }) : run}
+        {...button}
+      />
+      <ErrorText text={state.error?.message} />
+      {state.asking && (
+        <Question {...question} onNo={() => setState({})} onYes={run} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PALETTE, RAISED, SIZE } from '../theme.js';
+import Copy from './Copy.js';
+import useAnnouncement from './useAnnouncement.js';
+
+const SHOWN_MS = 4000;
+const ABOVE_SUBMIT_BAR = 88;
+
+const styles = StyleSheet.create({
+  text: { color: PALETTE.surface },
+  toast: {
+    ...RAISED,
+    alignSelf: 'center',
+    backgroundColor: PALETTE.ink,
+    borderRadius: SIZE.radius,
+    maxWidth: '90%',
+    paddingHorizontal: SIZE.gutter,
+    paddingVertical: SIZE.gap,
+    pointerEvents: 'none',
+    position: 'absolute',
+  },
+});
+
+/** A snack bar. `message` is `{ text }`, a new object each time. */
+export default function Toast({ message, onDone }) {
+  const { bottom } = useSafeAreaInsets();
+  useAnnouncement(message.text);
+  useEffect(() => {
+    const timer = setTimeout(onDone, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message, onDone]);
+
+  return (
+    <View style={[styles.toast, { bottom: bottom + ABOVE_SUBMIT_BAR }]}>
+      <Copy style={styles.text}>{message.text}</Copy>
+    </View>
+  );
+}

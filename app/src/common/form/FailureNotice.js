@@ -1,0 +1,17 @@
+import { observer } from 'mobx-react';
+import Notice from '../Notice.js';
+import { useForm } from './formContext.js';
+
+/** Why the last submit failed, with a retry if the server never refused it. */
+export default observer(function FailureNotice() {
+  const { form, submit } = useForm();
+  const { failure } = form;
+  if (!failure) return null;
+  return (
+    <Notice
+      actions={[!failure.refused && { onPress: submit, title: 'Try again' }]}
+      text={failure.message}
+      tone="bad"
+    />
+  );
+});

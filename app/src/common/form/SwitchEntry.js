@@ -1,0 +1,44 @@
+import { Switch } from '@rneui/themed';
+import { observer } from 'mobx-react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { PALETTE, SIZE } from '../../theme.js';
+import Copy from '../Copy.js';
+import FieldFrame from './FieldFrame.js';
+import { useForm } from './formContext.js';
+
+const styles = StyleSheet.create({
+  label: { flex: 1, paddingVertical: SIZE.gap },
+  row: { alignItems: 'center', flexDirection: 'row', gap: SIZE.gap },
+  switch: { height: 30 },
+});
+
+export default observer(function SwitchEntry({ hint, label, name }) {
+  const { form } = useForm();
+  const on = form.values[name];
+  const turn = (value) => form.set({ [name]: value });
+
+  return (
+    <FieldFrame hint={hint} name={name}>
+      <View style={styles.row}>
+        <Pressable
+          accessible={false}
+          onPress={() => turn(!on)}
+          style={styles.label}
+          tabIndex={-1}
+        >
+          <Copy kind="label">{label}</Copy>
+        </Pressable>
+        <Switch
+          aria-label={label}
+          color={PALETTE.teal}
+          onValueChange={turn}
+          style={styles.switch}
+          thumbColor={PALETTE.surface}
+          trackColor={{ false: PALETTE.outline, true: PALETTE.teal }}
+          value={on}
+          {...Platform.select({ web: { activeThumbColor: PALETTE.surface } })}
+        />
+      </View>
+    </FieldFrame>
+  );
+});
