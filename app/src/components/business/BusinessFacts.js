@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import Copy from '../../common/Copy.js';
+import Fact from '../../common/Fact.js';
+import Panel from '../../common/Panel.js';
+import MiniMap from '../map/MiniMap.js';
+import { fullAddress, joined } from '../wording.js';
+
+const APPROXIMATE = {
+  city: 'Approximate: the map shows the center of the city.',
+  zip: 'Approximate: the map shows the center of the ZIP code.',
+};
+
+export default function BusinessFacts({ business }) {
+  const { county, lat, locationPrecision, ownerName } = business;
+  const caveat = APPROXIMATE[locationPrecision];
+  return (
+    <View>
+      {lat != null && <MiniMap business={business} />}
+      <Panel>
+        {caveat && <Copy kind="caption">{caveat}</Copy>}
+        <Fact
+          label="Address"
+          value={
+            joined(
+              [fullAddress(business), county && `${county} County`],
+              '\n',
+            ) || 'None on file'
+          }
+        />
+        <Fact label="Owner" value={ownerName || 'None on file'} />
+      </Panel>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { observer } from 'mobx-react';
+import { useForm } from '../../common/form/formContext.js';
+import SwitchEntry from '../../common/form/SwitchEntry.js';
+import TextEntry, { EMAIL_KEYBOARD } from '../../common/form/TextEntry.js';
+
+const ANONYMOUS =
+  'Your name and account are not sent, but what you write or photograph can still show who you are.';
+const NAMED =
+  'Give your name, and an e-mail address or a phone number. Only reviewers see them.';
+
+export default observer(function ReporterStep() {
+  const { anonymous } = useForm().form.values;
+  return (
+    <>
+      <SwitchEntry
+        hint={anonymous ? ANONYMOUS : NAMED}
+        label="Report anonymously"
+        name="anonymous"
+      />
+      {!anonymous && (
+        <>
+          <TextEntry
+            autoCapitalize="words"
+            autoComplete="name"
+            label="Your name"
+            name="reporterName"
+            next="reporterEmail"
+          />
+          <TextEntry
+            {...EMAIL_KEYBOARD}
+            label="E-mail"
+            name="reporterEmail"
+            next="reporterPhone"
+          />
+          <TextEntry
+            autoComplete="tel"
+            inputMode="tel"
+            label="Phone"
+            name="reporterPhone"
+          />
+        </>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import Copy from '../../common/Copy.js';
+import Glyph from '../../common/Glyph.js';
+import Medallion from '../../common/Medallion.js';
+import Tappable from '../../common/Tappable.js';
+import { PALETTE, RAISED, SIZE } from '../../theme.js';
+
+const styles = StyleSheet.create({
+  tile: {
+    ...RAISED,
+    alignItems: 'center',
+    backgroundColor: PALETTE.surface,
+    borderRadius: SIZE.radius,
+    flexDirection: 'row',
+    gap: SIZE.gap,
+    marginHorizontal: SIZE.gap,
+    paddingHorizontal: SIZE.gap,
+    paddingVertical: 20,
+  },
+  words: { flex: 1, gap: 2 },
+});
+
+export default function Tile({ detail, icon, onPress, title, tone }) {
+  return (
+    <Tappable
+      accessibilityHint={detail}
+      aria-label={title}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <Medallion icon={icon} size={56} tone={tone} />
+      <View style={styles.words}>
+        <Copy kind="subtitle">{title}</Copy>
+        <Copy kind="caption">{detail}</Copy>
+      </View>
+      <Glyph color={PALETTE.inkMuted} name="chevron-right" />
+    </Tappable>
+  );
+}

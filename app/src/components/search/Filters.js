@@ -1,0 +1,27 @@
+import { observer } from 'mobx-react';
+import { BUSINESS_TYPES } from '../../../../rules/businesses.js';
+import Pill from '../../common/Pill.js';
+import PillStrip from '../../common/PillStrip.js';
+import { TYPE_ICONS } from '../wording.js';
+
+export default observer(function Filters({ search }) {
+  return (
+    <PillStrip>
+      <Pill
+        icon="near-me"
+        on={search.nearMe.on}
+        onPress={search.nearMe.toggle}
+        title="Near me"
+      />
+      {Object.entries(BUSINESS_TYPES).map(([type, title]) => (
+        <Pill
+          icon={TYPE_ICONS[type]}
+          key={type}
+          on={search.type === type}
+          onPress={() => search.chooseType(type)}
+          title={title}
+        />
+      ))}
+    </PillStrip>
+  );
+});

@@ -1,0 +1,47 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import Copy from '../../common/Copy.js';
+import GlyphButton from '../../common/GlyphButton.js';
+import Line from '../../common/Line.js';
+import { COLUMN, PALETTE, RAISED, RULED, SIZE } from '../../theme.js';
+import { counted, joined } from '../wording.js';
+import BusinessRow from './BusinessRow.js';
+
+const styles = StyleSheet.create({
+  card: {
+    ...COLUMN,
+    ...RAISED,
+    backgroundColor: PALETTE.surface,
+    bottom: 0,
+    maxHeight: '60%',
+    position: 'absolute',
+  },
+  cardHead: { ...RULED, flexWrap: 'nowrap', paddingLeft: SIZE.gutter },
+  cardTitle: { flex: 1 },
+});
+
+/** The businesses at the spot that was tapped. */
+export default function PinCard({ onClose, onOpen, pins }) {
+  const approximate = pins.some((pin) => pin.locationPrecision !== 'address');
+  return (
+    <View style={styles.card}>
+      <Line style={styles.cardHead}>
+        <Copy kind="caption" style={styles.cardTitle}>
+          {joined(
+            [
+              `${counted(pins.length, 'business', 'businesses')} here`,
+              approximate && 'approximate location',
+            ],
+            ' · ',
+          )}
+        </Copy>
+        <GlyphButton icon="close" label="Close" onPress={onClose} />
+      </Line>
+      <FlatList
+        data={pins}
+        renderItem={({ item }) => (
+          <BusinessRow business={item} onPress={onOpen} />
+        )}
+      />
+    </View>
+  );
+}

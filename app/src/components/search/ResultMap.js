@@ -1,0 +1,56 @@
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Notice from '../../common/Notice.js';
+import BusinessMap from '../map/BusinessMap.js';
+import { counted } from '../wording.js';
+import PinCard from './PinCard.js';
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});
+
+function leftOut({ pins, pinsReply, results }) {
+  if (pinsReply.error) {
+    return (
+      results.hasMore &&
+      'The map could not be updated. It shows only the rows loaded so far.'
+    );
+  }
+  const { mappable = 0, total = 0 } = pinsReply.value ?? {};
+  if (pins.length < mappable) {
+    return `The map shows the first ${counted(pins.length, 'result')}. Narrow the search to see the rest.`;
+  }
+  return (
+    total > mappable &&
+    `Not on the map: ${counted(total - mappable, 'result')} with no location in Texas.`
+  );
+}
+
+export default observer(function ResultMap({ onOpen, search }) {
+  const { mapCenter, pins } = search;
+  const [choice, setChoice] = useState();
+  const selected = choice?.among === pins ? choice.selected : [];
+  const note = leftOut(search);
+
+  return (
+    <>
+      {note && <Notice text={note} />}
+      <View style={styles.map}>
+        <BusinessMap
+          center={mapCenter}
+          onSelect={(tapped) => setChoice({ among: pins, selected: tapped })}
+          pins={pins}
+          selectedId={selected[0]?.id}
+        />
+        {selected.length > 0 && (
+          <PinCard
+            onClose={() => setChoice()}
+            onOpen={onOpen}
+            pins={selected}
+          />
+        )}
+      </View>
+    </>
+  );
+});

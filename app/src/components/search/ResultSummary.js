@@ -1,0 +1,80 @@
+import { observer } from 'mobx-react';
+import { StyleSheet, View } from 'react-native';
+import { BUSINESS_TYPES } from '../../../../rules/businesses.js';
+import { formatMoment } from '../../../../rules/time.js';
+import ActionButton from '../../common/ActionButton.js';
+import Copy from '../../common/Copy.js';
+import Line from '../../common/Line.js';
+import Notice from '../../common/Notice.js';
+import useAnnouncement from '../../common/useAnnouncement.js';
+import { SIZE } from '../../theme.js';
+import { counted, joined } from '../wording.js';
+
+const styles = StyleSheet.create({
+  line: { minHeight: SIZE.touch, paddingLeft: SIZE.gutter, paddingRight: 4 },
+});
+
+const describe = ({ city, lat, q, type }) =>
+  joined([
+    q && `“${q}”`,
+    BUSINESS_TYPES[type],
+    city,
+    lat != null && 'near you',
+  ]);
+
+function SavedNotice({ onRetry, savedAt, savedQuery }) {
+  const when = formatMoment(savedAt);
+  return (
+    <Notice
+      actions={[{ onPress: onRetry, title: 'Try again' }]}
+      icon="cloud-off"
+      live
+      text={
+        savedQuery
+          ? `This search needs a connection. Below is an earlier one, for ${describe(savedQuery)}, saved ${when}.`
+          : `These results were saved ${when}.`
+      }
+      title="Offline"
+      tone="warning"
+    />
+  );
+}
+
+function countOf({ matchedCity, savedQuery, total }, query) {
+  if (savedQuery || total === 0) return undefined;
+  return joined(
+    [
+      counted(total, 'business', 'businesses'),
+      matchedCity && `in ${matchedCity}`,
+      query.lat != null && 'within 25 miles',
+    ],
+    ' ',
+  );
+}
+
+/** What the rows answer, and whether they come from the cache. */
+export default observer(function ResultSummary({ search }) {
+  const { query, results } = search;
+  const { head, loading } = results;
+  const count = head && query && !loading ? countOf(head, query) : undefined;
+  useAnnouncement(count);
+  if (!head || !query) return null;
+
+  return (
+    <View>
+      {head.savedAt && <SavedNotice {...head} onRetry={search.retry} />}
+      {(loading || count || search.listsCity) && (
+        <Line spread style={styles.line}>
+          <Copy kind="caption">{loading ? 'Searching…' : count}</Copy>
+          {search.listsCity && (
+            <ActionButton
+              look="text"
+              onPress={search.searchNames}
+              title="Search names instead"
+            />
+          )}
+        </Line>
+      )}
+    </View>
+  );
+});
