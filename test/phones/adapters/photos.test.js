@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import {
   choosePhotos,
@@ -12,13 +12,22 @@ import {
 import { MAX_PHOTO_BYTES } from '../../../rules/complaints.js';
 import { phone } from '../../support/phone/index.js';
 import {
-  appearance,
-  cameraPhoto,
-  exifOf,
-  heicPhoto,
-  ORIENTATIONS,
+  cornersOf,
+  gpsOf,
+  makePhoto,
+  metadataOf,
+  PHOTO_GPS,
   UPRIGHT,
-} from '../../support/phone/photoFixtures.js';
+} from '../../support/photos.js';
+
+/** A real HEIC, padded to a size with an empty box. */
+function heicPhoto(size) {
+  const heic = readFileSync('server/test/complaints/sideways.heic');
+  const padding = Buffer.alloc(size - heic.length);
+  padding.writeUInt32BE(padding.length);
+  padding.write('free', 4);
+  return Buffer.concat([heic, padding]);
+}
 
 beforeEach(phone.reset);
 
@@ -29,26 +38,26 @@ async function keep(original) {
 }
 
 test('a photo too small to need resizing still loses its GPS tags', async () => {
-  const original = await cameraPhoto();
-  expect((await exifOf(original)).latitude).toBeCloseTo(30.267);
+  const original = await makePhoto();
+  expect(await gpsOf(original)).toEqual(PHOTO_GPS);
 
   const kept = await readPhoto(await keep(original));
 
-  expect(await exifOf(kept)).toBeUndefined();
+  expect(await metadataOf(kept)).toEqual([]);
   expect(await sharp(kept).metadata()).toMatchObject({
     format: 'jpeg',
-    width: 120,
+    width: 64,
   });
 });
 
-test.each(ORIENTATIONS)(
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   'orientation %i comes out upright',
   async (orientation) => {
-    const original = await cameraPhoto({ orientation });
+    const original = await makePhoto({ orientation });
     if (orientation !== 1)
-      expect(await appearance(original)).not.toEqual(UPRIGHT);
+      expect(await cornersOf(original)).not.toEqual(UPRIGHT);
 
-    expect(await appearance(await readPhoto(await keep(original)))).toEqual(
+    expect(await cornersOf(await readPhoto(await keep(original)))).toEqual(
       UPRIGHT,
     );
   },
@@ -59,20 +68,22 @@ test('a 9.6 MB HEIC named .jpg becomes a JPEG, and is measured after', async () 
 
   expect(kept.length).toBeLessThan(MAX_PHOTO_BYTES);
   expect((await sharp(kept).metadata()).format).toBe('jpeg');
-  expect(await appearance(kept)).toEqual(UPRIGHT);
+  expect(await cornersOf(kept)).toEqual(UPRIGHT);
 });
 
 test('a large photo is scaled down in proportion', async () => {
-  const kept = await readPhoto(await keep(await cameraPhoto({ width: 4032 })));
+  const kept = await readPhoto(
+    await keep(await makePhoto({ height: 3024, width: 4032 })),
+  );
 
   expect(await sharp(kept).metadata()).toMatchObject({
-    height: 1365,
+    height: 1536,
     width: 2048,
   });
 });
 
 test('a photo outlives an emptied cache folder and a moved documents folder', async () => {
-  const name = await keep(await cameraPhoto());
+  const name = await keep(await makePhoto());
   const before = await readPhoto(name);
 
   phone.emptyCacheFolder();
@@ -85,14 +96,14 @@ test('a photo outlives an emptied cache folder and a moved documents folder', as
 });
 
 test('no copy with GPS tags is left on the phone', async () => {
-  await keep(await cameraPhoto());
+  await keep(await makePhoto());
 
   expect(phone.cacheFiles()).toEqual([]);
   expect(phone.documentFiles()).toHaveLength(1);
 });
 
 test('a deleted photo is gone, and deleting it again is harmless', async () => {
-  const name = await keep(await cameraPhoto());
+  const name = await keep(await makePhoto());
 
   await deletePhoto(name);
   await deletePhoto(name);
@@ -102,14 +113,14 @@ test('a deleted photo is gone, and deleting it again is harmless', async () => {
 });
 
 test('when one photo cannot be re-encoded, none is kept', async () => {
-  phone.offerPhotos(await cameraPhoto(), Buffer.from('not a picture'));
+  phone.offerPhotos(await makePhoto(), Buffer.from('not a picture'));
 
   await expect(choosePhotos(3)).rejects.toMatchObject({ code: 'unusable' });
   expect([...phone.documentFiles(), ...phone.cacheFiles()]).toEqual([]);
 });
 
 test('a picker that ignores the limit is held to it', async () => {
-  phone.offerPhotos(...Array(4).fill(await cameraPhoto()));
+  phone.offerPhotos(...Array(4).fill(await makePhoto()));
 
   expect(new Set(await choosePhotos(2)).size).toBe(2);
   expect(phone.documentFiles()).toHaveLength(2);
