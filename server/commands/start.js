@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { buildApp } from '../app.js';
 import { currentDataset } from '../licenses/queries.js';
 import { createLogger } from '../logger.js';
@@ -27,6 +26,12 @@ async function listen(app, { host, port }) {
   }
 }
 
+// The listeners stay, since under `npm start` one Ctrl-C arrives twice.
+const stopSignal = () =>
+  new Promise((resolve) =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+
 /** Lets the requests under way finish, but waits for no idle or stalled client. */
 async function close(app) {
   const idle = setInterval(() => app.server.closeIdleConnections(), 50);
@@ -43,9 +48,7 @@ export const start = withDatabase(async ({ db, settings }) => {
   const app = await buildApp({ db, logger: createLogger(), settings });
   try {
     await listen(app, settings);
-    const told = [once(process, 'SIGINT'), once(process, 'SIGTERM')];
-    await announce(app);
-    await Promise.race(told);
+    await Promise.all([stopSignal(), announce(app)]);
   } finally {
     await close(app);
   }

@@ -54,17 +54,7 @@ function addField({ fields }, { fieldname, value, valueTruncated }) {
   fields[fieldname] = value;
 }
 
-/**
- * Reads a complaint's multipart body into `{ fields, photos }`, in memory only.
- * File names and declared types are dropped. `hold(byteCount)` is told of each
- * piece that is kept, and may throw.
- */
-export async function readUpload(request, hold) {
-  if (!request.isMultipart()) {
-    throw invalidInput({ body: 'Send the report as multipart/form-data.' });
-  }
-  if (request.headers['content-length'] > MAX_UPLOAD_BYTES) throw photoLimits();
-
+async function readParts(request, hold) {
   const upload = { fields: {}, photos: [] };
   try {
     for await (const part of request.parts()) {
@@ -81,4 +71,29 @@ export async function readUpload(request, hold) {
     });
   }
   return upload;
+}
+
+// The parser would read an overlong field to its end before saying so.
+const overflow = (stream) =>
+  new Promise((resolve, reject) => {
+    let length = 0;
+    stream.on('data', function count(chunk) {
+      length += chunk.length;
+      if (length <= MAX_UPLOAD_BYTES) return;
+      stream.off('data', count);
+      reject(invalidInput({ body: 'The request is too large.' }));
+    });
+  });
+
+/**
+ * Reads a complaint's multipart body into `{ fields, photos }`, in memory only.
+ * File names and declared types are dropped. `hold(byteCount)` is told of each
+ * piece that is kept, and may throw.
+ */
+export async function readUpload(request, hold) {
+  if (!request.isMultipart()) {
+    throw invalidInput({ body: 'Send the report as multipart/form-data.' });
+  }
+  if (request.headers['content-length'] > MAX_UPLOAD_BYTES) throw photoLimits();
+  return Promise.race([readParts(request, hold), overflow(request.raw)]);
 }

@@ -8,15 +8,18 @@ export function createUploadBudget(maxBytes) {
   let total = 0;
   return async (work) => {
     let own = 0;
+    let hasEnded = false;
+    function hold(byteCount) {
+      if (hasEnded || total + byteCount > maxBytes) {
+        throw new Problem('unavailable', { retryAfter: 5 });
+      }
+      own += byteCount;
+      total += byteCount;
+    }
     try {
-      return await work((byteCount) => {
-        own += byteCount;
-        total += byteCount;
-        if (total > maxBytes) {
-          throw new Problem('unavailable', { retryAfter: 5 });
-        }
-      });
+      return await work(hold);
     } finally {
+      hasEnded = true;
       total -= own;
     }
   };

@@ -1,22 +1,17 @@
 import { sql } from 'kysely';
 import { isPostgres } from '../db/dialect.js';
 
-const ROWS_PER_INSERT = 2000;
 const LOCK_NOT_AVAILABLE = '55P03';
 
 async function rewrite(trx, now, empty) {
-  const rows = await trx
-    .selectFrom('counters')
-    .selectAll()
-    .where('expiresAt', '>', new Date(now).toISOString())
-    .orderBy('key')
-    .execute();
-  await empty.execute(trx);
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await trx
-      .insertInto('counters')
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .execute();
+  const time = sql.lit(new Date(now).toISOString());
+  for (const statement of [
+    sql`create temporary table kept as select * from counters where expires_at > ${time} order by key`,
+    empty,
+    sql`insert into counters select * from kept order by key`,
+    sql`drop table kept`,
+  ]) {
+    await statement.execute(trx);
   }
 }
 

@@ -71,6 +71,17 @@ export async function makePhoto({
     .toBuffer();
 }
 
+/** A tiny JPEG whose header claims that each side has `side` pixels. */
+export async function makePixelBomb(side) {
+  const jpeg = await sharp(await makePhoto())
+    .jpeg({ progressive: true })
+    .toBuffer();
+  const frame = jpeg.indexOf('ffc2', 0, 'hex');
+  jpeg.writeUInt16BE(side, frame + 5);
+  jpeg.writeUInt16BE(side, frame + 7);
+  return jpeg;
+}
+
 /** The colors of an image's quarters as stored, with no regard to orientation. */
 export async function cornersOf(image) {
   const pixels = await sharp(image)

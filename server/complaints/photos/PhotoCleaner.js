@@ -36,7 +36,8 @@ async function inspect(bytes) {
   return { bytes, isHeic, megapixels, size: { height, width } };
 }
 
-// sharp writes no metadata unless it is asked to.
+// sharp writes no metadata unless it is asked to. Optimized coding would save a
+// seventh of the bytes for nearly twice the time.
 const encode = (image) =>
   image
     .autoOrient()
@@ -44,7 +45,7 @@ const encode = (image) =>
       fit: 'inside',
       withoutEnlargement: true,
     })
-    .jpeg({ quality: 85 })
+    .jpeg({ optimizeCoding: false, quality: 85 })
     .toBuffer();
 
 /** Turns uploads into upright JPEGs with no metadata, off the main thread. */
