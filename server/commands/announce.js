@@ -1,15 +1,12 @@
 import path from 'node:path';
+import { trialLacks } from '../health/trial.js';
 import { currentDataset } from '../licenses/queries.js';
 import { hasBrowserBuild } from '../pages/routes.js';
 
 /** Tells the operator where the server is, and what keeps it a trial. */
 export async function announce({ db, listeningOrigin, settings }) {
   const dataset = await currentDataset(db);
-  const lacking = [
-    (!dataset || dataset.sample) && 'the real license file',
-    !settings.smtpUrl && 'SMTP_URL',
-    !settings.agencyName && 'AGENCY_NAME',
-  ].filter(Boolean);
+  const lacking = await trialLacks(db, settings);
 
   const lines = [
     `Liquor Search is running at ${listeningOrigin}`,

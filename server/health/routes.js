@@ -4,6 +4,7 @@ import { dataWarnings } from '../licenses/warnings.js';
 import { mailWarnings } from '../mail/warnings.js';
 import { reviewerWarnings } from '../review/reviewers.js';
 import { version } from '../version.js';
+import { diskWarnings } from './disk.js';
 
 const schema = {
   summary: 'Get the state of the server and its data',
@@ -37,7 +38,6 @@ export default async function healthRoutes(app) {
       dataWarnings(db, settings),
       mailWarnings(db),
       reviewerWarnings(db),
-      app.proxyWarnings(),
     ]);
     return {
       status: 'ok',
@@ -45,7 +45,11 @@ export default async function healthRoutes(app) {
       businesses: dataset?.businesses ?? 0,
       permits: dataset?.permits ?? 0,
       dataAsOf: dataset?.asOf ?? null,
-      warnings: warnings.flat(),
+      warnings: [
+        ...warnings.flat(),
+        ...app.proxyWarnings(),
+        ...diskWarnings(settings),
+      ],
       sample: Boolean(dataset?.sample),
       agencyName: settings.agencyName ?? null,
       breachChannel: settings.breachChannel,

@@ -1,8 +1,14 @@
 import { currentDataset } from '../licenses/queries.js';
 
-/** A server is a trial until it has real data, a mail server and an agency. */
-export async function isTrial(db, { agencyName, smtpUrl }) {
-  if (!agencyName || !smtpUrl) return true;
+/** What a server lacks to be a regulator's. It is a trial until that is nothing. */
+export async function trialLacks(db, { agencyName, smtpUrl }) {
   const dataset = await currentDataset(db);
-  return !dataset || Boolean(dataset.sample);
+  return [
+    (!dataset || dataset.sample) && 'the real license file',
+    !smtpUrl && 'SMTP_URL',
+    !agencyName && 'AGENCY_NAME',
+  ].filter(Boolean);
 }
+
+export const isTrial = async (db, settings) =>
+  (await trialLacks(db, settings)).length > 0;

@@ -4,7 +4,7 @@ import { Cron } from 'croner';
  * Calls `run()` on a cron `pattern` while the app is up, and logs the sentence
  * `failure` if it fails. Closing the app waits for a run that is under way.
  */
-export function scheduledJob(app, { failure, pattern, run }) {
+export function scheduledJob(app, { failure, pattern, run, runsOnClose }) {
   let job;
   let running;
   const tick = () =>
@@ -16,5 +16,6 @@ export function scheduledJob(app, { failure, pattern, run }) {
   app.addHook('onClose', async () => {
     job?.stop();
     await running;
+    if (job && runsOnClose) await tick();
   });
 }
