@@ -7,6 +7,12 @@ import Searcher from './index/Searcher.js';
 const POLL_MS = 250;
 const RETRY_MS = 3000;
 
+// Far above what the largest file needs. Under a limit V8 collects garbage sooner.
+const HEAP_LIMITS = {
+  maxOldGenerationSizeMb: 800,
+  maxYoungGenerationSizeMb: 12,
+};
+
 /** Keeps `searcher` in step with the database. The old one answers while a new one is built. */
 export default class LiveIndex {
   searcher;
@@ -61,7 +67,7 @@ export default class LiveIndex {
     signal.throwIfAborted();
     const { databaseUrl, dataDir } = this.settings;
     this.#worker = new Worker(new URL('indexWorker.js', import.meta.url), {
-      resourceLimits: { maxYoungGenerationSizeMb: 12 },
+      resourceLimits: HEAP_LIMITS,
       workerData: { expectedRows, settings: { databaseUrl, dataDir } },
     });
     const built = once(this.#worker, 'message', { signal });

@@ -11,10 +11,16 @@ function buffersIn(value) {
     : [];
 }
 
-const db = openDatabase(workerData.settings);
-try {
-  const index = await buildIndex(listedBusinesses(db), workerData.expectedRows);
-  parentPort.postMessage(index, buffersIn(index));
-} finally {
-  await db.destroy();
+// Closes the database, and frees its cache, before the costliest part of the build.
+async function* readBusinesses(settings) {
+  const db = openDatabase(settings);
+  try {
+    yield* listedBusinesses(db);
+  } finally {
+    await db.destroy();
+  }
 }
+
+const { expectedRows, settings } = workerData;
+const index = await buildIndex(readBusinesses(settings), expectedRows);
+parentPort.postMessage(index, buffersIn(index));

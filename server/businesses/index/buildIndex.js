@@ -1,6 +1,6 @@
 import { BUSINESS_TYPES } from '../../../rules/businesses.js';
 import { cityKey } from '../text/cityKey.js';
-import { wordsOf } from '../text/words.js';
+import { plainText } from '../text/words.js';
 import { buildCells } from './cells.js';
 import Column from './Column.js';
 import { groupRows } from './groups.js';
@@ -20,7 +20,7 @@ export const listingOf = (city, type) =>
 
 /** Rows are numbered in this order, which settles every tie in a search. */
 const sortKey = ({ id, status, tradeName }) =>
-  [status === 'active' ? 0 : 1, ...wordsOf(tradeName), '', id].join(' ');
+  [status === 'active' ? 0 : 1, plainText(tradeName), '', id].join(' ');
 
 /** Numbers the cities as they come. Its `cities` maps a key to `{ name, number }`. */
 function cityNumberer() {

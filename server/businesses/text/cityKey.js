@@ -1,7 +1,9 @@
-import { usualSpelling } from './spellings.js';
-import { withoutFillers, wordsOf } from './words.js';
+import { inUsualSpelling } from './spellings.js';
+import { plainText, withoutFillers } from './words.js';
 
-export const keyOfCityWords = (words) => words.map(usualSpelling).join('');
+export const keyOfCityWords = (words) =>
+  inUsualSpelling(words.join(' ')).replaceAll(' ', '');
 
 /** One key for "Ft. Worth", "fort worth" and "FortWorth". */
-export const cityKey = (name) => keyOfCityWords(withoutFillers(wordsOf(name)));
+export const cityKey = (name) =>
+  keyOfCityWords([withoutFillers(plainText(name))]);

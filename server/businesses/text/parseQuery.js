@@ -1,10 +1,14 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
 import { keyOfCityWords } from './cityKey.js';
-import { withoutFillers, wordsOf } from './words.js';
+import { plainText, withoutFillers } from './words.js';
 
 const PERMIT_NUMBER = /^[a-z]{0,3}[\s#-]*\d[\d\s-]{4,}(\.0)?$/i;
 const STATE_AND_ZIP = /[\s,]+(tx|texas)\.?([\s,]+\d{5}(-\d{4})?)?$/i;
+const THE = /^the\b/i;
 const LONGEST_CITY_WORDS = 4;
+
+// Bounds the work of one request. Later words are ignored.
+const MOST_WORDS = 16;
 
 const isInitial = (word) => word?.length === 1 && word >= 'a';
 
@@ -19,7 +23,8 @@ function joinInitials(words) {
   return joined;
 }
 
-const typedWords = (text) => joinInitials(withoutFillers(wordsOf(text)));
+const typedWords = (text) =>
+  joinInitials(withoutFillers(plainText(text)).match(/[^ ]+/g) ?? []);
 
 /** A legacy number includes its class. A current one, which is longer, does not. */
 const typedPermit = (text) =>
@@ -42,6 +47,12 @@ function wordsBeforeState(text, cities) {
   return endsInCity(words, cities) ? words : undefined;
 }
 
+/** "Woodlands" is The Woodlands, but "The Liberty" is not Liberty. */
+function namedCity(text, words, cities) {
+  const city = cities.get(keyOfCityWords(words));
+  return city && THE.test(text) && !THE.test(city.name) ? undefined : city;
+}
+
 /**
  * The `words` that must match, the `city` of `cities` that they name, if any,
  * and the `permit` number that the whole text may be.
@@ -49,8 +60,8 @@ function wordsBeforeState(text, cities) {
 export function parseQuery(text, cities) {
   const words = wordsBeforeState(text, cities) ?? typedWords(text);
   return {
-    city: cities.get(keyOfCityWords(words)),
+    city: namedCity(text, words, cities),
     permit: PERMIT_NUMBER.test(text) ? typedPermit(text) : undefined,
-    words,
+    words: words.slice(0, MOST_WORDS),
   };
 }

@@ -1,6 +1,6 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
-import { usualSpelling } from './spellings.js';
-import { withoutFillers, wordsOf } from './words.js';
+import { inUsualSpelling } from './spellings.js';
+import { plainText, withoutFillers } from './words.js';
 
 /** Where in a business a phrase starts. */
 export const FIELD = {
@@ -15,31 +15,24 @@ export const FIELD = {
 
 const LEGAL_FORM = / (co|corp|corporation|inc|l ?l ?c|l ?p|ltd)$/;
 const STORE_NUMBER = /\s*(#|\bno\b\.?)\s*\d+[a-z]?\W*$/i;
-const HOUSE_NUMBER = /^(\d+) (?=\d)/;
 
-const usualText = (words) => withoutFillers(words).map(usualSpelling).join(' ');
+// No word runs on from these, or "spec" would find S Pecan St, and "123" 12 3rd Ave.
+const STREET_BREAK = /(?<=\b(?:\d+|[a-z]|[ns][ew]|ste?)) /;
+
+const usualText = (text) => inUsualSpelling(withoutFillers(text));
 
 function addName(name, field, insideField, add) {
-  const words = wordsOf(name);
-  const asWritten = words.join(' ');
-  const usual = usualText(words);
+  const asWritten = plainText(name);
+  const usual = usualText(asWritten);
   add(asWritten, field, insideField);
   if (usual !== asWritten) add(usual, field, insideField);
 
   // "Chuy's #12" and "Chuy's LLC" are both wholly named "Chuy's".
   const unnumbered = name.replace(STORE_NUMBER, '');
   const short = (
-    unnumbered === name ? usual : usualText(wordsOf(unnumbered))
+    unnumbered === name ? usual : usualText(plainText(unnumbered))
   ).replace(LEGAL_FORM, '');
   if (short !== usual) add(short, field);
-}
-
-function addStreet(address, add) {
-  const text = wordsOf(address).join(' ');
-  // Apart, or "12 3rd St" would be found as "123".
-  const [matched = '', house = ''] = text.match(HOUSE_NUMBER) ?? [];
-  add(house, FIELD.street);
-  add(text.slice(matched.length), FIELD.street, FIELD.street);
 }
 
 function addPermitNumber(number, add) {
@@ -60,8 +53,10 @@ export function eachPhrase(business, add) {
   if (ownerName && ownerName !== tradeName) {
     addName(ownerName, FIELD.owner, FIELD.insideOwner, add);
   }
-  add(wordsOf(city).join(' '), FIELD.city, FIELD.city);
-  addStreet(address, add);
+  add(plainText(city), FIELD.city, FIELD.city);
+  for (const part of plainText(address).split(STREET_BREAK)) {
+    add(part, FIELD.street, FIELD.street);
+  }
   for (const { legacyNumber, number } of permits) {
     addPermitNumber(number, add);
     if (legacyNumber) addPermitNumber(legacyNumber, add);

@@ -27,7 +27,14 @@ for (const group of [...IN_NAMES, ...ELSEWHERE]) {
   }
 }
 
-export const usualSpelling = (word) => USUAL.get(word) ?? word;
+const UNUSUAL = new RegExp(
+  `\\b(${IN_NAMES.flatMap((group) => group.slice(1)).join('|')})\\b`,
+  'g',
+);
+
+/** Takes and gives plain text. */
+export const inUsualSpelling = (text) =>
+  text.replace(UNUSUAL, (word) => USUAL.get(word));
 
 /** The word itself, then those that mean the same. */
 export const spellingsOf = (word) => EQUALS.get(word) ?? [word];

@@ -13,6 +13,14 @@ const PLAIN_LETTERS = {
 // An ordinal, a number, or letters. Bytes over 127 are letters of other scripts.
 const WORD = /\d+(?:st|nd|rd|th)(?![a-z])|\d+|[a-z\x80-\xff]+|&/g;
 
+const FILLERS = /(?:^the|(?<=^| )and)(?: |$)/g;
+const ALREADY_PLAIN = /^(?:[a-z]+|[1-9]\d*)(?: (?:[a-z]+|[1-9]\d*))*$/;
+
+function tidyWord(word) {
+  if (word === '&') return 'and';
+  return word[0] === '0' ? word.replace(/^0+(?=\d)/, '') : word;
+}
+
 const withoutAccents = (text) =>
   Buffer.from(
     text
@@ -24,27 +32,18 @@ const withoutAccents = (text) =>
       .replace(/[^\p{L}\d&]/gu, ' '),
   ).toString('latin1');
 
-function tidyWord(word) {
-  if (word === '&') return 'and';
-  return word[0] === '0' ? word.replace(/^0+(?=\d)/, '') : word;
-}
-
 /**
- * The words of a text, without case, accents, punctuation or leading zeros.
- * Each character of a word is one UTF-8 byte, which is what the trie reads.
+ * The words of a text with single spaces between, and no case, accents,
+ * punctuation or leading zeros. Each character is one UTF-8 byte, for the trie.
  */
-export function wordsOf(text) {
-  const bare = (text ?? '').replace(APOSTROPHES, '');
-  const plain = NOT_ASCII.test(bare)
-    ? withoutAccents(bare)
-    : bare.toLowerCase();
-  return plain.match(WORD)?.map(tidyWord) ?? [];
+export function plainText(text) {
+  const lower = text.toLowerCase();
+  if (ALREADY_PLAIN.test(lower)) return lower;
+  const bare = lower.replace(APOSTROPHES, '');
+  const folded = NOT_ASCII.test(bare) ? withoutAccents(bare) : bare;
+  return folded.match(WORD)?.map(tidyWord).join(' ') ?? '';
 }
 
-/** Leaves out "and" and a leading "the", unless they are all there is. */
-export function withoutFillers(words) {
-  const kept = words.filter(
-    (word, place) => word !== 'and' && (place > 0 || word !== 'the'),
-  );
-  return kept.length > 0 ? kept : words;
-}
+/** Leaves "and" and a leading "the" out of plain text, unless they are all there is. */
+export const withoutFillers = (text) =>
+  text.replace(FILLERS, '').trimEnd() || text;

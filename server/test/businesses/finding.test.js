@@ -86,6 +86,7 @@ describe('the other fields', async () => {
       ownerName: 'Ramona Quill',
       tradeName: 'Wanted',
     },
+    { address: '9 S Pecan St', tradeName: 'Third' },
     { address: '12 3rd Ave', legacyNumber: 'N 040137', tradeName: 'Another' },
   ]);
   const finds = (name, ...queries) => {
@@ -128,6 +129,8 @@ describe('the other fields', async () => {
       '401 e 6th',
       '123',
     ));
+
+  it('takes no direction for the start of a street', () => finds(null, 'spec'));
 
   it('needs every word, and only the last may be unfinished', () =>
     finds(null, 'wanted llano', 'wa quill', 'wanted zebra', '?!'));

@@ -74,3 +74,13 @@ it('lists a city by any spelling of its name, unless names are asked for', async
   ]);
   assert.deepEqual(names(undefined, { city: 'Atlantis' }), []);
 });
+
+it('reads "The" as part of a city only if the city has it', async () => {
+  const { names } = await indexOf([
+    { city: 'The Woodlands', tradeName: 'Crisp' },
+    { city: 'Liberty', tradeName: 'Depot' },
+    'The Liberty',
+  ]);
+  assert.deepEqual(names('woodlands'), ['Crisp']);
+  assert.deepEqual(names('the liberty'), ['The Liberty', 'Depot']);
+});
