@@ -1,10 +1,9 @@
 import { NEAR_RADIUS_KM } from '../../../rules/businesses.js';
 import { parseQuery } from '../text/parseQuery.js';
 import BestRows from './BestRows.js';
-import { listingKey, listingOf, TYPES } from './buildIndex.js';
 import { collectNearby } from './cells.js';
 import { keepExact, keepInside, keepSame } from './filters.js';
-import { rowsOf } from './groups.js';
+import { listedRows, TYPES } from './listings.js';
 import { PERFECT } from './ranking.js';
 import {
   chordOfKm,
@@ -42,34 +41,32 @@ export default class Searcher {
     const matchedCity = cityText || match === 'name' ? undefined : query?.city;
     const city = givenCity ?? matchedCity;
     const scope = {
+      circle: lat === undefined ? undefined : circleOf(filters),
       city: city?.number,
       onMap,
       query: matchedCity ? undefined : query,
       type: type && TYPES.indexOf(type),
     };
 
-    let found;
-    if (cityText && !givenCity) found = { mappable: 0, rows: [], total: 0 };
-    else if (lat !== undefined)
-      found = this.#near(scope, circleOf(filters), skip, count);
-    else if (scope.query) found = this.#byScore(scope, skip, count);
-    else found = this.#listed(scope, skip, count);
+    const found =
+      cityText && !givenCity
+        ? { mappable: 0, rows: [], total: 0 }
+        : this.#find(scope, skip, count);
     found.city = city?.name;
     found.matchedCity = matchedCity?.name ?? null;
     return found;
   }
 
-  #listing({ city, type }) {
-    return rowsOf(
-      this.index.listings[listingOf(city, type)],
-      listingKey(city, type),
-    );
+  #find(scope, skip, count) {
+    if (scope.circle) return this.#near(scope, skip, count);
+    if (scope.query) return this.#byScore(scope, skip, count);
+    return this.#listed(scope, skip, count);
   }
 
   #isOnMap = (row) => !Number.isNaN(this.index.points[3 * row]);
 
   #listed(scope, skip, count) {
-    const all = this.#listing(scope);
+    const all = listedRows(this.index.listings, scope);
     const shown = scope.onMap ? all.filter(this.#isOnMap) : all;
     return {
       mappable: shown.length,
@@ -101,9 +98,10 @@ export default class Searcher {
   }
 
   #inside(scope, circle) {
-    const { points } = this.index;
-    if (!scope.query)
-      return keepInside(this.#listing(scope).slice(), points, circle);
+    const { listings, points } = this.index;
+    if (!scope.query) {
+      return keepInside(listedRows(listings, scope).slice(), points, circle);
+    }
     const { rows, scores } = this.#matches(scope);
     const inside = keepInside(rows, points, circle);
     // A list by distance cannot put typos behind, so they only stand in.
@@ -111,7 +109,8 @@ export default class Searcher {
     return exact.length > 0 ? exact : inside;
   }
 
-  #near(scope, circle, skip, count) {
+  #near(scope, skip, count) {
+    const { circle } = scope;
     const { points } = this.index;
     const best = new BestRows(skip + count);
     let total;

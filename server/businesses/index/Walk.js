@@ -17,11 +17,11 @@ const isLetter = (symbol) => symbol >= 97;
 
 /** Reads words down the trie, over any spaces and through at most one typo. */
 export default class Walk {
-  spans = [];
   firstWord = 0;
   mayHaveTypo = false;
 
-  constructor(trie, words, typos) {
+  constructor(trie, words, typos, spans) {
+    this.spans = spans;
     this.trie = trie;
     this.typos = typos;
     this.spellings = words.map(spellingsOf);
@@ -44,6 +44,10 @@ export default class Walk {
     }
   }
 
+  /**
+   * Reads `text`, a spelling of the query's `word`, from `at`. `letters` counts the
+   * span's so far; `isStrained` says that its last space was not a typed one.
+   */
   read(cursor, word, text, at, letters, hasTypo, isStrained) {
     const { trie } = this;
     for (; cursor !== NOWHERE; at += 1) {
@@ -68,13 +72,14 @@ export default class Walk {
   tryTypos(cursor, word, text, at, letters, isStrained) {
     const { trie, typos } = this;
     if (cursor === ROOT && !typos.inFirstLetter) return;
-    if (text !== this.spellings[word][0] || !isLetter(text.charCodeAt(0)))
-      return;
+    const isTyped = text === this.spellings[word][0];
+    if (!isTyped || !isLetter(text.charCodeAt(0))) return;
     const symbol = at < text.length ? text.charCodeAt(at) : END;
     const after = letters + 1;
 
-    if (symbol !== END)
+    if (symbol !== END) {
       this.read(cursor, word, text, at + 1, after, true, isStrained);
+    }
     if (at + 1 < text.length && text[at] !== text[at + 1]) {
       const swapped =
         text.slice(0, at) + text[at + 1] + text[at] + text.slice(at + 2);
@@ -94,6 +99,7 @@ export default class Walk {
     }
   }
 
+  /** Below a cursor, phrases that end come first, then words that end, then the rest. */
   endWord(cursor, word, text, letters, hasTypo, isStrained) {
     const { spellings, trie, typos } = this;
     const isLast = word === spellings.length - 1;

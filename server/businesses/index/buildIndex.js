@@ -1,22 +1,11 @@
-import { BUSINESS_TYPES } from '../../../rules/businesses.js';
 import { cityKey } from '../text/cityKey.js';
 import { plainText } from '../text/words.js';
 import { buildCells } from './cells.js';
 import Column from './Column.js';
-import { groupRows } from './groups.js';
+import { buildListings, TYPES } from './listings.js';
 import PhraseList from './PhraseList.js';
 import { JsonWriter, withStatus } from './rowJson.js';
 import { pointAt } from './sphere.js';
-
-export const TYPES = Object.keys(BUSINESS_TYPES);
-
-/** The key in `listings` of a city and a type, either of which may be undefined. */
-export const listingKey = (city = -1, type = -1) =>
-  (city + 1) * (TYPES.length + 1) + type + 1;
-
-/** Which of the four `listings` has that key. */
-export const listingOf = (city, type) =>
-  (city === undefined ? 0 : 2) + (type === undefined ? 0 : 1);
 
 /** Rows are numbered in this order, which settles every tie in a search. */
 const sortKey = ({ id, status, tradeName }) =>
@@ -37,17 +26,6 @@ function cityNumberer() {
   return { cities, numberOf };
 }
 
-function buildListings(cityOf, cityCount, types) {
-  const listing = (keyOf) =>
-    groupRows(cityOf.map(keyOf), listingKey(cityCount));
-  return [
-    listing(() => listingKey()),
-    listing((city, row) => listingKey(undefined, types[row])),
-    listing((city) => listingKey(city)),
-    listing((city, row) => listingKey(city, types[row])),
-  ];
-}
-
 /**
  * Indexes batches of businesses. But for a map of cities, the result is made of
  * typed arrays. `expectedRows` only saves memory and time.
@@ -56,9 +34,12 @@ export async function buildIndex(batches, expectedRows = 0) {
   const phrases = new PhraseList(expectedRows);
   const json = new JsonWriter(expectedRows);
   const { cities, numberOf } = cityNumberer();
-  const columns = [Uint32Array, Uint8Array, Float64Array, Float64Array].map(
-    (Type) => new Column(Type, expectedRows),
-  );
+  const added = {
+    cities: new Column(Uint32Array, expectedRows),
+    lats: new Column(Float64Array, expectedRows),
+    lons: new Column(Float64Array, expectedRows),
+    types: new Column(Uint8Array, expectedRows),
+  };
   const sortKeys = [];
 
   for await (const batch of batches) {
@@ -66,10 +47,10 @@ export async function buildIndex(batches, expectedRows = 0) {
       phrases.add(business);
       json.add(business);
       sortKeys.push(sortKey(business));
-      columns[0].push(numberOf(business.city));
-      columns[1].push(TYPES.indexOf(business.type));
-      columns[2].push(business.lat ?? NaN);
-      columns[3].push(business.lon ?? NaN);
+      added.cities.push(numberOf(business.city));
+      added.types.push(TYPES.indexOf(business.type));
+      added.lats.push(business.lat ?? NaN);
+      added.lons.push(business.lon ?? NaN);
     }
   }
 
@@ -77,8 +58,13 @@ export async function buildIndex(batches, expectedRows = 0) {
     sortKeys[a] < sortKeys[b] ? -1 : 1,
   );
   const rowOf = new Uint32Array(order.length);
-  order.forEach((added, row) => (rowOf[added] = row));
-  const [cityOf, types, lats, lons] = columns.map((column) =>
+  order.forEach((place, row) => (rowOf[place] = row));
+  const [cityOf, types, lats, lons] = [
+    added.cities,
+    added.types,
+    added.lats,
+    added.lons,
+  ].map((column) =>
     column.toArray().map((_, row) => column.values[order[row]]),
   );
   const points = new Float64Array(3 * order.length);

@@ -31,8 +31,7 @@ export function findSpans(trie, { permit, words }, typos) {
         nextWord: words.length,
       }))
     : [];
-  const walk = new Walk(trie, words, typos);
-  walk.spans = spans;
+  const walk = new Walk(trie, words, typos, spans);
   for (let word = 0; word < words.length; word += 1) {
     if (word > 0 && !spans.some(({ nextWord }) => nextWord === word)) continue;
     walk.walkFrom(word);

@@ -6,6 +6,7 @@ import Column from './Column.js';
 const BLOCK_BYTES = 2 ** 22;
 const [BLOCK, START, PIN_END, END] = [0, 1, 2, 3];
 const PLACE_SIZE = 4;
+const [COMMA, CLOSING_BRACE] = Buffer.from(',}');
 
 /** A business as the API gives it. */
 export const withStatus = (business) => ({
@@ -83,18 +84,18 @@ function listJson({ blocks, places }, rows, endField, rest, extras) {
   }
 
   const body = Buffer.allocUnsafe(size);
-  let used = body.latin1Write(head);
+  let used = body.write(head);
   for (let i = 0; i < rows.length; i += 1) {
     const at = rows[i] * PLACE_SIZE;
     const bytes = blocks[places[at + BLOCK]].subarray(
       places[at + START],
       places[at + endField],
     );
-    if (i > 0) body[used++] = 0x2c;
+    if (i > 0) body[used++] = COMMA;
     body.set(bytes, used);
     used += bytes.length;
-    if (extras) used += body.latin1Write(extras[i], used);
-    body[used++] = 0x7d;
+    if (extras) used += body.write(extras[i], used);
+    body[used++] = CLOSING_BRACE;
   }
   body.write(tail, used);
   return body;

@@ -17,7 +17,8 @@ const LEGAL_FORM = / (co|corp|corporation|inc|l ?l ?c|l ?p|ltd)$/;
 const STORE_NUMBER = /\s*(#|\bno\b\.?)\s*\d+[a-z]?\W*$/i;
 
 // No word runs on from these, or "spec" would find S Pecan St, and "123" 12 3rd Ave.
-const STREET_BREAK = /(?<=\b(?:\d+|[a-z]|[ns][ew]|ste?)) /;
+// Initials stay together, as they do in a query.
+const STREET_BREAK = /(?<=\b(?:\d+|[ns][ew]|ste?)) |(?<=\b[a-z]) (?![a-z]\b)/;
 
 const usualText = (text) => inUsualSpelling(withoutFillers(text));
 
@@ -25,7 +26,12 @@ function addName(name, field, insideField, add) {
   const asWritten = plainText(name);
   const usual = usualText(asWritten);
   add(asWritten, field, insideField);
-  if (usual !== asWritten) add(usual, field, insideField);
+  if (usual !== asWritten) {
+    add(usual, field, insideField);
+    const withoutAnd = asWritten.replaceAll(' and ', ' ');
+    if (withoutAnd !== usual && withoutAnd !== asWritten)
+      add(withoutAnd, field);
+  }
 
   // "Chuy's #12" and "Chuy's LLC" are both wholly named "Chuy's".
   const unnumbered = name.replace(STORE_NUMBER, '');
@@ -54,7 +60,8 @@ export function eachPhrase(business, add) {
     addName(ownerName, FIELD.owner, FIELD.insideOwner, add);
   }
   add(plainText(city), FIELD.city, FIELD.city);
-  for (const part of plainText(address).split(STREET_BREAK)) {
+  const street = withoutFillers(plainText(address));
+  for (const part of street.split(STREET_BREAK)) {
     add(part, FIELD.street, FIELD.street);
   }
   for (const { legacyNumber, number } of permits) {

@@ -137,3 +137,19 @@ it('counts and orders the businesses near a position as a scan does', () =>
     filters(fc.constant(undefined)),
     8,
   ));
+
+it('finds a business by its own name, owner or address, with no typo', () =>
+  fc.assert(
+    fc.asyncProperty(business(position(1)), async (fields) => {
+      const { businesses } = await indexOf([fields]);
+      const { address, ownerName, tradeName } = fields;
+      for (const q of [address, ownerName, tradeName]) {
+        assert.equal(
+          scanForText(businesses, parseQuery(q, new Map())).exact.length,
+          1,
+          q,
+        );
+      }
+    }),
+    { numRuns: 300, seed: 20270106 },
+  ));

@@ -46,6 +46,7 @@ const TYPED = [
     'rockroll',
     'rock &',
   ],
+  ['The Salty Dog Bar & Grill', 'thesaltydogbargrill', 'saltydogbargrill'],
   ['Salt and Time', 'salt & time', 'salt&time', 'salt time'],
   ['Ft. Griffin Saloon', 'fort griffin', 'ft griffin', 'fortgriffin'],
   ['Saint Arnold Brewing Company', 'st arnold', 'st. arnold brewing co'],
@@ -87,6 +88,7 @@ describe('the other fields', async () => {
       tradeName: 'Wanted',
     },
     { address: '9 S Pecan St', tradeName: 'Third' },
+    { address: '4767 S R L Thornton Fwy', tradeName: 'Fourth' },
     { address: '12 3rd Ave', legacyNumber: 'N 040137', tradeName: 'Another' },
   ]);
   const finds = (name, ...queries) => {
@@ -129,6 +131,9 @@ describe('the other fields', async () => {
       '401 e 6th',
       '123',
     ));
+
+  it('finds a street by its initials', () =>
+    finds('Fourth', 's r l thornton', 'R.L. Thornton Freeway'));
 
   it('takes no direction for the start of a street', () => finds(null, 'spec'));
 
