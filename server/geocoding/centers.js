@@ -35,7 +35,7 @@ const cities = new Map();
 const counties = new Map();
 for (const [, zip, name, , , county, , , , lat, lon] of texasRows()) {
   const city = cityKey(name);
-  const area = { city, county, lat: Number(lat), lon: Number(lon) };
+  const area = { city, county, lat: Number(lat), lon: Number(lon), zip };
   zips.set(zip, area);
   counties.set(cityKey(county), county);
   if (!cities.has(city)) cities.set(city, { areas: [], name: spellCity(name) });
@@ -46,7 +46,7 @@ for (const city of cities.values()) {
   city.lon = median(city.areas.map((area) => area.lon));
 }
 
-/** `{city (its key), county, lat, lon}` of a five-digit ZIP in Texas. */
+/** `{city (its key), county, lat, lon, zip}` of a five-digit ZIP in Texas. */
 export const zipArea = (zip) => zips.get(zip);
 
 /** `{name, lat, lon, areas}` of a Texas city that has a ZIP in its name. */

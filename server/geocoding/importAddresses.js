@@ -3,12 +3,11 @@ import { readText } from '../imports/readText.js';
 import RowTally, { counted, formatCount } from '../imports/RowTally.js';
 import Upload from '../imports/Upload.js';
 import { publishEdition } from '../licenses/editions.js';
-import { storedBusinesses } from '../licenses/queries.js';
 import { placementLine } from '../licenses/summary.js';
 import { readAddressRows } from './addressFile.js';
 import { cityKey } from './cityNames.js';
 import { normalizeAddress, normalizeStreet } from './normalizeAddress.js';
-import { place } from './place.js';
+import { placeAgain } from './placeAgain.js';
 import StreetPacker from './StreetPacker.js';
 import { dropRepeatedStreets } from './streets.js';
 
@@ -59,20 +58,6 @@ async function storePoints(file, upload, tally) {
   await upload.add(packer.drain());
 }
 
-/** The sample's streets are invented, so its pins stay as they are. */
-async function placeAgain(db, base, upload) {
-  const businesses = await storedBusinesses(db, base.id);
-  if (base.sample) return businesses;
-  const before = businesses.map(({ lat, lon }) => ({ lat, lon }));
-  await place(db, businesses, upload);
-  const now = new Date().toISOString();
-  businesses.forEach((business, at) => {
-    const { lat, lon } = before[at];
-    if (business.lat !== lat || business.lon !== lon) business.updatedAt = now;
-  });
-  return businesses;
-}
-
 /** Adds address points, and places the businesses again: all or nothing. */
 export function importAddresses(db, file, { onProgress } = {}) {
   const tally = new RowTally({ listed: ROWS_LISTED, onProgress });
@@ -80,14 +65,14 @@ export function importAddresses(db, file, { onProgress } = {}) {
     await storePoints(file, upload, tally);
     async function draft(base) {
       onProgress?.('Placing the businesses');
-      const businesses = await placeAgain(db, base, upload);
+      const { batches, spots } = await placeAgain(db, base, upload);
       async function onSwitch(trx) {
         await upload.publish(trx);
         return base.asOf && !base.sample
-          ? placementLine(businesses)
+          ? placementLine(spots.filter(({ listed }) => listed))
           : 'The points will place the businesses of the next license import.';
       }
-      return { businesses, onSwitch };
+      return { batches, onSwitch };
     }
     const placement = await publishEdition(db, draft, onProgress);
     await dropRepeatedStreets(db, upload);

@@ -1,14 +1,15 @@
-import { NOWHERE, postalCity, zipArea } from './centers.js';
+import { NOWHERE, postalCity } from './centers.js';
 import { cityKey } from './cityNames.js';
 import { place } from './place.js';
 import { DIRECTIONS, SUFFIXES } from './streetWords.js';
 
 const COUNTRY = /[, ]+(?:usa?|u\.s\.a?\.?|united states)$/i;
 const ZIP = /(?<!\b(?:ste|suite|unit|box|#))(?:^|[, ]+)(\d{5})(?:-?\d{4})?$/i;
+const TEXAS_ZIP = /^(?:7[5-9]|733|885)/;
 const TEXAS = /[, ]+(?:tx|tex|texas)\.?$/i;
-// Two letters after a comma or before a ZIP, or a state that borders Texas.
+// Two letters after a city, or a state that borders Texas.
 const ANOTHER_STATE =
-  /,[^,]+[, ](?!tx)[a-z]{2}$|[, ](?:ok|la|ar|nm|oklahoma|louisiana|arkansas|new mexico)$/i;
+  /,[^,]+, ?(?!tx)[a-z]{2}$|[, ](?:ok|la|ar|nm|oklahoma|louisiana|arkansas|new mexico)$/i;
 const LONGEST_CITY_WORDS = 4;
 
 /** Splits "12 Elm St Fort Worth", which has no comma, before a known city. */
@@ -41,7 +42,10 @@ function readTypedAddress(typed) {
     .replace(COUNTRY, '');
   const zip = ZIP.exec(whole)?.[1] ?? '';
   const beforeZip = whole.replace(ZIP, '');
-  if (!zipArea(zip) && ANOTHER_STATE.test(beforeZip)) return undefined;
+  const elsewhere = zip
+    ? !TEXAS_ZIP.test(zip) && !TEXAS.test(beforeZip)
+    : ANOTHER_STATE.test(beforeZip);
+  if (elsewhere) return undefined;
   const parts = beforeZip.replace(TEXAS, '').split(/ ?, ?/);
   const last = parts.pop();
   const isCity =

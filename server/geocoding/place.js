@@ -1,37 +1,38 @@
 import { inBatches } from '../imports/batches.js';
 import { remembering } from '../imports/cells.js';
 import { groupBy } from '../imports/groupBy.js';
-import { approximatePosition, NOWHERE } from './centers.js';
+import { approximatePosition, NOWHERE, postalCity } from './centers.js';
 import { cityKey } from './cityNames.js';
 import { matchAddress } from './matchAddress.js';
 import { normalizeAddress } from './normalizeAddress.js';
-import { hasStreets, streetsNamed } from './streets.js';
+import { findStreets, streetUploads } from './streets.js';
 
-const NAMES_PER_QUERY = 200;
+const ADDRESSES_PER_QUERY = 100;
 
-const byName = ({ name }) => name;
+const keyOf = remembering(cityKey, 5000);
+const distinct = (values) => [...new Set(values)];
 
-async function placeOnStreets(db, spots, keyOf, ownUpload) {
-  const addresses = spots
-    .map((spot) =>
-      Object.assign(normalizeAddress(spot.address), {
-        city: keyOf(spot.city),
-        spot,
-        zip: spot.zip,
-      }),
-    )
-    .filter(({ number }) => number !== null);
-  const wanted = groupBy(addresses, byName);
-  for (const names of inBatches(wanted.keys(), NAMES_PER_QUERY)) {
-    const stored = groupBy(await streetsNamed(db, names, ownUpload), byName);
-    for (const [name, streets] of stored) {
-      for (const address of wanted.get(name)) {
-        const point = matchAddress(address, streets);
-        if (!point) continue;
-        const { lat, lon } = point;
-        Object.assign(address.spot, { lat, lon, locationPrecision: 'address' });
-      }
-    }
+function toAddress(spot) {
+  const { direction, name, number, suffix } = normalizeAddress(spot.address);
+  const city = keyOf(spot.city);
+  return { city, direction, name, number, spot, suffix, zip: spot.zip };
+}
+
+/** The addresses are all in one city. */
+async function placeOnStreets(db, uploads, addresses) {
+  const [{ city }] = addresses;
+  const places = [...addresses, ...(postalCity(city)?.areas ?? [])];
+  const streets = await findStreets(db, uploads, {
+    city,
+    names: distinct(addresses.map(({ name }) => name)),
+    zips: distinct(places.map(({ zip }) => zip)),
+  });
+  const byName = groupBy(streets, ({ name }) => name);
+  for (const address of addresses) {
+    const point = matchAddress(address, byName.get(address.name) ?? []);
+    if (!point) continue;
+    const { lat, lon } = point;
+    Object.assign(address.spot, { lat, lon, locationPrecision: 'address' });
   }
 }
 
@@ -40,13 +41,22 @@ async function placeOnStreets(db, spots, keyOf, ownUpload) {
  * zip}`: from address points, else the ZIP's center, else the city's.
  */
 export async function place(db, spots, ownUpload) {
-  const keyOf = remembering(cityKey);
   const inTexas = (spot) => spot.state === 'TX';
   for (const spot of spots) {
     const area = { city: keyOf(spot.city), zip: spot.zip };
     Object.assign(spot, inTexas(spot) ? approximatePosition(area) : NOWHERE);
   }
-  if (ownUpload || (await hasStreets(db))) {
-    await placeOnStreets(db, spots.filter(inTexas), keyOf, ownUpload);
+  const uploads = await streetUploads(db, ownUpload);
+  if (uploads.length === 0) return;
+  const addresses = spots
+    .filter(inTexas)
+    .map(toAddress)
+    .filter(({ number }) => number !== null);
+  // Neighbors go together, so that each query brings few streets.
+  for (const town of groupBy(addresses, ({ city }) => city).values()) {
+    town.sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
+    for (const batch of inBatches(town, ADDRESSES_PER_QUERY)) {
+      await placeOnStreets(db, uploads, batch);
+    }
   }
 }

@@ -5,22 +5,27 @@ import { publishedUploads } from '../imports/Upload.js';
 
 export const UNITS_PER_DEGREE = 1e6;
 
-export const hasStreets = async (db) =>
-  Boolean(await publishedUploads(db, 'streets').executeTakeFirst());
+/** The ids of the published uploads, and of one that is being written. */
+export async function streetUploads(db, ownUpload) {
+  const published = await publishedUploads(db, 'streets').execute();
+  return [...published, ...(ownUpload ? [ownUpload] : [])].map(({ id }) => id);
+}
 
-/** The rows of these street names: published, or of the upload being written. */
-export async function streetsNamed(db, names, ownUpload) {
-  const uploads = (await publishedUploads(db, 'streets').execute()).map(
-    ({ id }) => id,
-  );
-  if (ownUpload) uploads.push(ownUpload.id);
-  return db
+/** The rows that have one of these names, in these ZIPs, this city or neither. */
+export const findStreets = (db, uploads, { city, names, zips }) =>
+  db
     .selectFrom('streets')
     .selectAll()
     .where('upload', 'in', uploads)
     .where('name', 'in', names)
+    .where((eb) =>
+      eb.or([
+        eb('zip', 'in', zips).and('zip', '!=', ''),
+        eb('city', '=', city).and('city', '!=', ''),
+        eb.and({ city: '', zip: '' }),
+      ]),
+    )
     .execute();
-}
 
 /** The points of a stored street whose numbers are within `reach` of `wanted`. */
 export function pointsNear(street, wanted, reach) {

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isPostgres } from '../db/dialect.js';
 
 const ROWS_PER_BATCH = 1000;
+const LOCK_FREE_MS = 8;
 
 export function* inBatches(items, size = ROWS_PER_BATCH) {
   let batch = [];
@@ -13,18 +14,18 @@ export function* inBatches(items, size = ROWS_PER_BATCH) {
   if (batch.length > 0) yield batch;
 }
 
+let releasedAt = 0;
+
 /**
  * One short transaction of a long job. SQLite has one write lock and no queue
- * for it, so the job then stands back for as long as it held the lock: a server
- * that is waiting to store a report gets its turn.
+ * for it, so the job leaves it free between two of them, for longer than a
+ * waiting server takes to try again.
  */
 export async function writeBriefly(db, write) {
-  let lockedAt;
-  const result = await db.transaction().execute((trx) => {
-    lockedAt = performance.now();
-    return write(trx);
-  });
-  if (!isPostgres(db)) await sleep(performance.now() - lockedAt);
+  const pause = releasedAt + LOCK_FREE_MS - performance.now();
+  if (pause > 0 && !isPostgres(db)) await sleep(pause);
+  const result = await db.transaction().execute(write);
+  releasedAt = performance.now();
   return result;
 }
 

@@ -9,7 +9,7 @@ const nameKey = (name) => name.toLowerCase().replace(/[^a-z0-9]/g, '');
 
 function splitLine(line, delimiter) {
   try {
-    return parse(line, { delimiter, relax_quotes: true })[0] ?? [];
+    return parse(line, { delimiter, ltrim: true, relax_quotes: true })[0] ?? [];
   } catch {
     return [];
   }

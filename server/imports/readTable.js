@@ -5,6 +5,7 @@ import { findHeader } from './findHeader.js';
 import { CUT_SHORT, peek } from './readText.js';
 
 const MAX_ROW_BYTES = 100_000;
+const FEWEST_COLUMNS = 4;
 
 const isBlank = (cell) => cell.trim() === '';
 
@@ -38,12 +39,17 @@ async function* readRows(chunks, header) {
   }
   const parser = parse({
     delimiter: header.delimiter,
+    ltrim: true,
     max_record_size: MAX_ROW_BYTES,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
   });
   const width = header.cells.findLastIndex((cell) => !isBlank(cell)) + 1;
+  const holdsRows = (cell) =>
+    cell.length > width &&
+    cell.includes('\n') &&
+    cell.split(header.delimiter).length >= Math.max(width, FEWEST_COLUMNS);
   let row = header.row - 1;
   let short = false;
   try {
@@ -52,6 +58,11 @@ async function* readRows(chunks, header) {
       short = false;
       if (cells.every(isBlank)) continue;
       if (header.cells.every((name, at) => cells[at] === name)) continue;
+      if (cells.some(holdsRows)) {
+        throw new OperatorError(
+          `Row ${row} has a stray quotation mark, which joins it to the rows after it.`,
+        );
+      }
       short = cells.length < width;
       if (short || !cells.slice(header.cells.length).every(isBlank)) {
         const problem = `It has ${short ? 'fewer' : 'more'} cells than the header`;

@@ -1,6 +1,6 @@
 // What one day's businesses inherit from the day before.
-import { premisesKey } from './groupLicenses.js';
-import { everyPermit, publicPart } from './records.js';
+import { pairWithStored } from './pairWithStored.js';
+import { everyPermit } from './records.js';
 import { asDeparted } from './statuses.js';
 
 /** permit number -> the stored business that has or had it. */
@@ -13,50 +13,23 @@ export function businessesByPermit(stored) {
   return byPermit;
 }
 
-const wholeKey = (business) =>
-  `${business.permitHolderId}|${business.type}|${premisesKey(business)}`;
-
 /**
- * Pairs each business with the stored one that it continues: the one that had
- * its permits. When permits part ways, the id stays where the name and address
- * stayed, else with the most permits. Last, a new permit continues a business
- * that had the same holder, name and address.
+ * An address that was found yesterday is still there, since an import of address
+ * points places every business again. Returns those that are yet to be placed.
  */
-function pairWithStored(businesses, stored, byPermit) {
-  const heirs = new Map();
-  const strength = (business, before) =>
-    (wholeKey(business) === wholeKey(before) ? 1e6 : 0) +
-    business.permits.filter(({ number }) => byPermit.get(number) === before)
-      .length;
-  for (const business of businesses) {
-    for (const { number } of business.permits) {
-      const before = byPermit.get(number);
-      const rival = heirs.get(before);
-      if (!before || rival === business) continue;
-      if (!rival || strength(business, before) > strength(rival, before)) {
-        heirs.set(before, business);
-      }
-    }
-  }
-  const pairs = new Map();
-  for (const [before, heir] of heirs) {
-    const rival = pairs.get(heir);
-    if (!rival || strength(heir, before) > strength(heir, rival)) {
-      pairs.set(heir, before);
-    }
-  }
-  const taken = new Set(pairs.values());
-  const free = new Map(
-    stored.filter((one) => !taken.has(one)).map((one) => [wholeKey(one), one]),
-  );
-  for (const business of businesses) {
-    if (pairs.has(business) || free.size === 0) continue;
-    const key = wholeKey(business);
-    if (free.has(key)) pairs.set(business, free.get(key));
-    free.delete(key);
-  }
-  return pairs;
-}
+export const keepExactPins = (businesses, byPermit) =>
+  businesses.filter((business) => {
+    const before = byPermit.get(business.permits[0].number);
+    const stays =
+      before?.locationPrecision === 'address' &&
+      ['address', 'city', 'state', 'zip'].every(
+        (key) => before[key] === business[key],
+      );
+    if (!stays) return true;
+    const { lat, locationPrecision, lon } = before;
+    Object.assign(business, { lat, locationPrecision, lon });
+    return false;
+  });
 
 /** After its first permit, so that every server gives a business the same id. */
 function newId(business, usedIds) {
@@ -66,7 +39,15 @@ function newId(business, usedIds) {
   return id;
 }
 
-const publicText = (business) => JSON.stringify(publicPart(business));
+const sameValues = (a, b) =>
+  Object.keys(a).every((key) => a[key] === b[key] || Array.isArray(a[key]));
+
+const isUnchanged = (business, before) =>
+  sameValues(business, before) &&
+  business.permits.length === before.permits.length &&
+  business.permits.every((permit, at) =>
+    sameValues(permit, before.permits[at]),
+  );
 
 /**
  * Gives the file's businesses their ids and `updatedAt`, and returns them with
@@ -90,7 +71,7 @@ export function carryOver(businesses, stored, byPermit, now) {
     for (const permit of business.permits) permit.businessId = business.id;
     business.updatedAt = before?.updatedAt;
     if (before) business.formerPermits = departed(before);
-    if (!before || publicText(business) !== publicText(before)) {
+    if (!before || !isUnchanged(business, before)) {
       business.updatedAt = now;
     }
   }

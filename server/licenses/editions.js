@@ -9,9 +9,15 @@ import {
   writeBriefly,
 } from '../imports/batches.js';
 import { formatCount } from '../imports/RowTally.js';
-import { permitsByKey } from './permitKeys.js';
+import PermitKeys from './PermitKeys.js';
 import { currentEdition, EditionReplaced } from './queries.js';
 import { toRow } from './records.js';
+
+const KEYS_PER_BATCH = 2000;
+
+/** Rows that go in by the order of their key touch the fewest pages. */
+export const inIdOrder = (businesses) =>
+  inBatches(businesses.toSorted((a, b) => (a.id < b.id ? -1 : 1)));
 
 const setState = (db, state) => db.updateTable('editions').set({ state });
 
@@ -23,48 +29,42 @@ const writeOn = (db, base, write) =>
     return write(trx);
   });
 
-async function openDraft(trx, base, { businesses, facts }) {
-  const listed = businesses.filter((business) => business.listed);
+async function openDraft(trx) {
+  const nextId = trx
+    .selectFrom('editions')
+    .select((eb) => eb(eb.fn.max('id'), '+', 1).as('next'));
   const { id } = await trx
     .insertInto('editions')
-    .values({
-      ...base,
-      ...facts,
-      businesses: listed.length,
-      id: trx
-        .selectFrom('editions')
-        .select((eb) => eb(eb.fn.max('id'), '+', 1).as('next')),
-      permits: listed.reduce((sum, { permits }) => sum + permits.length, 0),
-      state: 'draft',
-    })
+    .values({ id: nextId, state: 'draft' })
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
 }
 
-// Rows go in by the order of their keys, which touches the fewest pages.
-async function fillDraft(db, base, edition, businesses, onProgress) {
+/** Resolves to how many businesses and permits are listed. */
+async function fillDraft(db, base, edition, batches, onProgress) {
   const insert = (table, rows) =>
     writeOn(db, base, (trx) => trx.insertInto(table).values(rows).execute());
-  const sorted = businesses.toSorted((a, b) => (a.id < b.id ? -1 : 1));
-  let saved = 0;
-  for (const batch of inBatches(sorted)) {
-    const rows = batch.map((business) => toRow(edition, business));
-    await insert('businesses', rows);
-    saved += batch.length;
-    onProgress?.(`Saved ${formatCount(saved)} businesses`);
+  const counts = { businesses: 0, permits: 0 };
+  const keys = new PermitKeys();
+  for await (const batch of batches) {
+    for (const business of batch) {
+      keys.add(business);
+      if (!business.listed) continue;
+      counts.businesses += 1;
+      counts.permits += business.permits.length;
+    }
+    await insert(
+      'businesses',
+      batch.map((business) => toRow(edition, business)),
+    );
+    onProgress?.(`Saved ${formatCount(counts.businesses)} businesses`);
   }
   onProgress?.('Saving permit numbers');
-  const permits = permitsByKey(businesses);
-  const holders = new Map(sorted.map((one) => [one.id, one.permitHolderId]));
-  for (const keys of inBatches([...permits.keys()].sort(), 2000)) {
-    const rows = keys.map((key) => {
-      const { businessId, number } = permits.get(key);
-      const holderId = holders.get(businessId);
-      return { businessId, edition, holderId, key, number };
-    });
+  for (const rows of inBatches(keys.rows(edition), KEYS_PER_BATCH)) {
     await insert('permitKeys', rows);
   }
+  return counts;
 }
 
 async function makeCurrent(trx, base, edition) {
@@ -72,7 +72,11 @@ async function makeCurrent(trx, base, edition) {
     .where('state', 'in', ['draft', 'previous'])
     .execute();
   await setState(trx, 'previous').where('id', '=', base.id).execute();
-  await setState(trx, 'current').where('id', '=', edition).execute();
+  await trx
+    .updateTable('editions')
+    .set({ ...base, ...edition, state: 'current' })
+    .where('id', '=', edition.id)
+    .execute();
 }
 
 async function sweep(db) {
@@ -89,7 +93,7 @@ async function sweep(db) {
 }
 
 /**
- * `draft(base)` returns `{businesses, facts, onSwitch(trx)}`, or nothing to
+ * `draft(base)` returns `{batches, facts, onSwitch(trx)}`, or nothing to
  * leave things as they are. It is called again if another import finishes
  * first. Resolves to what `onSwitch` returned.
  */
@@ -99,10 +103,10 @@ export async function publishEdition(db, draft, onProgress) {
     try {
       const next = await draft(base);
       if (!next) return undefined;
-      const id = await writeOn(db, base, (trx) => openDraft(trx, base, next));
-      await fillDraft(db, base, id, next.businesses, onProgress);
+      const id = await writeOn(db, base, openDraft);
+      const counts = await fillDraft(db, base, id, next.batches, onProgress);
       const result = await writeOn(db, base, async (trx) => {
-        await makeCurrent(trx, base, id);
+        await makeCurrent(trx, base, { ...next.facts, ...counts, id });
         return next.onSwitch(trx);
       });
       await sweep(db);

@@ -4,9 +4,9 @@ import { readText } from '../imports/readText.js';
 import RowTally from '../imports/RowTally.js';
 import { discardUploads, sweepUploads } from '../imports/Upload.js';
 import { applyLicenseChanges } from '../permit-links/licenseChanges.js';
-import { businessesByPermit, carryOver } from './carryOver.js';
+import { businessesByPermit, carryOver, keepExactPins } from './carryOver.js';
 import { downloadTables, isUrl } from './download.js';
-import { publishEdition } from './editions.js';
+import { inIdOrder, publishEdition } from './editions.js';
 import { groupLicenses } from './groupLicenses.js';
 import {
   countChanges,
@@ -45,6 +45,13 @@ async function readSource(source, tally, options) {
   return { fields, licenses: kept };
 }
 
+async function readStored(db, edition) {
+  const stored = [];
+  for await (const batch of storedBusinesses(db, edition.id))
+    stored.push(...batch);
+  return stored;
+}
+
 /** Imports the regulator's license file from a path or a URL, all or nothing. */
 export async function importLicenses(db, source, options = {}) {
   const { force, onProgress } = options;
@@ -55,7 +62,7 @@ export async function importLicenses(db, source, options = {}) {
     onProgress?.('Grouping permits into businesses');
     const sampleRetired = base.sample === 1;
     const follows = base.asOf !== null && !sampleRetired;
-    const stored = follows ? await storedBusinesses(db, base.id) : [];
+    const stored = follows ? await readStored(db, base) : [];
     const changes = follows && countChanges(stored, licenses);
     if (follows && !force) {
       refuseLostColumns(base, fields);
@@ -66,10 +73,10 @@ export async function importLicenses(db, source, options = {}) {
       [...licenses.values()],
       (number) => byPermit.get(number)?.permitHolderId,
     );
-    await place(db, businesses);
+    await place(db, keepExactPins(businesses, byPermit));
     const asOf = new Date().toISOString();
     return {
-      businesses: carryOver(businesses, stored, byPermit, asOf),
+      batches: inIdOrder(carryOver(businesses, stored, byPermit, asOf)),
       facts: { asOf, fileColumns: JSON.stringify(fields), sample: 0 },
       async onSwitch(trx) {
         if (sampleRetired) {

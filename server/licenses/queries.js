@@ -3,7 +3,7 @@ import { inBatches } from '../imports/batches.js';
 import { publishedUploads } from '../imports/Upload.js';
 import { everyPermit, fromRow, publicPart } from './records.js';
 
-const PAGE_ROWS = 2000;
+const PAGE_ROWS = 1000;
 
 /** Newer imports replaced the edition that was being read or built on. */
 export class EditionReplaced extends Error {}
@@ -62,14 +62,11 @@ export async function* listedBusinesses(db) {
   }
 }
 
-/** Every business of an edition, with its private parts: see records.js. */
-export async function storedBusinesses(db, edition) {
-  const businesses = [];
+/** Yields arrays of an edition's businesses, with their private parts. */
+export async function* storedBusinesses(db, edition) {
   const columns = ['publicRecord', 'privateRecord'];
-  for await (const rows of pagesOf(db, edition, columns)) {
-    businesses.push(...rows.map(fromRow));
-  }
-  return businesses;
+  for await (const rows of pagesOf(db, edition, columns))
+    yield rows.map(fromRow);
 }
 
 const currentBusinesses = (db) =>

@@ -3,7 +3,7 @@ import { approximatePosition } from '../geocoding/centers.js';
 import RowTally from '../imports/RowTally.js';
 import Upload from '../imports/Upload.js';
 import { carryOver } from '../licenses/carryOver.js';
-import { publishEdition } from '../licenses/editions.js';
+import { inIdOrder, publishEdition } from '../licenses/editions.js';
 import { groupLicenses } from '../licenses/groupLicenses.js';
 import { licenseReader } from '../licenses/licenseRow.js';
 import { currentDataset } from '../licenses/queries.js';
@@ -39,7 +39,7 @@ export async function loadSample(db) {
   await Upload.run(db, 'violations', async (upload) => {
     await upload.add(cases);
     const sample = {
-      businesses,
+      batches: inIdOrder(businesses),
       facts: { asOf, sample: 1 },
       async onSwitch(trx) {
         await upload.publish(trx);

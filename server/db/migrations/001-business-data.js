@@ -87,7 +87,7 @@ async function createUploads(db) {
   await db.schema
     .createIndex('streetsByName')
     .on('streets')
-    .columns(['upload', 'name', 'zip'])
+    .columns(['upload', 'name', 'zip', 'city'])
     .execute();
 }
 
