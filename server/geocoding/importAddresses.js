@@ -26,8 +26,11 @@ const isPosition = (lat, lon) =>
 function pointReader() {
   const streetOf = remembering(normalizeStreet, STREETS_REMEMBERED);
   const keyOf = remembering(cityKey);
+  // A spreadsheet may write 2000 as "2,000".
   const numberOf = (cell) =>
-    /^\d{1,6}$/.test(cell) ? Number(cell) : normalizeAddress(cell).number;
+    /^\d{1,6}$/.test(cell)
+      ? Number(cell)
+      : normalizeAddress(cell.replace(/^(\d\d?)[,. ](?=\d{3}$)/, '$1')).number;
   return (cells) => {
     const [lat, lon] = [degrees(cells.lat), degrees(cells.lon)];
     if (!isPosition(lat, lon)) return 'It has no usable position';

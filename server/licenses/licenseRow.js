@@ -1,3 +1,5 @@
+import { permitClassName } from '../../rules/permitClasses.js';
+import { wordsOf } from '../geocoding/words.js';
 import { readDate, readId, remembering } from '../imports/cells.js';
 import { readStatus } from './statuses.js';
 
@@ -43,6 +45,7 @@ const certificatesOf = (cells) =>
 export function licenseReader(tally) {
   const shared = remembering((text) => text);
   const dateOf = remembering(readDate);
+  const classOf = remembering((cell) => wordsOf(cell).join('/'));
   const statusOf = remembering(readStatus);
   const date = (cell, row) => {
     const day = cell ? dateOf(cell, row) : null;
@@ -63,6 +66,10 @@ export function licenseReader(tally) {
     if (!status) {
       tally.note(row, 'The status is unknown, so not active', statusText);
     }
+    const permitClass = classOf(cells.class);
+    if (permitClassName(permitClass) === permitClass) {
+      tally.note(row, 'The permit class is unknown', cells.class);
+    }
     const domestic = UNITED_STATES.test(cells.country ?? '');
     const zip = cells.zip ?? '';
     return {
@@ -79,7 +86,7 @@ export function licenseReader(tally) {
         legacyNumber:
           cells.legacyNumber?.replace(/\s/g, '').toUpperCase() || null,
         businessId: null,
-        class: shared(cells.class.toUpperCase()),
+        class: permitClass,
         status: status ?? 'expired',
         statusText,
         issuedAt: date(cells.issuedAt || cells.renewedAt, row),

@@ -1,4 +1,5 @@
 import { PERMIT_STATUSES } from '../../rules/businesses.js';
+import { wordsOf } from '../geocoding/words.js';
 
 const STATUSES = new Map([
   ['active', 'active'],
@@ -14,10 +15,7 @@ const STATUSES = new Map([
 /** Our status for the regulator's words, or null if they are new to us. */
 export const readStatus = (words) =>
   STATUSES.get(
-    words
-      .toLowerCase()
-      .replace(/[^a-z]+/g, ' ')
-      .replace(' renewal pending', ''),
+    wordsOf(words).join(' ').toLowerCase().replace(' renewal pending', ''),
   ) ?? null;
 
 /** Sorts permits with the best status first. */

@@ -16,6 +16,7 @@ const POINTS = `LON,LAT,NUMBER,STREET,CITY,POSTCODE
 -97.33,32.751,100,Elm Street,,76102
 -97.33,32.752,40,Houston Street,Fort Worth,
 -97.74,30.281,9,Ranch Road 620,,
+-97.74,30.291,"2,000",Ash Street,Austin,78701
 -97.74,30.451,60,Oak Street,Austin,78729
 `;
 
@@ -28,6 +29,7 @@ const EXACT = {
   '100 Elm St Ft Worth': 32.751,
   '40 Houston St, Fort Worth 76102': 32.752,
   '9 RM 620, Austin 78701': 30.281,
+  '2000 Ash St, Austin': 30.291,
   '114 Elm St, Austin': 30.263,
   '500 S Main, Austin': 30.251,
   '700 Main St, Austin': 30.272,

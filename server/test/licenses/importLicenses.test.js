@@ -126,7 +126,7 @@ onEachDatabase('importing a license file', ({ newDatabase }) => {
   it('maps each status, and reports an unknown one', async () => {
     const expected = Object.entries({
       Active: 'active',
-      Cancelled: 'cancelled',
+      'CANCELLED.': 'cancelled',
       Expired: 'expired',
       'Expired - Original Required': 'expired',
       'In Limbo': 'expired',
@@ -152,12 +152,13 @@ onEachDatabase('importing a license file', ({ newDatabase }) => {
       license(2, { license_id: '' }),
       license(3, { owner: '', trade_name: '' }),
       license(1),
-      license(4, { address: '', expiration_date: 'soon' }),
+      license(4, { address: '', expiration_date: 'soon', license_type: 'ZZ' }),
     ]);
     assert.deepEqual([rows, permits, skipped], [5, 2, 3]);
     assert.match(report, /no usable license id: row 3\./);
     assert.match(report, /neither a trade name nor an owner: row 4\./);
     assert.match(report, /same license id: row 2 \(100001\)/);
+    assert.match(report, /class is unknown: row 6 \(ZZ\)/);
     assert.match(report, /date could not be read: row 6 \(soon\)/);
   });
 
