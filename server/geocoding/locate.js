@@ -1,7 +1,8 @@
 import { NOWHERE, postalCity } from './centers.js';
 import { cityKey } from './cityNames.js';
 import { place } from './place.js';
-import { DIRECTIONS, SUFFIXES } from './streetWords.js';
+import { DIRECTIONS, SUFFIXES, UNIT_WORDS } from './streetWords.js';
+import { wordsOf } from './words.js';
 
 const COUNTRY = /[, ]+(?:usa?|u\.s\.a?\.?|united states)$/i;
 const ZIP = /(?<!\b(?:ste|suite|unit|box|#))(?:^|[, ]+)(\d{5})(?:-?\d{4})?$/i;
@@ -49,8 +50,7 @@ function readTypedAddress(typed) {
   const parts = beforeZip.replace(TEXAS, '').split(/ ?, ?/);
   const last = parts.pop();
   const isCity =
-    parts.length > 0 &&
-    (postalCity(cityKey(last)) || !/\d|^\w+ \w$/.test(last));
+    parts.length > 0 && !/\d/.test(last) && !UNIT_WORDS.has(wordsOf(last)[0]);
   const [before, city] = isCity ? ['', last] : splitAtCity(last);
   // A place's name may come first: "The Owl, 12 Elm St, Austin".
   const address = [...parts, before].find((part) => /^\d/.test(part)) ?? '';

@@ -1,4 +1,4 @@
-import { storedBusinesses } from '../licenses/queries.js';
+import { storedBusinesses } from '../licenses/editionQueries.js';
 import { place } from './place.js';
 
 async function* withPositions(batches, spots) {

@@ -10,7 +10,7 @@ import {
 } from '../imports/batches.js';
 import { formatCount } from '../imports/RowTally.js';
 import PermitKeys from './PermitKeys.js';
-import { currentEdition, EditionReplaced } from './queries.js';
+import { currentEdition, EditionReplaced } from './editionQueries.js';
 import { toRow } from './records.js';
 
 const KEYS_PER_BATCH = 2000;

@@ -14,7 +14,7 @@ import {
   refuseLostColumns,
 } from './guards.js';
 import { LICENSE_FILE, readLicenses } from './licenseFile.js';
-import { storedBusinesses } from './queries.js';
+import { storedBusinesses } from './editionQueries.js';
 import { byStatus } from './statuses.js';
 import { licenseSummary } from './summary.js';
 import { tidyPlaces } from './tidyPlaces.js';

@@ -22,7 +22,6 @@ export const LICENSE_FILE = {
     subordinates: ['Subordinates'],
     brewpub: ['BP'],
     food: ['FB'],
-    lateHours: ['LH'],
     address: ['Address'],
     address2: ['Address 2'],
     city: ['City'],

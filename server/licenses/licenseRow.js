@@ -3,7 +3,7 @@ import { wordsOf } from '../geocoding/words.js';
 import { readDate, readId, remembering } from '../imports/cells.js';
 import { readStatus } from './statuses.js';
 
-const CERTIFICATE_COLUMNS = { BP: 'brewpub', FB: 'food', LH: 'lateHours' };
+const CERTIFICATE_COLUMNS = { BP: 'brewpub', FB: 'food' };
 const UNITED_STATES = /^(?:u\.?s\.?a?\.?|united states(?: of america)?)?$/i;
 
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);

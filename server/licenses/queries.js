@@ -1,22 +1,12 @@
 import { permitKey } from '../../rules/permitNumbers.js';
 import { inBatches } from '../imports/batches.js';
 import { publishedUploads } from '../imports/Upload.js';
+import { currentEdition, pagesOf, selectCurrent } from './editionQueries.js';
 import { everyPermit, fromRow, publicPart } from './records.js';
-
-const PAGE_ROWS = 1000;
-
-/** Newer imports replaced the edition that was being read or built on. */
-export class EditionReplaced extends Error {}
-
-const current = (db) =>
-  db.selectFrom('editions').where('state', '=', 'current');
-
-export const currentEdition = (db) =>
-  current(db).selectAll().executeTakeFirstOrThrow();
 
 /** `violationsAsOf` changes without a new `version`. */
 export async function currentDataset(db) {
-  const { id, sample, ...dataset } = await current(db)
+  const { id, sample, ...dataset } = await selectCurrent(db)
     .select(['id', 'asOf', 'sample', 'businesses', 'permits'])
     .select(
       publishedUploads(db, 'violations')
@@ -29,29 +19,6 @@ export async function currentDataset(db) {
   return { version: id, sample: sample === 1, ...dataset };
 }
 
-async function* pagesOf(db, edition, columns) {
-  let rows = [{ id: '' }];
-  while (rows.length > 0) {
-    rows = await db
-      .selectFrom('businesses')
-      .select(['id', 'listed', ...columns])
-      .where('edition', '=', edition)
-      .where('id', '>', rows.at(-1).id)
-      .orderBy('id')
-      .limit(PAGE_ROWS)
-      .execute();
-    if (rows.length > 0) yield rows;
-  }
-  const { state } = await db
-    .selectFrom('editions')
-    .select('state')
-    .where('id', '=', edition)
-    .executeTakeFirstOrThrow();
-  if (state !== 'current' && state !== 'previous') {
-    throw new EditionReplaced('Two imports finished during one reading.');
-  }
-}
-
 /** Yields arrays of the businesses in search, all from one edition. */
 export async function* listedBusinesses(db) {
   const { id } = await currentEdition(db);
@@ -62,25 +29,22 @@ export async function* listedBusinesses(db) {
   }
 }
 
-/** Yields arrays of an edition's businesses, with their private parts. */
-export async function* storedBusinesses(db, edition) {
-  const columns = ['publicRecord', 'privateRecord'];
-  for await (const rows of pagesOf(db, edition, columns))
-    yield rows.map(fromRow);
-}
+const RECORD = ['listed', 'publicRecord', 'privateRecord'];
 
-const currentBusinesses = (db) =>
+const currentRows = (db, table) =>
   db
-    .selectFrom('businesses')
-    .select(['listed', 'publicRecord', 'privateRecord'])
-    .where('businesses.edition', '=', current(db).select('id'));
+    .selectFrom(table)
+    .where(`${table}.edition`, '=', selectCurrent(db).select('id'));
+
+const currentKeys = (db) => currentRows(db, 'permitKeys');
 
 const asFound = (stored) => ({ ...publicPart(stored), listed: stored.listed });
 
 export async function findStoredBusiness(db, id) {
   // PostgreSQL refuses to compare text that holds a zero byte.
   if (id.includes('\0')) return undefined;
-  const row = await currentBusinesses(db)
+  const row = await currentRows(db, 'businesses')
+    .select(RECORD)
     .where('id', '=', id)
     .executeTakeFirst();
   return row && fromRow(row);
@@ -92,17 +56,7 @@ export async function findBusiness(db, id) {
   return stored && asFound(stored);
 }
 
-async function permitByKey(db, key) {
-  const row = await currentBusinesses(db)
-    .innerJoin('permitKeys', (join) =>
-      join
-        .onRef('permitKeys.edition', '=', 'businesses.edition')
-        .onRef('permitKeys.businessId', '=', 'businesses.id'),
-    )
-    .select('number')
-    .where('key', '=', key)
-    .executeTakeFirst();
-  if (!row) return undefined;
+function toPermit(row) {
   const stored = fromRow(row);
   const permit = everyPermit(stored).find(
     ({ number }) => number === row.number,
@@ -119,18 +73,37 @@ async function permitByKey(db, key) {
   };
 }
 
+async function permitsByKeys(db, keys) {
+  const rows = await currentKeys(db)
+    .innerJoin('businesses', (join) =>
+      join
+        .onRef('businesses.edition', '=', 'permitKeys.edition')
+        .onRef('businesses.id', '=', 'permitKeys.businessId'),
+    )
+    .select(['number', ...RECORD])
+    .where('key', 'in', keys)
+    .execute();
+  return rows.map(toPermit);
+}
+
+/** permit number -> what `findPermit` gives for it */
+export async function findPermits(db, numbers) {
+  const found = new Map();
+  for (const keys of inBatches([...numbers].map(permitKey))) {
+    for (const one of await permitsByKeys(db, keys)) found.set(one.number, one);
+  }
+  return found;
+}
+
 /** By its number, its legacy number, or its class and number together. */
 export async function findPermit(db, typedNumber) {
   const key = permitKey(typedNumber);
-  const exact = await permitByKey(db, key);
+  const [exact] = await permitsByKeys(db, [key]);
   const [, permitClass, number] = /^([A-Z]+)(\d+)$/.exec(key) ?? [];
   if (exact || !number) return exact;
-  const permit = await permitByKey(db, number);
+  const [permit] = await permitsByKeys(db, [number]);
   return permit?.class === permitClass ? permit : undefined;
 }
-
-const currentKeys = (db) =>
-  db.selectFrom('permitKeys').where('edition', '=', current(db).select('id'));
 
 /** key (see `permitKey`) -> `{number, holderId}`, for the keys of permits. */
 export async function permitsOfKeys(db, keys) {

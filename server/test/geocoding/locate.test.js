@@ -30,6 +30,7 @@ const EXACT = {
   '40 Houston St, Fort Worth 76102': 32.752,
   '9 RM 620, Austin 78701': 30.281,
   '2000 Ash St, Austin': 30.291,
+  '100 Elm St, Ste B Austin': 30.261,
   '114 Elm St, Austin': 30.263,
   '500 S Main, Austin': 30.251,
   '700 Main St, Austin': 30.272,

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { it } from 'node:test';
+import { EditionReplaced } from '../../licenses/editionQueries.js';
 import { importLicenses } from '../../licenses/importLicenses.js';
 import {
   currentDataset,
-  EditionReplaced,
   findPermit,
   listedBusinesses,
 } from '../../licenses/queries.js';

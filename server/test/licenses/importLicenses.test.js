@@ -5,6 +5,7 @@ import {
   currentDataset,
   findBusiness,
   findPermit,
+  findPermits,
   holdersOfPermits,
   isKnownHolder,
 } from '../../licenses/queries.js';
@@ -200,6 +201,10 @@ onEachDatabase('importing a license file', ({ newDatabase }) => {
       assert.equal((await findPermit(db, typed)).number, '100002', typed);
     }
     assert.equal(await findPermit(db, 'BQ100002'), undefined);
+    assert.deepEqual(
+      await findPermits(db, ['100001', '7']),
+      new Map([['100001', await findPermit(db, '100001')]]),
+    );
     assert.deepEqual(
       await holdersOfPermits(db, ['100001', '7']),
       new Map([['100001', '7001']]),
