@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { currentDataset } from '../licenses/queries.js';
+import { collectGarbage } from './collectGarbage.js';
 import Searcher from './index/Searcher.js';
 
 const POLL_MS = 250;
@@ -60,6 +61,7 @@ export default class LiveIndex {
     if (this.searcher && dataset?.version === this.#version) return;
     this.searcher = new Searcher(await this.#build(dataset?.businesses));
     this.#version = dataset?.version;
+    if (this.#following) collectGarbage();
   }
 
   async #build(expectedRows) {
