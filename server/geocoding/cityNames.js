@@ -27,6 +27,7 @@ export const spellCity = (name) =>
     )
     .toLowerCase()
     .replace(/(?<=^|[- /(]|\b[od]')\p{L}/gu, (letter) => letter.toUpperCase())
+    .replace(/\bO (?=\p{L})/u, "O'")
     .replace(/\bMc ?(\p{L})/gu, (_, letter) => `Mc${letter.toUpperCase()}`)
     .replace(/\b(?:Afb|Dfw|Jbsa|Jrb)\b/g, (initials) => initials.toUpperCase())
     .replace(/ (?:And|Of) /g, (word) => word.toLowerCase());
