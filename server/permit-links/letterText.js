@@ -16,12 +16,12 @@ export function letterText(
     `${sender.name}\n${when(issuedAt)}`,
     `${business.ownerName}\n${permit.mailingAddress}`,
     sender.trial && TRIAL_NOTICE,
-    `Someone has asked to act as the holder of permit ${permit.number} (${business.tradeName}, ${fullAddress(business)}). They would be able to file and read its breach of peace reports, and to let employees file them.`,
+    `Someone has asked to act as the holder of permit ${permit.number} (${business.tradeName}, ${fullAddress(business)}). They would be able to file and read its breach of peace reports, to let employees file them, and to do the same for your other permits.`,
     `    Their e-mail address: ${link.email}\n    Their name, as they typed it: ${name ? `“${name}”` : 'none given'}`,
     'If that e-mail address is yours, or belongs to someone who acts for you, enter this code under “My permits” in the app, or give it to them:',
     `    ${code}`,
     `It works only for that account, until ${when(expiresAt)}.`,
-    `If you do not know the address, give this code to nobody and tell ${sender.breachChannel}. Without the code they get no access. We will never call to ask for it.`,
+    `If you do not know the address, give this code to nobody and tell ${sender.breachChannel}. Without the code they get no access.`,
   ]
     .filter(Boolean)
     .join('\n\n');

@@ -10,6 +10,7 @@ import { audit } from '../review/audit.js';
 import { proveHolder } from './holders.js';
 import { letterText } from './letterText.js';
 import { findLink, updateLink } from './queries.js';
+import { ownView } from './views.js';
 
 // A letter's code and its tries belong to one account's claim. Nobody else can
 // use the code, or use up the tries.
@@ -57,9 +58,9 @@ function requireLiveLetter({ letterIssuedAt, letterTriesLeft }) {
   });
 }
 
-/** Resolves to the link's id. Repeating it after a lost reply is harmless. */
+/** Resolves to the link. Repeating it after a lost reply is harmless. */
 export async function confirmLetter(app, caller, { code, permitNumber }) {
-  const id = await actAs(app.db, caller, async (trx, { email, userId }) => {
+  const linked = await actAs(app.db, caller, async (trx, { email, userId }) => {
     const permit = await findPermit(trx, permitNumber);
     const link =
       permit &&
@@ -79,8 +80,8 @@ export async function confirmLetter(app, caller, { code, permitNumber }) {
       await updateLink(trx, link.id, { letterTriesLeft });
       if (isRight) await proveHolder(trx, app.settings, link, proof);
     }
-    return isRight && link.id;
+    return isRight && ownView(trx, link);
   });
-  if (!id) throw new Problem('wrong_letter_code');
-  return id;
+  if (!linked) throw new Problem('wrong_letter_code');
+  return linked;
 }

@@ -38,6 +38,34 @@ export const findLink = (db, columns) =>
 export const listLinks = (db, filters, page) =>
   pageOf(linksWithAccounts(db), filters, page, oldestFirst);
 
+const asLinkedHolder = (db, columns) =>
+  db
+    .selectFrom('permitLinks')
+    .where((where) => where.and({ ...columns, ...LINKED_HOLDER }));
+
+/** link id -> its permit's code, for the linked holders among these links. */
+export async function codesHeldBy(db, columns) {
+  const rows = await asLinkedHolder(db, columns)
+    .innerJoin(
+      'authCodes',
+      'authCodes.permitNumber',
+      'permitLinks.permitNumber',
+    )
+    .select(['id', 'code'])
+    .execute();
+  return new Map(rows.map(({ code, id }) => [id, code]));
+}
+
+/** The employees of the linked holders among these links. */
+export const employeesOfHolder = (db, columns) =>
+  matching(db, LINKED_EMPLOYEE)
+    .where(
+      'permitNumber',
+      'in',
+      asLinkedHolder(db, columns).select('permitNumber'),
+    )
+    .execute();
+
 export const updateLink = (db, id, columns) =>
   db.updateTable('permitLinks').set(columns).where('id', '=', id).execute();
 

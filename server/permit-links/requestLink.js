@@ -3,8 +3,9 @@ import { renameAccount } from '../accounts/queries.js';
 import { linkEmployee, tryAuthCode } from './employees.js';
 import { claimAsHolder } from './holders.js';
 import { requirePermit } from './permits.js';
+import { ownView } from './views.js';
 
-/** Links an account to a permit, or leaves its claim pending. Gives the id. */
+/** Links an account to a permit, or leaves its claim pending. */
 export async function requestLink(app, caller, request) {
   const { authCode, displayName, permitNumber, role } = request;
   const outcome = await actAs(app.db, caller, async (trx, account) => {
@@ -14,10 +15,12 @@ export async function requestLink(app, caller, request) {
       if (problem) return { problem };
     }
     if (displayName) await renameAccount(trx, account.userId, displayName);
-    return role === 'employee'
-      ? linkEmployee(trx, account, permit)
-      : claimAsHolder(trx, app, account, permit);
+    const link =
+      role === 'employee'
+        ? await linkEmployee(trx, account, permit)
+        : await claimAsHolder(trx, app, account, permit);
+    return { link: await ownView(trx, link) };
   });
   if (outcome.problem) throw outcome.problem;
-  return outcome.id;
+  return outcome.link;
 }

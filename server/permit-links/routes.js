@@ -10,11 +10,11 @@ import { Problem, valid } from '../problems.js';
 import { idParams } from '../review/schemas.js';
 import { confirmLetter } from './letters.js';
 import { requireHolder, requirePermit } from './permits.js';
-import { findLink, findLinks } from './queries.js';
+import { findLink } from './queries.js';
 import { requestLink } from './requestLink.js';
 import { regenerateAuthCode, revokeLink } from './revocation.js';
 import { ownLink, permitPreview } from './schemas.js';
-import { ownView } from './views.js';
+import { ownView, ownViews } from './views.js';
 
 const response = { 200: ownLink };
 const config = { rateLimit: { max: 300 } };
@@ -22,7 +22,6 @@ const config = { rateLimit: { max: 300 } };
 export default async function permitLinkRoutes(app) {
   const { db, settings } = app;
   requireSignIn(app, 'Permit links');
-  const show = async (id) => ownView(db, await findLink(db, { id }));
 
   app.get('/permits/:permitNumber', {
     schema: {
@@ -40,13 +39,9 @@ export default async function permitLinkRoutes(app) {
       summary: 'The account’s links',
       response: { 200: z.object({ items: z.array(ownLink) }) },
     },
-    async handler({ account: { userId } }) {
-      const items = [];
-      for (const link of await findLinks(db, { userId })) {
-        items.push(await ownView(db, link));
-      }
-      return { items };
-    },
+    handler: async ({ account }) => ({
+      items: await ownViews(db, account.userId),
+    }),
   });
 
   app.post('/permit-links', {
@@ -57,8 +52,8 @@ export default async function permitLinkRoutes(app) {
       body: permitLinkSchema,
       response,
     },
-    handler: async ({ account, body }) =>
-      show(await requestLink(app, account, valid(checkPermitLink(body)))),
+    handler: ({ account, body }) =>
+      requestLink(app, account, valid(checkPermitLink(body))),
   });
 
   app.post('/permit-links/confirm', {
@@ -68,8 +63,7 @@ export default async function permitLinkRoutes(app) {
       body: letterCodeSchema,
       response,
     },
-    handler: async ({ account, body }) =>
-      show(await confirmLetter(app, account, body)),
+    handler: ({ account, body }) => confirmLetter(app, account, body),
   });
 
   app.post('/permit-links/regenerate', {

@@ -1,34 +1,54 @@
-import { findPermit } from '../licenses/queries.js';
-import { findAuthCode } from './authCodes.js';
+import { findPermits } from '../licenses/queries.js';
 import { isDistrusted } from './distrust.js';
-import { findLinks, LINKED_EMPLOYEE } from './queries.js';
+import {
+  codesHeldBy,
+  employeesOfHolder,
+  findLink,
+  findLinks,
+} from './queries.js';
 
 // The schemas of the replies pick from these what each reader may see.
 
-async function withPermit(db, link) {
-  const permit = await findPermit(db, link.permitNumber);
-  return {
-    ...link,
-    business: permit.business,
-    mailingAddress: permit.mailingAddress,
-    permitStatus: permit.status,
-  };
+async function withPermits(db, links) {
+  const numbers = links.map(({ permitNumber }) => permitNumber);
+  const permits = await findPermits(db, numbers);
+  return links.flatMap((link) => {
+    const permit = permits.get(link.permitNumber);
+    // The sample was retired, and its links deleted, since they were read.
+    if (!permit) return [];
+    const { business, mailingAddress, status } = permit;
+    return { ...link, business, mailingAddress, permitStatus: status };
+  });
 }
 
-/** A link as its own account sees it. */
-export async function ownView(db, link) {
-  const view = await withPermit(db, link);
-  if (link.role !== 'holder' || link.state !== 'linked') return view;
-  const { permitNumber } = link;
-  return {
-    ...view,
-    authCode: (await findAuthCode(db, permitNumber))?.code,
-    employees: await findLinks(db, { ...LINKED_EMPLOYEE, permitNumber }),
-  };
+/** An account's links as it sees them: all of them, or those with `columns`. */
+export async function ownViews(db, userId, columns) {
+  const wanted = { ...columns, userId };
+  const links = await withPermits(db, await findLinks(db, wanted));
+  const codes = await codesHeldBy(db, wanted);
+  const employees = await employeesOfHolder(db, wanted);
+  return links.map((link) => {
+    if (!codes.has(link.id)) return link;
+    const { id, permitNumber } = link;
+    return {
+      ...link,
+      authCode: codes.get(id),
+      employees: employees.filter((one) => one.permitNumber === permitNumber),
+    };
+  });
 }
 
-export const reviewersView = async (db, link) => ({
-  ...(await withPermit(db, link)),
-  permitHolderId: link.holderId,
-  revokedBefore: await isDistrusted(db, link),
-});
+export const ownView = async (db, { id, userId }) =>
+  (await ownViews(db, userId, { id }))[0];
+
+export const reviewersViews = async (db, links) =>
+  Promise.all(
+    (await withPermits(db, links)).map(async (link) => ({
+      ...link,
+      permitHolderId: link.holderId,
+      revokedBefore: await isDistrusted(db, link),
+    })),
+  );
+
+export const reviewersView = async (db, { id }) =>
+  (await reviewersViews(db, [await findLink(db, { id })]))[0];

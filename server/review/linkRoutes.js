@@ -9,7 +9,7 @@ import { requirePermit } from '../permit-links/permits.js';
 import { findLink, listLinks } from '../permit-links/queries.js';
 import { revokeLink } from '../permit-links/revocation.js';
 import { reviewedLink } from '../permit-links/schemas.js';
-import { reviewersView } from '../permit-links/views.js';
+import { reviewersView, reviewersViews } from '../permit-links/views.js';
 import { Problem } from '../problems.js';
 import { idParams, listQuery, oneOf, pageReply } from './schemas.js';
 
@@ -40,8 +40,7 @@ export function addLinkRoutes(app) {
         await requirePermit(db, filters.permitNumber)
       ).number;
       const found = await listLinks(db, filters, page);
-      const items = found.items.map((link) => reviewersView(db, link));
-      return { ...found, items: await Promise.all(items) };
+      return { ...found, items: await reviewersViews(db, found.items) };
     },
   });
 
@@ -53,10 +52,7 @@ export function addLinkRoutes(app) {
         actAsReviewer(db, account, async (trx, reviewer) => {
           const link = await findLink(trx, params);
           if (!link) throw new Problem('not_found');
-          return (
-            (await act(trx, reviewer, link)) ??
-            reviewersView(trx, await findLink(trx, params))
-          );
+          return (await act(trx, reviewer, link)) ?? reviewersView(trx, link);
         }),
     });
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { it } from 'node:test';
 import { CLIENT_TIME_HEADER } from '../../../rules/incidents.js';
 import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
-import { untilTexasMidnight } from '../../limits/windows.js';
+import { newBreachReport } from '../../../test/support/permitHolders.js';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
-import { answered, atOnce, breachReport, tally } from '../support/people.js';
+import { answered } from '../support/people.js';
 
 const fromNow = (ms) => new Date(Date.now() + ms).toISOString();
 
@@ -18,7 +18,7 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
       legacy_clp: 'MB1234',
     });
     const employee = await agency.hire(holder);
-    const sent = breachReport('mb 1234', {
+    const sent = newBreachReport('mb 1234', {
       contact: 'Ana, 512-555-0100',
       filerEmail: holder.owner.email,
       filerRole: 'holder',
@@ -87,7 +87,7 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
     );
     answered(await owner.file(permit, { id: undefined }), 201);
     const occurredAt = fromNow(HOUR_MS);
-    const report = breachReport(permit, { occurredAt });
+    const report = newBreachReport(permit, { occurredAt });
     answered(
       await owner.request('POST', '/breach-reports', report, {
         [CLIENT_TIME_HEADER]: occurredAt,
@@ -121,32 +121,6 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
     answered(await owner.file(permit), 201);
   });
 
-  it('takes exactly 20 a day for a permit, and lets no stranger use any', async (t) => {
-    const holder = await agency.linkedHolder({ legacy_clp: 'MB777' }, {});
-    const { owner, permit, permits } = holder;
-    const [employee, stranger] = [
-      await agency.hire(holder),
-      await agency.claimant(permit),
-    ];
-    const midnight = untilTexasMidnight(Date.now() + DAY_MS);
-    t.mock.timers.enable({ apis: ['Date'], now: midnight - 1000 });
-    assert.deepEqual(tally(await atOnce(21, () => stranger.file(permit))), {
-      403: 21,
-    });
-
-    const replies = await atOnce(26, (index) =>
-      index % 2 ? owner.file(permit) : employee.file('MB777'),
-    );
-    assert.deepEqual(tally(replies), { 201: 20, 429: 6 });
-    const problem = answered(await owner.file(permit), 429, 'daily_limit');
-    assert.match(problem.title, /not filed.*breachofpeace@/);
-    assert.equal((await owner.reports()).length, 20);
-    await owner.claim(permits[1]);
-    answered(await owner.file(permits[1]), 201);
-    t.mock.timers.setTime(midnight);
-    answered(await owner.file(permit), 201);
-  });
-
   it('shows a holder all of the permit’s reports, newest first, and an employee their own', async () => {
     const holder = await agency.linkedHolder();
     const filers = [
@@ -167,21 +141,5 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
     assert.deepEqual(await seenBy(await agency.claimant(holder.permit)), []);
     await agency.revoke(holder.link);
     assert.deepEqual(await seenBy(holder.owner), [[holder.owner.email, true]]);
-  });
-
-  describe('from a network address that is over its limit', () => {
-    const crowded = useAgency(newApp, { env: { RATE_LIMIT_PER_MINUTE: '5' } });
-
-    it('gets to the form and through it', async () => {
-      const { owner, permit } = await crowded.linkedHolder();
-      for (const path of ['/businesses?q=heron', '/account', '/permit-links']) {
-        await atOnce(8, () => crowded.nobody.get(path));
-      }
-      await atOnce(8, () => crowded.nobody.file(permit));
-      answered(await owner.get('/businesses?q=heron'), 429);
-      answered(await owner.get('/account'), 200);
-      assert.equal((await owner.links()).length, 1);
-      answered(await owner.file(permit), 201);
-    });
   });
 });

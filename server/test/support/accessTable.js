@@ -2,7 +2,8 @@ import {
   complaintForm,
   newComplaint,
 } from '../../../test/support/complaints.js';
-import { breachReport, newEmail } from './people.js';
+import { newBreachReport } from '../../../test/support/permitHolders.js';
+import { newEmail } from './people.js';
 
 // Who may call what. Every route of the server has a row: `expect` is the status
 // for each kind of caller. `path`, `json` and `form` are made from the scene in
@@ -89,7 +90,7 @@ export const ACCESS = {
 
   'POST /breach-reports': {
     expect: only({ employee: 201, holder: 201 }),
-    json: (s) => breachReport(s.permit),
+    json: (s) => newBreachReport(s.permit),
   },
   'GET /breach-reports': { expect: signedIn(200) },
   'POST /breach-reports/:id/resend': {

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS } from '../../../rules/time.js';
 import { call } from '../../../test/support/http.js';
+import {
+  newBreachReport,
+  signIn,
+} from '../../../test/support/permitHolders.js';
 
 /** Asserts a reply's status, and its problem's code if given. Gives the body. */
 export function answered(reply, status, code) {
@@ -24,18 +27,6 @@ export const atOnce = (count, act) =>
 export const newEmail = (domain = 'people.example') =>
   `p${randomUUID().slice(0, 8)}@${domain}`;
 
-export const breachReport = (permitNumber, changes) => ({
-  description: 'Two guests fought near the door and were asked to leave.',
-  id: randomUUID(),
-  injuries: false,
-  locationOnPremises: 'Front patio',
-  occurredAt: new Date(Date.now() - HOUR_MS).toISOString(),
-  permitNumber,
-  personsInvolved: 2,
-  policeCalled: false,
-  ...changes,
-});
-
 /** Someone who calls the API at `url`, with a token or without. */
 export function person(url, { email, token } = {}) {
   const request = (method, path, json, headers) =>
@@ -51,7 +42,7 @@ export function person(url, { email, token } = {}) {
       post('/permit-links/confirm', { code, permitNumber }),
     email,
     file: (permitNumber, changes) =>
-      post('/breach-reports', breachReport(permitNumber, changes)),
+      post('/breach-reports', newBreachReport(permitNumber, changes)),
     get,
     join: (permitNumber, authCode, more) =>
       post('/permit-links', {
@@ -83,8 +74,5 @@ export async function mailedCodes(url, mail, email) {
   return { code, longCode, message };
 }
 
-export async function signInByMail(url, mail, email) {
-  const { code } = await mailedCodes(url, mail, email);
-  const reply = await person(url).post('/auth/verify', { code, email });
-  return person(url, { email, token: answered(reply, 200).token });
-}
+export const signInByMail = async (url, mail, email) =>
+  person(url, { email, token: await signIn(url, mail, email) });
