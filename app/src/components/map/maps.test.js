@@ -36,10 +36,10 @@ test('a cluster zooms in, pins on one spot open together, and a pin alone', () =
   const { onSelect } = show();
 
   fireEvent.press(marker('3 businesses, zoom in'));
-  fireEvent.press(marker('2 businesses at one spot'));
   fireEvent.press(marker('Bar C, C St'));
+  fireEvent.press(marker('2 businesses at one spot'));
 
-  expect(onSelect.mock.calls).toEqual([[PINS.slice(0, 2)], [[PINS[2]]]]);
+  expect(onSelect.mock.calls).toEqual([[[PINS[2]]], [PINS.slice(0, 2)]]);
   expect(screen.queryByRole('button', { name: /Bar D/ })).toBeNull();
 });
 

@@ -1,9 +1,12 @@
 import { useMemo } from 'react';
-import { contains, viewBounds } from './camera.js';
+import { contains, move, toScreen, viewBounds } from './camera.js';
 import { cameraInto, clusterPoints, isOneSpot } from './clustering.js';
 
 // A platform map reports its zoom with a rounding error.
 const TOLERANCE = 0.01;
+
+// A card may cover the map below this share of its height.
+const UNCOVERED = 0.35;
 
 /** Markers regroup at each half step of zoom, not on every frame of a pinch. */
 const zoomStep = (zoom) => Math.floor(zoom * 2 + TOLERANCE) / 2;
@@ -39,12 +42,18 @@ export default function useClusters({
     [points, selectedId, zoom],
   );
 
+  function select(cluster) {
+    const rise = toScreen(cluster, camera, size).y - size.height * UNCOVERED;
+    if (rise > 0) onMove(move(camera, { to: { x: 0, y: -rise } }));
+    onSelect(cluster.points.map(({ pin }) => pin));
+  }
+
   const bounds = viewBounds(camera, size, margin);
   return {
     all,
     press: (cluster) =>
       isOneSpot(cluster)
-        ? onSelect(cluster.points.map(({ pin }) => pin))
+        ? select(cluster)
         : onMove(cameraInto(cluster, camera, size)),
     visible: all.filter((cluster) => contains(bounds, cluster)),
   };

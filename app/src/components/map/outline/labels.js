@@ -6,6 +6,9 @@ const PIN_NAMES_FROM_ZOOM = 12;
 const COUNTY_NAMES_FROM_ZOOM = 7.5;
 const MAX_NAME_LENGTH = 24;
 const CLEARANCE = 3;
+const CITY_RANK = 15;
+// Beside the dot, or beside a marker on it. A city's name tries harder.
+const TOWN_OFFSETS = [-11, 12, 29, -29, 42, -42, -56, 56];
 
 /** Smaller towns appear as the map comes closer. */
 const leastRank = (zoom) => (zoom < 6 ? 7 : zoom < 7 ? 4 : zoom < 8.5 ? 2 : 1);
@@ -25,9 +28,9 @@ function candidates(markers, zoom) {
       ? []
       : markers.filter(({ points }) => points?.length === 1);
   const townLabel = ({ name, rank, x, y }) => ({
-    fontSize: rank >= 15 ? 14 : 12,
-    kind: rank >= 15 ? 'city' : 'town',
-    offsets: rank >= 4 ? [-11, 12, 29, -29, 42, -42] : [-10, 11, 29, -29],
+    fontSize: rank >= CITY_RANK ? 14 : 12,
+    kind: rank >= CITY_RANK ? 'city' : 'town',
+    offsets: TOWN_OFFSETS.slice(0, rank >= CITY_RANK ? undefined : 4),
     text: name,
     x,
     y,
@@ -95,9 +98,10 @@ export function placeLabels(camera, bounds, markers) {
     const isCovered = taken
       .slice(0, near.length)
       .some((box) => overlap(box, { height: 20, width: 20, x, y }));
-    // Only a marker on the spot justifies a name that stands far from it.
+    // Only a city's name, or one whose spot a marker covers, may stand far off.
+    const mayStray = isCovered || label.kind === 'city';
     const offset = label.offsets
-      .filter((each) => isCovered || Math.abs(each) < 20)
+      .filter((each) => mayStray || Math.abs(each) < 20)
       .find(isFree);
     if (offset === undefined) continue;
     taken.push(boxAt(offset, label.kind === 'pin' ? 0 : 16));

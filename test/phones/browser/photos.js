@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-import { describeInChromium } from '../../support/chromium.js';
 import {
   cornersOf,
   gpsOf,
@@ -9,11 +8,8 @@ import {
   PHOTO_OWNER,
   UPRIGHT,
 } from '../../support/photos.js';
-import { adapterPage } from './adapterPage.js';
 
-describeInChromium("the browser's photo adapter", () => {
-  const tab = adapterPage();
-
+export default function photosTests(tab) {
   async function choose(...buffers) {
     const chooser = tab.page.waitForEvent('filechooser');
     const names = tab.call('choosePhotos', 3);
@@ -96,4 +92,4 @@ describeInChromium("the browser's photo adapter", () => {
 
     expect(await names).toEqual([]);
   });
-});
+}

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { describeInChromium } from '../../support/chromium.js';
-import { adapterPage, ORIGIN } from './adapterPage.js';
+import { ORIGIN } from './adapterPage.js';
 
 const PINS = [
   {
@@ -24,8 +23,7 @@ const middleOf = ({ height, width, x, y }) => ({
   y: y + height / 2,
 });
 
-describeInChromium('the outline map in a browser', () => {
-  const tab = adapterPage();
+export default function outlineMapTests(tab) {
   const button = (name) => tab.page.getByRole('button', { name });
 
   /** Where Anchor is, and how far right of it Barrel is. */
@@ -46,8 +44,9 @@ describeInChromium('the outline map in a browser', () => {
     await button('Anchor').waitFor();
   });
 
-  test('a click selects a pin, and one beside it selects none', async () => {
+  test('a click selects a pin and lifts it clear of a card, and one beside it selects none', async () => {
     await button('Anchor, 1 Elm St').click();
+    expect((await layout()).y).toBeCloseTo(700 * 0.35, 0);
     await tab.page.mouse.click(100, 600);
 
     expect(await tab.call('reports')).toEqual([['a'], []]);
@@ -106,9 +105,9 @@ describeInChromium('the outline map in a browser', () => {
     expect((await layout()).spread).toBeCloseTo(before.spread / 2, 0);
     await button('Reset the view').click();
     await tab.page.getByRole('group').press('ArrowUp');
+    expect((await layout()).y - before.y).toBeCloseTo(80, 0);
     await button('Barrel').press('Enter');
 
-    expect((await layout()).y - before.y).toBeCloseTo(80, 0);
     expect(await tab.call('reports')).toEqual([['b']]);
   });
 
@@ -128,4 +127,4 @@ describeInChromium('the outline map in a browser', () => {
     }
     expect(tab.requested.filter(({ origin }) => origin !== ORIGIN)).toEqual([]);
   });
-});
+}

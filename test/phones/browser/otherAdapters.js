@@ -1,9 +1,6 @@
-import { describeInChromium } from '../../support/chromium.js';
 import { eventually } from '../../support/eventually.js';
-import { adapterPage } from './adapterPage.js';
 
-describeInChromium("the browser's other adapters", () => {
-  const tab = adapterPage();
+export default function otherAdaptersTests(tab) {
   const context = () => tab.page.context();
 
   test('a position is given or denied', async () => {
@@ -85,4 +82,4 @@ describeInChromium("the browser's other adapters", () => {
     expect(await input.inputValue()).toBe('2027-02-05T21:30');
     expect((await tab.call('reports')).at(-1)).toBe('2027-02-06T03:30:00.000Z');
   });
-});
+}
