@@ -88,7 +88,7 @@ export default [
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ['app/**/*.test.js', 'test/**'],
+    files: ['**/*.test.js', 'app/test/**', 'test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ];

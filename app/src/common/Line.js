@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 const styles = StyleSheet.create({
   line: {
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: 8,
     flexDirection: 'row',

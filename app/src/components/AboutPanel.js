@@ -6,7 +6,7 @@ import { useStores } from '../stores/context.js';
 import { formatDay } from './wording.js';
 
 const CREDITS =
-  'License records: Texas Alcoholic Beverage Commission, through data.texas.gov. ZIP code and city centers: GeoNames (CC BY 4.0). County shapes: U.S. Census Bureau, through us-atlas. Street addresses, where loaded: OpenAddresses.';
+  'License records: Texas Alcoholic Beverage Commission, through data.texas.gov. ZIP code centers and towns: GeoNames (CC BY 4.0). County shapes: U.S. Census Bureau, through us-atlas. Street addresses, where loaded: OpenAddresses.';
 
 function describeData(facts) {
   if (facts?.sample) return 'A fictional sample';

@@ -1,9 +1,5 @@
-import {
-  makeAutoObservable,
-  observableRef,
-  observableShallow,
-  runInAction,
-} from 'mobx';
+import { observableRef, observableShallow, runInAction } from 'mobx';
+import makeStore from './makeStore.js';
 
 /** A form's values, errors and submitting state. */
 export default class FormState {
@@ -26,11 +22,7 @@ export default class FormState {
   constructor(options) {
     this.#options = options;
     this.values = options.initial();
-    makeAutoObservable(
-      this,
-      { failure: observableRef, values: observableShallow },
-      { autoBind: true },
-    );
+    makeStore(this, { failure: observableRef, values: observableShallow });
   }
 
   set(changes) {
@@ -68,6 +60,8 @@ export default class FormState {
     try {
       return await send(value);
     } catch (error) {
+      // Sign-in takes the form's place, and says why.
+      if (error.code === 'sign_in_required') return undefined;
       const field = fieldByCode?.[error.code];
       return field
         ? this.refuse({ [field]: error.message })

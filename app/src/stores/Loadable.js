@@ -1,4 +1,5 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { observableRef, runInAction } from 'mobx';
+import makeStore from './makeStore.js';
 
 /** One value from the server. A slow answer never replaces a newer one. */
 export default class Loadable {
@@ -10,11 +11,7 @@ export default class Loadable {
 
   constructor(fetch) {
     this.#fetch = fetch;
-    makeAutoObservable(
-      this,
-      { error: observableRef, value: observableRef },
-      { autoBind: true },
-    );
+    makeStore(this, { error: observableRef, value: observableRef });
   }
 
   async load() {

@@ -1,5 +1,5 @@
-import { makeAutoObservable } from 'mobx';
 import Loadable from './Loadable.js';
+import makeStore from './makeStore.js';
 
 /** Complaints made on this device and the account's breach reports, as one list. */
 export default class MyReportsStore {
@@ -13,7 +13,7 @@ export default class MyReportsStore {
     this.#complaints = complaints;
     this.#poll = new Loadable(complaints.book.pollStatuses);
     this.#session = session;
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeStore(this);
   }
 
   get #breachReports() {

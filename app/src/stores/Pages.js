@@ -1,5 +1,5 @@
-import { makeAutoObservable } from 'mobx';
 import Loadable from './Loadable.js';
+import makeStore from './makeStore.js';
 
 /** A list that the server gives a page at a time. */
 export default class Pages {
@@ -23,7 +23,7 @@ export default class Pages {
         page: page + 1,
       };
     });
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeStore(this);
   }
 
   get #soFar() {

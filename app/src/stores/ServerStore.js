@@ -1,7 +1,7 @@
-import { makeAutoObservable } from 'mobx';
 import { DEFAULT_BREACH_CHANNEL } from '../../../rules/regulator.js';
 import { bestEffort } from './inOrder.js';
 import Loadable from './Loadable.js';
+import makeStore from './makeStore.js';
 
 const KEY = 'server';
 
@@ -18,7 +18,7 @@ export default class ServerStore {
       bestEffort(storage.set(KEY, facts));
       return facts;
     });
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeStore(this);
   }
 
   /** Undefined until the server has answered once. */

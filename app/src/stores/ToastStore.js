@@ -1,11 +1,12 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { observableRef } from 'mobx';
+import makeStore from './makeStore.js';
 
 /** Short feedback that needs no action. */
 export default class ToastStore {
   message = null;
 
   constructor() {
-    makeAutoObservable(this, { message: observableRef }, { autoBind: true });
+    makeStore(this, { message: observableRef });
   }
 
   show(text) {

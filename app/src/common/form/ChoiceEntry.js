@@ -44,7 +44,11 @@ export default observer(function ChoiceEntry({
 }) {
   const { form } = useForm();
   return (
-    <FieldFrame label={labeledAbove ? undefined : label} name={name}>
+    <FieldFrame
+      errorFirst={!across}
+      label={labeledAbove ? undefined : label}
+      name={name}
+    >
       <View
         aria-label={label}
         role="radiogroup"

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN, PALETTE, RAISED, SIZE } from '../../theme.js';
+import Copy from '../Copy.js';
 import Stacked from '../Stacked.js';
 import { FormContext } from './formContext.js';
 import SubmitButton from './SubmitButton.js';
@@ -11,6 +12,7 @@ const styles = StyleSheet.create({
   bar: { ...RAISED, backgroundColor: PALETTE.surface },
   barContent: {
     ...COLUMN,
+    gap: 8,
     paddingHorizontal: SIZE.gutter,
     paddingVertical: SIZE.gap,
   },
@@ -22,10 +24,10 @@ const topWithin = (column, view) =>
 /**
  * A form that fills the screen, with its submit button at the bottom. A refused
  * submit brings the first wrong field into view, or else the top of the form,
- * where its failure belongs.
+ * where its failure belongs. `blockedBy` says why it cannot be submitted now.
  */
 export default observer(function FormBody({
-  blocked,
+  blockedBy,
   children,
   form,
   onDone,
@@ -54,7 +56,8 @@ export default observer(function FormBody({
       </Stacked>
       <View style={styles.bar}>
         <View style={styles.barContent}>
-          <SubmitButton disabled={blocked} title={submitTitle} />
+          {blockedBy && <Copy kind="note">{blockedBy}</Copy>}
+          <SubmitButton disabled={Boolean(blockedBy)} title={submitTitle} />
         </View>
       </View>
     </FormContext>

@@ -1,6 +1,5 @@
-import { Switch } from '@rneui/themed';
 import { observer } from 'mobx-react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 import { PALETTE, SIZE } from '../../theme.js';
 import Copy from '../Copy.js';
 import FieldFrame from './FieldFrame.js';
@@ -29,8 +28,8 @@ export default observer(function SwitchEntry({ hint, label, name }) {
           <Copy kind="label">{label}</Copy>
         </Pressable>
         <Switch
+          accessible
           aria-label={label}
-          color={PALETTE.teal}
           onValueChange={turn}
           style={styles.switch}
           thumbColor={PALETTE.surface}

@@ -26,7 +26,7 @@ export default observer(function BreachForm({ onFiled }) {
 
   return (
     <FormBody
-      blocked={server.unreachable}
+      blockedBy={server.unreachable && 'Filing needs a connection.'}
       form={form}
       onDone={onFiled}
       submitTitle="Submit report"

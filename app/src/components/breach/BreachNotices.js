@@ -8,7 +8,7 @@ import NotFiledNotice from './NotFiledNotice.js';
 /** The one thing that the person at the form most needs to know. */
 export default observer(function BreachNotices({ draft, onFiled }) {
   const { server } = useStores();
-  const { failure, submitting } = draft.form;
+  const { failure, form } = draft;
 
   if (server.unreachable) {
     return (
@@ -50,7 +50,7 @@ export default observer(function BreachNotices({ draft, onFiled }) {
   }
   if (failure?.refused)
     return <NotFiledNotice title={failure.message} tone="bad" />;
-  if (draft.unconfirmed && !submitting)
+  if (draft.unconfirmed && !form.submitting)
     return <NotFiledNotice title="Not confirmed" tone="bad" />;
   if (draft.link && draft.link.permitStatus !== 'active') {
     return (

@@ -23,8 +23,7 @@ const styles = StyleSheet.create({
 export default function Tile({ detail, icon, onPress, title, tone }) {
   return (
     <Tappable
-      accessibilityHint={detail}
-      aria-label={title}
+      aria-label={`${title}. ${detail}`}
       onPress={onPress}
       style={styles.tile}
     >

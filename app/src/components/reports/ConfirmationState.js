@@ -1,3 +1,4 @@
+import Line from '../../common/Line.js';
 import Tag from '../../common/Tag.js';
 import TaskButton from '../../common/TaskButton.js';
 import useAnnouncement from '../../common/useAnnouncement.js';
@@ -13,13 +14,17 @@ export default function ConfirmationState({ report }) {
     toast.show('The confirmation is being sent again.');
   }
 
-  if (sent)
-    return <Tag icon="mark-email-read" text="Confirmation sent" tone="good" />;
   return (
     <>
-      <Tag icon="schedule" text="Confirmation pending" tone="warning" />
+      {sent ? (
+        <Tag icon="mark-email-read" text="Confirmation sent" tone="good" />
+      ) : (
+        <Tag icon="schedule" text="Confirmation pending" tone="warning" />
+      )}
       {report.canResend && (
-        <TaskButton icon="send" task={resend} title="Resend" />
+        <Line>
+          <TaskButton icon="send" task={resend} title="Resend" />
+        </Line>
       )}
     </>
   );

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
 export default memo(function BusinessRow({ business, onPress }) {
   const tag =
     PERMIT_TAGS[business.status ?? bestPermitStatus(business.permits)];
-  const place = streetAndCity(business);
+  const place = streetAndCity(business) || 'No address on file';
   const kind = joined(
     [BUSINESS_TYPES[business.type], formatDistance(business)],
     ' · ',
@@ -45,19 +45,14 @@ export default memo(function BusinessRow({ business, onPress }) {
 
   return (
     <Tappable
-      aria-label={joined([
-        business.tradeName,
-        place,
-        kind,
-        `permit ${tag.text}`,
-      ])}
+      aria-label={joined([business.tradeName, place, tag.text, kind])}
       onPress={() => onPress(business)}
       style={styles.row}
     >
       <Medallion icon={TYPE_ICONS[business.type]} />
       <View style={styles.words}>
         <Copy kind="label">{business.tradeName}</Copy>
-        <Copy kind="caption">{place || 'No address on file'}</Copy>
+        <Copy kind="caption">{place}</Copy>
         <Line>
           <Tag {...tag} />
           <Copy kind="caption">{kind}</Copy>

@@ -28,9 +28,12 @@ function leftOut({ pins, pinsReply, results }) {
 }
 
 export default observer(function ResultMap({ onOpen, search }) {
-  const { mapCenter, pins } = search;
-  const [choice, setChoice] = useState();
-  const selected = choice?.among === pins ? choice.selected : [];
+  const { mapCenter, pins, query } = search;
+  // A card stays while its pins load again, but not for another search.
+  const [tap, setTap] = useState();
+  const tapped = tap && tap.query === query ? tap.pins : [];
+  const tappedIds = new Set(tapped.map(({ id }) => id));
+  const selected = pins.filter(({ id }) => tappedIds.has(id));
   const note = leftOut(search);
 
   return (
@@ -39,16 +42,12 @@ export default observer(function ResultMap({ onOpen, search }) {
       <View style={styles.map}>
         <BusinessMap
           center={mapCenter}
-          onSelect={(tapped) => setChoice({ among: pins, selected: tapped })}
+          onSelect={(onSpot) => setTap({ pins: onSpot, query })}
           pins={pins}
           selectedId={selected[0]?.id}
         />
         {selected.length > 0 && (
-          <PinCard
-            onClose={() => setChoice()}
-            onOpen={onOpen}
-            pins={selected}
-          />
+          <PinCard onClose={() => setTap()} onOpen={onOpen} pins={selected} />
         )}
       </View>
     </>

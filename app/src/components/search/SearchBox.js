@@ -21,6 +21,7 @@ export default observer(function SearchBox({ text }) {
         <InputBox
           autoCapitalize="none"
           autoCorrect={false}
+          autoFocus
           enterKeyHint="search"
           label="Search by name, owner, city or permit number"
           maxLength={QUERY_LENGTH.max}

@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
-import { makeAutoObservable, runInAction } from 'mobx';
+import { runInAction } from 'mobx';
 import { checkBreachReport } from '../../../../rules/breachReports.js';
 import { newId } from '../../device/ids.js';
 import FormState from '../FormState.js';
 import { bestEffort } from '../inOrder.js';
+import makeStore from '../makeStore.js';
 
 const emptyValues = () => ({
   contact: '',
@@ -24,6 +25,7 @@ export default class BreachDraft {
   /** True if a try got no answer, so that the report may or may not be filed. */
   unconfirmed = false;
   #key;
+  #lastTriedLinkId;
   #needs;
 
   constructor(needs) {
@@ -35,7 +37,7 @@ export default class BreachDraft {
       onChange: () => this.#keep(),
       send: (report) => this.#file(report),
     });
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeStore(this);
   }
 
   get started() {
@@ -49,6 +51,13 @@ export default class BreachDraft {
     const { permitNumber } = this.form.values;
     if (!permitNumber) return linked.length === 1 ? linked[0] : undefined;
     return linked.find((link) => link.permitNumber === permitNumber);
+  }
+
+  /** Why the last try failed, unless another link has been chosen since. */
+  get failure() {
+    const { form, link } = this;
+    const { failure } = form;
+    return !link || link.id === this.#lastTriedLinkId ? failure : null;
   }
 
   async restore() {
@@ -100,6 +109,7 @@ export default class BreachDraft {
   async #file(report) {
     const { api, links, reports, server } = this.#needs;
     const { link, unconfirmed } = this;
+    this.#lastTriedLinkId = link.id;
     this.unconfirmed = true;
     this.form.values.permitNumber = link.permitNumber;
     await this.#keep();

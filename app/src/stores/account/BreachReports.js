@@ -1,6 +1,7 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { observableRef, runInAction } from 'mobx';
 import { bestEffort } from '../inOrder.js';
 import Loadable from '../Loadable.js';
+import makeStore from '../makeStore.js';
 
 const KEY = 'account:breachReports';
 // After filing or resending, how long to wait before each look at the e-mail's state.
@@ -37,7 +38,7 @@ export default class BreachReports {
       if (!signal.aborted) this.#save(reports);
       return reports;
     });
-    makeAutoObservable(this, { hiddenIds: observableRef }, { autoBind: true });
+    makeStore(this, { hiddenIds: observableRef });
   }
 
   get entries() {

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { observableRef, runInAction } from 'mobx';
 import {
   checkPermitLink,
   displayName,
@@ -6,6 +6,7 @@ import {
 } from '../../../../rules/permitLinks.js';
 import { validate } from '../../../../rules/validate.js';
 import FormState from '../FormState.js';
+import makeStore from '../makeStore.js';
 
 const numberSchema = permitLinkSchema.pick({ permitNumber: true });
 const namedLinkSchema = permitLinkSchema.extend({ displayName });
@@ -58,7 +59,7 @@ export default class LinkFlow {
         return link;
       },
     });
-    makeAutoObservable(this, { permit: observableRef }, { autoBind: true });
+    makeStore(this, { permit: observableRef });
   }
 
   changePermit() {

@@ -1,9 +1,9 @@
-import { makeAutoObservable } from 'mobx';
 import { letterCodeSchema } from '../../../../rules/permitLinks.js';
 import { validate } from '../../../../rules/validate.js';
 import FormState from '../FormState.js';
 import { bestEffort } from '../inOrder.js';
 import Loadable from '../Loadable.js';
+import makeStore from '../makeStore.js';
 import LinkFlow from './LinkFlow.js';
 
 const KEY = 'account:links';
@@ -29,7 +29,7 @@ export default class PermitLinks {
       if (!signal.aborted) this.#save(items);
       return items;
     });
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeStore(this);
   }
 
   get all() {

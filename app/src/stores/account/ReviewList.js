@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx';
+import makeStore from '../makeStore.js';
 import Pages from '../Pages.js';
 
 /** A reviewer's read-only list of one kind of report. */
@@ -12,7 +12,7 @@ export default class ReviewList {
     this.pages = new Pages((page) =>
       api.reviewList(this.kind, { page, status: this.status }),
     );
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeStore(this);
   }
 
   chooseKind(kind) {

@@ -1,5 +1,6 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { observableRef, runInAction } from 'mobx';
 import { bestEffort } from '../inOrder.js';
+import makeStore from '../makeStore.js';
 import BreachDraft from './BreachDraft.js';
 import BreachReports from './BreachReports.js';
 import PermitLinks from './PermitLinks.js';
@@ -27,11 +28,7 @@ export default class SessionStore {
       api: publicApi,
       onSignedIn: (session) => this.#enter(session),
     });
-    makeAutoObservable(
-      this,
-      { account: observableRef, mine: observableRef },
-      { autoBind: true },
-    );
+    makeStore(this, { account: observableRef, mine: observableRef });
     this.api = makeAccountApi({
       currentToken: () => this.token,
       onExpired: this.expire,

@@ -1,7 +1,8 @@
-import { makeAutoObservable, runInAction } from 'mobx';
+import { runInAction } from 'mobx';
 import { codeRequestSchema, signInSchema } from '../../../../rules/accounts.js';
 import { validate } from '../../../../rules/validate.js';
 import FormState from '../FormState.js';
+import makeStore from '../makeStore.js';
 
 /** The two steps of signing in: an e-mail address, then the code sent to it. */
 export default class SignInFlow {
@@ -35,7 +36,7 @@ export default class SignInFlow {
         this.emailForm.reset();
       },
     });
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeStore(this);
   }
 
   async resend() {

@@ -1,6 +1,7 @@
-import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
+import { observableShallow, runInAction } from 'mobx';
 import { MAX_REF_CODES_PER_POLL } from '../../../../rules/complaints.js';
 import { bestEffort } from '../inOrder.js';
+import makeStore from '../makeStore.js';
 
 const PREFIX = 'complaint:';
 
@@ -20,7 +21,7 @@ export default class ComplaintBook {
     this.#api = api;
     this.#photos = photos;
     this.#storage = storage;
-    makeAutoObservable(this, { byId: observableShallow }, { autoBind: true });
+    makeStore(this, { byId: observableShallow });
   }
 
   get entries() {

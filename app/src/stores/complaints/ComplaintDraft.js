@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { makeAutoObservable, runInAction, toJS } from 'mobx';
+import { runInAction, toJS } from 'mobx';
 import {
   checkComplaint,
   MAX_PHOTOS,
@@ -8,6 +8,7 @@ import {
 import { newId } from '../../device/ids.js';
 import FormState from '../FormState.js';
 import { bestEffort } from '../inOrder.js';
+import makeStore from '../makeStore.js';
 
 const NOT_SAVED =
   'The report could not be saved on this device, so it was not sent. Free some storage, then submit it again.';
@@ -62,7 +63,7 @@ export default class ComplaintDraft {
       onChange: () => this.#keep(),
       send: (fields) => this.#file(fields),
     });
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeStore(this);
   }
 
   /** True once it holds something that took effort to enter. */

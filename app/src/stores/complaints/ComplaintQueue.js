@@ -1,6 +1,7 @@
-import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
+import { observableShallow, runInAction } from 'mobx';
 import { MINUTE_MS } from '../../../../rules/time.js';
 import { newId } from '../../device/ids.js';
+import makeStore from '../makeStore.js';
 import dailyToken from './dailyToken.js';
 
 const QUIET_MS = 10 * MINUTE_MS;
@@ -24,11 +25,7 @@ export default class ComplaintQueue {
     this.#book = book;
     this.#deviceToken = dailyToken(storage);
     this.#photos = photos;
-    makeAutoObservable(
-      this,
-      { setbacks: observableShallow },
-      { autoBind: true },
-    );
+    makeStore(this, { setbacks: observableShallow });
   }
 
   /** True while a signed-in request could be matched to a complaint by its timing. */

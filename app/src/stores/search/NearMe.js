@@ -1,4 +1,5 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { observableRef, runInAction } from 'mobx';
+import makeStore from '../makeStore.js';
 import TypedText from './TypedText.js';
 
 // A search needs no better than about 100 m, so it tells the server no more.
@@ -14,7 +15,7 @@ export default class NearMe {
 
   constructor(currentPosition) {
     this.#currentPosition = currentPosition;
-    makeAutoObservable(this, { position: observableRef }, { autoBind: true });
+    makeStore(this, { position: observableRef });
   }
 
   get on() {

@@ -1,6 +1,7 @@
-import { computedStruct, makeAutoObservable, reaction } from 'mobx';
+import { computedStruct, reaction } from 'mobx';
 import { bestPermitStatus } from '../../../../rules/businesses.js';
 import Loadable from '../Loadable.js';
+import makeStore from '../makeStore.js';
 import Pages from '../Pages.js';
 import NearMe from './NearMe.js';
 import TypedText from './TypedText.js';
@@ -29,7 +30,7 @@ export default class SearchStore {
     this.nearMe = new NearMe(currentPosition);
     this.pinsReply = new Loadable((signal) => api.pins(this.query, signal));
     this.results = new Pages((page, signal) => this.#fetchPage(page, signal));
-    makeAutoObservable(this, { query: computedStruct }, { autoBind: true });
+    makeStore(this, { query: computedStruct });
 
     reaction(
       () => this.query,

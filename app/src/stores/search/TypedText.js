@@ -1,7 +1,7 @@
 import debounce from 'lodash.debounce';
-import { makeAutoObservable } from 'mobx';
 import { QUERY_LENGTH } from '../../../../rules/businesses.js';
 import { countCharacters } from '../../../../rules/fields.js';
+import makeStore from '../makeStore.js';
 
 const PAUSE_MS = 180;
 
@@ -12,7 +12,7 @@ export default class TypedText {
   #settleSoon = debounce(() => this.settle(), PAUSE_MS);
 
   constructor() {
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeStore(this);
   }
 
   get tooShort() {
