@@ -1,0 +1,124 @@
+import { describeJourney } from 'journey-driver';
+import {
+  DEMO_HOLDER_EMAIL,
+  DEMO_PERMIT,
+  DEMO_REVIEWER_EMAIL,
+  OTHER_PERMIT,
+} from '../../server/sample/demo.js';
+import { signInByMail } from '../../server/test/support/people.js';
+import { freshStart } from '../support/freshStart.js';
+import { askForCode, linkPermit, signIn } from '../support/steps.js';
+
+const STAFF = 'sam@people.example';
+
+describeJourney('signing in and linking a permit', () => {
+  const it = freshStart();
+  const other = (email) =>
+    signInByMail(it.world.server.url, it.world.mail, email);
+
+  test('acceptance check 7: breach form gating', async () => {
+    const { app } = it;
+    await app.press('Breach of Peace');
+    await app.see(
+      /^Nothing has been filed\.[^]*5 calendar days[^]*breachofpeace@tabc\.texas\.gov/,
+    );
+    await signIn(it, STAFF);
+    await app.see('Which permit is yours?');
+
+    await app.relaunch();
+    await app.press('Breach of Peace');
+    await app.see('Link a permit');
+    await app.see(/^Nothing has been filed\./);
+    expect(await app.controlNames('Submit report')).toEqual([]);
+  });
+
+  test('acceptance check 8: employee linking', async () => {
+    const { app } = it;
+    const holder = await other(DEMO_HOLDER_EMAIL);
+    const { authCode } = (await holder.claim(DEMO_PERMIT)).body;
+    await app.press('Breach of Peace');
+    await signIn(it, STAFF);
+
+    await linkPermit(app, ' mb 5501 ', 'WRONG1');
+    await app.see(/^That code is not right/);
+    expect((await holder.linkTo(DEMO_PERMIT)).employees).toEqual([]);
+
+    await app.type('Authorization code', authCode.toLowerCase());
+    await app.press('Link this permit');
+    await app.see('Location on the premises');
+    await app.press('Back');
+    await app.press('Settings');
+    await app.press('My permits');
+    await app.see('Linked');
+    expect(await app.texts(authCode)).toEqual([]);
+  });
+
+  test('sign-in shows a wrong code as an error, and retries an unreachable server', async () => {
+    const { app, world } = it;
+    await app.press('Breach of Peace');
+    world.network.set('refuse');
+    await app.type('E-mail', ' Sam@People.example ');
+    await app.press('Send me a code');
+    await app.see(/^Could not reach the server/);
+    world.network.set('pass');
+
+    const code = await askForCode(it, STAFF);
+    await app.type('Code', code === '000000' ? '111111' : '000000');
+    await app.press('Sign in');
+    await app.see(/^That code is wrong/);
+    await app.press('Resend code');
+    await app.see('A new code is on its way.');
+    await app.type('Code', ` ${code.slice(0, 3)} ${code.slice(3)}`);
+    await app.press('Sign in');
+    await app.type('Permit number', '999');
+    await app.press('Find permit');
+    await app.see('No permit has that number.');
+  });
+
+  test('a holder with no recorded domain waits for the letter, then reaches the form', async () => {
+    const { app } = it;
+    await app.press('Breach of Peace');
+    await signIn(it, STAFF);
+    await linkPermit(app, OTHER_PERMIT);
+    await app.see('Pending');
+    await app.see(/Nothing has been filed\./);
+
+    const reviewer = await other(DEMO_REVIEWER_EMAIL);
+    const [{ id }] = (await reviewer.get('/admin/permit-links?state=pending'))
+      .body.items;
+    const letter = await reviewer.post(`/admin/permit-links/${id}/letter`, {});
+    await app.type('Code from the letter', letter.body.code.toLowerCase());
+    await app.press('Confirm code');
+    await app.see('Location on the premises');
+  });
+
+  test('a holder removes one employee, then regenerates the code for all', async () => {
+    const { app } = it;
+    const CODE = /^[0-9A-Z]{6}$/;
+    await app.press('Settings');
+    await app.press(/^Sign in or register/);
+    await signIn(it, DEMO_HOLDER_EMAIL);
+    await app.press('My permits');
+    await app.see('No permits linked');
+    await app.press('Link a permit');
+    await linkPermit(app, DEMO_PERMIT);
+    const code = await app.see(CODE);
+    expect(JSON.stringify(await app.storage())).not.toContain(code);
+
+    const [sam, kim] = [await other(STAFF), await other('kim@people.example')];
+    await sam.join(DEMO_PERMIT, code, { displayName: 'Sam' });
+    await kim.join(DEMO_PERMIT, code, { displayName: 'Kim' });
+    await app.press('Refresh');
+    await app.press('Remove Sam');
+    await app.press('Remove employee');
+    await app.gone(code);
+    expect((await sam.linkTo(DEMO_PERMIT)).state).toBe('revoked');
+    expect((await kim.linkTo(DEMO_PERMIT)).state).toBe('linked');
+
+    await app.press('Regenerate');
+    await app.see(/^All employees will be unlinked/);
+    await app.press('Unlink all');
+    await app.see(/^None yet/);
+    expect((await kim.linkTo(DEMO_PERMIT)).state).toBe('revoked');
+  });
+});

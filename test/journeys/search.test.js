@@ -1,0 +1,142 @@
+import { describeJourney } from 'journey-driver';
+import { freshStart } from '../support/freshStart.js';
+import { call } from '../support/http.js';
+import {
+  ARMADILLO,
+  openArmadillo,
+  SEARCH_BOX,
+  searchFor,
+} from '../support/steps.js';
+
+const ROW = /, (Active|Expired|Suspended|Cancelled), /;
+
+describeJourney('search and business detail', () => {
+  const it = freshStart();
+
+  test('acceptance check 1: search filter', async () => {
+    const { app } = it;
+    await searchFor(app, 'Austin');
+    await app.see(/^\d+ businesses in Austin$/);
+    await app.press('Brewery');
+
+    const { body } = await call(
+      `${it.world.server.url}/businesses?q=Austin&type=brewery`,
+    );
+    await app.see(`${body.total} businesses in Austin`);
+    const rows = await app.until(async () => {
+      const names = await app.controlNames(ROW);
+      return names.length === body.total && names;
+    });
+    expect(rows.length).toBeGreaterThan(2);
+    for (const row of rows) {
+      expect(row).toMatch(
+        /, Austin, (Active|Expired|Suspended|Cancelled), Brewery$/,
+      );
+    }
+
+    await app.press('Search names instead');
+    await app.see('Austin Daydream Brewing');
+  });
+
+  test('acceptance check 2: business detail', async () => {
+    const { app } = it;
+    await openArmadillo(app);
+    await app.see('Copper Armadillo Hospitality LLC');
+    await app.see(/412 Jackalope St, Austin, TX 78701/);
+    await app.see('Mixed Beverage Permit (MB)');
+    await app.see('Permit 5551001, formerly MB5501');
+    await app.see('Sale during prohibited hours');
+    await app.seeImage(/^Map showing The Copper Armadillo/);
+
+    await app.press('Directions');
+    const { body } = await call(`${it.world.server.url}/businesses/b5551001`);
+    const link = await app.until(async () => (await app.openedLinks())[0]);
+    expect(link).toMatch(/^(geo|maps):/);
+    expect(decodeURIComponent(link)).toContain(`${body.lat},${body.lon}`);
+  });
+
+  test('acceptance check 3: denied location', async () => {
+    const { app } = it;
+    await app.denyLocation();
+    await app.press('Search');
+    await app.press('Near me');
+    await app.see('Location is off for this app. Enter a city instead.');
+
+    await app.type('City', 'el paso');
+    await app.see(/, El Paso$/);
+    await app.press('Map');
+    const pins = await app.until(() =>
+      it.world.network.requests.find(({ url }) => url.includes('/pins')),
+    );
+    expect(pins.url).toBe('/businesses/pins?city=el+paso');
+  });
+
+  test('near me lists the nearest first, and tells the server a coarse position', async () => {
+    const { app, world } = it;
+    await app.press('Search');
+    await app.press('Near me');
+    await app.see(/businesses within 25 miles$/);
+    await app.see(/ · (about )?[\d.]+ mi$/);
+    expect(world.network.requests.map(({ url }) => url)).toContain(
+      '/businesses?lat=30.267&lon=-97.743&page=1',
+    );
+  });
+
+  test('field failure 12: accents and apostrophes make no difference', async () => {
+    const { app } = it;
+    await searchFor(app, 'penas moonrise');
+    await app.see(/^Peña.s Moonrise Cantina$/);
+    await app.type(SEARCH_BOX, 'ma tumbleweed’s');
+    await app.see(/^Ma Tumbleweed.s Smokehouse$/);
+  });
+
+  test('an empty result offers to report the place', async () => {
+    const { app } = it;
+    await searchFor(app, 'z');
+    await app.see('Type at least 2 characters.');
+    await app.type(SEARCH_BOX, 'Zzyzx Speakeasy');
+    await app.see('No licensed businesses match.');
+    await app.press('Report a place that is not listed');
+    expect(await app.valueOf('Name of the place')).toBe('Zzyzx Speakeasy');
+  });
+
+  test('pins on one spot open as a list that leads to the detail', async () => {
+    const { app } = it;
+    await searchFor(app, 'firefly market way');
+    await app.see('4 businesses');
+    await app.press('Map');
+    await app.press('4 businesses at one spot');
+    await app.see(/^4 businesses here/);
+    await app.press(/^Café Luciérnaga, /);
+    await app.see('Public violations');
+  });
+
+  test('offline, saved rows are tagged and never passed off as another search’s', async () => {
+    const { app, world } = it;
+    await openArmadillo(app);
+    await app.relaunch();
+    await app.see('Liquor Search');
+    world.network.set('refuse');
+
+    await searchFor(app, 'copper armadillo');
+    await app.see('Offline');
+    await app.see(/^These results were saved/);
+    await app.type(SEARCH_BOX, 'waco');
+    await app.see(/Below is an earlier one, for “copper armadillo”/);
+
+    await app.press(ARMADILLO);
+    await app.see(/^These details were saved/);
+    await app.see('Sale during prohibited hours');
+  });
+
+  test('with nothing saved, a failed search says so and can be retried', async () => {
+    const { app, world } = it;
+    await app.see('Liquor Search');
+    world.network.set('loginPage');
+    await searchFor(app, 'waco');
+    await app.see('Search is not available');
+    world.network.set('pass');
+    await app.press('Try again');
+    await app.see(/^\d+ businesses in Waco$/);
+  });
+});
