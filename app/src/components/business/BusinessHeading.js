@@ -19,7 +19,7 @@ import useComplaintOpener from '../complaint/useComplaintOpener.js';
 import { fullAddress, PERMIT_TAGS, TYPE_ICONS } from '../wording.js';
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', flexDirection: 'row', gap: SIZE.gap },
+  identity: { alignItems: 'flex-start', flexDirection: 'row', gap: SIZE.gap },
   words: { flex: 1, gap: 4 },
 });
 

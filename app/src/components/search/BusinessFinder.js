@@ -40,10 +40,9 @@ export default observer(function BusinessFinder({
       <Filters search={search} />
       <CityPrompt nearMe={search.nearMe} />
       {search.hasMapToShow ? (
-        <>
+        <ResultMap onOpen={onChoose} search={search}>
           {summary}
-          <ResultMap onOpen={onChoose} search={search} />
-        </>
+        </ResultMap>
       ) : (
         <PagedRows
           empty={<NoResults onUnlisted={onUnlisted} search={search} />}

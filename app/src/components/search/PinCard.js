@@ -38,6 +38,7 @@ export default function PinCard({ onClose, onOpen, pins }) {
       </Line>
       <FlatList
         data={pins}
+        nestedScrollEnabled
         renderItem={({ item }) => (
           <BusinessRow business={item} onPress={onOpen} />
         )}

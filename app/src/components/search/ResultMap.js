@@ -1,13 +1,15 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Notice from '../../common/Notice.js';
 import BusinessMap from '../map/BusinessMap.js';
 import { counted } from '../wording.js';
 import PinCard from './PinCard.js';
 
 const styles = StyleSheet.create({
-  map: { flex: 1 },
+  // Short of room, as with large text, the page scrolls and the map keeps its size.
+  map: { flex: 1, minHeight: 280 },
+  page: { flexGrow: 1 },
 });
 
 function leftOut({ pins, pinsReply, results }) {
@@ -27,7 +29,7 @@ function leftOut({ pins, pinsReply, results }) {
   );
 }
 
-export default observer(function ResultMap({ onOpen, search }) {
+export default observer(function ResultMap({ children, onOpen, search }) {
   const { mapCenter, pins, query } = search;
   // A card stays while its pins load again, but not for another search.
   const [tap, setTap] = useState();
@@ -37,7 +39,11 @@ export default observer(function ResultMap({ onOpen, search }) {
   const note = leftOut(search);
 
   return (
-    <>
+    <ScrollView
+      contentContainerStyle={styles.page}
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
       {note && <Notice text={note} />}
       <View style={styles.map}>
         <BusinessMap
@@ -50,6 +56,6 @@ export default observer(function ResultMap({ onOpen, search }) {
           <PinCard onClose={() => setTap()} onOpen={onOpen} pins={selected} />
         )}
       </View>
-    </>
+    </ScrollView>
   );
 });

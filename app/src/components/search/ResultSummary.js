@@ -11,7 +11,8 @@ import { SIZE } from '../../theme.js';
 import { counted, joined } from '../wording.js';
 
 const styles = StyleSheet.create({
-  line: { minHeight: SIZE.touch, paddingLeft: SIZE.gutter, paddingRight: 4 },
+  count: { paddingVertical: 14 },
+  line: { rowGap: 0, paddingLeft: SIZE.gutter, paddingRight: 4 },
 });
 
 const describe = ({ city, lat, q, type }) =>
@@ -65,7 +66,9 @@ export default observer(function ResultSummary({ search }) {
       {head.savedAt && <SavedNotice {...head} onRetry={search.retry} />}
       {(loading || count || search.listsCity) && (
         <Line spread style={styles.line}>
-          <Copy kind="caption">{loading ? 'Searching…' : count}</Copy>
+          <Copy kind="caption" style={styles.count}>
+            {loading ? 'Searching…' : count}
+          </Copy>
           {search.listsCity && (
             <ActionButton
               look="text"
