@@ -1,0 +1,50 @@
+import { phone } from '../../test/support/phone/index.js';
+import { startWorld } from '../../test/support/world.js';
+import publicApi from '../src/api/publicApi.js';
+import * as photos from '../src/device/photos.js';
+import deviceStorage from '../src/device/storage.js';
+import Complaints from '../src/stores/complaints/Complaints.js';
+import inOrder from '../src/stores/inOrder.js';
+
+/** One real server for the suite, as `it.world`, and a new phone for each test. */
+export function sharedWorld() {
+  const it = {};
+  beforeAll(async () => (it.world = await startWorld()));
+  afterAll(() => it.world.stop());
+  beforeEach(() => {
+    phone.reset();
+    it.world.network.set('pass');
+    it.world.network.requests.length = 0;
+  });
+  return it;
+}
+
+/** The complaint stores as at launch. `wrap` can come between them and the outside. */
+export async function launch(world, { timeoutMs, wrap = (part) => part } = {}) {
+  const complaints = new Complaints({
+    api: wrap(publicApi(world.network.url, { timeoutMs })),
+    device: { photos: wrap(photos) },
+    storage: inOrder(wrap(deviceStorage)),
+  });
+  await complaints.restore();
+  return complaints;
+}
+
+let written = 0;
+
+/** Fills the draft, and gives its description, which no other report has. */
+export function write({ draft }, changes) {
+  const description = `Report number ${(written += 1)}, seen at the bar.`;
+  draft.form.set({
+    category: 'fight',
+    description,
+    placeAddress: 'Austin',
+    placeName: 'Corner Tap',
+    typesPlace: true,
+    ...changes,
+  });
+  return description;
+}
+
+export const copiesOf = (world, description) =>
+  world.sql('select * from complaints where description = ?', description);

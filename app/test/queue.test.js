@@ -1,0 +1,133 @@
+import { eventually } from '../../test/support/eventually.js';
+import { phone } from '../../test/support/phone/index.js';
+import { makePhoto } from '../../test/support/photos.js';
+import { copiesOf, launch, sharedWorld, write } from './complaintsOnAPhone.js';
+
+const it = sharedWorld();
+
+async function file(complaints, changes) {
+  const description = write(complaints, changes);
+  const id = await complaints.draft.form.submit();
+  await complaints.queue.flush();
+  return { description, entry: () => complaints.book.byId.get(id), id };
+}
+
+test('field failure 3: a request that is never answered times out, and blocks no other', async () => {
+  const { world } = it;
+  const complaints = await launch(world, { timeoutMs: 3000 });
+  const stuck = write(complaints);
+  world.network.set(({ body }) => body.includes(stuck) && 'stall');
+  const stuckId = await complaints.draft.form.submit();
+
+  const next = await file(complaints);
+  expect(copiesOf(world, next.description)).toHaveLength(1);
+  expect(complaints.book.byId.get(stuckId).status).toBe('queued');
+
+  world.network.set('pass');
+  await complaints.queue.flush();
+  expect(copiesOf(world, stuck)).toHaveLength(1);
+});
+
+test('a reconnect does not wait for a try that hangs on the old network', async () => {
+  const { world } = it;
+  const complaints = await launch(world, { timeoutMs: 600_000 });
+  world.network.set('stall');
+  const description = write(complaints);
+  await complaints.draft.form.submit();
+  await eventually(() => world.sent('/complaints').length === 1);
+
+  world.network.set('pass');
+  await complaints.queue.restart();
+  expect(copiesOf(world, description)).toHaveLength(1);
+});
+
+test('field failures 5 and 15: a photo outlasts the cache folder, arrives as multipart, then is deleted', async () => {
+  const { world } = it;
+  const before = await launch(world);
+  phone.setOnline(false);
+  phone.offerPhotos(await makePhoto());
+  await before.draft.addPhotos('camera');
+  const { id } = await file(before);
+
+  phone.emptyCacheFolder();
+  phone.moveDocumentsFolder();
+  phone.setOnline(true);
+  await (await launch(world)).queue.flush();
+
+  const [{ body, headers }] = world.sent('/complaints');
+  const [, boundary] = /^multipart\/form-data; boundary=(.+)$/.exec(
+    headers['content-type'],
+  );
+  expect(body.toString('latin1').endsWith(`--${boundary}--\r\n`)).toBe(true);
+  expect(
+    world.sql('select id from photos where complaint_id = ?', id),
+  ).toHaveLength(1);
+  expect(phone.documentFiles()).toEqual([]);
+  expect(JSON.stringify(phone.storage())).not.toContain('seen at the bar');
+});
+
+test('with the storage full, nothing is sent and the form keeps its text', async () => {
+  const complaints = await launch(it.world);
+  phone.setStorageFull(true);
+  const { description } = await file(complaints);
+
+  expect(complaints.draft.form.failure.message).toMatch(/could not be saved/);
+  expect(complaints.draft.form.values.description).toBe(description);
+  expect(it.world.sent('/complaints')).toEqual([]);
+});
+
+test('the eleventh report of a day stays queued, and is not sent again that day', async () => {
+  const complaints = await launch(it.world);
+  for (let count = 0; count < 10; count += 1) await file(complaints);
+  const { entry, id } = await file(complaints);
+  await complaints.queue.flush();
+
+  expect(entry().status).toBe('queued');
+  expect(complaints.queue.setbacks.get(id).code).toBe('daily_limit');
+  expect(it.world.sent('/complaints')).toHaveLength(11);
+});
+
+test('when the server cannot store a report, it stays queued', async () => {
+  const { world } = it;
+  const complaints = await launch(world);
+  world.sql('alter table complaints rename to lost');
+  const { description, entry } = await file(complaints);
+  world.sql('alter table lost rename to complaints');
+  expect(world.sent('/complaints')[0].status).toBeGreaterThanOrEqual(500);
+  expect(entry().status).toBe('queued');
+
+  await complaints.queue.flush();
+  expect(copiesOf(world, description)).toHaveLength(1);
+});
+
+test('changed content under a filed id is kept, and can be filed as a new report', async () => {
+  const complaints = await launch(it.world);
+  const first = await file(complaints);
+  const { refCode } = first.entry();
+  const changed = await file(complaints, { id: first.id });
+  expect(changed.entry()).toMatchObject({ refCode, status: 'submitted' });
+  expect(copiesOf(it.world, changed.description)).toEqual([]);
+
+  await complaints.queue.fileAsNew(changed.entry());
+  await complaints.queue.flush();
+  expect(copiesOf(it.world, changed.description)).toHaveLength(1);
+  expect(changed.entry().unsent).toBeUndefined();
+});
+
+test('anonymous codes are polled apart from named ones', async () => {
+  const { world } = it;
+  const complaints = await launch(world);
+  const anonymous = await file(complaints);
+  const named = await file(complaints, {
+    anonymous: false,
+    reporterEmail: 'rosa@people.example',
+    reporterName: 'Rosa',
+  });
+  await complaints.book.pollStatuses();
+
+  expect(world.network.requests.slice(2).map(({ url }) => url)).toEqual(
+    [anonymous, named].map(
+      ({ entry }) => `/complaints/status?refCodes=${entry().refCode}`,
+    ),
+  );
+});

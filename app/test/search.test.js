@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+import { DAY_MS } from '../../rules/time.js';
+import { eventually } from '../../test/support/eventually.js';
+import { phone } from '../../test/support/phone/index.js';
+import publicApi from '../src/api/publicApi.js';
+import storage from '../src/device/storage.js';
+import Loadable from '../src/stores/Loadable.js';
+import Directory from '../src/stores/search/Directory.js';
+import { sharedWorld } from './complaintsOnAPhone.js';
+
+const it = sharedWorld();
+afterEach(() => jest.restoreAllMocks());
+
+async function search(text, timeoutMs) {
+  const api = publicApi(it.world.network.url, { timeoutMs });
+  const directory = new Directory({ api, storage });
+  directory.restore();
+  const store = directory.newSearch();
+  store.text.type(text);
+  store.text.settle();
+  await eventually(() => !store.results.loading);
+  return store;
+}
+
+test('in whatever order answers arrive, the newest question’s stays', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.scheduler(),
+      fc.integer({ max: 6, min: 2 }),
+      async (scheduler, count) => {
+        let asked = 0;
+        const loadable = new Loadable(() =>
+          scheduler.schedule(Promise.resolve((asked += 1))),
+        );
+        await scheduler.waitFor(
+          Promise.all(Array.from({ length: count }, loadable.load)),
+        );
+        expect(loadable).toMatchObject({ loading: false, value: count });
+      },
+    ),
+    { seed: 7 },
+  ));
+
+test('pages load to the end with no row twice, and a failed page can be retried', async () => {
+  const { results } = await search('austin');
+  expect(results.items).toHaveLength(25);
+  it.world.network.set('refuse');
+  await results.loadMore();
+  expect(results.moreError).not.toBeNull();
+  expect(results.items).toHaveLength(25);
+
+  it.world.network.set('pass');
+  while (results.hasMore) await results.loadMore();
+  expect(new Set(results.items.map(({ id }) => id)).size).toBe(
+    results.head.total,
+  );
+});
+
+test.each(['refuse', 'stall', 'loginPage'])(
+  'field failure 2: on "%s", search shows its saved answer',
+  async (fault) => {
+    const live = (await search('waco')).results;
+    expect(live.head.savedAt).toBeUndefined();
+    it.world.network.set(fault);
+    const saved = (await search('waco', 300)).results;
+    expect(saved.items).toEqual(live.items);
+    expect(saved.head.savedAt).toBeDefined();
+  },
+);
+
+test('a saved answer is gone after 24 hours', async () => {
+  await search('waco');
+  it.world.network.set('refuse');
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS + 1000);
+  const { results } = await search('waco');
+  expect(results.items).toEqual([]);
+  expect(results.error).not.toBeNull();
+  expect(phone.storage()).toEqual({});
+});

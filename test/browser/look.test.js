@@ -1,0 +1,77 @@
+import path from 'node:path';
+import axe from 'axe-core';
+import { describeInChromium } from '../support/chromium.js';
+import { eventually } from '../support/eventually.js';
+import { freshStart } from '../support/freshStart.js';
+import { TOURS } from '../support/tour.js';
+import { layoutFaults, setTextDoubled } from './layoutProbes.js';
+
+const WCAG_21_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+const SCREENS = [
+  { height: 568, width: 320 },
+  { height: 1024, width: 768 },
+  { height: 844, width: 390 },
+];
+
+async function accessFaults(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(
+    (runOnly) => globalThis.axe.run({ runOnly }),
+    WCAG_21_AA,
+  );
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+}
+
+/** A list lays itself out again a moment after a resize, so only lasting faults count. */
+async function lasting(findFaults) {
+  let faults;
+  await eventually(
+    async () => (faults = await findFaults()).length === 0,
+    'no faults',
+    2500,
+  ).catch(() => {});
+  return faults;
+}
+
+// With SCREENSHOTS=folder, each screen is also saved there at each size.
+async function inspect(page, name) {
+  const faults = [];
+  for (const screen of SCREENS) {
+    await page.setViewportSize(screen);
+    for (const isDoubled of [true, false]) {
+      await page.evaluate(setTextDoubled, isDoubled);
+      const view = `${name}-${screen.width}${isDoubled ? '-doubled' : ''}`;
+      const found = await lasting(() => page.evaluate(layoutFaults));
+      faults.push(...found.map((fault) => `${view} ${fault}`));
+      if (process.env.SCREENSHOTS) {
+        await page.waitForTimeout(250);
+        await page.screenshot({
+          path: path.join(process.env.SCREENSHOTS, `${view}.png`),
+        });
+      }
+    }
+  }
+  const found = await lasting(() => accessFaults(page));
+  return [...faults, ...found.map((fault) => `${name} ${fault}`)];
+}
+
+describeInChromium(
+  'every screen, at three widths and with text doubled',
+  () => {
+    const it = freshStart();
+
+    test.each(Object.keys(TOURS))(
+      '%s: nothing is clipped, and axe finds nothing',
+      async (tour) => {
+        const faults = [];
+        await TOURS[tour](it, async (name) =>
+          faults.push(...(await inspect(it.app.page, name))),
+        );
+        expect(faults).toEqual([]);
+      },
+      300_000,
+    );
+  },
+);
