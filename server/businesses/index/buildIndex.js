@@ -1,5 +1,6 @@
 import { cityKey } from '../text/cityKey.js';
 import { plainText } from '../text/words.js';
+import { allocate } from './allocate.js';
 import { buildCells } from './cells.js';
 import Column from './Column.js';
 import { buildListings, TYPES } from './listings.js';
@@ -67,7 +68,7 @@ export async function buildIndex(batches, expectedRows = 0) {
   ].map((column) =>
     column.toArray().map((_, row) => column.values[order[row]]),
   );
-  const points = new Float64Array(3 * order.length);
+  const points = allocate(Float64Array, 3 * order.length);
   lats.forEach((lat, row) => points.set(pointAt(lat, lons[row]), 3 * row));
   const listings = buildListings(cityOf, cities.size, types);
   cities.delete('');

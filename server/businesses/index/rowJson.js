@@ -1,9 +1,10 @@
 import { bestPermitStatus } from '../../../rules/businesses.js';
+import { allocate } from './allocate.js';
 import Column from './Column.js';
 
 // Each business is serialized once, without its closing brace so that a distance
 // can follow. A pin's fields come first: a pin is the start of the same bytes.
-const BLOCK_BYTES = 2 ** 22;
+const BLOCK_BYTES = 2 ** 26;
 const [BLOCK, START, PIN_END, END] = [0, 1, 2, 3];
 const PLACE_SIZE = 4;
 const [COMMA, CLOSING_BRACE] = Buffer.from(',}');
@@ -61,12 +62,11 @@ export class JsonWriter {
   /** `order` lists the businesses by row, as numbered by the order they were added in. */
   finish(order) {
     const added = this.#places.values;
-    const places = new Uint32Array(order.length * PLACE_SIZE).map(
-      (_, i) =>
-        added[
-          order[Math.floor(i / PLACE_SIZE)] * PLACE_SIZE + (i % PLACE_SIZE)
-        ],
-    );
+    const places = allocate(Uint32Array, order.length * PLACE_SIZE);
+    order.forEach((place, row) => {
+      const at = place * PLACE_SIZE;
+      places.set(added.subarray(at, at + PLACE_SIZE), row * PLACE_SIZE);
+    });
     return { blocks: this.#blocks, places };
   }
 }
