@@ -12,7 +12,7 @@ import { counted, joined } from '../wording.js';
 
 const styles = StyleSheet.create({
   count: { paddingVertical: 14 },
-  line: { rowGap: 0, paddingLeft: SIZE.gutter, paddingRight: 4 },
+  line: { paddingLeft: SIZE.gutter, paddingRight: 4, rowGap: 0 },
 });
 
 const describe = ({ city, lat, q, type }) =>
