@@ -113,6 +113,16 @@ describeJourney('reporting a violation', () => {
     await app.seeImage('Photo 1');
   });
 
+  test('a form that was only opened leaves no draft', async () => {
+    const { app } = it;
+    await openArmadillo(app);
+    await app.press('Report');
+    await app.see('In an emergency, call 911');
+    await app.relaunch();
+    await app.see('Please drink responsibly');
+    expect(await app.storage()).not.toHaveProperty('draft:complaint');
+  });
+
   test('an unfinished report is not moved to another business without a question', async () => {
     const { app } = it;
     await writeComplaint(app);

@@ -18,6 +18,7 @@ export default class Pages {
       // The data can change between two pages.
       const shown = new Set(items.map(({ id }) => id));
       return {
+        ...next,
         ended: next.items.length === 0,
         items: [...items, ...next.items.filter(({ id }) => !shown.has(id))],
         page: page + 1,
@@ -35,8 +36,13 @@ export default class Pages {
     return this.error ? undefined : this.#first.value;
   }
 
+  /** The last page's reply, with the items of all pages. */
+  get tail() {
+    return this.head && this.#soFar;
+  }
+
   get items() {
-    return this.head ? this.#soFar.items : [];
+    return this.tail?.items ?? [];
   }
 
   get loading() {
@@ -56,11 +62,8 @@ export default class Pages {
   }
 
   get hasMore() {
-    const { head } = this;
-    return (
-      Boolean(head && !head.ended && !this.#soFar.ended) &&
-      this.items.length < head.total
-    );
+    const { tail } = this;
+    return Boolean(tail) && !tail.ended && tail.items.length < tail.total;
   }
 
   load() {

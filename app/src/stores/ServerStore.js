@@ -1,3 +1,4 @@
+import { runInAction } from 'mobx';
 import { DEFAULT_BREACH_CHANNEL } from '../../../rules/regulator.js';
 import { bestEffort } from './inOrder.js';
 import Loadable from './Loadable.js';
@@ -40,10 +41,8 @@ export default class ServerStore {
 
   async check() {
     await this.#health.load();
-    if (!this.checking) this.noteAnswer(!this.#health.error);
-  }
-
-  noteAnswer(answered) {
-    this.unreachable = !answered;
+    // A newer check has the last word.
+    if (this.checking) return;
+    runInAction(() => (this.unreachable = Boolean(this.#health.error)));
   }
 }

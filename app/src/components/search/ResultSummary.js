@@ -60,10 +60,11 @@ export default observer(function ResultSummary({ search }) {
   const count = head && query && !loading ? countOf(head, query) : undefined;
   useAnnouncement(count);
   if (!head || !query) return null;
+  const saved = [head, results.tail].find(({ savedAt }) => savedAt);
 
   return (
     <View>
-      {head.savedAt && <SavedNotice {...head} onRetry={search.retry} />}
+      {saved && <SavedNotice {...saved} onRetry={search.retry} />}
       {(loading || count || search.listsCity) && (
         <Line spread style={styles.line}>
           <Copy kind="caption" style={styles.count}>

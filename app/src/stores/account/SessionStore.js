@@ -56,8 +56,9 @@ export default class SessionStore {
   }
 
   expire(token) {
-    if (token === this.token)
+    if (token && token === this.token) {
       this.#enter({ account: this.account, token: null });
+    }
   }
 
   async signOut() {

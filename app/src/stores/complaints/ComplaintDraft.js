@@ -13,6 +13,17 @@ import makeStore from '../makeStore.js';
 const NOT_SAVED =
   'The report could not be saved on this device, so it was not sent. Free some storage, then submit it again.';
 
+const ENTERED = [
+  'category',
+  'description',
+  'placeAddress',
+  'placeName',
+  'position',
+  'reporterEmail',
+  'reporterName',
+  'reporterPhone',
+];
+
 const emptyValues = () => ({
   anonymous: true,
   business: null,
@@ -66,10 +77,10 @@ export default class ComplaintDraft {
     makeStore(this);
   }
 
-  /** True once it holds something that took effort to enter. */
+  /** True once it holds more than the form opens with. */
   get started() {
-    const { description, photos, placeAddress, placeName } = this.form.values;
-    return Boolean(description || photos.length || placeName || placeAddress);
+    const { values } = this.form;
+    return values.photos.length > 0 || ENTERED.some((name) => values[name]);
   }
 
   get placeName() {
@@ -135,8 +146,12 @@ export default class ComplaintDraft {
     return withoutReporterIfAnonymous(toJS({ ...this.form.values }));
   }
 
+  // A form that was only opened leaves no trace of which business it was about.
   #keep(marks) {
-    return bestEffort(this.#save({ ...this.#kept, ...marks }));
+    const isWorthKeeping = marks || this.started;
+    return bestEffort(
+      this.#save(isWorthKeeping ? { ...this.#kept, ...marks } : null),
+    );
   }
 
   async #file(fields) {
