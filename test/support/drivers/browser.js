@@ -18,13 +18,14 @@ function recordOpenedLinks() {
   };
 }
 
-export async function openApp(url, viewport = { height: 844, width: 390 }) {
+export async function openApp(url, contextOptions) {
   const browser = await launchChromium();
   const context = await browser.newContext({
     geolocation: AUSTIN,
     permissions: ['geolocation'],
     timezoneId: 'America/Chicago',
-    viewport,
+    viewport: { height: 844, width: 390 },
+    ...contextOptions,
   });
   await context.addInitScript(recordOpenedLinks);
   const page = await context.newPage();
