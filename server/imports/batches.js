@@ -29,23 +29,25 @@ export async function writeBriefly(db, write) {
   return result;
 }
 
-/** Deletes the rows of `table` that equal `filter`, in the order of `column`. */
+/**
+ * Deletes the rows of `table` that equal `filter`, a range of `column` at a
+ * time. A range needs the index however stale the planner's statistics are.
+ */
 export async function deleteInBatches(db, table, filter, column) {
   const matches = (eb) => eb.and(filter);
-  const firstValues = db
-    .selectFrom(table)
-    .select(column)
-    .where(matches)
-    .orderBy(column)
-    .limit(2 * ROWS_PER_BATCH);
-  let deleted;
+  let bound;
   do {
-    deleted = await writeBriefly(db, (trx) =>
-      trx
-        .deleteFrom(table)
-        .where(matches)
-        .where(column, 'in', firstValues)
-        .executeTakeFirst(),
-    );
-  } while (deleted.numDeletedRows > 0n);
+    bound = await db
+      .selectFrom(table)
+      .select(column)
+      .where(matches)
+      .orderBy(column)
+      .limit(1)
+      .offset(2 * ROWS_PER_BATCH)
+      .executeTakeFirst();
+    await writeBriefly(db, (trx) => {
+      const all = trx.deleteFrom(table).where(matches);
+      return (bound ? all.where(column, '<=', bound[column]) : all).execute();
+    });
+  } while (bound);
 }

@@ -115,6 +115,20 @@ onEachDatabase('a license import', ({ newDatabase }) => {
     assert.equal(stored.length, 21 + 22);
   });
 
+  it('keeps only the current and the previous edition', async () => {
+    const { db } = await newDatabase();
+    for (const count of [2100, 2, 1]) {
+      await importLicenses(db, licenseFile(licenses(count)), { force: true });
+    }
+    const stored = await db
+      .selectFrom('permitKeys')
+      .select('edition')
+      .distinct()
+      .orderBy('edition')
+      .execute();
+    assert.deepEqual(stored, [{ edition: 2 }, { edition: 3 }]);
+  });
+
   it('builds on another that finishes first', async () => {
     const { db } = await withTwenty();
     const files = [21, 22].map((n) =>
