@@ -6,6 +6,8 @@ import { sql } from 'kysely';
 import { DAY_MS } from '../../../rules/time.js';
 import { newComplaint } from '../../../test/support/complaints.js';
 import { makePhoto } from '../../../test/support/photos.js';
+import { fileComplaint } from '../../complaints/fileComplaint.js';
+import PhotoCleaner from '../../complaints/photos/PhotoCleaner.js';
 import { isPostgres } from '../../db/dialect.js';
 import { sweepCounters } from '../../limits/sweep.js';
 import { complaintDesk } from '../support/complaints.js';
@@ -41,7 +43,7 @@ async function storedKeys({ db, settings }, keys) {
   return bytes.toString('latin1').match(new RegExp(keys.join('|'), 'g')) ?? [];
 }
 
-onEachDatabase('an anonymous complaint', ({ newApp }) => {
+onEachDatabase('an anonymous complaint', ({ newApp, newDatabase }) => {
   it('leaves nothing of its sender in the database or the log', async () => {
     const desk = await complaintDesk(
       await newApp({ env: { TRUST_PROXY: 'loopback' } }),
@@ -84,26 +86,38 @@ onEachDatabase('an anonymous complaint', ({ newApp }) => {
   });
 
   it("cannot be tied to a device's count by how rows are stored", async () => {
-    const desk = await complaintDesk(await newApp());
+    // With no app, no sweep but this test's own can run.
+    const storage = await newDatabase();
+    const { db } = storage;
+    const photoCleaner = new PhotoCleaner();
     for (let sent = 0; sent < 16; sent += 1) {
-      await desk.file(newComplaint(), { device: `phone ${sent % 12}` });
+      await fileComplaint(
+        { db, isTrial: () => true, photoCleaner },
+        {
+          deviceToken: `phone ${sent % 12}`,
+          fields: newComplaint(),
+          photos: [],
+        },
+      );
     }
-    const counters = await desk.rows('counters');
+    await photoCleaner.close();
+    const readCounters = () => db.selectFrom('counters').selectAll().execute();
+    const counters = await readCounters();
     assert.equal(new Set(counters.map((row) => row.expiresAt)).size, 1);
     const keys = counters.map(({ key }) => key).sort();
     const fromTheEnd = keys.toReversed();
-    assert.notDeepEqual(await storedKeys(desk.app, keys), fromTheEnd);
+    assert.notDeepEqual(await storedKeys(storage, keys), fromTheEnd);
 
-    await sweepCounters(desk.db);
+    await sweepCounters(db);
     // Both databases fill a page from its end.
-    assert.deepEqual(await storedKeys(desk.app, keys), fromTheEnd);
-    assert.deepEqual(new Set(await desk.rows('counters')), new Set(counters));
-    if (isPostgres(desk.db)) {
+    assert.deepEqual(await storedKeys(storage, keys), fromTheEnd);
+    assert.deepEqual(new Set(await readCounters()), new Set(counters));
+    if (isPostgres(db)) {
       const sameWrite = sql`select 1 from counters, complaints where counters.xmin = complaints.xmin`;
-      assert.deepEqual((await sameWrite.execute(desk.db)).rows, []);
+      assert.deepEqual((await sameWrite.execute(db)).rows, []);
     }
 
-    await sweepCounters(desk.db, Date.now() + 2 * DAY_MS);
-    assert.deepEqual(await storedKeys(desk.app, keys), []);
+    await sweepCounters(db, Date.now() + 2 * DAY_MS);
+    assert.deepEqual(await storedKeys(storage, keys), []);
   });
 });
