@@ -62,7 +62,7 @@ export default function Navigation() {
       linking={BROWSER_HISTORY}
     >
       <Stack.Navigator
-        screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
+        screenLayout={ScreenGuard}
         screenOptions={{ cardStyle: styles.card, headerShown: false }}
       >
         {Object.entries(SCREENS).map(([name, component]) => (

@@ -20,10 +20,13 @@ export function sharedWorld() {
 }
 
 /** The complaint stores as at launch. `wrap` can come between them and the outside. */
-export async function launch(world, { timeoutMs, wrap = (part) => part } = {}) {
+export async function launch(
+  world,
+  { currentPosition, timeoutMs, wrap = (part) => part } = {},
+) {
   const complaints = new Complaints({
     api: wrap(publicApi(world.network.url, { timeoutMs })),
-    device: { photos: wrap(photos) },
+    device: { currentPosition, photos: wrap(photos) },
     storage: inOrder(wrap(deviceStorage)),
   });
   await complaints.restore();

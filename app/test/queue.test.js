@@ -66,6 +66,18 @@ test('field failures 5 and 15: a photo outlasts the cache folder, arrives as mul
   expect(JSON.stringify(phone.storage())).not.toContain('seen at the bar');
 });
 
+test('a location that never comes holds up neither a photo nor the report', async () => {
+  const currentPosition = () => new Promise(() => {});
+  const complaints = await launch(it.world, { currentPosition });
+  complaints.draft.addPosition();
+  phone.offerPhotos(await makePhoto());
+  await complaints.draft.addPhotos('library');
+  const { id } = await file(complaints);
+  expect(
+    it.world.sql('select id from photos where complaint_id = ?', id),
+  ).toHaveLength(1);
+});
+
 test('with the storage full, nothing is sent and the form keeps its text', async () => {
   const complaints = await launch(it.world);
   phone.setStorageFull(true);

@@ -22,7 +22,7 @@ export default observer(function ComplaintForm({
   const { form } = draft;
   return (
     <FormBody
-      blockedBy={draft.waitingFor === 'photo' && 'Adding your photo…'}
+      blockedBy={draft.waitingFor.photo && 'Adding your photo…'}
       form={form}
       onDone={onFiled}
       submitTitle="Submit report"

@@ -21,7 +21,7 @@ export default observer(function PhotoStep({ draft }) {
   const trouble = draft.troubles.photo;
   const source = (from, icon, title) => (
     <ActionButton
-      busy={draft.waitingFor === 'photo'}
+      busy={draft.waitingFor.photo}
       icon={icon}
       look="outline"
       onPress={() => draft.addPhotos(from)}

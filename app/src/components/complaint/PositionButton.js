@@ -35,7 +35,7 @@ export default observer(function PositionButton({ draft }) {
   return (
     <View style={styles.stack}>
       <ActionButton
-        busy={draft.waitingFor === 'position'}
+        busy={draft.waitingFor.position}
         icon="my-location"
         look="outline"
         onPress={draft.addPosition}

@@ -1,63 +1,21 @@
-import dayjs from 'dayjs';
 import { runInAction, toJS } from 'mobx';
 import {
-  checkComplaint,
   MAX_PHOTOS,
   withoutReporterIfAnonymous,
 } from '../../../../rules/complaints.js';
-import { newId } from '../../device/ids.js';
 import FormState from '../FormState.js';
 import { bestEffort } from '../inOrder.js';
 import makeStore from '../makeStore.js';
+import { areStarted, check, emptyValues } from './formValues.js';
 
 const NOT_SAVED =
   'The report could not be saved on this device, so it was not sent. Free some storage, then submit it again.';
 
-const ENTERED = [
-  'category',
-  'description',
-  'placeAddress',
-  'placeName',
-  'position',
-  'reporterEmail',
-  'reporterName',
-  'reporterPhone',
-];
-
-const emptyValues = () => ({
-  anonymous: true,
-  business: null,
-  category: undefined,
-  description: '',
-  id: newId(),
-  occurredAt: dayjs().format(),
-  photos: [],
-  placeAddress: '',
-  placeName: '',
-  position: null,
-  reporterEmail: '',
-  reporterName: '',
-  reporterPhone: '',
-  typesPlace: false,
-});
-
-function check(values) {
-  const { business, placeAddress, placeName, position, typesPlace } = values;
-  const place = typesPlace
-    ? { placeAddress, placeName }
-    : {
-        businessId: business?.id,
-        placeAddress: undefined,
-        placeName: undefined,
-      };
-  return checkComplaint({ ...values, ...place, ...position }, Date.now());
-}
-
 /** A complaint being written. `save(values)` keeps each edit; `save(null)` forgets them. */
 export default class ComplaintDraft {
   form;
-  /** What the form is waiting for: "photo", "position" or null. */
-  waitingFor = null;
+  /** "photo" and "position" -> whether the device is being asked for it. */
+  waitingFor = {};
   /** "photo" and "position" -> the code of the last failure. */
   troubles = {};
   #device;
@@ -77,10 +35,8 @@ export default class ComplaintDraft {
     makeStore(this);
   }
 
-  /** True once it holds more than the form opens with. */
   get started() {
-    const { values } = this.form;
-    return values.photos.length > 0 || ENTERED.some((name) => values[name]);
+    return areStarted(this.form.values);
   }
 
   get placeName() {
@@ -128,15 +84,15 @@ export default class ComplaintDraft {
   }
 
   async #fromDevice(what, fetchChanges) {
-    if (this.waitingFor) return;
+    if (this.waitingFor[what]) return;
     const { id } = this.form.values;
-    this.waitingFor = what;
+    this.waitingFor[what] = true;
     this.troubles[what] = undefined;
     const changes = await fetchChanges().catch(({ code = 'unusable' }) => {
       runInAction(() => (this.troubles[what] = code));
     });
     runInAction(() => {
-      this.waitingFor = null;
+      this.waitingFor[what] = false;
       // An answer that comes after the form was filed belongs to no report.
       if (id === this.form.values.id) this.form.set(changes ?? {});
     });
