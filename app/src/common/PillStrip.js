@@ -1,9 +1,15 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { COLUMN, PALETTE, RULED, SIZE } from '../theme.js';
+import { PALETTE, RULED, SIZE } from '../theme.js';
 
 const styles = StyleSheet.create({
-  pills: { gap: 8, paddingHorizontal: SIZE.gutter, paddingVertical: 8 },
-  strip: { ...COLUMN, ...RULED, backgroundColor: PALETTE.surface },
+  pills: {
+    flexGrow: 1,
+    gap: 8,
+    justifyContent: 'center',
+    paddingHorizontal: SIZE.gutter,
+    paddingVertical: 8,
+  },
+  strip: { ...RULED, backgroundColor: PALETTE.surface },
 });
 
 export default function PillStrip({ children }) {

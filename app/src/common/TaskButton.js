@@ -1,8 +1,12 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ActionButton from './ActionButton.js';
 import ErrorText from './ErrorText.js';
 import Question from './Question.js';
+
+const styles = StyleSheet.create({
+  task: { maxWidth: '100%' },
+});
 
 /**
  * A button that runs `task`, shows progress and keeps a failure on screen. Given
@@ -22,7 +26,7 @@ export default function TaskButton({ question, task, ...button }) {
   }
 
   return (
-    <View>
+    <View style={styles.task}>
       <ActionButton
         busy={state.busy}
         look="outline"

@@ -10,6 +10,7 @@ import { useStores } from '../../stores/context.js';
 import { joined, REPORT_TAGS } from '../wording.js';
 import ConfirmationState from './ConfirmationState.js';
 import ReportSummary from './ReportSummary.js';
+import ResendButton from './ResendButton.js';
 import UnsentState from './UnsentState.js';
 
 const styles = StyleSheet.create({
@@ -64,6 +65,7 @@ export default function ReportRow({ entry }) {
       {isBreach && <ConfirmationState report={entry} />}
       {entry.unsent && <UnsentState entry={entry} />}
       <Line style={styles.end}>
+        {entry.canResend && <ResendButton report={entry} />}
         <TaskButton
           icon="delete-outline"
           label={`Remove ${entry.refCode ?? `the report about ${entry.place}`}`}

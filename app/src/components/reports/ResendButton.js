@@ -1,0 +1,13 @@
+import TaskButton from '../../common/TaskButton.js';
+import { useStores } from '../../stores/context.js';
+
+export default function ResendButton({ report }) {
+  const { session, toast } = useStores();
+
+  async function resend() {
+    await session.mine.breachReports.resend(report);
+    toast.show('The confirmation is being sent again.');
+  }
+
+  return <TaskButton icon="send" look="text" task={resend} title="Resend" />;
+}
