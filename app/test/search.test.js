@@ -16,6 +16,7 @@ async function search(text, timeoutMs) {
   const directory = new Directory({ api, storage });
   directory.restore();
   const store = directory.newSearch();
+  store.start();
   store.text.type(text);
   store.text.settle();
   await eventually(() => !store.results.loading);
@@ -67,6 +68,16 @@ test.each(['refuse', 'stall', 'loginPage'])(
     expect(saved.head.savedAt).toBeDefined();
   },
 );
+
+test('a search that was left asks nothing more', () => {
+  const api = publicApi(it.world.network.url);
+  const store = new Directory({ api, storage }).newSearch();
+  const stop = store.start();
+  store.text.type('waco');
+  stop();
+  store.text.settle();
+  expect(store.results.loading).toBe(false);
+});
 
 test('a saved answer is gone after 24 hours', async () => {
   await search('waco');

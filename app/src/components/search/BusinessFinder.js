@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import Page from '../../common/Page.js';
 import PagedRows from '../../common/PagedRows.js';
 import { useStores } from '../../stores/context.js';
@@ -19,6 +19,7 @@ export default observer(function BusinessFinder({
 }) {
   const { directory } = useStores();
   const [search] = useState(() => directory.newSearch());
+  useEffect(() => search.start(), [search]);
   const { results, showsMap } = search;
   const renderItem = useCallback(
     ({ item }) => <BusinessRow business={item} onPress={onChoose} />,

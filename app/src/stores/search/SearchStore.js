@@ -31,15 +31,21 @@ export default class SearchStore {
     this.pinsReply = new Loadable((signal) => api.pins(this.query, signal));
     this.results = new Pages((page, signal) => this.#fetchPage(page, signal));
     makeStore(this, { query: computedStruct });
+  }
 
-    reaction(
-      () => this.query,
-      (query) => (query ? this.results.load() : this.results.clear()),
-    );
-    reaction(
-      () => this.showsMap && this.query,
-      (query) => (query ? this.pinsReply.load() : this.pinsReply.replace()),
-    );
+  /** Follows the query. Returns its stop, after which nothing more is asked. */
+  start() {
+    const stops = [
+      reaction(
+        () => this.query,
+        (query) => (query ? this.results.load() : this.results.clear()),
+      ),
+      reaction(
+        () => this.showsMap && this.query,
+        (query) => (query ? this.pinsReply.load() : this.pinsReply.replace()),
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
   }
 
   /** Null while there is nothing to search for. */
