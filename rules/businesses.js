@@ -61,3 +61,8 @@ export const searchSchema = z.object({
   match: optional(z.literal('name', 'Use "name", or leave it out.')),
   page: optional(pageNumber),
 });
+
+export const fullAddress = ({ address, city, state, zip }) =>
+  [address, city, [state, zip].filter(Boolean).join(' ')]
+    .filter(Boolean)
+    .join(', ');

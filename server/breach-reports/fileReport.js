@@ -1,3 +1,4 @@
+import { fullAddress } from '../../rules/businesses.js';
 import {
   BREACH_REPORTS_PER_PERMIT_PER_DAY,
   checkBreachReport,
@@ -11,7 +12,7 @@ import { enqueue } from '../mail/outbox.js';
 import { findLink } from '../permit-links/queries.js';
 import { Problem, valid } from '../problems.js';
 import { fileOnce } from '../reports/fileOnce.js';
-import { fullAddress, zoneOfPlace } from '../reports/premises.js';
+import { zoneOfPlace } from '../reports/premises.js';
 import { confirmationEmail } from './confirmationEmail.js';
 import { findReport, insertReport } from './queries.js';
 

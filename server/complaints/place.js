@@ -1,7 +1,8 @@
+import { fullAddress } from '../../rules/businesses.js';
 import { locatePlace } from '../geocoding/locate.js';
 import { findBusiness } from '../licenses/queries.js';
 import { invalidInput } from '../problems.js';
-import { fullAddress, zoneOfPlace } from '../reports/premises.js';
+import { zoneOfPlace } from '../reports/premises.js';
 
 async function licensedPlace(db, businessId) {
   const business = await findBusiness(db, businessId);

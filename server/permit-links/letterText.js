@@ -1,7 +1,7 @@
+import { fullAddress } from '../../rules/businesses.js';
 import { TRIAL_NOTICE } from '../../rules/regulator.js';
 import { formatMoment, zoneOfCounty } from '../../rules/time.js';
 import { asLine } from '../mail/compose.js';
-import { fullAddress } from '../reports/premises.js';
 
 const when = (moment) => formatMoment(moment, zoneOfCounty());
 

@@ -1,8 +1,8 @@
+import { fullAddress } from '../../rules/businesses.js';
 import { BREACH_DEADLINE } from '../../rules/breachReports.js';
 import { findPermit } from '../licenses/queries.js';
 import { compose, senderOf } from '../mail/compose.js';
 import { enqueue } from '../mail/outbox.js';
-import { fullAddress } from '../reports/premises.js';
 
 /** Queues `write(permit, sender)` once for each address among `links`. */
 export async function notify(trx, settings, { links, permitNumber }, write) {

@@ -6,8 +6,3 @@ const MOUNTAIN_TIME_WEST_OF = -104.92;
 /** A typed address names no county, and neither do some rows of the file. */
 export const zoneOfPlace = ({ county, lon }) =>
   zoneOfCounty(county || (lon < MOUNTAIN_TIME_WEST_OF ? 'El Paso' : undefined));
-
-export const fullAddress = ({ address, city, state, zip }) =>
-  [address, city, [state, zip].filter(Boolean).join(' ')]
-    .filter(Boolean)
-    .join(', ');

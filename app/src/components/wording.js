@@ -43,9 +43,6 @@ export const formatDay = (day) => dayjs(day).format('MMM D, YYYY');
 export const streetAndCity = ({ address, city, state = 'TX' }) =>
   joined([address, city, state !== 'TX' && state]);
 
-export const fullAddress = ({ address, city, state, zip }) =>
-  joined([address, city, joined([state, zip], ' ')]);
-
 export function formatDistance({ distanceKm, locationPrecision }) {
   if (distanceKm == null) return undefined;
   const miles = distanceKm * MILES_PER_KM;

@@ -13,7 +13,7 @@ export default class Pages {
       page: 1,
     }));
     this.#more = new Loadable(async (signal) => {
-      const { items, page } = this.#soFar;
+      const { items, page } = this.tail;
       const next = await fetchPage(page + 1, signal);
       // The data can change between two pages.
       const shown = new Set(items.map(({ id }) => id));
@@ -27,10 +27,6 @@ export default class Pages {
     makeStore(this);
   }
 
-  get #soFar() {
-    return this.#more.value ?? this.#first.value;
-  }
-
   /** The first page's reply, until a newer one has arrived. */
   get head() {
     return this.error ? undefined : this.#first.value;
@@ -38,7 +34,7 @@ export default class Pages {
 
   /** The last page's reply, with the items of all pages. */
   get tail() {
-    return this.head && this.#soFar;
+    return this.head && (this.#more.value ?? this.head);
   }
 
   get items() {

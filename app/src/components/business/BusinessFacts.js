@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { fullAddress } from '../../../../rules/businesses.js';
 import Copy from '../../common/Copy.js';
 import Fact from '../../common/Fact.js';
 import Panel from '../../common/Panel.js';
 import MiniMap from '../map/MiniMap.js';
-import { fullAddress, joined } from '../wording.js';
+import { joined } from '../wording.js';
 
 const APPROXIMATE = {
   city: 'Approximate: the map shows the center of the city.',

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  bestPermitStatus,
-  BUSINESS_TYPES,
-} from '../../../../rules/businesses.js';
+import { BUSINESS_TYPES, fullAddress } from '../../../../rules/businesses.js';
 import { formatMoment } from '../../../../rules/time.js';
 import ActionButton from '../../common/ActionButton.js';
 import ButtonRow from '../../common/ButtonRow.js';
@@ -16,7 +13,7 @@ import Tag from '../../common/Tag.js';
 import { openDirections } from '../../device/directions.js';
 import { SIZE } from '../../theme.js';
 import useComplaintOpener from '../complaint/useComplaintOpener.js';
-import { fullAddress, PERMIT_TAGS, TYPE_ICONS } from '../wording.js';
+import { PERMIT_TAGS, TYPE_ICONS } from '../wording.js';
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'flex-start', flexDirection: 'row', gap: SIZE.gap },
@@ -27,8 +24,7 @@ const styles = StyleSheet.create({
 export default function BusinessHeading({ business }) {
   const complaint = useComplaintOpener();
   const [noMapsApp, setNoMapsApp] = useState(false);
-  const tag =
-    PERMIT_TAGS[business.status ?? bestPermitStatus(business.permits)];
+  const tag = PERMIT_TAGS[business.status];
 
   return (
     <View>
@@ -52,7 +48,7 @@ export default function BusinessHeading({ business }) {
               {business.tradeName}
             </Copy>
             <Line>
-              {tag && <Tag {...tag} />}
+              <Tag {...tag} />
               <Copy kind="caption">{BUSINESS_TYPES[business.type]}</Copy>
             </Line>
           </View>

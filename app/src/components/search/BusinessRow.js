@@ -1,9 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  bestPermitStatus,
-  BUSINESS_TYPES,
-} from '../../../../rules/businesses.js';
+import { BUSINESS_TYPES } from '../../../../rules/businesses.js';
 import Copy from '../../common/Copy.js';
 import Glyph from '../../common/Glyph.js';
 import Line from '../../common/Line.js';
@@ -33,10 +30,9 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
 });
 
-/** A search result, or a pin, which has a `status` in place of its permits. */
+/** A search result, or a pin. */
 export default memo(function BusinessRow({ business, onPress }) {
-  const tag =
-    PERMIT_TAGS[business.status ?? bestPermitStatus(business.permits)];
+  const tag = PERMIT_TAGS[business.status];
   const place = streetAndCity(business) || 'No address on file';
   const kind = joined(
     [BUSINESS_TYPES[business.type], formatDistance(business)],

@@ -1,15 +1,9 @@
 import { computedStruct, reaction } from 'mobx';
-import { bestPermitStatus } from '../../../../rules/businesses.js';
 import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
 import Pages from '../Pages.js';
 import NearMe from './NearMe.js';
 import TypedText from './TypedText.js';
-
-const asPin = (business) => ({
-  ...business,
-  status: bestPermitStatus(business.permits),
-});
 
 /** One search: what is asked, its rows and its pins. */
 export default class SearchStore {
@@ -69,7 +63,7 @@ export default class SearchStore {
     const { error, value } = this.pinsReply;
     return value && !error
       ? value.items
-      : this.results.items.filter(({ lat }) => lat != null).map(asPin);
+      : this.results.items.filter(({ lat }) => lat != null);
   }
 
   /** A search that failed or found nothing explains itself in the list. */
