@@ -8,13 +8,43 @@ import globals from 'globals';
 const layer = (name) => `./app/src/${name}`;
 const mayNotImport = (target, from) => ({ target, from });
 
+// The server's folders, lowest first, and what spans them all.
+const FLOORS = ['platform', 'directory', 'people', 'reports', 'review'];
+const ROOF = ['app.js', 'commands', 'health', 'jobs.js', 'pages', 'sample'];
+
+// Words for a person, as opposed to keys, names of screens and styles.
+const SENTENCE = '/[A-Za-z][a-z]+[,.:]? [a-z]{2}|^[A-Z][a-z]+ [A-Z][a-z]/';
+const SHOWN =
+  '/^(aria-label|detail|hint|label|no|placeholder|text|\\w*[tT]itle|yes)$/';
+const bareSentences = [
+  'JSXText[value=/[A-Za-z]/]',
+  `Literal[value=${SENTENCE}]`,
+  `TemplateElement[value.raw=${SENTENCE}]`,
+  `JSXAttribute[name.name=${SHOWN}] > Literal[value=/[A-Za-z]/]`,
+  `Property[key.name=${SHOWN}] > Literal[value=/^[A-Z]/]`,
+].map((selector) => ({
+  message: 'Put this in the catalog (rules/messages), and show it with t().',
+  selector,
+}));
+
 // Imports run one way. docs/architecture.md draws these lines.
 const zones = [
   mayNotImport('./rules', ['./app', './server']),
   mayNotImport('./app', './server'),
   mayNotImport('./server', './app'),
-  mayNotImport('./server/db/*.js', './server/!(db|test)/**'),
-  mayNotImport('./server/**/*[qQ]ueries.js', './server/**/*[rR]outes.js'),
+  ...FLOORS.map((floor, i) =>
+    mayNotImport(
+      `./server/${floor}`,
+      [...FLOORS.slice(i + 1), ...ROOF].map((above) => `./server/${above}`),
+    ),
+  ),
+  mayNotImport('./server/platform/db/*.js', './server/platform/!(db)/**'),
+  // Within a subject: routes, then logic, then queries.
+  mayNotImport(
+    `./server/{${FLOORS}}/**/!(*[rR]oute|*[rR]outes).js`,
+    './server/**/*[rR]oute?(s).js',
+  ),
+  mayNotImport('./app/src', './app/desk'),
   mayNotImport(layer('components'), layer('screens')),
   mayNotImport(
     layer('common'),
@@ -79,12 +109,16 @@ export default [
     },
   },
   {
+    files: ['app/src/{common,components,screens,stores}/**', 'app/src/*.js'],
+    rules: { 'no-restricted-syntax': ['error', ...bareSentences] },
+  },
+  {
     // Babel writes the build settings in.
     files: ['app/src/config.js'],
     languageOptions: { globals: { process: 'readonly' } },
   },
   {
-    files: ['**/*.web.js', 'app/web/**'],
+    files: ['**/*.web.js', 'app/desk/**', 'app/web/**'],
     languageOptions: { globals: globals.browser },
   },
   {

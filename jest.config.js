@@ -52,7 +52,12 @@ const browserProject = {
   transform: {
     '\\.js$': [
       'babel-jest',
-      { plugins: ['@babel/plugin-transform-modules-commonjs'] },
+      {
+        plugins: [
+          '@babel/plugin-transform-dynamic-import',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
     ],
   },
 };

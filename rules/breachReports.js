@@ -9,9 +9,6 @@ export const BREACH_STATUSES = ['submitted', 'received', 'closed'];
 export const CONFIRMATION_STATES = ['pending', 'sent', 'failed'];
 export const BREACH_REPORTS_PER_PERMIT_PER_DAY = 20;
 
-export const BREACH_DEADLINE =
-  'Report within 5 calendar days, or within 24 hours of a shooting, stabbing, murder or serious bodily injury (16 TAC §35.1).';
-
 const NO_CASE_NUMBER = 'Enter the police case number, or “not issued yet”.';
 
 export const breachReportSchema = z.object({

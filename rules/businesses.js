@@ -5,23 +5,25 @@ import {
   line,
   longitude,
   numberBetween,
+  oneOf,
   optional,
   pageNumber,
 } from './fields.js';
+import { message } from './messages/message.js';
 
-export const BUSINESS_TYPES = {
-  bar: 'Bar',
-  restaurant: 'Restaurant',
-  liquor_store: 'Liquor store',
-  brewery: 'Brewery',
-  distillery: 'Distillery',
-  winery: 'Winery',
-  convenience_store: 'Convenience store',
-  grocery: 'Grocery',
-  sports_venue: 'Sports venue',
-  distributor: 'Distributor',
-  other: 'Other',
-};
+export const BUSINESS_TYPES = [
+  'bar',
+  'restaurant',
+  'liquor_store',
+  'brewery',
+  'distillery',
+  'winery',
+  'convenience_store',
+  'grocery',
+  'sports_venue',
+  'distributor',
+  'other',
+];
 
 /** Best first: a business shows the status of its best permit. */
 export const PERMIT_STATUSES = ['active', 'suspended', 'expired', 'cancelled'];
@@ -38,7 +40,7 @@ export const bestPermitStatus = (permits) =>
     permits.some((permit) => permit.status === status),
   );
 
-const SHORT_QUERY = `Type at least ${QUERY_LENGTH.min} characters.`;
+const SHORT_QUERY = message('requests.shortQuery', { min: QUERY_LENGTH.min });
 
 /** Check `positionErrors` too. */
 export const searchSchema = z.object({
@@ -48,17 +50,12 @@ export const searchSchema = z.object({
       SHORT_QUERY,
     ),
   ),
-  type: optional(
-    z.enum(
-      Object.keys(BUSINESS_TYPES),
-      `Use one of: ${Object.keys(BUSINESS_TYPES).join(', ')}.`,
-    ),
-  ),
-  city: optional(line('Enter a city.', 100)),
+  type: optional(oneOf(BUSINESS_TYPES)),
+  city: optional(line('requests.city', 100)),
   lat: optional(latitude),
   lon: optional(longitude),
   radiusKm: optional(numberBetween(0, NEAR_RADIUS_KM)),
-  match: optional(z.literal('name', 'Use "name", or leave it out.')),
+  match: optional(oneOf(['name'])),
   page: optional(pageNumber),
 });
 

@@ -13,16 +13,16 @@ import {
 import { incidentFields, timeWindowErrors } from './incidents.js';
 import { validate } from './validate.js';
 
-export const COMPLAINT_CATEGORIES = {
-  minor_served: 'Alcohol served to a minor',
-  over_service: 'Serving someone who is drunk',
-  fight: 'Fight or violence',
-  drugs: 'Illegal drugs',
-  gambling: 'Gambling',
-  prostitution: 'Prostitution',
-  human_trafficking: 'Human trafficking',
-  other: 'Something else',
-};
+export const COMPLAINT_CATEGORIES = [
+  'minor_served',
+  'over_service',
+  'fight',
+  'drugs',
+  'gambling',
+  'prostitution',
+  'human_trafficking',
+  'other',
+];
 
 /** In order. "queued" and "failed" come before these, on the device only. */
 export const COMPLAINT_STATUSES = [
@@ -38,7 +38,7 @@ export const COMPLAINTS_PER_DEVICE_PER_DAY = 10;
 export const MAX_REF_CODES_PER_POLL = 50;
 export const DEVICE_TOKEN_HEADER = 'x-device-token';
 
-const anonymousFlag = optional(yesOrNo('Use true or false.'));
+const anonymousFlag = optional(yesOrNo);
 
 export const complaintSchema = z.object({
   ...incidentFields,
@@ -47,7 +47,7 @@ export const complaintSchema = z.object({
   placeAddress: optional(line('Enter the address of the place.', 300)),
   lat: optional(latitude),
   lon: optional(longitude),
-  category: z.enum(Object.keys(COMPLAINT_CATEGORIES), 'Choose what happened.'),
+  category: z.enum(COMPLAINT_CATEGORIES, 'Choose what happened.'),
   anonymous: anonymousFlag,
   reporterName: optional(line('Enter your name.', 100)),
   reporterEmail: optional(email),

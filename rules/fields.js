@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { message } from './messages/message.js';
 
 /** Counts what a person would: an emoji is one character, not two. */
 export const countCharacters = (text) => Array.from(text).length;
@@ -22,7 +23,7 @@ const boundedText = (tidy, missing, max) =>
     .min(1, { abort: true, error: missing })
     .refine(
       (text) => countCharacters(text) <= max,
-      `Use at most ${max.toLocaleString('en-US')} characters.`,
+      message('fields.tooLong', { max }),
     )
     .meta({ maxLength: max });
 
@@ -54,13 +55,13 @@ export const numeric = (schema) =>
   );
 
 export const numberBetween = (min, max) => {
-  const message = `Enter a number from ${min} to ${max}.`;
-  return numeric(z.number(message).min(min, message).max(max, message));
+  const wrong = message('fields.numberBetween', { max, min });
+  return numeric(z.number(wrong).min(min, wrong).max(max, wrong));
 };
 
 export const wholeNumberBetween = (min, max) => {
-  const message = `Enter a whole number from ${min} to ${max.toLocaleString('en-US')}.`;
-  return numeric(z.int(message).min(min, message).max(max, message));
+  const wrong = message('fields.wholeNumberBetween', { max, min });
+  return numeric(z.int(wrong).min(min, wrong).max(max, wrong));
 };
 
 export const latitude = numberBetween(-90, 90);
@@ -70,30 +71,33 @@ export const longitude = numberBetween(-180, 180);
 export const positionErrors = ({ lat, lon }) =>
   isBlank(lat) === isBlank(lon)
     ? {}
-    : { [isBlank(lat) ? 'lat' : 'lon']: 'Give both lat and lon, or neither.' };
+    : { [isBlank(lat) ? 'lat' : 'lon']: 'fields.halfPosition' };
 
 export const pageNumber = wholeNumberBetween(1, 1_000_000);
 
-export const yesOrNo = (message) =>
-  z.union([z.boolean(), z.stringbool()], message);
+export const oneOf = (values) =>
+  z.enum(values, message('fields.oneOf', { values: values.join(', ') }));
 
-const BAD_EMAIL = 'Enter an e-mail address, like name@example.com.';
+export const yesOrNo = z.union(
+  [z.boolean(), z.stringbool()],
+  'fields.trueOrFalse',
+);
 
 export const email = z
-  .string(BAD_EMAIL)
+  .string('fields.email')
   .trim()
   .toLowerCase()
-  .max(254, BAD_EMAIL)
-  .check(z.email(BAD_EMAIL));
+  .max(254, 'fields.email')
+  .check(z.email('fields.email'));
 
-export const phone = line('Enter a phone number.', 40).refine(
+export const phone = line('fields.phone', 40).refine(
   (text) => /^\d{10,20}$/.test(text.replace(/\D/g, '')),
-  'Enter a phone number with its area code.',
+  'fields.phone',
 );
 
 /** A code as people type or paste it: any case, with spaces or dashes. */
-export const typedCode = (pattern, message) =>
+export const typedCode = (pattern, wrong) =>
   z
-    .string(message)
+    .string(wrong)
     .overwrite((text) => text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
-    .regex(pattern, message);
+    .regex(pattern, wrong);

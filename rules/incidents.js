@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { countCharacters, optional, paragraphs } from './fields.js';
+import { message } from './messages/message.js';
 import { DAY_MS, MINUTE_MS } from './time.js';
 
 // What complaints and breach of peace reports have in common.
@@ -11,17 +12,16 @@ const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
 /** Carries the phone's clock as an ISO time. The server never stores it. */
 export const CLIENT_TIME_HEADER = 'x-client-time';
 
-const SHORT_DESCRIPTION = `Describe what happened in at least ${DESCRIPTION_LENGTH.min} characters.`;
+const SHORT_DESCRIPTION = message('fields.shortDescription', {
+  min: DESCRIPTION_LENGTH.min,
+});
 
-export const reportId = z.uuid('The id must be a UUID.').toLowerCase();
+export const reportId = z.uuid('fields.uuid').toLowerCase();
 
 export const incidentFields = {
   id: optional(reportId),
   occurredAt: z.iso.datetime({
-    error: ({ input }) =>
-      input
-        ? 'Give the date and time with a UTC offset, like 2027-01-05T21:30:00-06:00.'
-        : 'Enter the date and time.',
+    error: ({ input }) => (input ? 'fields.timeOffset' : 'fields.time'),
     offset: true,
   }),
   description: paragraphs(SHORT_DESCRIPTION, DESCRIPTION_LENGTH.max).refine(
@@ -33,10 +33,10 @@ export const incidentFields = {
 export function timeWindowErrors({ occurredAt }, now) {
   const age = typeof occurredAt === 'string' ? now - Date.parse(occurredAt) : 0;
   if (age < -FUTURE_ALLOWANCE_MS) {
-    return { occurredAt: 'The date and time cannot be in the future.' };
+    return { occurredAt: 'fields.timeInFuture' };
   }
   if (age > MAX_AGE_DAYS * DAY_MS) {
-    return { occurredAt: `The date cannot be over ${MAX_AGE_DAYS} days ago.` };
+    return { occurredAt: message('fields.timeTooOld', { days: MAX_AGE_DAYS }) };
   }
   return {};
 }

@@ -1,6 +1,6 @@
 import { line } from './fields.js';
 
-export const permitNumber = line('Enter the permit number.', 40);
+export const permitNumber = line('fields.permitNumber', 40);
 
 /**
  * One key for every spelling of a current or legacy permit number:

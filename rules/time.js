@@ -1,3 +1,5 @@
+import { DEFAULT_LANGUAGE, LANGUAGES } from './messages/languages.js';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -11,9 +13,9 @@ export const zoneOfCounty = (county) =>
     : CENTRAL;
 
 /** "Jan 5, 2027, 9:30 PM CST". With no zone, in the device's own. */
-export const formatMoment = (moment, timeZone) =>
+export const formatMoment = (moment, timeZone, language = DEFAULT_LANGUAGE) =>
   new Date(moment)
-    .toLocaleString('en-US', {
+    .toLocaleString(LANGUAGES[language].locale, {
       day: 'numeric',
       hour: 'numeric',
       minute: '2-digit',

@@ -1,5 +1,5 @@
 /** The first message for each field of a list of zod issues. */
-export function messagesByField(issues) {
+function messagesByField(issues) {
   const fields = {};
   for (const { message, path } of issues) {
     fields[path[0] ?? 'body'] ??= message;
@@ -13,7 +13,9 @@ export function messagesByField(issues) {
  * sees every mistake at once.
  */
 export function validate(schema, input, crossErrors = {}) {
-  const { data, error } = schema.safeParse(input);
+  const { data, error } = schema.safeParse(input, {
+    error: () => 'fields.invalid',
+  });
   const fields = { ...crossErrors, ...messagesByField(error?.issues ?? []) };
   return Object.keys(fields).length > 0 ? { fields } : { value: data };
 }

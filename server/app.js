@@ -1,23 +1,25 @@
 import Fastify, { LogController } from 'fastify';
 import { MINUTE_MS } from '../rules/time.js';
-import accountRoutes from './accounts/routes.js';
-import breachReportRoutes from './breach-reports/routes.js';
-import businessRoutes from './businesses/routes.js';
-import complaintRoutes from './complaints/routes.js';
-import { loadSecret } from './db/secret.js';
+import accountRoutes from './people/accounts/routes.js';
+import breachReportRoutes from './reports/breach-reports/routes.js';
+import businessRoutes from './directory/search/routes.js';
+import complaintRoutes from './reports/complaints/routes.js';
+import { loadSecret } from './platform/db/secret.js';
 import healthRoutes from './health/routes.js';
-import { isTrial } from './health/trial.js';
-import licenseRefresh from './licenses/refreshPlugin.js';
-import counterSweep from './limits/sweepJob.js';
-import mail from './mail/plugin.js';
+import { isTrial } from './platform/trial.js';
+import licenseRefresh from './directory/licenses/refreshPlugin.js';
+import counterSweep from './platform/limits/sweepJob.js';
+import mail from './platform/mail/plugin.js';
 import pageRoutes from './pages/routes.js';
-import permitLinkRoutes from './permit-links/routes.js';
-import addressLimits from './plugins/addressLimits.js';
-import { answerClientError } from './plugins/clientErrors.js';
-import everyRequest from './plugins/everyRequest.js';
-import problemReplies, { replyWithProblem } from './plugins/problemReplies.js';
-import reference from './plugins/reference.js';
-import schemas from './plugins/schemas.js';
+import permitLinkRoutes from './people/permit-links/routes.js';
+import addressLimits from './platform/http/addressLimits.js';
+import { answerClientError } from './platform/http/clientErrors.js';
+import everyRequest from './platform/http/everyRequest.js';
+import problemReplies, {
+  replyWithProblem,
+} from './platform/http/problemReplies.js';
+import reference from './platform/http/reference.js';
+import schemas from './platform/http/schemas.js';
 import reviewRoutes from './review/routes.js';
 
 const PLUGINS = [

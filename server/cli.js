@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import OperatorError from './OperatorError.js';
-import { readSettings } from './settings.js';
-import { description, version } from './version.js';
+import OperatorError from './platform/OperatorError.js';
+import { readSettings } from './platform/settings.js';
+import { description, version } from './platform/version.js';
 
 // All that this process writes, the database and its backups too, is private.
 process.umask(0o077);
@@ -37,6 +37,10 @@ imports
   .command('addresses <file>')
   .description('import address points, and place the businesses again')
   .action(run('imports', 'addresses'));
+imports
+  .command('aliases <file>')
+  .description('import other names: Name, with Permit Number or Holder ID')
+  .action(run('aliases', 'aliases'));
 
 const reviewer = program.command('reviewer').description('manage reviewers');
 reviewer
@@ -47,6 +51,40 @@ reviewer
   .command('remove <email>')
   .description('take the role away')
   .action(run('reviewers', 'remove'));
+reviewer
+  .command('list')
+  .description('list the reviewers')
+  .action(run('reviewers', 'list'));
+
+const token = program
+  .command('token')
+  .description("manage bearer tokens for the agency's other systems");
+token
+  .command('add <name>')
+  .description('make a token, and print it this once')
+  .option('--write', 'let it change reports too')
+  .action(run('tokens', 'add'));
+token
+  .command('remove <name>')
+  .description('end a token')
+  .action(run('tokens', 'remove'));
+token
+  .command('list')
+  .description('list the tokens')
+  .action(run('tokens', 'list'));
+
+program
+  .command('purge')
+  .description('erase closed reports that are not on hold')
+  .requiredOption('--before <date>', 'those closed before this day')
+  .option('--dry-run', 'only count them')
+  .action(run('purge', 'purge'));
+
+program
+  .command('check')
+  .description('list what stands between this installation and service')
+  .option('--mail-to <email>', 'send a test e-mail there')
+  .action(run('check', 'check'));
 
 program
   .command('backup <file>')

@@ -16,6 +16,15 @@ import ReviewScreen from './screens/ReviewScreen.js';
 import SearchScreen from './screens/SearchScreen.js';
 import SettingsScreen from './screens/SettingsScreen.js';
 import SignInScreen from './screens/SignInScreen.js';
+import ComplaintRecordScreen from './screens/ComplaintRecordScreen.js';
+import AddByCodeScreen from './screens/AddByCodeScreen.js';
+import AddToReportScreen from './screens/AddToReportScreen.js';
+import SafetyScreen from './screens/SafetyScreen.js';
+import NeutralScreen from './screens/NeutralScreen.js';
+import BreachRecordScreen from './screens/BreachRecordScreen.js';
+import BreachAddendumScreen from './screens/BreachAddendumScreen.js';
+import BreachListScreen from './screens/BreachListScreen.js';
+import PermitScreen from './screens/PermitScreen.js';
 import { useStores } from './stores/context.js';
 
 const styles = StyleSheet.create({
@@ -36,6 +45,15 @@ const SCREENS = {
   SignIn: SignInScreen,
   Permits: PermitsScreen,
   LinkPermit: LinkPermitScreen,
+  ComplaintRecord: ComplaintRecordScreen,
+  AddByCode: AddByCodeScreen,
+  AddToReport: AddToReportScreen,
+  Safety: SafetyScreen,
+  Neutral: NeutralScreen,
+  BreachRecord: BreachRecordScreen,
+  BreachAddendum: BreachAddendumScreen,
+  BreachList: BreachListScreen,
+  Permit: PermitScreen,
   Review: ReviewScreen,
 };
 

@@ -42,7 +42,7 @@ export default observer(function Root({ apiUrl = API_URL }) {
         <StatusBar barStyle="light-content" />
         {stores && (
           <StoresContext value={stores}>
-            <Navigation />
+            <Navigation key={stores.language.current} />
             <AppToast />
           </StoresContext>
         )}

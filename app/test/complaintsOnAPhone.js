@@ -6,17 +6,17 @@ import deviceStorage from '../src/device/storage.js';
 import Complaints from '../src/stores/complaints/Complaints.js';
 import inOrder from '../src/stores/inOrder.js';
 
-/** One real server for the suite, as `it.world`, and a new phone for each test. */
+/** One real server for the suite, as `scene.world`, and a new phone for each test. */
 export function sharedWorld() {
-  const it = {};
-  beforeAll(async () => (it.world = await startWorld()));
-  afterAll(() => it.world.stop());
+  const scene = {};
+  beforeAll(async () => (scene.world = await startWorld()));
+  afterAll(() => scene.world.stop());
   beforeEach(() => {
     phone.reset();
-    it.world.network.set('pass');
-    it.world.network.requests.length = 0;
+    scene.world.network.set('pass');
+    scene.world.network.requests.length = 0;
   });
-  return it;
+  return scene;
 }
 
 /** The complaint stores as at launch. `wrap` can come between them and the outside. */

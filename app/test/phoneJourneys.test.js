@@ -16,26 +16,26 @@ import * as wording from '../src/components/wording.js';
 
 // Journeys that turn on what only a phone does.
 
-const it = freshStart();
+const scene = freshStart();
 
-test('field failure 13: when no maps app opens, the address is shown to copy', async () => {
+test('when no maps app opens, the address is shown to copy', async () => {
   phone.removeMapsApp();
-  await openArmadillo(it.app);
-  await it.app.press('Directions');
-  await it.app.see(/^No maps app opened/);
-  await it.app.see('412 Jackalope St, Austin, TX 78701');
+  await openArmadillo(scene.app);
+  await scene.app.press('Directions');
+  await scene.app.see(/^No maps app opened/);
+  await scene.app.see('412 Jackalope St, Austin, TX 78701');
 });
 
-test('field failure 14: a report goes out while NetInfo wrongly says offline', async () => {
-  await writeComplaint(it.app);
+test('a report goes out while NetInfo wrongly says offline', async () => {
+  await writeComplaint(scene.app);
   act(() => phone.setOnline(true, { reported: false }));
-  await it.app.press('Submit report');
-  expect(await it.app.see(REF_CODE)).toHaveLength(8);
+  await scene.app.press('Submit report');
+  expect(await scene.app.see(REF_CODE)).toHaveLength(8);
   expect(phone.locationRequests()).toBe(0);
 });
 
-test('field failure 4: the queue is sent on return to the foreground', async () => {
-  const { app, world } = it;
+test('the queue is sent on return to the foreground', async () => {
+  const { app, world } = scene;
   await writeComplaint(app);
   world.network.set('refuse');
   await app.press('Submit report');
@@ -54,8 +54,8 @@ test('field failure 4: the queue is sent on return to the foreground', async () 
   await app.see('Report submitted');
 });
 
-test('field failure 6: killed behind the camera, the app opens on the form', async () => {
-  const { app } = it;
+test('killed behind the camera, the app opens on the form', async () => {
+  const { app } = scene;
   const camera = jest
     .spyOn(picker, 'launchCamera')
     .mockReturnValue(new Promise(() => {}));
@@ -69,14 +69,14 @@ test('field failure 6: killed behind the camera, the app opens on the form', asy
 
 test('a denied camera shows the way to the settings', async () => {
   phone.denyCamera();
-  await writeComplaint(it.app);
-  await it.app.press('Take photo');
-  await it.app.see(/^The camera is off for this app/);
-  expect(it.app.controlNames('Open settings')).toHaveLength(1);
+  await writeComplaint(scene.app);
+  await scene.app.press('Take photo');
+  await scene.app.see(/^The camera is off for this app/);
+  expect(scene.app.controlNames('Open settings')).toHaveLength(1);
 });
 
-test('field failure 11: the picked time travels with its offset', async () => {
-  const { app, world } = it;
+test('the picked time travels with its offset', async () => {
+  const { app, world } = scene;
   const moment = new Date(Math.floor(Date.now() / 60_000 - 3000) * 60_000);
   await writeComplaint(app);
   if (Platform.OS === 'ios') {
@@ -99,7 +99,7 @@ test('field failure 11: the picked time travels with its offset', async () => {
 });
 
 test('a keystroke renders no result row again', async () => {
-  const { app } = it;
+  const { app } = scene;
   const rowRenders = jest.spyOn(wording, 'formatDistance');
   await searchFor(app, 'waco');
   await app.see(/businesses in Waco$/);

@@ -3,7 +3,7 @@ import { phone } from '../../test/support/phone/index.js';
 import { makePhoto } from '../../test/support/photos.js';
 import { copiesOf, launch, sharedWorld, write } from './complaintsOnAPhone.js';
 
-const it = sharedWorld();
+const scene = sharedWorld();
 
 async function file(complaints, changes) {
   const description = write(complaints, changes);
@@ -12,8 +12,8 @@ async function file(complaints, changes) {
   return { description, entry: () => complaints.book.byId.get(id), id };
 }
 
-test('field failure 3: a request that is never answered times out, and blocks no other', async () => {
-  const { world } = it;
+test('a request that is never answered times out, and blocks no other', async () => {
+  const { world } = scene;
   const complaints = await launch(world, { timeoutMs: 3000 });
   const stuck = write(complaints);
   world.network.set(({ body }) => body.includes(stuck) && 'stall');
@@ -29,7 +29,7 @@ test('field failure 3: a request that is never answered times out, and blocks no
 });
 
 test('a reconnect does not wait for a try that hangs on the old network', async () => {
-  const { world } = it;
+  const { world } = scene;
   const complaints = await launch(world, { timeoutMs: 600_000 });
   world.network.set('stall');
   const description = write(complaints);
@@ -41,8 +41,8 @@ test('a reconnect does not wait for a try that hangs on the old network', async 
   expect(copiesOf(world, description)).toHaveLength(1);
 });
 
-test('field failures 5 and 15: a photo outlasts the cache folder, arrives as multipart, then is deleted', async () => {
-  const { world } = it;
+test('a photo outlasts the cache folder, arrives as multipart, then is deleted', async () => {
+  const { world } = scene;
   const before = await launch(world);
   phone.setOnline(false);
   phone.offerPhotos(await makePhoto());
@@ -68,39 +68,39 @@ test('field failures 5 and 15: a photo outlasts the cache folder, arrives as mul
 
 test('a location that never comes holds up neither a photo nor the report', async () => {
   const currentPosition = () => new Promise(() => {});
-  const complaints = await launch(it.world, { currentPosition });
+  const complaints = await launch(scene.world, { currentPosition });
   complaints.draft.addPosition();
   phone.offerPhotos(await makePhoto());
   await complaints.draft.addPhotos('library');
   const { id } = await file(complaints);
   expect(
-    it.world.sql('select id from photos where complaint_id = ?', id),
+    scene.world.sql('select id from photos where complaint_id = ?', id),
   ).toHaveLength(1);
 });
 
 test('with the storage full, nothing is sent and the form keeps its text', async () => {
-  const complaints = await launch(it.world);
+  const complaints = await launch(scene.world);
   phone.setStorageFull(true);
   const { description } = await file(complaints);
 
   expect(complaints.draft.form.failure.message).toMatch(/could not be saved/);
   expect(complaints.draft.form.values.description).toBe(description);
-  expect(it.world.sent('/complaints')).toEqual([]);
+  expect(scene.world.sent('/complaints')).toEqual([]);
 });
 
 test('the eleventh report of a day stays queued, and is not sent again that day', async () => {
-  const complaints = await launch(it.world);
+  const complaints = await launch(scene.world);
   for (let count = 0; count < 10; count += 1) await file(complaints);
   const { entry, id } = await file(complaints);
   await complaints.queue.flush();
 
   expect(entry().status).toBe('queued');
   expect(complaints.queue.setbacks.get(id).code).toBe('daily_limit');
-  expect(it.world.sent('/complaints')).toHaveLength(11);
+  expect(scene.world.sent('/complaints')).toHaveLength(11);
 });
 
 test('when the server cannot store a report, it stays queued', async () => {
-  const { world } = it;
+  const { world } = scene;
   const complaints = await launch(world);
   world.sql('alter table complaints rename to lost');
   const { description, entry } = await file(complaints);
@@ -113,21 +113,21 @@ test('when the server cannot store a report, it stays queued', async () => {
 });
 
 test('changed content under a filed id is kept, and can be filed as a new report', async () => {
-  const complaints = await launch(it.world);
+  const complaints = await launch(scene.world);
   const first = await file(complaints);
   const { refCode } = first.entry();
   const changed = await file(complaints, { id: first.id });
   expect(changed.entry()).toMatchObject({ refCode, status: 'submitted' });
-  expect(copiesOf(it.world, changed.description)).toEqual([]);
+  expect(copiesOf(scene.world, changed.description)).toEqual([]);
 
   await complaints.queue.fileAsNew(changed.entry());
   await complaints.queue.flush();
-  expect(copiesOf(it.world, changed.description)).toHaveLength(1);
+  expect(copiesOf(scene.world, changed.description)).toHaveLength(1);
   expect(changed.entry().unsent).toBeUndefined();
 });
 
 test('anonymous codes are polled apart from named ones', async () => {
-  const { world } = it;
+  const { world } = scene;
   const complaints = await launch(world);
   const anonymous = await file(complaints);
   const named = await file(complaints, {

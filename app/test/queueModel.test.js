@@ -3,7 +3,7 @@ import { phone } from '../../test/support/phone/index.js';
 import { makePhoto } from '../../test/support/photos.js';
 import { copiesOf, launch, sharedWorld, write } from './complaintsOnAPhone.js';
 
-const it = sharedWorld();
+const scene = sharedWorld();
 const never = new Promise(() => {});
 
 /**
@@ -53,7 +53,7 @@ const life = fc.record({
 });
 
 test('through kills, lost replies and reconnects, every report is stored exactly once', async () => {
-  const { world } = it;
+  const { world } = scene;
   const photo = await makePhoto({ height: 32, width: 48 });
   let checked = 0;
 

@@ -2,17 +2,17 @@ import fc from 'fast-check';
 import { DAY_MS } from '../../rules/time.js';
 import { eventually } from '../../test/support/eventually.js';
 import { phone } from '../../test/support/phone/index.js';
-import publicApi from '../src/api/publicApi.js';
+import directoryApi from '../src/api/directoryApi.js';
 import storage from '../src/device/storage.js';
 import Loadable from '../src/stores/Loadable.js';
 import Directory from '../src/stores/search/Directory.js';
 import { sharedWorld } from './complaintsOnAPhone.js';
 
-const it = sharedWorld();
+const scene = sharedWorld();
 afterEach(() => jest.restoreAllMocks());
 
 async function search(text, timeoutMs) {
-  const api = publicApi(it.world.network.url, { timeoutMs });
+  const api = directoryApi(scene.world.network.url, { timeoutMs });
   const directory = new Directory({ api, storage });
   directory.restore();
   const store = directory.newSearch();
@@ -45,12 +45,12 @@ test('in whatever order answers arrive, the newest question’s stays', () =>
 test('pages load to the end with no row twice, and a failed page can be retried', async () => {
   const { results } = await search('austin');
   expect(results.items).toHaveLength(25);
-  it.world.network.set('refuse');
+  scene.world.network.set('refuse');
   await results.loadMore();
   expect(results.moreError).not.toBeNull();
   expect(results.items).toHaveLength(25);
 
-  it.world.network.set('pass');
+  scene.world.network.set('pass');
   while (results.hasMore) await results.loadMore();
   expect(new Set(results.items.map(({ id }) => id)).size).toBe(
     results.head.total,
@@ -58,11 +58,11 @@ test('pages load to the end with no row twice, and a failed page can be retried'
 });
 
 test.each(['refuse', 'stall', 'loginPage'])(
-  'field failure 2: on "%s", search shows its saved answer',
+  'on "%s", search shows its saved answer',
   async (fault) => {
     const live = (await search('waco')).results;
     expect(live.head.savedAt).toBeUndefined();
-    it.world.network.set(fault);
+    scene.world.network.set(fault);
     const saved = (await search('waco', 300)).results;
     expect(saved.items).toEqual(live.items);
     expect(saved.head.savedAt).toBeDefined();
@@ -70,7 +70,7 @@ test.each(['refuse', 'stall', 'loginPage'])(
 );
 
 test('a search that was left asks nothing more', () => {
-  const api = publicApi(it.world.network.url);
+  const api = directoryApi(scene.world.network.url);
   const store = new Directory({ api, storage }).newSearch();
   const stop = store.start();
   store.text.type('waco');
@@ -81,7 +81,7 @@ test('a search that was left asks nothing more', () => {
 
 test('a saved answer is gone after 24 hours', async () => {
   await search('waco');
-  it.world.network.set('refuse');
+  scene.world.network.set('refuse');
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS + 1000);
   const { results } = await search('waco');
   expect(results.items).toEqual([]);

@@ -76,17 +76,17 @@ const VERSION_1 = {
   },
 };
 
-const it = sharedWorld();
+const scene = sharedWorld();
 
 test('what the first release stored opens whole', async () => {
   for (const [key, value] of Object.entries(VERSION_1))
     await storage.set(key, value);
   const { complaints, myReports, session } = await new AppStores(
-    it.world.network.url,
+    scene.world.network.url,
   ).restore();
   await complaints.queue.flush();
 
-  const [{ ref_code: refCode }] = copiesOf(it.world, FORM.description);
+  const [{ ref_code: refCode }] = copiesOf(scene.world, FORM.description);
   expect(myReports.entries.map((entry) => entry.refCode)).toEqual([
     refCode,
     'BBBB2222',
@@ -97,7 +97,7 @@ test('what the first release stored opens whole', async () => {
     id: 'd1',
   });
   expect(session.signedIn).toBe(true);
-  expect(session.mine.breachDraft).toMatchObject({
+  expect(session.accountStores.breachDraft).toMatchObject({
     form: { values: { description: 'Half a breach report', id: 'b1' } },
     link: { id: 'l1' },
     unconfirmed: true,

@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { trialLacks } from '../health/trial.js';
-import { currentDataset } from '../licenses/queries.js';
+import { trialLacks } from '../platform/trial.js';
+import { currentDataset } from '../directory/licenses/queries.js';
 import { hasBrowserBuild } from '../pages/routes.js';
 
 /** Tells the operator where the server is, and what keeps it a trial. */

@@ -3,8 +3,8 @@ import { existsSync, statSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { openDatabase, sqliteFile } from '../db/open.js';
-import OperatorError from '../OperatorError.js';
+import { openDatabase, sqliteFile } from '../platform/db/open.js';
+import OperatorError from '../platform/OperatorError.js';
 
 function checkBackup(settings, file) {
   if (settings.databaseUrl) {

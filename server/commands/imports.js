@@ -1,6 +1,6 @@
-import { importAddresses } from '../geocoding/importAddresses.js';
-import { importLicenses } from '../licenses/importLicenses.js';
-import { importViolations } from '../violations/importViolations.js';
+import { importAddresses } from '../directory/geocoding/importAddresses.js';
+import { importLicenses } from '../directory/licenses/importLicenses.js';
+import { importViolations } from '../directory/violations/importViolations.js';
 import { withProgress } from './progress.js';
 import { withDatabase } from './withDatabase.js';
 

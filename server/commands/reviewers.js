@@ -1,4 +1,4 @@
-import { addReviewer, removeReviewer } from '../review/reviewers.js';
+import { addReviewer, removeReviewer } from '../people/accounts/reviewers.js';
 import { withDatabase } from './withDatabase.js';
 
 export const add = withDatabase(async ({ db }, email) => {

@@ -1,7 +1,7 @@
 import { buildApp } from '../app.js';
-import { currentDataset } from '../licenses/queries.js';
-import { createLogger } from '../logger.js';
-import OperatorError from '../OperatorError.js';
+import { currentDataset } from '../directory/licenses/queries.js';
+import { createLogger } from '../platform/logger.js';
+import OperatorError from '../platform/OperatorError.js';
 import { loadSample } from '../sample/loadSample.js';
 import { announce } from './announce.js';
 import { withDatabase } from './withDatabase.js';

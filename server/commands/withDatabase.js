@@ -1,6 +1,6 @@
-import { connect } from '../db/connect.js';
-import { isOutage } from '../db/outages.js';
-import OperatorError from '../OperatorError.js';
+import { connect } from '../platform/db/connect.js';
+import { isOutage } from '../platform/db/outages.js';
+import OperatorError from '../platform/OperatorError.js';
 
 /** Makes a command of `run({ db, settings }, ...arguments)`. */
 export const withDatabase =

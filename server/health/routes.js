@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { currentDataset } from '../licenses/queries.js';
-import { dataWarnings } from '../licenses/warnings.js';
-import { mailWarnings } from '../mail/warnings.js';
-import { reviewerWarnings } from '../review/reviewers.js';
-import { version } from '../version.js';
+import { currentDataset } from '../directory/licenses/queries.js';
+import { dataWarnings } from '../directory/licenses/warnings.js';
+import { mailWarnings } from '../platform/mail/warnings.js';
+import { reviewerWarnings } from '../people/accounts/reviewers.js';
+import { version } from '../platform/version.js';
 import { diskWarnings } from './disk.js';
 
 const schema = {

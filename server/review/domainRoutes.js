@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { line } from '../../rules/fields.js';
-import { actAsReviewer } from '../accounts/guards.js';
+import { actAsReviewer } from '../people/accounts/guards.js';
 import {
   domainSchema,
   recordDomain,
   withdrawDomain,
-} from '../permit-links/domains.js';
+} from '../people/permit-links/domains.js';
 
 const PATH = '/admin/holders/:permitHolderId/domain';
 

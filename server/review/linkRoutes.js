@@ -1,17 +1,21 @@
 import * as z from 'zod';
-import { email, line } from '../../rules/fields.js';
+import { email, line, oneOf } from '../../rules/fields.js';
 import { LINK_STATES } from '../../rules/permitLinks.js';
 import { permitNumber } from '../../rules/permitNumbers.js';
-import { actAsReviewer } from '../accounts/guards.js';
-import { proveHolder } from '../permit-links/holders.js';
-import { issueLetter } from '../permit-links/letters.js';
-import { requirePermit } from '../permit-links/permits.js';
-import { findLink, listLinks } from '../permit-links/queries.js';
-import { revokeLink } from '../permit-links/revocation.js';
-import { reviewedLink } from '../permit-links/schemas.js';
-import { reviewersView, reviewersViews } from '../permit-links/views.js';
-import { Problem } from '../problems.js';
-import { idParams, listQuery, oneOf, pageReply } from './schemas.js';
+import { actAsReviewer } from '../people/accounts/guards.js';
+import { proveHolder } from '../people/permit-links/holders.js';
+import { issueLetter } from '../people/permit-links/letters.js';
+import { requirePermit } from '../people/permit-links/permits.js';
+import { findLink, listLinks } from '../people/permit-links/queries.js';
+import { revokeLink } from '../people/permit-links/revocation.js';
+import { reviewedLink } from '../people/permit-links/schemas.js';
+import { reviewersView, reviewersViews } from '../people/permit-links/views.js';
+import { Problem } from '../platform/problems.js';
+import {
+  idParams,
+  listQuery,
+  pageReply,
+} from '../platform/http/listSchemas.js';
 
 function requirePending({ state }) {
   if (state === 'pending') return;

@@ -1,17 +1,20 @@
+import { oneOf } from '../../rules/fields.js';
 import { BREACH_STATUSES } from '../../rules/breachReports.js';
 import {
   COMPLAINT_CATEGORIES,
   COMPLAINT_STATUSES,
 } from '../../rules/complaints.js';
-import * as breachReports from '../breach-reports/queries.js';
-import { storedReport } from '../breach-reports/schemas.js';
-import * as complaints from '../complaints/queries.js';
-import { listedComplaint, wholeComplaint } from '../complaints/schemas.js';
-import { oneOf } from './schemas.js';
+import * as breachReports from '../reports/breach-reports/queries.js';
+import { storedReport } from '../reports/breach-reports/schemas.js';
+import * as complaints from '../reports/complaints/queries.js';
+import {
+  listedComplaint,
+  wholeComplaint,
+} from '../reports/complaints/schemas.js';
 
 export const REPORT_KINDS = [
   {
-    filters: { category: oneOf(Object.keys(COMPLAINT_CATEGORIES)) },
+    filters: { category: oneOf(COMPLAINT_CATEGORIES) },
     find: complaints.findComplaint,
     list: complaints.listComplaints,
     listed: listedComplaint,

@@ -1,8 +1,13 @@
+import { oneOf } from '../../rules/fields.js';
 import * as z from 'zod';
-import { actAsReviewer } from '../accounts/guards.js';
-import { Problem } from '../problems.js';
-import { audit } from './audit.js';
-import { idParams, listQuery, oneOf, pageReply } from './schemas.js';
+import { actAsReviewer } from '../people/accounts/guards.js';
+import { Problem } from '../platform/problems.js';
+import { audit } from '../platform/audit.js';
+import {
+  idParams,
+  listQuery,
+  pageReply,
+} from '../platform/http/listSchemas.js';
 
 async function moveStatus(trx, kind, reviewer, report, status) {
   const { statuses } = kind;

@@ -1,14 +1,19 @@
 import * as z from 'zod';
 import { line } from '../../rules/fields.js';
-import { requireReviewer } from '../accounts/guards.js';
-import { findPhoto } from '../complaints/queries.js';
-import { Problem } from '../problems.js';
-import { listAudit } from './audit.js';
+import { requireReviewer } from '../people/accounts/guards.js';
+import { findPhoto } from '../reports/complaints/queries.js';
+import { Problem } from '../platform/problems.js';
+import { listAudit } from '../platform/audit.js';
 import { addDomainRoutes } from './domainRoutes.js';
 import { addLinkRoutes } from './linkRoutes.js';
 import { REPORT_KINDS } from './reportKinds.js';
 import { addReportRoutes } from './reportRoutes.js';
-import { auditEntry, idParams, listQuery, pageReply } from './schemas.js';
+import {
+  auditEntry,
+  idParams,
+  listQuery,
+  pageReply,
+} from '../platform/http/listSchemas.js';
 
 export default async function reviewRoutes(app) {
   requireReviewer(app, 'Review');

@@ -1,4 +1,4 @@
-import { zipArea } from '../geocoding/centers.js';
+import { zipArea } from '../directory/geocoding/centers.js';
 import { FEATURED, FEATURED_CASES } from './featured.js';
 import {
   ADJECTIVES,

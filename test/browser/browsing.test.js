@@ -11,10 +11,10 @@ import {
 } from '../support/steps.js';
 
 describeInChromium('in a browser', () => {
-  const it = freshStart();
+  const scene = freshStart();
 
   test('Back and Forward work, and leave no trace in the address or the title', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await openArmadillo(app);
     expect(app.page.url()).toBe(`${world.network.url}/`);
     expect(await app.page.title()).toBe('Liquor Search');
@@ -31,7 +31,7 @@ describeInChromium('in a browser', () => {
   });
 
   test('a report can be filed with the keyboard alone', async () => {
-    const { app } = it;
+    const { app } = scene;
     const { keyboard } = app.page;
     async function tabTo(name) {
       for (let tabs = 0; tabs < 40; tabs += 1) {
@@ -56,13 +56,13 @@ describeInChromium('in a browser', () => {
     await keyboard.type('Dice and cash at the back table.');
     await use('Submit report');
     await app.see(REF_CODE);
-    expect(it.world.sql('select * from complaints')).toMatchObject([
+    expect(scene.world.sql('select * from complaints')).toMatchObject([
       { category: 'gambling', place_address: 'Austin' },
     ]);
   });
 
   test('the first wrong field is brought into view', async () => {
-    const { app } = it;
+    const { app } = scene;
     await writeComplaint(app);
     await app.type('Name of the place', '');
     await app.press('Report anonymously');
@@ -78,7 +78,7 @@ describeInChromium('in a browser', () => {
   });
 
   test('scrolling loads more rows, and no request leaves for another host', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     const origins = new Set();
     app.page.on('request', (request) =>
       origins.add(new URL(request.url()).origin),
@@ -97,7 +97,7 @@ describeInChromium('in a browser', () => {
   });
 
   test('a cookie from the operator’s proxy is not sent with a complaint', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await app.page
       .context()
       .addCookies([{ name: 'visitor', url: world.network.url, value: '42' }]);
@@ -108,7 +108,7 @@ describeInChromium('in a browser', () => {
   });
 
   test('the trial notice goes only once real data, mail and an agency are there', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await app.see(/^This is a trial/);
     world.network.set(({ url }) => url === '/health' && 'loginPage');
     await app.page.evaluate(() => globalThis.localStorage.clear());

@@ -1,9 +1,10 @@
 import path from 'node:path';
 import axe from 'axe-core';
+import { LANGUAGES } from '../../rules/messages/languages.js';
 import { describeInChromium } from '../support/chromium.js';
 import { eventually } from '../support/eventually.js';
 import { freshStart } from '../support/freshStart.js';
-import { TOURS } from '../support/tour.js';
+import { takeTour, TOUR_NAMES } from '../support/tour.js';
 import { layoutFaults, setTextDoubled } from './layoutProbes.js';
 
 const WCAG_21_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
@@ -57,21 +58,24 @@ async function inspect(page, name) {
   return [...faults, ...found.map((fault) => `${name} ${fault}`)];
 }
 
-describeInChromium(
-  'every screen, at three widths and with text doubled',
-  () => {
-    const it = freshStart();
+for (const language of Object.keys(LANGUAGES))
+  describeInChromium(
+    `every screen in ${language}, at three widths and with text doubled`,
+    () => {
+      const scene = freshStart({}, { language });
 
-    test.each(Object.keys(TOURS))(
-      '%s: nothing is clipped, and axe finds nothing',
-      async (tour) => {
-        const faults = [];
-        await TOURS[tour](it, async (name) =>
-          faults.push(...(await inspect(it.app.page, name))),
-        );
-        expect(faults).toEqual([]);
-      },
-      300_000,
-    );
-  },
-);
+      test.each(TOUR_NAMES)(
+        '%s: nothing is clipped, and axe finds nothing',
+        async (tour) => {
+          const faults = [];
+          await takeTour(tour, scene, async (name) =>
+            faults.push(
+              ...(await inspect(scene.app.page, `${name}-${language}`)),
+            ),
+          );
+          expect(faults).toEqual([]);
+        },
+        300_000,
+      );
+    },
+  );

@@ -17,13 +17,13 @@ import {
 } from '../support/steps.js';
 
 describeJourney('anonymity', () => {
-  const it = freshStart();
+  const scene = freshStart();
 
   test('acceptance check 4: anonymous complaint', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await app.press('Settings');
     await app.press(/^Sign in or register/);
-    await signIn(it, DEMO_HOLDER_EMAIL);
+    await signIn(scene, DEMO_HOLDER_EMAIL);
     await app.see('Sign out');
     await app.press('Back');
     const { account, token } = JSON.parse((await app.storage()).session);
@@ -81,8 +81,8 @@ describeJourney('anonymity', () => {
     );
   });
 
-  test('field failure 10: a name typed before turning anonymous on is kept nowhere', async () => {
-    const { app, world } = it;
+  test('a name typed before turning anonymous on is kept nowhere', async () => {
+    const { app, world } = scene;
     const isOnDevice = async () =>
       JSON.stringify(await app.storage()).includes('Rosa');
     await writeComplaint(app);

@@ -16,35 +16,36 @@ import {
   WHAT_HAPPENED,
   writeBreachReport,
 } from '../support/steps.js';
+import { translator } from '../../rules/messages/translator.js';
 
 const STAFF = 'sam@people.example';
 
 describeJourney('reporting a breach of peace', () => {
-  const it = freshStart();
-  const stored = () => it.world.sql('select * from breach_reports');
+  const scene = freshStart();
+  const stored = () => scene.world.sql('select * from breach_reports');
 
   /** Leaves a linked employee at a filled form. Resolves to the holder. */
   async function writeAsEmployee(permit = DEMO_PERMIT) {
     const holder = await signInByMail(
-      it.world.server.url,
-      it.world.mail,
+      scene.world.server.url,
+      scene.world.mail,
       DEMO_HOLDER_EMAIL,
     );
-    await it.app.press('Breach of Peace');
-    await signIn(it, STAFF);
+    await scene.app.press('Breach of Peace');
+    await signIn(scene, STAFF);
     await linkPermit(
-      it.app,
+      scene.app,
       permit,
       (await holder.claim(permit)).body.authCode,
     );
-    await writeBreachReport(it.app);
+    await writeBreachReport(scene.app);
     return holder;
   }
 
   test('acceptance check 9: breach confirmation', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await writeAsEmployee();
-    await app.see(TRIAL_NOTICE);
+    await app.see(translator()(TRIAL_NOTICE));
     await app.see(/^Report within 5 calendar days/);
     await app.pressTwice('Submit report');
     await app.see(`Submitted, confirmation e-mailed to ${STAFF}`);
@@ -61,7 +62,7 @@ describeJourney('reporting a breach of peace', () => {
   });
 
   test('acceptance check 10: police case number', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await writeAsEmployee();
     await app.press('Were the police called? Yes');
     await app.press('Submit report');
@@ -70,7 +71,7 @@ describeJourney('reporting a breach of peace', () => {
   });
 
   test('acceptance check 11: inactive permit', async () => {
-    const { app } = it;
+    const { app } = scene;
     await writeAsEmployee(DEMO_SUSPENDED_PERMIT);
     await app.press('Submit report');
     await app.see('Permit not active');
@@ -80,7 +81,7 @@ describeJourney('reporting a breach of peace', () => {
   });
 
   test('without a connection the form is blocked, and keeps its text', async () => {
-    const { app } = it;
+    const { app } = scene;
     await writeAsEmployee();
     await app.setOnline(false);
     await app.see('No connection');
@@ -95,7 +96,7 @@ describeJourney('reporting a breach of peace', () => {
   });
 
   test('a lost reply is called unconfirmed, and an edit after it doubles nothing', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await writeAsEmployee();
     world.network.set(({ url }) => url === '/breach-reports' && 'dropReply');
     await app.press('Submit report');
@@ -113,13 +114,13 @@ describeJourney('reporting a breach of peace', () => {
   });
 
   test('an expired token leads to sign-in and back, with nothing lost', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await writeAsEmployee();
     const { token } = JSON.parse((await app.storage()).session);
     await call(`${world.server.url}/auth/sign-out`, { json: {}, token });
     await app.press('Submit report');
     await app.see(/^Your sign-in has expired/);
-    await signIn(it, STAFF);
+    await signIn(scene, STAFF);
     expect(await app.valueOf('Description')).toBe(WHAT_HAPPENED);
     expect(await app.texts('Sign in to continue.')).toEqual([]);
     await app.press('Submit report');
@@ -127,7 +128,7 @@ describeJourney('reporting a breach of peace', () => {
   });
 
   test('a revoked employee is told that nothing was filed', async () => {
-    const { app } = it;
+    const { app } = scene;
     const holder = await writeAsEmployee();
     await holder.post('/permit-links/regenerate', {
       permitNumber: DEMO_PERMIT,
@@ -139,8 +140,8 @@ describeJourney('reporting a breach of peace', () => {
     expect(stored()).toEqual([]);
   });
 
-  test('field failure 11: with several permits one is chosen, and its zone is named', async () => {
-    const { app, world } = it;
+  test('with several permits one is chosen, and its zone is named', async () => {
+    const { app, world } = scene;
     const holder = await signInByMail(
       world.server.url,
       world.mail,
@@ -149,7 +150,7 @@ describeJourney('reporting a breach of peace', () => {
     await holder.claim(DEMO_PERMIT);
     await holder.claim(DEMO_SECOND_PERMIT);
     await app.press('Breach of Peace');
-    await signIn(it, DEMO_HOLDER_EMAIL);
+    await signIn(scene, DEMO_HOLDER_EMAIL);
     await writeBreachReport(app);
     await app.press('Submit report');
     await app.see('Choose the premises.');

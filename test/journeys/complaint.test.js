@@ -10,25 +10,26 @@ import {
   WHAT_I_SAW,
   writeComplaint,
 } from '../support/steps.js';
+import { translator } from '../../rules/messages/translator.js';
 
 describeJourney('reporting a violation', () => {
-  const it = freshStart();
-  const stored = () => it.world.sql('select * from complaints');
+  const scene = freshStart();
+  const stored = () => scene.world.sql('select * from complaints');
 
   test('from search to a reference code, with the trial notice all the way', async () => {
-    const { app } = it;
-    await app.see(TRIAL_NOTICE);
+    const { app } = scene;
+    await app.see(translator()(TRIAL_NOTICE));
     await openArmadillo(app);
     await app.press('Report');
     await app.see('In an emergency, call 911');
-    await app.see(TRIAL_NOTICE);
+    await app.see(translator()(TRIAL_NOTICE));
     await app.press('Human trafficking');
     await app.see(/1-888-373-7888 or text 233733/);
     await app.type('Description', `  ${WHAT_I_SAW} 😟\nIt’s “not right”.  `);
     await app.pressTwice('Submit report');
 
     const refCode = await app.see(REF_CODE);
-    await app.see(TRIAL_NOTICE);
+    await app.see(translator()(TRIAL_NOTICE));
     expect(stored()).toMatchObject([
       {
         business_id: 'b5551001',
@@ -44,7 +45,7 @@ describeJourney('reporting a violation', () => {
   });
 
   test('acceptance check 6: description validation', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await writeComplaint(app, '1234567890');
     await app.press('Submit report');
     const error = await app.see(
@@ -58,7 +59,7 @@ describeJourney('reporting a violation', () => {
   });
 
   test('a named report needs a name and one way to reach the reporter', async () => {
-    const { app } = it;
+    const { app } = scene;
     await writeComplaint(app);
     await app.press('Report anonymously');
     await app.press('Submit report');
@@ -82,7 +83,7 @@ describeJourney('reporting a violation', () => {
   });
 
   test('the business can be picked from search, and photos added and removed', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await app.press('Report a Violation');
     await app.press('Find the business');
     await app.type(SEARCH_BOX, 'MB 5501');
@@ -101,8 +102,8 @@ describeJourney('reporting a violation', () => {
     expect(world.sql('select * from photos')).toHaveLength(2);
   });
 
-  test('field failure 6: a half-written form comes back after a kill', async () => {
-    const { app } = it;
+  test('a half-written form comes back after a kill', async () => {
+    const { app } = scene;
     await writeComplaint(app);
     await app.addPhoto(await makePhoto());
     await app.seeImage('Photo 1');
@@ -114,7 +115,7 @@ describeJourney('reporting a violation', () => {
   });
 
   test('a form that was only opened leaves no draft', async () => {
-    const { app } = it;
+    const { app } = scene;
     await openArmadillo(app);
     await app.press('Report');
     await app.see('In an emergency, call 911');
@@ -124,7 +125,7 @@ describeJourney('reporting a violation', () => {
   });
 
   test('an unfinished report is not moved to another business without a question', async () => {
-    const { app } = it;
+    const { app } = scene;
     await writeComplaint(app);
     await app.press('Back');
     await openArmadillo(app);

@@ -12,17 +12,17 @@ import { askForCode, linkPermit, signIn } from '../support/steps.js';
 const STAFF = 'sam@people.example';
 
 describeJourney('signing in and linking a permit', () => {
-  const it = freshStart();
+  const scene = freshStart();
   const other = (email) =>
-    signInByMail(it.world.server.url, it.world.mail, email);
+    signInByMail(scene.world.server.url, scene.world.mail, email);
 
   test('acceptance check 7: breach form gating', async () => {
-    const { app } = it;
+    const { app } = scene;
     await app.press('Breach of Peace');
     await app.see(
       /^Nothing has been filed\.[^]*5 calendar days[^]*breachofpeace@tabc\.texas\.gov/,
     );
-    await signIn(it, STAFF);
+    await signIn(scene, STAFF);
     await app.see('Which permit is yours?');
 
     await app.relaunch();
@@ -33,11 +33,11 @@ describeJourney('signing in and linking a permit', () => {
   });
 
   test('acceptance check 8: employee linking', async () => {
-    const { app } = it;
+    const { app } = scene;
     const holder = await other(DEMO_HOLDER_EMAIL);
     const { authCode } = (await holder.claim(DEMO_PERMIT)).body;
     await app.press('Breach of Peace');
-    await signIn(it, STAFF);
+    await signIn(scene, STAFF);
 
     await linkPermit(app, ' mb 5501 ', 'WRONG1');
     await app.see(/^That code is not right/);
@@ -54,7 +54,7 @@ describeJourney('signing in and linking a permit', () => {
   });
 
   test('sign-in shows a wrong code as an error, and retries an unreachable server', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await app.press('Breach of Peace');
     world.network.set('refuse');
     await app.type('E-mail', ' Sam@People.example ');
@@ -62,7 +62,7 @@ describeJourney('signing in and linking a permit', () => {
     await app.see(/^Could not reach the server/);
     world.network.set('pass');
 
-    const code = await askForCode(it, STAFF);
+    const code = await askForCode(scene, STAFF);
     await app.type('Code', code === '000000' ? '111111' : '000000');
     await app.press('Sign in');
     await app.see(/^That code is wrong/);
@@ -76,9 +76,9 @@ describeJourney('signing in and linking a permit', () => {
   });
 
   test('a holder with no recorded domain waits for the letter, then reaches the form', async () => {
-    const { app } = it;
+    const { app } = scene;
     await app.press('Breach of Peace');
-    await signIn(it, STAFF);
+    await signIn(scene, STAFF);
     await linkPermit(app, OTHER_PERMIT);
     await app.see('Pending');
     await app.see(/Nothing has been filed\./);
@@ -93,11 +93,11 @@ describeJourney('signing in and linking a permit', () => {
   });
 
   test('a holder removes one employee, then regenerates the code for all', async () => {
-    const { app } = it;
+    const { app } = scene;
     const CODE = /^[0-9A-Z]{6}$/;
     await app.press('Settings');
     await app.press(/^Sign in or register/);
-    await signIn(it, DEMO_HOLDER_EMAIL);
+    await signIn(scene, DEMO_HOLDER_EMAIL);
     await app.press('My permits');
     await app.see('No permits linked');
     await app.press('Link a permit');

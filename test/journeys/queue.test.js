@@ -4,18 +4,18 @@ import { makePhoto } from '../support/photos.js';
 import { REF_CODE, WHAT_I_SAW, writeComplaint } from '../support/steps.js';
 
 describeJourney('a report on a bad connection', () => {
-  const it = freshStart();
-  const stored = () => it.world.sql('select * from complaints');
+  const scene = freshStart();
+  const stored = () => scene.world.sql('select * from complaints');
 
   async function queueOne(cutNetwork) {
-    await writeComplaint(it.app);
+    await writeComplaint(scene.app);
     await cutNetwork();
-    await it.app.press('Submit report');
-    await it.app.see('Will send when online');
+    await scene.app.press('Submit report');
+    await scene.app.see('Will send when online');
   }
 
   test('acceptance check 5: offline complaint', async () => {
-    const { app } = it;
+    const { app } = scene;
     await queueOne(() => app.setOnline(false));
     await app.press('Go to My Reports');
     await app.see('No code yet');
@@ -28,8 +28,8 @@ describeJourney('a report on a bad connection', () => {
     expect(stored()).toMatchObject([{ ref_code: await app.see(REF_CODE) }]);
   });
 
-  test('field failure 1: after a lost reply there is one report and one code', async () => {
-    const { app, world } = it;
+  test('after a lost reply there is one report and one code', async () => {
+    const { app, world } = scene;
     await queueOne(() => world.network.set('dropReply'));
     const [first] = stored();
     await app.relaunch(() => world.network.set('pass'));
@@ -38,16 +38,16 @@ describeJourney('a report on a bad connection', () => {
     expect(stored()).toEqual([first]);
   });
 
-  test('field failures 2 and 14: a login page is no receipt, and a timer tries again', async () => {
-    const { app, world } = it;
+  test('a login page is no receipt, and a timer tries again', async () => {
+    const { app, world } = scene;
     await queueOne(() => world.network.set('loginPage'));
     world.network.set('pass');
     await app.see('Report submitted');
     expect(stored()).toHaveLength(1);
   });
 
-  test('field failure 4: the queue is sent at launch, photo and all', async () => {
-    const { app, world } = it;
+  test('the queue is sent at launch, photo and all', async () => {
+    const { app, world } = scene;
     await queueOne(async () => {
       await app.addPhoto(await makePhoto());
       await app.seeImage('Photo 1');
@@ -62,7 +62,7 @@ describeJourney('a report on a bad connection', () => {
   });
 
   test('a report that the server refuses can be fixed and sent again', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await app.press('Report a Violation');
     await app.press('Find the business');
     await app.type(/^Search by/, 'copper armadillo');
@@ -87,7 +87,7 @@ describeJourney('a report on a bad connection', () => {
   });
 
   test('clearing the cache keeps the queue, and an entry can be removed', async () => {
-    const { app } = it;
+    const { app } = scene;
     const keys = async () => Object.keys(await app.storage()).join();
     await app.press('Search');
     await app.press('Winery');

@@ -5,10 +5,10 @@ import { freshStart } from '../support/freshStart.js';
 import { REF_CODE, signIn, writeComplaint } from '../support/steps.js';
 
 describeJourney('review and settings', () => {
-  const it = freshStart();
+  const scene = freshStart();
 
   test('a reviewer’s change reaches the reporter, and the status screen', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await writeComplaint(app);
     await app.press('Submit report');
     const refCode = await app.see(REF_CODE);
@@ -29,7 +29,7 @@ describeJourney('review and settings', () => {
     await app.press('Settings');
     await app.see('A fictional sample');
     await app.press(/^Sign in or register/);
-    await signIn(it, DEMO_REVIEWER_EMAIL);
+    await signIn(scene, DEMO_REVIEWER_EMAIL);
     await app.press(/^Report status/);
     await app.see(refCode);
     await app.press('Closed');

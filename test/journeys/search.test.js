@@ -11,16 +11,16 @@ import {
 const ROW = /, (Active|Expired|Suspended|Cancelled), /;
 
 describeJourney('search and business detail', () => {
-  const it = freshStart();
+  const scene = freshStart();
 
   test('acceptance check 1: search filter', async () => {
-    const { app } = it;
+    const { app } = scene;
     await searchFor(app, 'Austin');
     await app.see(/^\d+ businesses in Austin$/);
     await app.press('Brewery');
 
     const { body } = await call(
-      `${it.world.server.url}/businesses?q=Austin&type=brewery`,
+      `${scene.world.server.url}/businesses?q=Austin&type=brewery`,
     );
     await app.see(`${body.total} businesses in Austin`);
     const rows = await app.until(async () => {
@@ -39,7 +39,7 @@ describeJourney('search and business detail', () => {
   });
 
   test('acceptance check 2: business detail', async () => {
-    const { app } = it;
+    const { app } = scene;
     await openArmadillo(app);
     await app.see('Copper Armadillo Hospitality LLC');
     await app.see(/412 Jackalope St, Austin, TX 78701/);
@@ -49,14 +49,16 @@ describeJourney('search and business detail', () => {
     await app.seeImage(/^Map showing The Copper Armadillo/);
 
     await app.press('Directions');
-    const { body } = await call(`${it.world.server.url}/businesses/b5551001`);
+    const { body } = await call(
+      `${scene.world.server.url}/businesses/b5551001`,
+    );
     const link = await app.until(async () => (await app.openedLinks())[0]);
     expect(link).toMatch(/^(geo|maps):/);
     expect(decodeURIComponent(link)).toContain(`${body.lat},${body.lon}`);
   });
 
   test('acceptance check 3: denied location', async () => {
-    const { app } = it;
+    const { app } = scene;
     await app.denyLocation();
     await app.press('Search');
     await app.press('Near me');
@@ -66,13 +68,13 @@ describeJourney('search and business detail', () => {
     await app.see(/, El Paso$/);
     await app.press('Map');
     const pins = await app.until(() =>
-      it.world.network.requests.find(({ url }) => url.includes('/pins')),
+      scene.world.network.requests.find(({ url }) => url.includes('/pins')),
     );
     expect(pins.url).toBe('/businesses/pins?city=el+paso');
   });
 
   test('near me lists the nearest first, and tells the server a coarse position', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await app.press('Search');
     await app.press('Near me');
     await app.see(/businesses within 25 miles$/);
@@ -82,8 +84,8 @@ describeJourney('search and business detail', () => {
     );
   });
 
-  test('field failure 12: accents and apostrophes make no difference', async () => {
-    const { app } = it;
+  test('accents and apostrophes make no difference', async () => {
+    const { app } = scene;
     await searchFor(app, 'penas moonrise');
     await app.see(/^Peña.s Moonrise Cantina$/);
     await app.type(SEARCH_BOX, 'ma tumbleweed’s');
@@ -91,7 +93,7 @@ describeJourney('search and business detail', () => {
   });
 
   test('an empty result offers to report the place', async () => {
-    const { app } = it;
+    const { app } = scene;
     await searchFor(app, 'z');
     await app.see('Type at least 2 characters.');
     await app.type(SEARCH_BOX, 'Zzyzx Speakeasy');
@@ -101,7 +103,7 @@ describeJourney('search and business detail', () => {
   });
 
   test('pins on one spot open as a list that leads to the detail', async () => {
-    const { app } = it;
+    const { app } = scene;
     await searchFor(app, 'firefly market way');
     await app.see('4 businesses');
     await app.press('Map');
@@ -112,7 +114,7 @@ describeJourney('search and business detail', () => {
   });
 
   test('offline, saved rows are tagged and never passed off as another search’s', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await openArmadillo(app);
     await app.relaunch();
     await app.see('Liquor Search');
@@ -130,7 +132,7 @@ describeJourney('search and business detail', () => {
   });
 
   test('with nothing saved, a failed search says so and can be retried', async () => {
-    const { app, world } = it;
+    const { app, world } = scene;
     await app.see('Liquor Search');
     world.network.set('loginPage');
     await searchFor(app, 'waco');

@@ -1,19 +1,19 @@
 import { openApp } from 'journey-driver';
 import { startWorld } from './world.js';
 
-/** Gives each test a new server, as `it.world`, and a freshly installed app, as `it.app`. */
-export function freshStart(settings) {
-  const it = {};
+/** Gives each test a new server, as `scene.world`, and a freshly installed app, as `scene.app`. */
+export function freshStart(settings, device) {
+  const scene = {};
   beforeEach(async () => {
-    it.world = await startWorld(settings);
-    it.app = await openApp(it.world.network.url);
+    scene.world = await startWorld(settings);
+    scene.app = await openApp(scene.world.network.url, device);
   });
   afterEach(async () => {
     try {
-      await it.app.close();
+      await scene.app.close();
     } finally {
-      await it.world.stop();
+      await scene.world.stop();
     }
   });
-  return it;
+  return scene;
 }

@@ -20,20 +20,9 @@ export default function publicApi(baseUrl, { timeoutMs = TIMEOUT_MS } = {}) {
       timeout: Math.min(timeoutMs, LOOKUP_TIMEOUT_MS),
       url,
     });
-  const post = (shape, url, data) =>
-    request(shape, { data, method: 'post', url });
 
   return {
     health: () => get(replies.healthReply, '/health'),
-
-    search: (query, signal) =>
-      get(replies.pageReply, '/businesses', query, signal),
-
-    pins: (query, signal) =>
-      get(replies.pageReply, '/businesses/pins', query, signal),
-
-    business: (id) =>
-      get(replies.businessReply, `/businesses/${encodeURIComponent(id)}`),
 
     sendComplaint({ deviceToken, fields, photos, signal }) {
       const { body, contentType } = multipart(fields, photos);
@@ -56,9 +45,5 @@ export default function publicApi(baseUrl, { timeoutMs = TIMEOUT_MS } = {}) {
       get(replies.statusesReply, '/complaints/status', {
         refCodes: refCodes.join(','),
       }),
-
-    requestCode: (body) => post(replies.ACCEPTED, '/auth/code', body),
-
-    verifyCode: (body) => post(replies.signInReply, '/auth/verify', body),
   };
 }

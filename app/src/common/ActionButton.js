@@ -1,7 +1,7 @@
 import { Button } from '@rneui/themed';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PALETTE, SIZE, TEXT } from '../theme.js';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
 
 const styles = StyleSheet.create({
@@ -55,7 +55,7 @@ export default function ActionButton({
       ) : (
         icon && <Glyph color={color} name={icon} size={20} />
       )}
-      <Copy style={[styles.title, { color }]}>{title}</Copy>
+      <BodyText style={[styles.title, { color }]}>{title}</BodyText>
     </Button>
   );
 }

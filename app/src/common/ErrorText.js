@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { PALETTE } from '../theme.js';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
 import useAnnouncement from './useAnnouncement.js';
+import { t } from '../i18n.js';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6, marginTop: 4 },
@@ -10,15 +11,16 @@ const styles = StyleSheet.create({
 });
 
 /** What is wrong with the control above it. */
-export default function ErrorText({ id, text }) {
+export default function ErrorText({ id, message }) {
+  const text = message && t(message);
   useAnnouncement(text);
   if (!text) return null;
   return (
     <View style={styles.row}>
       <Glyph color={PALETTE.red} name="error" size={18} />
-      <Copy id={id} kind="note" style={styles.text}>
+      <BodyText id={id} kind="note" style={styles.text}>
         {text}
-      </Copy>
+      </BodyText>
     </View>
   );
 }

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 
 /** A labeled value that can be selected and copied. */
 export default function Fact({ kind, label, value }) {
   return (
     <View>
-      <Copy kind="caption">{label}</Copy>
-      <Copy kind={kind} selectable>
+      <BodyText kind="caption">{label}</BodyText>
+      <BodyText kind={kind} selectable>
         {value}
-      </Copy>
+      </BodyText>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
 import Tappable from './Tappable.js';
 
@@ -23,9 +23,9 @@ export default function GlyphButton({
     >
       <Glyph color={color} name={icon} />
       {labeled && (
-        <Copy kind="caption" maxFontSizeMultiplier={1.3} style={{ color }}>
+        <BodyText kind="caption" maxFontSizeMultiplier={1.3} style={{ color }}>
           {label}
-        </Copy>
+        </BodyText>
       )}
     </Tappable>
   );

@@ -1,7 +1,7 @@
 import { ListItem } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, RULED, SIZE } from '../theme.js';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
 import Tappable from './Tappable.js';
 
@@ -20,8 +20,8 @@ export default function MenuRow({ detail, icon, leadsOn, onPress, title }) {
     >
       <Glyph name={icon} />
       <View style={styles.words}>
-        <Copy kind={onPress ? 'label' : 'body'}>{title}</Copy>
-        {detail ? <Copy kind="caption">{detail}</Copy> : null}
+        <BodyText kind={onPress ? 'label' : 'body'}>{title}</BodyText>
+        {detail ? <BodyText kind="caption">{detail}</BodyText> : null}
       </View>
       {leadsOn && <Glyph color={PALETTE.inkMuted} name="chevron-right" />}
     </ListItem>

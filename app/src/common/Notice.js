@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZE, TONES } from '../theme.js';
 import ActionButton from './ActionButton.js';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
 import useAnnouncement from './useAnnouncement.js';
 
@@ -39,14 +39,14 @@ export default function Notice({
       <Glyph color={ink} name={icon ?? toneIcon} size={22} />
       <View style={styles.words}>
         {title && (
-          <Copy kind="label" style={{ color: ink }}>
+          <BodyText kind="label" style={{ color: ink }}>
             {title}
-          </Copy>
+          </BodyText>
         )}
         {text && (
-          <Copy kind="note" selectable>
+          <BodyText kind="note" selectable>
             {text}
-          </Copy>
+          </BodyText>
         )}
         {shown.length > 0 && (
           <View style={styles.actions}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, SIZE } from '../theme.js';
-import Copy from './Copy.js';
-import Medallion from './Medallion.js';
+import BodyText from './BodyText.js';
+import IconDisc from './IconDisc.js';
 import useAnnouncement from './useAnnouncement.js';
 
 const styles = StyleSheet.create({
@@ -20,11 +20,11 @@ export default function Outcome({ children, icon, text, title, tone }) {
   useAnnouncement(title);
   return (
     <View style={styles.outcome}>
-      <Medallion icon={icon} size={72} tone={tone} />
-      <Copy heading={2} kind="title" style={styles.centered}>
+      <IconDisc icon={icon} size={72} tone={tone} />
+      <BodyText heading={2} kind="title" style={styles.centered}>
         {title}
-      </Copy>
-      {text && <Copy style={styles.centered}>{text}</Copy>}
+      </BodyText>
+      {text && <BodyText style={styles.centered}>{text}</BodyText>}
       {children}
     </View>
   );

@@ -4,6 +4,7 @@ import LoadFailure from './LoadFailure.js';
 import Notice from './Notice.js';
 import RowList from './RowList.js';
 import Spinner from './Spinner.js';
+import { t } from '../i18n.js';
 
 const Footer = observer(function Footer({ pages }) {
   if (pages.loadingMore) return <Spinner label="Loading more" />;
@@ -11,7 +12,7 @@ const Footer = observer(function Footer({ pages }) {
   return (
     <Notice
       actions={[{ onPress: pages.loadMore, title: 'Try again' }]}
-      text={pages.moreError.message}
+      text={t(pages.moreError.message)}
       title="Could not load more"
       tone="bad"
     />

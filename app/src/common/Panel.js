@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, RULED, SIZE } from '../theme.js';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 
 const styles = StyleSheet.create({
   heading: {
@@ -32,14 +32,14 @@ export default function Panel({ children, flush, step, title }) {
         <View style={styles.heading}>
           {step && (
             <View aria-hidden style={styles.step}>
-              <Copy kind="label" style={styles.stepText}>
+              <BodyText kind="label" style={styles.stepText}>
                 {step}
-              </Copy>
+              </BodyText>
             </View>
           )}
-          <Copy heading={2} kind="subtitle" style={styles.title}>
+          <BodyText heading={2} kind="subtitle" style={styles.title}>
             {title}
-          </Copy>
+          </BodyText>
         </View>
       )}
       <View style={!flush && styles.padded}>{children}</View>

@@ -1,6 +1,6 @@
 import { Platform, StyleSheet } from 'react-native';
 import { PALETTE } from '../theme.js';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
 import Tappable from './Tappable.js';
 
@@ -35,9 +35,9 @@ export default function Pill({ icon, on, onPress, title }) {
       {shownIcon && (
         <Glyph color={on ? color : PALETTE.teal} name={shownIcon} size={18} />
       )}
-      <Copy kind="note" style={{ color }}>
+      <BodyText kind="note" style={{ color }}>
         {title}
-      </Copy>
+      </BodyText>
     </Tappable>
   );
 }

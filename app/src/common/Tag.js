@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZE, TONES } from '../theme.js';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
 
 const styles = StyleSheet.create({
@@ -23,9 +23,9 @@ export default function Tag({ icon, text, tone }) {
   return (
     <View style={[styles.tag, { backgroundColor: tint }]}>
       <Glyph color={ink} name={icon ?? toneIcon} size={16} />
-      <Copy kind="caption" style={[styles.text, { color: ink }]}>
+      <BodyText kind="caption" style={[styles.text, { color: ink }]}>
         {text}
-      </Copy>
+      </BodyText>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionButton from './ActionButton.js';
 import ErrorText from './ErrorText.js';
-import Question from './Question.js';
+import ConfirmDialog from './ConfirmDialog.js';
 
 const styles = StyleSheet.create({
   task: { maxWidth: '100%' },
@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
 
 /**
  * A button that runs `task`, shows progress and keeps a failure on screen. Given
- * a `question` (the props of a Question), it asks first.
+ * a `question` (the props of a ConfirmDialog), it asks first.
  */
 export default function TaskButton({ question, task, ...button }) {
   const [state, setState] = useState({});
@@ -33,9 +33,9 @@ export default function TaskButton({ question, task, ...button }) {
         onPress={question ? () => setState({ asking: true }) : run}
         {...button}
       />
-      <ErrorText text={state.error?.message} />
+      <ErrorText message={state.error?.message} />
       {state.asking && (
-        <Question {...question} onNo={() => setState({})} onYes={run} />
+        <ConfirmDialog {...question} onNo={() => setState({})} onYes={run} />
       )}
     </View>
   );

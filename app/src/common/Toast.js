@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTE, RAISED, SIZE } from '../theme.js';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 import useAnnouncement from './useAnnouncement.js';
 
 const SHOWN_MS = 4000;
@@ -34,7 +34,7 @@ export default function Toast({ message, onDone }) {
 
   return (
     <View style={[styles.toast, { bottom: bottom + ABOVE_SUBMIT_BAR }]}>
-      <Copy style={styles.text}>{message.text}</Copy>
+      <BodyText style={styles.text}>{message.text}</BodyText>
     </View>
   );
 }

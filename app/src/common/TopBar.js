@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTE, RAISED, SIZE } from '../theme.js';
-import Copy from './Copy.js';
+import BodyText from './BodyText.js';
 import GlyphButton from './GlyphButton.js';
 
 const styles = StyleSheet.create({
@@ -48,14 +48,14 @@ export default function TopBar({ action, children, title }) {
             />
           )}
         </View>
-        <Copy
+        <BodyText
           heading={1}
           kind="title"
           maxFontSizeMultiplier={1.6}
           style={styles.title}
         >
           {title}
-        </Copy>
+        </BodyText>
         <View style={styles.side}>
           {action && <GlyphButton color={PALETTE.surface} {...action} />}
         </View>

@@ -3,7 +3,7 @@ import Fact from '../common/Fact.js';
 import Panel from '../common/Panel.js';
 import { APP_VERSION } from '../config.js';
 import { useStores } from '../stores/context.js';
-import { formatDay } from './wording.js';
+import { formatDay } from '../formats.js';
 
 const CREDITS =
   'License records: Texas Alcoholic Beverage Commission, through data.texas.gov. ZIP code centers and towns: GeoNames (CC BY 4.0). County shapes: U.S. Census Bureau, through us-atlas. Street addresses, where loaded: OpenAddresses.';

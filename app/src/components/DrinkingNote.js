@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Copy from '../common/Copy.js';
+import BodyText from '../common/BodyText.js';
 import Glyph from '../common/Glyph.js';
 import { PALETTE, SIZE } from '../theme.js';
 
@@ -19,11 +19,11 @@ export default function DrinkingNote() {
     <View style={styles.banner}>
       <Glyph color={PALETTE.ink} name="local-taxi" size={32} />
       <View style={styles.words}>
-        <Copy kind="label">Please drink responsibly</Copy>
-        <Copy kind="note">
+        <BodyText kind="label">Please drink responsibly</BodyText>
+        <BodyText kind="note">
           Know your limit, plan a sober ride home, and never buy for anyone
           under 21.
-        </Copy>
+        </BodyText>
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import ActionButton from '../common/ActionButton.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
-import Stacked from '../common/Stacked.js';
+import ScrollingColumn from '../common/ScrollingColumn.js';
 import TrialNotice from './TrialNotice.js';
 
 /** The page after a report: its outcome, and the way on to My Reports. */
@@ -11,7 +11,7 @@ export default function Receipt({ afterComplaint, children, title, trial }) {
   const navigation = useNavigation();
   return (
     <Page title={title}>
-      <Stacked>
+      <ScrollingColumn>
         <View>
           <TrialNotice trial={trial} />
           {children}
@@ -27,7 +27,7 @@ export default function Receipt({ afterComplaint, children, title, trial }) {
             title="Done"
           />
         </Panel>
-      </Stacked>
+      </ScrollingColumn>
     </Page>
   );
 }

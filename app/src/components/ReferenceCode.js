@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Copy from '../common/Copy.js';
+import BodyText from '../common/BodyText.js';
 import { PALETTE, SIZE } from '../theme.js';
 
 const styles = StyleSheet.create({
@@ -17,15 +17,15 @@ const styles = StyleSheet.create({
 export default function ReferenceCode({ code, label = 'Reference code' }) {
   return (
     <View style={styles.box}>
-      <Copy kind="caption">{label}</Copy>
-      <Copy
+      <BodyText kind="caption">{label}</BodyText>
+      <BodyText
         kind="code"
         maxFontSizeMultiplier={1.4}
         selectable
         style={styles.code}
       >
         {code}
-      </Copy>
+      </BodyText>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { COMMISSION_PHONE, TRIAL_NOTICE } from '../../../rules/regulator.js';
 import Notice from '../common/Notice.js';
 import { useStores } from '../stores/context.js';
+import { t } from '../i18n.js';
 
 const UNCONFIRMED = `The app has not reached its server yet, so it cannot confirm that reports reach a regulator. The Texas Alcoholic Beverage Commission is at ${COMMISSION_PHONE}.`;
 
@@ -9,7 +10,7 @@ const UNCONFIRMED = `The app has not reached its server yet, so it cannot confir
 export default observer(function TrialNotice({ trial }) {
   const { server } = useStores();
   const isTrial = trial ?? server.facts?.trial;
-  if (isTrial) return <Notice text={TRIAL_NOTICE} tone="warning" />;
+  if (isTrial) return <Notice text={t(TRIAL_NOTICE)} tone="warning" />;
   return isTrial === undefined && server.unreachable ? (
     <Notice icon="cloud-off" text={UNCONFIRMED} tone="warning" />
   ) : null;

@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import { joined } from '../formats.js';
 
 const MILES_PER_KM = 0.621371;
 
@@ -16,29 +16,8 @@ export const TYPE_ICONS = {
   winery: 'wine-bar',
 };
 
-export const PERMIT_TAGS = {
-  active: { text: 'Active', tone: 'good' },
-  cancelled: { icon: 'cancel', text: 'Cancelled', tone: 'plain' },
-  expired: { icon: 'event-busy', text: 'Expired', tone: 'plain' },
-  suspended: { icon: 'pause-circle-filled', text: 'Suspended', tone: 'bad' },
-};
-
-export const REPORT_TAGS = {
-  closed: { icon: 'task-alt', text: 'Closed', tone: 'plain' },
-  failed: { text: 'Not sent', tone: 'bad' },
-  queued: { icon: 'schedule', text: 'Queued', tone: 'warning' },
-  received: { icon: 'inbox', text: 'Received', tone: 'info' },
-  submitted: { text: 'Submitted', tone: 'good' },
-  under_review: { icon: 'find-in-page', text: 'Under review', tone: 'info' },
-};
-
-export const joined = (parts, separator = ', ') =>
-  parts.filter(Boolean).join(separator);
-
 export const counted = (count, one, many = `${one}s`) =>
   `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
-
-export const formatDay = (day) => dayjs(day).format('MMM D, YYYY');
 
 export const streetAndCity = ({ address, city, state = 'TX' }) =>
   joined([address, city, state !== 'TX' && state]);

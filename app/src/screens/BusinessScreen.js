@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import LoadFailure from '../common/LoadFailure.js';
 import Page from '../common/Page.js';
 import Spinner from '../common/Spinner.js';
-import Stacked from '../common/Stacked.js';
+import ScrollingColumn from '../common/ScrollingColumn.js';
 import BusinessFacts from '../components/business/BusinessFacts.js';
 import BusinessHeading from '../components/business/BusinessHeading.js';
 import PermitList from '../components/business/PermitList.js';
@@ -25,7 +25,7 @@ export default observer(function BusinessScreen({ route }) {
 
   return (
     <Page title="Business">
-      <Stacked>
+      <ScrollingColumn>
         <BusinessHeading business={business} />
         {business.permits && (
           <>
@@ -42,7 +42,7 @@ export default observer(function BusinessScreen({ route }) {
             title={`Could not load ${business.permits ? 'public violations' : 'the details'}`}
           />
         )}
-      </Stacked>
+      </ScrollingColumn>
     </Page>
   );
 });

@@ -1,5 +1,5 @@
 import Page from '../common/Page.js';
-import Question from '../common/Question.js';
+import ConfirmDialog from '../common/ConfirmDialog.js';
 import ComplaintForm from '../components/complaint/ComplaintForm.js';
 import { useStores } from '../stores/context.js';
 
@@ -26,7 +26,7 @@ export default function ComplaintScreen({ navigation, route }) {
         repairing={repairing}
       />
       {instead && (
-        <Question
+        <ConfirmDialog
           no="Finish that one"
           onNo={keepDraft}
           onYes={startOver}

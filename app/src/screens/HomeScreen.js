@@ -1,8 +1,8 @@
-import Masthead from '../common/Masthead.js';
+import IntroBand from '../common/IntroBand.js';
 import MenuRow from '../common/MenuRow.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
-import Stacked from '../common/Stacked.js';
+import ScrollingColumn from '../common/ScrollingColumn.js';
 import useComplaintOpener from '../components/complaint/useComplaintOpener.js';
 import DrinkingNote from '../components/DrinkingNote.js';
 import Tile from '../components/home/Tile.js';
@@ -15,7 +15,7 @@ export default function HomeScreen({ navigation }) {
   const { session } = useStores();
 
   function openBreachForm() {
-    session.mine?.breachDraft.begin();
+    session.accountStores?.breachDraft.begin();
     navigation.navigate('Breach');
   }
 
@@ -28,13 +28,13 @@ export default function HomeScreen({ navigation }) {
       }}
       title="Liquor Search"
     >
-      <Stacked>
-        <Masthead
+      <ScrollingColumn>
+        <IntroBand
           text="Look up who holds the license, and report what you see."
           title="Alcohol businesses in Texas"
         >
           <TrialNotice />
-        </Masthead>
+        </IntroBand>
         <UnsentNotices />
         <Tile
           detail="Any business licensed to sell, serve or make alcohol"
@@ -64,7 +64,7 @@ export default function HomeScreen({ navigation }) {
           />
         </Panel>
         <DrinkingNote />
-      </Stacked>
+      </ScrollingColumn>
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import MenuRow from '../common/MenuRow.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
-import Stacked from '../common/Stacked.js';
+import ScrollingColumn from '../common/ScrollingColumn.js';
 import AboutPanel from '../components/AboutPanel.js';
 import DrinkingNote from '../components/DrinkingNote.js';
 import { useStores } from '../stores/context.js';
@@ -24,7 +24,7 @@ export default observer(function SettingsScreen({ navigation }) {
 
   return (
     <Page title="Settings">
-      <Stacked>
+      <ScrollingColumn>
         <Panel flush title="Account">
           {!signedIn && (
             <MenuRow
@@ -71,7 +71,7 @@ export default observer(function SettingsScreen({ navigation }) {
         </Panel>
         <DrinkingNote />
         <AboutPanel />
-      </Stacked>
+      </ScrollingColumn>
     </Page>
   );
 });

@@ -1,6 +1,9 @@
 import { configure, reaction } from 'mobx';
 import accountApi from '../api/accountApi.js';
+import directoryApi from '../api/directoryApi.js';
 import publicApi from '../api/publicApi.js';
+import signedInRequester from '../api/signedInRequester.js';
+import signInApi from '../api/signInApi.js';
 import { watchConnection, watchForeground } from '../device/connection.js';
 import { currentPosition } from '../device/location.js';
 import * as photos from '../device/photos.js';
@@ -8,6 +11,7 @@ import deviceStorage from '../device/storage.js';
 import SessionStore from './account/SessionStore.js';
 import Complaints from './complaints/Complaints.js';
 import inOrder from './inOrder.js';
+import LanguageStore from './LanguageStore.js';
 import MyReportsStore from './MyReportsStore.js';
 import Directory from './search/Directory.js';
 import ServerStore from './ServerStore.js';
@@ -30,12 +34,17 @@ export default class AppStores {
       device: { currentPosition, photos },
       storage,
     });
-    this.directory = new Directory({ api, currentPosition, storage });
+    this.directory = new Directory({
+      api: directoryApi(apiUrl),
+      currentPosition,
+      storage,
+    });
+    this.language = new LanguageStore({ storage });
     this.server = new ServerStore({ api, storage });
     this.session = new SessionStore({
-      makeAccountApi: (auth) => accountApi(apiUrl, auth),
-      publicApi: api,
+      makeAccountApi: (auth) => accountApi(signedInRequester(apiUrl, auth)),
       server: this.server,
+      signInApi: signInApi(apiUrl),
       storage,
     });
     this.myReports = new MyReportsStore(this);
@@ -44,7 +53,9 @@ export default class AppStores {
 
   async restore() {
     await Promise.all(
-      [this.complaints, this.server, this.session].map((s) => s.restore()),
+      [this.complaints, this.language, this.server, this.session].map((s) =>
+        s.restore(),
+      ),
     );
     this.directory.restore();
     return this;
@@ -75,9 +86,9 @@ export default class AppStores {
       }),
       reaction(
         () => book.queued.length > 0,
-        () => this.session.mine?.breachReports.stopFollowing(),
+        () => this.session.accountStores?.breachReports.stopFollowing(),
       ),
-      () => this.session.mine?.breachReports.stopFollowing(),
+      () => this.session.accountStores?.breachReports.stopFollowing(),
       queue.stop,
     ];
     return () => stops.forEach((stop) => stop());

@@ -17,7 +17,7 @@ export default class MyReportsStore {
   }
 
   get #breachReports() {
-    return this.#session.mine?.breachReports;
+    return this.#session.accountStores?.breachReports;
   }
 
   get entries() {

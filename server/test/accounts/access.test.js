@@ -5,7 +5,7 @@ import { newComplaint } from '../../../test/support/complaints.js';
 import { eventually } from '../../../test/support/eventually.js';
 import { call, sendComplaint } from '../../../test/support/http.js';
 import { makePhoto } from '../../../test/support/photos.js';
-import { findComplaint } from '../../complaints/queries.js';
+import { findComplaint } from '../../reports/complaints/queries.js';
 import { ACCESS, CALLERS } from '../support/accessTable.js';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';

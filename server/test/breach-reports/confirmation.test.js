@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { BREACH_DEADLINE } from '../../../rules/breachReports.js';
 import { TRIAL_NOTICE } from '../../../rules/regulator.js';
 import { formatMoment } from '../../../rules/time.js';
 import { AGENCY_NAME, useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
 import { answered, mailedCodes, newEmail } from '../support/people.js';
+import { translator } from '../../../rules/messages/translator.js';
 
 const FORGERY =
   '<script>x</script><a href="//evil.example">\r\nBcc: spy@evil.example\r\n.\r\nReference code: FAKE';
@@ -142,7 +142,7 @@ onEachDatabase('the confirmation e-mail', ({ newApp }) => {
       const { receipt, text } = await confirmationOf(trial, holder);
       assert.equal(receipt.trial, true);
       assert.doesNotMatch(text, /This is the authorized/);
-      assert.ok(text.includes(BREACH_DEADLINE));
+      assert.ok(text.includes(translator()('terms.breachDeadline')));
 
       await mailedCodes(trial.url, trial.mail, newEmail());
       await (await trial.signIn(newEmail(holder.domain))).claim(holder.permit);
@@ -151,14 +151,14 @@ onEachDatabase('the confirmation e-mail', ({ newApp }) => {
       for (const message of trial.mail.messages) {
         assert.match(message.subject, /^\[Trial\] /);
         assert.ok(
-          message.text.includes(TRIAL_NOTICE) &&
-            message.html.includes(TRIAL_NOTICE),
+          message.text.includes(translator()(TRIAL_NOTICE)) &&
+            message.html.includes(translator()(TRIAL_NOTICE)),
         );
       }
       const letter = await trial.issueLetter(
         (await trial.claimant(holder.permit)).link,
       );
-      assert.ok(letter.body.text.includes(TRIAL_NOTICE));
+      assert.ok(letter.body.text.includes(translator()(TRIAL_NOTICE)));
     });
   });
 });

@@ -6,10 +6,10 @@ import { sql } from 'kysely';
 import { DAY_MS } from '../../../rules/time.js';
 import { newComplaint } from '../../../test/support/complaints.js';
 import { makePhoto } from '../../../test/support/photos.js';
-import { fileComplaint } from '../../complaints/fileComplaint.js';
-import PhotoCleaner from '../../complaints/photos/PhotoCleaner.js';
-import { isPostgres } from '../../db/dialect.js';
-import { sweepCounters } from '../../limits/sweep.js';
+import { fileComplaint } from '../../reports/complaints/fileComplaint.js';
+import PhotoCleaner from '../../reports/complaints/photos/PhotoCleaner.js';
+import { isPostgres } from '../../platform/db/dialect.js';
+import { sweepCounters } from '../../platform/limits/sweep.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 

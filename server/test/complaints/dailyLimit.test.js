@@ -2,8 +2,11 @@ import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
 import { newComplaint } from '../../../test/support/complaints.js';
 import { makePhoto } from '../../../test/support/photos.js';
-import { countComplaint, WITHOUT_DEVICE } from '../../complaints/dailyLimit.js';
-import { untilTexasMidnight } from '../../limits/windows.js';
+import {
+  countComplaint,
+  WITHOUT_DEVICE,
+} from '../../reports/complaints/dailyLimit.js';
+import { untilTexasMidnight } from '../../platform/limits/windows.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 

@@ -5,7 +5,7 @@ import { newComplaint } from '../../../test/support/complaints.js';
 import { startFaultyProxy } from '../../../test/support/faultyProxy.js';
 import { sendComplaint } from '../../../test/support/http.js';
 import { makePhoto } from '../../../test/support/photos.js';
-import { setComplaintStatus } from '../../complaints/queries.js';
+import { setComplaintStatus } from '../../reports/complaints/queries.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 
@@ -13,7 +13,7 @@ onEachDatabase('a complaint sent again', ({ newApp }) => {
   let desk;
   before(async () => (desk = await complaintDesk(await newApp())));
 
-  it('is one report and one unit of the limit (field failure 1)', async (t) => {
+  it('is one report and one unit of the limit', async (t) => {
     const { db, rows, send, url } = await complaintDesk(await newApp());
     const proxy = await startFaultyProxy(url);
     t.after(() => proxy.stop());

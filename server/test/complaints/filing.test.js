@@ -107,7 +107,7 @@ onEachDatabase('filing a complaint', ({ newApp }) => {
     );
   });
 
-  it('tells two 01:30s apart, and names the zone (field failure 11)', async () => {
+  it('tells two 01:30s apart, and names the zone', async () => {
     const day = fromNow(-2 * DAY_MS).slice(0, 10);
     const fileAt = (offset, changes) =>
       desk.file(

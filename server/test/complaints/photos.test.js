@@ -39,19 +39,19 @@ onEachDatabase("a complaint's photos", ({ newApp }) => {
   const store = async (...photos) =>
     (await desk.file(newComplaint({ photos }))).jpegs;
 
-  it('are typed by their bytes: a HEIC named .jpg (field failure 7)', async () => {
+  it('are typed by their bytes: a HEIC named .jpg', async () => {
     assert.ok(HEIC.includes(PHOTO_OWNER));
     await assertClean((await store(HEIC))[0], 128, 96);
   });
 
-  it('come out upright in all eight orientations (field failure 8)', async () => {
+  it('come out upright in all eight orientations', async () => {
     for (let orientation = 1; orientation <= 8; orientation += 1) {
       const [jpeg] = await store(await makePhoto({ orientation }));
       await assertClean(jpeg, 64, 48);
     }
   });
 
-  it('lose their GPS tags, however small (field failure 9)', async () => {
+  it('lose their GPS tags, however small', async () => {
     const photo = await makePhoto({ height: 16, width: 16 });
     assert.deepEqual(await gpsOf(photo), PHOTO_GPS);
     const [jpeg] = await store(

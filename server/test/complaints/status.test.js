@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
 import { newComplaint } from '../../../test/support/complaints.js';
-import { setComplaintStatus } from '../../complaints/queries.js';
-import { newRefCode } from '../../reports/refCodes.js';
+import { setComplaintStatus } from '../../reports/complaints/queries.js';
+import { newRefCode } from '../../platform/randomCodes.js';
 import { assertInvalid, complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 

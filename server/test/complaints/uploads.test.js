@@ -9,7 +9,7 @@ import {
   newComplaint,
 } from '../../../test/support/complaints.js';
 import { makePhoto } from '../../../test/support/photos.js';
-import { createUploadBudget } from '../../complaints/uploadBudget.js';
+import { createUploadBudget } from '../../reports/complaints/uploadBudget.js';
 import { assertInvalid, complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 

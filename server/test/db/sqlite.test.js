@@ -6,7 +6,7 @@ import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { newComplaint } from '../../../test/support/complaints.js';
 import { makePhoto } from '../../../test/support/photos.js';
-import { sqliteFile } from '../../db/open.js';
+import { sqliteFile } from '../../platform/db/open.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onSqlite } from '../support/databases.js';
 

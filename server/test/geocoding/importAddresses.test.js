@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { importAddresses } from '../../geocoding/importAddresses.js';
-import { importLicenses } from '../../licenses/importLicenses.js';
-import { currentDataset } from '../../licenses/queries.js';
+import { importAddresses } from '../../directory/geocoding/importAddresses.js';
+import { importLicenses } from '../../directory/licenses/importLicenses.js';
+import { currentDataset } from '../../directory/licenses/queries.js';
 import { loadSample } from '../../sample/loadSample.js';
 import { onEachDatabase } from '../support/databases.js';
 import {

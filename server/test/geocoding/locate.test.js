@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
-import { cityCenter } from '../../geocoding/centers.js';
-import { importAddresses } from '../../geocoding/importAddresses.js';
-import { locatePlace } from '../../geocoding/locate.js';
+import { cityCenter } from '../../directory/geocoding/centers.js';
+import { importAddresses } from '../../directory/geocoding/importAddresses.js';
+import { locatePlace } from '../../directory/geocoding/locate.js';
 import { onEachDatabase } from '../support/databases.js';
 import { fileOf } from '../support/dataFiles.js';
 

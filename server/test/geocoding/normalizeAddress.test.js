@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { normalizeAddress } from '../../geocoding/normalizeAddress.js';
+import { normalizeAddress } from '../../directory/geocoding/normalizeAddress.js';
 
 function keyOf(line) {
   const { direction, name, number, suffix } = normalizeAddress(line);

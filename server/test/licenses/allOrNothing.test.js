@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { it } from 'node:test';
-import { EditionReplaced } from '../../licenses/editionQueries.js';
-import { importLicenses } from '../../licenses/importLicenses.js';
+import { EditionReplaced } from '../../directory/licenses/editionQueries.js';
+import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import {
   currentDataset,
   findPermit,
   listedBusinesses,
-} from '../../licenses/queries.js';
+} from '../../directory/licenses/queries.js';
 import { onEachDatabase } from '../support/databases.js';
 import {
   allBusinesses,
@@ -22,8 +22,8 @@ import {
 const source = (file) =>
   JSON.stringify(new URL(`../../${file}`, import.meta.url));
 const KILLED_WHILE_SAVING = `
-  import { openDatabase } from ${source('db/open.js')};
-  import { importLicenses } from ${source('licenses/importLicenses.js')};
+  import { openDatabase } from ${source('platform/db/open.js')};
+  import { importLicenses } from ${source('directory/licenses/importLicenses.js')};
   await importLicenses(openDatabase(JSON.parse(process.argv[1])), process.argv[2], {
     onProgress: (text) => text.startsWith('Saved') && process.kill(process.pid, 'SIGKILL'),
   });`;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { businessType } from '../../licenses/types/businessType.js';
+import { businessType } from '../../directory/licenses/types/businessType.js';
 
 const held = (
   code,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { downloadTables } from '../../licenses/download.js';
+import { downloadTables } from '../../directory/licenses/download.js';
 import { csvOf, licenses } from '../support/dataFiles.js';
 import { startPortal, withStatus } from '../support/portal.js';
 

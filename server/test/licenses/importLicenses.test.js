@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { importLicenses } from '../../licenses/importLicenses.js';
+import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import {
   currentDataset,
   findBusiness,
@@ -8,7 +8,7 @@ import {
   findPermits,
   holdersOfPermits,
   isKnownHolder,
-} from '../../licenses/queries.js';
+} from '../../directory/licenses/queries.js';
 import { onEachDatabase } from '../support/databases.js';
 import {
   allBusinesses,

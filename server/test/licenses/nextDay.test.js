@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
-import { importLicenses } from '../../licenses/importLicenses.js';
-import { findBusiness, findPermit } from '../../licenses/queries.js';
+import { importLicenses } from '../../directory/licenses/importLicenses.js';
+import { findBusiness, findPermit } from '../../directory/licenses/queries.js';
 import { onEachDatabase } from '../support/databases.js';
 import {
   allBusinesses,

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
 import { HOUR_MS, texasDay } from '../../../rules/time.js';
-import { refund, spend } from '../../limits/counters.js';
-import { lasting, untilTexasMidnight } from '../../limits/windows.js';
+import { refund, spend } from '../../platform/limits/counters.js';
+import { lasting, untilTexasMidnight } from '../../platform/limits/windows.js';
 import { onEachDatabase } from '../support/databases.js';
 
 const LIMIT = {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { compose } from '../../mail/compose.js';
+import { compose } from '../../platform/mail/compose.js';
 
 const TRICKS = [
   '<',

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { sql } from 'kysely';
 import { eventually } from '../../../test/support/eventually.js';
-import Courier from '../../mail/courier.js';
-import { enqueue, hold, HOLD_MS, requeue } from '../../mail/outbox.js';
+import Courier from '../../platform/mail/courier.js';
+import { enqueue, hold, HOLD_MS, requeue } from '../../platform/mail/outbox.js';
 import { onEachDatabase } from '../support/databases.js';
 
 const MESSAGE = {

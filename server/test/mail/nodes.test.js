@@ -6,10 +6,10 @@ import { eventually } from '../../../test/support/eventually.js';
 import { listen } from '../../../test/support/loopback.js';
 import { startMailServer } from '../../../test/support/mailServer.js';
 import { startServer } from '../../../test/support/server.js';
-import { connect } from '../../db/connect.js';
-import { HOLD_MS } from '../../mail/outbox.js';
+import { connect } from '../../platform/db/connect.js';
+import { HOLD_MS } from '../../platform/mail/outbox.js';
 import { DEMO_HOLDER_EMAIL, DEMO_PERMIT } from '../../sample/demo.js';
-import { readSettings } from '../../settings.js';
+import { readSettings } from '../../platform/settings.js';
 import { onEachDatabase } from '../support/databases.js';
 import { answered, atOnce, person, signInByMail } from '../support/people.js';
 

@@ -7,7 +7,10 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
 import { freePort, listen } from '../../../test/support/loopback.js';
-import { createTransport, smtpOptions } from '../../mail/transports.js';
+import {
+  createTransport,
+  smtpOptions,
+} from '../../platform/mail/transports.js';
 
 const message = {
   html: '<p>Hello</p>',

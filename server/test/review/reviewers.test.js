@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import OperatorError from '../../OperatorError.js';
+import OperatorError from '../../platform/OperatorError.js';
 import {
   addReviewer,
   removeReviewer,
   reviewerWarnings,
-} from '../../review/reviewers.js';
+} from '../../people/accounts/reviewers.js';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
 import { answered, newEmail, signInByMail } from '../support/people.js';

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { BUSINESS_TYPES } from '../../../rules/businesses.js';
-import { importLicenses } from '../../licenses/importLicenses.js';
+import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import {
   currentDataset,
   findBusiness,
   findPermit,
-} from '../../licenses/queries.js';
+} from '../../directory/licenses/queries.js';
 import * as demo from '../../sample/demo.js';
 import { loadSample } from '../../sample/loadSample.js';
-import { violationsOf } from '../../violations/queries.js';
+import { violationsOf } from '../../directory/violations/queries.js';
 import { onEachDatabase } from '../support/databases.js';
 import { allBusinesses, license, licenseFile } from '../support/dataFiles.js';
 
@@ -23,7 +23,7 @@ onEachDatabase('the sample', ({ newDatabase }) => {
     const kinds = (valueOf) => [...new Set(all.map(valueOf))].sort();
     assert.deepEqual(
       kinds(({ type }) => type),
-      Object.keys(BUSINESS_TYPES).sort(),
+      BUSINESS_TYPES.toSorted(),
     );
     assert.equal(kinds(({ permits }) => permits[0].status).length, 4);
     assert.deepEqual(

@@ -3,7 +3,7 @@ import { it } from 'node:test';
 import { newComplaint } from '../../../test/support/complaints.js';
 import { smallLicenseFile } from '../../../test/support/smallLicenseFile.js';
 import { diskWarnings } from '../../health/disk.js';
-import { importLicenses } from '../../licenses/importLicenses.js';
+import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
-import { createLogger } from '../../logger.js';
+import { createLogger } from '../../platform/logger.js';
 import { assertInvalid, complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 

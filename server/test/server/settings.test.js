@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { it } from 'node:test';
-import OperatorError from '../../OperatorError.js';
-import { readSettings } from '../../settings.js';
+import OperatorError from '../../platform/OperatorError.js';
+import { readSettings } from '../../platform/settings.js';
 
 const WRONG = {
   DATABASE_URL: ['mysql://root:hunter2@db/reports', 'reports.sqlite'],

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 import { eventually } from '../../../test/support/eventually.js';
 import { startMailServer } from '../../../test/support/mailServer.js';
-import { upsertAccount } from '../../accounts/queries.js';
-import { startSession } from '../../accounts/sessions.js';
-import { addReviewer } from '../../review/reviewers.js';
+import { upsertAccount } from '../../people/accounts/queries.js';
+import { startSession } from '../../people/accounts/sessions.js';
+import { addReviewer } from '../../people/accounts/reviewers.js';
 import { answered, newEmail, person } from './people.js';
 import { permitFile } from './permitFile.js';
 

@@ -1,7 +1,7 @@
 // What a search should find, worked out by looking at every business in turn.
-import { TYPOS } from '../../businesses/index/findSpans.js';
-import { eachPhrase } from '../../businesses/text/phrases.js';
-import { spellingsOf } from '../../businesses/text/spellings.js';
+import { TYPOS } from '../../directory/search/index/findSpans.js';
+import { eachPhrase } from '../../directory/search/text/phrases.js';
+import { spellingsOf } from '../../directory/search/text/spellings.js';
 
 export function haversineKm(a, b) {
   const radians = (degrees) => (degrees * Math.PI) / 180;

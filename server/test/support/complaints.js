@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { call, sendComplaint } from '../../../test/support/http.js';
-import { findComplaint, findPhoto } from '../../complaints/queries.js';
+import { findComplaint, findPhoto } from '../../reports/complaints/queries.js';
 
 /** Makes an app listen on loopback, and gives the means to report to it. */
 export async function complaintDesk(app) {

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { after } from 'node:test';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
-import { listedBusinesses } from '../../licenses/queries.js';
+import { listedBusinesses } from '../../directory/licenses/queries.js';
 
 const folder = makeTempFolder();
 after(() => removeFolder(folder));

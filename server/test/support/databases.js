@@ -2,10 +2,10 @@ import { after, before, describe } from 'node:test';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
 import { skipPostgres, startPostgres } from '../../../test/support/postgres.js';
 import { buildApp } from '../../app.js';
-import { connect } from '../../db/connect.js';
-import { createLogger } from '../../logger.js';
+import { connect } from '../../platform/db/connect.js';
+import { createLogger } from '../../platform/logger.js';
 import { loadSample } from '../../sample/loadSample.js';
-import { readSettings } from '../../settings.js';
+import { readSettings } from '../../platform/settings.js';
 
 // One PostgreSQL serves a whole test file.
 let postgres;

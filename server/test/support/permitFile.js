@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
-import { importLicenses } from '../../licenses/importLicenses.js';
+import { importLicenses } from '../../directory/licenses/importLicenses.js';
 
 const DEFAULTS = {
   address: '12 Cedar St',

@@ -1,6 +1,6 @@
-import { buildIndex } from '../../businesses/index/buildIndex.js';
-import { pageJson } from '../../businesses/index/rowJson.js';
-import Searcher from '../../businesses/index/Searcher.js';
+import { buildIndex } from '../../directory/search/index/buildIndex.js';
+import { pageJson } from '../../directory/search/index/rowJson.js';
+import Searcher from '../../directory/search/index/Searcher.js';
 
 function business(details, place) {
   const {

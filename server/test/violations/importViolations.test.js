@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { importLicenses } from '../../licenses/importLicenses.js';
-import { currentDataset } from '../../licenses/queries.js';
-import { importViolations } from '../../violations/importViolations.js';
-import { violationsOf } from '../../violations/queries.js';
+import { importLicenses } from '../../directory/licenses/importLicenses.js';
+import { currentDataset } from '../../directory/licenses/queries.js';
+import { importViolations } from '../../directory/violations/importViolations.js';
+import { violationsOf } from '../../directory/violations/queries.js';
 import { onEachDatabase } from '../support/databases.js';
 import {
   csvOf,

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { translator } from '../../../rules/messages/translator.js';
 import { describeInChromium, launchChromium } from '../chromium.js';
 import { eventually } from '../eventually.js';
 
@@ -18,10 +19,14 @@ function recordOpenedLinks() {
   };
 }
 
-export async function openApp(url, contextOptions) {
+export async function openApp(
+  url,
+  { language = 'en', ...contextOptions } = {},
+) {
   const browser = await launchChromium();
   const context = await browser.newContext({
     geolocation: AUSTIN,
+    locale: `${language}-US`,
     permissions: ['geolocation'],
     timezoneId: 'America/Chicago',
     viewport: { height: 844, width: 390 },
@@ -42,7 +47,7 @@ export async function openApp(url, contextOptions) {
   // A tile's name goes on after its title: "Search. Any business…".
   const titled = (name) =>
     typeof name === 'string'
-      ? new RegExp(`^${name.replace('?', '\\?')}($|\\. )`)
+      ? new RegExp(`^${name.replace(/[?*+()[\]$^|\\]/g, '\\$&')}($|\\. )`)
       : name;
   const control = (name) =>
     ROLES.map((role) => page.getByRole(role, { name: titled(name) })).reduce(
@@ -88,6 +93,7 @@ export async function openApp(url, contextOptions) {
     seeImage: (name) => page.getByRole('img', { name }).first().waitFor(),
     setOnline: (isOnline) => context.setOffline(!isOnline),
     storage: () => page.evaluate(() => ({ ...globalThis.localStorage })),
+    t: translator(language),
     texts: (text) => shown(text).allTextContents(),
     type: (name, text) => field(name).fill(text),
     until: eventually,

@@ -7,7 +7,9 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import Root from '../../../app/src/Root.js';
+import { translator } from '../../../rules/messages/translator.js';
 import { phone } from '../phone/index.js';
+import { state } from '../phone/state.js';
 
 // The journeys' hands and eyes under React Native's Jest preset. browser.js has
 // the same methods.
@@ -47,10 +49,11 @@ async function press(name) {
   });
 }
 
-export async function openApp(url) {
+export async function openApp(url, { language = 'en' } = {}) {
   // The app runs on real timers and sockets, so updates come when they come.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   phone.reset();
+  state.language = language;
   const launch = () => render(<Root apiUrl={url} />);
   launch();
 
@@ -90,6 +93,7 @@ export async function openApp(url) {
       until(() => screen.queryAllByLabelText(name)[0], `the image ${name}`),
     setOnline: (isOnline) => act(async () => phone.setOnline(isOnline)),
     storage: phone.storage,
+    t: translator(language),
     texts: (text) => screen.queryAllByText(text).map(textOf),
     type: async (name, text) => fireEvent.changeText(await field(name), text),
     until,

@@ -3,6 +3,7 @@ import { Networking } from './networking.js';
 import { ImagePicker, ImageResizer } from './photos.js';
 import { RNCGeolocation, RNCNetInfo } from './sensors.js';
 import { RNAsyncStorage } from './storage.js';
+import { state } from './state.js';
 import {
   ActionSheetManager,
   AppState,
@@ -32,6 +33,9 @@ export const nativeModules = {
   RNCTimePicker,
   RNGetRandomValues: {
     getRandomBase64: (length) => randomBytes(length).toString('base64'),
+  },
+  RNLocalize: {
+    getLocales: () => [{ languageTag: `${state.language}-US` }],
   },
   RNMapsAirModule: {},
   ShareModule,

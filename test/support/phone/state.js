@@ -24,6 +24,7 @@ export function resetState() {
     home: mkdtempSync(path.join(tmpdir(), 'phone-')),
     isOnline: true,
     isStorageFull: false,
+    language: 'en',
     location: 'allowed',
     locationRequests: 0,
     openedLinks: [],

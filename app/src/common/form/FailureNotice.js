@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import Notice from '../Notice.js';
 import { useForm } from './formContext.js';
+import { t } from '../../i18n.js';
 
 /** Why the last submit failed, with a retry if the server never refused it. */
 export default observer(function FailureNotice() {
@@ -10,7 +11,7 @@ export default observer(function FailureNotice() {
   return (
     <Notice
       actions={[!failure.refused && { onPress: submit, title: 'Try again' }]}
-      text={failure.message}
+      text={t(failure.message)}
       tone="bad"
     />
   );

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
-import Copy from '../Copy.js';
+import BodyText from '../BodyText.js';
 import ErrorText from '../ErrorText.js';
 import { enrolled, useForm } from './formContext.js';
 
@@ -18,14 +18,14 @@ export default observer(function FieldFrame({
   name,
 }) {
   const { form, frames } = useForm();
-  const error = <ErrorText id={errorId} text={form.errors[name]} />;
+  const error = <ErrorText id={errorId} message={form.errors[name]} />;
   return (
     <View collapsable={false} ref={enrolled(frames, name)} style={styles.frame}>
-      {label && <Copy kind="label">{label}</Copy>}
+      {label && <BodyText kind="label">{label}</BodyText>}
       {errorFirst && error}
       {children}
       {!errorFirst && error}
-      {hint && <Copy kind="caption">{hint}</Copy>}
+      {hint && <BodyText kind="caption">{hint}</BodyText>}
     </View>
   );
 });

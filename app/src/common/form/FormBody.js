@@ -2,8 +2,8 @@ import { observer } from 'mobx-react';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN, PALETTE, RAISED, SIZE } from '../../theme.js';
-import Copy from '../Copy.js';
-import Stacked from '../Stacked.js';
+import BodyText from '../BodyText.js';
+import ScrollingColumn from '../ScrollingColumn.js';
 import { FormContext } from './formContext.js';
 import SubmitButton from './SubmitButton.js';
 import useFormContext from './useFormContext.js';
@@ -51,12 +51,12 @@ export default observer(function FormBody({
 
   return (
     <FormContext value={context}>
-      <Stacked columnRef={column} ref={scroll}>
+      <ScrollingColumn columnRef={column} ref={scroll}>
         {children}
-      </Stacked>
+      </ScrollingColumn>
       <View style={styles.bar}>
         <View style={styles.barContent}>
-          {blockedBy && <Copy kind="note">{blockedBy}</Copy>}
+          {blockedBy && <BodyText kind="note">{blockedBy}</BodyText>}
           <SubmitButton disabled={Boolean(blockedBy)} title={submitTitle} />
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import ButtonRow from '../../common/ButtonRow.js';
-import Copy from '../../common/Copy.js';
-import Line from '../../common/Line.js';
+import BodyText from '../../common/BodyText.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import TaskButton from '../../common/TaskButton.js';
 import { shareText } from '../../device/sharing.js';
 import { useStores } from '../../stores/context.js';
@@ -22,15 +22,15 @@ function Employee({ employee }) {
   const name = employee.displayName || employee.email;
 
   async function remove() {
-    await session.mine.links.removeEmployee(employee);
+    await session.accountStores.links.removeEmployee(employee);
     toast.show(`${name} was removed, and the code is new.`);
   }
 
   return (
-    <Line spread>
+    <WrappingRow spread>
       <View style={styles.person}>
-        <Copy>{name}</Copy>
-        <Copy kind="caption">{employee.email}</Copy>
+        <BodyText>{name}</BodyText>
+        <BodyText kind="caption">{employee.email}</BodyText>
       </View>
       <TaskButton
         label={`Remove ${name}`}
@@ -43,7 +43,7 @@ function Employee({ employee }) {
         task={remove}
         title="Remove"
       />
-    </Line>
+    </WrappingRow>
   );
 }
 
@@ -60,7 +60,7 @@ export default function HolderTools({ link }) {
   }
 
   async function regenerate() {
-    await session.mine.links.regenerateCode(link);
+    await session.accountStores.links.regenerateCode(link);
     toast.show('The code is new, and all employees are unlinked.');
   }
 
@@ -76,13 +76,13 @@ export default function HolderTools({ link }) {
           title="Regenerate"
         />
       </ButtonRow>
-      <Copy heading={2} kind="label">
+      <BodyText heading={2} kind="label">
         Employees
-      </Copy>
+      </BodyText>
       {employees.length === 0 && (
-        <Copy kind="caption">
+        <BodyText kind="caption">
           None yet. Share the code with those who may file reports.
-        </Copy>
+        </BodyText>
       )}
       {employees.map((employee) => (
         <Employee employee={employee} key={employee.id} />

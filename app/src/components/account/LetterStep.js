@@ -1,18 +1,21 @@
 import { LETTER_CODE_DAYS } from '../../../../rules/permitLinks.js';
-import Copy from '../../common/Copy.js';
+import BodyText from '../../common/BodyText.js';
 import FailureNotice from '../../common/form/FailureNotice.js';
 import { FormContext } from '../../common/form/formContext.js';
 import SubmitButton from '../../common/form/SubmitButton.js';
-import TextEntry, { CODE_KEYBOARD } from '../../common/form/TextEntry.js';
+import FormTextInput, {
+  CODE_KEYBOARD,
+} from '../../common/form/FormTextInput.js';
 import useFormContext from '../../common/form/useFormContext.js';
 import { useStores } from '../../stores/context.js';
-import { formatDay } from '../wording.js';
+import { formatDay } from '../../formats.js';
 
 /** What a holder with a pending link waits for, and the field for it. */
 export default function LetterStep({ link }) {
   const { session, toast } = useStores();
-  const context = useFormContext(session.mine.links.letterFormOf(link), () =>
-    toast.show(`Linked to ${link.business.tradeName}.`),
+  const context = useFormContext(
+    session.accountStores.links.letterFormOf(link),
+    () => toast.show(`Linked to ${link.business.tradeName}.`),
   );
   const letter = link.letterIssuedAt
     ? `A letter was issued on ${formatDay(link.letterIssuedAt)} to`
@@ -20,8 +23,8 @@ export default function LetterStep({ link }) {
 
   return (
     <FormContext value={context}>
-      <Copy>{`${letter} the permit’s mailing address in the state’s records. It holds a code that works for ${LETTER_CODE_DAYS} days.`}</Copy>
-      <TextEntry
+      <BodyText>{`${letter} the permit’s mailing address in the state’s records. It holds a code that works for ${LETTER_CODE_DAYS} days.`}</BodyText>
+      <FormTextInput
         {...CODE_KEYBOARD}
         label="Code from the letter"
         name="code"

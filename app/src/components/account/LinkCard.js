@@ -1,4 +1,4 @@
-import Copy from '../../common/Copy.js';
+import BodyText from '../../common/BodyText.js';
 import Panel from '../../common/Panel.js';
 import Tag from '../../common/Tag.js';
 import HolderTools from './HolderTools.js';
@@ -32,7 +32,7 @@ export default function LinkCard({ link }) {
         <Tag icon="badge" text={role.text} tone="info" />
       </PermitHeading>
       {link.state === 'pending' && <LetterStep link={link} />}
-      {link.state === 'revoked' && <Copy>{role.revoked}</Copy>}
+      {link.state === 'revoked' && <BodyText>{role.revoked}</BodyText>}
       {link.authCode && <HolderTools link={link} />}
     </Panel>
   );

@@ -1,8 +1,10 @@
 import { observer } from 'mobx-react';
 import FailureNotice from '../../common/form/FailureNotice.js';
 import FormBody from '../../common/form/FormBody.js';
-import TextEntry, { CODE_KEYBOARD } from '../../common/form/TextEntry.js';
-import Masthead from '../../common/Masthead.js';
+import FormTextInput, {
+  CODE_KEYBOARD,
+} from '../../common/form/FormTextInput.js';
+import IntroBand from '../../common/IntroBand.js';
 import Page from '../../common/Page.js';
 import Panel from '../../common/Panel.js';
 import { useStores } from '../../stores/context.js';
@@ -11,7 +13,7 @@ import RoleStep from './RoleStep.js';
 /** The page that links a permit. Children go below its fields. */
 export default observer(function LinkSteps({ children, onLinked }) {
   const { session, toast } = useStores();
-  const { flow } = session.mine.links;
+  const { flow } = session.accountStores.links;
 
   function finish(link) {
     if (link.state === 'linked')
@@ -27,13 +29,13 @@ export default observer(function LinkSteps({ children, onLinked }) {
         </RoleStep>
       ) : (
         <FormBody form={flow.numberForm} submitTitle="Find permit">
-          <Masthead
+          <IntroBand
             text={`Link ${session.account.email} to a permit to file breach of peace reports for it.`}
             title="Which permit is yours?"
           >
             <FailureNotice />
             <Panel>
-              <TextEntry
+              <FormTextInput
                 {...CODE_KEYBOARD}
                 hint="As printed on the permit. The older kind, such as MB 123456, works too."
                 label="Permit number"
@@ -41,7 +43,7 @@ export default observer(function LinkSteps({ children, onLinked }) {
                 submits
               />
             </Panel>
-          </Masthead>
+          </IntroBand>
           {children}
         </FormBody>
       )}

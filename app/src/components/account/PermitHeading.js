@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Copy from '../../common/Copy.js';
-import Line from '../../common/Line.js';
+import BodyText from '../../common/BodyText.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import Tag from '../../common/Tag.js';
-import { PERMIT_TAGS, streetAndCity } from '../wording.js';
+import { streetAndCity } from '../wording.js';
+import { permitTag } from '../statusTags.js';
 
 const styles = StyleSheet.create({
   heading: { gap: 4 },
@@ -15,15 +16,15 @@ export default function PermitHeading({
   permitNumber,
   permitStatus,
 }) {
-  const tag = PERMIT_TAGS[permitStatus];
+  const tag = permitTag(permitStatus);
   return (
     <View style={styles.heading}>
-      <Copy kind="subtitle">{business.tradeName}</Copy>
-      <Copy kind="caption">{`${streetAndCity(business)}\nPermit ${permitNumber}`}</Copy>
-      <Line>
+      <BodyText kind="subtitle">{business.tradeName}</BodyText>
+      <BodyText kind="caption">{`${streetAndCity(business)}\nPermit ${permitNumber}`}</BodyText>
+      <WrappingRow>
         {children}
         {tag && <Tag {...tag} text={`Permit ${tag.text.toLowerCase()}`} />}
-      </Line>
+      </WrappingRow>
     </View>
   );
 }

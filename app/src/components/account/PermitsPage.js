@@ -6,7 +6,7 @@ import Outcome from '../../common/Outcome.js';
 import Page from '../../common/Page.js';
 import Panel from '../../common/Panel.js';
 import Spinner from '../../common/Spinner.js';
-import Stacked from '../../common/Stacked.js';
+import ScrollingColumn from '../../common/ScrollingColumn.js';
 import LinkCard from './LinkCard.js';
 
 /** The account's permits. Children go above them. */
@@ -19,7 +19,7 @@ export default observer(function PermitsPage({ children, links }) {
       action={{ icon: 'refresh', label: 'Refresh', onPress: load }}
       title="My permits"
     >
-      <Stacked>
+      <ScrollingColumn>
         {children}
         {error && (
           <Notice
@@ -48,7 +48,7 @@ export default observer(function PermitsPage({ children, links }) {
             title="Link a permit"
           />
         </Panel>
-      </Stacked>
+      </ScrollingColumn>
     </Page>
   );
 });

@@ -2,10 +2,12 @@ import { observer } from 'mobx-react';
 import { View } from 'react-native';
 import ActionButton from '../../common/ActionButton.js';
 import Fact from '../../common/Fact.js';
-import ChoiceEntry from '../../common/form/ChoiceEntry.js';
+import FormChoice from '../../common/form/FormChoice.js';
 import FailureNotice from '../../common/form/FailureNotice.js';
 import FormBody from '../../common/form/FormBody.js';
-import TextEntry, { CODE_KEYBOARD } from '../../common/form/TextEntry.js';
+import FormTextInput, {
+  CODE_KEYBOARD,
+} from '../../common/form/FormTextInput.js';
 import Panel from '../../common/Panel.js';
 import PermitHeading from './PermitHeading.js';
 
@@ -44,16 +46,16 @@ export default observer(function RoleStep({ children, flow, onDone }) {
         </Panel>
       </View>
       <Panel>
-        <TextEntry
+        <FormTextInput
           autoCapitalize="words"
           autoComplete="name"
           hint="It goes on the reports that you file."
           label="Your name"
           name="displayName"
         />
-        <ChoiceEntry label="Your role" name="role" options={ROLES} />
+        <FormChoice label="Your role" name="role" options={ROLES} />
         {linkForm.values.role === 'employee' && (
-          <TextEntry
+          <FormTextInput
             {...CODE_KEYBOARD}
             hint="The holder finds it in Settings, under My permits."
             label="Authorization code"

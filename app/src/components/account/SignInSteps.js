@@ -4,8 +4,10 @@ import ActionButton from '../../common/ActionButton.js';
 import ButtonRow from '../../common/ButtonRow.js';
 import FailureNotice from '../../common/form/FailureNotice.js';
 import FormBody from '../../common/form/FormBody.js';
-import TextEntry, { EMAIL_KEYBOARD } from '../../common/form/TextEntry.js';
-import Masthead from '../../common/Masthead.js';
+import FormTextInput, {
+  EMAIL_KEYBOARD,
+} from '../../common/form/FormTextInput.js';
+import IntroBand from '../../common/IntroBand.js';
 import Notice from '../../common/Notice.js';
 import Page from '../../common/Page.js';
 import Panel from '../../common/Panel.js';
@@ -16,7 +18,7 @@ const EmailStep = observer(function EmailStep({ children }) {
   const { session } = useStores();
   return (
     <FormBody form={session.signIn.emailForm} submitTitle="Send me a code">
-      <Masthead
+      <IntroBand
         text="We e-mail you a code, so there is no password. Searching and reporting a violation need no account."
         title="For permit holders and employees"
       >
@@ -29,7 +31,7 @@ const EmailStep = observer(function EmailStep({ children }) {
         )}
         <FailureNotice />
         <Panel>
-          <TextEntry
+          <FormTextInput
             {...EMAIL_KEYBOARD}
             hint="Use your work address if you have one. A new address registers a new account."
             label="E-mail"
@@ -37,7 +39,7 @@ const EmailStep = observer(function EmailStep({ children }) {
             submits
           />
         </Panel>
-      </Masthead>
+      </IntroBand>
       {children}
     </FormBody>
   );
@@ -51,13 +53,13 @@ const CodeStep = observer(function CodeStep({ children }) {
 
   return (
     <FormBody form={codeForm} submitTitle="Sign in">
-      <Masthead
+      <IntroBand
         text={`We sent a 6-digit code to ${sentTo}. It works for ${SIGN_IN_CODE_MINUTES} minutes.`}
         title="Check your e-mail"
       >
         <FailureNotice />
         <Panel>
-          <TextEntry
+          <FormTextInput
             autoComplete="one-time-code"
             autoFocus
             hint={
@@ -79,7 +81,7 @@ const CodeStep = observer(function CodeStep({ children }) {
             />
           </ButtonRow>
         </Panel>
-      </Masthead>
+      </IntroBand>
       {children}
     </FormBody>
   );

@@ -1,14 +1,16 @@
 import { observer } from 'mobx-react';
 import { View } from 'react-native';
-import ChoiceEntry, { YES_OR_NO } from '../../common/form/ChoiceEntry.js';
+import FormChoice, { YES_OR_NO } from '../../common/form/FormChoice.js';
 import FormBody from '../../common/form/FormBody.js';
-import TextEntry, { CODE_KEYBOARD } from '../../common/form/TextEntry.js';
+import FormTextInput, {
+  CODE_KEYBOARD,
+} from '../../common/form/FormTextInput.js';
 import Panel from '../../common/Panel.js';
 import { useStores } from '../../stores/context.js';
 import PermitHeading from '../account/PermitHeading.js';
-import DescriptionEntry from '../DescriptionEntry.js';
+import DescriptionInput from '../DescriptionInput.js';
 import DiscardButton from '../DiscardButton.js';
-import IncidentTimeEntry from '../IncidentTimeEntry.js';
+import IncidentTimeInput from '../IncidentTimeInput.js';
 import TrialNotice from '../TrialNotice.js';
 import { streetAndCity } from '../wording.js';
 import BreachNotices from './BreachNotices.js';
@@ -21,7 +23,7 @@ const asOption = ({ business, permitNumber }) => ({
 
 export default observer(function BreachForm({ onFiled }) {
   const { server, session } = useStores();
-  const { breachDraft: draft, links } = session.mine;
+  const { breachDraft: draft, links } = session.accountStores;
   const { form, link } = draft;
 
   return (
@@ -39,7 +41,7 @@ export default observer(function BreachForm({ onFiled }) {
         {link && links.linked.length === 1 ? (
           <PermitHeading {...link} />
         ) : (
-          <ChoiceEntry
+          <FormChoice
             label="Premises"
             labeledAbove
             name="permitNumber"
@@ -48,20 +50,20 @@ export default observer(function BreachForm({ onFiled }) {
         )}
       </Panel>
       <Panel title="Incident">
-        <IncidentTimeEntry county={link?.business.county} />
-        <TextEntry
+        <IncidentTimeInput county={link?.business.county} />
+        <FormTextInput
           label="Location on the premises"
           name="locationOnPremises"
           next="description"
           placeholder="Patio, bar, parking lot"
         />
-        <DescriptionEntry placeholder="What happened, who was involved, and what staff did" />
-        <TextEntry
+        <DescriptionInput placeholder="What happened, who was involved, and what staff did" />
+        <FormTextInput
           inputMode="numeric"
           label="Number of persons involved"
           name="personsInvolved"
         />
-        <ChoiceEntry
+        <FormChoice
           across
           label="Was anyone injured?"
           name="injuries"
@@ -69,14 +71,14 @@ export default observer(function BreachForm({ onFiled }) {
         />
       </Panel>
       <Panel title="Police and contact">
-        <ChoiceEntry
+        <FormChoice
           across
           label="Were the police called?"
           name="policeCalled"
           options={YES_OR_NO}
         />
         {form.values.policeCalled && (
-          <TextEntry
+          <FormTextInput
             {...CODE_KEYBOARD}
             hint="If there is none so far, write “not issued yet”."
             label="Police case number"
@@ -84,7 +86,7 @@ export default observer(function BreachForm({ onFiled }) {
             next="contact"
           />
         )}
-        <TextEntry
+        <FormTextInput
           hint={`The confirmation goes to ${session.account.email}.`}
           label="Contact person and phone (optional)"
           name="contact"

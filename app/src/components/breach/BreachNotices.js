@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react';
-import { BREACH_DEADLINE } from '../../../../rules/breachReports.js';
 import Notice from '../../common/Notice.js';
 import { useStores } from '../../stores/context.js';
-import { joined } from '../wording.js';
 import NotFiledNotice from './NotFiledNotice.js';
+import { joined } from '../../formats.js';
+import { t } from '../../i18n.js';
 
 /** The one thing that the person at the form most needs to know. */
 export default observer(function BreachNotices({ draft, onFiled }) {
@@ -59,5 +59,7 @@ export default observer(function BreachNotices({ draft, onFiled }) {
       />
     );
   }
-  return <Notice icon="timer" text={BREACH_DEADLINE} title="Deadline" />;
+  return (
+    <Notice icon="timer" text={t('terms.breachDeadline')} title="Deadline" />
+  );
 });

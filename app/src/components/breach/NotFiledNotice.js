@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react';
-import { BREACH_DEADLINE } from '../../../../rules/breachReports.js';
 import Notice from '../../common/Notice.js';
 import { useStores } from '../../stores/context.js';
-import { joined } from '../wording.js';
+import { joined } from '../../formats.js';
+import { t } from '../../i18n.js';
 
 const NOTHING_FILED = 'Nothing has been filed.';
 const MAYBE_FILED =
@@ -15,7 +15,7 @@ export default observer(function NotFiledNotice({
   ...notice
 }) {
   const { server, session } = useStores();
-  const draft = session.mine?.breachDraft;
+  const draft = session.accountStores?.breachDraft;
   const truth =
     draft?.unconfirmed && !draft.form.submitting ? MAYBE_FILED : NOTHING_FILED;
   const otherWay = `If you cannot file here in time, report to ${server.breachChannel}.`;
@@ -23,7 +23,10 @@ export default observer(function NotFiledNotice({
     <Notice
       {...notice}
       text={joined(
-        [joined([reason, truth], ' '), `${BREACH_DEADLINE} ${otherWay}`],
+        [
+          joined([reason, truth], ' '),
+          `${t('terms.breachDeadline')} ${otherWay}`,
+        ],
         '\n\n',
       )}
       tone={tone}

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { fullAddress } from '../../../../rules/businesses.js';
-import Copy from '../../common/Copy.js';
+import BodyText from '../../common/BodyText.js';
 import Fact from '../../common/Fact.js';
 import Panel from '../../common/Panel.js';
 import MiniMap from '../map/MiniMap.js';
-import { joined } from '../wording.js';
+import { joined } from '../../formats.js';
 
 const APPROXIMATE = {
   city: 'Approximate: the map shows the center of the city.',
@@ -18,7 +18,7 @@ export default function BusinessFacts({ business }) {
     <View>
       {lat != null && <MiniMap business={business} />}
       <Panel>
-        {caveat && <Copy kind="caption">{caveat}</Copy>}
+        {caveat && <BodyText kind="caption">{caveat}</BodyText>}
         <Fact
           label="Address"
           value={

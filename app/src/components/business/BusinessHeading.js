@@ -1,19 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BUSINESS_TYPES, fullAddress } from '../../../../rules/businesses.js';
-import { formatMoment } from '../../../../rules/time.js';
+import { fullAddress } from '../../../../rules/businesses.js';
 import ActionButton from '../../common/ActionButton.js';
 import ButtonRow from '../../common/ButtonRow.js';
-import Copy from '../../common/Copy.js';
-import Line from '../../common/Line.js';
-import Medallion from '../../common/Medallion.js';
+import BodyText from '../../common/BodyText.js';
+import WrappingRow from '../../common/WrappingRow.js';
+import IconDisc from '../../common/IconDisc.js';
 import Notice from '../../common/Notice.js';
 import Panel from '../../common/Panel.js';
 import Tag from '../../common/Tag.js';
 import { openDirections } from '../../device/directions.js';
 import { SIZE } from '../../theme.js';
 import useComplaintOpener from '../complaint/useComplaintOpener.js';
-import { PERMIT_TAGS, TYPE_ICONS } from '../wording.js';
+import { TYPE_ICONS } from '../wording.js';
+import { formatMoment } from '../../formats.js';
+import { t } from '../../i18n.js';
+import { permitTag } from '../statusTags.js';
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'flex-start', flexDirection: 'row', gap: SIZE.gap },
@@ -24,7 +26,7 @@ const styles = StyleSheet.create({
 export default function BusinessHeading({ business }) {
   const complaint = useComplaintOpener();
   const [noMapsApp, setNoMapsApp] = useState(false);
-  const tag = PERMIT_TAGS[business.status];
+  const tag = permitTag(business.status);
 
   return (
     <View>
@@ -42,15 +44,17 @@ export default function BusinessHeading({ business }) {
       )}
       <Panel>
         <View style={styles.identity}>
-          <Medallion icon={TYPE_ICONS[business.type]} size={56} />
+          <IconDisc icon={TYPE_ICONS[business.type]} size={56} />
           <View style={styles.words}>
-            <Copy heading={2} kind="title" selectable>
+            <BodyText heading={2} kind="title" selectable>
               {business.tradeName}
-            </Copy>
-            <Line>
+            </BodyText>
+            <WrappingRow>
               <Tag {...tag} />
-              <Copy kind="caption">{BUSINESS_TYPES[business.type]}</Copy>
-            </Line>
+              <BodyText kind="caption">
+                {t(`terms.businessTypes.${business.type}`)}
+              </BodyText>
+            </WrappingRow>
           </View>
         </View>
         <ButtonRow>

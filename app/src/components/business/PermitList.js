@@ -1,33 +1,34 @@
 import { permitClassName } from '../../../../rules/permitClasses.js';
-import Copy from '../../common/Copy.js';
-import Entry from '../../common/Entry.js';
-import Line from '../../common/Line.js';
+import BodyText from '../../common/BodyText.js';
+import StaticRow from '../../common/StaticRow.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import Panel from '../../common/Panel.js';
 import Tag from '../../common/Tag.js';
-import { formatDay, joined, PERMIT_TAGS } from '../wording.js';
+import { formatDay, joined } from '../../formats.js';
+import { permitTag } from '../statusTags.js';
 
 function Permit({ permit }) {
   const { expiresAt, legacyNumber, number, status, statusText } = permit;
-  const tag = PERMIT_TAGS[status];
+  const tag = permitTag(status);
   return (
-    <Entry>
-      <Copy kind="label">{`${permitClassName(permit.class)} (${permit.class})`}</Copy>
-      <Line>
+    <StaticRow>
+      <BodyText kind="label">{`${permitClassName(permit.class)} (${permit.class})`}</BodyText>
+      <WrappingRow>
         <Tag {...tag} />
         {expiresAt && (
-          <Copy kind="caption">{`Expiry date ${formatDay(expiresAt)}`}</Copy>
+          <BodyText kind="caption">{`Expiry date ${formatDay(expiresAt)}`}</BodyText>
         )}
-      </Line>
-      <Copy kind="note" selectable>
+      </WrappingRow>
+      <BodyText kind="note" selectable>
         {joined([
           `Permit ${number}`,
           legacyNumber && `formerly ${legacyNumber}`,
         ])}
-      </Copy>
+      </BodyText>
       {statusText && statusText !== tag.text ? (
-        <Copy kind="caption">{`In the regulator’s words: ${statusText}`}</Copy>
+        <BodyText kind="caption">{`In the regulator’s words: ${statusText}`}</BodyText>
       ) : null}
-    </Entry>
+    </StaticRow>
   );
 }
 

@@ -1,26 +1,28 @@
-import Copy from '../../common/Copy.js';
-import Entry from '../../common/Entry.js';
+import BodyText from '../../common/BodyText.js';
+import StaticRow from '../../common/StaticRow.js';
 import Panel from '../../common/Panel.js';
-import { formatDay, joined } from '../wording.js';
+import { formatDay, joined } from '../../formats.js';
 
 export default function ViolationList({ violations, violationsAsOf }) {
   return (
     <Panel flush title="Public violations">
       {violations.map(({ category, date, id, outcome }) => (
-        <Entry key={id}>
-          <Copy kind="label">{category}</Copy>
-          <Copy kind="note">{joined([formatDay(date), outcome], ' · ')}</Copy>
-        </Entry>
+        <StaticRow key={id}>
+          <BodyText kind="label">{category}</BodyText>
+          <BodyText kind="note">
+            {joined([formatDay(date), outcome], ' · ')}
+          </BodyText>
+        </StaticRow>
       ))}
-      <Entry>
+      <StaticRow>
         {violations.length === 0 && (
-          <Copy>
+          <BodyText>
             {violationsAsOf
               ? 'No public violations on record.'
               : 'Violation records are not loaded on this server.'}
-          </Copy>
+          </BodyText>
         )}
-        <Copy kind="caption">
+        <BodyText kind="caption">
           {joined(
             [
               violationsAsOf &&
@@ -29,8 +31,8 @@ export default function ViolationList({ violations, violationsAsOf }) {
             ],
             ' ',
           )}
-        </Copy>
-      </Entry>
+        </BodyText>
+      </StaticRow>
     </Panel>
   );
 }

@@ -1,23 +1,25 @@
 import { observer } from 'mobx-react';
 import { COMPLAINT_CATEGORIES } from '../../../../rules/complaints.js';
-import ChoiceEntry from '../../common/form/ChoiceEntry.js';
+import FormChoice from '../../common/form/FormChoice.js';
 import { useForm } from '../../common/form/formContext.js';
 import Notice from '../../common/Notice.js';
+import { t } from '../../i18n.js';
 
-const OPTIONS = Object.entries(COMPLAINT_CATEGORIES).map(([value, title]) => ({
-  title,
-  value,
-}));
+const options = () =>
+  COMPLAINT_CATEGORIES.map((value) => ({
+    title: t(`terms.categories.${value}`),
+    value,
+  }));
 
 export default observer(function CategoryStep() {
   const { form } = useForm();
   return (
     <>
-      <ChoiceEntry
+      <FormChoice
         label="What happened?"
         labeledAbove
         name="category"
-        options={OPTIONS}
+        options={options()}
       />
       {form.values.category === 'human_trafficking' && (
         <Notice

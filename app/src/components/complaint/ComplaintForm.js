@@ -4,9 +4,9 @@ import FailureNotice from '../../common/form/FailureNotice.js';
 import FormBody from '../../common/form/FormBody.js';
 import Notice from '../../common/Notice.js';
 import Panel from '../../common/Panel.js';
-import DescriptionEntry from '../DescriptionEntry.js';
+import DescriptionInput from '../DescriptionInput.js';
 import DiscardButton from '../DiscardButton.js';
-import IncidentTimeEntry from '../IncidentTimeEntry.js';
+import IncidentTimeInput from '../IncidentTimeInput.js';
 import TrialNotice from '../TrialNotice.js';
 import CategoryStep from './CategoryStep.js';
 import PhotoStep from './PhotoStep.js';
@@ -43,10 +43,10 @@ export default observer(function ComplaintForm({
         <CategoryStep />
       </Panel>
       <Panel step={3} title="When?">
-        <IncidentTimeEntry county={form.values.business?.county} />
+        <IncidentTimeInput county={form.values.business?.county} />
       </Panel>
       <Panel step={4} title="What did you see?">
-        <DescriptionEntry placeholder="Who was involved, what they did, and where in the building" />
+        <DescriptionInput placeholder="Who was involved, what they did, and where in the building" />
       </Panel>
       <Panel step={5} title="Photos (optional)">
         <PhotoStep draft={draft} />

@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react';
 import ActionButton from '../../common/ActionButton.js';
-import Line from '../../common/Line.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import Outcome from '../../common/Outcome.js';
 import Tag from '../../common/Tag.js';
 import { useStores } from '../../stores/context.js';
 import ReferenceCode from '../ReferenceCode.js';
-import { REPORT_TAGS } from '../wording.js';
 import { EARLIER_VERSION, whyUnsent } from './whyUnsent.js';
+import { reportTag } from '../statusTags.js';
 
 export default observer(function ComplaintOutcome({ entry, onRepair }) {
   const { queue } = useStores().complaints;
@@ -34,9 +34,9 @@ export default observer(function ComplaintOutcome({ entry, onRepair }) {
       icon={failed ? 'error-outline' : 'schedule-send'}
       tone={failed ? 'bad' : 'warning'}
     >
-      <Line>
-        <Tag {...REPORT_TAGS[entry.status]} />
-      </Line>
+      <WrappingRow>
+        <Tag {...reportTag(entry.status)} />
+      </WrappingRow>
       {failed && <ActionButton onPress={onRepair} title="Fix and resend" />}
     </Outcome>
   );

@@ -3,7 +3,7 @@ import { MAX_PHOTOS } from '../../../../rules/complaints.js';
 import ActionButton from '../../common/ActionButton.js';
 import ButtonRow from '../../common/ButtonRow.js';
 import FieldFrame from '../../common/form/FieldFrame.js';
-import Line from '../../common/Line.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import Notice from '../../common/Notice.js';
 import { openAppSettings } from '../../device/photos.js';
 import PhotoThumbnail from './PhotoThumbnail.js';
@@ -32,7 +32,7 @@ export default observer(function PhotoStep({ draft }) {
   return (
     <>
       {photos.length > 0 && (
-        <Line>
+        <WrappingRow>
           {photos.map((name, index) => (
             <PhotoThumbnail
               key={name}
@@ -41,7 +41,7 @@ export default observer(function PhotoStep({ draft }) {
               onRemove={() => draft.removePhoto(name)}
             />
           ))}
-        </Line>
+        </WrappingRow>
       )}
       <FieldFrame
         hint={`Up to ${MAX_PHOTOS}. Location and camera details are removed from each.`}

@@ -2,9 +2,9 @@ import { observer } from 'mobx-react';
 import { View } from 'react-native';
 import ActionButton from '../../common/ActionButton.js';
 import ButtonRow from '../../common/ButtonRow.js';
-import Copy from '../../common/Copy.js';
+import BodyText from '../../common/BodyText.js';
 import FieldFrame from '../../common/form/FieldFrame.js';
-import TextEntry from '../../common/form/TextEntry.js';
+import FormTextInput from '../../common/form/FormTextInput.js';
 import { streetAndCity } from '../wording.js';
 import PositionButton from './PositionButton.js';
 
@@ -23,13 +23,13 @@ export default observer(function PlaceStep({ draft, onFindBusiness }) {
     <>
       {typesPlace ? (
         <>
-          <TextEntry
+          <FormTextInput
             autoCapitalize="words"
             label="Name of the place"
             name="placeName"
             next="placeAddress"
           />
-          <TextEntry
+          <FormTextInput
             autoCapitalize="words"
             label="Address"
             name="placeAddress"
@@ -41,8 +41,8 @@ export default observer(function PlaceStep({ draft, onFindBusiness }) {
         <>
           {business && (
             <View>
-              <Copy kind="label">{business.tradeName}</Copy>
-              <Copy kind="caption">{streetAndCity(business)}</Copy>
+              <BodyText kind="label">{business.tradeName}</BodyText>
+              <BodyText kind="caption">{streetAndCity(business)}</BodyText>
             </View>
           )}
           <FieldFrame name="businessId">

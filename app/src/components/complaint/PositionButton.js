@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../common/ActionButton.js';
-import Copy from '../../common/Copy.js';
+import BodyText from '../../common/BodyText.js';
 import ErrorText from '../../common/ErrorText.js';
 import Notice from '../../common/Notice.js';
 
@@ -41,11 +41,11 @@ export default observer(function PositionButton({ draft }) {
         onPress={draft.addPosition}
         title="Use my location"
       />
-      <ErrorText text={TROUBLES[draft.troubles.position]} />
-      <Copy kind="caption">
+      <ErrorText message={TROUBLES[draft.troubles.position]} />
+      <BodyText kind="caption">
         Optional. Your position is sent as the place of the incident, so use it
         only while you are there.
-      </Copy>
+      </BodyText>
     </View>
   );
 });

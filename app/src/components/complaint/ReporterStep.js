@@ -1,7 +1,9 @@
 import { observer } from 'mobx-react';
 import { useForm } from '../../common/form/formContext.js';
-import SwitchEntry from '../../common/form/SwitchEntry.js';
-import TextEntry, { EMAIL_KEYBOARD } from '../../common/form/TextEntry.js';
+import FormSwitch from '../../common/form/FormSwitch.js';
+import FormTextInput, {
+  EMAIL_KEYBOARD,
+} from '../../common/form/FormTextInput.js';
 
 const ANONYMOUS =
   'Your name and account are not sent, but what you write or photograph can still show who you are.';
@@ -12,27 +14,27 @@ export default observer(function ReporterStep() {
   const { anonymous } = useForm().form.values;
   return (
     <>
-      <SwitchEntry
+      <FormSwitch
         hint={anonymous ? ANONYMOUS : NAMED}
         label="Report anonymously"
         name="anonymous"
       />
       {!anonymous && (
         <>
-          <TextEntry
+          <FormTextInput
             autoCapitalize="words"
             autoComplete="name"
             label="Your name"
             name="reporterName"
             next="reporterEmail"
           />
-          <TextEntry
+          <FormTextInput
             {...EMAIL_KEYBOARD}
             label="E-mail"
             name="reporterEmail"
             next="reporterPhone"
           />
-          <TextEntry
+          <FormTextInput
             autoComplete="tel"
             inputMode="tel"
             label="Phone"

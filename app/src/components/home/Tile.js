@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Copy from '../../common/Copy.js';
+import BodyText from '../../common/BodyText.js';
 import Glyph from '../../common/Glyph.js';
-import Medallion from '../../common/Medallion.js';
+import IconDisc from '../../common/IconDisc.js';
 import Tappable from '../../common/Tappable.js';
 import { PALETTE, RAISED, SIZE } from '../../theme.js';
 
@@ -27,10 +27,10 @@ export default function Tile({ detail, icon, onPress, title, tone }) {
       onPress={onPress}
       style={styles.tile}
     >
-      <Medallion icon={icon} size={56} tone={tone} />
+      <IconDisc icon={icon} size={56} tone={tone} />
       <View style={styles.words}>
-        <Copy kind="subtitle">{title}</Copy>
-        <Copy kind="caption">{detail}</Copy>
+        <BodyText kind="subtitle">{title}</BodyText>
+        <BodyText kind="caption">{detail}</BodyText>
       </View>
       <Glyph color={PALETTE.inkMuted} name="chevron-right" />
     </Tappable>

@@ -1,17 +1,17 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { COMPLAINT_CATEGORIES } from '../../../../rules/complaints.js';
-import { formatMoment } from '../../../../rules/time.js';
-import Entry from '../../common/Entry.js';
-import Line from '../../common/Line.js';
+import StaticRow from '../../common/StaticRow.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import TaskButton from '../../common/TaskButton.js';
 import { announce } from '../../device/announce.js';
 import { useStores } from '../../stores/context.js';
-import { joined, REPORT_TAGS } from '../wording.js';
 import ConfirmationState from './ConfirmationState.js';
 import ReportSummary from './ReportSummary.js';
 import ResendButton from './ResendButton.js';
 import UnsentState from './UnsentState.js';
+import { formatMoment, joined } from '../../formats.js';
+import { t } from '../../i18n.js';
+import { reportTag } from '../statusTags.js';
 
 const styles = StyleSheet.create({
   end: {
@@ -35,7 +35,7 @@ function useStatusAnnouncement({ place, status }) {
   const known = useRef(status);
   useEffect(() => {
     if (known.current !== status)
-      announce(`${place}: ${REPORT_TAGS[status]?.text}`);
+      announce(`${place}: ${reportTag(status)?.text}`);
     known.current = status;
   }, [place, status]);
 }
@@ -46,7 +46,7 @@ export default function ReportRow({ entry }) {
   useStatusAnnouncement(entry);
 
   return (
-    <Entry>
+    <StaticRow>
       <ReportSummary
         {...entry}
         what={
@@ -54,7 +54,7 @@ export default function ReportRow({ entry }) {
             ? joined(['Breach of peace', entry.filerName], ' · ')
             : joined(
                 [
-                  COMPLAINT_CATEGORIES[entry.category],
+                  entry.category && t(`terms.categories.${entry.category}`),
                   entry.anonymous && 'Anonymous',
                 ],
                 ' · ',
@@ -64,7 +64,7 @@ export default function ReportRow({ entry }) {
       />
       {isBreach && <ConfirmationState report={entry} />}
       {entry.unsent && <UnsentState entry={entry} />}
-      <Line style={styles.end}>
+      <WrappingRow style={styles.end}>
         {entry.canResend && <ResendButton report={entry} />}
         <TaskButton
           icon="delete-outline"
@@ -78,7 +78,7 @@ export default function ReportRow({ entry }) {
           task={() => myReports.remove(entry)}
           title="Remove"
         />
-      </Line>
-    </Entry>
+      </WrappingRow>
+    </StaticRow>
   );
 }

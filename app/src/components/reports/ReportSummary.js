@@ -1,7 +1,7 @@
-import Copy from '../../common/Copy.js';
-import Line from '../../common/Line.js';
+import BodyText from '../../common/BodyText.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import Tag from '../../common/Tag.js';
-import { REPORT_TAGS } from '../wording.js';
+import { reportTag } from '../statusTags.js';
 
 /** The lines that every listed report has. */
 export default function ReportSummary({
@@ -14,14 +14,14 @@ export default function ReportSummary({
 }) {
   return (
     <>
-      <Line spread>
-        <Copy kind="subtitle" selectable>
+      <WrappingRow spread>
+        <BodyText kind="subtitle" selectable>
           {refCode ?? 'No code yet'}
-        </Copy>
-        <Tag {...(REPORT_TAGS[status] ?? { text: status, tone: 'plain' })} />
-      </Line>
-      <Copy kind="label">{place}</Copy>
-      <Copy kind="caption">{`${what}\n${when}`}</Copy>
+        </BodyText>
+        <Tag {...reportTag(status)} />
+      </WrappingRow>
+      <BodyText kind="label">{place}</BodyText>
+      <BodyText kind="caption">{`${what}\n${when}`}</BodyText>
       {trial && <Tag text="Trial: reached no regulator" tone="warning" />}
     </>
   );

@@ -1,12 +1,8 @@
 import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
 import { BREACH_STATUSES } from '../../../../rules/breachReports.js';
-import {
-  COMPLAINT_CATEGORIES,
-  COMPLAINT_STATUSES,
-} from '../../../../rules/complaints.js';
-import { formatMoment } from '../../../../rules/time.js';
-import Entry from '../../common/Entry.js';
+import { COMPLAINT_STATUSES } from '../../../../rules/complaints.js';
+import StaticRow from '../../common/StaticRow.js';
 import Outcome from '../../common/Outcome.js';
 import Page from '../../common/Page.js';
 import PagedRows from '../../common/PagedRows.js';
@@ -14,8 +10,10 @@ import Pill from '../../common/Pill.js';
 import PillStrip from '../../common/PillStrip.js';
 import ReviewList from '../../stores/account/ReviewList.js';
 import { useStores } from '../../stores/context.js';
-import { REPORT_TAGS } from '../wording.js';
 import ReportSummary from './ReportSummary.js';
+import { formatMoment } from '../../formats.js';
+import { t } from '../../i18n.js';
+import { reportTag } from '../statusTags.js';
 
 const KINDS = {
   complaints: { statuses: COMPLAINT_STATUSES, title: 'Violation reports' },
@@ -23,16 +21,18 @@ const KINDS = {
 };
 
 const renderItem = ({ item }) => (
-  <Entry>
+  <StaticRow>
     <ReportSummary
       {...item}
       place={item.placeName ?? item.tradeName}
       what={
-        COMPLAINT_CATEGORIES[item.category] ?? `Permit ${item.permitNumber}`
+        item.category
+          ? t(`terms.categories.${item.category}`)
+          : `Permit ${item.permitNumber}`
       }
       when={`Happened ${formatMoment(item.occurredAt, item.timeZone)}`}
     />
-  </Entry>
+  </StaticRow>
 );
 
 export default observer(function ReviewPage() {
@@ -63,7 +63,7 @@ export default observer(function ReviewPage() {
             key={status ?? 'all'}
             on={list.status === status}
             onPress={() => list.chooseStatus(status)}
-            title={REPORT_TAGS[status]?.text ?? 'All'}
+            title={status ? reportTag(status).text : 'All'}
           />
         ))}
       </PillStrip>

@@ -1,20 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BUSINESS_TYPES } from '../../../../rules/businesses.js';
-import Copy from '../../common/Copy.js';
+import BodyText from '../../common/BodyText.js';
 import Glyph from '../../common/Glyph.js';
-import Line from '../../common/Line.js';
-import Medallion from '../../common/Medallion.js';
+import WrappingRow from '../../common/WrappingRow.js';
+import IconDisc from '../../common/IconDisc.js';
 import Tag from '../../common/Tag.js';
 import Tappable from '../../common/Tappable.js';
 import { PALETTE, RULED, SIZE } from '../../theme.js';
-import {
-  formatDistance,
-  joined,
-  PERMIT_TAGS,
-  streetAndCity,
-  TYPE_ICONS,
-} from '../wording.js';
+import { formatDistance, streetAndCity, TYPE_ICONS } from '../wording.js';
+import { joined } from '../../formats.js';
+import { t } from '../../i18n.js';
+import { permitTag } from '../statusTags.js';
 
 const styles = StyleSheet.create({
   row: {
@@ -32,10 +28,10 @@ const styles = StyleSheet.create({
 
 /** A search result, or a pin. */
 export default memo(function BusinessRow({ business, onPress }) {
-  const tag = PERMIT_TAGS[business.status];
+  const tag = permitTag(business.status);
   const place = streetAndCity(business) || 'No address on file';
   const kind = joined(
-    [BUSINESS_TYPES[business.type], formatDistance(business)],
+    [t(`terms.businessTypes.${business.type}`), formatDistance(business)],
     ' · ',
   );
 
@@ -45,14 +41,14 @@ export default memo(function BusinessRow({ business, onPress }) {
       onPress={() => onPress(business)}
       style={styles.row}
     >
-      <Medallion icon={TYPE_ICONS[business.type]} />
+      <IconDisc icon={TYPE_ICONS[business.type]} />
       <View style={styles.words}>
-        <Copy kind="label">{business.tradeName}</Copy>
-        <Copy kind="caption">{place}</Copy>
-        <Line>
+        <BodyText kind="label">{business.tradeName}</BodyText>
+        <BodyText kind="caption">{place}</BodyText>
+        <WrappingRow>
           <Tag {...tag} />
-          <Copy kind="caption">{kind}</Copy>
-        </Line>
+          <BodyText kind="caption">{kind}</BodyText>
+        </WrappingRow>
       </View>
       <Glyph color={PALETTE.inkMuted} name="chevron-right" />
     </Tappable>

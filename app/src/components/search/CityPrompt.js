@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
-import Copy from '../../common/Copy.js';
+import BodyText from '../../common/BodyText.js';
 import InputBox from '../../common/InputBox.js';
 import useAnnouncement from '../../common/useAnnouncement.js';
 import { COLUMN, PALETTE, SIZE } from '../../theme.js';
@@ -26,7 +26,7 @@ export default observer(function CityPrompt({ nearMe }) {
   if (!reason) return null;
   return (
     <View style={styles.prompt}>
-      <Copy kind="note">{reason}</Copy>
+      <BodyText kind="note">{reason}</BodyText>
       <InputBox
         autoCapitalize="words"
         autoCorrect={false}

@@ -3,6 +3,7 @@ import { BUSINESS_TYPES } from '../../../../rules/businesses.js';
 import Pill from '../../common/Pill.js';
 import PillStrip from '../../common/PillStrip.js';
 import { TYPE_ICONS } from '../wording.js';
+import { t } from '../../i18n.js';
 
 export default observer(function Filters({ search }) {
   return (
@@ -13,13 +14,13 @@ export default observer(function Filters({ search }) {
         onPress={search.nearMe.toggle}
         title="Near me"
       />
-      {Object.entries(BUSINESS_TYPES).map(([type, title]) => (
+      {BUSINESS_TYPES.map((type) => (
         <Pill
           icon={TYPE_ICONS[type]}
           key={type}
           on={search.type === type}
           onPress={() => search.chooseType(type)}
-          title={title}
+          title={t(`terms.businessTypes.${type}`)}
         />
       ))}
     </PillStrip>

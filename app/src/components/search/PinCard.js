@@ -1,10 +1,11 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import Copy from '../../common/Copy.js';
+import BodyText from '../../common/BodyText.js';
 import GlyphButton from '../../common/GlyphButton.js';
-import Line from '../../common/Line.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import { COLUMN, PALETTE, RAISED, RULED, SIZE } from '../../theme.js';
-import { counted, joined } from '../wording.js';
+import { counted } from '../wording.js';
 import BusinessRow from './BusinessRow.js';
+import { joined } from '../../formats.js';
 
 const styles = StyleSheet.create({
   card: {
@@ -24,8 +25,8 @@ export default function PinCard({ onClose, onOpen, pins }) {
   const approximate = pins.some((pin) => pin.locationPrecision !== 'address');
   return (
     <View style={styles.card}>
-      <Line style={styles.cardHead}>
-        <Copy kind="caption" style={styles.cardTitle}>
+      <WrappingRow style={styles.cardHead}>
+        <BodyText kind="caption" style={styles.cardTitle}>
           {joined(
             [
               `${counted(pins.length, 'business', 'businesses')} here`,
@@ -33,9 +34,9 @@ export default function PinCard({ onClose, onOpen, pins }) {
             ],
             ' · ',
           )}
-        </Copy>
+        </BodyText>
         <GlyphButton icon="close" label="Close" onPress={onClose} />
-      </Line>
+      </WrappingRow>
       <FlatList
         data={pins}
         nestedScrollEnabled

@@ -1,14 +1,14 @@
 import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
-import { BUSINESS_TYPES } from '../../../../rules/businesses.js';
-import { formatMoment } from '../../../../rules/time.js';
 import ActionButton from '../../common/ActionButton.js';
-import Copy from '../../common/Copy.js';
-import Line from '../../common/Line.js';
+import BodyText from '../../common/BodyText.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import Notice from '../../common/Notice.js';
 import useAnnouncement from '../../common/useAnnouncement.js';
 import { SIZE } from '../../theme.js';
-import { counted, joined } from '../wording.js';
+import { counted } from '../wording.js';
+import { formatMoment, joined } from '../../formats.js';
+import { t } from '../../i18n.js';
 
 const styles = StyleSheet.create({
   count: { paddingVertical: 14 },
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 const describe = ({ city, lat, q, type }) =>
   joined([
     q && `“${q}”`,
-    BUSINESS_TYPES[type],
+    type && t(`terms.businessTypes.${type}`),
     city,
     lat != null && 'near you',
   ]);
@@ -66,10 +66,10 @@ export default observer(function ResultSummary({ search }) {
     <View>
       {saved && <SavedNotice {...saved} onRetry={search.retry} />}
       {(loading || count || search.listsCity) && (
-        <Line spread style={styles.line}>
-          <Copy kind="caption" style={styles.count}>
+        <WrappingRow spread style={styles.line}>
+          <BodyText kind="caption" style={styles.count}>
             {loading ? 'Searching…' : count}
-          </Copy>
+          </BodyText>
           {search.listsCity && (
             <ActionButton
               look="text"
@@ -77,7 +77,7 @@ export default observer(function ResultSummary({ search }) {
               title="Search names instead"
             />
           )}
-        </Line>
+        </WrappingRow>
       )}
     </View>
   );

@@ -1,34 +1,34 @@
 import { observableRef, runInAction } from 'mobx';
 import { bestEffort } from '../inOrder.js';
 import makeStore from '../makeStore.js';
-import BreachDraft from './BreachDraft.js';
-import BreachReports from './BreachReports.js';
+import BreachDraft from '../breach/BreachDraft.js';
+import BreachReports from '../breach/BreachReports.js';
 import PermitLinks from './PermitLinks.js';
 import SignInFlow from './SignInFlow.js';
 
 const KEY = 'session';
 
 /**
- * Who is signed in. An expired token leaves `account` and `mine` in place, so
+ * Who is signed in. An expired token leaves `account` and `accountStores` in place, so
  * that signing in again resumes with nothing lost.
  */
 export default class SessionStore {
   account = null;
   /** The account's own stores: `{ breachDraft, breachReports, links }`. */
-  mine = null;
+  accountStores = null;
   signIn;
   token = null;
   #server;
   #storage;
 
-  constructor({ makeAccountApi, publicApi, server, storage }) {
+  constructor({ makeAccountApi, signInApi, server, storage }) {
     this.#server = server;
     this.#storage = storage;
     this.signIn = new SignInFlow({
-      api: publicApi,
+      api: signInApi,
       onSignedIn: (session) => this.#enter(session),
     });
-    makeStore(this, { account: observableRef, mine: observableRef });
+    makeStore(this, { account: observableRef, accountStores: observableRef });
     this.api = makeAccountApi({
       currentToken: () => this.token,
       onExpired: this.expire,
@@ -63,29 +63,29 @@ export default class SessionStore {
 
   async signOut() {
     if (this.signedIn) bestEffort(this.api.signOut());
-    const { mine } = this;
-    Object.assign(this, { account: null, mine: null, token: null });
+    const { accountStores } = this;
+    Object.assign(this, { account: null, accountStores: null, token: null });
     this.signIn.emailForm.reset();
     await Promise.all([
       this.#storage.remove(KEY),
-      mine.breachReports.forget(),
-      mine.links.forget(),
+      accountStores.breachReports.forget(),
+      accountStores.links.forget(),
     ]);
   }
 
   async #enter({ account, token }) {
-    const mine =
+    const accountStores =
       account.userId === this.account?.userId
-        ? this.mine
+        ? this.accountStores
         : await this.#open(account);
-    runInAction(() => Object.assign(this, { account, mine, token }));
+    runInAction(() => Object.assign(this, { account, accountStores, token }));
     if (!token) this.signIn.emailForm.reset({ email: account.email });
     await bestEffort(this.#storage.set(KEY, { account, token }));
   }
 
   async #open(account) {
-    await this.mine?.breachReports.forget();
-    await this.mine?.links.forget();
+    await this.accountStores?.breachReports.forget();
+    await this.accountStores?.links.forget();
     const shared = { account, api: this.api, storage: this.#storage };
     const links = new PermitLinks(shared);
     const breachReports = new BreachReports(shared);
@@ -95,8 +95,10 @@ export default class SessionStore {
       reports: breachReports,
       server: this.#server,
     });
-    const mine = { breachDraft, breachReports, links };
-    await Promise.all(Object.values(mine).map((store) => store.restore()));
-    return mine;
+    const accountStores = { breachDraft, breachReports, links };
+    await Promise.all(
+      Object.values(accountStores).map((store) => store.restore()),
+    );
+    return accountStores;
   }
 }

@@ -1,0 +1,24 @@
+import * as replies from './replies.js';
+import requester from './requester.js';
+
+const LOOKUP_TIMEOUT_MS = 8000;
+
+export default function directoryApi(
+  baseUrl,
+  { timeoutMs = LOOKUP_TIMEOUT_MS } = {},
+) {
+  const request = requester(baseUrl);
+  const get = (shape, url, params, signal) =>
+    request(shape, { params, signal, timeout: timeoutMs, url });
+
+  return {
+    search: (query, signal) =>
+      get(replies.pageReply, '/businesses', query, signal),
+
+    pins: (query, signal) =>
+      get(replies.pageReply, '/businesses/pins', query, signal),
+
+    business: (id) =>
+      get(replies.businessReply, `/businesses/${encodeURIComponent(id)}`),
+  };
+}

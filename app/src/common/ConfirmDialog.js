@@ -1,0 +1,57 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { PALETTE, RAISED, SIZE } from '../theme.js';
+import ActionButton from './ActionButton.js';
+import ButtonRow from './ButtonRow.js';
+import BodyText from './BodyText.js';
+
+const styles = StyleSheet.create({
+  card: {
+    ...RAISED,
+    backgroundColor: PALETTE.surface,
+    borderRadius: SIZE.radius,
+    flexGrow: 0,
+    maxWidth: 420,
+    width: '100%',
+  },
+  content: { gap: SIZE.gutter, padding: 20 },
+  scrim: {
+    alignItems: 'center',
+    backgroundColor: PALETTE.scrim,
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SIZE.gutter,
+    paddingVertical: 48,
+  },
+});
+
+/** Asks before something that cannot be undone. Render it only while asking. */
+export default function ConfirmDialog({
+  no = 'Cancel',
+  onNo,
+  onYes,
+  text,
+  title,
+  yes,
+}) {
+  return (
+    <Modal
+      aria-label={title}
+      onRequestClose={onNo}
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+    >
+      <View style={styles.scrim}>
+        <ScrollView contentContainerStyle={styles.content} style={styles.card}>
+          <BodyText heading={2} kind="title">
+            {title}
+          </BodyText>
+          <BodyText>{text}</BodyText>
+          <ButtonRow>
+            <ActionButton look="outline" onPress={onNo} title={no} />
+            <ActionButton look="danger" onPress={onYes} title={yes} />
+          </ButtonRow>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,43 @@
+import { observer } from 'mobx-react';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
+import { PALETTE, SIZE } from '../../theme.js';
+import BodyText from '../BodyText.js';
+import FieldFrame from './FieldFrame.js';
+import { useForm } from './formContext.js';
+
+const styles = StyleSheet.create({
+  label: { flex: 1, paddingVertical: SIZE.gap },
+  row: { alignItems: 'center', flexDirection: 'row', gap: SIZE.gap },
+  switch: { height: 30 },
+});
+
+export default observer(function FormSwitch({ hint, label, name }) {
+  const { form } = useForm();
+  const on = form.values[name];
+  const turn = (value) => form.set({ [name]: value });
+
+  return (
+    <FieldFrame hint={hint} name={name}>
+      <View style={styles.row}>
+        <Pressable
+          accessible={false}
+          onPress={() => turn(!on)}
+          style={styles.label}
+          tabIndex={-1}
+        >
+          <BodyText kind="label">{label}</BodyText>
+        </Pressable>
+        <Switch
+          accessible
+          aria-label={label}
+          onValueChange={turn}
+          style={styles.switch}
+          thumbColor={PALETTE.surface}
+          trackColor={{ false: PALETTE.outline, true: PALETTE.teal }}
+          value={on}
+          {...Platform.select({ web: { activeThumbColor: PALETTE.surface } })}
+        />
+      </View>
+    </FieldFrame>
+  );
+});

@@ -1,0 +1,35 @@
+export default {
+  changed_meanwhile:
+    'Otra persona lo cambió mientras tanto. Revíselo de nuevo.',
+  daily_limit: 'Se alcanzó el límite diario de reportes.',
+  holder_required: 'Solo un titular vinculado al permiso puede hacer esto.',
+  id_reused: 'Ya se presentó una versión anterior de este reporte.',
+  internal_error: 'Algo falló en el servidor.',
+  invalid_input: 'Hay que corregir algo de lo que escribió.',
+  link_required: 'Su cuenta no está vinculada a este permiso.',
+  link_state_conflict: 'El estado del vínculo no permite hacer esto.',
+  mail_unavailable:
+    'No se pudo enviar el correo. Vuelva a intentarlo en un momento.',
+  no_mailing_address:
+    'El registro de licencias no tiene una dirección postal para este permiso.',
+  not_found: 'No se encontró.',
+  permit_not_active: 'Permiso no activo',
+  permit_not_found: 'Ningún permiso tiene ese número.',
+  read_only_token: 'Este token solo permite leer.',
+  report_erased: 'Este reporte se cerró y ya se borró.',
+  report_state_conflict: 'El estado del reporte no permite hacer esto.',
+  reviewer_required: 'Solo un revisor puede hacer esto.',
+  sign_in_required: 'Inicie sesión para continuar.',
+  status_moves_forward: 'Un estado solo puede avanzar.',
+  too_many_additions: 'Por ahora no se puede agregar más a este reporte.',
+  too_many_requests:
+    'Demasiadas solicitudes. Vuelva a intentarlo en un momento.',
+  too_many_tries: 'Demasiados intentos. Espere un rato y vuelva a intentarlo.',
+  unavailable:
+    'El servidor no puede recibirlo ahora. Vuelva a intentarlo en un momento.',
+  upload_stalled: 'El envío se detuvo antes de terminar. No se guardó nada.',
+  wrong_auth_code:
+    'Ese código no es correcto. Pídale el código actual al titular del permiso.',
+  wrong_letter_code: '$t(problems.wrong_sign_in_code)',
+  wrong_sign_in_code: 'Ese código es incorrecto o ya venció.',
+};

@@ -1,0 +1,93 @@
+import { remembering } from '../files/cells.js';
+import { readText } from '../files/readText.js';
+import RowTally, { counted, formatCount } from '../files/RowTally.js';
+import Upload from '../files/Upload.js';
+import { publishEdition } from '../licenses/editions.js';
+import { placementLine } from '../licenses/summary.js';
+import { readAddressRows } from './addressFile.js';
+import { cityKey } from './cityNames.js';
+import { normalizeAddress, normalizeStreet } from './normalizeAddress.js';
+import { placeAgain } from './placeAgain.js';
+import StreetPacker from './StreetPacker.js';
+import { dropRepeatedStreets } from './streets.js';
+
+const ROWS_LISTED = 10;
+const STREETS_REMEMBERED = 20_000;
+
+const degrees = (cell) =>
+  typeof cell === 'string'
+    ? Number(cell.replace(',', '.').replace('−', '-'))
+    : cell;
+
+const isPosition = (lat, lon) =>
+  Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && lat && lon;
+
+/** Returns a function from a row's cells to a point, or to why it is none. */
+function pointReader() {
+  const streetOf = remembering(normalizeStreet, STREETS_REMEMBERED);
+  const keyOf = remembering(cityKey);
+  // A spreadsheet may write 2000 as "2,000".
+  const numberOf = (cell) =>
+    /^\d{1,6}$/.test(cell)
+      ? Number(cell)
+      : normalizeAddress(cell.replace(/^(\d\d?)[,. ](?=\d{3}$)/, '$1')).number;
+  return (cells) => {
+    const [lat, lon] = [degrees(cells.lat), degrees(cells.lon)];
+    if (!isPosition(lat, lon)) return 'It has no usable position';
+    const street = cells.number
+      ? streetOf(cells.street)
+      : normalizeAddress(cells.street);
+    const number = cells.number ? numberOf(cells.number) : street.number;
+    if (!number) return 'It has no house number';
+    if (!street.name) return 'It has no street';
+    const zip = /^\d{5}/.exec(cells.zip)?.[0] ?? '';
+    return { city: keyOf(cells.city ?? ''), lat, lon, number, street, zip };
+  };
+}
+
+async function storePoints(file, upload, tally) {
+  const toPoint = pointReader();
+  const packer = new StreetPacker();
+  for await (const { problem, row, values } of await readAddressRows(
+    readText(file),
+  )) {
+    tally.count();
+    const point = problem ?? toPoint(values);
+    if (typeof point === 'string') tally.skip(row, point);
+    else packer.add(point);
+    if (packer.isFull) await upload.add(packer.drain());
+  }
+  tally.requireRows();
+  await upload.add(packer.drain());
+}
+
+/** Adds address points, and places the businesses again: all or nothing. */
+export function importAddresses(db, file, { onProgress } = {}) {
+  const tally = new RowTally({ listed: ROWS_LISTED, onProgress });
+  return Upload.run(db, 'streets', async (upload) => {
+    await storePoints(file, upload, tally);
+    async function draft(base) {
+      onProgress?.('Placing the businesses');
+      const { batches, spots } = await placeAgain(db, base, upload);
+      async function onSwitch(trx) {
+        await upload.publish(trx);
+        return base.asOf && !base.sample
+          ? placementLine(spots.filter(({ listed }) => listed))
+          : 'The points will place the businesses of the next license import.';
+      }
+      return { batches, onSwitch };
+    }
+    const placement = await publishEdition(db, draft, onProgress);
+    await dropRepeatedStreets(db, upload);
+    return {
+      points: tally.used,
+      report: [
+        `Read ${counted(tally.rows, 'row')}: imported ${counted(tally.used, 'address point')}, and left out ${formatCount(tally.skipped)}.`,
+        ...tally.lines(),
+        placement,
+      ].join('\n'),
+      rows: tally.rows,
+      skipped: tally.skipped,
+    };
+  });
+}

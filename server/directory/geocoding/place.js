@@ -1,0 +1,62 @@
+import { inBatches } from '../files/batches.js';
+import { remembering } from '../files/cells.js';
+import { groupBy } from '../files/groupBy.js';
+import { approximatePosition, NOWHERE, postalCity } from './centers.js';
+import { cityKey } from './cityNames.js';
+import { matchAddress } from './matchAddress.js';
+import { normalizeAddress } from './normalizeAddress.js';
+import { findStreets, streetUploads } from './streets.js';
+
+const ADDRESSES_PER_QUERY = 100;
+
+const keyOf = remembering(cityKey, 5000);
+const distinct = (values) => [...new Set(values)];
+
+function toAddress(spot) {
+  const { direction, name, number, suffix } = normalizeAddress(spot.address);
+  const city = keyOf(spot.city);
+  return { city, direction, name, number, spot, suffix, zip: spot.zip };
+}
+
+/** The addresses are all in one city. */
+async function placeOnStreets(db, uploads, addresses) {
+  const [{ city }] = addresses;
+  const places = [...addresses, ...(postalCity(city)?.areas ?? [])];
+  const streets = await findStreets(db, uploads, {
+    city,
+    names: distinct(addresses.map(({ name }) => name)),
+    zips: distinct(places.map(({ zip }) => zip)),
+  });
+  const byName = groupBy(streets, ({ name }) => name);
+  for (const address of addresses) {
+    const point = matchAddress(address, byName.get(address.name) ?? []);
+    if (!point) continue;
+    const { lat, lon } = point;
+    Object.assign(address.spot, { lat, lon, locationPrecision: 'address' });
+  }
+}
+
+/**
+ * Sets `lat`, `lon` and `locationPrecision` on each `{address, city, state,
+ * zip}`: from address points, else the ZIP's center, else the city's.
+ */
+export async function place(db, spots, ownUpload) {
+  const inTexas = (spot) => spot.state === 'TX';
+  for (const spot of spots) {
+    const area = { city: keyOf(spot.city), zip: spot.zip };
+    Object.assign(spot, inTexas(spot) ? approximatePosition(area) : NOWHERE);
+  }
+  const uploads = await streetUploads(db, ownUpload);
+  if (uploads.length === 0) return;
+  const addresses = spots
+    .filter(inTexas)
+    .map(toAddress)
+    .filter(({ number }) => number !== null);
+  // Neighbors go together, so that each query brings few streets.
+  for (const town of groupBy(addresses, ({ city }) => city).values()) {
+    town.sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
+    for (const batch of inBatches(town, ADDRESSES_PER_QUERY)) {
+      await placeOnStreets(db, uploads, batch);
+    }
+  }
+}

@@ -1,0 +1,134 @@
+import { permitKey } from '../../../rules/permitNumbers.js';
+import { inBatches } from '../files/batches.js';
+import { publishedUploads } from '../files/Upload.js';
+import { currentEdition, pagesOf, selectCurrent } from './editionQueries.js';
+import { everyPermit, fromRow, publicPart } from './records.js';
+
+/** `violationsAsOf` changes without a new `version`. */
+export async function currentDataset(db) {
+  const { id, sample, ...dataset } = await selectCurrent(db)
+    .select(['id', 'asOf', 'sample', 'businesses', 'permits'])
+    .select(
+      publishedUploads(db, 'violations')
+        .clearSelect()
+        .select((eb) => eb.fn.max('touchedAt').as('latest'))
+        .as('violationsAsOf'),
+    )
+    .executeTakeFirstOrThrow();
+  if (!dataset.asOf) return undefined;
+  return { version: id, sample: sample === 1, ...dataset };
+}
+
+/** Yields arrays of the businesses in search, all from one edition. */
+export async function* listedBusinesses(db) {
+  const { id } = await currentEdition(db);
+  for await (const rows of pagesOf(db, id, ['publicRecord'])) {
+    yield rows
+      .filter((row) => row.listed)
+      .map((row) => JSON.parse(row.publicRecord));
+  }
+}
+
+const RECORD = ['listed', 'publicRecord', 'privateRecord'];
+
+const currentRows = (db, table) =>
+  db
+    .selectFrom(table)
+    .where(`${table}.edition`, '=', selectCurrent(db).select('id'));
+
+const currentKeys = (db) => currentRows(db, 'permitKeys');
+
+const asFound = (stored) => ({ ...publicPart(stored), listed: stored.listed });
+
+export async function findStoredBusiness(db, id) {
+  // PostgreSQL refuses to compare text that holds a zero byte.
+  if (id.includes('\0')) return undefined;
+  const row = await currentRows(db, 'businesses')
+    .select(RECORD)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && fromRow(row);
+}
+
+/** Also finds a business that has left the file, with `listed: false`. */
+export async function findBusiness(db, id) {
+  const stored = await findStoredBusiness(db, id);
+  return stored && asFound(stored);
+}
+
+function toPermit(row) {
+  const stored = fromRow(row);
+  const permit = everyPermit(stored).find(
+    ({ number }) => number === row.number,
+  );
+  return {
+    number: permit.number,
+    legacyNumber: permit.legacyNumber,
+    class: permit.class,
+    status: permit.status,
+    holderId: stored.permitHolderId,
+    mailingAddress:
+      stored.mailingAddresses[stored.permits.indexOf(permit)] ?? null,
+    business: asFound(stored),
+  };
+}
+
+async function permitsByKeys(db, keys) {
+  const rows = await currentKeys(db)
+    .innerJoin('businesses', (join) =>
+      join
+        .onRef('businesses.edition', '=', 'permitKeys.edition')
+        .onRef('businesses.id', '=', 'permitKeys.businessId'),
+    )
+    .select(['number', ...RECORD])
+    .where('key', 'in', keys)
+    .execute();
+  return rows.map(toPermit);
+}
+
+/** permit number -> what `findPermit` gives for it */
+export async function findPermits(db, numbers) {
+  const found = new Map();
+  for (const keys of inBatches([...numbers].map(permitKey))) {
+    for (const one of await permitsByKeys(db, keys)) found.set(one.number, one);
+  }
+  return found;
+}
+
+/** By its number, its legacy number, or its class and number together. */
+export async function findPermit(db, typedNumber) {
+  const key = permitKey(typedNumber);
+  const [exact] = await permitsByKeys(db, [key]);
+  const [, permitClass, number] = /^([A-Z]+)(\d+)$/.exec(key) ?? [];
+  if (exact || !number) return exact;
+  const [permit] = await permitsByKeys(db, [number]);
+  return permit?.class === permitClass ? permit : undefined;
+}
+
+/** key (see `permitKey`) -> `{number, holderId}`, for the keys of permits. */
+export async function permitsOfKeys(db, keys) {
+  const found = new Map();
+  for (const batch of inBatches(keys)) {
+    const rows = await currentKeys(db)
+      .select(['key', 'number', 'holderId'])
+      .where('key', 'in', batch)
+      .execute();
+    for (const row of rows) found.set(row.key, row);
+  }
+  return found;
+}
+
+/** permit number -> holder id */
+export async function holdersOfPermits(db, numbers) {
+  const found = await permitsOfKeys(db, [...numbers].map(permitKey));
+  return new Map([...found.values()].map((one) => [one.number, one.holderId]));
+}
+
+export const isKnownHolder = async (db, holderId) =>
+  Boolean(
+    await currentKeys(db)
+      .select('key')
+      .where('holderId', '=', holderId)
+      .limit(1)
+      .executeTakeFirst(),
+  );

@@ -1,0 +1,27 @@
+import { DAY_MS, formatMoment } from '../../../rules/time.js';
+import { currentDataset } from './queries.js';
+import { lastRefreshFailure } from './refresh/claims.js';
+
+const STALE_AFTER_MS = 2 * DAY_MS;
+
+const inTexas = (moment) => formatMoment(moment, 'America/Chicago');
+
+/** Sentences for /health about license data that is missing or going stale. */
+export async function dataWarnings(db, { licenseSource }) {
+  const dataset = await currentDataset(db);
+  const { failedAt, failure } = await lastRefreshFailure(db);
+  const importedAt = dataset && !dataset.sample ? dataset.asOf : '';
+  const warnings = [];
+  if (!dataset) warnings.push('No license data is loaded yet.');
+  if (importedAt && Date.now() - Date.parse(importedAt) > STALE_AFTER_MS) {
+    warnings.push(
+      `The license data is stale: it was last imported on ${inTexas(importedAt)}.`,
+    );
+  }
+  if (licenseSource && failedAt && failedAt > importedAt) {
+    warnings.push(
+      `The refresh of the license data failed on ${inTexas(failedAt)}. ${failure}`,
+    );
+  }
+  return warnings;
+}

@@ -1,0 +1,113 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { SIGN_IN_CODE_MINUTES } from '../../../rules/accounts.js';
+import { DAY_MS, MINUTE_MS } from '../../../rules/time.js';
+import { takeLock } from '../../platform/db/dialect.js';
+import { refund, spend } from '../../platform/limits/counters.js';
+import { lasting } from '../../platform/limits/windows.js';
+import { compose, senderOf } from '../../platform/mail/compose.js';
+import { Problem } from '../../platform/problems.js';
+import * as codes from './codeQueries.js';
+import { digest } from '../../platform/digest.js';
+import { upsertAccount } from './queries.js';
+import { startSession } from './sessions.js';
+import { signInEmail } from './signInEmail.js';
+
+// Anyone can ask for codes for an address and guess at them, so no limit here
+// may lock its owner out. A new code cancels no older one; asking is refused
+// only while the inbox holds codes that work; and each e-mail also has a code
+// too long to guess, which no wrong try uses up.
+
+const SHORT_DIGITS = 6;
+const LONG_DIGITS = 15;
+const TRIES = 5;
+const MAX_LIVE_CODES = 5;
+
+const WRONG_CODES = {
+  max: 15,
+  name: 'wrong sign-in codes',
+  problem: 'too_many_tries',
+  title:
+    'Too many wrong codes were tried for this address. Enter the long code from the same e-mail.',
+  window: lasting(DAY_MS),
+};
+
+const randomDigits = (length) =>
+  Array.from({ length }, () => randomInt(10)).join('');
+
+/** Runs `work(trx, { emailHash, hashOf, live })` alone for one address. */
+function withCodes({ db, secret }, email, work) {
+  const emailHash = digest(secret, 'address', email);
+  const hashOf = (code) => digest(secret, 'sign-in code', email, code);
+  return db.transaction().execute(async (trx) => {
+    await takeLock(trx, `sign-in ${emailHash}`);
+    const live = await codes.liveCodes(trx, emailHash);
+    return work(trx, { emailHash, hashOf, live });
+  });
+}
+
+const inboxIsFull = ([oldest]) =>
+  new Problem('too_many_tries', {
+    retryAfter: Math.max(
+      1,
+      Math.ceil((Date.parse(oldest.expiresAt) - Date.now()) / 1000),
+    ),
+    title:
+      'Several codes were just sent to this address. Enter the newest one.',
+  });
+
+export async function sendSignInCode(app, email) {
+  const id = randomUUID();
+  const code = randomDigits(SHORT_DIGITS);
+  const longCode = randomDigits(LONG_DIGITS);
+  const sender = await senderOf(app.db, app.settings);
+  await withCodes(app, email, (trx, { emailHash, hashOf, live }) => {
+    if (live.length >= MAX_LIVE_CODES) throw inboxIsFull(live);
+    const expiresAt = Date.now() + SIGN_IN_CODE_MINUTES * MINUTE_MS;
+    return codes.insertCode(trx, {
+      codeHash: hashOf(code),
+      emailHash,
+      expiresAt: new Date(expiresAt).toISOString(),
+      id,
+      longCodeHash: hashOf(longCode),
+      triesLeft: TRIES,
+    });
+  });
+
+  const message = compose(sender, email, signInEmail(code, longCode));
+  if (!(await app.mail.send({ ...message, sendingId: id }))) {
+    await codes.deleteCode(app.db, id);
+    throw new Problem('mail_unavailable');
+  }
+}
+
+async function isRightCode(trx, code, { emailHash, hashOf, live }) {
+  const hash = hashOf(code);
+  if (code.length === LONG_DIGITS || live.length === 0) {
+    return live.some(({ longCodeHash }) => longCodeHash === hash);
+  }
+  const open = live.filter(({ triesLeft }) => triesLeft > 0);
+  if (open.length === 0) {
+    throw new Problem('wrong_sign_in_code', {
+      title:
+        'That code expired after too many wrong tries. Enter the long code from the same e-mail, or ask for a new one.',
+    });
+  }
+  await spend(trx, WRONG_CODES, emailHash);
+  await codes.useOneTry(trx, emailHash);
+  const isRight = open.some(({ codeHash }) => codeHash === hash);
+  if (isRight) await refund(trx, WRONG_CODES, emailHash);
+  return isRight;
+}
+
+/** Resolves to `{ token, account }`. The first sign-in makes the account. */
+export async function signIn(app, { code, email }) {
+  const session = await withCodes(app, email, async (trx, held) => {
+    // Throwing here would undo the count of the wrong try.
+    if (!(await isRightCode(trx, code, held))) return undefined;
+    await codes.deleteCodesOf(trx, held.emailHash);
+    const account = await upsertAccount(trx, email);
+    return { account, token: await startSession(trx, account.userId) };
+  });
+  if (!session) throw new Problem('wrong_sign_in_code');
+  return session;
+}

@@ -1,0 +1,17 @@
+import { PostgresAdapter, sql } from 'kysely';
+
+export const isPostgres = (db) =>
+  db.getExecutor().adapter instanceof PostgresAdapter;
+
+export const bytesType = (db) => (isPostgres(db) ? 'bytea' : 'blob');
+
+/**
+ * Makes transactions that name the same thing take turns, on every node. On
+ * SQLite all transactions do so already.
+ */
+export async function takeLock(trx, name) {
+  if (!isPostgres(trx)) return;
+  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(
+    trx,
+  );
+}

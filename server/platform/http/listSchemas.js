@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { line, optional, pageNumber } from '../../../rules/fields.js';
+
+export const idParams = z.object({ id: line('fields.id').toLowerCase() });
+
+/** The query string of a list: `filters`, all optional, and a page. */
+export const listQuery = (filters) =>
+  z.object(
+    Object.fromEntries(
+      Object.entries({ ...filters, page: pageNumber }).map(([name, schema]) => [
+        name,
+        optional(schema),
+      ]),
+    ),
+  );
+
+export const pageReply = (item) =>
+  z.object({ items: z.array(item), page: z.int(), total: z.int() });
+
+export const auditEntry = z.object({
+  at: z.string(),
+  actor: z.string(),
+  action: z.string(),
+  subjectId: z.string(),
+  detail: z.string().nullable(),
+});

@@ -1,0 +1,72 @@
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import nodemailer from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
+import { domainOf } from '../emailAddresses.js';
+import { senderName } from './compose.js';
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+export function smtpOptions(smtpUrl) {
+  const { hostname, username } = new URL(smtpUrl);
+  const isLocal = LOOPBACK.test(hostname);
+  return {
+    // Short enough that a silent server still leaves time for every retry.
+    connectionTimeout: 9000,
+    greetingTimeout: 9000,
+    socketTimeout: 30_000,
+    // A relay on this machine usually offers a certificate that nobody signed.
+    ignoreTLS: isLocal,
+    // A password never crosses a network in the clear.
+    requireTLS: !isLocal && username !== '',
+    url: smtpUrl,
+  };
+}
+
+function overSmtp({ smtpUrl }) {
+  const transport = nodemailer.createTransport(smtpOptions(smtpUrl));
+  return (mail) => transport.sendMail(mail);
+}
+
+/** With no mail server, e-mails go to the console and to DATA_DIR/mail. */
+function toConsoleAndFiles({ dataDir }) {
+  const folder = path.join(dataDir, 'mail');
+  const transport = nodemailer.createTransport({
+    buffer: true,
+    newline: 'windows',
+    streamTransport: true,
+  });
+  return async (mail, sendingId) => {
+    const { message } = await transport.sendMail(mail);
+    const time = new Date().toISOString().replace(/[:.]/g, '-');
+    const name = path.join(folder, `${time}-${sendingId}`);
+    await mkdir(folder, { mode: 0o700, recursive: true });
+    await writeFile(`${name}.part`, message, { flush: true, mode: 0o600 });
+    await rename(`${name}.part`, `${name}.eml`);
+    console.log(
+      `\n----- E-mail to ${mail.to.address} (not sent: no SMTP_URL) -----\nSubject: ${mail.subject}\n\n${mail.text}----- Saved as ${name}.eml -----\n`,
+    );
+  };
+}
+
+/** Gives `deliver(message)`, which resolves once the message is accepted. */
+export function createTransport(settings) {
+  const transmit = (settings.smtpUrl ? overSmtp : toConsoleAndFiles)(settings);
+  const [{ address, name }] = addressparser(
+    settings.mailFrom ?? 'no-reply@liquor-search.localhost',
+  );
+  return ({ html, recipient, sendingId, subject, text }) =>
+    transmit(
+      {
+        from: { address, name: name || senderName(settings) },
+        headers: { 'Auto-Submitted': 'auto-generated' },
+        html,
+        // The same on every try, so that a reader's mailbox can drop a double.
+        messageId: `<${sendingId}@${domainOf(address)}>`,
+        subject,
+        text,
+        to: { address: recipient, name: '' },
+      },
+      sendingId,
+    );
+}

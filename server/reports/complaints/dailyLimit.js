@@ -1,0 +1,31 @@
+import { COMPLAINTS_PER_DEVICE_PER_DAY } from '../../../rules/complaints.js';
+import { isBlank } from '../../../rules/fields.js';
+import { texasDay } from '../../../rules/time.js';
+import { spend } from '../../platform/limits/counters.js';
+import { untilTexasMidnight } from '../../platform/limits/windows.js';
+
+const daily = { problem: 'daily_limit', window: untilTexasMidnight };
+
+const PER_DEVICE = {
+  ...daily,
+  max: COMPLAINTS_PER_DEVICE_PER_DAY,
+  name: 'complaints per device',
+  title: `A device can send ${COMPLAINTS_PER_DEVICE_PER_DAY} reports a day.`,
+};
+
+// Telling these senders apart would take their network address, so they share
+// one allowance. Using it up keeps no device from reporting.
+export const WITHOUT_DEVICE = {
+  ...daily,
+  max: 2000,
+  name: 'complaints without a device token',
+  title: 'No more reports without an X-Device-Token header are taken today.',
+};
+
+/** Counts a complaint, or throws the 429. A token's hash differs each day. */
+export function countComplaint(trx, deviceToken, now) {
+  const day = texasDay(now);
+  return isBlank(deviceToken)
+    ? spend(trx, WITHOUT_DEVICE, day, now)
+    : spend(trx, PER_DEVICE, `${day} ${deviceToken}`, now);
+}

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import { LOCATION_PRECISIONS } from '../../../rules/businesses.js';
+import {
+  COMPLAINT_CATEGORIES,
+  COMPLAINT_STATUSES,
+} from '../../../rules/complaints.js';
+
+const status = z.enum(COMPLAINT_STATUSES);
+
+export const listedComplaint = z.object({
+  id: z.string(),
+  refCode: z.string(),
+  businessId: z.string().nullable(),
+  placeName: z.string(),
+  placeAddress: z.string(),
+  category: z.enum(COMPLAINT_CATEGORIES),
+  occurredAt: z.string(),
+  timeZone: z.string(),
+  status,
+  createdAt: z.string(),
+  anonymous: z.boolean(),
+  trial: z.boolean(),
+});
+
+export const wholeComplaint = listedComplaint.extend({
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  locationPrecision: z.enum(['device', ...LOCATION_PRECISIONS]),
+  description: z.string(),
+  photoIds: z.array(z.string()),
+  reporterName: z.string().optional(),
+  reporterEmail: z.string().nullish(),
+  reporterPhone: z.string().nullish(),
+});
+
+export const receipt = listedComplaint.pick({
+  id: true,
+  refCode: true,
+  status: true,
+  trial: true,
+});
+
+export const statusList = z.object({
+  items: z.array(z.object({ refCode: z.string(), status })),
+});

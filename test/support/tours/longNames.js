@@ -1,0 +1,32 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { REF_CODE, searchFor, WHAT_I_SAW } from '../steps.js';
+
+// Longer than any name, owner, address or word seen in the state's file.
+const LONG =
+  'THE EXTRAORDINARILY LONG-NAMED ROADHOUSE/STEAKHOUSE/DANCEHALL/ICEHOUSE/TAPROOM & BENEVOLENT PROTECTIVE ORDER OF IMAGINARY ARMADILLOS LODGE #123456';
+
+export default async function longNames({ app, world }, visit) {
+  const file = path.join(world.server.dataDir, 'licenses.csv');
+  writeFileSync(
+    file,
+    `license_id,license_type,license_status,trade_name,owner,address,city,state,zip\n1,BQ,Temporarily Surrendered,${LONG},${LONG} LLC,12345 ${LONG} PKWY,North Richland Hills,TX,76180\n`,
+  );
+  await world.server.run('import', 'licenses', file);
+  await world.server.restart();
+  await searchFor(app, 'roadhouse');
+  await app.see(LONG);
+  await visit('long-search');
+  await app.press(/^THE EXTRAORDINARILY/);
+  await app.see(/^Violation records are not loaded/);
+  await visit('long-business');
+  await app.press('Report');
+  await app.press('Gambling');
+  await app.type('Description', WHAT_I_SAW);
+  await visit('long-report');
+  await app.press('Submit report');
+  await app.see(REF_CODE);
+  await visit('long-receipt');
+  await app.press('Go to My Reports');
+  await visit('long-my-reports');
+}
