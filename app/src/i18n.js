@@ -2,7 +2,7 @@ import { observable, runInAction } from 'mobx';
 import { translator } from '../../rules/messages/translator.js';
 import './device/plurals.js';
 
-const current = observable.box(translator());
+const current = observable.box(translator(), { deep: false });
 
 export const currentLanguage = () => current.get().language;
 
