@@ -1,4 +1,5 @@
 import { fullAddress } from '../../../rules/businesses.js';
+import { breachDeadline } from '../../../rules/breachDeadline.js';
 import {
   BREACH_REPORTS_PER_PERMIT_PER_DAY,
   checkBreachReport,
@@ -59,9 +60,10 @@ async function store(trx, { account, settings }, identity, fields) {
   const sender = await senderOf(trx, settings);
   const standing = await requireStanding(trx, account, fields.permitNumber);
   await spend(trx, dailyLimit(settings), standing.permit.number);
+  const stated = { ...fields, ...particulars(standing) };
   const report = {
-    ...fields,
-    ...particulars(standing),
+    ...stated,
+    ...breachDeadline(stated, Date.now()),
     ...identity,
     occurredAt: new Date(fields.occurredAt).toISOString(),
     status: 'submitted',

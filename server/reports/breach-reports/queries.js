@@ -2,7 +2,7 @@ import { pageOf } from '../../platform/paging.js';
 
 const reports = (db) => db.selectFrom('breachReports');
 
-const withConfirmation = (query) =>
+export const withConfirmation = (query) =>
   query
     .selectAll('breachReports')
     .select((from) =>
@@ -13,24 +13,21 @@ const withConfirmation = (query) =>
         .as('confirmationEmailState'),
     );
 
-const toReport = (row) =>
-  row && {
-    ...row,
-    injuries: Boolean(row.injuries),
-    policeCalled: Boolean(row.policeCalled),
-    trial: Boolean(row.trial),
-  };
+const FLAGS = ['injuries', 'late', 'policeCalled', 'serious', 'trial'];
+
+/** A flag that is not known stays null. */
+function withFlagsAs(convert, report) {
+  const converted = { ...report };
+  for (const name of FLAGS) {
+    converted[name] = report[name] == null ? null : convert(report[name]);
+  }
+  return converted;
+}
+
+export const toReport = (row) => row && withFlagsAs(Boolean, row);
 
 export const insertReport = (trx, report) =>
-  trx
-    .insertInto('breachReports')
-    .values({
-      ...report,
-      injuries: Number(report.injuries),
-      policeCalled: Number(report.policeCalled),
-      trial: Number(report.trial),
-    })
-    .execute();
+  trx.insertInto('breachReports').values(withFlagsAs(Number, report)).execute();
 
 export const findReport = async (db, id) =>
   toReport(
