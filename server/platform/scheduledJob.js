@@ -1,21 +1,27 @@
-import { Cron } from 'croner';
-
 /**
- * Calls `run()` on a cron `pattern` while the app is up, and logs the sentence
- * `failure` if it fails. Closing the app waits for a run that is under way.
+ * Calls `run()` every `everyMs` while the app is up, never twice at once, and
+ * logs the sentence `failure` if it fails. Closing the app calls `stop()` and
+ * waits for a run that is under way.
  */
-export function scheduledJob(app, { failure, pattern, run, runsOnClose }) {
-  let job;
+export function scheduledJob(
+  app,
+  { everyMs = 60_000, failure, run, runsOnClose, runsOnStart, stop },
+) {
   let running;
+  let timer;
   const tick = () =>
-    (running = run().catch((err) => app.log.error({ err }, failure)));
+    (running ??= Promise.resolve()
+      .then(run)
+      .catch((err) => app.log.error({ err }, failure))
+      .finally(() => (running = undefined)));
 
   app.addHook('onReady', async () => {
-    job = new Cron(pattern, { protect: true, unref: true }, tick);
+    timer = setInterval(tick, everyMs).unref();
+    if (runsOnStart) await tick();
   });
   app.addHook('onClose', async () => {
-    job?.stop();
-    await running;
-    if (job && runsOnClose) await tick();
+    clearInterval(timer);
+    await Promise.all([stop?.(), running]);
+    if (timer && runsOnClose) await tick();
   });
 }

@@ -46,11 +46,17 @@ export async function spend(db, limit, subject, now = Date.now()) {
   if (!counted) throw await refusal(db, limit, key, now);
 }
 
-/** Gives one use back, such as for a guess that turned out right. */
-export const refund = (db, limit, subject) =>
-  db
+/** Gives one use back, such as for a right guess. A count of none leaves no row. */
+export async function refund(db, limit, subject) {
+  const key = keyOf(limit, subject);
+  await db
     .updateTable('counters')
     .set({ count: sql`count - 1` })
-    .where('key', '=', keyOf(limit, subject))
-    .where('count', '>', 0)
+    .where('key', '=', key)
     .execute();
+  await db
+    .deleteFrom('counters')
+    .where('key', '=', key)
+    .where('count', '<=', 0)
+    .execute();
+}

@@ -1,8 +1,11 @@
 import { HOUR_MS, texasDay } from '../../../rules/time.js';
 
-// A window takes the time of the first use and gives the time the count ends.
+// A window takes the time of a use and gives the time the count ends. It ends
+// for everyone at once, so that a stored count does not date anybody's visit.
 
-export const lasting = (milliseconds) => (now) => now + milliseconds;
+/** The clock's own hours, or days in UTC. */
+export const lasting = (milliseconds) => (now) =>
+  (Math.floor(now / milliseconds) + 1) * milliseconds;
 
 export function untilTexasMidnight(now) {
   const today = texasDay(now);

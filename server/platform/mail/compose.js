@@ -1,4 +1,5 @@
 import { tidyText } from '../../../rules/fields.js';
+import { DEFAULT_LANGUAGE } from '../../../rules/messages/languages.js';
 import { translator } from '../../../rules/messages/translator.js';
 import { TRIAL_NOTICE } from '../../../rules/regulator.js';
 import { isTrial } from '../trial.js';
@@ -29,22 +30,30 @@ function tidy(value, key) {
   );
 }
 
+function partOf(sender, { blocks, heading, language }) {
+  const notice = { warning: translator(language)(TRIAL_NOTICE) };
+  return {
+    blocks: sender.trial ? [notice, ...blocks] : blocks,
+    heading,
+    language: language ?? DEFAULT_LANGUAGE,
+  };
+}
+
 /**
  * Lays out one e-mail as `{ recipient, subject, text, html }`. Its content is
  * `{ language, subject, heading, blocks }`, all plain text, and a block is one of
  * `{ paragraph }`, `{ label, code }`, `{ title, facts: [[label, value]] }` and
- * `{ title, quotation }`.
+ * `{ title, quotation }`. A `translation`, `{ language, heading, blocks }`,
+ * follows it in the same e-mail.
  */
-export function compose(
-  sender,
-  recipient,
-  { blocks, heading, language, subject },
-) {
+export function compose(sender, recipient, content) {
+  const { language, subject, translation } = content;
   const t = translator(language);
   const page = tidy({
-    blocks: sender.trial ? [{ warning: t(TRIAL_NOTICE) }, ...blocks] : blocks,
     from: sender.name,
-    heading,
+    parts: [content, translation]
+      .filter(Boolean)
+      .map((part) => partOf(sender, part)),
     subject: sender.trial ? t('terms.trialSubject', { subject }) : subject,
   });
   return {

@@ -1,7 +1,6 @@
 import pRetry from 'p-retry';
 import { hold, HOLD_MS, keepHolding, readyMessages, settle } from './outbox.js';
 
-const POLL_MS = 500;
 const MAX_AT_ONCE = 10;
 
 /**
@@ -14,15 +13,10 @@ export default class Courier {
   #isRoundWanted = false;
   #isStopped = false;
   #round = Promise.resolve();
-  #timer;
 
-  constructor({ db, log, send }) {
-    Object.assign(this, { db, log, send });
-  }
-
-  start() {
-    this.#timer = setInterval(() => this.wake(), POLL_MS);
-    this.wake();
+  /** `trySending(message)` resolves to the failure, if there was one. */
+  constructor({ db, log, trySending }) {
+    Object.assign(this, { db, log, trySending });
   }
 
   /** Looks for work now, or straight after the look that is under way. */
@@ -44,7 +38,6 @@ export default class Courier {
   /** Resolves once the messages on their way have been recorded. */
   async stop() {
     this.#isStopped = true;
-    clearInterval(this.#timer);
     await this.#round;
     await Promise.all(this.#deliveries.values());
   }
@@ -67,9 +60,9 @@ export default class Courier {
       HOLD_MS / 4,
     );
     const startedAt = Date.now();
-    const wasSent = await this.send(message);
+    const failure = await this.trySending(message);
     // Until its outcome is recorded, a message that went out would go again.
-    await pRetry(() => settle(this.db, message, { startedAt, wasSent }), {
+    await pRetry(() => settle(this.db, message, { failure, startedAt }), {
       maxTimeout: 1000,
       minTimeout: 100,
       forever: true,

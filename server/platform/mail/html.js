@@ -44,9 +44,18 @@ function renderBlock(block) {
     : `${title}\n<blockquote style="${STYLES.quotation}">${escape(block.quotation).replaceAll('\n', '<br>\n')}</blockquote>`;
 }
 
-export const renderHtml = ({ blocks, from, heading, subject }) =>
+const renderPart = (from, { blocks, heading, language }) =>
+  `<div lang="${language}">
+<div style="${STYLES.header}"><div style="${STYLES.sender}">${escape(from)}</div>
+<h1 style="${STYLES.heading}">${escape(heading)}</h1></div>
+<div style="${STYLES.content}">
+${blocks.map(renderBlock).join('\n')}
+</div>
+</div>`;
+
+export const renderHtml = ({ from, parts, subject }) =>
   `<!doctype html>
-<html lang="en">
+<html lang="${parts[0].language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -54,11 +63,7 @@ export const renderHtml = ({ blocks, from, heading, subject }) =>
 </head>
 <body style="${STYLES.body}">
 <div role="main" style="${STYLES.page}">
-<div style="${STYLES.header}"><div style="${STYLES.sender}">${escape(from)}</div>
-<h1 style="${STYLES.heading}">${escape(heading)}</h1></div>
-<div style="${STYLES.content}">
-${blocks.map(renderBlock).join('\n')}
-</div>
+${parts.map((part) => renderPart(from, part)).join('\n')}
 </div>
 </body>
 </html>

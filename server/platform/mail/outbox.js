@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-
-/** The wait before each retry, counted from the start of the try before it. */
-export const RETRY_SECONDS = [3, 10, 30, 60, 120];
+import { NEVER, outcomeOf } from './retries.js';
 
 /** How long a node's hold on a message outlives the node. */
 export const HOLD_MS = 10_000;
@@ -14,7 +12,7 @@ const update = (db, id, columns) =>
 
 const isReady = (where) =>
   where.and([
-    where('state', '=', 'pending'),
+    where('state', 'in', ['pending', 'failed']),
     where('dueAt', '<=', inMs(0)),
     where('heldUntil', '<=', inMs(0)),
   ]);
@@ -22,8 +20,9 @@ const isReady = (where) =>
 /**
  * Queues a composed message, in the transaction that gives cause for it, and
  * resolves to its id. Unless `keep` is set, it is deleted once it is done with.
+ * One with a `reportId` is erased with that report.
  */
-export async function enqueue(trx, message, { keep = false } = {}) {
+export async function enqueue(trx, message, { keep = false, reportId } = {}) {
   const id = randomUUID();
   await trx
     .insertInto('outbox')
@@ -33,6 +32,7 @@ export async function enqueue(trx, message, { keep = false } = {}) {
       heldUntil: '',
       id,
       keep: Number(keep),
+      reportId,
       sendingId: id,
       state: 'pending',
     })
@@ -40,24 +40,56 @@ export async function enqueue(trx, message, { keep = false } = {}) {
   return id;
 }
 
-/** Makes a kept message due now, with all its retries. It never queues two. */
-export const requeue = (db, id) =>
-  update(db, id, {
-    dueAt: inMs(0),
-    failures: 0,
-    // A mailbox would drop a wanted second copy that had the first one's id.
-    sendingId: sql`case when state = 'pending' then sending_id else ${randomUUID()} end`,
-    state: 'pending',
-  }).execute();
+/**
+ * Makes a kept message due now, with all its retries. Resolves to whether that
+ * asks for one more copy, rather than hurrying one that was still owed.
+ */
+export async function requeue(db, id) {
+  const due = { dueAt: inMs(0), failures: 0, state: 'pending' };
+  // A mailbox would drop a wanted second copy that had the first one's id.
+  const another = await update(db, id, { ...due, sendingId: randomUUID() })
+    .where('state', '=', 'sent')
+    .returning('id')
+    .executeTakeFirst();
+  if (!another)
+    await update(db, id, due).where('state', '!=', 'sent').execute();
+  return Boolean(another);
+}
 
+/**
+ * A subquery: pending, sent or failed, for the kept message whose id is in
+ * `column`. What was delivered once stays sent while another copy is on its way.
+ */
+export const deliveryState = (from, column) =>
+  from
+    .selectFrom('outbox')
+    .select(sql`case when delivered = 1 then 'sent' else state end`.as('state'))
+    .whereRef('outbox.id', '=', column);
+
+export const eraseMailOf = (trx, reportIds) =>
+  trx.deleteFrom('outbox').where('reportId', 'in', reportIds).execute();
+
+/** New mail goes ahead of what an outage has left. */
 export const readyMessages = (db, limit) =>
   db
     .selectFrom('outbox')
     .select('id')
     .where(isReady)
+    .orderBy('state', 'desc')
     .orderBy('dueAt')
     .limit(limit)
     .execute();
+
+export const countUndelivered = async (db) =>
+  (
+    await db
+      .selectFrom('outbox')
+      .select(db.fn.countAll().as('count'))
+      .where('state', 'in', ['pending', 'failed'])
+      .where('dueAt', '!=', NEVER)
+      .where('failures', '>', 0)
+      .executeTakeFirst()
+  ).count;
 
 /** Resolves to the message for exactly one of the nodes that ask. */
 export const hold = (db, id) =>
@@ -71,20 +103,12 @@ export const keepHolding = (db, id) =>
     .where('heldUntil', '!=', '')
     .execute();
 
-function outcomeOf({ failures }, { startedAt, wasSent }) {
-  if (wasSent) return { state: 'sent' };
-  const wait = RETRY_SECONDS[failures];
-  if (wait === undefined) return { failures: failures + 1, state: 'failed' };
-  const dueAt = new Date(startedAt + wait * 1000).toISOString();
-  return { dueAt, failures: failures + 1 };
-}
-
 /** Records how a try ended and lets go of the message. Safe to repeat. */
 export const settle = (db, message, attempt) =>
   db.transaction().execute(async (trx) => {
     await update(trx, message.id, outcomeOf(message, attempt))
       // A resend during a failing try has started the count again.
-      .$if(!attempt.wasSent, (query) =>
+      .$if(Boolean(attempt.failure), (query) =>
         query.where('failures', '=', message.failures),
       )
       .execute();
@@ -93,6 +117,6 @@ export const settle = (db, message, attempt) =>
       .deleteFrom('outbox')
       .where('id', '=', message.id)
       .where('keep', '=', 0)
-      .where('state', '!=', 'pending')
+      .where('dueAt', '=', NEVER)
       .execute();
   });

@@ -7,5 +7,8 @@ function renderBlock(block) {
   return [block.title.toUpperCase(), ...lines].join('\n');
 }
 
-export const renderText = ({ blocks, from, heading }) =>
-  `${[`${from}\n${heading}`, ...blocks.map(renderBlock)].join('\n\n')}\n`;
+const renderPart = (from, { blocks, heading }) =>
+  [`${from}\n${heading}`, ...blocks.map(renderBlock)].join('\n\n');
+
+export const renderText = ({ from, parts }) =>
+  `${parts.map((part) => renderPart(from, part)).join('\n\n----------\n\n')}\n`;

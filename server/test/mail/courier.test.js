@@ -14,7 +14,7 @@ const MESSAGE = {
 };
 
 onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
-  /** Each send waits until the test calls its entry in `sends` with the outcome. */
+  /** Each send waits until the test calls its entry in `sends` with a failure or none. */
   async function startSending(t, columns) {
     const { db } = await newDatabase();
     const id = await enqueue(db, MESSAGE, { keep: true });
@@ -23,9 +23,9 @@ onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
     const courier = new Courier({
       db,
       log: { error: ({ err }) => errors.push(err) },
-      send: () => new Promise((resolve) => sends.push(resolve)),
+      trySending: () => new Promise((resolve) => sends.push(resolve)),
     });
-    courier.start();
+    courier.wake();
     t.after(() => courier.stop());
     await eventually(() => sends.length > 0);
     const row = () => db.selectFrom('outbox').selectAll().executeTakeFirst();
@@ -43,13 +43,14 @@ onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
       await eventually(async () => (await row()).heldUntil > heldUntil);
       assert.equal(await hold(db, id), undefined);
     }
-    sends[0](true);
+    sends[0]();
   });
 
   it('does not send again what it could not record at once', async (t) => {
-    const { db, errors, sends, untilSent } = await startSending(t);
+    const { courier, db, errors, sends, untilSent } = await startSending(t);
     await sql`alter table outbox rename to away`.execute(db);
-    sends[0](true);
+    sends[0]();
+    courier.wake();
     await eventually(() => errors.length > 0);
     await sql`alter table away rename to outbox`.execute(db);
     await untilSent();
@@ -59,15 +60,15 @@ onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
   it('honors a resend that comes during the last failing try', async (t) => {
     const { db, id, sends, untilSent } = await startSending(t, { failures: 5 });
     await requeue(db, id);
-    sends[0](false);
-    (await eventually(() => sends[1]))(true);
+    sends[0]({ reason: 'down' });
+    (await eventually(() => sends[1]))();
     await untilSent();
   });
 
   it('records the send before it stops', async (t) => {
     const { courier, row, sends } = await startSending(t);
     const stopped = courier.stop();
-    sends[0](true);
+    sends[0]();
     await stopped;
     assert.equal((await row()).state, 'sent');
   });

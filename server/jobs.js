@@ -1,0 +1,48 @@
+import { MINUTE_MS } from '../rules/time.js';
+import Refresher from './directory/licenses/refresh/Refresher.js';
+import { deleteExpired } from './people/accounts/expiryJob.js';
+import { sweepCounters } from './platform/limits/sweep.js';
+import { scheduledJob } from './platform/scheduledJob.js';
+
+// Every node runs every job, so each is safe to run on several at once.
+
+const sendMail = ({ mail }) => ({
+  everyMs: 500,
+  failure: 'The outbox could not be read.',
+  run: mail.wake,
+  stop: mail.stop,
+});
+
+function refreshLicenses(app) {
+  if (!app.settings.licenseSource) return undefined;
+  const refresher = new Refresher(app);
+  return {
+    everyMs: 5000,
+    failure: 'The refresh could not start.',
+    run: () => refresher.tick(),
+    runsOnStart: true,
+    stop: () => refresher.stop(),
+  };
+}
+
+const sweepLimits = ({ db }) => ({
+  everyMs: MINUTE_MS,
+  failure: 'The counters could not be swept.',
+  run: () => sweepCounters(db),
+  runsOnClose: true,
+});
+
+const expireSignIns = ({ db }) => ({
+  everyMs: MINUTE_MS,
+  failure: 'Expired sign-ins could not be deleted.',
+  run: () => deleteExpired(db),
+});
+
+const JOBS = [sendMail, refreshLicenses, sweepLimits, expireSignIns];
+
+export default async function jobs(app) {
+  for (const jobOf of JOBS) {
+    const job = jobOf(app);
+    if (job) scheduledJob(app, job);
+  }
+}
