@@ -1,15 +1,19 @@
 import * as z from 'zod';
-import { email, typedCode } from './fields.js';
+import { email, oneOf, typedCode } from './fields.js';
+import { LANGUAGES } from './messages/languages.js';
 
 export const SIGN_IN_CODE_MINUTES = 10;
+/** How long a reviewer's sign-in opens /admin. */
+export const REVIEW_HOURS = 12;
 
 export const codeRequestSchema = z.object({ email });
 
 export const signInSchema = z.object({
   email,
   // The long code in the same e-mail works when the short one's tries are used up.
-  code: typedCode(
-    /^(\d{6}|\d{15})$/,
-    'Enter the 6-digit code from the e-mail.',
-  ),
+  code: typedCode(/^(\d{6}|\d{15})$/, 'account.noCode'),
+});
+
+export const preferencesSchema = z.object({
+  language: oneOf(Object.keys(LANGUAGES)),
 });

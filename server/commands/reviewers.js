@@ -1,4 +1,9 @@
-import { addReviewer, removeReviewer } from '../people/accounts/reviewers.js';
+import { listReviewers } from '../people/accounts/queries.js';
+import {
+  addReviewer,
+  NO_REVIEWER,
+  removeReviewer,
+} from '../people/accounts/reviewers.js';
 import { withDatabase } from './withDatabase.js';
 
 export const add = withDatabase(async ({ db }, email) => {
@@ -9,4 +14,10 @@ export const add = withDatabase(async ({ db }, email) => {
 export const remove = withDatabase(async ({ db }, email) => {
   await removeReviewer(db, email);
   console.log(`${email} is no longer a reviewer.`);
+});
+
+export const list = withDatabase(async ({ db }) => {
+  const reviewers = await listReviewers(db);
+  for (const { email } of reviewers) console.log(email);
+  if (reviewers.length === 0) console.error(NO_REVIEWER);
 });

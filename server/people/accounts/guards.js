@@ -1,3 +1,5 @@
+import { REVIEW_HOURS } from '../../../rules/accounts.js';
+import { message } from '../../../rules/messages/message.js';
 import { takeLock } from '../../platform/db/dialect.js';
 import { Problem } from '../../platform/problems.js';
 import { findAccount } from './queries.js';
@@ -6,14 +8,27 @@ import { resumeSession } from './sessions.js';
 export const tokenOf = ({ headers }) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
-function mustBeSignedIn(account) {
-  if (!account) throw new Problem('sign_in_required');
-  return account;
+function mustExist(caller) {
+  if (!caller) throw new Problem('sign_in_required');
+  return caller;
 }
 
 function mustBeReviewer(account) {
-  if (!mustBeSignedIn(account).reviewer) throw new Problem('reviewer_required');
+  if (!account.reviewer) throw new Problem('reviewer_required');
   return account;
+}
+
+const sessionOf = async (db, token) =>
+  mustExist(token && (await resumeSession(db, token)));
+
+/** The reviewer whom a token lets in, or the 401 or 403. */
+export async function reviewerOf(db, token) {
+  const { account, mayReview } = await sessionOf(db, token);
+  mustBeReviewer(account);
+  if (mayReview) return account;
+  throw new Problem('sign_in_required', {
+    title: message('account.reviewingEnded', { hours: REVIEW_HOURS }),
+  });
 }
 
 // Many clients name a content type on a POST that has no body.
@@ -22,22 +37,34 @@ function forgetTypeOfEmptyBody({ headers }) {
   if (!hasBody) delete headers['content-type'];
 }
 
-/** Guards every route of a plugin, and gives its handlers `request.account`. */
-const guard = (check) => (app, tag) => {
+/**
+ * Guards every route of a plugin. `identify(db, token, request)` throws the
+ * refusal, or resolves to what the handlers get as `request.account`.
+ */
+export const guard = (identify) => (app, tag) => {
   app.decorateRequest('account', null);
   app.addHook('onRoute', (route) => {
     route.schema = { security: [{ bearer: [] }], tags: [tag], ...route.schema };
   });
   // As the route's own hook, the per-address limit would come after this one.
   app.addHook('preParsing', async (request) => {
-    const token = tokenOf(request);
-    request.account = check(token && (await resumeSession(app.db, token)));
+    request.account = await identify(app.db, tokenOf(request), request);
     forgetTypeOfEmptyBody(request);
   });
 };
 
-export const requireSignIn = guard(mustBeSignedIn);
-export const requireReviewer = guard(mustBeReviewer);
+export const requireSignIn = guard(
+  async (db, token) => (await sessionOf(db, token)).account,
+);
+export const requireReviewer = guard(reviewerOf);
+
+// An account may be closed or demoted while its request is still arriving, so a
+// change reads it again.
+const stillOpen = async (db, { userId }) =>
+  mustExist(await findAccount(db, userId));
+
+export const stillReviewer = async (db, account) =>
+  mustBeReviewer(await stillOpen(db, account));
 
 /**
  * Changes to who may do what are rare and depend on each other, so they take
@@ -45,17 +72,12 @@ export const requireReviewer = guard(mustBeReviewer);
  */
 export const takeAccessLock = (trx) => takeLock(trx, 'access');
 
-/**
- * Runs `work(trx, account)` in such a turn. The account is read again, since it
- * may have been closed or demoted while its request was still arriving.
- */
-const acting =
-  (check) =>
-  (db, { userId }, work) =>
-    db.transaction().execute(async (trx) => {
-      await takeAccessLock(trx);
-      return work(trx, check(await findAccount(trx, userId)));
-    });
+/** Runs `work(trx, account)` in such a turn. */
+const acting = (check) => (db, caller, work) =>
+  db.transaction().execute(async (trx) => {
+    await takeAccessLock(trx);
+    return work(trx, await check(trx, caller));
+  });
 
-export const actAs = acting(mustBeSignedIn);
-export const actAsReviewer = acting(mustBeReviewer);
+export const actAs = acting(stillOpen);
+export const actAsReviewer = acting(stillReviewer);

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { texasDay } from '../../../rules/time.js';
 
 export const toAccount = (row) =>
   row && {
     createdAt: row.createdAt,
     displayName: row.displayName,
     email: row.email,
+    language: row.language,
     reviewer: Boolean(row.reviewer),
     userId: row.id,
   };
@@ -13,13 +15,25 @@ export const toAccount = (row) =>
 export const openAccounts = (db) =>
   db.selectFrom('accounts').where('email', 'is not', null);
 
-export const findAccount = async (db, userId) =>
+const findBy = (column) => async (db, value) =>
   toAccount(
     await openAccounts(db)
       .selectAll()
-      .where('id', '=', userId)
+      .where(column, '=', value)
       .executeTakeFirst(),
   );
+
+export const findAccount = findBy('id');
+export const findAccountOf = findBy('email');
+
+export const listReviewers = async (db) =>
+  (
+    await openAccounts(db)
+      .selectAll()
+      .where('reviewer', '=', 1)
+      .orderBy('email')
+      .execute()
+  ).map(toAccount);
 
 /** Finds or makes the account of `email`, and sets `columns` on it. */
 export const upsertAccount = async (db, email, columns) =>
@@ -27,7 +41,8 @@ export const upsertAccount = async (db, email, columns) =>
     await db
       .insertInto('accounts')
       .values({
-        createdAt: new Date().toISOString(),
+        // Only the day: a first sign-in's time could be laid beside a report's.
+        createdAt: `${texasDay(Date.now())}T00:00:00.000Z`,
         displayName: '',
         email,
         id: randomUUID(),
@@ -40,9 +55,24 @@ export const upsertAccount = async (db, email, columns) =>
       .executeTakeFirst(),
   );
 
-export const renameAccount = (db, userId, displayName) =>
-  db
+export const updateAccount = (db, userId, columns) =>
+  db.updateTable('accounts').set(columns).where('id', '=', userId).execute();
+
+/**
+ * Closes the sample's reviewer and every account at these domains, and resolves
+ * to their number. Signing in with such an address again makes a new account.
+ */
+export async function closeDemoAccounts(trx, domains) {
+  const closed = await trx
     .updateTable('accounts')
-    .set({ displayName })
-    .where('id', '=', userId)
+    .set({ demo: 0, email: null, reviewer: 0 })
+    .where((where) =>
+      where.or([
+        where('demo', '=', 1),
+        ...domains.map((domain) => where('email', 'like', `%@${domain}`)),
+      ]),
+    )
+    .returning('id')
     .execute();
+  return closed.length;
+}

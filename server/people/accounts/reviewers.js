@@ -1,48 +1,38 @@
 import { email as emailSchema } from '../../../rules/fields.js';
-import { takeAccessLock } from './guards.js';
-import { upsertAccount } from './queries.js';
-import OperatorError from '../../platform/OperatorError.js';
 import { audit, OPERATOR } from '../../platform/audit.js';
+import OperatorError from '../../platform/OperatorError.js';
+import { takeAccessLock } from './guards.js';
+import { findAccountOf, listReviewers, upsertAccount } from './queries.js';
+import { endReviewing, startReviewing } from './sessions.js';
 
-function changeReviewer(db, typed, action, change) {
+/** Runs `change(trx, email, isReviewer)`, and records it as `action`. */
+async function changeReviewer(db, typed, action, change) {
   const email = emailSchema.safeParse(typed).data;
   if (!email) throw new OperatorError(`“${typed}” is not an e-mail address.`);
-  return db.transaction().execute(async (trx) => {
+  await db.transaction().execute(async (trx) => {
     await takeAccessLock(trx);
-    await change(trx, email);
+    await change(trx, email, (await findAccountOf(trx, email))?.reviewer);
     await audit(trx, OPERATOR, action, email);
   });
 }
 
-export const addReviewer = async (db, typed) =>
-  changeReviewer(db, typed, 'reviewer_added', (trx, email) =>
-    upsertAccount(trx, email, { reviewer: 1 }),
-  );
-
-/** Takes effect on the account's next request. */
-export const removeReviewer = async (db, typed) =>
-  changeReviewer(db, typed, 'reviewer_removed', async (trx, email) => {
-    const removed = await trx
-      .updateTable('accounts')
-      .set({ reviewer: 0 })
-      .where('email', '=', email)
-      .where('reviewer', '=', 1)
-      .returning('id')
-      .executeTakeFirst();
-    if (!removed) throw new OperatorError(`${email} is not a reviewer.`);
+export const addReviewer = (db, typed) =>
+  changeReviewer(db, typed, 'reviewer_added', async (trx, email, was) => {
+    const { userId } = await upsertAccount(trx, email, { reviewer: 1 });
+    if (!was) await startReviewing(trx, userId);
   });
 
+/** Takes effect on the account's next request. */
+export const removeReviewer = (db, typed) =>
+  changeReviewer(db, typed, 'reviewer_removed', async (trx, email, was) => {
+    if (!was) throw new OperatorError(`${email} is not a reviewer.`);
+    const { userId } = await upsertAccount(trx, email, { reviewer: 0 });
+    await endReviewing(trx, userId);
+  });
+
+export const NO_REVIEWER =
+  'There is no reviewer, so nobody reads the reports. Add one with: liquor-search reviewer add EMAIL';
+
 /** Sentences for /health. */
-export async function reviewerWarnings(db) {
-  const anyone = await db
-    .selectFrom('accounts')
-    .select('id')
-    .where('reviewer', '=', 1)
-    .limit(1)
-    .executeTakeFirst();
-  return anyone
-    ? []
-    : [
-        'There is no reviewer, so nobody reads the reports. Add one with: liquor-search reviewer add EMAIL',
-      ];
-}
+export const reviewerWarnings = async (db) =>
+  (await listReviewers(db)).length > 0 ? [] : [NO_REVIEWER];

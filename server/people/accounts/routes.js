@@ -1,7 +1,13 @@
 import * as z from 'zod';
-import { codeRequestSchema, signInSchema } from '../../../rules/accounts.js';
+import {
+  codeRequestSchema,
+  preferencesSchema,
+  signInSchema,
+} from '../../../rules/accounts.js';
+import { languageOf } from '../../platform/http/language.js';
 import expiryJob from './expiryJob.js';
 import { requireSignIn, tokenOf } from './guards.js';
+import { updateAccount } from './queries.js';
 import { endSession } from './sessions.js';
 import { sendSignInCode, signIn } from './signIn.js';
 
@@ -11,8 +17,14 @@ const account = z.object({
   userId: z.string(),
   email: z.string(),
   displayName: z.string(),
+  language: z.string().describe('The language of its e-mails.'),
   reviewer: z.boolean(),
-  createdAt: z.string(),
+  createdAt: z.string().describe('Only the day is kept.'),
+});
+
+const withLanguage = (request) => ({
+  ...request.body,
+  language: languageOf(request),
 });
 
 async function signedInRoutes(app) {
@@ -22,6 +34,18 @@ async function signedInRoutes(app) {
     config: { rateLimit: false },
     schema: { summary: 'The signed-in account', response: { 200: account } },
     handler: (request) => request.account,
+  });
+
+  app.patch('/account', {
+    schema: {
+      summary: 'Choose the language of the account’s e-mails',
+      body: preferencesSchema,
+      response: { 200: account },
+    },
+    async handler(request) {
+      await updateAccount(app.db, request.account.userId, request.body);
+      return { ...request.account, ...request.body };
+    },
   });
 
   app.post('/auth/sign-out', {
@@ -43,7 +67,7 @@ export default async function accountRoutes(app) {
       response: { 202: z.object({ sent: z.literal(true) }) },
     },
     async handler(request, reply) {
-      await sendSignInCode(app, request.body.email);
+      await sendSignInCode(app, withLanguage(request));
       return reply.code(202).send({ sent: true });
     },
   });
@@ -56,7 +80,7 @@ export default async function accountRoutes(app) {
       body: signInSchema,
       response: { 200: z.object({ token: z.string(), account }) },
     },
-    handler: (request) => signIn(app, request.body),
+    handler: (request) => signIn(app, withLanguage(request)),
   });
 
   app.register(signedInRoutes);

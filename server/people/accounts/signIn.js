@@ -1,9 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { SIGN_IN_CODE_MINUTES } from '../../../rules/accounts.js';
-import { DAY_MS, MINUTE_MS } from '../../../rules/time.js';
+import { MINUTE_MS } from '../../../rules/time.js';
 import { takeLock } from '../../platform/db/dialect.js';
 import { refund, spend } from '../../platform/limits/counters.js';
-import { lasting } from '../../platform/limits/windows.js';
+import { untilTexasMidnight } from '../../platform/limits/windows.js';
 import { compose, senderOf } from '../../platform/mail/compose.js';
 import { Problem } from '../../platform/problems.js';
 import * as codes from './codeQueries.js';
@@ -26,9 +26,9 @@ const WRONG_CODES = {
   max: 15,
   name: 'wrong sign-in codes',
   problem: 'too_many_tries',
-  title:
-    'Too many wrong codes were tried for this address. Enter the long code from the same e-mail.',
-  window: lasting(DAY_MS),
+  title: 'account.useLongCode',
+  // A window that began with the first try would tell the time of a sign-in.
+  window: untilTexasMidnight,
 };
 
 const randomDigits = (length) =>
@@ -51,11 +51,10 @@ const inboxIsFull = ([oldest]) =>
       1,
       Math.ceil((Date.parse(oldest.expiresAt) - Date.now()) / 1000),
     ),
-    title:
-      'Several codes were just sent to this address. Enter the newest one.',
+    title: 'account.useNewestCode',
   });
 
-export async function sendSignInCode(app, email) {
+export async function sendSignInCode(app, { email, language }) {
   const id = randomUUID();
   const code = randomDigits(SHORT_DIGITS);
   const longCode = randomDigits(LONG_DIGITS);
@@ -73,7 +72,7 @@ export async function sendSignInCode(app, email) {
     });
   });
 
-  const message = compose(sender, email, signInEmail(code, longCode));
+  const message = compose(sender, email, signInEmail(language, code, longCode));
   if (!(await app.mail.send({ ...message, sendingId: id }))) {
     await codes.deleteCode(app.db, id);
     throw new Problem('mail_unavailable');
@@ -87,10 +86,7 @@ async function isRightCode(trx, code, { emailHash, hashOf, live }) {
   }
   const open = live.filter(({ triesLeft }) => triesLeft > 0);
   if (open.length === 0) {
-    throw new Problem('wrong_sign_in_code', {
-      title:
-        'That code expired after too many wrong tries. Enter the long code from the same e-mail, or ask for a new one.',
-    });
+    throw new Problem('wrong_sign_in_code', { title: 'account.useLongCode' });
   }
   await spend(trx, WRONG_CODES, emailHash);
   await codes.useOneTry(trx, emailHash);
@@ -100,13 +96,13 @@ async function isRightCode(trx, code, { emailHash, hashOf, live }) {
 }
 
 /** Resolves to `{ token, account }`. The first sign-in makes the account. */
-export async function signIn(app, { code, email }) {
+export async function signIn(app, { code, email, language }) {
   const session = await withCodes(app, email, async (trx, held) => {
     // Throwing here would undo the count of the wrong try.
     if (!(await isRightCode(trx, code, held))) return undefined;
     await codes.deleteCodesOf(trx, held.emailHash);
-    const account = await upsertAccount(trx, email);
-    return { account, token: await startSession(trx, account.userId) };
+    const account = await upsertAccount(trx, email, { language });
+    return { account, token: await startSession(trx, account) };
   });
   if (!session) throw new Problem('wrong_sign_in_code');
   return session;

@@ -1,16 +1,18 @@
 import { SIGN_IN_CODE_MINUTES } from '../../../rules/accounts.js';
+import { translator } from '../../../rules/messages/translator.js';
 
-export const signInEmail = (code, longCode) => ({
-  subject: `${code} is your sign-in code`,
-  heading: 'Your sign-in code',
-  blocks: [
-    { code, label: 'Enter this code in the app' },
-    {
-      paragraph: `It works once, for ${SIGN_IN_CODE_MINUTES} minutes. Give it to nobody: whoever has it can file reports in your name.`,
-    },
-    {
-      paragraph: `If the app says that there were too many wrong tries, enter this long code instead: ${longCode.match(/.{5}/g).join('-')}`,
-    },
-    { paragraph: 'If you did not ask to sign in, you can ignore this e-mail.' },
-  ],
-});
+export function signInEmail(language, code, longCode) {
+  const t = translator(language);
+  const grouped = longCode.match(/.{5}/g).join('-');
+  return {
+    language,
+    subject: t('account.mail.subject', { code }),
+    heading: t('account.mail.heading'),
+    blocks: [
+      { code, label: t('account.mail.enter') },
+      { paragraph: t('account.mail.once', { minutes: SIGN_IN_CODE_MINUTES }) },
+      { paragraph: t('account.mail.longCode', { code: grouped }) },
+      { paragraph: t('account.mail.ignore') },
+    ],
+  };
+}

@@ -18,7 +18,7 @@ const linksWithAccounts = (db) =>
 const oldestFirst = (query) =>
   query
     .selectAll('permitLinks')
-    .select(['email', 'displayName'])
+    .select(['email', 'displayName', 'language'])
     .orderBy('seq');
 
 const matching = (db, { id, ...columns }) =>
@@ -34,6 +34,10 @@ export const findLinks = (db, columns) => matching(db, columns).execute();
 
 export const findLink = (db, columns) =>
   matching(db, columns).limit(1).executeTakeFirst();
+
+/** A permit's linked holders, each with `userId`, `email` and `language`. */
+export const linkedHolders = (db, permitNumber) =>
+  findLinks(db, { ...LINKED_HOLDER, permitNumber });
 
 export const listLinks = (db, filters, page) =>
   pageOf(linksWithAccounts(db), filters, page, oldestFirst);

@@ -1,5 +1,5 @@
 import { actAs } from '../accounts/guards.js';
-import { renameAccount } from '../accounts/queries.js';
+import { updateAccount } from '../accounts/queries.js';
 import { linkEmployee, tryAuthCode } from './employees.js';
 import { claimAsHolder } from './holders.js';
 import { requirePermit } from './permits.js';
@@ -14,7 +14,7 @@ export async function requestLink(app, caller, request) {
       const problem = await tryAuthCode(trx, app, account, permit, authCode);
       if (problem) return { problem };
     }
-    if (displayName) await renameAccount(trx, account.userId, displayName);
+    if (displayName) await updateAccount(trx, account.userId, { displayName });
     const link =
       role === 'employee'
         ? await linkEmployee(trx, account, permit)

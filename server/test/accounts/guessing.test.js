@@ -40,7 +40,7 @@ onEachDatabase('guessing sign-in codes', ({ newApp }) => {
     const { code } = await codesFor(email);
     const replies = await atOnce(30, () => verify(email, otherThan(code)));
     assert.deepEqual(tally(replies), { 401: 30 });
-    const unjudged = replies.filter(({ body }) => /too many/.test(body.title));
+    const unjudged = replies.filter(({ body }) => /Too many/.test(body.title));
     assert.equal(unjudged.length, 25);
   });
 

@@ -25,7 +25,12 @@ onEachDatabase('signing in', ({ newApp }) => {
       200,
     );
     const { createdAt, userId, ...account } = first.account;
-    assert.deepEqual(account, { displayName: '', email, reviewer: false });
+    assert.deepEqual(account, {
+      displayName: '',
+      email,
+      language: 'en',
+      reviewer: false,
+    });
 
     const { code } = await codesFor(email);
     const asTyped = [

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { HOUR_MS } from '../../../rules/time.js';
 import OperatorError from '../../platform/OperatorError.js';
 import {
   addReviewer,
@@ -33,6 +34,29 @@ onEachDatabase('reviewers', ({ newApp, newDatabase }) => {
       ['operator', 'reviewer_added'],
       ['operator', 'reviewer_removed'],
     ]);
+  });
+
+  it('open /admin for 12 hours from each sign-in, however busy they are', async (t) => {
+    const email = newEmail();
+    await addReviewer(agency.db, email);
+    const reviewer = await signInByMail(agency.url, agency.mail, email);
+    t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 11.9 * HOUR_MS });
+    answered(await reviewer.get('/admin/audit'), 200);
+    t.mock.timers.tick(0.1 * HOUR_MS);
+    await addReviewer(agency.db, email);
+    const refusal = answered(await reviewer.get('/admin/audit'), 401);
+    assert.match(refusal.title, /12 hours/);
+    answered(await reviewer.get('/account'), 200);
+    answered(await (await agency.signIn(email)).get('/admin/audit'), 200);
+  });
+
+  it('need not sign in again on the day that they are added', async (t) => {
+    const lastWeek = await agency.signIn();
+    t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 168 * HOUR_MS });
+    const today = await agency.signIn(lastWeek.email);
+    await addReviewer(agency.db, today.email);
+    answered(await today.get('/admin/audit'), 200);
+    answered(await lastWeek.get('/admin/audit'), 401);
   });
 
   it('tell the operator of a mistake, and when there is none of them', async () => {

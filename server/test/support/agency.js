@@ -88,9 +88,9 @@ export function useAgency(newApp, { env, ...options } = {}) {
     });
     const { db } = app;
     const url = await app.listen({ host: '127.0.0.1', port: 0 });
-    async function signIn(email = newEmail()) {
-      const { userId } = await upsertAccount(db, email);
-      return person(url, { email, token: await startSession(db, userId) });
+    async function signIn(email = newEmail(), columns = {}) {
+      const account = await upsertAccount(db, email, columns);
+      return person(url, { email, token: await startSession(db, account) });
     }
     await addReviewer(db, 'inspector@commission.example');
     Object.assign(agency, {
