@@ -14,7 +14,12 @@ async function moveStatus(trx, kind, reviewer, report, status) {
   const steps = statuses.indexOf(status) - statuses.indexOf(report.status);
   if (steps < 0) throw new Problem('status_moves_forward');
   if (steps === 0) return;
-  await kind.setStatus(trx, report.id, status);
+  await kind.setStatus?.(trx, report.id, status);
+  await trx
+    .updateTable('cases')
+    .set({ status })
+    .where('id', '=', report.id)
+    .execute();
   const detail = `${report.status} to ${status}`;
   await audit(trx, reviewer.email, 'status_changed', report.id, detail);
 }

@@ -22,5 +22,8 @@ export const auditEntry = z.object({
   actor: z.string(),
   action: z.string(),
   subjectId: z.string(),
-  detail: z.string().nullable(),
+  detail: z
+    .union([z.record(z.string(), z.unknown()), z.string()])
+    .nullable()
+    .describe('An object. Entries made before 0.2.0 have a sentence.'),
 });

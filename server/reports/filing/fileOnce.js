@@ -2,57 +2,60 @@ import { randomUUID } from 'node:crypto';
 import { reportId } from '../../../rules/incidents.js';
 import { takeLock } from '../../platform/db/dialect.js';
 import { Problem } from '../../platform/problems.js';
-import { fingerprint } from './fingerprint.js';
 import { newRefCode } from '../../platform/randomCodes.js';
+import { openCase } from '../cases/openCase.js';
+import { findCase, findFiled } from '../cases/queries.js';
+import { fingerprint } from './fingerprint.js';
 
-const findBy = (db, table, column, value) =>
-  db.selectFrom(table).selectAll().where(column, '=', value).executeTakeFirst();
-
-async function findRepeat(db, table, identity) {
-  const row = await findBy(db, table, 'id', identity.id);
+async function findRepeat(db, kind, identity) {
+  const record = await findCase(db, kind, { id: identity.id });
+  if (!record) return undefined;
+  const row = await findFiled(db, kind, identity.id);
   if (row && row.fingerprint !== identity.fingerprint) {
     throw new Problem('id_reused', {
       refCode: row.refCode,
       trial: Boolean(row.trial),
     });
   }
-  return row && { isRepeat: true, row };
+  return { isRepeat: true, row: row ?? { ...record, erased: 1 } };
 }
 
-async function unusedRefCode(trx, table) {
+async function unusedRefCode(trx, kind) {
   const refCode = newRefCode();
-  const isTaken = await findBy(trx, table, 'refCode', refCode);
-  return isTaken ? unusedRefCode(trx, table) : refCode;
+  const isTaken = await findCase(trx, kind, { refCode });
+  return isTaken ? unusedRefCode(trx, kind) : refCode;
 }
 
 /**
- * Stores a report once, however often and to whichever node it is sent.
- * `table` has the columns id, refCode, fingerprint and trial.
+ * Stores a report once, however often and to whichever node it is sent, and
+ * opens its case. Its table has the columns id, refCode, fingerprint and trial.
  *
  * A repeat is recognized from `id` and `content` (the other fields, unchecked)
  * before any rule or limit. Otherwise `prepare()` does the checks and the slow
  * work, and `store(trx, { id, refCode, fingerprint }, prepared)` inserts the
- * row. Resolves to `{ isRepeat, row }` once that is committed.
+ * row. Resolves to `{ isRepeat, row }` once that is committed. For a report that
+ * a purge has erased, `row` is only `{ id, refCode, trial, erased }`.
  */
-export async function fileOnce(db, { content, id, prepare, store, table }) {
+export async function fileOnce(db, { content, id, prepare, store, ...named }) {
+  const kind =
+    named.kind ?? (named.table === 'complaints' ? 'complaint' : 'breach');
   const identity = {
     fingerprint: fingerprint(content),
     id: reportId.safeParse(id).data ?? randomUUID(),
   };
-  const repeat = await findRepeat(db, table, identity);
+  const repeat = await findRepeat(db, kind, identity);
   if (repeat) return repeat;
 
   const prepared = await prepare();
   return db.transaction().execute(async (trx) => {
-    await takeLock(trx, `${table} ${identity.id}`);
-    const overtaken = await findRepeat(trx, table, identity);
+    await takeLock(trx, `${kind} ${identity.id}`);
+    const overtaken = await findRepeat(trx, kind, identity);
     if (overtaken) return overtaken;
 
-    const refCode = await unusedRefCode(trx, table);
+    const refCode = await unusedRefCode(trx, kind);
     await store(trx, { ...identity, refCode }, prepared);
-    return {
-      isRepeat: false,
-      row: await findBy(trx, table, 'id', identity.id),
-    };
+    const row = await findFiled(trx, kind, identity.id);
+    await openCase(trx, kind, row);
+    return { isRepeat: false, row };
   });
 }

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { BREACH_STATUSES } from './breachReports.js';
+import { COMPLAINT_CATEGORIES, COMPLAINT_STATUSES } from './complaints.js';
+import { line, oneOf, optional, paragraphs } from './fields.js';
+import { reportId } from './incidents.js';
+
+export const REPORT_KINDS = ['complaint', 'breach'];
+
+/** By kind, in order. */
+export const STATUSES_OF = {
+  breach: BREACH_STATUSES,
+  complaint: COMPLAINT_STATUSES,
+};
+
+/** Where each kind is, under /admin. */
+export const PATH_OF = { breach: 'breach-reports', complaint: 'complaints' };
+
+/** Every breach of peace report has this one. */
+export const BREACH_CATEGORY = 'breach_of_peace';
+export const REPORT_CATEGORIES = [...COMPLAINT_CATEGORIES, BREACH_CATEGORY];
+
+/** Most pressing first. */
+export const PRIORITIES = ['urgent', 'high', 'normal'];
+
+export const OUTCOMES = [
+  'action_taken',
+  'no_violation_found',
+  'not_enough_information',
+  'referred',
+  'duplicate',
+  'spam',
+];
+
+export const SORTS = ['oldest', 'newest', 'priority'];
+
+export const EVENT_TYPES = [
+  'changed',
+  'reopened',
+  'note',
+  'agency_message',
+  'reporter_message',
+  'addendum',
+];
+
+export const MAX_REPORTS_PER_CHANGE = 500;
+export const MAX_NOTE_LENGTH = 5000;
+
+/** Null or an empty text clears it. */
+const clearable = (schema) =>
+  z
+    .preprocess(
+      (value) => (value?.trim?.() === '' ? null : value),
+      schema.nullable(),
+    )
+    .optional();
+
+/** What a reviewer can set on a report of this kind. */
+export const changeFields = (kind) => ({
+  status: oneOf(STATUSES_OF[kind]).optional(),
+  outcome: oneOf(OUTCOMES).optional(),
+  priority: oneOf(PRIORITIES).optional(),
+  assignee: clearable(line('review.assignee', 254)),
+  caseNumber: clearable(line('review.caseNumber', 100)),
+  businessId: clearable(line('review.businessId', 64)),
+  duplicateOf: clearable(line('review.duplicateOf', 64)),
+  hold: z.boolean('fields.trueOrFalse').optional(),
+});
+
+/** The report's `version` as its reader last saw it. */
+export const version = z.int('review.version').min(0, 'review.version');
+
+/** A private note, or a message to the reporter. */
+export const noteSchema = z.object({
+  id: optional(reportId),
+  text: paragraphs('review.text', MAX_NOTE_LENGTH),
+});
+
+export const reopenSchema = z.object({
+  reason: paragraphs('review.reason', MAX_NOTE_LENGTH),
+  version: version.optional(),
+});

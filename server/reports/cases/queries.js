@@ -1,0 +1,80 @@
+import { randomInt } from 'node:crypto';
+import { HOUR_MS } from '../../../rules/time.js';
+import { isPostgres } from '../../platform/db/dialect.js';
+
+// A case is the working state of one report, of either kind. It outlives a purge.
+
+export const TABLE_OF = { breach: 'breachReports', complaint: 'complaints' };
+
+const casesOf = (db, kind) => db.selectFrom('cases').where('kind', '=', kind);
+
+/** Keys follow the hour of arrival, and tell nothing of the order within it. */
+export const newKey = (receivedAt) =>
+  Math.floor(Date.parse(receivedAt) / HOUR_MS) * 2 ** 32 + randomInt(2 ** 32);
+
+/** Resolves to the new case's key. */
+export async function insertCase(trx, record) {
+  const inserted = await trx
+    .insertInto('cases')
+    .values({ ...record, key: newKey(record.receivedAt) })
+    .onConflict((conflict) => conflict.column('key').doNothing())
+    .returning('key')
+    .executeTakeFirst();
+  return inserted?.key ?? insertCase(trx, record);
+}
+
+/** `which` is `{ id }` or `{ refCode }`. */
+export const findCase = (db, kind, which) =>
+  casesOf(db, kind)
+    .selectAll()
+    .where((where) => where.and(which))
+    .executeTakeFirst();
+
+/** Holds these reports, and no others, until the transaction ends. */
+export const lockCases = (trx, kind, ids) =>
+  casesOf(trx, kind)
+    .selectAll()
+    .where('id', 'in', ids)
+    .orderBy('key')
+    .$if(isPostgres(trx), (query) => query.forUpdate())
+    .execute();
+
+/** Whatever changes a case also puts it in the feed. Resolves to the case. */
+export const updateCase = (trx, { key }, columns) =>
+  trx
+    .updateTable('cases')
+    .set({ ...columns, toFeed: 1 })
+    .where('key', '=', key)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** `[{ refCode, status }]`, of erased reports too. */
+export const statusesOf = (db, kind, refCodes) =>
+  casesOf(db, kind)
+    .select(['refCode', 'status'])
+    .where('refCode', 'in', refCodes)
+    .execute();
+
+/** For the `select` of a query on that kind's own table: the report's status. */
+export const statusColumn = (kind) => (from) =>
+  casesOf(from, kind)
+    .select('cases.status')
+    .whereRef('cases.id', '=', `${TABLE_OF[kind]}.id`)
+    .as('status');
+
+/** The report's row, as it was filed. */
+export const findFiled = (db, kind, id) =>
+  db
+    .selectFrom(TABLE_OF[kind])
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+export const lockUndescribedCases = (trx, limit) =>
+  trx
+    .selectFrom('cases')
+    .selectAll()
+    .where('receivedDay', 'is', null)
+    .limit(limit)
+    .$if(isPostgres(trx), (query) => query.forUpdate().skipLocked())
+    .execute();

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { reportId as eventId } from '../../../rules/incidents.js';
+import { PRIORITIES } from '../../../rules/review.js';
+import { Problem } from '../../platform/problems.js';
+import { reporterTime } from '../cases/openCase.js';
+import { findCase } from '../cases/queries.js';
+import { rank } from '../cases/ranking.js';
+import { lockCase, requireCase } from '../cases/requireCase.js';
+import { fingerprint } from '../filing/fingerprint.js';
+import { findEvent } from './queries.js';
+import { recordEvent, REOPENED, REPORTER } from './recordEvent.js';
+
+async function findRepeat(db, record, identity) {
+  const event = await findEvent(db, record, identity.id);
+  if (event && event.fingerprint !== identity.fingerprint) {
+    throw new Problem('id_reused');
+  }
+  return event && { event, isRepeat: true };
+}
+
+/** What a filer adds is unread, may raise the priority, and reopens the report. */
+function recordAddition(trx, record, event) {
+  const columns = { toAnnounce: 1, unread: 1 };
+  const data = { ...event.data };
+  const ranked = rank({ text: data.text ?? '' });
+  if (ranked.urgency < record.urgency) {
+    Object.assign(columns, ranked);
+    data.priority = {
+      from: PRIORITIES[record.urgency],
+      to: PRIORITIES[ranked.urgency],
+    };
+  }
+  if (record.status === 'closed') {
+    Object.assign(columns, REOPENED, { status: 'received' });
+    data.status = { from: 'closed', to: 'received' };
+  }
+  return recordEvent(trx, record, { ...event, data }, columns);
+}
+
+/**
+ * Adds a note, a message or an addendum to a report's history once, however
+ * often it is sent. With no `actor` it is the filer's own.
+ *
+ * A repeat is recognized from `id` and `content` before any rule or limit.
+ * Otherwise `prepare()` does the checks and the slow work, and then, with the
+ * report locked, `store(trx, { id, at, record }, prepared)` writes what else
+ * belongs to the event and resolves to its data. Resolves to `{ isRepeat, event }`.
+ */
+export async function addOnce(
+  db,
+  { actor = REPORTER, content, id, kind, prepare, reportId, store, type },
+) {
+  const identity = {
+    fingerprint: fingerprint({ ...content, type }),
+    id: eventId.safeParse(id).data ?? randomUUID(),
+  };
+  const found = requireCase(await findCase(db, kind, { id: reportId }));
+  const repeat = await findRepeat(db, found, identity);
+  if (repeat) return repeat;
+
+  const prepared = await prepare?.();
+  return db.transaction().execute(async (trx) => {
+    const record = await lockCase(trx, kind, reportId);
+    const overtaken = await findRepeat(trx, record, identity);
+    if (overtaken) return overtaken;
+
+    const isFilers = actor === REPORTER;
+    const at = isFilers ? reporterTime(record) : new Date().toISOString();
+    const data = await store(trx, { at, id: identity.id, record }, prepared);
+    const event = { ...identity, actor, at, data, type };
+    await (isFilers ? recordAddition : recordEvent)(trx, record, event);
+    return {
+      event: await findEvent(trx, record, identity.id),
+      isRepeat: false,
+    };
+  });
+}

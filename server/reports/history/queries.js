@@ -1,0 +1,42 @@
+const toEvent = ({ caseKey, data, ...event }) => ({
+  ...event,
+  data: JSON.parse(data),
+});
+
+export const insertEvent = (trx, { data, ...event }) =>
+  trx
+    .insertInto('reportEvents')
+    .values({ ...event, data: JSON.stringify(data) })
+    .execute();
+
+/**
+ * The history of these reports, each one's in order, as
+ * `{ reportId, id, type, actor, at, data }`. `types` narrows it.
+ */
+export async function eventsOf(db, kind, reportIds, types) {
+  if (reportIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('cases')
+    .innerJoin('reportEvents as event', 'event.caseKey', 'cases.key')
+    .selectAll('event')
+    .select('cases.id as reportId')
+    .where('kind', '=', kind)
+    .where('cases.id', 'in', reportIds)
+    .$if(Boolean(types), (query) => query.where('type', 'in', types))
+    .orderBy('position')
+    .execute();
+  return rows.map(toEvent);
+}
+
+export async function findEvent(db, { key }, id) {
+  const row = await db
+    .selectFrom('reportEvents')
+    .selectAll()
+    .where('caseKey', '=', key)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && toEvent(row);
+}
+
+export const deleteEvents = (trx, keys) =>
+  trx.deleteFrom('reportEvents').where('caseKey', 'in', keys).execute();

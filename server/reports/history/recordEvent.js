@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { updateCase } from '../cases/queries.js';
+import { addWords } from '../cases/wordQueries.js';
+import { insertEvent } from './queries.js';
+
+/** The actor of what a report's own filer does. */
+export const REPORTER = 'reporter';
+
+/** What reopening does to a case. Its history keeps how it had ended. */
+export const REOPENED = { closedAt: null, hoursToClose: null, outcome: null };
+
+/**
+ * The one way that a locked case changes: `event` (`{ type, actor, data }`)
+ * joins its history, and it takes `columns`. Resolves to the case.
+ */
+export async function recordEvent(trx, record, event, columns) {
+  const version = record.version + 1;
+  await insertEvent(trx, {
+    at: new Date().toISOString(),
+    id: randomUUID(),
+    ...event,
+    caseKey: record.key,
+    position: version,
+  });
+  const { caseNumber, policeCaseNo, text } = event.data;
+  const words = [text, policeCaseNo, caseNumber?.to].join(' ').trim();
+  if (words) await addWords(trx, record, words);
+  return updateCase(trx, record, { unread: 0, ...columns, version });
+}
