@@ -1,20 +1,9 @@
 import * as z from 'zod';
 import { message } from './messages/message.js';
+import { countCharacters, tidyCode, tidyLine, tidyText } from './typedText.js';
 
-/** Counts what a person would: an emoji is one character, not two. */
-export const countCharacters = (text) => Array.from(text).length;
-
-/**
- * The one spelling of typed text. Multipart bodies turn "\n" into "\r\n" on the
- * way, and PostgreSQL can store neither NUL nor half of a surrogate pair.
- */
-export const tidyText = (text) =>
-  text
-    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/[\p{Cc}\p{Cs}]/gu, (char) => ('\n\t'.includes(char) ? char : ''))
-    .trim();
-
-const tidyLine = (text) => tidyText(text).replace(/\s+/g, ' ');
+export { email } from './emailAddress.js';
+export { countCharacters, tidyText };
 
 const boundedText = (tidy, missing, max) =>
   z
@@ -48,8 +37,8 @@ export const numeric = (schema) =>
   z.preprocess(
     (value) =>
       typeof value === 'string' &&
-      /^\s*[-+]?\d*\.?\d+(e-?\d+)?\s*$/i.test(value)
-        ? Number(value)
+      /^[-+]?\d*\.?\d+(e-?\d+)?$/i.test(tidyCode(value))
+        ? Number(tidyCode(value))
         : value,
     schema,
   );
@@ -83,15 +72,8 @@ export const yesOrNo = z.union(
   'fields.trueOrFalse',
 );
 
-export const email = z
-  .string('fields.email')
-  .trim()
-  .toLowerCase()
-  .max(254, 'fields.email')
-  .check(z.email('fields.email'));
-
 export const phone = line('fields.phone', 40).refine(
-  (text) => /^\d{10,20}$/.test(text.replace(/\D/g, '')),
+  (text) => /^\d{10,20}$/.test(tidyCode(text).replace(/\D/g, '')),
   'fields.phone',
 );
 
@@ -99,5 +81,5 @@ export const phone = line('fields.phone', 40).refine(
 export const typedCode = (pattern, wrong) =>
   z
     .string(wrong)
-    .overwrite((text) => text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+    .overwrite((text) => tidyCode(text).replace(/[ -]/g, '').toUpperCase())
     .regex(pattern, wrong);

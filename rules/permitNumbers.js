@@ -1,4 +1,5 @@
 import { line } from './fields.js';
+import { tidyCode } from './typedText.js';
 
 export const permitNumber = line('fields.permitNumber', 40);
 
@@ -8,8 +9,7 @@ export const permitNumber = line('fields.permitNumber', 40);
  * "100 000 351".
  */
 export const permitKey = (typed) =>
-  typed
-    .trim()
+  tidyCode(typed)
     .replace(/^(\d+)\.0$/, '$1')
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '')

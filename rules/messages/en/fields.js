@@ -1,5 +1,6 @@
 export default {
   email: 'Enter an e-mail address, like name@example.com.',
+  emailAccents: 'Before the @, use plain letters, without accents or ñ.',
   halfPosition: 'Give both lat and lon, or neither.',
   id: 'Give an id.',
   invalid: 'This is missing or not valid.',

@@ -1,5 +1,6 @@
 export default {
   email: 'Escriba un correo electrónico, como nombre@example.com.',
+  emailAccents: 'Antes de la @, use letras sin acentos y sin ñ.',
   halfPosition: 'Indique lat y lon, o ninguno de los dos.',
   id: 'Indique un id.',
   invalid: 'Esto falta o no es válido.',
