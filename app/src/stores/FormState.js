@@ -1,4 +1,10 @@
-import { observableRef, observableShallow, runInAction } from 'mobx';
+import {
+  compareStructural,
+  observableRef,
+  observableShallow,
+  runInAction,
+} from 'mobx';
+import { isBlank } from '../../../rules/fields.js';
 import makeStore from './makeStore.js';
 
 /** A form's values, errors and submitting state. */
@@ -8,6 +14,8 @@ export default class FormState {
   failure = null;
   /** Counts refused submits, so that the view can show the first error each time. */
   refusals = 0;
+  /** The values that the form opened with. */
+  opening;
   submitting = false;
   values;
   #options;
@@ -18,11 +26,27 @@ export default class FormState {
    * - `send(value)` does the work.
    * - `fieldByCode` puts a server's refusal beside a field.
    * - `onChange()` follows each edit.
+   * - `modes` names the values that only change what the form shows.
    */
   constructor(options) {
     this.#options = options;
-    this.values = options.initial();
-    makeStore(this, { failure: observableRef, values: observableShallow });
+    this.opening = options.initial();
+    this.values = { ...this.opening };
+    makeStore(this, {
+      failure: observableRef,
+      opening: observableRef,
+      values: observableShallow,
+    });
+  }
+
+  /** True if it holds anything that a person entered, and so is worth keeping. */
+  get isEntered() {
+    return Object.entries(this.values).some(
+      ([name, value]) =>
+        !this.#options.modes?.includes(name) &&
+        !isBlank(value) &&
+        !compareStructural(value, this.opening[name]),
+    );
   }
 
   set(changes) {
@@ -38,10 +62,18 @@ export default class FormState {
     this.#options.onChange?.();
   }
 
-  reset(values) {
-    Object.assign(this.values, this.#options.initial(), values);
+  /** Opens the form anew. `prefilled` values do not count as entered. */
+  reset(prefilled) {
+    this.opening = { ...this.#options.initial(), ...prefilled };
+    Object.assign(this.values, this.opening);
     this.errors = {};
     this.failure = null;
+  }
+
+  /** Opens the form with what a person entered earlier. */
+  restore(values) {
+    this.reset();
+    Object.assign(this.values, values);
   }
 
   refuse(errors, failure = null) {
@@ -56,10 +88,13 @@ export default class FormState {
     const { fields, value } = check(this.values);
     if (fields) return this.refuse(fields);
 
+    const { opening } = this;
     Object.assign(this, { errors: {}, failure: null, submitting: true });
     try {
       return await send(value);
     } catch (error) {
+      // What was sent has been discarded since.
+      if (opening !== this.opening) return undefined;
       // Sign-in takes the form's place, and says why.
       if (error.code === 'sign_in_required') return undefined;
       const field = fieldByCode?.[error.code];

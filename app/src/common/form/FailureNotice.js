@@ -1,18 +1,24 @@
 import { observer } from 'mobx-react';
-import Notice from '../Notice.js';
-import { useForm } from './formContext.js';
+import { View } from 'react-native';
 import { t } from '../../i18n.js';
+import Notice from '../Notice.js';
+import { enrolled, useForm } from './formContext.js';
+import { WHOLE_FORM } from './showFirstError.js';
 
 /** Why the last submit failed, with a retry if the server never refused it. */
 export default observer(function FailureNotice() {
-  const { form, submit } = useForm();
+  const { errors, form, submit } = useForm();
   const { failure } = form;
   if (!failure) return null;
   return (
-    <Notice
-      actions={[!failure.refused && { onPress: submit, title: 'Try again' }]}
-      text={t(failure.message)}
-      tone="bad"
-    />
+    <View collapsable={false} ref={enrolled(errors, WHOLE_FORM)}>
+      <Notice
+        actions={[
+          !failure.refused && { onPress: submit, title: t('common.tryAgain') },
+        ]}
+        text={t(failure.message)}
+        tone="bad"
+      />
+    </View>
   );
 });

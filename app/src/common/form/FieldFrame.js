@@ -17,8 +17,12 @@ export default observer(function FieldFrame({
   label,
   name,
 }) {
-  const { form, frames } = useForm();
-  const error = <ErrorText id={errorId} message={form.errors[name]} />;
+  const { errors, form, frames } = useForm();
+  const error = form.errors[name] && (
+    <View accessible ref={enrolled(errors, name)}>
+      <ErrorText id={errorId} message={form.errors[name]} />
+    </View>
+  );
   return (
     <View collapsable={false} ref={enrolled(frames, name)} style={styles.frame}>
       {label && <BodyText kind="label">{label}</BodyText>}

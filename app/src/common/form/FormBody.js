@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react';
-import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN, PALETTE, RAISED, SIZE } from '../../theme.js';
 import BodyText from '../BodyText.js';
@@ -18,13 +17,9 @@ const styles = StyleSheet.create({
   },
 });
 
-const topWithin = (column, view) =>
-  new Promise((resolve) => view.measureLayout(column, (x, y) => resolve(y)));
-
 /**
- * A form that fills the screen, with its submit button at the bottom. A refused
- * submit brings the first wrong field into view, or else the top of the form,
- * where its failure belongs. `blockedBy` says why it cannot be submitted now.
+ * A form that fills the screen, with its submit button at the bottom.
+ * `blockedBy` says why it cannot be submitted now.
  */
 export default observer(function FormBody({
   blockedBy,
@@ -34,20 +29,7 @@ export default observer(function FormBody({
   submitTitle,
 }) {
   const context = useFormContext(form, onDone);
-  const column = useRef(null);
-  const scroll = useRef(null);
-  const { frames } = context;
-
-  useEffect(() => {
-    const wrong = Object.keys(form.errors).filter((name) => frames.has(name));
-    if (wrong.length === 0 && !form.failure) return;
-    Promise.all(
-      wrong.map((name) => topWithin(column.current, frames.get(name))),
-    ).then((tops) => {
-      const top = tops.length > 0 ? Math.min(...tops) : 0;
-      scroll.current?.scrollTo({ y: Math.max(0, top - SIZE.header) });
-    });
-  }, [form, form.refusals, frames]);
+  const { column, scroll } = context;
 
   return (
     <FormContext value={context}>

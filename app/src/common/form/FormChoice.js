@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n.js';
 import { PALETTE, SIZE } from '../../theme.js';
 import BodyText from '../BodyText.js';
 import Glyph from '../Glyph.js';
@@ -26,21 +27,23 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1 },
 });
 
-export const YES_OR_NO = [
-  { title: 'Yes', value: true },
-  { title: 'No', value: false },
+const yesOrNo = () => [
+  { title: t('common.yes'), value: true },
+  { title: t('common.no'), value: false },
 ];
 
+export const YES_OR_NO = undefined;
+
 /**
- * One of a few `options`, each `{ title, detail, value }`. `labeledAbove` leaves
- * the visible label to the panel's heading.
+ * One of a few `options`, each `{ title, detail, value }`, or else yes or no.
+ * `labeledAbove` leaves the visible label to the panel's heading.
  */
 export default observer(function FormChoice({
   across,
   label,
   labeledAbove,
   name,
-  options,
+  options = yesOrNo(),
 }) {
   const { form } = useForm();
   return (

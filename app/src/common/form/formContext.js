@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-/** `{ form, frames, inputs, submit }`: the state, its views by field name, and its action. */
+/** `{ form, errors, frames, inputs, submit }`: the state, its views by field name, and its action. */
 export const FormContext = createContext(null);
 
 export const useForm = () => useContext(FormContext);

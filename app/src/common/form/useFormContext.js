@@ -1,14 +1,32 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import showFirstError from './showFirstError.js';
+import useWhileShown from './useWhileShown.js';
 
-/** The value of a FormContext. `onDone` gets the result of a submit that succeeded. */
+/**
+ * The value of a FormContext, for an observer. `onDone` gets the result of a
+ * submit that succeeded, unless the person has left the screen by then.
+ */
 export default function useFormContext(form, onDone) {
-  const [views] = useState(() => ({ frames: new Map(), inputs: new Map() }));
+  const column = useRef(null);
+  const scroll = useRef(null);
+  const [views] = useState(() => ({
+    column,
+    errors: new Map(),
+    frames: new Map(),
+    inputs: new Map(),
+    scroll,
+  }));
+  const whileShown = useWhileShown();
+
+  useEffect(() => {
+    showFirstError(form, views);
+  }, [form, form.refusals, views]);
 
   async function submit() {
     Keyboard.dismiss();
     const result = await form.submit();
-    if (result) onDone?.(result);
+    if (result && onDone) whileShown(onDone)(result);
   }
 
   return { ...views, form, submit };

@@ -1,0 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
+/** Puts the screen reader on a view that is `accessible`. */
+export const moveFocus = (view) =>
+  AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
