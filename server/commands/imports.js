@@ -1,6 +1,7 @@
-import { importAddresses } from '../directory/geocoding/importAddresses.js';
+import { importAddresses } from '../directory/addresses/importAddresses.js';
 import { importLicenses } from '../directory/licenses/importLicenses.js';
 import { importViolations } from '../directory/violations/importViolations.js';
+import { licenseListeners } from '../licenseListeners.js';
 import { withProgress } from './progress.js';
 import { withDatabase } from './withDatabase.js';
 
@@ -10,6 +11,7 @@ const command = (importer) =>
       importer(db, source, {
         appToken: settings.licenseAppToken,
         force,
+        listeners: licenseListeners(settings),
         onProgress,
       }),
     );

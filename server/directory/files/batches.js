@@ -28,26 +28,3 @@ export async function writeBriefly(db, write) {
   releasedAt = performance.now();
   return result;
 }
-
-/**
- * Deletes the rows of `table` that equal `filter`, a range of `column` at a
- * time. A range needs the index however stale the planner's statistics are.
- */
-export async function deleteInBatches(db, table, filter, column) {
-  const matches = (eb) => eb.and(filter);
-  let bound;
-  do {
-    bound = await db
-      .selectFrom(table)
-      .select(column)
-      .where(matches)
-      .orderBy(column)
-      .limit(1)
-      .offset(2 * ROWS_PER_BATCH)
-      .executeTakeFirst();
-    await writeBriefly(db, (trx) => {
-      const all = trx.deleteFrom(table).where(matches);
-      return (bound ? all.where(column, '<=', bound[column]) : all).execute();
-    });
-  } while (bound);
-}

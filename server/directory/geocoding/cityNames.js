@@ -13,8 +13,8 @@ const cityWords = (name) =>
     (word) => IN_FULL.get(word) ?? word,
   );
 
-/** One key for "Ft. Worth", "FORT WORTH" and "Fort Worth, TX". */
-export const cityKey = (name) => cityWords(name).join('');
+/** One key for "Ft. Worth" and "FORT WORTH, TX"; a leading "The" is left out. */
+export const cityKey = (name) => cityWords(name).join('').replace(/^THE/, '');
 
 /** "FT WORTH" -> "Fort Worth", "Mc Allen" -> "McAllen". */
 export const spellCity = (name) =>

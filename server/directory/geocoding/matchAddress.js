@@ -46,13 +46,13 @@ const AREAS = [
   },
 ];
 
-/** The point that all of the newest upload's agree on, or null if in doubt. */
+/** The point that all of the newest edition's agree on, or null if in doubt. */
 function agreed(points) {
   const newest = points.reduce((a, b) =>
-    b.street.upload > a.street.upload ? b : a,
+    b.street.edition > a.street.edition ? b : a,
   );
   const differs = (point) =>
-    point.street.upload === newest.street.upload &&
+    point.street.edition === newest.street.edition &&
     kmBetween(point, newest) > SAME_PLACE_KM;
   return points.some(differs) ? null : newest;
 }

@@ -5,7 +5,7 @@ import { approximatePosition, NOWHERE, postalCity } from './centers.js';
 import { cityKey } from './cityNames.js';
 import { matchAddress } from './matchAddress.js';
 import { normalizeAddress } from './normalizeAddress.js';
-import { findStreets, streetUploads } from './streets.js';
+import { findStreets, streetEditions } from './queries.js';
 
 const ADDRESSES_PER_QUERY = 100;
 
@@ -19,10 +19,10 @@ function toAddress(spot) {
 }
 
 /** The addresses are all in one city. */
-async function placeOnStreets(db, uploads, addresses) {
+async function placeOnStreets(db, editions, addresses) {
   const [{ city }] = addresses;
   const places = [...addresses, ...(postalCity(city)?.areas ?? [])];
-  const streets = await findStreets(db, uploads, {
+  const streets = await findStreets(db, editions, {
     city,
     names: distinct(addresses.map(({ name }) => name)),
     zips: distinct(places.map(({ zip }) => zip)),
@@ -40,14 +40,14 @@ async function placeOnStreets(db, uploads, addresses) {
  * Sets `lat`, `lon` and `locationPrecision` on each `{address, city, state,
  * zip}`: from address points, else the ZIP's center, else the city's.
  */
-export async function place(db, spots, ownUpload) {
+export async function place(db, spots, draft) {
   const inTexas = (spot) => spot.state === 'TX';
   for (const spot of spots) {
     const area = { city: keyOf(spot.city), zip: spot.zip };
     Object.assign(spot, inTexas(spot) ? approximatePosition(area) : NOWHERE);
   }
-  const uploads = await streetUploads(db, ownUpload);
-  if (uploads.length === 0) return;
+  const editions = await streetEditions(db, draft);
+  if (editions.length === 0) return;
   const addresses = spots
     .filter(inTexas)
     .map(toAddress)
@@ -56,7 +56,7 @@ export async function place(db, spots, ownUpload) {
   for (const town of groupBy(addresses, ({ city }) => city).values()) {
     town.sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
     for (const batch of inBatches(town, ADDRESSES_PER_QUERY)) {
-      await placeOnStreets(db, uploads, batch);
+      await placeOnStreets(db, editions, batch);
     }
   }
 }

@@ -29,10 +29,10 @@ export default class PermitKeys {
     }
   }
 
-  *rows(edition) {
+  *rows() {
     for (const key of [...this.#byKey.keys()].sort()) {
       const { businessId, holderId, number } = this.#byKey.get(key);
-      yield { businessId, edition, holderId, key, number };
+      yield { businessId, holderId, key, number };
     }
   }
 }

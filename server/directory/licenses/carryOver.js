@@ -1,5 +1,7 @@
 // What one day's businesses inherit from the day before.
+import { holderChanges } from './holders.js';
 import { pairWithStored } from './pairWithStored.js';
+import { recordHistory } from './permitHistory.js';
 import { everyPermit } from './records.js';
 import { asDeparted } from './statuses.js';
 
@@ -50,8 +52,8 @@ const isUnchanged = (business, before) =>
   );
 
 /**
- * Gives the file's businesses their ids and `updatedAt`, and returns them with
- * the stored ones that have left the file.
+ * Gives the file's businesses their ids and `updatedAt`. Returns `all` of them,
+ * with the stored ones that have left the file, and the changes of `holders`.
  */
 export function carryOver(businesses, stored, byPermit, now) {
   const pairs = pairWithStored(businesses, stored, byPermit);
@@ -86,5 +88,8 @@ export function carryOver(businesses, stored, byPermit, now) {
       permits: departed(before),
       updatedAt: before.listed ? now : before.updatedAt,
     }));
-  return businesses.concat(unlisted);
+  const all = businesses.concat(unlisted);
+  const holders = holderChanges(all, byPermit);
+  recordHistory(all, byPermit, { ...holders, inFile, now });
+  return { all, holders };
 }

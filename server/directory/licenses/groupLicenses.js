@@ -2,7 +2,7 @@ import { normalizeAddress } from '../geocoding/normalizeAddress.js';
 import { wordsOf } from '../geocoding/capitalWords.js';
 import { groupBy } from '../files/groupBy.js';
 import { businessType, makerType } from './types/businessType.js';
-import { ownHolderId } from './holders.js';
+import { holderOf } from './holders.js';
 import { byStatus } from './statuses.js';
 
 const bestFirst = ({ permit: a }, { permit: b }) =>
@@ -47,20 +47,25 @@ function toBusiness(licenses) {
 }
 
 /**
- * One business per holder, premises address and trade name. `holderBefore`
- * gives a permit's holder so far, which a blank in the file does not change.
+ * One business per holder, premises address and trade name. `byPermit` gives
+ * the business that had each permit, and `edition` is the id of the new one.
  */
-export function groupLicenses(licenses, holderBefore) {
-  for (const license of licenses) {
-    const { number } = license.permit;
-    license.holder =
-      license.holderId || holderBefore(number) || ownHolderId(number);
-  }
-  return [...groupBy(licenses, ({ holder }) => holder).values()]
-    .flatMap((held) =>
-      held.length === 1
-        ? [held]
-        : [...groupBy(held.sort(bestFirst), premisesKey).values()],
+export function groupLicenses(licenses, byPermit, edition) {
+  const before = ({ permit }) => byPermit.get(permit.number);
+  // A blank address says nothing, so it leaves permits together or apart.
+  const keyOf = (license) =>
+    license.address
+      ? premisesKey(license)
+      : (before(license)?.id ?? premisesKey(license));
+  const held = licenses.map((one) => ({
+    ...one,
+    ...holderOf(one, before(one), edition),
+  }));
+  return [...groupBy(held, ({ holder }) => holder).values()]
+    .flatMap((ofOne) =>
+      ofOne.length === 1
+        ? [ofOne]
+        : [...groupBy(ofOne.sort(bestFirst), keyOf).values()],
     )
     .flatMap(splitByKind)
     .map(toBusiness);

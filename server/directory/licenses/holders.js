@@ -1,10 +1,82 @@
+// Who holds a permit, from one day's file to the next.
+import { spellings, wordsOf } from '../geocoding/capitalWords.js';
+import { everyPermit } from './records.js';
+
 const OWN_HOLDER = 'permit-';
 
-/** The holder of a permit for which the file names none. */
+/** The first holder of a permit for which the file names none. */
 export const ownHolderId = (permitNumber) => OWN_HOLDER + permitNumber;
 
-const isOwnHolder = (holderId) => holderId.startsWith(OWN_HOLDER);
+export const isOwnHolder = (holderId) => holderId.startsWith(OWN_HOLDER);
 
-/** A blank on either day is never a change of holder. */
+/** Whether these are two ids, and the file gave both. */
 export const isChangeOfHolder = (before, after) =>
   before !== after && !isOwnHolder(before) && !isOwnHolder(after);
+
+const IN_FULL = spellings(`
+  BROTHERS BROS, ASSOCIATION ASSN ASSOC, ENTERPRISES ENTERPRISE ENT,
+  INTERNATIONAL INTL, MANAGEMENT MGMT, RESTAURANTS RESTAURANT, SAINT ST,
+  TEXAS TX, FORT FT`);
+const FILLERS =
+  /\b(?:THE|AND|L ?L ?[CP]|L ?P|L ?C|LTD|LIMITED|LIABILITY|PARTNERSHIP|INC|INCORPORATED|CO|COMPANY|CORP|CORPORATION)\b/g;
+
+const nameWords = (name) =>
+  wordsOf(wordsOf(name).join(' ').replace(FILLERS, '')).map(
+    (word) => IN_FULL.get(word) ?? word,
+  );
+
+/**
+ * Whether one name respells the other: in case, punctuation, spacing, order or
+ * form of company. Another letter makes another name, as Joan is not John.
+ */
+export function isSameOwner(a, b) {
+  if (a === b) return true;
+  const [ours, theirs] = [nameWords(a), nameWords(b)];
+  return (
+    ours.join('') === theirs.join('') ||
+    ours.sort().join(' ') === theirs.sort().join(' ')
+  );
+}
+
+/** Of a permit whose holder id is not the same, known id. */
+const hasChangedHands = (before, { ownerName, permitHolderId }) =>
+  before.ownerName && ownerName
+    ? !isSameOwner(before.ownerName, ownerName)
+    : isChangeOfHolder(before.permitHolderId, permitHolderId);
+
+/**
+ * A license's `{holder, ownerName}`, given the business that had its permit. A
+ * blank cell keeps what was known, but a new owner always gets a new holder id.
+ */
+export function holderOf({ holderId, ownerName, permit }, before, edition) {
+  const own = ownHolderId(permit.number);
+  if (!before) return { holder: holderId || own, ownerName };
+  const { permitHolderId } = before;
+  const given = { ownerName, permitHolderId: holderId || permitHolderId };
+  if (holderId !== permitHolderId && hasChangedHands(before, given)) {
+    return { holder: holderId || `${own}-${edition}`, ownerName };
+  }
+  return {
+    holder: given.permitHolderId,
+    ownerName: ownerName || before.ownerName,
+  };
+}
+
+/**
+ * The permits whose holder id is new, as two maps of permit number -> `{from,
+ * to}` (holder ids): `changedHands`, and `newHolderIds` where the owner is the
+ * same. An import announces these, with `sampleRetired`.
+ */
+export function holderChanges(businesses, byPermit) {
+  const changes = { changedHands: new Map(), newHolderIds: new Map() };
+  for (const business of businesses) {
+    for (const { number } of everyPermit(business)) {
+      const before = byPermit.get(number);
+      const [from, to] = [before?.permitHolderId, business.permitHolderId];
+      if (!before || from === to) continue;
+      const sold = hasChangedHands(before, business);
+      changes[sold ? 'changedHands' : 'newHolderIds'].set(number, { from, to });
+    }
+  }
+  return changes;
+}

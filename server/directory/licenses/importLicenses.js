@@ -2,11 +2,10 @@ import { place } from '../geocoding/place.js';
 import { readTable } from '../files/readTable.js';
 import { readText } from '../files/readText.js';
 import RowTally from '../files/RowTally.js';
-import { discardUploads, sweepUploads } from '../files/Upload.js';
-import { applyLicenseChanges } from '../../people/permit-links/licenseChanges.js';
+import { writeEdition } from '../editions/writeEdition.js';
+import { writeBriefly } from '../files/batches.js';
 import { businessesByPermit, carryOver, keepExactPins } from './carryOver.js';
 import { downloadTables, isUrl } from './download.js';
-import { inIdOrder, publishEdition } from './editions.js';
 import { groupLicenses } from './groupLicenses.js';
 import {
   countChanges,
@@ -14,7 +13,8 @@ import {
   refuseLostColumns,
 } from './guards.js';
 import { LICENSE_FILE, readLicenses } from './licenseFile.js';
-import { storedBusinesses } from './editionQueries.js';
+import { BUSINESSES, storedBusinesses } from './queries.js';
+import { inIdOrder, saveBusinesses } from './saveBusinesses.js';
 import { byStatus } from './statuses.js';
 import { licenseSummary } from './summary.js';
 import { tidyPlaces } from './tidyPlaces.js';
@@ -52,14 +52,25 @@ async function readStored(db, edition) {
   return stored;
 }
 
-/** Imports the regulator's license file from a path or a URL, all or nothing. */
+/** Resolves to the listeners' sentences for the summary. */
+async function announce(trx, listeners, changes) {
+  const said = [];
+  for (const listen of listeners) said.push(await listen(trx, changes));
+  return said.flat();
+}
+
+/**
+ * Imports the regulator's license file from a path or a URL, all or nothing.
+ * `listeners` hear of its changes inside the transaction that publishes them.
+ */
 export async function importLicenses(db, source, options = {}) {
-  const { force, onProgress } = options;
+  const { force, listeners = [], onProgress } = options;
   const tally = new RowTally({ onProgress });
   const { fields, licenses } = await readSource(source, tally, options);
 
-  async function draft(base) {
+  const outcome = await writeEdition(db, BUSINESSES, async (draft) => {
     onProgress?.('Grouping permits into businesses');
+    const { base } = draft;
     const sampleRetired = base.sample === 1;
     const follows = base.asOf !== null && !sampleRetired;
     const stored = follows ? await readStored(db, base) : [];
@@ -71,25 +82,25 @@ export async function importLicenses(db, source, options = {}) {
     const byPermit = businessesByPermit(stored);
     const businesses = groupLicenses(
       [...licenses.values()],
-      (number) => byPermit.get(number)?.permitHolderId,
+      byPermit,
+      draft.id,
     );
     await place(db, keepExactPins(businesses, byPermit));
     const asOf = new Date().toISOString();
-    return {
-      batches: inIdOrder(carryOver(businesses, stored, byPermit, asOf)),
-      facts: { asOf, fileColumns: JSON.stringify(fields), sample: 0 },
-      async onSwitch(trx) {
-        if (sampleRetired) {
-          await discardUploads(trx).where('kind', '=', 'violations').execute();
-        }
-        const links = await applyLicenseChanges(trx, { sampleRetired });
-        return { ...links, businesses, changes, sampleRetired };
-      },
+    const { all, holders } = carryOver(businesses, stored, byPermit, asOf);
+    const counts = await saveBusinesses(draft, inIdOrder(all), onProgress);
+    const facts = {
+      ...counts,
+      asOf,
+      fileColumns: JSON.stringify(fields),
+      sample: 0,
     };
-  }
-
-  const outcome = await publishEdition(db, draft, onProgress);
-  await sweepUploads(db);
+    const effects = await writeBriefly(db, async (trx) => {
+      await draft.publish(trx, facts);
+      return announce(trx, listeners, { ...holders, sampleRetired });
+    });
+    return { businesses, changes, effects, sampleRetired };
+  });
   return {
     businesses: outcome.businesses.length,
     permits: tally.used,

@@ -1,17 +1,34 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
 import { inBatches } from '../files/batches.js';
-import { publishedUploads } from '../files/Upload.js';
-import { currentEdition, pagesOf, selectCurrent } from './editionQueries.js';
+import {
+  currentEdition,
+  currentIds,
+  selectCurrent,
+} from '../editions/queries.js';
+import { readEdition } from '../editions/readEdition.js';
+import { takesReports } from './permitHistory.js';
 import { everyPermit, fromRow, publicPart } from './records.js';
 
-/** `violationsAsOf` changes without a new `version`. */
+export const BUSINESSES = {
+  name: 'businesses',
+  tables: { businesses: 'id', permitKeys: 'key' },
+};
+
+/** `asOf` is the file's own date. `violationsAsOf` changes without a new `version`. */
 export async function currentDataset(db) {
-  const { id, sample, ...dataset } = await selectCurrent(db)
-    .select(['id', 'asOf', 'sample', 'businesses', 'permits'])
+  const { id, sample, ...dataset } = await selectCurrent(db, BUSINESSES)
+    .select([
+      'id',
+      'asOf',
+      'touchedAt as importedAt',
+      'sample',
+      'businesses',
+      'permits',
+      'exactPins',
+    ])
     .select(
-      publishedUploads(db, 'violations')
-        .clearSelect()
-        .select((eb) => eb.fn.max('touchedAt').as('latest'))
+      selectCurrent(db, { name: 'violations' })
+        .select('touchedAt')
         .as('violationsAsOf'),
     )
     .executeTakeFirstOrThrow();
@@ -21,8 +38,11 @@ export async function currentDataset(db) {
 
 /** Yields arrays of the businesses in search, all from one edition. */
 export async function* listedBusinesses(db) {
-  const { id } = await currentEdition(db);
-  for await (const rows of pagesOf(db, id, ['publicRecord'])) {
+  const { id } = await currentEdition(db, BUSINESSES);
+  for await (const rows of readEdition(db, BUSINESSES, id, [
+    'listed',
+    'publicRecord',
+  ])) {
     yield rows
       .filter((row) => row.listed)
       .map((row) => JSON.parse(row.publicRecord));
@@ -31,10 +51,17 @@ export async function* listedBusinesses(db) {
 
 const RECORD = ['listed', 'publicRecord', 'privateRecord'];
 
+/** Yields arrays of an edition's businesses, with their private parts. */
+export async function* storedBusinesses(db, edition) {
+  for await (const rows of readEdition(db, BUSINESSES, edition, RECORD)) {
+    yield rows.map(fromRow);
+  }
+}
+
 const currentRows = (db, table) =>
   db
     .selectFrom(table)
-    .where(`${table}.edition`, '=', selectCurrent(db).select('id'));
+    .where(`${table}.edition`, '=', currentIds(db, BUSINESSES));
 
 const currentKeys = (db) => currentRows(db, 'permitKeys');
 
@@ -66,6 +93,8 @@ function toPermit(row) {
     legacyNumber: permit.legacyNumber,
     class: permit.class,
     status: permit.status,
+    expiresAt: permit.expiresAt,
+    takesReports: takesReports(stored, permit),
     holderId: stored.permitHolderId,
     mailingAddress:
       stored.mailingAddresses[stored.permits.indexOf(permit)] ?? null,
@@ -73,18 +102,17 @@ function toPermit(row) {
   };
 }
 
-async function permitsByKeys(db, keys) {
-  const rows = await currentKeys(db)
+const selectPermits = (db) =>
+  currentKeys(db)
     .innerJoin('businesses', (join) =>
       join
         .onRef('businesses.edition', '=', 'permitKeys.edition')
         .onRef('businesses.id', '=', 'permitKeys.businessId'),
     )
-    .select(['number', ...RECORD])
-    .where('key', 'in', keys)
-    .execute();
-  return rows.map(toPermit);
-}
+    .select(['number', ...RECORD]);
+
+const permitsByKeys = async (db, keys) =>
+  (await selectPermits(db).where('key', 'in', keys).execute()).map(toPermit);
 
 /** permit number -> what `findPermit` gives for it */
 export async function findPermits(db, numbers) {
@@ -105,12 +133,12 @@ export async function findPermit(db, typedNumber) {
   return permit?.class === permitClass ? permit : undefined;
 }
 
-/** key (see `permitKey`) -> `{number, holderId}`, for the keys of permits. */
+/** key (see `permitKey`) -> `{number, holderId, businessId}`. */
 export async function permitsOfKeys(db, keys) {
   const found = new Map();
   for (const batch of inBatches(keys)) {
     const rows = await currentKeys(db)
-      .select(['key', 'number', 'holderId'])
+      .select(['key', 'number', 'holderId', 'businessId'])
       .where('key', 'in', batch)
       .execute();
     for (const row of rows) found.set(row.key, row);
@@ -122,6 +150,21 @@ export async function permitsOfKeys(db, keys) {
 export async function holdersOfPermits(db, numbers) {
   const found = await permitsOfKeys(db, [...numbers].map(permitKey));
   return new Map([...found.values()].map((one) => [one.number, one.holderId]));
+}
+
+/** `[{number, holderId}]` of every permit under these holder ids. */
+export async function permitsOfHolders(db, holderIds) {
+  const pages = [];
+  for (const batch of inBatches(holderIds)) {
+    pages.push(
+      await currentKeys(db)
+        .select(['number', 'holderId'])
+        .distinct()
+        .where('holderId', 'in', batch)
+        .execute(),
+    );
+  }
+  return pages.flat();
 }
 
 export const isKnownHolder = async (db, holderId) =>

@@ -5,27 +5,34 @@ export const publicPart = ({
   formerPermits,
   listed,
   mailingAddresses,
+  permitHistory,
   ...business
 }) => business;
 
-export function toRow(edition, business) {
-  const { formerPermits, id, listed, mailingAddresses } = business;
+export function toRow(business) {
+  const { formerPermits, id, listed, mailingAddresses, permitHistory } =
+    business;
   return {
-    edition,
     id,
     listed: Number(listed),
-    privateRecord: JSON.stringify({ formerPermits, mailingAddresses }),
+    privateRecord: JSON.stringify({
+      formerPermits,
+      mailingAddresses,
+      permitHistory,
+    }),
     publicRecord: JSON.stringify(publicPart(business)),
   };
 }
 
 /**
  * A Business with `listed`, `formerPermits` (those that left the file while it
- * stayed) and `mailingAddresses` (in the order of `permits`).
+ * stayed), `mailingAddresses` (in the order of `permits`) and `permitHistory`.
  */
 export const fromRow = (row) =>
-  Object.assign(JSON.parse(row.publicRecord), JSON.parse(row.privateRecord), {
+  Object.assign(JSON.parse(row.publicRecord), {
     listed: row.listed === 1,
+    permitHistory: {},
+    ...JSON.parse(row.privateRecord),
   });
 
 export const everyPermit = (business) => [

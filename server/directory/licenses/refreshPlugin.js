@@ -1,5 +1,5 @@
 import { Cron } from 'croner';
-import Refresher from './refresh/Refresher.js';
+import Refresher from '../../refresh/Refresher.js';
 
 const EVERY_FIVE_SECONDS = '*/5 * * * * *';
 

@@ -17,8 +17,7 @@ const changesLine = ({ added, deactivated, dropped, newHolder }) =>
 export const licenseSummary = ({
   businesses,
   changes,
-  closedAccounts,
-  revokedLinks,
+  effects,
   sampleRetired,
   tally,
 }) =>
@@ -27,10 +26,9 @@ export const licenseSummary = ({
     ...tally.lines(),
     changes && changesLine(changes),
     placementLine(businesses),
-    revokedLinks > 0 &&
-      `Revoked ${counted(revokedLinks, 'permit link')}, because the holder changed.`,
     sampleRetired &&
-      `Retired the fictional sample, and closed ${counted(closedAccounts, 'demonstration account')}. Reports made in the trial are kept, and marked as such.`,
+      'Retired the fictional sample. Reports made in the trial are kept, and marked as such.',
+    ...effects,
     tally.rows === PORTAL_DEFAULT_ROWS &&
       "The state's portal stops at 1,000 rows unless asked for more. If this file came from there, import the portal's URL instead.",
   ]

@@ -1,6 +1,6 @@
 import { DAY_MS, formatMoment } from '../../../rules/time.js';
 import { currentDataset } from './queries.js';
-import { lastRefreshFailure } from './refresh/claims.js';
+import { lastRefreshFailure } from './refreshQueries.js';
 
 const STALE_AFTER_MS = 2 * DAY_MS;
 

@@ -1,20 +1,20 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
-import { inBatches } from '../files/batches.js';
+import { writeEdition } from '../editions/writeEdition.js';
+import { writeBriefly } from '../files/batches.js';
 import { readId } from '../files/cells.js';
-import { groupBy } from '../files/groupBy.js';
 import { readText } from '../files/readText.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';
-import Upload from '../files/Upload.js';
 import {
   currentDataset,
   findPermit,
   permitsOfKeys,
 } from '../licenses/queries.js';
 import OperatorError from '../../platform/OperatorError.js';
-import { caseKey, casesOf } from './queries.js';
+import { mergeCases, wholeKey } from './mergeCases.js';
+import { storedCases, VIOLATIONS } from './queries.js';
 import { readCases } from './violationFile.js';
 
-/** The file's cases that have a permit, without repeats, by `caseKey`. */
+/** The file's cases that have a permit, without repeats. */
 async function matchPermits(db, cases, tally) {
   const matched = new Map();
   const keys = cases.map(({ permit, row }) => permitKey(readId(permit, row)));
@@ -24,7 +24,7 @@ async function matchPermits(db, cases, tally) {
     if (!permits.has(key)) permits.set(key, await findPermit(db, key));
     const permitNumber = permits.get(key)?.number;
     const one = { ...facts, permitNumber };
-    const whole = `${caseKey(one)}\n${one.outcome}`;
+    const whole = wholeKey(one);
     if (!permitNumber) tally.skip(row, 'It matches no permit', permit);
     else if (matched.has(whole)) tally.skip(row, 'It repeats an earlier row');
     else matched.set(whole, one);
@@ -32,31 +32,7 @@ async function matchPermits(db, cases, tally) {
   return [...matched.values()];
 }
 
-const outcomesOf = (cases) =>
-  cases
-    .map(({ outcome }) => outcome)
-    .sort()
-    .join('\n');
-
-/** Sorts cases into those that are new, have a new outcome, or are on record. */
-async function compareWithRecord(db, cases) {
-  const found = { added: [], known: [], updated: [] };
-  const byPermit = groupBy(cases, (one) => one.permitNumber);
-  for (const numbers of inBatches([...byPermit.keys()].sort())) {
-    const onRecord = groupBy(await casesOf(db, numbers), caseKey);
-    const given = numbers.flatMap((number) => byPermit.get(number));
-    for (const [key, group] of groupBy(given, caseKey)) {
-      const before = onRecord.get(key);
-      if (!before) found.added.push(...group);
-      else if (outcomesOf(before) === outcomesOf(group))
-        found.known.push(...group);
-      else found.updated.push(...group);
-    }
-  }
-  return found;
-}
-
-/** Adds public cases to those on record, all or nothing. */
+/** Adds public cases to those on record and corrects them, all or nothing. */
 export async function importViolations(db, file, { onProgress } = {}) {
   if (!(await currentDataset(db))) {
     throw new OperatorError(
@@ -69,19 +45,25 @@ export async function importViolations(db, file, { onProgress } = {}) {
   onProgress?.('Matching cases to permits');
   const cases = await matchPermits(db, read, tally);
   tally.requireRows();
-  const { added, known, updated } = await compareWithRecord(db, cases);
-  await Upload.run(db, 'violations', async (upload) => {
-    await upload.add(added.concat(updated));
-    await upload.publish();
-  });
+  const { added, known, updated } = await writeEdition(
+    db,
+    VIOLATIONS,
+    async (draft) => {
+      const stored = draft.base ? await storedCases(db, draft.base.id) : [];
+      const merged = mergeCases(stored, cases);
+      await draft.add('violations', merged.cases);
+      await writeBriefly(db, (trx) => draft.publish(trx));
+      return merged;
+    },
+  );
   return {
-    added: added.length,
+    added,
     report: [
-      `Read ${counted(tally.rows, 'row')}: added ${counted(added.length, 'case')}, updated ${formatCount(updated.length)}, already had ${formatCount(known.length)}, and left out ${formatCount(tally.skipped)}.`,
+      `Read ${counted(tally.rows, 'row')}: added ${counted(added, 'case')}, updated ${formatCount(updated)}, already had ${formatCount(known)}, and left out ${formatCount(tally.skipped)}.`,
       ...tally.lines(),
     ].join('\n'),
     rows: tally.rows,
     skipped: tally.skipped,
-    updated: updated.length,
+    updated,
   };
 }

@@ -1,44 +1,102 @@
-import { createHash } from 'node:crypto';
-import { publishedUploads } from '../files/Upload.js';
-import { findStoredBusiness } from '../licenses/queries.js';
+import { permitKey } from '../../../rules/permitNumbers.js';
+import { texasDay } from '../../../rules/time.js';
+import {
+  currentEdition,
+  currentIds,
+  endEditions,
+} from '../editions/queries.js';
+import { readEdition } from '../editions/readEdition.js';
+import { hadFormerHolder } from '../licenses/permitHistory.js';
+import { findStoredBusiness, permitsOfKeys } from '../licenses/queries.js';
 import { everyPermit } from '../licenses/records.js';
 
-/** A case is known by these. Its outcome may change from one file to the next. */
-export const caseKey = ({ category, date, permitNumber }) =>
-  [permitNumber, date, category.toLowerCase()].join('\n');
+export const VIOLATIONS = { name: 'violations', tables: { violations: 'id' } };
 
-/** The cases of these permits, each as the last file that had it gave it. */
-export async function casesOf(db, permitNumbers) {
-  if (permitNumbers.length === 0) return [];
-  const rows = await db
+const COLUMNS = ['permitNumber', 'caseKey', 'date', 'category', 'outcome'];
+
+const shownCases = (db) =>
+  db
     .selectFrom('violations')
-    .selectAll()
-    .where('upload', 'in', publishedUploads(db, 'violations'))
-    .where('permitNumber', 'in', permitNumbers)
-    .orderBy('upload')
-    .execute();
-  const latest = new Map(rows.map((row) => [caseKey(row), row.upload]));
-  return rows.filter((row) => row.upload === latest.get(caseKey(row)));
-}
+    .where('edition', '=', currentIds(db, VIOLATIONS))
+    .where('date', '<=', texasDay(Date.now()))
+    .where('id', 'not in', db.selectFrom('withdrawnViolations').select('id'));
 
-const idOf = (row) =>
-  createHash('sha256')
-    .update(`${caseKey(row)}\n${row.outcome}`)
-    .digest('hex')
-    .slice(0, 16);
+/** All of an edition's cases, the withdrawn ones too. */
+export async function storedCases(db, edition) {
+  const cases = [];
+  for await (const rows of readEdition(db, VIOLATIONS, edition, COLUMNS)) {
+    cases.push(...rows);
+  }
+  return cases;
+}
 
 /** Newest first. Cases belong to permits, so they follow them between files. */
 export async function violationsOf(db, businessId) {
   const business = await findStoredBusiness(db, businessId);
-  if (!business) return [];
-  const numbers = everyPermit(business).map((permit) => permit.number);
-  return (await casesOf(db, numbers))
-    .map((row) => ({
-      id: idOf(row),
+  const numbers = business ? everyPermit(business).map((p) => p.number) : [];
+  if (numbers.length === 0) return [];
+  const rows = await shownCases(db)
+    .select(['id', ...COLUMNS])
+    .where('permitNumber', 'in', numbers)
+    .execute();
+  return rows
+    .map(({ category, date, id, outcome, permitNumber }) => ({
+      id,
       businessId,
-      date: row.date,
-      category: row.category,
-      outcome: row.outcome,
+      date,
+      category,
+      outcome,
+      formerHolder: hadFormerHolder(business, permitNumber, date),
     }))
     .sort((a, b) => b.date.localeCompare(a.date) || a.id.localeCompare(b.id));
+}
+
+/** business id -> how many cases `violationsOf` gives, for those with any. */
+export async function violationCounts(db) {
+  const rows = await shownCases(db)
+    .select((eb) => ['permitNumber', eb.fn.countAll().as('count')])
+    .groupBy('permitNumber')
+    .execute();
+  const keys = rows.map(({ permitNumber }) => permitKey(permitNumber));
+  const permits = await permitsOfKeys(db, keys);
+  const counts = new Map();
+  for (const [at, { count }] of rows.entries()) {
+    const id = permits.get(keys[at])?.businessId;
+    if (id) counts.set(id, (counts.get(id) ?? 0) + count);
+  }
+  return counts;
+}
+
+/** A text that changes with each import and each withdrawal of cases. */
+export async function violationsVersion(db) {
+  const edition = await currentEdition(db, VIOLATIONS);
+  const { withdrawn } = await db
+    .selectFrom('withdrawnViolations')
+    .select((eb) => eb.fn.countAll().as('withdrawn'))
+    .executeTakeFirst();
+  return `${edition?.id ?? 0}.${withdrawn}`;
+}
+
+/** Also finds one that was withdrawn. */
+export const findCase = (db, id) =>
+  db
+    .selectFrom('violations')
+    .select(['id', 'permitNumber', 'date', 'category', 'outcome'])
+    .where('edition', '=', currentIds(db, VIOLATIONS))
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+/** False if it was withdrawn already. */
+export async function withdrawCase(trx, id) {
+  const { numInsertedOrUpdatedRows } = await trx
+    .insertInto('withdrawnViolations')
+    .values({ id })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return numInsertedOrUpdatedRows > 0n;
+}
+
+/** Listens to license imports: no invented case may show on a real business. */
+export async function dropSampleCases(trx, { sampleRetired }) {
+  if (sampleRetired) await endEditions(trx, VIOLATIONS);
 }

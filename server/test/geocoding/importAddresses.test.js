@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { importAddresses } from '../../directory/geocoding/importAddresses.js';
+import { importAddresses } from '../../directory/addresses/importAddresses.js';
 import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import { currentDataset } from '../../directory/licenses/queries.js';
 import { loadSample } from '../../sample/loadSample.js';

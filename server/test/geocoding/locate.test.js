@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
 import { cityCenter } from '../../directory/geocoding/centers.js';
-import { importAddresses } from '../../directory/geocoding/importAddresses.js';
+import { importAddresses } from '../../directory/addresses/importAddresses.js';
 import { locatePlace } from '../../directory/geocoding/locate.js';
 import { onEachDatabase } from '../support/databases.js';
 import { fileOf } from '../support/dataFiles.js';

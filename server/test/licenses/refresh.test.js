@@ -4,8 +4,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { eventually } from '../../../test/support/eventually.js';
 import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import { currentDataset } from '../../directory/licenses/queries.js';
-import { claimRefresh } from '../../directory/licenses/refresh/claims.js';
-import Refresher from '../../directory/licenses/refresh/Refresher.js';
+import { claimRefresh } from '../../directory/licenses/refreshQueries.js';
+import Refresher from '../../refresh/Refresher.js';
 import { dataWarnings } from '../../directory/licenses/warnings.js';
 import { onEachDatabase } from '../support/databases.js';
 import { licenseFile, licenses } from '../support/dataFiles.js';
@@ -20,7 +20,7 @@ onEachDatabase('the daily refresh', ({ newApp, newDatabase }) => {
     const { db, settings } = await newDatabase({ LICENSE_SOURCE: portal.url });
     await importLicenses(db, licenseFile(licenses(10)));
     const asOf = new Date(Date.now() - age).toISOString();
-    await db.updateTable('editions').set({ asOf }).execute();
+    await db.updateTable('editions').set({ asOf, touchedAt: asOf }).execute();
     return {
       db,
       newNode: () => new Refresher({ db, log, settings }),

@@ -9,6 +9,8 @@ import {
 } from '../../directory/licenses/queries.js';
 import * as demo from '../../sample/demo.js';
 import { loadSample } from '../../sample/loadSample.js';
+import { licenseListeners } from '../../licenseListeners.js';
+import { readSettings } from '../../platform/settings.js';
 import { violationsOf } from '../../directory/violations/queries.js';
 import { onEachDatabase } from '../support/databases.js';
 import { allBusinesses, license, licenseFile } from '../support/dataFiles.js';
@@ -66,7 +68,10 @@ onEachDatabase('the sample', ({ newDatabase }) => {
     const { db } = await newDatabase();
     await loadSample(db);
     const real = license(1, { license_id: demo.DEMO_PERMIT });
-    const { report } = await importLicenses(db, licenseFile([real]));
+    const listeners = licenseListeners(readSettings({}));
+    const { report } = await importLicenses(db, licenseFile([real]), {
+      listeners,
+    });
     await loadSample(db);
     assert.match(report, /Retired the fictional sample/);
     const { businesses, sample, violationsAsOf } = await currentDataset(db);

@@ -2,6 +2,8 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
 import { importLicenses } from '../../directory/licenses/importLicenses.js';
+import { licenseListeners } from '../../licenseListeners.js';
+import { readSettings } from '../../platform/settings.js';
 
 const DEFAULTS = {
   address: '12 Cedar St',
@@ -30,7 +32,7 @@ const nextNumber = () => String((lastNumber += 1));
  * A license file that tests add to and change as they go, so that each can have
  * permits of its own. Rows use the file's column names.
  */
-export function permitFile(db) {
+export function permitFile(db, settings = readSettings({})) {
   const rows = new Map();
 
   async function publish() {
@@ -41,7 +43,10 @@ export function permitFile(db) {
     const csv = [columns, ...lines].map((cells) => cells.map(quote).join(','));
     writeFileSync(file, `${csv.join('\n')}\n`);
     try {
-      return await importLicenses(db, file, { force: true });
+      return await importLicenses(db, file, {
+        force: true,
+        listeners: licenseListeners(settings),
+      });
     } finally {
       removeFolder(folder);
     }

@@ -1,15 +1,16 @@
 import { remembering } from '../files/cells.js';
 import { readText } from '../files/readText.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';
-import Upload from '../files/Upload.js';
-import { publishEdition } from '../licenses/editions.js';
-import { placementLine } from '../licenses/summary.js';
+import { writeEdition } from '../editions/writeEdition.js';
+import { cityKey } from '../geocoding/cityNames.js';
+import {
+  normalizeAddress,
+  normalizeStreet,
+} from '../geocoding/normalizeAddress.js';
+import { dropRepeatedStreets, STREETS } from '../geocoding/queries.js';
+import StreetPacker from '../geocoding/StreetPacker.js';
 import { readAddressRows } from './addressFile.js';
-import { cityKey } from './cityNames.js';
-import { normalizeAddress, normalizeStreet } from './normalizeAddress.js';
 import { placeAgain } from './placeAgain.js';
-import StreetPacker from './StreetPacker.js';
-import { dropRepeatedStreets } from './streets.js';
 
 const ROWS_LISTED = 10;
 const STREETS_REMEMBERED = 20_000;
@@ -45,7 +46,7 @@ function pointReader() {
   };
 }
 
-async function storePoints(file, upload, tally) {
+async function storePoints(file, draft, tally) {
   const toPoint = pointReader();
   const packer = new StreetPacker();
   for await (const { problem, row, values } of await readAddressRows(
@@ -55,30 +56,19 @@ async function storePoints(file, upload, tally) {
     const point = problem ?? toPoint(values);
     if (typeof point === 'string') tally.skip(row, point);
     else packer.add(point);
-    if (packer.isFull) await upload.add(packer.drain());
+    if (packer.isFull) await draft.add('streets', packer.drain());
   }
   tally.requireRows();
-  await upload.add(packer.drain());
+  await draft.add('streets', packer.drain());
 }
 
 /** Adds address points, and places the businesses again: all or nothing. */
 export function importAddresses(db, file, { onProgress } = {}) {
-  const tally = new RowTally({ listed: ROWS_LISTED, onProgress });
-  return Upload.run(db, 'streets', async (upload) => {
-    await storePoints(file, upload, tally);
-    async function draft(base) {
-      onProgress?.('Placing the businesses');
-      const { batches, spots } = await placeAgain(db, base, upload);
-      async function onSwitch(trx) {
-        await upload.publish(trx);
-        return base.asOf && !base.sample
-          ? placementLine(spots.filter(({ listed }) => listed))
-          : 'The points will place the businesses of the next license import.';
-      }
-      return { batches, onSwitch };
-    }
-    const placement = await publishEdition(db, draft, onProgress);
-    await dropRepeatedStreets(db, upload);
+  return writeEdition(db, STREETS, async (draft) => {
+    const tally = new RowTally({ listed: ROWS_LISTED, onProgress });
+    await storePoints(file, draft, tally);
+    const placement = await placeAgain(db, draft, onProgress);
+    await dropRepeatedStreets(db, draft);
     return {
       points: tally.used,
       report: [

@@ -1,9 +1,10 @@
 // The process that runs one refresh, so that the server spends neither its time
 // nor its memory on it. It is sent the settings, and answers with the outcome.
 import { once } from 'node:events';
-import { openDatabase } from '../../../platform/db/open.js';
-import OperatorError from '../../../platform/OperatorError.js';
-import { importLicenses } from '../importLicenses.js';
+import { openDatabase } from '../platform/db/open.js';
+import OperatorError from '../platform/OperatorError.js';
+import { importLicenses } from '../directory/licenses/importLicenses.js';
+import { licenseListeners } from '../licenseListeners.js';
 
 // An import can be stopped at any point, so this one ends with its server.
 process.on('disconnect', () => process.exit());
@@ -13,6 +14,7 @@ const db = openDatabase(settings);
 try {
   const { report } = await importLicenses(db, settings.licenseSource, {
     appToken: settings.licenseAppToken,
+    listeners: licenseListeners(settings),
   });
   process.send({ report });
 } catch (error) {

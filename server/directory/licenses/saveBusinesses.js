@@ -1,0 +1,28 @@
+import { inBatches } from '../files/batches.js';
+import { formatCount } from '../files/RowTally.js';
+import PermitKeys from './PermitKeys.js';
+import { toRow } from './records.js';
+
+/** Rows that go in by the order of their key touch the fewest pages. */
+export const inIdOrder = (businesses) =>
+  inBatches(businesses.toSorted((a, b) => (a.id < b.id ? -1 : 1)));
+
+/** Fills a draft. Resolves to how many businesses, permits and exact pins are listed. */
+export async function saveBusinesses(draft, batches, onProgress) {
+  const counts = { businesses: 0, exactPins: 0, permits: 0 };
+  const keys = new PermitKeys();
+  for await (const batch of batches) {
+    for (const business of batch) {
+      keys.add(business);
+      if (!business.listed) continue;
+      counts.businesses += 1;
+      if (business.locationPrecision === 'address') counts.exactPins += 1;
+      counts.permits += business.permits.length;
+    }
+    await draft.add('businesses', batch.map(toRow));
+    onProgress?.(`Saved ${formatCount(counts.businesses)} businesses`);
+  }
+  onProgress?.('Saving permit numbers');
+  await draft.add('permitKeys', keys.rows());
+  return counts;
+}

@@ -1,0 +1,27 @@
+import { counted } from './directory/files/RowTally.js';
+import { dropSampleCases } from './directory/violations/queries.js';
+import { applyLicenseChanges } from './people/permit-links/licenseChanges.js';
+
+async function followLinks(trx, changes, settings) {
+  const { closedAccounts, revokedLinks } = await applyLicenseChanges(
+    trx,
+    changes,
+    settings,
+  );
+  return [
+    revokedLinks > 0 &&
+      `Revoked ${counted(revokedLinks, 'permit link')}, because the holder changed.`,
+    changes.sampleRetired &&
+      `Also closed ${counted(closedAccounts, 'demonstration account')}.`,
+  ];
+}
+
+const LISTENERS = [dropSampleCases, followLinks];
+
+/**
+ * What follows a license import, in its publishing transaction. Each listener
+ * is called as `(trx, changes, settings)`, and may resolve to sentences for the
+ * import's summary. directory/licenses/holders.js describes the changes.
+ */
+export const licenseListeners = (settings) =>
+  LISTENERS.map((listen) => (trx, changes) => listen(trx, changes, settings));
