@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { optional, paragraphs, typedCode } from './fields.js';
 import { DESCRIPTION_LENGTH, reportId } from './incidents.js';
+import { OUTCOMES } from './review.js';
 import { validate } from './validate.js';
 
 // How a reporter comes back to a violation report: its reference code gives
@@ -13,6 +14,9 @@ export const FOLLOW_UP_KEY_LENGTH = 16;
 export const MAX_ADDITION_LENGTH = DESCRIPTION_LENGTH.max;
 export const ADDITIONS_PER_REPORT_PER_DAY = 10;
 export const MAX_ADDITIONS_PER_REPORT = 50;
+
+/** A report that was closed as spam shows only as closed. */
+export const REPORTER_OUTCOMES = OUTCOMES.filter((one) => one !== 'spam');
 
 export const randomCode = (length) =>
   Array.from(

@@ -7,6 +7,8 @@ import { announce } from './announce.js';
 import { withDatabase } from './withDatabase.js';
 
 const GRACE_MS = 8000;
+// Docker sends SIGKILL after 10 seconds.
+const EXIT_MS = 9500;
 
 const LISTEN_FAILURES = {
   EACCES: 'this user may not use that PORT',
@@ -32,8 +34,17 @@ const stopSignal = () =>
     process.on('SIGINT', resolve).on('SIGTERM', resolve),
   );
 
+// Nothing is lost: a report is answered only once it is stored, and mail stays queued.
+function exitNow() {
+  console.log(
+    'Stopped without waiting longer for the database or the mail server.',
+  );
+  process.exit();
+}
+
 /** Lets the requests under way finish, but waits for no idle or stalled client. */
 async function close(app) {
+  setTimeout(exitNow, EXIT_MS).unref();
   const idle = setInterval(() => app.server.closeIdleConnections(), 50);
   const stalled = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
   await app.close();

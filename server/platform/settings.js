@@ -64,6 +64,10 @@ const VARIABLES = {
     'must be an e-mail address, like reports@agency.example or Agency <reports@agency.example>.',
   ),
   PORT: wholeNumber(65_535, 'must be a whole number from 0 to 65535.'),
+  PUBLIC_URL: url(
+    ['http:', 'https:'],
+    'must be the address that people open, like https://reports.agency.example.',
+  ),
   RATE_LIMIT_PER_MINUTE: wholeNumber(
     Number.MAX_SAFE_INTEGER,
     'must be a whole number, or 0 for no limit.',
@@ -105,6 +109,7 @@ export function readSettings(env) {
     licenseSource: data.LICENSE_SOURCE,
     mailFrom: data.MAIL_FROM,
     port: data.PORT ?? 3000,
+    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE ?? 6000,
     smtpUrl: data.SMTP_URL,
     trustProxy: data.TRUST_PROXY ?? false,

@@ -15,3 +15,7 @@ export async function takeLock(trx, name) {
     trx,
   );
 }
+
+/** For an insert's values. SQLite would number the rows as they arrive. */
+export const inNoOrder = (db) =>
+  isPostgres(db) ? {} : { rowid: sql`random()` };

@@ -9,6 +9,7 @@ import {
 import pg from 'pg';
 import SharedSqliteDriver from './SharedSqliteDriver.js';
 import SqliteFile from './SqliteFile.js';
+import { watchPool } from './watchPool.js';
 
 export const sqliteFile = ({ dataDir }) =>
   path.join(dataDir, 'liquor-search.sqlite');
@@ -42,6 +43,7 @@ function postgresDialect({ databaseUrl }) {
   // A lost connection fails the query that uses it; unheard, it ends the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
+  watchPool(pool);
   return new PostgresDialect({ pool });
 }
 

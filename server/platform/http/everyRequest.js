@@ -10,9 +10,10 @@ export default fp(async (app) => {
 
   app.addHook('onRequest', (request, reply, done) => {
     const { headers } = request;
+    // `ips` goes past the socket's own address only if that one is trusted.
     if (
       (headers['x-forwarded-for'] ?? headers.forwarded) !== undefined &&
-      request.ip === request.socket.remoteAddress
+      !(request.ips?.length > 1)
     ) {
       untrustedProxySeenAt = Date.now();
     }

@@ -33,8 +33,9 @@ function discardBody(request, reply) {
 }
 
 export function replyWithProblem(error, request, reply) {
-  discardBody(request, reply);
   const problem = toProblem(error);
+  if (problem.code === 'upload_stalled') reply.header('connection', 'close');
+  else discardBody(request, reply);
   if (problem !== error && problem.statusCode >= 500) {
     request.log.error({ err: error, req: request }, 'A request failed.');
   }

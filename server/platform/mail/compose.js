@@ -1,7 +1,7 @@
-import { tidyText } from '../../../rules/fields.js';
 import { DEFAULT_LANGUAGE } from '../../../rules/messages/languages.js';
 import { translator } from '../../../rules/messages/translator.js';
 import { TRIAL_NOTICE } from '../../../rules/regulator.js';
+import { tidyLine, tidyText } from '../../../rules/typedText.js';
 import { isTrial } from '../trial.js';
 import { renderHtml } from './html.js';
 import { renderText } from './text.js';
@@ -15,14 +15,10 @@ export const senderOf = async (db, settings) => ({
   trial: await isTrial(db, settings),
 });
 
-// Direction marks could reorder the words around a person's own, and any line
-// break could pass their text off as one of our lines.
-const asLines = (text) => tidyText(text).replace(/\p{Bidi_Control}/gu, '');
-export const asLine = (text) => asLines(text).replace(/\s+/g, ' ');
-
+// Any line break could pass a person's text off as one of our lines.
 function tidy(value, key) {
   if (typeof value === 'string') {
-    return key === 'quotation' ? asLines(value) : asLine(value);
+    return key === 'quotation' ? tidyText(value) : tidyLine(value);
   }
   if (Array.isArray(value)) return value.map(tidy);
   return Object.fromEntries(
@@ -63,3 +59,4 @@ export function compose(sender, recipient, content) {
     text: renderText(page),
   };
 }
+export { tidyLine as asLine };

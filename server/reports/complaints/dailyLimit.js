@@ -1,5 +1,6 @@
 import { COMPLAINTS_PER_DEVICE_PER_DAY } from '../../../rules/complaints.js';
 import { isBlank } from '../../../rules/fields.js';
+import { message } from '../../../rules/messages/message.js';
 import { texasDay } from '../../../rules/time.js';
 import { spend } from '../../platform/limits/counters.js';
 import { untilTexasMidnight } from '../../platform/limits/windows.js';
@@ -10,7 +11,9 @@ const PER_DEVICE = {
   ...daily,
   max: COMPLAINTS_PER_DEVICE_PER_DAY,
   name: 'complaints per device',
-  title: `A device can send ${COMPLAINTS_PER_DEVICE_PER_DAY} reports a day.`,
+  title: message('requests.deviceLimit', {
+    max: COMPLAINTS_PER_DEVICE_PER_DAY,
+  }),
 };
 
 // Telling these senders apart would take their network address, so they share
@@ -19,7 +22,7 @@ export const WITHOUT_DEVICE = {
   ...daily,
   max: 2000,
   name: 'complaints without a device token',
-  title: 'No more reports without an X-Device-Token header are taken today.',
+  title: 'requests.noDeviceLimit',
 };
 
 /** Counts a complaint, or throws the 429. A token's hash differs each day. */

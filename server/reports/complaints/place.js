@@ -7,13 +7,11 @@ import { zoneOfPlace } from '../filing/premises.js';
 async function licensedPlace(db, businessId) {
   const business = await findBusiness(db, businessId);
   if (!business) {
-    throw invalidInput({
-      businessId:
-        'That business is not on record. Choose it again, or type its name and address.',
-    });
+    throw invalidInput({ businessId: 'requests.unknownBusiness' });
   }
   return {
     businessId: business.id,
+    county: business.county || null,
     lat: business.lat,
     locationPrecision: business.locationPrecision,
     lon: business.lon,
@@ -24,9 +22,19 @@ async function licensedPlace(db, businessId) {
 }
 
 async function typedPlace(db, { placeAddress, placeName, ...sent }) {
-  const { lat, locationPrecision, lon } = await locatePlace(db, placeAddress);
-  const timeZone = zoneOfPlace({ lon: sent.lon ?? lon });
-  return { lat, locationPrecision, lon, placeAddress, placeName, timeZone };
+  const { county, lat, locationPrecision, lon } = await locatePlace(
+    db,
+    placeAddress,
+  );
+  return {
+    county: county || null,
+    lat,
+    locationPrecision,
+    lon,
+    placeAddress,
+    placeName,
+    timeZone: zoneOfPlace(sent.lon === undefined ? { county, lon } : sent),
+  };
 }
 
 /** Where a complaint happened, as it stands today. A position sent along wins. */

@@ -1,67 +1,26 @@
-import { PAGE_SIZE } from '../../../rules/businesses.js';
+import { inNoOrder } from '../../platform/db/dialect.js';
+import { statusColumn } from '../cases/queries.js';
 
-const LISTED = [
-  'id',
-  'refCode',
-  'businessId',
-  'placeName',
-  'placeAddress',
-  'category',
-  'occurredAt',
-  'timeZone',
-  'status',
-  'createdAt',
-  'anonymous',
-  'trial',
-];
-
-const withBooleans = (row) => ({
-  ...row,
-  anonymous: Boolean(row.anonymous),
-  trial: Boolean(row.trial),
-});
-
-export async function insertComplaint(trx, complaint, photos) {
-  await trx
+export const insertComplaint = (trx, complaint) =>
+  trx
     .insertInto('complaints')
     .values({
       ...complaint,
+      ...inNoOrder(trx),
       anonymous: Number(complaint.anonymous),
       trial: Number(complaint.trial),
     })
     .execute();
-  for (const [position, photo] of photos.entries()) {
-    await trx
-      .insertInto('photos')
-      .values({ ...photo, complaintId: complaint.id, position })
-      .execute();
-  }
-}
 
-/** One page, oldest first, with no reporter's details. */
-export async function listComplaints(db, { category, page = 1, status }) {
-  const matching = db
-    .selectFrom('complaints')
-    .$if(Boolean(status), (query) => query.where('status', '=', status))
-    .$if(Boolean(category), (query) => query.where('category', '=', category));
-  const { total } = await matching
-    .select(db.fn.countAll().as('total'))
-    .executeTakeFirst();
-  const rows = await matching
-    .select(LISTED)
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(PAGE_SIZE)
-    .offset((page - 1) * PAGE_SIZE)
-    .execute();
-  return { items: rows.map(withBooleans), page, total };
-}
+export const deleteComplaints = (trx, ids) =>
+  trx.deleteFrom('complaints').where('id', 'in', ids).execute();
 
-/** The whole record, with a named reporter's details and `photoIds`. */
+/** The whole record, with a named reporter's details and the first `photoIds`. */
 export async function findComplaint(db, id) {
   const row = await db
     .selectFrom('complaints')
     .selectAll()
+    .select(statusColumn('complaint'))
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) return undefined;
@@ -69,19 +28,47 @@ export async function findComplaint(db, id) {
     .selectFrom('photos')
     .select('id')
     .where('complaintId', '=', id)
+    .where('additionId', 'is', null)
     .orderBy('position')
     .execute();
-  const { fingerprint, reporterEmail, reporterName, reporterPhone, ...rest } =
-    row;
+  const { fingerprint, followUpKeyHash, ...record } = row;
+  const { reporterEmail, reporterName, reporterPhone, ...nameless } = record;
   return {
-    ...withBooleans(rest),
-    ...(!row.anonymous && { reporterEmail, reporterName, reporterPhone }),
+    ...(row.anonymous ? nameless : record),
+    anonymous: Boolean(row.anonymous),
     photoIds: photos.map((photo) => photo.id),
+    trial: Boolean(row.trial),
   };
 }
 
-export const setComplaintStatus = (db, id, status) =>
-  db.updateTable('complaints').set({ status }).where('id', '=', id).execute();
+export const findByCodeAndKey = (db, refCode, followUpKeyHash) =>
+  db
+    .selectFrom('complaints')
+    .select('id')
+    .where('refCode', '=', refCode)
+    .where('followUpKeyHash', '=', followUpKeyHash)
+    .executeTakeFirst();
+
+/** `owner` is `{ complaintId, additionId? }`. Resolves to the photos' ids. */
+export async function insertPhotos(trx, owner, jpegs) {
+  const ids = jpegs.map(() => crypto.randomUUID());
+  for (const [position, jpeg] of jpegs.entries()) {
+    await trx
+      .insertInto('photos')
+      .values({
+        ...owner,
+        ...inNoOrder(trx),
+        id: ids[position],
+        jpeg,
+        position,
+      })
+      .execute();
+  }
+  return ids;
+}
+
+export const deletePhotosOf = (trx, complaintIds) =>
+  trx.deleteFrom('photos').where('complaintId', 'in', complaintIds).execute();
 
 /** The JPEG's bytes, or undefined. */
 export const findPhoto = async (db, id) =>
@@ -92,10 +79,3 @@ export const findPhoto = async (db, id) =>
       .where('id', '=', id)
       .executeTakeFirst()
   )?.jpeg;
-
-export const statusesOf = (db, refCodes) =>
-  db
-    .selectFrom('complaints')
-    .select(['refCode', 'status'])
-    .where('refCode', 'in', refCodes)
-    .execute();

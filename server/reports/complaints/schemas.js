@@ -3,7 +3,10 @@ import { LOCATION_PRECISIONS } from '../../../rules/businesses.js';
 import {
   COMPLAINT_CATEGORIES,
   COMPLAINT_STATUSES,
+  MAX_PHOTO_BYTES,
+  MAX_PHOTOS,
 } from '../../../rules/complaints.js';
+import { REPORTER_OUTCOMES } from '../../../rules/followUp.js';
 
 const status = z.enum(COMPLAINT_STATUSES);
 
@@ -42,4 +45,22 @@ export const receipt = listedComplaint.pick({
 
 export const statusList = z.object({
   items: z.array(z.object({ refCode: z.string(), status })),
+});
+
+export const photosField = z
+  .array(z.file().max(MAX_PHOTO_BYTES))
+  .max(MAX_PHOTOS)
+  .optional()
+  .describe('JPEG or HEIC.');
+
+export const thread = z.object({
+  status,
+  outcome: z.enum(REPORTER_OUTCOMES).nullable(),
+  messages: z.array(
+    z.object({
+      from: z.enum(['agency', 'reporter']),
+      at: z.string(),
+      text: z.string().optional(),
+    }),
+  ),
 });

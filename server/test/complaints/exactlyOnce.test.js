@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS } from '../../../rules/time.js';
 import { newComplaint } from '../../../test/support/complaints.js';
 import { startFaultyProxy } from '../../../test/support/faultyProxy.js';
 import { sendComplaint } from '../../../test/support/http.js';
 import { makePhoto } from '../../../test/support/photos.js';
-import { setComplaintStatus } from '../../reports/complaints/queries.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 
@@ -14,7 +14,7 @@ onEachDatabase('a complaint sent again', ({ newApp }) => {
   before(async () => (desk = await complaintDesk(await newApp())));
 
   it('is one report and one unit of the limit', async (t) => {
-    const { db, rows, send, url } = await complaintDesk(await newApp());
+    const { rows, send, setCase, url } = await complaintDesk(await newApp());
     const proxy = await startFaultyProxy(url);
     t.after(() => proxy.stop());
     const complaint = newComplaint({ photos: [await makePhoto()] });
@@ -23,7 +23,7 @@ onEachDatabase('a complaint sent again', ({ newApp }) => {
     proxy.set('dropReply');
     await assert.rejects(sendComplaint(proxy.url, complaint, { device }));
     const [{ refCode }] = await rows('complaints');
-    await setComplaintStatus(db, complaint.id, 'received');
+    await setCase(complaint.id, { status: 'received' });
     const again = await send(complaint, { device });
 
     assert.equal(again.status, 200);
@@ -72,6 +72,31 @@ onEachDatabase('a complaint sent again', ({ newApp }) => {
       id: complaint.id.toUpperCase(),
     };
     assert.equal((await desk.send(respelled)).status, 200);
+  });
+
+  it('is told apart from an upload that was stopped', async () => {
+    const cancel = async ({ id }) =>
+      (await desk.get('/complaints/cancel', { json: { id } })).body;
+    const [arrived, stopped] = [newComplaint(), newComplaint()];
+    const { body: receipt } = await desk.send(arrived);
+    assert.deepEqual(await cancel(arrived), { ...receipt, filed: true });
+    assert.equal((await desk.send(arrived)).status, 200);
+
+    assert.deepEqual(await cancel(stopped), { filed: false });
+    assert.equal((await desk.send(stopped)).status, 409);
+    assert.deepEqual(await cancel(stopped), { filed: false });
+  });
+
+  it('is filed or cancelled, never both, when the two cross', async () => {
+    for (let delay = 0; delay < 20; delay += 1) {
+      const complaint = newComplaint();
+      const json = { id: complaint.id };
+      const [sent, cancelled] = await Promise.all([
+        desk.send(complaint),
+        sleep(delay).then(() => desk.get('/complaints/cancel', { json })),
+      ]);
+      assert.equal(sent.status, cancelled.body.filed ? 201 : 409);
+    }
   });
 
   it("is refused with the first one's code if its content differs", async () => {

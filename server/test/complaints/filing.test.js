@@ -23,6 +23,7 @@ const MISTAKES = [
   [{ lat: 30.2 }, 'lon'],
   [{ lat: 91, lon: -97 }, 'lat'],
   [{ id: 'seven' }, 'id'],
+  [{ category: '', followUpKey: 'SHORT' }, 'category', 'followUpKey'],
   [{ anonymous: 'perhaps' }, 'anonymous'],
   [{ anonymous: false }, 'reporterEmail', 'reporterName'],
   [{ anonymous: false, reporterName: 'Al', reporterPhone: 5 }, 'reporterPhone'],
@@ -53,6 +54,25 @@ onEachDatabase('filing a complaint', ({ newApp }) => {
     assert.equal(Array.from(description).length, 2000);
     const stored = await desk.file(newComplaint({ description }));
     assert.equal(stored.description, description);
+  });
+
+  it("keeps a word processor's soft break as a line break", async () => {
+    const description = 'The bartender poured two\vShe asked for no ID\u200b.';
+    const stored = await desk.file(newComplaint({ description }));
+    assert.equal(
+      stored.description,
+      'The bartender poured two\nShe asked for no ID.',
+    );
+  });
+
+  it('says what is wrong in the language that was asked for', async () => {
+    const headers = { 'accept-language': 'es-MX' };
+    const complaint = newComplaint({ businessId: 'none' });
+    const fields = assertInvalid(
+      await desk.send(complaint, { headers }),
+      'businessId',
+    );
+    assert.match(fields.businessId, /^Ese negocio/);
   });
 
   it("keeps a named reporter's details", async () => {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
 import { newComplaint } from '../../../test/support/complaints.js';
-import { setComplaintStatus } from '../../reports/complaints/queries.js';
 import { newRefCode } from '../../platform/randomCodes.js';
 import { assertInvalid, complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
@@ -17,7 +16,7 @@ onEachDatabase("a complaint's status", ({ newApp }) => {
   it('is all that a code opens, and unknown codes are left out', async () => {
     const first = await desk.file(newComplaint());
     const second = await desk.file(newComplaint());
-    await setComplaintStatus(desk.db, second.id, 'under_review');
+    await desk.setCase(second.id, { status: 'under_review' });
     const { body, headers } = await poll(
       second.refCode,
       newRefCode(),
@@ -35,7 +34,7 @@ onEachDatabase("a complaint's status", ({ newApp }) => {
   it('is found by a code as people type it', async () => {
     const { id } = await desk.file(newComplaint());
     await desk.db
-      .updateTable('complaints')
+      .updateTable('cases')
       .set({ refCode: '01AB11CD' })
       .where('id', '=', id)
       .execute();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { startMailServer } from '../../../test/support/mailServer.js';
 import { onEachDatabase } from '../support/databases.js';
 
 const SEARCH = '/businesses?q=austin';
@@ -48,6 +49,28 @@ onEachDatabase('the limit per network address', ({ newApp }) => {
     );
   });
 
+  it('is not used up by what is refused for one e-mail address', async (t) => {
+    const mail = await startMailServer();
+    t.after(mail.stop);
+    const app = await newApp({
+      env: { RATE_LIMIT_PER_MINUTE: '', SMTP_URL: mail.url },
+    });
+    const codeFor = (email) => ({
+      body: { email },
+      method: 'POST',
+      url: '/auth/code',
+    });
+    const pestered = Array(100).fill(codeFor('ana@people.example'));
+    assert.equal((await statuses(app, pestered)).at(-1), 429);
+    assert.deepEqual(
+      await statuses(app, [codeFor('bo@people.example')]),
+      [202],
+    );
+
+    const nonsense = await statuses(app, Array(200).fill(codeFor('nobody')));
+    assert.deepEqual([nonsense[0], nonsense.at(-1)], [400, 429]);
+  });
+
   it('ignores forwarded headers by default, and warns of them', async () => {
     const app = await limitedApp();
     assert.equal(await warnsOfProxy(app), false);
@@ -64,6 +87,7 @@ onEachDatabase('the limit per network address', ({ newApp }) => {
       forwardedFor(`198.51.100.${n}, 203.0.113.50`),
     );
     assert.deepEqual(await statuses(app, liar), [200, 200, 429]);
+    await statuses(app, [forwardedFor('127.0.0.1')]);
     assert.equal(await warnsOfProxy(app), false);
 
     await statuses(app, [forwardedFor('203.0.113.1', '127.0.0.2')]);

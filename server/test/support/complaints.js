@@ -19,7 +19,9 @@ export async function complaintDesk(app) {
 
   const rows = (table) => db.selectFrom(table).selectAll().execute();
   const get = (path, options) => call(url + path, options);
-  return { app, db, file, get, rows, send, url };
+  const setCase = (id, columns) =>
+    db.updateTable('cases').set(columns).where('id', '=', id).execute();
+  return { app, db, file, get, rows, send, setCase, url };
 }
 
 /** Asserts a 400 that names exactly `names`, and returns their messages. */

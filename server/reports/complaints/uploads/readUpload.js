@@ -1,10 +1,8 @@
-import {
-  complaintSchema,
-  MAX_PHOTO_BYTES,
-  MAX_PHOTOS,
-} from '../../../rules/complaints.js';
-import { isBlank } from '../../../rules/fields.js';
-import { invalidInput, Problem } from '../../platform/problems.js';
+import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '../../../../rules/complaints.js';
+import { isBlank } from '../../../../rules/fields.js';
+import { message } from '../../../../rules/messages/message.js';
+import { invalidInput, Problem } from '../../../platform/problems.js';
+import { watchUpload } from './watchUpload.js';
 
 const MAX_PARTS = 40;
 const MAX_FIELD_BYTES = 32 * 1024;
@@ -20,10 +18,12 @@ export const UPLOAD_LIMITS = {
 const PHOTO_MB = MAX_PHOTO_BYTES / 1024 / 1024;
 const photoLimits = () =>
   invalidInput({
-    photos: `Attach at most ${MAX_PHOTOS} photos, each at most ${PHOTO_MB} MB.`,
+    photos: message('requests.photoLimits', {
+      max: MAX_PHOTOS,
+      megabytes: PHOTO_MB,
+    }),
   });
-const photoNotAFile = () =>
-  invalidInput({ photos: 'Send each photo as a file under "photos".' });
+const photoNotAFile = () => invalidInput({ photos: 'requests.photoNotAFile' });
 
 async function readPhoto(part, hold) {
   const chunks = [];
@@ -44,56 +44,45 @@ async function addPhoto({ photos }, part, hold) {
   if (photos.push(bytes) > MAX_PHOTOS) throw photoLimits();
 }
 
-function addField({ fields }, { fieldname, value, valueTruncated }) {
+function addField({ fields }, { fieldname, value, valueTruncated }, schema) {
   if (fieldname === 'photos' && !isBlank(value)) throw photoNotAFile();
-  if (!Object.hasOwn(complaintSchema.shape, fieldname)) return;
-  if (valueTruncated) throw invalidInput({ [fieldname]: 'This is too long.' });
+  if (!Object.hasOwn(schema.shape, fieldname)) return;
+  if (valueTruncated) throw invalidInput({ [fieldname]: 'requests.longField' });
   if (fieldname in fields && fields[fieldname] !== value) {
-    throw invalidInput({ [fieldname]: 'Send this field only once.' });
+    throw invalidInput({ [fieldname]: 'requests.repeatedField' });
   }
   fields[fieldname] = value;
 }
 
-async function readParts(request, hold) {
+async function readParts(request, schema, hold) {
   const upload = { fields: {}, photos: [] };
   try {
     for await (const part of request.parts()) {
       if (part.file) await addPhoto(upload, part, hold);
-      else addField(upload, part);
+      else addField(upload, part, schema);
     }
   } catch (error) {
     if (error instanceof Problem) throw error;
     throw invalidInput({
       body:
         error.code === 'FST_PARTS_LIMIT'
-          ? `Send at most ${MAX_PARTS} fields.`
-          : 'The multipart body is malformed or cut short.',
+          ? message('requests.tooManyFields', { max: MAX_PARTS })
+          : 'requests.badMultipart',
     });
   }
   return upload;
 }
 
-// The parser would read an overlong field to its end before saying so.
-const overflow = (stream) =>
-  new Promise((resolve, reject) => {
-    let length = 0;
-    stream.on('data', function count(chunk) {
-      length += chunk.length;
-      if (length <= MAX_UPLOAD_BYTES) return;
-      stream.off('data', count);
-      reject(invalidInput({ body: 'The request is too large.' }));
-    });
-  });
-
 /**
- * Reads a complaint's multipart body into `{ fields, photos }`, in memory only.
+ * Reads a multipart body into `{ fields, photos }`, in memory only.
  * File names and declared types are dropped. `hold(byteCount)` is told of each
  * piece that is kept, and may throw.
  */
-export async function readUpload(request, hold) {
+export async function readUpload(request, schema, hold) {
   if (!request.isMultipart()) {
-    throw invalidInput({ body: 'Send the report as multipart/form-data.' });
+    throw invalidInput({ body: 'requests.notMultipart' });
   }
   if (request.headers['content-length'] > MAX_UPLOAD_BYTES) throw photoLimits();
-  return Promise.race([readParts(request, hold), overflow(request.raw)]);
+  const reading = readParts(request, schema, hold);
+  return watchUpload(request.raw, reading, MAX_UPLOAD_BYTES);
 }

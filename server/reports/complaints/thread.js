@@ -1,0 +1,83 @@
+import {
+  ADDITIONS_PER_REPORT_PER_DAY,
+  checkAddition,
+  MAX_ADDITIONS_PER_REPORT,
+  REPORTER_OUTCOMES,
+} from '../../../rules/followUp.js';
+import { message } from '../../../rules/messages/message.js';
+import { DAY_MS } from '../../../rules/time.js';
+import { spend } from '../../platform/limits/counters.js';
+import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import { Problem, valid } from '../../platform/problems.js';
+import { findCase } from '../cases/queries.js';
+import { addOnce } from '../history/addOnce.js';
+import { eventsOf } from '../history/queries.js';
+import { additionContent } from './content.js';
+import { insertPhotos } from './queries.js';
+
+const ADDITION = 'reporter_message';
+const QUESTION = 'agency_message';
+
+const PER_DAY = {
+  max: ADDITIONS_PER_REPORT_PER_DAY,
+  name: 'additions',
+  problem: 'too_many_additions',
+  window: untilTexasMidnight,
+};
+
+/** What a reporter may read. It never holds their own words, and it writes nothing. */
+export async function readThread(db, id) {
+  const { outcome, status } = await findCase(db, 'complaint', { id });
+  const events = await eventsOf(db, 'complaint', [id], [ADDITION, QUESTION]);
+  return {
+    status,
+    outcome:
+      status === 'closed' && REPORTER_OUTCOMES.includes(outcome)
+        ? outcome
+        : null,
+    messages: events.map(({ at, data, type }) =>
+      type === QUESTION
+        ? { at, from: 'agency', text: data.text }
+        : { at, from: 'reporter' },
+    ),
+  };
+}
+
+/** A question from the agency can always be answered, however much came before it. */
+async function countAddition(trx, id) {
+  const events = await eventsOf(trx, 'complaint', [id], [ADDITION, QUESTION]);
+  const max = MAX_ADDITIONS_PER_REPORT;
+  const additions = events.filter(({ type }) => type === ADDITION);
+  if (events.at(-1)?.type === QUESTION) return;
+  if (additions.length >= max) {
+    throw new Problem('too_many_additions', {
+      retryAfter: DAY_MS / 1000,
+      title: message('requests.noMoreAdditions', { max }),
+    });
+  }
+  await spend(trx, PER_DAY, id);
+}
+
+/** Adds a reporter's words and photos once. Resolves to `{ isRepeat, event }`. */
+export function addToComplaint({ db, photoCleaner }, id, { fields, photos }) {
+  const prepare = async () => ({
+    text: valid(checkAddition(fields, photos.length)).text ?? '',
+    jpegs: await photoCleaner.clean(photos),
+  });
+
+  async function store(trx, addition, { jpegs, text }) {
+    await countAddition(trx, id);
+    const owner = { additionId: addition.id, complaintId: id };
+    return { photoIds: await insertPhotos(trx, owner, jpegs), text };
+  }
+
+  return addOnce(db, {
+    content: additionContent(fields, photos),
+    id: fields.id,
+    kind: 'complaint',
+    prepare,
+    reportId: id,
+    store,
+    type: ADDITION,
+  });
+}

@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { it } from 'node:test';
+import sharp from 'sharp';
+import {
+  ADDITIONS_PER_REPORT_PER_DAY,
+  formatFollowUpKey,
+  MAX_ADDITIONS_PER_REPORT,
+  newFollowUpKey,
+} from '../../../rules/followUp.js';
+import { makePhoto } from '../../../test/support/photos.js';
+import { newRefCode } from '../../platform/randomCodes.js';
+import { findComplaint } from '../../reports/complaints/queries.js';
+import { useAgency } from '../support/agency.js';
+import { assertInvalid } from '../support/complaints.js';
+import { onEachDatabase } from '../support/databases.js';
+import { everyRow, fileWithKey } from '../support/followUps.js';
+import { answered, atOnce, tally } from '../support/people.js';
+
+onEachDatabase('coming back to a complaint', ({ newApp }) => {
+  const agency = useAgency(newApp, { env: { RATE_LIMIT_PER_MINUTE: '' } });
+
+  it("gives the agency's words, and never the reporter's", async () => {
+    const report = await fileWithKey(agency);
+    await report.ask('Which night was it?');
+    answered(await report.add({ text: 'It was on Friday.' }), 201);
+    const typed = ` ${formatFollowUpKey(report.followUpKey).toLowerCase()}\u200b`;
+    const { messages } = answered(
+      await report.read({ followUpKey: typed }),
+      200,
+    );
+    assert.deepEqual(
+      messages.map(({ at, ...rest }) => rest),
+      [{ from: 'agency', text: 'Which night was it?' }, { from: 'reporter' }],
+    );
+    assert.match(messages[1].at, /:00:00\.000Z$/);
+  });
+
+  it('shows spam only as closed, and an addition reopens a report', async () => {
+    const stateOf = async (report) => {
+      const { outcome, status } = answered(await report.read(), 200);
+      return [status, outcome];
+    };
+    const [real, spam] = await atOnce(2, () => fileWithKey(agency));
+    await real.close('action_taken');
+    await spam.close('spam');
+    assert.deepEqual(await stateOf(real), ['closed', 'action_taken']);
+    assert.deepEqual(await stateOf(spam), ['closed', null]);
+    answered(await real.add({ text: 'It happened again.' }), 201);
+    assert.deepEqual(await stateOf(real), ['received', null]);
+  });
+
+  it('keeps neither the key nor a record of reading', async () => {
+    const report = await fileWithKey(agency);
+    const mine = async () =>
+      JSON.stringify({ ...(await everyRow(agency.db)), cases: undefined });
+    const before = await mine();
+    answered(await report.read(), 200);
+    assert.equal(await mine(), before);
+    assert.ok(!(before + agency.app.logText()).includes(report.followUpKey));
+    const seen = await agency.reviewer.get(`/admin/complaints/${report.id}`);
+    assert.doesNotMatch(JSON.stringify(answered(seen, 200)), /followUp/);
+  });
+
+  it('stores an addition once, with its photos cleaned', async () => {
+    const report = await fileWithKey(agency);
+    const addition = { id: randomUUID(), photos: [await makePhoto()] };
+    assert.ok((await sharp(addition.photos[0]).metadata()).exif);
+    assert.deepEqual(tally(await atOnce(6, () => report.add(addition))), {
+      200: 5,
+      201: 1,
+    });
+    answered(await report.add({ ...addition, text: 'And more.' }), 422);
+
+    const [photo, ...others] = (await agency.rows('photos')).filter(
+      ({ complaintId }) => complaintId === report.id,
+    );
+    assert.deepEqual(others, []);
+    assert.equal((await sharp(photo.jpeg).metadata()).exif, undefined);
+    assert.deepEqual((await findComplaint(agency.db, report.id)).photoIds, []);
+  });
+
+  it('names what is wrong with an addition', async () => {
+    const { add } = await fileWithKey(agency);
+    const photos = Array(4).fill(await makePhoto());
+    assertInvalid(await add({ text: ' ' }), 'text');
+    assertInvalid(await add({ text: 'x'.repeat(2001) }), 'text');
+    assertInvalid(await add({ photos }), 'photos');
+    assertInvalid(await add({ followUpKey: '', text: 'Hi' }), 'followUpKey');
+  });
+
+  it('limits additions, but always takes the answer to a question', async () => {
+    const report = await fileWithKey(agency);
+    const add = () => report.add({ text: 'One more thing.' });
+    const perDay = ADDITIONS_PER_REPORT_PER_DAY;
+    assert.deepEqual(tally(await atOnce(perDay + 2, add)), {
+      201: perDay,
+      429: 2,
+    });
+    for (let sent = perDay; sent < MAX_ADDITIONS_PER_REPORT; sent += perDay) {
+      await agency.db.deleteFrom('counters').execute();
+      assert.deepEqual(tally(await atOnce(perDay, add)), { 201: perDay });
+    }
+    await agency.db.deleteFrom('counters').execute();
+    assert.match(answered(await add(), 429).title, /File a new report/);
+    await report.ask('Who was there?');
+    assert.deepEqual(tally(await atOnce(2, add)), { 201: 1, 429: 1 });
+  });
+
+  it('answers every wrong pair alike, and stops a guesser', async () => {
+    const report = await fileWithKey(agency);
+    const keyless = await fileWithKey(agency, { followUpKey: undefined });
+    const guess = () => report.read({ followUpKey: newFollowUpKey() });
+    const refusal = answered(await guess(), 404);
+    for (const reply of [
+      await keyless.read(),
+      await report.read({ refCode: newRefCode() }),
+      await report.add({ followUpKey: newFollowUpKey(), text: 'Hi' }),
+    ]) {
+      assert.deepEqual(answered(reply, 404), refusal);
+    }
+    assert.deepEqual(tally(await atOnce(40, () => report.read())), { 200: 40 });
+    assert.ok(tally(await atOnce(40, guess))[429] > 0);
+    answered(await report.read(), 429);
+  });
+});
