@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../rules/time.js';
-import Refresher from './directory/licenses/refresh/Refresher.js';
+import Refresher from './refresh/Refresher.js';
 import { deleteExpired } from './people/accounts/expiryJob.js';
 import { sweepCounters } from './platform/limits/sweep.js';
 import { scheduledJob } from './platform/scheduledJob.js';
