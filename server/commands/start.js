@@ -36,13 +36,9 @@ const stopSignal = () =>
 
 // Nothing is lost: a report is answered only once it is stored, and mail stays queued.
 function exitNow() {
-<<<<<<< Updated upstream
   console.log(
     'Stopped without waiting longer for the database or the mail server.',
   );
-=======
-  console.log('Stopped without waiting longer for the database or the mail server.');
->>>>>>> Stashed changes
   process.exit();
 }
 

@@ -1,17 +1,11 @@
 export default {
   bodies: {
-<<<<<<< Updated upstream
     closed:
       'To see how it ended, open My Reports in the app. If you know more, you can still add to it there.',
     message:
       'To read it and answer, open My Reports in the app. On another device, add the report with this code and your follow-up key.',
     receipt:
       'Keep this code. With it you can follow your report under My Reports in the app.',
-=======
-    closed: 'To see how it ended, open My Reports in the app. If you know more, you can still add to it there.',
-    message: 'To read it and answer, open My Reports in the app. On another device, add the report with this code and your follow-up key.',
-    receipt: 'Keep this code. With it you can follow your report under My Reports in the app.',
->>>>>>> Stashed changes
   },
   subjects: {
     closed: 'Report {{refCode}} was closed',

@@ -10,15 +10,10 @@ export default {
   followUpKey: 'Enter the 16 letters and numbers of the follow-up key.',
   longAddress: 'The address or the headers are too long.',
   longField: 'This is too long.',
-<<<<<<< Updated upstream
   noDeviceLimit:
     'No more reports without an X-Device-Token header are taken today.',
   noMoreAdditions:
     'You have added to this report {{max}} times. File a new report for anything more.',
-=======
-  noDeviceLimit: 'No more reports without an X-Device-Token header are taken today.',
-  noMoreAdditions: 'You have added to this report {{max}} times. File a new report for anything more.',
->>>>>>> Stashed changes
   notMultipart: 'Send this as multipart/form-data.',
   photoLimits: 'Attach at most {{max}} photos, each at most {{megabytes}} MB.',
   photoNotAFile: 'Send each photo as a file under "photos".',
@@ -29,12 +24,8 @@ export default {
   tooLarge: 'The request is too large.',
   tooManyFields: 'Send at most {{max}} fields.',
   tooManyRefCodes: 'Ask for at most {{max}} reference codes at a time.',
-<<<<<<< Updated upstream
   unknownBusiness:
     'That business is not on record. Choose it again, or type its name and address.',
-=======
-  unknownBusiness: 'That business is not on record. Choose it again, or type its name and address.',
->>>>>>> Stashed changes
   unreadable: 'The request could not be read.',
   wrongPair: 'No report has that code and key. Check both.',
   wrongType: 'This request does not take that content type.',

@@ -1,17 +1,11 @@
 export default {
   bodies: {
-<<<<<<< Updated upstream
     closed:
       'Para ver cómo terminó, abra Mis reportes en la aplicación. Si sabe algo más, todavía puede agregarlo ahí.',
     message:
       'Para leerlo y responder, abra Mis reportes en la aplicación. En otro dispositivo, agregue el reporte con este código y su clave de seguimiento.',
     receipt:
       'Guarde este código. Con él puede seguir su reporte en Mis reportes, en la aplicación.',
-=======
-    closed: 'Para ver cómo terminó, abra Mis reportes en la aplicación. Si sabe algo más, todavía puede agregarlo ahí.',
-    message: 'Para leerlo y responder, abra Mis reportes en la aplicación. En otro dispositivo, agregue el reporte con este código y su clave de seguimiento.',
-    receipt: 'Guarde este código. Con él puede seguir su reporte en Mis reportes, en la aplicación.',
->>>>>>> Stashed changes
   },
   subjects: {
     closed: 'Se cerró el reporte {{refCode}}',

@@ -10,7 +10,6 @@ export default {
   followUpKey: 'Escriba las 16 letras y números de la clave de seguimiento.',
   longAddress: 'La dirección o los encabezados son demasiado largos.',
   longField: 'Esto es demasiado largo.',
-<<<<<<< Updated upstream
   noDeviceLimit:
     'Hoy ya no se aceptan más reportes sin el encabezado X-Device-Token.',
   noMoreAdditions:
@@ -18,12 +17,6 @@ export default {
   notMultipart: 'Envíe esto como multipart/form-data.',
   photoLimits:
     'Adjunte hasta {{max}} fotos, de {{megabytes}} MB o menos cada una.',
-=======
-  noDeviceLimit: 'Hoy ya no se aceptan más reportes sin el encabezado X-Device-Token.',
-  noMoreAdditions: 'Ya agregó información a este reporte {{max}} veces. Para algo más, haga un reporte nuevo.',
-  notMultipart: 'Envíe esto como multipart/form-data.',
-  photoLimits: 'Adjunte hasta {{max}} fotos, de {{megabytes}} MB o menos cada una.',
->>>>>>> Stashed changes
   photoNotAFile: 'Envíe cada foto como archivo en "photos".',
   refCode: 'Escriba las 8 letras y números del código de referencia.',
   refCodes: 'Dé los códigos de referencia una sola vez, separados por comas.',
@@ -32,12 +25,8 @@ export default {
   tooLarge: 'La solicitud es demasiado grande.',
   tooManyFields: 'Envíe {{max}} campos como máximo.',
   tooManyRefCodes: 'Pida {{max}} códigos de referencia como máximo a la vez.',
-<<<<<<< Updated upstream
   unknownBusiness:
     'Ese negocio no está registrado. Elíjalo de nuevo o escriba su nombre y dirección.',
-=======
-  unknownBusiness: 'Ese negocio no está registrado. Elíjalo de nuevo o escriba su nombre y dirección.',
->>>>>>> Stashed changes
   unreadable: 'No se pudo leer la solicitud.',
   wrongPair: 'Ningún reporte tiene ese código y esa clave. Revise los dos.',
   wrongType: 'Esta solicitud no acepta ese tipo de contenido.',

@@ -1,15 +1,11 @@
 import { sql } from 'kysely';
 
 export const findCounter = (db, key) =>
-<<<<<<< Updated upstream
   db
     .selectFrom('counters')
     .selectAll()
     .where('key', '=', key)
     .executeTakeFirst();
-=======
-  db.selectFrom('counters').selectAll().where('key', '=', key).executeTakeFirst();
->>>>>>> Stashed changes
 
 /** Adds one unless a running count is at `max`, and resolves to whether it did. */
 export async function countUp(db, { expiresAt, key, max, now }) {

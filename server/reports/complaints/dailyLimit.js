@@ -11,13 +11,9 @@ const PER_DEVICE = {
   ...daily,
   max: COMPLAINTS_PER_DEVICE_PER_DAY,
   name: 'complaints per device',
-<<<<<<< Updated upstream
   title: message('requests.deviceLimit', {
     max: COMPLAINTS_PER_DEVICE_PER_DAY,
   }),
-=======
-  title: message('requests.deviceLimit', { max: COMPLAINTS_PER_DEVICE_PER_DAY }),
->>>>>>> Stashed changes
 };
 
 // Telling these senders apart would take their network address, so they share

@@ -1,12 +1,8 @@
 import * as z from 'zod';
-<<<<<<< Updated upstream
 import {
   complaintSchema,
   DEVICE_TOKEN_HEADER,
 } from '../../../rules/complaints.js';
-=======
-import { complaintSchema, DEVICE_TOKEN_HEADER } from '../../../rules/complaints.js';
->>>>>>> Stashed changes
 import { CLIENT_TIME_HEADER, reportId } from '../../../rules/incidents.js';
 import { languageOf } from '../../platform/http/language.js';
 import { checkedByHandler } from '../../platform/http/schemas.js';
@@ -71,7 +67,6 @@ export default async function filingRoutes(app) {
     },
   );
 
-<<<<<<< Updated upstream
   app.post(
     '/complaints/cancel',
     { config, schema: cancelling },
@@ -80,10 +75,4 @@ export default async function filingRoutes(app) {
       return { filed: Boolean(filed), ...(filed && receiptOf(filed)) };
     },
   );
-=======
-  app.post('/complaints/cancel', { config, schema: cancelling }, async (request) => {
-    const filed = await cancelComplaint(app.db, request.body.id);
-    return { filed: Boolean(filed), ...(filed && receiptOf(filed)) };
-  });
->>>>>>> Stashed changes
 }

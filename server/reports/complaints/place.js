@@ -22,14 +22,10 @@ async function licensedPlace(db, businessId) {
 }
 
 async function typedPlace(db, { placeAddress, placeName, ...sent }) {
-<<<<<<< Updated upstream
   const { county, lat, locationPrecision, lon } = await locatePlace(
     db,
     placeAddress,
   );
-=======
-  const { county, lat, locationPrecision, lon } = await locatePlace(db, placeAddress);
->>>>>>> Stashed changes
   return {
     county: county || null,
     lat,

@@ -1,5 +1,4 @@
 import { inNoOrder } from '../../platform/db/dialect.js';
-import { pageOf } from '../../platform/paging.js';
 import { statusColumn } from '../cases/queries.js';
 
 export const insertComplaint = (trx, complaint) =>
@@ -56,7 +55,6 @@ export async function insertPhotos(trx, owner, jpegs) {
   for (const [position, jpeg] of jpegs.entries()) {
     await trx
       .insertInto('photos')
-<<<<<<< Updated upstream
       .values({
         ...owner,
         ...inNoOrder(trx),
@@ -64,9 +62,6 @@ export async function insertPhotos(trx, owner, jpegs) {
         jpeg,
         position,
       })
-=======
-      .values({ ...owner, ...inNoOrder(trx), id: ids[position], jpeg, position })
->>>>>>> Stashed changes
       .execute();
   }
   return ids;
@@ -84,12 +79,3 @@ export const findPhoto = async (db, id) =>
       .where('id', '=', id)
       .executeTakeFirst()
   )?.jpeg;
-
-export async function listComplaints(db, { category, page, status }) {
-  const cases = db.selectFrom('cases').where('kind', '=', 'complaint');
-  const found = await pageOf(cases, { category, status }, page, (query) =>
-    query.select('id').orderBy('key'),
-  );
-  const items = found.items.map(({ id }) => findComplaint(db, id));
-  return { ...found, items: await Promise.all(items) };
-}

@@ -68,14 +68,10 @@ onEachDatabase('filing a complaint', ({ newApp }) => {
   it('says what is wrong in the language that was asked for', async () => {
     const headers = { 'accept-language': 'es-MX' };
     const complaint = newComplaint({ businessId: 'none' });
-<<<<<<< Updated upstream
     const fields = assertInvalid(
       await desk.send(complaint, { headers }),
       'businessId',
     );
-=======
-    const fields = assertInvalid(await desk.send(complaint, { headers }), 'businessId');
->>>>>>> Stashed changes
     assert.match(fields.businessId, /^Ese negocio/);
   });
 

@@ -62,14 +62,10 @@ onEachDatabase('the limit per network address', ({ newApp }) => {
     });
     const pestered = Array(100).fill(codeFor('ana@people.example'));
     assert.equal((await statuses(app, pestered)).at(-1), 429);
-<<<<<<< Updated upstream
     assert.deepEqual(
       await statuses(app, [codeFor('bo@people.example')]),
       [202],
     );
-=======
-    assert.deepEqual(await statuses(app, [codeFor('bo@people.example')]), [202]);
->>>>>>> Stashed changes
 
     const nonsense = await statuses(app, Array(200).fill(codeFor('nobody')));
     assert.deepEqual([nonsense[0], nonsense.at(-1)], [400, 429]);

@@ -18,19 +18,12 @@ export const UPLOAD_LIMITS = {
 const PHOTO_MB = MAX_PHOTO_BYTES / 1024 / 1024;
 const photoLimits = () =>
   invalidInput({
-<<<<<<< Updated upstream
     photos: message('requests.photoLimits', {
       max: MAX_PHOTOS,
       megabytes: PHOTO_MB,
     }),
   });
 const photoNotAFile = () => invalidInput({ photos: 'requests.photoNotAFile' });
-=======
-    photos: message('requests.photoLimits', { max: MAX_PHOTOS, megabytes: PHOTO_MB }),
-  });
-const photoNotAFile = () =>
-  invalidInput({ photos: 'requests.photoNotAFile' });
->>>>>>> Stashed changes
 
 async function readPhoto(part, hold) {
   const chunks = [];
