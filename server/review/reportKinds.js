@@ -1,38 +1,44 @@
-import { oneOf } from '../../rules/fields.js';
-import { BREACH_STATUSES } from '../../rules/breachReports.js';
-import {
-  COMPLAINT_CATEGORIES,
-  COMPLAINT_STATUSES,
-} from '../../rules/complaints.js';
-import * as breachReports from '../reports/breach-reports/queries.js';
+import { breachDeadline } from '../../rules/breachDeadline.js';
+import { findReport } from '../reports/breach-reports/queries.js';
 import { storedReport } from '../reports/breach-reports/schemas.js';
-import * as complaints from '../reports/complaints/queries.js';
-import {
-  listedComplaint,
-  wholeComplaint,
-} from '../reports/complaints/schemas.js';
+import { findComplaint } from '../reports/complaints/queries.js';
+import { wholeComplaint } from '../reports/complaints/schemas.js';
 
-export const REPORT_KINDS = [
-  {
-    filters: { category: oneOf(COMPLAINT_CATEGORIES) },
-    find: complaints.findComplaint,
-    list: complaints.listComplaints,
-    listed: listedComplaint,
+/**
+ * What reviewing needs to know of each kind of report. `fromRow` reads the
+ * kind's own row for a list, and `reporterFields` are kept apart from the rest.
+ */
+export const KINDS = {
+  complaint: {
+    find: findComplaint,
+    fromRow: (row, { receivedAt }) => ({ ...row, createdAt: receivedAt }),
     noun: 'violation report',
-    path: '/admin/complaints',
-    setStatus: complaints.setComplaintStatus,
-    statuses: COMPLAINT_STATUSES,
-    whole: wholeComplaint,
+    reporterFields: ['reporterName', 'reporterEmail', 'reporterPhone'],
+    schema: wholeComplaint,
   },
-  {
-    filters: {},
-    find: breachReports.findReport,
-    list: breachReports.listReports,
-    listed: storedReport,
+  breach: {
+    find: findReport,
+    fromRow(row) {
+      const serious = row.serious === null ? null : Boolean(row.serious);
+      return {
+        ...row,
+        ...breachDeadline({ ...row, serious }, Date.parse(row.submittedAt)),
+        injuries: Boolean(row.injuries),
+        placeAddress: row.address,
+        placeName: row.tradeName,
+        policeCalled: Boolean(row.policeCalled),
+        serious,
+      };
+    },
     noun: 'breach of peace report',
-    path: '/admin/breach-reports',
-    setStatus: breachReports.setReportStatus,
-    statuses: BREACH_STATUSES,
-    whole: storedReport,
+    reporterFields: [
+      'filerName',
+      'filerEmail',
+      'filerRole',
+      'userId',
+      'contact',
+      'witnesses',
+    ],
+    schema: storedReport,
   },
-];
+};

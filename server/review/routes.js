@@ -1,47 +1,39 @@
-import * as z from 'zod';
-import { line } from '../../rules/fields.js';
-import { requireReviewer } from '../people/accounts/guards.js';
-import { findPhoto } from '../reports/complaints/queries.js';
-import { Problem } from '../platform/problems.js';
-import { listAudit } from '../platform/audit.js';
+import { REPORT_KINDS } from '../../rules/review.js';
+import { describeOlderReports } from '../reports/cases/openCase.js';
+import { confirmWriter, requireAgency, requirePerson } from './access.js';
+import { addAuditRoute } from './auditRoute.js';
 import { addDomainRoutes } from './domainRoutes.js';
+import { addFeedRoute } from './finding/feedRoute.js';
+import { addListRoutes } from './finding/listRoutes.js';
 import { addLinkRoutes } from './linkRoutes.js';
-import { REPORT_KINDS } from './reportKinds.js';
-import { addReportRoutes } from './reportRoutes.js';
-import {
-  auditEntry,
-  idParams,
-  listQuery,
-  pageReply,
-} from '../platform/http/listSchemas.js';
+import { addOverviewRoutes } from './overview/routes.js';
+import { addEvidenceRoutes } from './working/evidenceRoutes.js';
+import { addHistoryRoutes } from './working/historyRoutes.js';
+import { addRecordRoutes } from './working/recordRoutes.js';
 
-export default async function reviewRoutes(app) {
-  requireReviewer(app, 'Review');
-  for (const kind of REPORT_KINDS) addReportRoutes(app, kind);
+async function reportRoutes(app) {
+  app.addHook('preHandler', confirmWriter);
+  addListRoutes(app);
+  for (const kind of REPORT_KINDS) {
+    addRecordRoutes(app, kind);
+    addHistoryRoutes(app, kind);
+  }
+  addEvidenceRoutes(app);
+  addOverviewRoutes(app);
+  addFeedRoute(app);
+}
+
+/** These name people or decide who may act, so no service token opens them. */
+async function reviewersOwnRoutes(app) {
+  app.addHook('preParsing', async ({ account }) => requirePerson(account));
   addLinkRoutes(app);
   addDomainRoutes(app);
+  addAuditRoute(app);
+}
 
-  app.get('/admin/photos/:photoId', {
-    schema: {
-      summary: 'A violation report’s photo, as a JPEG',
-      params: z.object({ photoId: idParams.shape.id }),
-    },
-    async handler({ params }, reply) {
-      const jpeg = await findPhoto(app.db, params.photoId);
-      if (!jpeg) throw new Problem('not_found');
-      return reply.type('image/jpeg').send(jpeg);
-    },
-  });
-
-  app.get('/admin/audit', {
-    schema: {
-      summary: 'Who did what and when, oldest first',
-      querystring: listQuery({
-        subjectId: line('Give the id of a report, a link or a holder.', 254),
-        actor: line('Give an e-mail address.', 254).toLowerCase(),
-      }),
-      response: { 200: pageReply(auditEntry) },
-    },
-    handler: ({ query }) => listAudit(app.db, query),
-  });
+export default async function reviewRoutes(app) {
+  requireAgency(app, 'Review');
+  app.addHook('onReady', () => describeOlderReports(app.db));
+  app.register(reportRoutes);
+  app.register(reviewersOwnRoutes);
 }

@@ -3,9 +3,9 @@ import { line, optional, pageNumber } from '../../../rules/fields.js';
 
 export const idParams = z.object({ id: line('fields.id').toLowerCase() });
 
-/** The query string of a list: `filters`, all optional, and a page. */
+/** The query string of a list: `filters`, all optional, a page, and no more. */
 export const listQuery = (filters) =>
-  z.object(
+  z.strictObject(
     Object.fromEntries(
       Object.entries({ ...filters, page: pageNumber }).map(([name, schema]) => [
         name,

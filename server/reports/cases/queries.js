@@ -62,13 +62,12 @@ export const statusColumn = (kind) => (from) =>
     .whereRef('cases.id', '=', `${TABLE_OF[kind]}.id`)
     .as('status');
 
-/** The report's row, as it was filed. */
-export const findFiled = (db, kind, id) =>
-  db
-    .selectFrom(TABLE_OF[kind])
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+/** The reports' own rows, as they were filed. */
+export const filedRows = (db, kind, ids) =>
+  db.selectFrom(TABLE_OF[kind]).selectAll().where('id', 'in', ids).execute();
+
+export const findFiled = async (db, kind, id) =>
+  (await filedRows(db, kind, [id]))[0];
 
 export const lockUndescribedCases = (trx, limit) =>
   trx

@@ -22,8 +22,8 @@ onEachDatabase('reviewing reports', ({ newApp }) => {
   const complain = async (changes) =>
     answered(await sendComplaint(agency.url, newComplaint(changes)), 201);
   const trailOf = async (id) =>
-    (await read(`/audit?subjectId=${id}`)).items.map(
-      ({ action, detail }) => detail ?? action,
+    (await read(`/audit?subjectId=${id}`)).items.map(({ action, detail }) =>
+      detail ? `${detail.from} to ${detail.to}` : action,
     );
 
   it('moves a complaint forward only, for its reporter to see', async () => {

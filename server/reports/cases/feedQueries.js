@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { isPostgres, takeLock } from '../../platform/db/dialect.js';
+
+// A writer only marks its case `toFeed`. Positions are given out afterwards, to
+// what is committed and by one reader at a time, so no change can turn up behind
+// a cursor. They are given in the order of the keys, and so keep nothing of the
+// order in which reports came between two readings.
+
+const waiting = (db) =>
+  db
+    .selectFrom('cases')
+    .select('key')
+    .where(sql`to_feed = 1`);
+
+export const lastPosition = async (db) =>
+  (
+    await db
+      .selectFrom('cases')
+      .select((from) => from.fn.max('feedPosition').as('last'))
+      .executeTakeFirst()
+  ).last ?? 0;
+
+/** Moves up to `limit` changed cases to the end of the feed. */
+export async function positionChanges(db, limit) {
+  if (!(await waiting(db).limit(1).executeTakeFirst())) return;
+  await db.transaction().execute(async (trx) => {
+    await takeLock(trx, 'feed');
+    const next = waiting(trx)
+      .orderBy('key')
+      .limit(limit)
+      .$if(isPostgres(trx), (query) => query.forUpdate().skipLocked());
+    await sql`
+      update cases
+      set to_feed = 0, feed_position = ${await lastPosition(trx)} + numbered.place
+      from (
+        select key, row_number() over (order by key) as place from ${next} as due
+      ) as numbered
+      where cases.key = numbered.key`.execute(trx);
+  });
+}
+
+export const casesInFeed = (db, after, limit) =>
+  db
+    .selectFrom('cases')
+    .selectAll()
+    .where('feedPosition', '>', after)
+    .orderBy('feedPosition')
+    .limit(limit)
+    .execute();

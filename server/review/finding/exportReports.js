@@ -1,0 +1,62 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { REPORT_KINDS } from '../../../rules/review.js';
+import { audit } from '../../platform/audit.js';
+import { actorOf, requirePerson } from '../access.js';
+import { KINDS } from '../reportKinds.js';
+import { viewsOf } from '../views.js';
+import { casesAfter } from './queries.js';
+
+const BATCH = 200;
+
+const COLUMNS = [
+  ...['refCode', 'kind', 'category', 'status', 'priority', 'priorityReason'],
+  ...['outcome', 'assignee', 'caseNumber', 'receivedAt', 'occurredAt'],
+  ...['timeZone', 'closedAt', 'placeName', 'placeAddress', 'county'],
+  ...['description', 'businessId', 'duplicateOf', 'hold', 'trial', 'id'],
+];
+
+const COLUMNS_OF = {
+  breach: [
+    ...['permitNumber', 'ownerName', 'locationOnPremises', 'serious'],
+    ...['injuries', 'personsInvolved', 'policeCalled', 'policeCaseNo'],
+    ...['policeAgency', 'dueAt', 'late'],
+  ],
+  complaint: ['anonymous', 'lat', 'lon', 'locationPrecision'],
+};
+
+async function* batchesOf(db, filters, { reporter, sort }) {
+  let after;
+  do {
+    const records = await casesAfter(db, filters, {
+      after,
+      limit: BATCH,
+      sort,
+    });
+    yield await viewsOf(db, records, { reporter });
+    after = records[BATCH - 1];
+    // SQLite answers without ever giving way to other requests.
+    await nextTurn();
+  } while (after);
+}
+
+/** Records an export, and resolves to its `{ columns, batches }`. */
+export async function exportReports(db, account, filters, options) {
+  const { reporter = false } = options;
+  if (reporter) requirePerson(account);
+  const { q, ...recorded } = filters;
+  await audit(db, actorOf(account), 'reports_exported', filters.kind ?? 'all', {
+    // The words might be a report's own, and the audit record is never erased.
+    filters: { ...recorded, q: q && '…' },
+    reporter,
+  });
+  const columns = (filters.kind ? [filters.kind] : REPORT_KINDS).flatMap(
+    (kind) => [
+      ...COLUMNS_OF[kind],
+      ...(reporter ? KINDS[kind].reporterFields : []),
+    ],
+  );
+  return {
+    batches: batchesOf(db, filters, options),
+    columns: [...COLUMNS, ...columns],
+  };
+}

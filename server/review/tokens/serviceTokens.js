@@ -1,0 +1,55 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { line } from '../../../rules/fields.js';
+import { audit, OPERATOR } from '../../platform/audit.js';
+import OperatorError from '../../platform/OperatorError.js';
+import { deleteToken, findToken, insertToken } from './queries.js';
+
+// No sign-in token has a dot in it.
+const PREFIX = 'service.';
+const MAX_NAME_LENGTH = 100;
+
+const hashOf = (token) => createHash('sha256').update(token).digest('hex');
+
+function readName(typed) {
+  const name = line('fields.invalid', MAX_NAME_LENGTH).safeParse(typed).data;
+  if (name) return name;
+  throw new OperatorError(
+    `A token’s name has 1 to ${MAX_NAME_LENGTH} characters.`,
+  );
+}
+
+export const isServiceToken = (token) => token?.startsWith(PREFIX);
+
+export async function serviceOf(db, token) {
+  const found = await findToken(db, hashOf(token));
+  return found && { ...found, isService: true, token };
+}
+
+/** Resolves to the token, of which only a hash is kept. */
+export const addToken = (db, typedName, { write = false } = {}) =>
+  db.transaction().execute(async (trx) => {
+    const name = readName(typedName);
+    const token = PREFIX + randomBytes(32).toString('base64url');
+    const inserted = await insertToken(trx, {
+      createdAt: new Date().toISOString(),
+      mayWrite: Number(write),
+      name,
+      tokenHash: hashOf(token),
+    });
+    if (!inserted) {
+      throw new OperatorError(
+        `There is already a token named “${name}”. Remove it first, or choose another name.`,
+      );
+    }
+    await audit(trx, OPERATOR, 'token_added', name, { write });
+    return token;
+  });
+
+export const removeToken = (db, typedName) =>
+  db.transaction().execute(async (trx) => {
+    const name = readName(typedName);
+    if (!(await deleteToken(trx, name))) {
+      throw new OperatorError(`There is no token named “${name}”.`);
+    }
+    await audit(trx, OPERATOR, 'token_removed', name);
+  });

@@ -1,0 +1,33 @@
+import { findFiled } from '../../reports/cases/queries.js';
+import { plainWords } from '../../reports/cases/plainWords.js';
+import { requireReport } from './openReport.js';
+
+const SUGGESTIONS = 5;
+const CANDIDATES = 25;
+
+const wordsOf = (...texts) => new Set(plainWords(texts.join(' ')));
+
+/**
+ * Searches for the typed name and address, together and apart, and puts first
+ * the businesses that have the most of what was typed.
+ */
+export async function suggestBusinesses(app, id) {
+  await requireReport(app.db, 'complaint', id);
+  const { placeAddress, placeName } = await findFiled(app.db, 'complaint', id);
+  const town = placeAddress.split(',')[1] ?? '';
+  const found = [
+    `${placeName} ${placeAddress}`,
+    `${placeName} ${town}`,
+    placeName,
+    placeAddress,
+  ].flatMap((q) => app.searchBusinesses({ q }, CANDIDATES));
+
+  const typed = [...wordsOf(placeName, placeAddress)];
+  function likeness({ address, city, tradeName, zip }) {
+    const words = wordsOf(tradeName, address, city, zip);
+    return typed.filter((word) => words.has(word)).length;
+  }
+  return [...new Map(found.map((one) => [one.id, one])).values()]
+    .sort((one, other) => likeness(other) - likeness(one))
+    .slice(0, SUGGESTIONS);
+}
