@@ -7,6 +7,6 @@ export function diskWarnings({ databaseUrl, dataDir }, low = LOW_BYTES) {
   if (databaseUrl) return [];
   const { bavail, bsize } = statfsSync(dataDir);
   return bavail * bsize < low
-    ? ['The disk that holds DATA_DIR is nearly full.']
+    ? ['The disk that holds DATA_DIR is nearly full. Free some room on it.']
     : [];
 }

@@ -1,10 +1,8 @@
 import * as z from 'zod';
 import { currentDataset } from '../directory/licenses/queries.js';
-import { dataWarnings } from '../directory/licenses/warnings.js';
 import { mailWarnings } from '../platform/mail/warnings.js';
-import { reviewerWarnings } from '../people/accounts/reviewers.js';
 import { version } from '../platform/version.js';
-import { diskWarnings } from './disk.js';
+import { serviceSteps } from './steps.js';
 
 const schema = {
   summary: 'Get the state of the server and its data',
@@ -32,12 +30,11 @@ export default async function healthRoutes(app) {
   // Phones ask this to learn whether they are online. A 429 would tell them no,
   // and block a breach of peace report.
   app.get('/health', { config: { rateLimit: false }, schema }, async () => {
-    const [dataset, trial, ...warnings] = await Promise.all([
+    const [dataset, trial, steps, ofMail] = await Promise.all([
       currentDataset(db),
       app.isTrial(),
-      dataWarnings(db, settings),
+      serviceSteps(db, settings),
       mailWarnings(db),
-      reviewerWarnings(db),
     ]);
     return {
       status: 'ok',
@@ -46,9 +43,9 @@ export default async function healthRoutes(app) {
       permits: dataset?.permits ?? 0,
       dataAsOf: dataset?.asOf ?? null,
       warnings: [
-        ...warnings.flat(),
+        ...steps.flatMap(({ faults, watched }) => (watched ? faults : [])),
+...ofMail,
         ...app.proxyWarnings(),
-        ...diskWarnings(settings),
       ],
       sample: Boolean(dataset?.sample),
       agencyName: settings.agencyName ?? null,

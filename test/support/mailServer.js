@@ -5,7 +5,8 @@ import { listen } from './loopback.js';
 
 /**
  * A real SMTP server on loopback. `messages` holds what it accepted, as
- * mailparser reads it, each with the envelope's `recipients`.
+ * mailparser reads it, each with the envelope's `recipients`. It has no
+ * mailbox named unknown.
  */
 export async function startMailServer() {
   const messages = [];
@@ -23,6 +24,10 @@ export async function startMailServer() {
         messages.push({ ...message, recipients });
         done();
       }, done);
+    },
+    onRcptTo({ address }, session, done) {
+      if (!address.startsWith('unknown@')) return done();
+      done(Object.assign(new Error('5.1.1 No such user'), { responseCode: 550 }));
     },
     onMailFrom(from, session, done) {
       if (!isRefusing) return done();

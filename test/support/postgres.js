@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { chownSync, existsSync, readdirSync } from 'node:fs';
+import { chownSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { makeTempFolder, removeFolder } from './folders.js';
@@ -66,6 +66,18 @@ export async function startPostgres({ fsync = false } = {}) {
       const name = `test${(databases += 1)}`;
       await run('createdb', name);
       return `postgres://postgres@127.0.0.1:${port}/${name}`;
+    },
+    /** Freezes it, as a paused machine is. Call what this gives to thaw it. */
+    pause() {
+      const pidFile = path.join(env.PGDATA, 'postmaster.pid');
+      const [parent] = readFileSync(pidFile, 'utf8').split('\n');
+      process.kill(parent, 'SIGSTOP');
+      const children = String(execFileSync('pgrep', ['-P', parent]));
+      const signal = (name) => {
+        for (const pid of [...children.match(/\d+/g), parent]) process.kill(pid, name);
+      };
+      signal('SIGSTOP');
+      return () => signal('SIGCONT');
     },
     resume,
     async stop() {

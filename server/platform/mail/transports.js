@@ -49,12 +49,20 @@ function toConsoleAndFiles({ dataDir }) {
   };
 }
 
+const fromOf = ({ mailFrom = 'no-reply@liquor-search.localhost' }) =>
+  addressparser(mailFrom)[0];
+
+export const hasRealSender = (settings) =>
+  !/[.@]localhost$/i.test(fromOf(settings).address);
+
+/** Connects and signs in, and sends nothing. */
+export const greetMailServer = ({ smtpUrl }) =>
+  nodemailer.createTransport(smtpOptions(smtpUrl)).verify();
+
 /** Gives `deliver(message)`, which resolves once the message is accepted. */
 export function createTransport(settings) {
   const transmit = (settings.smtpUrl ? overSmtp : toConsoleAndFiles)(settings);
-  const [{ address, name }] = addressparser(
-    settings.mailFrom ?? 'no-reply@liquor-search.localhost',
-  );
+  const { address, name } = fromOf(settings);
   return ({ html, recipient, sendingId, subject, text }) =>
     transmit(
       {

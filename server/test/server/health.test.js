@@ -39,6 +39,19 @@ onEachDatabase('/health', ({ newApp }) => {
     assert.equal((await file(newComplaint())).trial, false);
   });
 
+  it('warns of no street pins, no public cases and a .localhost sender', async () => {
+    const app = await newApp({ env: AGENCY });
+    await loadRealFile(app);
+    const warnings = (await healthOf(app)).warnings.join('\n');
+    for (const remedy of [/import addresses/, /import violations/, /MAIL_FROM/]) {
+      assert.match(warnings, remedy);
+    }
+  });
+
+  it('has no warning for the sample as it comes', async () => {
+    assert.deepEqual((await healthOf(await newApp())).warnings, []);
+  });
+
   for (const setting of Object.keys(AGENCY)) {
     it(`stays a trial without ${setting}`, async () => {
       const app = await newApp({ env: { ...AGENCY, [setting]: '' } });

@@ -10,6 +10,7 @@ const WRONG = {
   LICENSE_SOURCE: ['ftp://files.example/licenses.csv', 'https://'],
   MAIL_FROM: ['The Agency', 'a@b.example\nBcc: c@d.example'],
   PORT: ['eighty', '-1', '65536', '80.5'],
+  PUBLIC_URL: ['reports.agency.example', 'ftp://agency.example'],
   RATE_LIMIT_PER_MINUTE: ['lots', '-5'],
   SMTP_URL: ['mail.example:25', 'https://u:hunter2@mail.example', 'smtp://'],
   TRUST_PROXY: ['nginx', '10.0.0.0/33', '0.0.0.0/0', '2'],

@@ -1,0 +1,80 @@
+import { addressesAsOf } from '../directory/geocoding/queries.js';
+import { currentDataset } from '../directory/licenses/queries.js';
+import { dataWarnings } from '../directory/licenses/warnings.js';
+import { reviewerWarnings } from '../people/accounts/reviewers.js';
+import { hasRealSender } from '../platform/mail/transports.js';
+import { diskWarnings } from './disk.js';
+
+// A step from trial to service is `{ name, faults }`: sentences that each say
+// what is wrong and what to do. /health repeats those of the steps that are
+// `watched`. One that is `optional` keeps no server from service.
+
+const unless = (isPassed, fault) => (isPassed ? [] : [fault]);
+
+async function dataSteps(db, settings) {
+  const dataset = await currentDataset(db);
+  const isReal = Boolean(dataset && !dataset.sample);
+  return [
+    {
+      name: 'The real license file',
+      faults: unless(isReal, 'The license file is not loaded. Set LICENSE_SOURCE, or run: liquor-search import licenses FILE|URL'),
+    },
+    {
+      name: 'License data under two days old',
+      faults: await dataWarnings(db, settings),
+      watched: true,
+    },
+    {
+      name: 'A daily refresh',
+      faults: unless(settings.licenseSource, 'Set LICENSE_SOURCE, unless a job of your own imports the file each day.'),
+      optional: true,
+    },
+    {
+      name: 'Address points',
+      faults: unless(isReal && (await addressesAsOf(db)) && dataset.exactPins !== 0, 'No business is pinned at its street address, so pins are kilometers from the door. Run: liquor-search import addresses FILE'),
+      watched: isReal,
+    },
+    {
+      name: 'Public cases',
+      faults: unless(isReal && dataset.violationsAsOf, 'No public cases are loaded, so no business shows its violations. Run: liquor-search import violations FILE'),
+      watched: isReal,
+    },
+  ];
+}
+
+const agencySteps = async (db, settings) => [
+  {
+    name: "The agency's name",
+    faults: unless(settings.agencyName, 'Set AGENCY_NAME to the regulator that receives the reports.'),
+  },
+  { name: 'A reviewer', faults: await reviewerWarnings(db), watched: true },
+  {
+    name: 'A mail server',
+    faults: unless(settings.smtpUrl, 'Set SMTP_URL. Without it, e-mail is only printed and saved.'),
+  },
+  {
+    name: 'A sender',
+    faults: unless(hasRealSender(settings), "E-mail comes from a .localhost address, which mail servers refuse. Set MAIL_FROM to an address at the agency's domain."),
+    watched: Boolean(settings.smtpUrl),
+  },
+];
+
+const machineSteps = (settings) => [
+  {
+    name: 'A public address',
+    faults: unless(settings.publicUrl?.startsWith('https:'), 'Set PUBLIC_URL to the https address that people open. Mail to reviewers links to it.'),
+    optional: true,
+  },
+  {
+    name: 'A trusted proxy',
+    faults: unless(settings.trustProxy, 'Put a proxy that ends TLS in front, and name it in TRUST_PROXY. Otherwise all clients share one rate limit.'),
+    optional: true,
+  },
+  { name: 'Room on the disk', faults: diskWarnings(settings), watched: true },
+];
+
+export const serviceSteps = async (db, settings) => [
+  ...(await dataSteps(db, settings)),
+  ...(await agencySteps(db, settings)),
+  ...machineSteps(settings),
+];

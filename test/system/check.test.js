@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { it } from 'node:test';
+import { onSqlite } from '../../server/test/support/databases.js';
+import { freePort } from '../support/loopback.js';
+import { startMailServer } from '../support/mailServer.js';
+import { runCommand } from '../support/server.js';
+import { smallLicenseFile } from '../support/smallLicenseFile.js';
+
+const toDo = ({ stdout }) => stdout.match(/(?<=^TO DO +)\S.*/gm) ?? [];
+
+onSqlite('check', ({ newEnv }) => {
+  it('gives each open step of a new installation with its remedy', async () => {
+    const result = await runCommand(['check'], await newEnv());
+    assert.equal(result.code, 1);
+    assert.match(result.stderr, /^\d+ steps stand .*\.\n$/);
+    for (const remedy of [
+      'import licenses',
+      'import addresses',
+      'import violations',
+      'reviewer add',
+      'AGENCY_NAME',
+      'SMTP_URL',
+      'MAIL_FROM',
+    ]) {
+      assert.ok(result.stdout.includes(remedy), remedy);
+    }
+  });
+
+  it('passes once they are followed, and sends a test e-mail', async (t) => {
+    const mail = await startMailServer();
+    t.after(mail.stop);
+    const env = {
+      ...(await newEnv()),
+      AGENCY_NAME: 'The Agency',
+      MAIL_FROM: 'reports@agency.example',
+      SMTP_URL: mail.url,
+    };
+    function file(name, text) {
+      writeFileSync(path.join(env.DATA_DIR, name), text);
+      return path.join(env.DATA_DIR, name);
+    }
+    for (const args of [
+      ['import', 'licenses', smallLicenseFile(env.DATA_DIR)],
+      ['import', 'addresses', file('points.csv', POINTS)],
+      ['import', 'violations', file('cases.csv', CASES)],
+      ['reviewer', 'add', 'pat@agency.example'],
+    ]) {
+      const { code, stderr } = await runCommand(args, env);
+      assert.equal(code, 0, stderr);
+    }
+
+    const mailTo = ['check', '--mail-to', 'pat@agency.example'];
+    const passed = await runCommand(mailTo, env);
+    assert.deepEqual([passed.code, toDo(passed)], [0, []]);
+    assert.match(mail.messages[0].subject, /^A test e-mail/);
+
+    mail.refuse();
+    const refused = await runCommand(mailTo, env);
+    assert.deepEqual(toDo(refused), ['A test e-mail to pat@agency.example']);
+    const SMTP_URL = `smtp://127.0.0.1:${await freePort()}`;
+    const unreached = await runCommand(['check'], { ...env, SMTP_URL });
+    assert.deepEqual(toDo(unreached), ['The mail server answers']);
+  });
+});
