@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { email } from '../../rules/fields.js';
 import { serviceSteps } from '../health/steps.js';
 import { compose, senderOf } from '../platform/mail/compose.js';
-import { createTransport, greetMailServer } from '../platform/mail/transports.js';
+import {
+  createTransport,
+  greetMailServer,
+} from '../platform/mail/transports.js';
 import OperatorError from '../platform/OperatorError.js';
 import { withDatabase } from './withDatabase.js';
 

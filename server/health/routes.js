@@ -44,7 +44,7 @@ export default async function healthRoutes(app) {
       dataAsOf: dataset?.asOf ?? null,
       warnings: [
         ...steps.flatMap(({ faults, watched }) => (watched ? faults : [])),
-...ofMail,
+        ...ofMail,
         ...app.proxyWarnings(),
       ],
       sample: Boolean(dataset?.sample),

@@ -17,7 +17,10 @@ async function dataSteps(db, settings) {
   return [
     {
       name: 'The real license file',
-      faults: unless(isReal, 'The license file is not loaded. Set LICENSE_SOURCE, or run: liquor-search import licenses FILE|URL'),
+      faults: unless(
+        isReal,
+        'The license file is not loaded. Set LICENSE_SOURCE, or run: liquor-search import licenses FILE|URL',
+      ),
     },
     {
       name: 'License data under two days old',
@@ -26,17 +29,26 @@ async function dataSteps(db, settings) {
     },
     {
       name: 'A daily refresh',
-      faults: unless(settings.licenseSource, 'Set LICENSE_SOURCE, unless a job of your own imports the file each day.'),
+      faults: unless(
+        settings.licenseSource,
+        'Set LICENSE_SOURCE, unless a job of your own imports the file each day.',
+      ),
       optional: true,
     },
     {
       name: 'Address points',
-      faults: unless(isReal && (await addressesAsOf(db)) && dataset.exactPins !== 0, 'No business is pinned at its street address, so pins are kilometers from the door. Run: liquor-search import addresses FILE'),
+      faults: unless(
+        isReal && (await addressesAsOf(db)) && dataset.exactPins !== 0,
+        'No business is pinned at its street address, so pins are kilometers from the door. Run: liquor-search import addresses FILE',
+      ),
       watched: isReal,
     },
     {
       name: 'Public cases',
-      faults: unless(isReal && dataset.violationsAsOf, 'No public cases are loaded, so no business shows its violations. Run: liquor-search import violations FILE'),
+      faults: unless(
+        isReal && dataset.violationsAsOf,
+        'No public cases are loaded, so no business shows its violations. Run: liquor-search import violations FILE',
+      ),
       watched: isReal,
     },
   ];
@@ -45,16 +57,25 @@ async function dataSteps(db, settings) {
 const agencySteps = async (db, settings) => [
   {
     name: "The agency's name",
-    faults: unless(settings.agencyName, 'Set AGENCY_NAME to the regulator that receives the reports.'),
+    faults: unless(
+      settings.agencyName,
+      'Set AGENCY_NAME to the regulator that receives the reports.',
+    ),
   },
   { name: 'A reviewer', faults: await reviewerWarnings(db), watched: true },
   {
     name: 'A mail server',
-    faults: unless(settings.smtpUrl, 'Set SMTP_URL. Without it, e-mail is only printed and saved.'),
+    faults: unless(
+      settings.smtpUrl,
+      'Set SMTP_URL. Without it, e-mail is only printed and saved.',
+    ),
   },
   {
     name: 'A sender',
-    faults: unless(hasRealSender(settings), "E-mail comes from a .localhost address, which mail servers refuse. Set MAIL_FROM to an address at the agency's domain."),
+    faults: unless(
+      hasRealSender(settings),
+      "E-mail comes from a .localhost address, which mail servers refuse. Set MAIL_FROM to an address at the agency's domain.",
+    ),
     watched: Boolean(settings.smtpUrl),
   },
 ];
@@ -62,12 +83,18 @@ const agencySteps = async (db, settings) => [
 const machineSteps = (settings) => [
   {
     name: 'A public address',
-    faults: unless(settings.publicUrl?.startsWith('https:'), 'Set PUBLIC_URL to the https address that people open. Mail to reviewers links to it.'),
+    faults: unless(
+      settings.publicUrl?.startsWith('https:'),
+      'Set PUBLIC_URL to the https address that people open. Mail to reviewers links to it.',
+    ),
     optional: true,
   },
   {
     name: 'A trusted proxy',
-    faults: unless(settings.trustProxy, 'Put a proxy that ends TLS in front, and name it in TRUST_PROXY. Otherwise all clients share one rate limit.'),
+    faults: unless(
+      settings.trustProxy,
+      'Put a proxy that ends TLS in front, and name it in TRUST_PROXY. Otherwise all clients share one rate limit.',
+    ),
     optional: true,
   },
   { name: 'Room on the disk', faults: diskWarnings(settings), watched: true },

@@ -27,7 +27,9 @@ export async function startMailServer() {
     },
     onRcptTo({ address }, session, done) {
       if (!address.startsWith('unknown@')) return done();
-      done(Object.assign(new Error('5.1.1 No such user'), { responseCode: 550 }));
+      done(
+        Object.assign(new Error('5.1.1 No such user'), { responseCode: 550 }),
+      );
     },
     onMailFrom(from, session, done) {
       if (!isRefusing) return done();

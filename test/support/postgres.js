@@ -74,7 +74,8 @@ export async function startPostgres({ fsync = false } = {}) {
       process.kill(parent, 'SIGSTOP');
       const children = String(execFileSync('pgrep', ['-P', parent]));
       const signal = (name) => {
-        for (const pid of [...children.match(/\d+/g), parent]) process.kill(pid, name);
+        for (const pid of [...children.match(/\d+/g), parent])
+          process.kill(pid, name);
       };
       signal('SIGSTOP');
       return () => signal('SIGCONT');

@@ -8,6 +8,11 @@ import { startMailServer } from '../support/mailServer.js';
 import { runCommand } from '../support/server.js';
 import { smallLicenseFile } from '../support/smallLicenseFile.js';
 
+const POINTS =
+  'LON,LAT,NUMBER,STREET,CITY,POSTCODE\n-96.80123,32.78123,10,Elm St,Dallas,75201\n';
+const CASES =
+  'Permit Number,Date,Category,Outcome\n700001,2024-03-05,Sale to a minor,Fine\n';
+
 const toDo = ({ stdout }) => stdout.match(/(?<=^TO DO +)\S.*/gm) ?? [];
 
 onSqlite('check', ({ newEnv }) => {

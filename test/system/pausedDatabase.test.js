@@ -29,7 +29,10 @@ describe('a PostgreSQL that is silent', options, () => {
         call(`${staying.url}/health`),
         leaving.stop(),
       ]);
-      assert.deepEqual([filed.status, health.status, ended.code], [503, 503, 0]);
+      assert.deepEqual(
+        [filed.status, health.status, ended.code],
+        [503, 503, 0],
+      );
       assert.ok((await call(`${staying.url}/businesses?q=austin`)).body.total);
     } finally {
       thaw();

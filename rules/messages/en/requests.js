@@ -2,6 +2,8 @@ export default {
   badAddress: 'The address is not valid.',
   badJson: 'The body is not valid JSON.',
   badMultipart: 'The multipart body is malformed or cut short.',
+  bbox: 'Give four numbers: west,south,east,north.',
+  businessId: 'Give the id of a business.',
   cancelled: 'This report was cancelled, and was not filed.',
   city: 'Enter a city.',
   deviceLimit: 'A device can send {{max}} reports a day.',
@@ -10,6 +12,7 @@ export default {
   followUpKey: 'Enter the 16 letters and numbers of the follow-up key.',
   longAddress: 'The address or the headers are too long.',
   longField: 'This is too long.',
+  noBusiness: 'No business has that id.',
   noDeviceLimit:
     'No more reports without an X-Device-Token header are taken today.',
   noMoreAdditions:

@@ -2,6 +2,8 @@ export default {
   badAddress: 'La dirección no es válida.',
   badJson: 'El cuerpo no es JSON válido.',
   badMultipart: 'El cuerpo multipart está mal formado o incompleto.',
+  bbox: 'Indique cuatro números: oeste,sur,este,norte.',
+  businessId: 'Indique el identificador de un negocio.',
   cancelled: 'Este reporte se canceló y no se presentó.',
   city: 'Escriba una ciudad.',
   deviceLimit: 'Un dispositivo puede enviar {{max}} reportes al día.',
@@ -10,6 +12,7 @@ export default {
   followUpKey: 'Escriba las 16 letras y números de la clave de seguimiento.',
   longAddress: 'La dirección o los encabezados son demasiado largos.',
   longField: 'Esto es demasiado largo.',
+  noBusiness: 'Ningún negocio tiene ese identificador.',
   noDeviceLimit:
     'Hoy ya no se aceptan más reportes sin el encabezado X-Device-Token.',
   noMoreAdditions:

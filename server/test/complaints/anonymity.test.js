@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
 import { sql } from 'kysely';
-import { DAY_MS } from '../../../rules/time.js';
+import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
 import { newComplaint } from '../../../test/support/complaints.js';
 import { makePhoto } from '../../../test/support/photos.js';
 import { fileComplaint } from '../../reports/complaints/fileComplaint.js';
@@ -12,20 +12,13 @@ import { isPostgres } from '../../platform/db/dialect.js';
 import { sweepCounters } from '../../platform/limits/sweep.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
+import { everyRow } from '../support/followUps.js';
 
 const REPORTER = {
   reporterEmail: 'witness@example.com',
   reporterName: 'Rosa Witness',
   reporterPhone: '5125550142',
 };
-
-async function everyRow(db) {
-  const tables = await db.introspection.getTables();
-  const rows = tables.map(({ name }) =>
-    db.selectFrom(name).selectAll().execute(),
-  );
-  return JSON.stringify(await Promise.all(rows));
-}
 
 /** The keys among `keys` that the counters' storage holds, in its order. */
 async function storedKeys({ db, settings }, keys) {
@@ -64,7 +57,7 @@ onEachDatabase('an anonymous complaint', ({ newApp, newDatabase }) => {
     await desk.get(`/complaints/status?refCodes=${refCode}`, { headers });
     assert.equal(stored.anonymous, true);
 
-    const kept = (await everyRow(desk.db)) + desk.app.logText();
+    const kept = JSON.stringify(await everyRow(desk.db)) + desk.app.logText();
     assert.ok(kept.includes(refCode));
     for (const secret of [
       ...Object.values({ ...headers, ...REPORTER }),
@@ -76,11 +69,18 @@ onEachDatabase('an anonymous complaint', ({ newApp, newDatabase }) => {
     assert.ok(!desk.app.logText().includes(refCode));
   });
 
-  it('has a fingerprint that says nothing of a dropped name', async () => {
+  it('has a fingerprint that says nothing of a dropped name or UTC offset', async () => {
     const desk = await complaintDesk(await newApp());
     const complaint = newComplaint({ id: undefined });
+    const inElPaso = new Date(Date.parse(complaint.occurredAt) - 7 * HOUR_MS);
+    const occurredAt = inElPaso.toISOString().replace('Z', '-07:00');
     await desk.file(complaint);
-    await desk.file({ ...complaint, ...REPORTER, reporterEmail: 'invalid' });
+    await desk.file({
+      ...complaint,
+      ...REPORTER,
+      occurredAt,
+      reporterEmail: 'invalid',
+    });
     const [first, second] = await desk.rows('complaints');
     assert.equal(first.fingerprint, second.fingerprint);
   });

@@ -35,6 +35,18 @@ onEachDatabase('a counter', ({ newDatabase }) => {
     await assert.rejects(spend(db, LIMIT, 'a', 63_000), { retryAfter: 57 });
   });
 
+  it('keeps no time of a use, and nothing of one that was refunded', async () => {
+    const { db } = await newDatabase();
+    const hourly = { ...LIMIT, window: lasting(HOUR_MS) };
+    for (const now of [14, 1_234_567]) await spend(db, hourly, now, now);
+    await spend(db, hourly, 'right guess');
+    await refund(db, hourly, 'right guess');
+    assert.deepEqual(
+      await db.selectFrom('counters').select('expiresAt').execute(),
+      Array(2).fill({ expiresAt: '1970-01-01T01:00:00.000Z' }),
+    );
+  });
+
   it('does not count what was refunded or rolled back', async () => {
     const { db } = await newDatabase();
     const once = { ...LIMIT, max: 1 };

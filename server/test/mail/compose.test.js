@@ -43,6 +43,17 @@ const ownLinesOf = ({ text }) =>
   text.split('\n').filter((line) => !line.startsWith('> ')).length;
 
 describe('composing an e-mail', () => {
+  it('names its language, and can carry a translation', () => {
+    const part = (language, heading) => ({ blocks: [], heading, language });
+    const { html, text } = compose({ name: 'A', trial: true }, 'a@b.example', {
+      ...part('es', 'Hola'),
+      subject: 'Hola',
+      translation: part('en', 'Hello'),
+    });
+    assert.deepEqual(html.match(/(?<=lang=")\w+/g), ['es', 'es', 'en']);
+    assert.match(text, /Hola[^]*prueba[^]*Hello[^]*This is a trial/);
+  });
+
   it('gives any text the same tags and lines as a plain word', () => {
     const plain = composeWith('word');
     fc.assert(

@@ -12,7 +12,11 @@ onEachDatabase('mail that has used up its retries', ({ newApp }) => {
   const rowOf = async (id) =>
     (await agency.rows('outbox')).find((row) => row.id === id);
   const queue = (recipient, options) =>
-    enqueue(agency.db, { html: '', recipient, subject: 'Owed', text: '' }, options);
+    enqueue(
+      agency.db,
+      { html: '', recipient, subject: 'Owed', text: '' },
+      options,
+    );
 
   /** Lets `waitMs` pass before each try, until each message has failed `times` times. */
   async function fail(t, ids, times, waitMs) {
@@ -40,10 +44,10 @@ onEachDatabase('mail that has used up its retries', ({ newApp }) => {
     t.mock.timers.tick(3 * MINUTE_MS);
     await eventually(async () => (await rowOf(kept)).state === 'sent');
     await eventually(async () => !(await rowOf(notice)));
-    assert.deepEqual(agency.mail.messages.flatMap((one) => one.recipients).sort(), [
-      'filer@people.example',
-      'holder@people.example',
-    ]);
+    assert.deepEqual(
+      agency.mail.messages.flatMap((one) => one.recipients).sort(),
+      ['filer@people.example', 'holder@people.example'],
+    );
   });
 
   it('is given up for a mailbox that does not exist', async (t) => {

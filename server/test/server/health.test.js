@@ -43,7 +43,11 @@ onEachDatabase('/health', ({ newApp }) => {
     const app = await newApp({ env: AGENCY });
     await loadRealFile(app);
     const warnings = (await healthOf(app)).warnings.join('\n');
-    for (const remedy of [/import addresses/, /import violations/, /MAIL_FROM/]) {
+    for (const remedy of [
+      /import addresses/,
+      /import violations/,
+      /MAIL_FROM/,
+    ]) {
       assert.match(warnings, remedy);
     }
   });

@@ -38,16 +38,17 @@ onEachDatabase('an error', ({ newApp }) => {
 
   it('of ours is logged by its route, and shows the caller nothing', async () => {
     const broken = await complaintDesk(await newApp());
-    await broken.db.schema.alterTable('complaints').renameTo('gone').execute();
+    await broken.db.schema.alterTable('cases').renameTo('gone').execute();
     const { body } = await broken.get('/complaints/status?refCodes=ABCD2345');
     assert.deepEqual(body, {
       code: 'internal_error',
+      messages: { title: 'problems.internal_error' },
       status: 500,
       title: 'Something went wrong on the server.',
     });
     const line = broken.app.logText().trim().split('\n').at(-1);
     assert.equal(JSON.parse(line).req.route, '/complaints/status');
-    assert.match(JSON.parse(line).err.message, /complaints/);
+    assert.match(JSON.parse(line).err.message, /cases/);
     assert.doesNotMatch(line, /ABCD2345|127\.0\.0\.1/);
   });
 });
