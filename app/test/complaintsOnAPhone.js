@@ -3,7 +3,10 @@ import { startWorld } from '../../test/support/world.js';
 import publicApi from '../src/api/publicApi.js';
 import * as photos from '../src/device/photos.js';
 import deviceStorage from '../src/device/storage.js';
+import ComplaintBook from '../src/stores/complaints/ComplaintBook.js';
+import ComplaintQueue from '../src/stores/complaints/ComplaintQueue.js';
 import Complaints from '../src/stores/complaints/Complaints.js';
+import ReportUpdates from '../src/stores/followUp/ReportUpdates.js';
 import inOrder from '../src/stores/inOrder.js';
 
 /** One real server for the suite, as `scene.world`, and a new phone for each test. */
@@ -22,15 +25,21 @@ export function sharedWorld() {
 /** The complaint stores as at launch. `wrap` can come between them and the outside. */
 export async function launch(
   world,
-  { currentPosition, timeoutMs, wrap = (part) => part } = {},
+  { currentPosition, timeoutMs, waits, wrap = (part) => part } = {},
 ) {
-  const complaints = new Complaints({
+  const parts = {
     api: wrap(publicApi(world.network.url, { timeoutMs })),
-    device: { currentPosition, photos: wrap(photos) },
+    photos: wrap(photos),
     storage: inOrder(wrap(deviceStorage)),
-  });
+  };
+  const book = new ComplaintBook(parts);
+  const queue = new ComplaintQueue({ ...parts, book, waits });
+  const device = { currentPosition, photos: parts.photos };
+  const complaints = new Complaints({ ...parts, book, device, queue });
   await complaints.restore();
-  return complaints;
+  await queue.spacing.restore();
+  const updates = new ReportUpdates({ ...parts, book });
+  return Object.assign(complaints, { updates });
 }
 
 let written = 0;

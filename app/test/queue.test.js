@@ -37,7 +37,7 @@ test('a reconnect does not wait for a try that hangs on the old network', async 
   await eventually(() => world.sent('/complaints').length === 1);
 
   world.network.set('pass');
-  await complaints.queue.restart();
+  await complaints.queue.sender.restart();
   expect(copiesOf(world, description)).toHaveLength(1);
 });
 
@@ -95,7 +95,7 @@ test('the eleventh report of a day stays queued, and is not sent again that day'
   await complaints.queue.flush();
 
   expect(entry().status).toBe('queued');
-  expect(complaints.queue.setbacks.get(id).code).toBe('daily_limit');
+  expect(complaints.queue.sender.setbacks.get(id).reason).toBe('dailyLimit');
   expect(scene.world.sent('/complaints')).toHaveLength(11);
 });
 

@@ -66,7 +66,7 @@ test('through kills, lost replies and reconnects, every report is stored exactly
       if (draft.started) await draft.form.submit();
       for (const { file, network, queue: method } of actions) {
         if (network) world.network.set(network);
-        if (method) await queue[method]();
+        if (method) await queue.sender[method]();
         if (!file) continue;
         const description = write(complaints);
         phone.offerPhotos(...(file.withPhoto ? [photo] : []));

@@ -4,21 +4,25 @@ import { isKnownMessage } from '../i18n.js';
 const either = (message, sentence) =>
   message && isKnownMessage(message) ? message : sentence;
 
+function messageOf(problem, status) {
+  if (problem) return either(problem.messages?.title, problem.title);
+  return status >= 500 ? 'problems.unavailable' : 'common.unreachable';
+}
+
 /**
  * A request that did not succeed. It has a `code` only when our own server
  * answered; a timeout, a proxy's error page and a Wi-Fi login page have none.
+ * It has a `status` when anything answered with an error, a proxy included.
  * `message` and each of `fields` are messages.
  */
 export default class ApiError extends Error {
-  constructor(problem, retryAfterSeconds) {
-    super(
-      problem
-        ? either(problem.messages?.title, problem.title)
-        : 'common.unreachable',
-    );
+  constructor(problem, { retryAfterSeconds, status, timedOut = false } = {}) {
+    super(messageOf(problem, status));
     this.code = problem?.code;
     this.problem = problem;
     this.retryAfterSeconds = retryAfterSeconds;
+    this.status = status;
+    this.timedOut = timedOut;
   }
 
   get fields() {
@@ -32,6 +36,11 @@ export default class ApiError extends Error {
         ]),
       )
     );
+  }
+
+  /** It was not sent, because of the quiet time around a complaint. */
+  get held() {
+    return this.code === 'quiet';
   }
 
   /** The server read the request and said no, so nothing was stored. */

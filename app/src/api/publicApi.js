@@ -1,49 +1,61 @@
+import * as z from 'zod';
 import { DEVICE_TOKEN_HEADER } from '../../../rules/complaints.js';
 import { CLIENT_TIME_HEADER } from '../../../rules/incidents.js';
-import multipart from './multipart.js';
 import * as replies from './replies.js';
 import requester, { TIMEOUT_MS } from './requester.js';
+import uploader from './uploader.js';
 
 const LOOKUP_TIMEOUT_MS = 8000;
-const SLOWEST_UPLOAD_BYTES_PER_MS = 8;
+
+const record = z.looseObject;
+const additionReply = record({ id: z.string() });
+const cancelReply = record({ filed: z.boolean() });
+const healthReply = record({ trial: z.boolean() });
+const statusesReply = record({
+  items: z.array(record({ refCode: z.string(), status: z.string() })),
+});
+const threadReply = record({
+  messages: z.array(record({ at: z.string(), from: z.string() })),
+  status: z.string(),
+});
 
 /**
  * Everything that needs no account. This client is never given the sign-in
- * token, so no complaint or status poll can carry it.
+ * token, so no complaint, addition or poll can carry it.
  */
 export default function publicApi(baseUrl, { timeoutMs = TIMEOUT_MS } = {}) {
   const request = requester(baseUrl);
-  const get = (shape, url, params, signal) =>
-    request(shape, {
-      params,
-      signal,
-      timeout: Math.min(timeoutMs, LOOKUP_TIMEOUT_MS),
-      url,
-    });
+  const upload = uploader(request, timeoutMs);
+  const timeout = Math.min(timeoutMs, LOOKUP_TIMEOUT_MS);
+  const get = (shape, url, params) => request(shape, { params, timeout, url });
+  const post = (shape, url, data, signal) =>
+    request(shape, { data, method: 'post', signal, timeout, url });
 
   return {
-    health: () => get(replies.healthReply, '/health'),
+    health: () => get(healthReply, '/health'),
 
-    sendComplaint({ deviceToken, fields, photos, signal }) {
-      const { body, contentType } = multipart(fields, photos);
-      return request(replies.receiptReply, {
-        data: body,
+    sendComplaint: ({ deviceToken, ...options }) =>
+      upload(replies.receiptReply, '/complaints', {
+        ...options,
         headers: {
           [CLIENT_TIME_HEADER]: new Date().toISOString(),
           [DEVICE_TOKEN_HEADER]: deviceToken,
-          'Content-Type': contentType,
         },
-        method: 'post',
-        signal,
-        timeout:
-          timeoutMs + Math.floor(body.length / SLOWEST_UPLOAD_BYTES_PER_MS),
-        url: '/complaints',
-      });
-    },
+      }),
+
+    /** Says whether it was filed. If not, it never will be. */
+    cancelComplaint: (id, signal) =>
+      post(cancelReply, '/complaints/cancel', { id }, signal),
+
+    sendAddition: (options) =>
+      upload(additionReply, '/complaints/messages', options),
 
     complaintStatuses: (refCodes) =>
-      get(replies.statusesReply, '/complaints/status', {
+      get(statusesReply, '/complaints/status', {
         refCodes: refCodes.join(','),
       }),
+
+    complaintThread: ({ followUpKey, refCode }) =>
+      post(threadReply, '/complaints/thread', { followUpKey, refCode }),
   };
 }

@@ -14,14 +14,10 @@ export const problemReply = record({
   status: z.number(),
   title: z.string(),
 });
-export const healthReply = record({ trial: z.boolean() });
 export const listReply = listOf(withId);
 export const pageReply = listReply.extend({ total: z.number() });
 export const businessReply = withId.extend({ permits: z.array(record({})) });
 export const receiptReply = withId.extend({ refCode: z.string().length(8) });
-export const statusesReply = listOf(
-  record({ refCode: z.string(), status: z.string() }),
-);
 export const accountReply = record({ email: z.string(), userId: z.string() });
 export const signInReply = record({ account: accountReply, token: z.string() });
 export const permitReply = record({ business: withId, number: z.string() });

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { Platform } from 'react-native';
+import { currentLanguage } from '../i18n.js';
 import ApiError from './ApiError.js';
 import { problemReply } from './replies.js';
 
@@ -20,6 +21,7 @@ export default function requester(baseURL) {
     adapter: Platform.OS === 'web' ? 'fetch' : 'xhr',
     baseURL,
     timeout: TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
     validateStatus: null,
     // A proxy's cookie could tie a complaint to an account. In a browser only
     // fetch can leave cookies out.
@@ -27,12 +29,17 @@ export default function requester(baseURL) {
   });
 
   return async (shape, config) => {
-    const response = await client.request(config).catch(() => {
-      throw new ApiError();
-    });
+    const headers = { 'Accept-Language': currentLanguage(), ...config.headers };
+    const response = await client
+      .request({ ...config, headers })
+      .catch(({ code }) => {
+        throw new ApiError(undefined, { timedOut: code === 'ETIMEDOUT' });
+      });
     if (response.status >= 300) {
-      const retryAfter = Number(response.headers['retry-after']);
-      throw new ApiError(problemIn(response), retryAfter || undefined);
+      throw new ApiError(problemIn(response), {
+        retryAfterSeconds: Number(response.headers['retry-after']) || undefined,
+        status: response.status,
+      });
     }
     if (typeof shape === 'number') {
       if (response.status !== shape) throw new ApiError();

@@ -4,13 +4,14 @@ import ActionButton from '../common/ActionButton.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
 import ScrollingColumn from '../common/ScrollingColumn.js';
+import { t } from '../i18n.js';
 import TrialNotice from './TrialNotice.js';
 
 /** The page after a report: its outcome, and the way on to My Reports. */
-export default function Receipt({ afterComplaint, children, title, trial }) {
+export default function Receipt({ action, children, title, trial }) {
   const navigation = useNavigation();
   return (
-    <Page title={title}>
+    <Page action={action} title={title}>
       <ScrollingColumn>
         <View>
           <TrialNotice trial={trial} />
@@ -18,13 +19,13 @@ export default function Receipt({ afterComplaint, children, title, trial }) {
         </View>
         <Panel>
           <ActionButton
-            onPress={() => navigation.replace('MyReports', { afterComplaint })}
-            title="Go to My Reports"
+            onPress={() => navigation.popTo('MyReports')}
+            title={t('myReports.goThere')}
           />
           <ActionButton
             look="outline"
             onPress={() => navigation.popToTop()}
-            title="Done"
+            title={t('common.done')}
           />
         </Panel>
       </ScrollingColumn>

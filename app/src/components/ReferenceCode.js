@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import BodyText from '../common/BodyText.js';
+import { t } from '../i18n.js';
 import { PALETTE, SIZE } from '../theme.js';
 
 const styles = StyleSheet.create({
@@ -14,12 +15,16 @@ const styles = StyleSheet.create({
 });
 
 /** A code to be noted down. */
-export default function ReferenceCode({ code, label = 'Reference code' }) {
+export default function ReferenceCode({
+  code,
+  kind = 'code',
+  label = t('common.referenceCode'),
+}) {
   return (
     <View style={styles.box}>
       <BodyText kind="caption">{label}</BodyText>
       <BodyText
-        kind="code"
+        kind={kind}
         maxFontSizeMultiplier={1.4}
         selectable
         style={styles.code}

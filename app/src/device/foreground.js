@@ -7,3 +7,9 @@ export function watchForeground(onChange) {
   );
   return () => subscription.remove();
 }
+
+/** Calls `task` whenever the app is in front, from now on. Returns its stop. */
+export function whenInFront(task) {
+  if (AppState.currentState !== 'background') task();
+  return watchForeground((isActive) => isActive && task());
+}

@@ -1,3 +1,55 @@
-export default function AddByCodeScreen() {
-  return null;
+import { useState } from 'react';
+import BodyText from '../common/BodyText.js';
+import FailureNotice from '../common/form/FailureNotice.js';
+import FormBody from '../common/form/FormBody.js';
+import FormSwitch from '../common/form/FormSwitch.js';
+import FormTextInput, { CODE_KEYBOARD } from '../common/form/FormTextInput.js';
+import Page from '../common/Page.js';
+import Panel from '../common/Panel.js';
+import ExitButton from '../components/safety/ExitButton.js';
+import { t } from '../i18n.js';
+import { useStores } from '../stores/context.js';
+
+/** With an `id`, it asks for the key of a report that is here already. */
+export default function AddByCodeScreen({ navigation, route }) {
+  const { myReports } = useStores();
+  const knownId = route.params?.id;
+  const [form] = useState(() => myReports.newCodeForm(knownId));
+
+  return (
+    <Page action={<ExitButton />} title={t('followUp.byCode.title')}>
+      <FormBody
+        form={form}
+        onDone={(id) => navigation.popTo('ComplaintRecord', { id })}
+        submitTitle={t('followUp.byCode.submit')}
+      >
+        <FailureNotice />
+        <Panel>
+          <BodyText>{t('followUp.byCode.intro')}</BodyText>
+          <FormTextInput
+            {...CODE_KEYBOARD}
+            autoComplete="off"
+            label={t('common.referenceCode')}
+            name="refCode"
+            next="followUpKey"
+          />
+          <FormTextInput
+            {...CODE_KEYBOARD}
+            autoComplete="off"
+            hint={t('followUp.byCode.keyHint')}
+            label={t('followUp.key')}
+            name="followUpKey"
+            submits
+          />
+          {!knownId && (
+            <FormSwitch
+              hint={t('followUp.byCode.keepNothingHint')}
+              label={t('followUp.byCode.keepNothing')}
+              name="keepNothing"
+            />
+          )}
+        </Panel>
+      </FormBody>
+    </Page>
+  );
 }

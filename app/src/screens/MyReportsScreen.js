@@ -1,27 +1,47 @@
 import { observer } from 'mobx-react';
 import { useEffect } from 'react';
+import MenuRow from '../common/MenuRow.js';
 import Outcome from '../common/Outcome.js';
 import Page from '../common/Page.js';
 import RowList from '../common/RowList.js';
 import Spinner from '../common/Spinner.js';
+import StaticRow from '../common/StaticRow.js';
+import ConfirmationState from '../components/reports/ConfirmationState.js';
+import ReportSummary from '../components/reports/ReportSummary.js';
+import ResendButton from '../components/reports/ResendButton.js';
 import FreshnessNotices from '../components/reports/FreshnessNotices.js';
 import ReportRow from '../components/reports/ReportRow.js';
+import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
 
-// Keyed, so that a recycled row keeps nothing of the report before it.
-const renderItem = ({ item }) => <ReportRow entry={item} key={item.id} />;
+const BreachRow = ({ entry }) => (
+  <StaticRow>
+    <ReportSummary {...entry} what={entry.filerName} when="" />
+    <ConfirmationState report={entry} />
+    {entry.canResend && <ResendButton report={entry} />}
+  </StaticRow>
+);
 
-export default observer(function MyReportsScreen({ route }) {
+// Keyed, so that a recycled row keeps nothing of the report before it.
+function renderItem({ item }) {
+  const Row = item.kind === 'breach' ? BreachRow : ReportRow;
+  return <Row entry={item} key={item.id} />;
+}
+
+export default observer(function MyReportsScreen({ navigation }) {
   const { myReports, session } = useStores();
-  const afterComplaint = route.params?.afterComplaint;
   useEffect(() => {
-    myReports.open({ afterComplaint });
-  }, [afterComplaint, myReports, session.signedIn]);
+    myReports.load();
+  }, [myReports, session.signedIn]);
 
   return (
     <Page
-      action={{ icon: 'refresh', label: 'Refresh', onPress: myReports.refresh }}
-      title="My Reports"
+      action={{
+        icon: 'refresh',
+        label: t('common.refresh'),
+        onPress: myReports.refresh,
+      }}
+      title={t('common.titles.myReports')}
     >
       <RowList
         empty={
@@ -30,13 +50,24 @@ export default observer(function MyReportsScreen({ route }) {
           ) : (
             <Outcome
               icon="assignment"
-              text="Reports that you file appear here, with their reference codes and status."
-              title="No reports yet"
+              text={t('myReports.empty.text')}
+              title={t('myReports.empty.title')}
             />
           )
         }
-        header={<FreshnessNotices />}
+        header={
+          <>
+            <FreshnessNotices />
+            <MenuRow
+              icon="add"
+              leadsOn
+              onPress={() => navigation.navigate('AddByCode')}
+              title={t('followUp.byCode.open')}
+            />
+          </>
+        }
         items={myReports.entries}
+        onEndReached={myReports.breachList?.loadMore}
         onRefresh={myReports.refresh}
         renderItem={renderItem}
       />

@@ -1,37 +1,53 @@
-import { configure, reaction } from 'mobx';
+import { configure } from 'mobx';
 import accountApi from '../api/accountApi.js';
 import directoryApi from '../api/directoryApi.js';
 import publicApi from '../api/publicApi.js';
 import signedInRequester from '../api/signedInRequester.js';
 import signInApi from '../api/signInApi.js';
-import { watchConnection, watchForeground } from '../device/connection.js';
 import { currentPosition } from '../device/location.js';
 import * as photos from '../device/photos.js';
 import deviceStorage from '../device/storage.js';
 import SessionStore from './account/SessionStore.js';
+import ComplaintBook from './complaints/ComplaintBook.js';
+import ComplaintQueue from './complaints/ComplaintQueue.js';
 import Complaints from './complaints/Complaints.js';
 import inOrder from './inOrder.js';
+import keepInTouch from './keepInTouch.js';
 import LanguageStore from './LanguageStore.js';
 import MyReportsStore from './MyReportsStore.js';
+import QuietTime from './QuietTime.js';
 import Directory from './search/Directory.js';
 import ServerStore from './ServerStore.js';
 import ToastStore from './ToastStore.js';
 
 configure({ enforceActions: 'observed' });
 
-const RETRY_EVERY_MS = 10_000;
-
-/** Builds the stores on the real device and server, and keeps them in touch with both. */
+/** Builds the stores on the real device and server. `waits` are ComplaintQueue's. */
 export default class AppStores {
   #apiUrl;
 
-  constructor(apiUrl) {
+  constructor(apiUrl, { waits } = {}) {
     const api = publicApi(apiUrl);
     const storage = inOrder(deviceStorage);
+    const book = new ComplaintBook({ photos, storage });
+    const quiet = new QuietTime(() => this.complaints.queue.isRecentlyActive());
+    const queue = new ComplaintQueue({
+      api,
+      book,
+      isOffline: () => this.server.seemsOffline,
+      onTry: () => quiet.resume(),
+      photos,
+      storage,
+      tell: (message) => this.toast.show(message),
+      waits,
+    });
     this.#apiUrl = apiUrl;
+    this.quiet = quiet;
     this.complaints = new Complaints({
       api,
+      book,
       device: { currentPosition, photos },
+      queue,
       storage,
     });
     this.directory = new Directory({
@@ -42,55 +58,34 @@ export default class AppStores {
     this.language = new LanguageStore({ storage });
     this.server = new ServerStore({ api, storage });
     this.session = new SessionStore({
-      makeAccountApi: (auth) => accountApi(signedInRequester(apiUrl, auth)),
+      makeAccountApi: (auth) =>
+        accountApi(signedInRequester(apiUrl, { ...auth, quiet })),
       server: this.server,
       signInApi: signInApi(apiUrl),
       storage,
     });
-    this.myReports = new MyReportsStore(this);
+    this.myReports = new MyReportsStore({
+      ...this,
+      ...this.complaints,
+      api,
+      photos,
+    });
     this.toast = new ToastStore();
   }
 
   async restore() {
+    const { complaints, language, server, session } = this;
     await Promise.all(
-      [this.complaints, this.language, this.server, this.session].map((s) =>
-        s.restore(),
+      [complaints, complaints.queue.spacing, language, server, session].map(
+        (store) => store.restore(),
       ),
     );
     this.directory.restore();
     return this;
   }
 
-  /** Sends the queue now, on reconnect, on foreground and on a timer. Returns its stop. */
+  /** Returns its stop. */
   start() {
-    const { book, queue } = this.complaints;
-    const catchUp = () => {
-      queue.flush();
-      this.server.check();
-    };
-    catchUp();
-
-    // What the system says of the network is a hint; only a request's result counts.
-    let wasOnline;
-    const timer = setInterval(() => {
-      queue.flush();
-      if (this.server.unreachable && !this.server.checking) this.server.check();
-    }, RETRY_EVERY_MS);
-    const stops = [
-      () => clearInterval(timer),
-      watchForeground((isActive) => isActive && catchUp()),
-      watchConnection(this.#apiUrl, (isOnline) => {
-        if (isOnline && wasOnline === false) queue.restart();
-        if (isOnline !== (wasOnline ?? true)) this.server.check();
-        wasOnline = isOnline;
-      }),
-      reaction(
-        () => book.queued.length > 0,
-        () => this.session.accountStores?.breachReports.stopFollowing(),
-      ),
-      () => this.session.accountStores?.breachReports.stopFollowing(),
-      queue.stop,
-    ];
-    return () => stops.forEach((stop) => stop());
+    return keepInTouch(this, this.#apiUrl);
   }
 }

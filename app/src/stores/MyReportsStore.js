@@ -1,65 +1,75 @@
+import codeForm from './followUp/codeForm.js';
+import ReportUpdates from './followUp/ReportUpdates.js';
+import { bestEffort } from './inOrder.js';
 import Loadable from './Loadable.js';
 import makeStore from './makeStore.js';
 
-/** Complaints made on this device and the account's breach reports, as one list. */
+/** Complaints on this device and the account's breach reports, as one list. */
 export default class MyReportsStore {
-  /** True while breach reports wait for a pull, to keep a complaint untraceable. */
-  breachReportsHeld = false;
-  #complaints;
+  updates;
+  #needs;
   #poll;
-  #session;
 
-  constructor({ complaints, session }) {
-    this.#complaints = complaints;
-    this.#poll = new Loadable(complaints.book.pollStatuses);
-    this.#session = session;
+  /** `needs` is `{ api, book, directory, photos, queue, quiet, session }`. */
+  constructor(needs) {
+    this.#needs = needs;
+    this.updates = new ReportUpdates(needs);
+    this.#poll = new Loadable(this.updates.fetchAll);
     makeStore(this);
   }
 
-  get #breachReports() {
-    return this.#session.accountStores?.breachReports;
+  /** The pages of breach reports, while someone is signed in. */
+  get breachList() {
+    const { accountStores, signedIn } = this.#needs.session;
+    return signedIn ? accountStores.breachReports.list : undefined;
   }
 
   get entries() {
+    const { book, session } = this.#needs;
     return [
-      ...this.#complaints.book.entries,
-      ...(this.#breachReports?.entries ?? []),
+      ...book.entries,
+      ...(session.accountStores?.breachReports.entries ?? []),
     ].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
   }
 
   get loading() {
-    return this.#poll.loading || Boolean(this.#breachReports?.list.loading);
+    return this.#poll.loading || Boolean(this.breachList?.loading);
   }
 
-  get stale() {
-    const accountError =
-      this.#session.signedIn && this.#breachReports.list.error;
-    return Boolean(this.#poll.error || accountError);
+  /** Why the list may be behind the server. */
+  get error() {
+    return [this.#poll.error, this.breachList?.error].find((e) => e && !e.held);
   }
 
-  /** A signed-in request just after a complaint would tell the server who made it. */
-  open({ afterComplaint } = {}) {
-    return this.#load(
-      afterComplaint || this.#complaints.queue.isRecentlyActive(),
-    );
+  load() {
+    return Promise.all([this.#poll.load(), this.breachList?.load()]);
   }
 
   refresh() {
-    this.#complaints.queue.flush();
-    return this.#load(false);
+    const { queue, quiet } = this.#needs;
+    queue.flush();
+    return quiet.ask(this.load);
   }
 
-  async remove(entry) {
-    if (entry.kind === 'breach') this.#breachReports.hide(entry);
-    else await this.#complaints.book.remove(entry.id);
+  /** Also drops what the cache holds of its business, which would give it away. */
+  async remove({ businessId, id, kind }) {
+    const { directory, queue } = this.#needs;
+    await queue.remove(id);
+    if (kind === 'addition') return;
+    await bestEffort(
+      businessId && directory.forget
+        ? directory.forget(businessId)
+        : directory.clearCache(),
+    );
   }
 
-  async #load(quietly) {
-    const { signedIn } = this.#session;
-    this.breachReportsHeld = signedIn && quietly;
-    await Promise.all([
-      this.#poll.load(),
-      signedIn && !quietly && this.#breachReports.list.load(),
-    ]);
+  newCodeForm(id) {
+    const form = codeForm(this.#needs);
+    form.reset({ refCode: this.#needs.book.byId.get(id)?.refCode ?? '' });
+    return form;
+  }
+
+  newUpdateOf(id) {
+    return new Loadable(() => this.updates.fetchOne(id));
   }
 }

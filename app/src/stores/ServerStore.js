@@ -8,9 +8,12 @@ const KEY = 'server';
 
 /** What the server last said of itself, and whether it answers now. */
 export default class ServerStore {
+  /** What the system says of the network, which may be wrong. */
+  seemsOffline = false;
   unreachable = false;
   #health;
   #storage;
+  #waiting = new Set();
 
   constructor({ api, storage }) {
     this.#storage = storage;
@@ -44,5 +47,18 @@ export default class ServerStore {
     // A newer check has the last word.
     if (this.checking) return;
     runInAction(() => (this.unreachable = Boolean(this.#health.error)));
+    if (!this.unreachable) this.#waiting.forEach((retry) => retry());
+  }
+
+  /** For a timer: checks only while the server is down or someone waits for it. */
+  checkIfNeeded() {
+    const isInDoubt = this.unreachable || this.#waiting.size > 0;
+    if (isInDoubt && !this.checking) this.check();
+  }
+
+  /** Calls `retry` each time that the server is found to answer. Returns its stop. */
+  whenReachable(retry) {
+    this.#waiting.add(retry);
+    return () => this.#waiting.delete(retry);
   }
 }

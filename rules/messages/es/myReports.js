@@ -1,1 +1,137 @@
-export default {};
+const KEEPS_TRYING =
+  'Está guardado en este dispositivo y la app sigue intentando mientras esté abierta.';
+
+export default {
+  addedByCode: 'Reporte agregado con su código',
+  alreadyFiled: 'Ya estaba presentado',
+  anonymous: 'Anónimo',
+  cancelling: {
+    tag: 'Comprobando',
+    text: 'El texto y las fotos ya se borraron de este dispositivo. La respuesta aparecerá aquí cuando haya conexión con el servidor.',
+    title: 'Comprobando si ya había llegado',
+  },
+  codeInside: 'Ábralo para ver su código, una sola vez',
+  earlierVersion:
+    'Ya se presentó una versión anterior de este reporte con este código. Sus cambios posteriores no se enviaron.',
+  edit: 'Editar',
+  empty: {
+    text: 'Los reportes que presente aparecerán aquí, con su código de referencia y su estado.',
+    title: 'Todavía no hay reportes',
+  },
+  fileChanged: 'Presentar también la versión nueva',
+  filed:
+    'Se presentó su reporte sobre {{place}}. Sígalo en Mis reportes, en este dispositivo.',
+  filedAnonymously:
+    'Se presentó su reporte anónimo sobre {{place}}. Sígalo en Mis reportes, en este dispositivo.',
+  fix: 'Corregir y reenviar',
+  goThere: 'Ir a Mis reportes',
+  home: {
+    continue: 'Continuarlo',
+    draft: 'Tiene un reporte sin terminar',
+    failed_one: 'No se pudo enviar {{count}} reporte',
+    failed_other: 'No se pudieron enviar {{count}} reportes',
+    look: 'Revisar',
+    queued_one: '{{count}} reporte en espera de envío',
+    queued_other: '{{count}} reportes en espera de envío',
+    seeWhy: 'Ver por qué',
+    unfinishedTask: 'Algo quedó sin terminar',
+  },
+  lost: {
+    again: 'Reportar de nuevo',
+    tag: 'No está en el servidor',
+    text: 'Puede que el servidor se haya restaurado con un respaldo anterior. Nadie leerá este reporte si no lo presenta de nuevo.',
+    title: 'El servidor no tiene este reporte',
+  },
+  noCode: 'Aún sin código',
+  notHere: 'Este reporte ya no está en este dispositivo',
+  photosLost: {
+    text_one:
+      'El archivo ya no estaba en este dispositivo. Lo demás sí se envió. Puede agregar una foto desde la página del reporte.',
+    text_other:
+      'Los archivos ya no estaban en este dispositivo. Lo demás sí se envió. Puede agregar fotos desde la página del reporte.',
+    title_one: 'No se envió {{count}} foto',
+    title_other: 'No se enviaron {{count}} fotos',
+  },
+  private: 'Privado',
+  privateWaiting:
+    'Hasta que se envíe, solo aparece como “Privado” en Mis reportes. Ábralo ahí más tarde para ver su código, y se borrará.',
+  quiet:
+    'Por su privacidad, los datos de su cuenta solo se actualizan cuando usted lo pide.',
+  remove: {
+    code: 'Quitar {{refCode}}',
+    place: 'Quitar el reporte sobre {{place}}',
+    question: '¿Quitarlo de este dispositivo?',
+    warnings: {
+      addition:
+        'Se borrará de este dispositivo y no se volverá a enviar. Si ya llegó, se queda en el reporte.',
+      cancelling:
+        'La app dejará de comprobarlo, así que usted no sabrá si se presentó.',
+      filed:
+        'El reporte sigue presentado, pero este dispositivo lo olvidará, junto con su código de referencia y su clave.',
+      lost: 'Este dispositivo olvidará el reporte y su código de referencia.',
+      unsent:
+        'Se borrará de este dispositivo y no se volverá a enviar. Si ya llegó, la app se lo dirá.',
+    },
+    yes: 'Quitarlo',
+  },
+  removed: 'Un reporte que usted quitó',
+  sendNow: 'Enviar ahora',
+  signIn: 'Iniciar sesión',
+  signInExpired:
+    'Su sesión venció. Inicie sesión de nuevo para actualizar sus reportes de alteración del orden.',
+  stale: 'Estos son los últimos estados que vio este dispositivo.',
+  stopped: 'El reporte se detuvo. No se presentó.',
+  submitted: 'Reporte enviado',
+  tooLate: {
+    text: 'Sigue presentado, así que su código se queda aquí. Para retirarlo, avise a la agencia desde la página del reporte.',
+    title: 'El reporte ya había llegado',
+  },
+  trial: 'Prueba: no llegó a ninguna autoridad',
+  unsent: {
+    additionLimit: {
+      text: 'Por ahora no se puede agregar más a este reporte. Lo que escribió está guardado y la app lo volverá a intentar.',
+      title: 'Se enviará más tarde',
+    },
+    dailyLimit: {
+      text: 'Un dispositivo puede enviar {{max}} reportes al día. Este está guardado y saldrá cuando la app esté abierta después de la medianoche.',
+      title: 'Se enviará mañana',
+    },
+    device: {
+      text: 'Libere espacio si está lleno. La app sigue intentando mientras esté abierta.',
+      title: 'Este dispositivo no pudo leerlo o guardarlo',
+    },
+    edited: {
+      text: 'Usted empezó a cambiarlo. Saldrá cuando lo envíe de nuevo.',
+      title: 'Sus cambios no se han enviado',
+    },
+    keptApart: {
+      text: 'Si un reporte con nombre y uno anónimo llegan juntos, se podría saber que son de la misma persona. Este saldrá solo en menos de una hora, si la app está abierta.',
+      title: 'En espera, por su privacidad',
+    },
+    offline: {
+      text: 'Está guardado en este dispositivo y saldrá solo mientras la app esté abierta y con conexión.',
+      title: 'Se enviará cuando haya conexión',
+    },
+    refused: {
+      text: '{{problems}}',
+      title: 'El servidor no pudo aceptar este reporte',
+    },
+    sending: {
+      text: 'Está guardado en este dispositivo. Deje la app abierta hasta que se envíe.',
+      title: 'Enviando su reporte…',
+    },
+    server: {
+      text: KEEPS_TRYING,
+      title: 'El servidor no puede recibirlo por ahora',
+    },
+    slow: {
+      text: `La conexión se trabó. ${KEEPS_TRYING}`,
+      title: '$t(myReports.unsent.offline.title)',
+    },
+    tooLarge: {
+      text: 'Está guardado en este dispositivo. Quite una foto y envíelo de nuevo; ya presentado, podrá agregar fotos de una en una.',
+      title: 'Demasiado grande para el servidor',
+    },
+  },
+  yourReport: 'Su reporte',
+};

@@ -1,45 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import Notice from '../../common/Notice.js';
+import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import { counted } from '../wording.js';
 
-/** Says so wherever a complaint has not reached the server. */
+const isOpen = ({ keepNothing }) => !keepNothing;
+
+/**
+ * Says so wherever a complaint has not reached the server. Of a "Keep nothing"
+ * report it says nothing, unless that will never go without its reporter.
+ */
 export default observer(function UnsentNotices() {
   const navigation = useNavigation();
   const { book, draft } = useStores().complaints;
-  const { failed, queued } = book;
+  const failed = book.failed.filter(isOpen).length;
+  const queued = book.queued.filter(isOpen).length;
+  const goTo = (screen, title) => [
+    { onPress: () => navigation.navigate(screen), title: t(title) },
+  ];
 
   return (
     <>
-      {failed.length > 0 && (
+      {failed > 0 && (
         <Notice
-          actions={[
-            {
-              onPress: () => navigation.navigate('MyReports'),
-              title: 'See why',
-            },
-          ]}
-          title={`${counted(failed.length, 'report')} could not be sent`}
+          actions={goTo('MyReports', 'myReports.home.seeWhy')}
+          title={t('myReports.home.failed', { count: failed })}
           tone="bad"
         />
       )}
-      {queued.length > 0 && (
+      {failed === 0 && book.failed.length > 0 && (
         <Notice
-          icon="schedule"
-          title={`${counted(queued.length, 'report')} waiting to be sent`}
+          actions={goTo('MyReports', 'myReports.home.look')}
+          title={t('myReports.home.unfinishedTask')}
         />
       )}
-      {draft.started && (
+      {queued > 0 && (
         <Notice
-          actions={[
-            {
-              onPress: () => navigation.navigate('Complaint'),
-              title: 'Continue it',
-            },
-          ]}
+          icon="schedule"
+          title={t('myReports.home.queued', { count: queued })}
+        />
+      )}
+      {draft.started && isOpen(draft.form.values) && (
+        <Notice
+          actions={goTo('Complaint', 'myReports.home.continue')}
           icon="edit-note"
-          title="You have an unfinished report"
+          title={t('myReports.home.draft')}
         />
       )}
     </>

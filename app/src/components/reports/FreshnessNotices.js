@@ -1,35 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import Notice from '../../common/Notice.js';
+import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
+import QuietNotice from './QuietNotice.js';
+import StaleNotice from './StaleNotice.js';
 
 /** Says why My Reports may be behind the server. */
 export default observer(function FreshnessNotices() {
   const navigation = useNavigation();
   const { myReports, session } = useStores();
+  const { breachList } = myReports;
+  const signIn = {
+    onPress: () => navigation.navigate('SignIn'),
+    title: t('myReports.signIn'),
+  };
   return (
     <>
-      {myReports.stale && (
-        <Notice
-          icon="cloud-off"
-          live
-          text="These are the last statuses that this device saw."
-          title="Offline"
-          tone="warning"
-        />
-      )}
-      {myReports.breachReportsHeld && (
-        <Notice
-          icon="shield"
-          text="So that your account cannot be matched to a violation report by timing, breach of peace reports update only when you refresh."
-        />
-      )}
+      <StaleNotice error={myReports.error} reload={myReports.load} />
+      <QuietNotice error={breachList?.error} onRefresh={breachList?.load} />
       {session.expired && (
         <Notice
-          actions={[
-            { onPress: () => navigation.navigate('SignIn'), title: 'Sign in' },
-          ]}
-          text="Your sign-in has expired. Sign in again to update your breach of peace reports."
+          actions={[signIn]}
+          text={t('myReports.signInExpired')}
           tone="warning"
         />
       )}

@@ -1,84 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import BodyText from '../../common/BodyText.js';
+import Glyph from '../../common/Glyph.js';
 import StaticRow from '../../common/StaticRow.js';
+import Tag from '../../common/Tag.js';
+import Tappable from '../../common/Tappable.js';
 import WrappingRow from '../../common/WrappingRow.js';
-import TaskButton from '../../common/TaskButton.js';
 import { announce } from '../../device/announce.js';
-import { useStores } from '../../stores/context.js';
-import ConfirmationState from './ConfirmationState.js';
-import ReportSummary from './ReportSummary.js';
-import ResendButton from './ResendButton.js';
-import UnsentState from './UnsentState.js';
-import { formatMoment, joined } from '../../formats.js';
 import { t } from '../../i18n.js';
-import { reportTag } from '../statusTags.js';
+import { useStores } from '../../stores/context.js';
+import { hasNewMessage } from '../../stores/followUp/ReportUpdates.js';
+import { PALETTE } from '../../theme.js';
+import ComplaintSummary from './ComplaintSummary.js';
+import RemoveButton from './RemoveButton.js';
+import ReportNotices from './ReportNotices.js';
+import UnsentNotice from './UnsentNotice.js';
+import { summaryOf } from './wordsOf.js';
 
 const styles = StyleSheet.create({
-  end: {
-    justifyContent: 'flex-end',
-    marginBottom: -12,
-    marginRight: -12,
-    marginTop: -6,
-  },
+  foot: { marginBottom: -12, marginRight: -12 },
+  opener: { alignItems: 'center', flexDirection: 'row', gap: 8 },
+  words: { flex: 1, gap: 6 },
 });
 
-function removalWarning({ kind, refCode }) {
-  if (kind === 'breach') {
-    return 'The report stays filed with your account, and is listed again the next time you sign in.';
-  }
-  return refCode
-    ? 'The report stays filed, but this device will forget it and its reference code.'
-    : 'The server has not confirmed this report. It will be deleted from this device and not sent again.';
-}
-
-function useStatusAnnouncement({ place, status }) {
-  const known = useRef(status);
+function useStatusAnnouncement(entry) {
+  const { place, tag } = summaryOf(entry);
+  const known = useRef(tag.text);
   useEffect(() => {
-    if (known.current !== status)
-      announce(`${place}: ${reportTag(status)?.text}`);
-    known.current = status;
-  }, [place, status]);
+    if (known.current !== tag.text) announce(`${place}: ${tag.text}`);
+    known.current = tag.text;
+  }, [place, tag.text]);
 }
 
-export default function ReportRow({ entry }) {
-  const { myReports } = useStores();
-  const isBreach = entry.kind === 'breach';
+// A private report's code is shown once, on its page.
+function codeOf({ keepNothing, refCode }) {
+  if (!refCode) return t('myReports.noCode');
+  return keepNothing ? t('myReports.codeInside') : refCode;
+}
+
+/** A complaint in My Reports. It opens the report's page. */
+export default observer(function ReportRow({ entry }) {
+  const navigation = useNavigation();
+  const { id, refCode, unsent } = entry;
+  const [addition] = useStores().complaints.book.additionsTo(id);
   useStatusAnnouncement(entry);
 
   return (
     <StaticRow>
-      <ReportSummary
-        {...entry}
-        what={
-          isBreach
-            ? joined(['Breach of peace', entry.filerName], ' · ')
-            : joined(
-                [
-                  entry.category && t(`terms.categories.${entry.category}`),
-                  entry.anonymous && 'Anonymous',
-                ],
-                ' · ',
-              )
-        }
-        when={formatMoment(entry.createdAt, entry.timeZone)}
-      />
-      {isBreach && <ConfirmationState report={entry} />}
-      {entry.unsent && <UnsentState entry={entry} />}
-      <WrappingRow style={styles.end}>
-        {entry.canResend && <ResendButton report={entry} />}
-        <TaskButton
-          icon="delete-outline"
-          label={`Remove ${entry.refCode ?? `the report about ${entry.place}`}`}
-          look="text"
-          question={{
-            text: removalWarning(entry),
-            title: 'Remove from this device?',
-            yes: 'Remove it',
-          }}
-          task={() => myReports.remove(entry)}
-          title="Remove"
-        />
+      <Tappable
+        onPress={() => navigation.navigate('ComplaintRecord', { id })}
+        style={styles.opener}
+      >
+        <View style={styles.words}>
+          <ComplaintSummary entry={entry}>
+            {hasNewMessage(entry) && (
+              <Tag
+                icon="mark-chat-unread"
+                text={t('followUp.newMessage')}
+                tone="good"
+              />
+            )}
+            {addition && (
+              <Tag
+                icon="schedule-send"
+                text={t('followUp.additionUnsent')}
+                tone="warning"
+              />
+            )}
+          </ComplaintSummary>
+        </View>
+        <Glyph color={PALETTE.inkMuted} name="chevron-right" />
+      </Tappable>
+      {unsent && !refCode && <UnsentNotice entry={entry} />}
+      <ReportNotices entry={entry} />
+      <WrappingRow spread style={styles.foot}>
+        <BodyText kind={refCode ? 'label' : 'caption'} selectable>
+          {codeOf(entry)}
+        </BodyText>
+        <RemoveButton entry={entry} />
       </WrappingRow>
     </StaticRow>
   );
-}
+});

@@ -1,6 +1,7 @@
 import BodyText from '../../common/BodyText.js';
 import WrappingRow from '../../common/WrappingRow.js';
 import Tag from '../../common/Tag.js';
+import { t } from '../../i18n.js';
 import { reportTag } from '../statusTags.js';
 
 /** The lines that every listed report has. */
@@ -16,13 +17,13 @@ export default function ReportSummary({
     <>
       <WrappingRow spread>
         <BodyText kind="subtitle" selectable>
-          {refCode ?? 'No code yet'}
+          {refCode ?? t('myReports.noCode')}
         </BodyText>
         <Tag {...reportTag(status)} />
       </WrappingRow>
       <BodyText kind="label">{place}</BodyText>
       <BodyText kind="caption">{`${what}\n${when}`}</BodyText>
-      {trial && <Tag text="Trial: reached no regulator" tone="warning" />}
+      {trial && <Tag text={t('myReports.trial')} tone="warning" />}
     </>
   );
 }

@@ -1,39 +1,53 @@
 import { observableShallow, runInAction } from 'mobx';
-import { MAX_REF_CODES_PER_POLL } from '../../../../rules/complaints.js';
 import { bestEffort } from '../inOrder.js';
 import makeStore from '../makeStore.js';
 
 const PREFIX = 'complaint:';
 
+export const photosOf = ({ unsent }) => unsent?.form.photos ?? [];
+
 /**
- * The complaints made on this device, one storage key each:
- * `{ id, kind, createdAt, anonymous, category, place, status, refCode, trial }`.
- * Until the server has it, an entry also holds `unsent: { fields, form }`: what
- * to send, and the form's values, with the names of its photos.
+ * The complaints on this device and their unsent additions, one storage key each.
+ * docs/my-reports.md lists an entry's fields. Until the server has it, an entry
+ * holds `unsent: { fields, form }`: what to send, and the form's values, with the
+ * names of its photos. An entry that is `inMemoryOnly` ends with the app.
  */
 export default class ComplaintBook {
   byId = new Map();
-  #api;
   #photos;
   #storage;
 
-  constructor({ api, photos, storage }) {
-    this.#api = api;
+  constructor({ photos, storage }) {
     this.#photos = photos;
     this.#storage = storage;
     makeStore(this, { byId: observableShallow });
   }
 
+  /** Complaints and additions, oldest first. */
+  get all() {
+    return [...this.byId.values()].sort(
+      (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+    );
+  }
+
   get entries() {
-    return [...this.byId.values()];
+    return this.all.filter(({ kind }) => kind === 'complaint');
   }
 
   get queued() {
-    return this.entries.filter(({ status }) => status === 'queued');
+    return this.all.filter(({ status }) => status === 'queued');
   }
 
   get failed() {
-    return this.entries.filter(({ status }) => status === 'failed');
+    return this.all.filter(({ status }) => status === 'failed');
+  }
+
+  get photoNames() {
+    return this.all.flatMap(photosOf);
+  }
+
+  additionsTo(id) {
+    return this.all.filter(({ reportId }) => reportId === id);
   }
 
   async restore() {
@@ -52,7 +66,7 @@ export default class ComplaintBook {
 
   /** Rejects, changing nothing, if the entry cannot be saved. */
   async put(entry) {
-    await this.#storage.set(PREFIX + entry.id, entry);
+    await this.#save(entry);
     runInAction(() => this.byId.set(entry.id, entry));
   }
 
@@ -61,11 +75,12 @@ export default class ComplaintBook {
     if (!this.byId.has(id)) return;
     const entry = { ...this.byId.get(id), ...changes };
     this.byId.set(id, entry);
-    await this.#storage.set(PREFIX + id, entry);
+    await this.#save(entry);
   }
 
   async remove(id) {
     const entry = this.byId.get(id);
+    if (!entry) return;
     this.byId.delete(id);
     try {
       await this.#storage.remove(PREFIX + id);
@@ -76,32 +91,15 @@ export default class ComplaintBook {
     await this.deletePhotosOf(entry);
   }
 
-  deletePhotosOf({ unsent }) {
-    const names = unsent?.form.photos ?? [];
-    return bestEffort(Promise.all(names.map(this.#photos.deletePhoto)));
-  }
-
-  /** Anonymous codes never share a request with named ones. */
-  async pollStatuses() {
-    for (const anonymous of [true, false]) {
-      const open = this.entries.filter(
-        (e) => e.refCode && e.status !== 'closed' && e.anonymous === anonymous,
-      );
-      while (open.length > 0) {
-        await this.#poll(open.splice(0, MAX_REF_CODES_PER_POLL));
-      }
-    }
-  }
-
-  async #poll(entries) {
-    const { items } = await this.#api.complaintStatuses(
-      entries.map(({ refCode }) => refCode),
+  deletePhotosOf(entry) {
+    return bestEffort(
+      Promise.all(photosOf(entry).map((n) => this.#photos.deletePhoto(n))),
     );
-    for (const { refCode, status } of items) {
-      const entry = entries.find((each) => each.refCode === refCode);
-      if (entry && entry.status !== status) {
-        await bestEffort(this.update(entry.id, { status }));
-      }
-    }
+  }
+
+  #save(entry) {
+    return entry.inMemoryOnly
+      ? this.#storage.remove(PREFIX + entry.id)
+      : this.#storage.set(PREFIX + entry.id, entry);
   }
 }

@@ -1,54 +1,72 @@
-import { observableShallow, runInAction } from 'mobx';
-import { MINUTE_MS } from '../../../../rules/time.js';
+import { newFollowUpKey } from '../../../../rules/followUp.js';
 import { newId } from '../../device/ids.js';
-import makeStore from '../makeStore.js';
-import dailyToken from './dailyToken.js';
+import { bestEffort } from '../inOrder.js';
+import delivery from './delivery.js';
+import Sender from './Sender.js';
+import Spacing from './Spacing.js';
 
-const QUIET_MS = 10 * MINUTE_MS;
+/** What My Reports shows of a report. One that is to leave no trace has none of it. */
+const summaryOf = ({ category, placeName }, { business, keepNothing }) =>
+  keepNothing
+    ? { keepNothing }
+    : {
+        businessId: business?.id,
+        category,
+        place: business?.tradeName ?? placeName,
+      };
 
 /**
- * Sends the book's queued complaints. Each has its own attempt, so a stuck one
- * blocks no other, and its own id, so the server stores a repeat only once.
+ * What a person can do with a complaint or an addition until the server has it.
+ * Each is saved before its first try, under an id that makes a repeat harmless.
  */
 export default class ComplaintQueue {
-  /** id -> `{ code, notBefore }`: why the last try left it queued. */
-  setbacks = new Map();
-  #api;
-  #attempts = new Map();
   #book;
-  #deviceToken;
-  #lastTryAt = -Infinity;
-  #photos;
 
-  constructor({ api, book, photos, storage }) {
-    this.#api = api;
+  /** `waits` may shorten `firstRetryMs` and `spacingMs` (`{ min, max }`). */
+  constructor({ book, onTry, storage, waits = {}, ...needs }) {
+    const spacing = new Spacing({ storage, waitMs: waits.spacingMs });
     this.#book = book;
-    this.#deviceToken = dailyToken(storage);
-    this.#photos = photos;
-    makeStore(this, { setbacks: observableShallow });
+    this.spacing = spacing;
+    this.sender = new Sender({
+      book,
+      deliver: delivery({ ...needs, book, spacing, storage }),
+      firstRetryMs: waits.firstRetryMs,
+      onTry,
+      spacing,
+    });
   }
 
   /** True while a signed-in request could be matched to a complaint by its timing. */
   isRecentlyActive() {
-    return (
-      this.#book.queued.length > 0 || Date.now() - this.#lastTryAt < QUIET_MS
-    );
+    return this.#book.queued.length > 0 || this.spacing.isActive;
+  }
+
+  flush() {
+    return this.sender.flush();
   }
 
   /** Resolves once the complaint is saved on the device; the first try follows. */
-  async file(fields, form) {
-    await this.#book.put({
+  file(fields, form) {
+    // A report that is being mended may have arrived already, with its first key.
+    const { followUpKey, mayHaveArrived } = this.#book.byId.get(fields.id) ?? {
+      followUpKey: newFollowUpKey(),
+      mayHaveArrived: false,
+    };
+    return this.#enqueue({
+      ...summaryOf(fields, form),
       anonymous: fields.anonymous,
-      category: fields.category,
-      createdAt: new Date().toISOString(),
+      followUpKey,
       id: fields.id,
       kind: 'complaint',
-      place: form.business?.tradeName ?? fields.placeName,
-      status: 'queued',
+      mayHaveArrived,
       unsent: { fields, form },
     });
-    runInAction(() => this.setbacks.delete(fields.id));
-    this.#send(fields.id);
+  }
+
+  /** Like `file`, for an entry from `additionEntry`. */
+  async fileAddition(entry) {
+    await this.#book.update(entry.reportId, { inMemoryOnly: undefined });
+    await this.#enqueue(entry);
   }
 
   /** Files the version that the server refused because it had an earlier one. */
@@ -61,71 +79,72 @@ export default class ComplaintQueue {
     await this.#book.update(id, { unsent: undefined });
   }
 
-  /** Tries each queued complaint that is not on its way already. */
-  flush() {
-    const due = this.#book.queued.filter(
-      ({ id }) => !(this.setbacks.get(id)?.notBefore > Date.now()),
-    );
-    return Promise.all(due.map(({ id }) => this.#send(id)));
+  /** Pauses an unsent entry until `endMending`. Gives its `{ errors, form }`, if there is one. */
+  beginMending(id) {
+    const { errors = {}, refCode, unsent } = this.#book.byId.get(id) ?? {};
+    if (!unsent || refCode) return undefined;
+    this.sender.pause(id);
+    return { errors, form: unsent.form };
   }
 
-  /** After a change of network, a try on the old one may hang for minutes. */
-  async restart() {
-    await this.stop();
-    await this.flush();
+  /** A changed entry is not sent until it is submitted again. */
+  async keepEdits(id, form) {
+    const entry = this.#book.byId.get(id);
+    if (!entry?.unsent || entry.refCode) return;
+    const { errors = {} } = entry;
+    const hidden = form.keepNothing && {
+      businessId: undefined,
+      category: undefined,
+      keepNothing: true,
+      place: undefined,
+    };
+    await this.#book.update(id, {
+      ...hidden,
+      errors,
+      status: 'failed',
+      unsent: { form },
+    });
   }
 
-  async stop() {
-    const attempts = [...this.#attempts.values()];
-    attempts.forEach(({ controller }) => controller.abort());
-    await Promise.all(attempts.map(({ done }) => done));
+  endMending(id) {
+    this.sender.resume(id);
   }
 
-  #send(id) {
-    if (!this.#attempts.has(id)) {
-      const controller = new AbortController();
-      const done = this.#attempt(id, controller.signal)
-        .catch(({ code, retryAfterSeconds = 0 }) => {
-          const notBefore = Date.now() + retryAfterSeconds * 1000;
-          runInAction(() => this.setbacks.set(id, { code, notBefore }));
-        })
-        .finally(() => this.#attempts.delete(id));
-      this.#attempts.set(id, { controller, done });
+  /**
+   * Takes an entry off the device, stopping its upload. Of an unsent complaint
+   * that may have arrived, only the id stays, until the server has said which.
+   */
+  async remove(id) {
+    const book = this.#book;
+    const { kind, refCode, unsent } = book.byId.get(id);
+    const wasOnItsWay = this.sender.attempts.has(id);
+    await Promise.all(book.additionsTo(id).map((each) => this.remove(each.id)));
+    await this.sender.pause(id);
+    try {
+      const entry = book.byId.get(id);
+      const isInDoubt = wasOnItsWay || entry?.mayHaveArrived !== false;
+      if (entry && kind === 'complaint' && unsent && !refCode && isInDoubt) {
+        await this.#cancel(entry);
+      } else await book.remove(id);
+    } finally {
+      this.sender.resume(id, { afresh: true });
     }
-    return this.#attempts.get(id).done;
   }
 
-  async #attempt(id, signal) {
-    const entry = await this.#book.reread(id);
-    if (entry?.status !== 'queued') return;
-    const { fields, form } = entry.unsent;
-    const photos = await Promise.all(form.photos.map(this.#photos.readPhoto));
-    const deviceToken = await this.#deviceToken();
-    this.#lastTryAt = Date.now();
-
-    const changes = await this.#api
-      .sendComplaint({
-        deviceToken,
-        fields,
-        photos: photos.filter(Boolean),
-        signal,
-      })
-      .then(
-        (receipt) => ({ ...filed(receipt), unsent: undefined }),
-        afterRefusal,
-      );
-    await this.#book.update(id, changes);
-    if ('unsent' in changes) await this.#book.deletePhotosOf(entry);
+  async #cancel(entry) {
+    const { anonymous, createdAt, followUpKey, id, keepNothing, kind } = entry;
+    const stub = { anonymous, createdAt, followUpKey, id, keepNothing, kind };
+    await this.#book.put({ ...stub, status: 'cancelling' });
+    await this.#book.deletePhotosOf(entry);
   }
-}
 
-const filed = ({ refCode, trial }) => ({ refCode, status: 'submitted', trial });
-
-function afterRefusal(error) {
-  if (error.code === 'id_reused') return filed(error.problem);
-  if (error.problem?.status !== 400) throw error;
-  return {
-    errors: error.fields ?? { report: error.message },
-    status: 'failed',
-  };
+  async #enqueue(entry) {
+    await bestEffort(this.spacing.restore());
+    await this.#book.put({
+      ...entry,
+      createdAt: new Date().toISOString(),
+      status: 'queued',
+    });
+    this.sender.resume(entry.id, { afresh: true });
+  }
 }

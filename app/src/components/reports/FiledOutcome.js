@@ -1,0 +1,24 @@
+import Outcome from '../../common/Outcome.js';
+import { t } from '../../i18n.js';
+import ReportCodes from './ReportCodes.js';
+
+function textOf({ anonymous, keepNothing, place }) {
+  if (keepNothing) return undefined;
+  return t(anonymous ? 'myReports.filedAnonymously' : 'myReports.filed', {
+    place,
+  });
+}
+
+/** The receipt of a complaint that the server has. */
+export default function FiledOutcome({ entry }) {
+  return (
+    <Outcome
+      icon="check"
+      text={textOf(entry)}
+      title={t(entry.unsent ? 'myReports.alreadyFiled' : 'myReports.submitted')}
+      tone="good"
+    >
+      <ReportCodes entry={entry} />
+    </Outcome>
+  );
+}

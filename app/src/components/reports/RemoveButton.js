@@ -1,0 +1,36 @@
+import TaskButton from '../../common/TaskButton.js';
+import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
+
+function stageOf({ kind, lost, refCode, status }) {
+  if (kind === 'addition') return 'addition';
+  if (lost || status === 'cancelling') return lost ? 'lost' : 'cancelling';
+  return refCode ? 'filed' : 'unsent';
+}
+
+function labelOf({ keepNothing, place, refCode }) {
+  if (refCode && !keepNothing) return t('myReports.remove.code', { refCode });
+  return place && t('myReports.remove.place', { place });
+}
+
+export default function RemoveButton({ entry, onRemoved }) {
+  const { myReports } = useStores();
+  const stage = stageOf(entry);
+
+  // Keyed, so that the question closes if the report is filed while it is asked.
+  return (
+    <TaskButton
+      icon="delete-outline"
+      key={stage}
+      label={labelOf(entry)}
+      look="text"
+      question={{
+        text: t(`myReports.remove.warnings.${stage}`),
+        title: t('myReports.remove.question'),
+        yes: t('myReports.remove.yes'),
+      }}
+      task={() => myReports.remove(entry).then(onRemoved)}
+      title={t('common.remove')}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { observableRef, runInAction } from 'mobx';
+import { MINUTE_MS } from '../../../../rules/time.js';
+import { bestEffort } from '../inOrder.js';
+import makeStore from '../makeStore.js';
+
+const KEY = 'spacing';
+const WAIT_MS = { max: 60 * MINUTE_MS, min: 10 * MINUTE_MS };
+
+// Of a report that was added by its code, the device knows neither.
+const KINDS = { false: 'named', true: 'anonymous', undefined: 'unknown' };
+
+/**
+ * Keeps named and anonymous reports apart in time: after one kind has gone, the
+ * other waits a random while. Only the end of the wait is stored, and only until then.
+ */
+export default class Spacing {
+  /** kind -> when it may go again. */
+  waits = {};
+  #storage;
+  #waitMs;
+
+  constructor({ storage, waitMs = WAIT_MS }) {
+    this.#storage = storage;
+    this.#waitMs = waitMs;
+    makeStore(this, { waits: observableRef });
+  }
+
+  get isActive() {
+    return Object.keys(this.waits).length > 0;
+  }
+
+  /** Undefined if the entry's kind may go now. */
+  waitOf({ anonymous }) {
+    return this.waits[KINDS[anonymous]];
+  }
+
+  /** Takes the stored waits, which another browser tab may have begun. */
+  async restore() {
+    const stored = await this.#storage.get(KEY);
+    runInAction(() => (this.waits = { ...this.waits, ...stored }));
+    this.dropEnded();
+  }
+
+  beginAfter({ anonymous }) {
+    const { max, min } = this.#waitMs;
+    const begun = Object.values(KINDS)
+      .filter((kind) => kind !== KINDS[anonymous])
+      .map((kind) => [kind, Date.now() + min + Math.random() * (max - min)]);
+    return this.#keep({ ...this.waits, ...Object.fromEntries(begun) });
+  }
+
+  dropEnded() {
+    const all = Object.entries(this.waits);
+    // A wait that is longer than any means that the clock was set back.
+    const running = all.filter(
+      ([, end]) => end > Date.now() && end <= Date.now() + 2 * this.#waitMs.max,
+    );
+    if (running.length < all.length) this.#keep(Object.fromEntries(running));
+  }
+
+  #keep(waits) {
+    this.waits = waits;
+    return bestEffort(
+      this.isActive ? this.#storage.set(KEY, waits) : this.#storage.remove(KEY),
+    );
+  }
+}

@@ -1,0 +1,63 @@
+import { reaction, runInAction } from 'mobx';
+import { watchConnection, watchForeground } from '../device/connection.js';
+import { bestEffort } from './inOrder.js';
+
+const QUEUE_TICK_MS = 1000;
+const HEALTH_TICK_MS = 5000;
+
+function every(ms, task) {
+  const timer = setInterval(task, ms);
+  return () => clearInterval(timer);
+}
+
+/** Makes the stores follow the network, the clock and each other. Returns its stop. */
+export default function keepInTouch(stores, apiUrl) {
+  const { complaints, directory, quiet, server, session } = stores;
+  const { book, queue } = complaints;
+  const { sender } = queue;
+
+  function catchUp() {
+    sender.flush();
+    server.check();
+  }
+
+  // What the system says of the network is a hint; only a request's result counts.
+  function onConnection(isOnline) {
+    if (isOnline !== server.seemsOffline) return;
+    runInAction(() => (server.seemsOffline = !isOnline));
+    if (isOnline) sender.restart();
+    server.check();
+  }
+
+  const stops = [
+    every(QUEUE_TICK_MS, sender.sendDue),
+    every(HEALTH_TICK_MS, server.checkIfNeeded),
+    watchForeground((isActive) => isActive && catchUp()),
+    watchConnection(apiUrl, onConnection),
+    // If a try failed because the server is down, its return ends the backoff.
+    reaction(
+      () => [...sender.setbacks.values()].reduce((n, s) => n + s.tries, 0),
+      (failures, before) => failures > before && server.check(),
+    ),
+    reaction(
+      () => server.unreachable,
+      (isUnreachable) => isUnreachable || sender.flush(),
+    ),
+    reaction(
+      () => session.token,
+      (token) => token && quiet.lift(),
+    ),
+    // When a report that is to leave no trace is submitted, and again when it has gone.
+    reaction(
+      () =>
+        book.entries
+          .filter(({ keepNothing, unsent }) => keepNothing && unsent)
+          .map(({ id }) => id)
+          .join(),
+      () => bestEffort(directory.clearCache()),
+    ),
+    sender.stop,
+  ];
+  catchUp();
+  return () => stops.forEach((stop) => stop());
+}
