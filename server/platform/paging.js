@@ -8,12 +8,16 @@ export async function pageOf(source, filters, page = 1, arrange) {
   const matching = Object.entries(filters)
     .filter(([, value]) => value !== undefined)
     .reduce((query, [name, value]) => query.where(name, '=', value), source);
+  const skipped = (page - 1) * PAGE_SIZE;
+  const items = await arrange(matching)
+    .limit(PAGE_SIZE)
+    .offset(skipped)
+    .execute();
+  // The last page tells the total, and saves going through the rows again.
+  const isLast = items.length < PAGE_SIZE && (items.length > 0 || page === 1);
+  if (isLast) return { items, page, total: skipped + items.length };
   const { total } = await matching
     .select(({ fn }) => fn.countAll().as('total'))
     .executeTakeFirst();
-  const items = await arrange(matching)
-    .limit(PAGE_SIZE)
-    .offset((page - 1) * PAGE_SIZE)
-    .execute();
   return { items, page, total };
 }

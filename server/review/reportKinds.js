@@ -1,8 +1,9 @@
-import { breachDeadline } from '../../rules/breachDeadline.js';
-import { findReport } from '../reports/breach-reports/queries.js';
+import { findReport, toReport } from '../reports/breach-reports/queries.js';
 import { storedReport } from '../reports/breach-reports/schemas.js';
+import { eraseComplaints } from '../reports/complaints/erase.js';
 import { findComplaint } from '../reports/complaints/queries.js';
 import { wholeComplaint } from '../reports/complaints/schemas.js';
+import { tellReporter } from '../reports/complaints/tellReporter.js';
 
 /**
  * What reviewing needs to know of each kind of report. `fromRow` reads the
@@ -10,26 +11,21 @@ import { wholeComplaint } from '../reports/complaints/schemas.js';
  */
 export const KINDS = {
   complaint: {
+    erase: eraseComplaints,
     find: findComplaint,
     fromRow: (row, { receivedAt }) => ({ ...row, createdAt: receivedAt }),
     noun: 'violation report',
     reporterFields: ['reporterName', 'reporterEmail', 'reporterPhone'],
     schema: wholeComplaint,
+    tell: tellReporter,
   },
   breach: {
     find: findReport,
-    fromRow(row) {
-      const serious = row.serious === null ? null : Boolean(row.serious);
-      return {
-        ...row,
-        ...breachDeadline({ ...row, serious }, Date.parse(row.submittedAt)),
-        injuries: Boolean(row.injuries),
-        placeAddress: row.address,
-        placeName: row.tradeName,
-        policeCalled: Boolean(row.policeCalled),
-        serious,
-      };
-    },
+    fromRow: (row) => ({
+      ...toReport(row),
+      placeAddress: row.address,
+      placeName: row.tradeName,
+    }),
     noun: 'breach of peace report',
     reporterFields: [
       'filerName',

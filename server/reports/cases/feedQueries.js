@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { isPostgres, takeLock } from '../../platform/db/dialect.js';
+import { takeLock } from '../../platform/db/dialect.js';
+import { skippingLocked } from './queries.js';
 
 // A writer only marks its case `toFeed`. Positions are given out afterwards, to
 // what is committed and by one reader at a time, so no change can turn up behind
@@ -28,7 +29,7 @@ export async function positionChanges(db, limit) {
     const next = waiting(trx)
       .orderBy('key')
       .limit(limit)
-      .$if(isPostgres(trx), (query) => query.forUpdate().skipLocked());
+      .$call(skippingLocked(trx));
     await sql`
       update cases
       set to_feed = 0, feed_position = ${await lastPosition(trx)} + numbered.place

@@ -1,4 +1,3 @@
-import { breachDeadline } from '../../../rules/breachDeadline.js';
 import { BREACH_CATEGORY } from '../../../rules/review.js';
 import { HOUR_MS, texasDay } from '../../../rules/time.js';
 import { findBusiness, findPermit } from '../../directory/licenses/queries.js';
@@ -14,12 +13,6 @@ import { insertWords } from './wordQueries.js';
 /** A time of the reporter's own doing. An anonymous one's is kept to the hour. */
 export const reporterTime = ({ anonymous }, moment = Date.now()) =>
   new Date(anonymous ? moment - (moment % HOUR_MS) : moment).toISOString();
-
-// A report that does not say whether it was serious is not called late.
-const isLate = ({ serious, submittedAt, ...row }) =>
-  serious !== null &&
-  breachDeadline({ ...row, serious: Boolean(serious) }, Date.parse(submittedAt))
-    .late;
 
 /** What a case takes from each kind's row. `labels` are searched, not ranked. */
 const FACTS_OF = {
@@ -46,7 +39,7 @@ const FACTS_OF = {
       row.locationOnPremises,
       row.policeCaseNo,
     ],
-    late: Number(isLate(row)),
+    late: row.late ?? 0,
     receivedAt: row.submittedAt,
   }),
 };

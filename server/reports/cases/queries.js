@@ -8,6 +8,10 @@ export const TABLE_OF = { breach: 'breachReports', complaint: 'complaints' };
 
 const casesOf = (db, kind) => db.selectFrom('cases').where('kind', '=', kind);
 
+/** For `$call`: holds a query's rows, and passes over those that others hold. */
+export const skippingLocked = (trx) => (query) =>
+  isPostgres(trx) ? query.forUpdate().skipLocked() : query;
+
 /** Keys follow the hour of arrival, and tell nothing of the order within it. */
 export const newKey = (receivedAt) =>
   Math.floor(Date.parse(receivedAt) / HOUR_MS) * 2 ** 32 + randomInt(2 ** 32);
@@ -75,5 +79,5 @@ export const lockUndescribedCases = (trx, limit) =>
     .selectAll()
     .where('receivedDay', 'is', null)
     .limit(limit)
-    .$if(isPostgres(trx), (query) => query.forUpdate().skipLocked())
+    .$call(skippingLocked(trx))
     .execute();

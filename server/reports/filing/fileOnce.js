@@ -5,13 +5,13 @@ import { Problem } from '../../platform/problems.js';
 import { newRefCode } from '../../platform/randomCodes.js';
 import { openCase } from '../cases/openCase.js';
 import { findCase, findFiled } from '../cases/queries.js';
-import { fingerprint } from './fingerprint.js';
+import { fingerprint, isSameContent } from './fingerprint.js';
 
-async function findRepeat(db, kind, identity) {
-  const record = await findCase(db, kind, { id: identity.id });
+async function findRepeat(db, kind, { id }, content) {
+  const record = await findCase(db, kind, { id });
   if (!record) return undefined;
-  const row = await findFiled(db, kind, identity.id);
-  if (row && row.fingerprint !== identity.fingerprint) {
+  const row = await findFiled(db, kind, id);
+  if (row && !isSameContent(row.fingerprint, content)) {
     throw new Problem('id_reused', {
       refCode: row.refCode,
       trial: Boolean(row.trial),
@@ -43,13 +43,13 @@ export async function fileOnce(db, { content, id, prepare, store, ...named }) {
     fingerprint: fingerprint(content),
     id: reportId.safeParse(id).data ?? randomUUID(),
   };
-  const repeat = await findRepeat(db, kind, identity);
+  const repeat = await findRepeat(db, kind, identity, content);
   if (repeat) return repeat;
 
   const prepared = await prepare();
   return db.transaction().execute(async (trx) => {
     await takeLock(trx, `${kind} ${identity.id}`);
-    const overtaken = await findRepeat(trx, kind, identity);
+    const overtaken = await findRepeat(trx, kind, identity, content);
     if (overtaken) return overtaken;
 
     const refCode = await unusedRefCode(trx, kind);

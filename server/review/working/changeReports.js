@@ -1,7 +1,7 @@
+import { readCode } from '../../../rules/followUp.js';
 import { findBusiness } from '../../directory/licenses/queries.js';
 import { audit } from '../../platform/audit.js';
 import { invalidInput, Problem } from '../../platform/problems.js';
-import { readRefCode } from '../../platform/randomCodes.js';
 import { findCase, findFiled, lockCases } from '../../reports/cases/queries.js';
 import { lockCase, requireCase } from '../../reports/cases/requireCase.js';
 import { addWords } from '../../reports/cases/wordQueries.js';
@@ -19,7 +19,7 @@ const noOriginal = () => invalidInput({ duplicateOf: 'review.duplicateOf' });
 async function originalId(db, kind, typed) {
   const original =
     (await findCase(db, kind, { id: typed.toLowerCase() })) ??
-    (await findCase(db, kind, { refCode: readRefCode(typed) }));
+    (await findCase(db, kind, { refCode: readCode(typed) }));
   if (!original) throw noOriginal();
   return original.id;
 }
