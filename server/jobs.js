@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '../rules/time.js';
-import Refresher from './refresh/Refresher.js';
 import { deleteExpired } from './people/accounts/expiryJob.js';
 import { sweepCounters } from './platform/limits/sweep.js';
 import { scheduledJob } from './platform/scheduledJob.js';
+import Refresher from './refresh/Refresher.js';
+import { tellReviewers } from './review/notices/tellReviewers.js';
 
 // Every node runs every job, so each is safe to run on several at once.
 
@@ -38,7 +39,19 @@ const expireSignIns = ({ db }) => ({
   run: () => deleteExpired(db),
 });
 
-const JOBS = [sendMail, refreshLicenses, sweepLimits, expireSignIns];
+const notifyReviewers = (app) => ({
+  everyMs: 5000,
+  failure: 'The reviewers could not be told.',
+  run: () => tellReviewers(app),
+});
+
+const JOBS = [
+  sendMail,
+  refreshLicenses,
+  sweepLimits,
+  expireSignIns,
+  notifyReviewers,
+];
 
 export default async function jobs(app) {
   for (const jobOf of JOBS) {

@@ -57,7 +57,7 @@ onEachDatabase('mail that has used up its retries', ({ newApp }) => {
     await fail(t, [kept, notice], 6, 2 * MINUTE_MS);
     assert.equal(await rowOf(notice), undefined);
     const { body } = await agency.nobody.get('/health');
-    assert.doesNotMatch(body.warnings.join(), /mail server|failing/);
+    assert.doesNotMatch(body.warnings.join(), /not accepted|failing/);
     assert.equal(await requeue(agency.db, kept), false);
     assert.equal((await rowOf(kept)).state, 'pending');
   });
