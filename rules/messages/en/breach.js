@@ -1,10 +1,166 @@
 export default {
+  addendum: {
+    add: 'Add to this report',
+    added: 'Addendum filed.',
+    alreadyFiled:
+      'An earlier version of this addendum was already filed. Your later changes were not sent.',
+    heading: 'Addendum {{number}}',
+    intro:
+      'The report itself never changes. What you add is dated, kept with it and confirmed by e-mail.',
+    noCaseNumber: 'Leave it empty if it has not changed.',
+    placeholder: 'A correction, or something you learned later',
+    submit: 'Submit addendum',
+    text: 'What do you want to add?',
+    textOf: 'Text of addendum {{number}}',
+  },
+  confirmation: {
+    pending: 'Confirmation pending',
+    resend: 'Resend',
+    resending: 'The confirmation is being sent to {{email}}.',
+    sent: 'Confirmation sent',
+  },
+  deadline: {
+    asap: 'Report as soon as possible.',
+    dueBy: 'Due by {{time}} ({{day}})',
+    late: 'Filed late',
+    onTime: 'Filed on time',
+    passed:
+      'That has passed. A late report is still accepted: report as soon as possible.',
+  },
   errors: {
+    afterReceipt:
+      'That is in the future: at the premises it is now {{now}}. Your device’s clock may be wrong.',
+    dailyLimit:
+      'This permit has had its {{max}} reports for today, so this one was not filed. Send it to {{channel}}.',
     emptyAddendum: 'Write what you want to add, or enter a police case number.',
     injuries: 'Say whether anyone was injured.',
     locationOnPremises: 'Say where on the premises it happened.',
+    notYours:
+      'Only the person who filed this report, or a linked holder of its permit, can open it.',
     policeCalled: 'Say whether the police were called.',
     policeCaseNo: 'Enter the police case number, or “not issued yet”.',
+    premises: 'Choose the premises.',
+    resends:
+      'The confirmation was resent several times already. The report is filed; try the e-mail again in an hour.',
     serious: 'Choose Yes or No. The deadline depends on it.',
+  },
+  facts: {
+    address: '$t(common.address)',
+    at: 'Added',
+    contact: 'Contact person',
+    county: 'County',
+    description: 'What happened, as reported',
+    dueAt: 'Deadline',
+    filerEmail: '$t(common.email)',
+    filerName: 'Name',
+    filerRole: 'Role',
+    injuries: 'Anyone injured',
+    late: 'Received after the deadline',
+    legacyNumber: 'Legacy number',
+    locationOnPremises: 'Where on the premises',
+    occurredAt: '$t(common.dateAndTime)',
+    ownerName: 'Owner',
+    permitClass: 'Permit class',
+    permitNumber: 'Permit number',
+    personsInvolved: 'Persons involved',
+    policeAgency: 'Police agency and officers',
+    policeCalled: 'Police called',
+    policeCaseNo: 'Police case number',
+    serious: 'Shooting, stabbing, murder or serious bodily injury',
+    submittedAt: 'Received',
+    tradeName: 'Trade name',
+    witnesses: 'Witnesses',
+  },
+  form: {
+    alreadyFiled:
+      'Its reference code is {{refCode}}. Your later changes were not sent: you can add them to that report.',
+    caseNumberHint:
+      'If there is none so far, write “not issued yet”. You can add it later.',
+    changePremises: 'Change premises',
+    checkAgain: 'Check again',
+    choosePremises: 'Choose the premises',
+    confirmationGoesTo: 'The confirmation goes to {{email}}.',
+    contact: 'Contact person and phone (optional)',
+    descriptionPlaceholder:
+      'What happened, who was involved, and what staff did',
+    fileThisToo: 'File this version too',
+    injuries: 'Was anyone injured?',
+    location: 'Location on the premises',
+    locationPlaceholder: 'Patio, bar, parking lot',
+    needsConnection: 'Filing needs a connection.',
+    people: 'Witnesses and contact',
+    persons: 'Number of persons involved',
+    police: 'Police',
+    policeAgency: 'Police agency and officers (optional)',
+    policeCalled: 'Were the police called?',
+    serious: 'Was it a shooting, stabbing, murder or serious bodily injury?',
+    witnesses: 'Witnesses (optional)',
+    witnessesPlaceholder: 'Names, and how to reach them',
+  },
+  list: {
+    allPremises: 'All premises',
+    count_one: '{{count, number}} report',
+    count_other: '{{count, number}} reports',
+    empty: 'No reports here',
+    emptyText:
+      'Reports that you or your employees file for these premises appear here.',
+    export: 'Export CSV',
+    failed: 'Could not load the reports',
+    link: 'Breach reports by premises',
+    linkDetail: 'Filter them, or export CSV',
+    title: 'Breach reports',
+  },
+  notFiled: {
+    inactive:
+      'The state’s file does not list this permit as active, so a report for it will be refused.',
+    maybe:
+      'Your last try got no answer, so do not count this report as filed until you see a reference code. Submitting it again never files it twice.',
+    noConnection: 'No connection',
+    nothing: 'Nothing has been filed.',
+    offline: 'This report needs a connection. What you type is kept.',
+    pending: 'You can file once a link is confirmed.',
+    revoked: 'Your link to the permit was revoked.',
+    unconfirmed: 'Not confirmed',
+  },
+  otherChannel: {
+    button: 'E-mail the regulator',
+    intro: 'I am reporting a breach of the peace under 16 TAC §35.1.',
+    mustSend:
+      'The app has filed nothing. Finish the e-mail and send it yourself, to {{channel}}. If no e-mail opened, take the text from here.',
+    mustSendTitle: 'You must send it yourself',
+    shareText: 'Share or copy the text',
+    text: 'If you cannot file here in time, report to {{channel}}.',
+    title: 'Cannot link in time?',
+  },
+  receipt: {
+    emailed: 'Submitted, confirmation e-mailed to {{email}}',
+    keep: 'Keep that e-mail as your proof.',
+    pending: 'Submitted, confirmation to {{email}} pending',
+    pendingText:
+      'The report is filed. The e-mail has not gone out yet, and the server keeps trying until it does.',
+  },
+  record: {
+    failed: 'Could not open the report',
+    name: 'Breach of peace report',
+    open: 'Open the report',
+    print: 'Print',
+    status: 'Status',
+    trial: 'Trial: reached no regulator',
+  },
+  roles: {
+    employee: 'Authorized employee',
+    holder: 'Permit holder',
+  },
+  sections: {
+    filer: 'Reported by',
+    incident: 'Incident',
+    premises: 'Premises',
+    receipt: 'Filing',
+  },
+  whatToReport: {
+    cases:
+      '• Police or medics were called.\n• Someone was hurt, or threatened with a weapon.\n• Someone fired a gun.\n• Property was destroyed, and that was reported to police.',
+    rule: 'This is a summary. The rule itself (16 TAC §35.1) decides.',
+    title: 'What must be reported?',
   },
 };

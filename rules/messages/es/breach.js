@@ -1,11 +1,168 @@
 export default {
+  addendum: {
+    add: 'Agregar a este reporte',
+    added: 'Se presentó el anexo.',
+    alreadyFiled:
+      'Ya se había presentado una versión anterior de este anexo. Sus cambios posteriores no se enviaron.',
+    heading: 'Anexo {{number}}',
+    intro:
+      'El reporte original nunca cambia. Lo que agregue lleva fecha, se guarda con él y se confirma por correo electrónico.',
+    noCaseNumber: 'Déjelo vacío si no ha cambiado.',
+    placeholder: 'Una corrección, o algo que supo después',
+    submit: 'Enviar anexo',
+    text: '¿Qué quiere agregar?',
+    textOf: 'Texto del anexo {{number}}',
+  },
+  confirmation: {
+    pending: 'Confirmación pendiente',
+    resend: 'Reenviar',
+    resending: 'La confirmación se está enviando a {{email}}.',
+    sent: 'Confirmación enviada',
+  },
+  deadline: {
+    asap: 'Reporte lo antes posible.',
+    dueBy: 'Plazo: {{time}} ({{day}})',
+    late: 'Presentado tarde',
+    onTime: 'Presentado a tiempo',
+    passed:
+      'El plazo ya pasó. Un reporte tardío se acepta igual: reporte lo antes posible.',
+  },
   errors: {
+    afterReceipt:
+      'Esa hora está en el futuro: en el local ahora es {{now}}. Puede que el reloj de su dispositivo esté mal.',
+    dailyLimit:
+      'Este permiso ya tiene sus {{max}} reportes de hoy, así que este no se presentó. Envíelo a {{channel}}.',
     emptyAddendum:
       'Escriba lo que quiere agregar, o el número de caso de la policía.',
     injuries: 'Indique si alguien resultó herido.',
     locationOnPremises: 'Indique en qué parte del local ocurrió.',
+    notYours:
+      'Solo quien presentó este reporte, o un titular vinculado a su permiso, puede abrirlo.',
     policeCalled: 'Indique si se llamó a la policía.',
     policeCaseNo: 'Escriba el número de caso de la policía, o “aún no lo dan”.',
+    premises: 'Elija el local.',
+    resends:
+      'La confirmación ya se reenvió varias veces. El reporte está presentado; vuelva a pedir el correo en una hora.',
     serious: 'Elija Sí o No. El plazo depende de eso.',
+  },
+  facts: {
+    address: '$t(common.address)',
+    at: 'Agregado',
+    contact: 'Persona de contacto',
+    county: 'Condado',
+    description: 'Lo que pasó, según el reporte',
+    dueAt: 'Plazo',
+    filerEmail: '$t(common.email)',
+    filerName: 'Nombre',
+    filerRole: 'Función',
+    injuries: 'Hubo heridos',
+    late: 'Recibido después del plazo',
+    legacyNumber: 'Número anterior',
+    locationOnPremises: 'Parte del local',
+    occurredAt: '$t(common.dateAndTime)',
+    ownerName: 'Dueño',
+    permitClass: 'Clase de permiso',
+    permitNumber: 'Número de permiso',
+    personsInvolved: 'Personas involucradas',
+    policeAgency: 'Departamento de policía y agentes',
+    policeCalled: 'Se llamó a la policía',
+    policeCaseNo: 'Número de caso de la policía',
+    serious: 'Disparos, apuñalamiento, homicidio o lesiones corporales graves',
+    submittedAt: 'Recibido',
+    tradeName: 'Nombre comercial',
+    witnesses: 'Testigos',
+  },
+  form: {
+    alreadyFiled:
+      'Su código de referencia es {{refCode}}. Sus cambios posteriores no se enviaron: puede agregarlos a ese reporte.',
+    caseNumberHint:
+      'Si todavía no hay, escriba “aún no lo dan”. Puede agregarlo después.',
+    changePremises: 'Cambiar de local',
+    checkAgain: 'Volver a revisar',
+    choosePremises: 'Elegir el local',
+    confirmationGoesTo: 'La confirmación se envía a {{email}}.',
+    contact: 'Persona de contacto y teléfono (opcional)',
+    descriptionPlaceholder:
+      'Qué pasó, quiénes participaron y qué hizo el personal',
+    fileThisToo: 'Presentar también esta versión',
+    injuries: '¿Alguien resultó herido?',
+    location: 'Lugar dentro del local',
+    locationPlaceholder: 'Patio, barra, estacionamiento',
+    needsConnection: 'Se necesita conexión para presentarlo.',
+    people: 'Testigos y contacto',
+    persons: 'Número de personas involucradas',
+    police: 'Policía',
+    policeAgency: 'Departamento de policía y agentes (opcional)',
+    policeCalled: '¿Se llamó a la policía?',
+    serious:
+      '¿Hubo disparos, apuñalamiento, homicidio o lesiones corporales graves?',
+    witnesses: 'Testigos (opcional)',
+    witnessesPlaceholder: 'Nombres y cómo localizarlos',
+  },
+  list: {
+    allPremises: 'Todos los locales',
+    count_one: '{{count, number}} reporte',
+    count_other: '{{count, number}} reportes',
+    empty: 'No hay reportes aquí',
+    emptyText:
+      'Aquí aparecen los reportes que usted o sus empleados presenten para este local.',
+    export: 'Exportar CSV',
+    failed: 'No se pudieron cargar los reportes',
+    link: 'Alteraciones del orden por local',
+    linkDetail: 'Fíltrelas o exporte un CSV',
+    title: 'Reportes por local',
+  },
+  notFiled: {
+    inactive:
+      'El archivo del estado no muestra este permiso como activo, así que se rechazará el reporte.',
+    maybe:
+      'Su último intento no tuvo respuesta. No dé el reporte por presentado hasta ver un código de referencia. Enviarlo otra vez nunca lo duplica.',
+    noConnection: 'No hay conexión',
+    nothing: 'No se ha presentado nada.',
+    offline: 'Este reporte necesita conexión. Lo que escriba se guarda.',
+    pending: 'Podrá reportar cuando se confirme un vínculo.',
+    revoked: 'Se revocó su vínculo con el permiso.',
+    unconfirmed: 'Sin confirmar',
+  },
+  otherChannel: {
+    button: 'Escribir a la autoridad',
+    intro: 'Reporto una alteración del orden conforme a 16 TAC §35.1.',
+    mustSend:
+      'La aplicación no ha presentado nada. Complete el correo y envíelo usted a {{channel}}. Si no se abrió ningún correo, tome el texto de aquí.',
+    mustSendTitle: 'Usted tiene que enviarlo',
+    shareText: 'Compartir o copiar el texto',
+    text: 'Si no puede presentarlo aquí a tiempo, reporte a {{channel}}.',
+    title: '¿No puede vincularse a tiempo?',
+  },
+  receipt: {
+    emailed: 'Enviado; la confirmación se mandó a {{email}}',
+    keep: 'Guarde ese correo como comprobante.',
+    pending: 'Enviado; la confirmación a {{email}} está pendiente',
+    pendingText:
+      'El reporte está presentado. El correo aún no sale, y el servidor seguirá intentando hasta enviarlo.',
+  },
+  record: {
+    failed: 'No se pudo abrir el reporte',
+    name: 'Reporte de alteración del orden',
+    open: 'Abrir el reporte',
+    print: 'Imprimir',
+    status: 'Estado',
+    trial: 'Prueba: no llegó a ninguna autoridad',
+  },
+  roles: {
+    employee: 'Empleado autorizado',
+    holder: 'Titular del permiso',
+  },
+  sections: {
+    filer: 'Quién reporta',
+    incident: 'Incidente',
+    premises: 'Local',
+    receipt: 'Presentación',
+  },
+  whatToReport: {
+    cases:
+      '• Se llamó a la policía o a los paramédicos.\n• Alguien resultó herido o fue amenazado con un arma.\n• Alguien disparó un arma de fuego.\n• Se destruyeron bienes y se reportó a la policía.',
+    rule: 'Esto es un resumen. Lo que vale es la regla misma (16 TAC §35.1).',
+    title: '¿Qué se debe reportar?',
   },
 };
