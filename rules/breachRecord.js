@@ -63,12 +63,11 @@ export const reportBlocks = (report, t) => [
   })),
 ];
 
-export function addendumBlocks({ addenda, timeZone }, index, t) {
-  const addendum = { ...addenda[index], timeZone };
-  const number = index + 1;
+export function addendumBlocks({ timeZone }, addendum, t) {
+  const { number } = addendum;
   return [
     {
-      facts: factsOf(addendum, ADDENDUM, t),
+      facts: factsOf({ ...addendum, timeZone }, ADDENDUM, t),
       title: t('breach.addendum.heading', { number }),
     },
     addendum.text && {
@@ -81,5 +80,5 @@ export function addendumBlocks({ addenda, timeZone }, index, t) {
 /** The report and all that has been added to it. */
 export const recordBlocks = (report, t) => [
   ...reportBlocks(report, t),
-  ...report.addenda.flatMap((_, index) => addendumBlocks(report, index, t)),
+  ...report.addenda.flatMap((addendum) => addendumBlocks(report, addendum, t)),
 ];

@@ -19,6 +19,7 @@ import { validate } from './validate.js';
 export const BREACH_STATUSES = ['submitted', 'received', 'closed'];
 export const CONFIRMATION_STATES = ['pending', 'sent', 'failed'];
 export const BREACH_REPORTS_PER_PERMIT_PER_DAY = 20;
+export const ADDENDA_PER_REPORT_PER_DAY = 20;
 
 const NO_CASE_NUMBER = 'breach.errors.policeCaseNo';
 const policeCaseNo = optional(line(NO_CASE_NUMBER, 100));

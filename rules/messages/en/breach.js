@@ -29,7 +29,7 @@ export default {
   },
   errors: {
     afterReceipt:
-      'That is in the future: at the premises it is now {{now}}. Your device’s clock may be wrong.',
+      'That time has not come yet, by the server’s clock. Your device’s clock may be fast: enter the true date and time.',
     dailyLimit:
       'This permit has had its {{max}} reports for today, so this one was not filed. Send it to {{channel}}.',
     emptyAddendum: 'Write what you want to add, or enter a police case number.',
@@ -78,12 +78,13 @@ export default {
       'If there is none so far, write “not issued yet”. You can add it later.',
     changePremises: 'Change premises',
     checkAgain: 'Check again',
-    choosePremises: 'Choose the premises',
     confirmationGoesTo: 'The confirmation goes to {{email}}.',
     contact: 'Contact person and phone (optional)',
     descriptionPlaceholder:
       'What happened, who was involved, and what staff did',
     fileThisToo: 'File this version too',
+    filedMeanwhile:
+      'Your last report was filed, with reference code {{refCode}}.',
     injuries: 'Was anyone injured?',
     location: 'Location on the premises',
     locationPlaceholder: 'Patio, bar, parking lot',
@@ -99,6 +100,7 @@ export default {
   },
   list: {
     allPremises: 'All premises',
+    choose: 'Filter by premises',
     count_one: '{{count, number}} report',
     count_other: '{{count, number}} reports',
     empty: 'No reports here',
@@ -106,6 +108,7 @@ export default {
       'Reports that you or your employees file for these premises appear here.',
     export: 'Export CSV',
     failed: 'Could not load the reports',
+    kind: 'Breach of peace',
     link: 'Breach reports by premises',
     linkDetail: 'Filter them, or export CSV',
     title: 'Breach reports',
@@ -124,28 +127,33 @@ export default {
   },
   otherChannel: {
     button: 'E-mail the regulator',
+    filedNothing: 'The app has filed nothing.',
     intro: 'I am reporting a breach of the peace under 16 TAC §35.1.',
     mustSend:
-      'The app has filed nothing. Finish the e-mail and send it yourself, to {{channel}}. If no e-mail opened, take the text from here.',
+      'Finish the e-mail and send it to {{channel}}. If no e-mail opened, take its text from here.',
     mustSendTitle: 'You must send it yourself',
     shareText: 'Share or copy the text',
     text: 'If you cannot file here in time, report to {{channel}}.',
     title: 'Cannot link in time?',
   },
   receipt: {
-    emailed: 'Submitted, confirmation e-mailed to {{email}}',
-    keep: 'Keep that e-mail as your proof.',
-    pending: 'Submitted, confirmation to {{email}} pending',
-    pendingText:
-      'The report is filed. The e-mail has not gone out yet, and the server keeps trying until it does.',
+    pending: {
+      text: 'The report is filed. The e-mail has not gone out yet, and the server keeps trying until it does.',
+      title: 'Submitted, confirmation to {{email}} pending',
+    },
+    sent: {
+      text: 'Keep that e-mail as your proof.',
+      title: 'Submitted, confirmation e-mailed to {{email}}',
+    },
   },
   record: {
+    authorized:
+      'This is the record of an authorized incident report under 16 TAC §35.1.',
     failed: 'Could not open the report',
     name: 'Breach of peace report',
     open: 'Open the report',
     print: 'Print',
     status: 'Status',
-    trial: 'Trial: reached no regulator',
   },
   roles: {
     employee: 'Authorized employee',

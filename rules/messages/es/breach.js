@@ -29,7 +29,7 @@ export default {
   },
   errors: {
     afterReceipt:
-      'Esa hora está en el futuro: en el local ahora es {{now}}. Puede que el reloj de su dispositivo esté mal.',
+      'Según el reloj del servidor, esa hora aún no llega. Puede que el reloj de su dispositivo esté adelantado: escriba la fecha y hora reales.',
     dailyLimit:
       'Este permiso ya tiene sus {{max}} reportes de hoy, así que este no se presentó. Envíelo a {{channel}}.',
     emptyAddendum:
@@ -79,12 +79,13 @@ export default {
       'Si todavía no hay, escriba “aún no lo dan”. Puede agregarlo después.',
     changePremises: 'Cambiar de local',
     checkAgain: 'Volver a revisar',
-    choosePremises: 'Elegir el local',
     confirmationGoesTo: 'La confirmación se envía a {{email}}.',
     contact: 'Persona de contacto y teléfono (opcional)',
     descriptionPlaceholder:
       'Qué pasó, quiénes participaron y qué hizo el personal',
     fileThisToo: 'Presentar también esta versión',
+    filedMeanwhile:
+      'Su último reporte se presentó, con el código de referencia {{refCode}}.',
     injuries: '¿Alguien resultó herido?',
     location: 'Lugar dentro del local',
     locationPlaceholder: 'Patio, barra, estacionamiento',
@@ -101,6 +102,7 @@ export default {
   },
   list: {
     allPremises: 'Todos los locales',
+    choose: 'Filtrar por local',
     count_one: '{{count, number}} reporte',
     count_other: '{{count, number}} reportes',
     empty: 'No hay reportes aquí',
@@ -108,6 +110,7 @@ export default {
       'Aquí aparecen los reportes que usted o sus empleados presenten para este local.',
     export: 'Exportar CSV',
     failed: 'No se pudieron cargar los reportes',
+    kind: 'Alteración del orden',
     link: 'Alteraciones del orden por local',
     linkDetail: 'Fíltrelas o exporte un CSV',
     title: 'Reportes por local',
@@ -126,28 +129,33 @@ export default {
   },
   otherChannel: {
     button: 'Escribir a la autoridad',
+    filedNothing: 'La aplicación no ha presentado nada.',
     intro: 'Reporto una alteración del orden conforme a 16 TAC §35.1.',
     mustSend:
-      'La aplicación no ha presentado nada. Complete el correo y envíelo usted a {{channel}}. Si no se abrió ningún correo, tome el texto de aquí.',
+      'Complete el correo y envíelo a {{channel}}. Si no se abrió ningún correo, tome su texto de aquí.',
     mustSendTitle: 'Usted tiene que enviarlo',
     shareText: 'Compartir o copiar el texto',
     text: 'Si no puede presentarlo aquí a tiempo, reporte a {{channel}}.',
     title: '¿No puede vincularse a tiempo?',
   },
   receipt: {
-    emailed: 'Enviado; la confirmación se mandó a {{email}}',
-    keep: 'Guarde ese correo como comprobante.',
-    pending: 'Enviado; la confirmación a {{email}} está pendiente',
-    pendingText:
-      'El reporte está presentado. El correo aún no sale, y el servidor seguirá intentando hasta enviarlo.',
+    pending: {
+      text: 'El reporte está presentado. El correo aún no sale, y el servidor seguirá intentando hasta enviarlo.',
+      title: 'Enviado; la confirmación a {{email}} está pendiente',
+    },
+    sent: {
+      text: 'Guarde ese correo como comprobante.',
+      title: 'Enviado; la confirmación se mandó a {{email}}',
+    },
   },
   record: {
+    authorized:
+      'Este es el registro de un reporte autorizado de incidente conforme a 16 TAC §35.1.',
     failed: 'No se pudo abrir el reporte',
     name: 'Reporte de alteración del orden',
     open: 'Abrir el reporte',
     print: 'Imprimir',
     status: 'Estado',
-    trial: 'Prueba: no llegó a ninguna autoridad',
   },
   roles: {
     employee: 'Empleado autorizado',

@@ -1,55 +1,66 @@
+import { addendumBlocks, reportBlocks } from '../../../rules/breachRecord.js';
+import { DEFAULT_LANGUAGE } from '../../../rules/messages/languages.js';
 import { translator } from '../../../rules/messages/translator.js';
-import { permitClassName } from '../../../rules/permitClasses.js';
 import { formatMoment } from '../../../rules/time.js';
+import { compose } from '../../platform/mail/compose.js';
 
-const ROLES = { employee: 'Authorized employee', holder: 'Permit holder' };
+// What a confirmation is about: the report, or its newest addendum.
 
-const yesOrNo = (isSo) => (isSo ? 'Yes' : 'No');
-
-const section = (title, facts) => ({
-  facts: facts.filter(([, value]) => value),
-  title,
+export const aboutReport = (report) => ({
+  blocks: (t) => reportBlocks(report, t),
+  filed: report,
+  heading: 'breach.record.name',
+  receivedAt: report.submittedAt,
+  report,
+  statement: 'breachMail.statement',
+  subject: 'breachMail.subject',
 });
 
-const statement = (sender, received) =>
-  sender.trial
-    ? `This trial server received the report below on ${received}. Outside a trial, this e-mail would be the authorized incident report. This one is not, and it meets no deadline: send a real breach of peace to ${sender.breachChannel}. ${translator()('terms.breachDeadline')}`
-    : `Received by ${sender.name} on ${received}. This is the authorized incident report under the regulator’s administrative rules (16 TAC §35.1). Keep this e-mail as proof that you reported.`;
+export const aboutAddendum = (report, addendum) => ({
+  blocks: (t) => addendumBlocks(report, addendum, t),
+  filed: addendum,
+  heading: 'breachMail.addendumHeading',
+  receivedAt: addendum.at,
+  report,
+  statement: 'breachMail.addendumStatement',
+  subject: 'breachMail.addendumSubject',
+});
 
-/** The filer's proof. Their own free text comes last, set off as a quotation. */
-export function confirmationEmail(sender, report, permit) {
-  const when = (moment) => formatMoment(moment, report.timeZone);
+function contentIn(language, sender, about, isCopy) {
+  const t = translator(language);
+  const { refCode, timeZone, tradeName } = about.report;
+  const statement = sender.trial
+    ? 'breachMail.trialStatement'
+    : about.statement;
+  const facts = {
+    agency: sender.name,
+    channel: sender.breachChannel,
+    received: formatMoment(about.receivedAt, timeZone, t.language),
+  };
   return {
-    subject: `Breach of peace report ${report.refCode} received: ${report.tradeName}`,
-    heading: 'Breach of peace report',
+    language: t.language,
+    subject: t(about.subject, { refCode, tradeName }),
+    heading: t(about.heading),
     blocks: [
-      { code: report.refCode, label: 'Reference code' },
-      { paragraph: statement(sender, when(report.submittedAt)) },
-      section('Premises', [
-        ['Trade name', report.tradeName],
-        ['Owner', report.ownerName],
-        ['Permit number', report.permitNumber],
-        ['Legacy number', permit.legacyNumber],
-        ['Permit class', permitClassName(permit.class)],
-        ['Address', report.address],
-        ['County', report.county],
-      ]),
-      section('Reported by', [
-        ['Name', report.filerName],
-        ['Role', ROLES[report.filerRole]],
-        ['E-mail', report.filerEmail],
-        ['Contact person', report.contact],
-        ['Received', when(report.submittedAt)],
-      ]),
-      section('Incident', [
-        ['Date and time', when(report.occurredAt)],
-        ['Where on the premises', report.locationOnPremises],
-        ['Persons involved', String(report.personsInvolved)],
-        ['Anyone injured', yesOrNo(report.injuries)],
-        ['Police called', yesOrNo(report.policeCalled)],
-        ['Police case number', report.policeCaseNo],
-      ]),
-      { quotation: report.description, title: 'What happened, as reported' },
+      { code: refCode, label: t('common.referenceCode') },
+      { paragraph: t(statement, facts) },
+      ...(isCopy ? [{ paragraph: t('breachMail.copy') }] : []),
+      ...about.blocks(t),
     ],
   };
+}
+
+/**
+ * The proof, in the reader's language. One in another language carries the
+ * English too, for whoever it is shown to.
+ */
+export function confirmationEmail(agency, about, { email, language, userId }) {
+  // What was filed in a trial never passes for a real report.
+  const sender = { ...agency, trial: agency.trial || about.report.trial };
+  const isCopy = userId !== about.filed.userId;
+  const content = contentIn(language, sender, about, isCopy);
+  const translation =
+    content.language !== DEFAULT_LANGUAGE &&
+    contentIn(DEFAULT_LANGUAGE, sender, about, isCopy);
+  return compose(sender, email, { ...content, translation });
 }

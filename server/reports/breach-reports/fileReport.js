@@ -1,27 +1,31 @@
-import { fullAddress } from '../../../rules/businesses.js';
 import { breachDeadline } from '../../../rules/breachDeadline.js';
 import {
   BREACH_REPORTS_PER_PERMIT_PER_DAY,
   checkBreachReport,
 } from '../../../rules/breachReports.js';
-import { reporterNow } from '../../../rules/incidents.js';
+import { fullAddress } from '../../../rules/businesses.js';
+import { message } from '../../../rules/messages/message.js';
 import { findPermit } from '../../directory/licenses/queries.js';
+import { findLink } from '../../people/permit-links/queries.js';
 import { spend } from '../../platform/limits/counters.js';
 import { untilTexasMidnight } from '../../platform/limits/windows.js';
-import { compose, senderOf } from '../../platform/mail/compose.js';
-import { enqueue } from '../../platform/mail/outbox.js';
-import { findLink } from '../../people/permit-links/queries.js';
+import { senderOf } from '../../platform/mail/compose.js';
 import { Problem, valid } from '../../platform/problems.js';
 import { fileOnce } from '../filing/fileOnce.js';
 import { zoneOfPlace } from '../filing/premises.js';
-import { confirmationEmail } from './confirmationEmail.js';
+import { confirmReport } from './confirmations.js';
+import { holdLink } from './holderQueries.js';
 import { findReport, insertReport } from './queries.js';
+import { signatureOf } from './record.js';
 
 const dailyLimit = ({ breachChannel }) => ({
   max: BREACH_REPORTS_PER_PERMIT_PER_DAY,
   name: 'breach reports',
   problem: 'daily_limit',
-  title: `This permit has had its ${BREACH_REPORTS_PER_PERMIT_PER_DAY} reports for today, so this one was not filed. Send it to ${breachChannel}.`,
+  title: message('breach.errors.dailyLimit', {
+    channel: breachChannel,
+    max: BREACH_REPORTS_PER_PERMIT_PER_DAY,
+  }),
   window: untilTexasMidnight,
 });
 
@@ -34,65 +38,78 @@ async function requireStanding(trx, { userId }, typedNumber) {
       state: 'linked',
       userId,
     }));
-  if (!link) throw new Problem('link_required');
-  if (permit.status !== 'active') throw new Problem('permit_not_active');
+  if (!link || !(await holdLink(trx, link))) throw new Problem('link_required');
+  if (!permit.takesReports) throw new Problem('permit_not_active');
   return { link, permit };
 }
 
-/** Who reports and for which premises, kept as they stand at this moment. */
-const particulars = ({ link, permit: { business } }) => ({
+/** The premises, kept as they stand at this moment. */
+const premisesOf = ({ business, ...permit }) => ({
   address: fullAddress(business),
   county: business.county,
-  filerEmail: link.email,
-  filerName: link.displayName || link.email,
-  filerRole: link.role,
-  holderId: link.holderId,
+  holderId: permit.holderId,
+  legacyNumber: permit.legacyNumber,
+  ofCurrentHolder: 1,
   ownerName: business.ownerName,
-  permitNumber: link.permitNumber,
+  permitClass: permit.class,
+  permitNumber: permit.number,
   timeZone: zoneOfPlace(business),
   tradeName: business.tradeName,
-  userId: link.userId,
 });
 
 async function store(trx, { account, settings }, identity, fields) {
   // The link is read last: an import that lands between these reads has revoked
   // it, so a report for the sample or an old holder never passes as another.
   const sender = await senderOf(trx, settings);
-  const standing = await requireStanding(trx, account, fields.permitNumber);
-  await spend(trx, dailyLimit(settings), standing.permit.number);
-  const stated = { ...fields, ...particulars(standing) };
+  const { link, permit } = await requireStanding(
+    trx,
+    account,
+    fields.permitNumber,
+  );
+  await spend(trx, dailyLimit(settings), permit.number);
+  const now = Date.now();
+  // The few minutes allowed to a fast clock put no incident after its receipt.
+  const incident = Math.min(Date.parse(fields.occurredAt), now);
   const report = {
-    ...stated,
-    ...breachDeadline(stated, Date.now()),
+    ...fields,
+    ...premisesOf(permit),
+    ...signatureOf(link),
     ...identity,
-    occurredAt: new Date(fields.occurredAt).toISOString(),
-    status: 'submitted',
-    submittedAt: new Date().toISOString(),
+    occurredAt: new Date(incident).toISOString(),
+    submittedAt: new Date(now).toISOString(),
     trial: sender.trial,
   };
-  const content = confirmationEmail(sender, report, standing.permit);
-  const message = compose(sender, report.filerEmail, content);
-  const confirmationId = await enqueue(trx, message, { keep: true });
+  Object.assign(report, breachDeadline(report, now));
+  const confirmationId = await confirmReport(trx, sender, report, link);
   await insertReport(trx, { ...report, confirmationId });
 }
 
+/** A legal record goes by the server's clock, whatever the phone's says. */
+function check(body) {
+  const { fields, value } = checkBreachReport(body, Date.now());
+  if (fields?.occurredAt === 'fields.timeInFuture') {
+    fields.occurredAt = 'breach.errors.afterReceipt';
+  }
+  return valid({ fields, value });
+}
+
 /**
- * Stores a report and queues its confirmation, together and once. Resolves to
+ * Stores a report and queues its confirmations, together and once. Resolves to
  * `{ isRepeat, row }`.
  */
-export async function fileReport({ db, settings }, request) {
-  const { account, body, clientTime } = request;
+export async function fileReport({ db, settings }, { account, body }) {
   const { id, ...fields } = body;
   try {
-    return await fileOnce(db, {
+    const filed = await fileOnce(db, {
       content: { ...fields, userId: account.userId },
       id,
-      prepare: () =>
-        valid(checkBreachReport(body, reporterNow(clientTime, Date.now()))),
+      kind: 'breach',
+      prepare: () => check(body),
       store: (trx, identity, checked) =>
         store(trx, { account, settings }, identity, checked),
-      table: 'breachReports',
     });
+    if (filed.row.erased) throw new Problem('report_erased');
+    return filed;
   } catch (error) {
     if (error.code !== 'id_reused') throw error;
     // Another account's refCode is not this caller's to know.

@@ -1,71 +1,73 @@
-import * as z from 'zod';
-import { breachReportSchema } from '../../../rules/breachReports.js';
-import { CLIENT_TIME_HEADER } from '../../../rules/incidents.js';
+import { oneOf } from '../../../rules/fields.js';
+import { permitNumber } from '../../../rules/permitNumbers.js';
+import { findPermit } from '../../directory/licenses/queries.js';
 import { requireSignIn } from '../../people/accounts/guards.js';
-import { checkedByHandler } from '../../platform/http/schemas.js';
-import { idParams } from '../../platform/http/listSchemas.js';
-import { fileReport } from './fileReport.js';
-import { reportsSeenBy } from './queries.js';
-import { canResend, resendConfirmation } from './resend.js';
-import { listedReport, receipt } from './schemas.js';
+import {
+  idParams,
+  listQuery,
+  pageReply,
+} from '../../platform/http/listSchemas.js';
+import { sendCsv } from '../sendCsv.js';
+import { resendConfirmation } from './confirmations.js';
+import filingRoutes from './filingRoutes.js';
+import { pageSeenBy } from './listQueries.js';
+import { openReport } from './record.js';
+import { listedReport, openedReport } from './schemas.js';
+import { spreadsheetOf } from './spreadsheet.js';
 
-// Whatever else comes from the same network address, a report gets through.
+// Whatever else comes from the same network address, these get through.
 const config = { rateLimit: false };
 
-const seenBy = (account) => (report) => ({
-  ...report,
-  canResend: canResend(account, report),
-});
+// Whoever sees a report can have its confirmation sent to themselves.
+const seen = (report) => ({ ...report, canResend: true });
 
 export default async function breachReportRoutes(app) {
   const { db } = app;
   requireSignIn(app, 'Breach of peace reports');
-
-  app.post('/breach-reports', {
-    config,
-    schema: {
-      summary: 'File a breach of peace report',
-      description:
-        'Takes a linked account (403) and an active permit (409). Sending the same id again gives the first answer with status 200, or 422 if the content differs.',
-      body: breachReportSchema,
-      response: { 200: receipt, 201: receipt },
-    },
-    validatorCompiler: checkedByHandler,
-    async handler({ account, body, headers }, reply) {
-      const { isRepeat, row } = await fileReport(app, {
-        account,
-        body: body ?? {},
-        clientTime: headers[CLIENT_TIME_HEADER],
-      });
-      app.mail.wake();
-      reply.code(isRepeat ? 200 : 201);
-      const trial = Boolean(row.trial);
-      return { ...row, confirmationEmailState: 'pending', trial };
-    },
-  });
+  app.register(filingRoutes);
 
   app.get('/breach-reports', {
     config,
     schema: {
-      summary: 'The account’s reports and, for a holder, the permit’s',
-      response: { 200: z.object({ items: z.array(listedReport) }) },
+      summary: 'The account’s reports and, for a holder, its permits’',
+      description: 'Newest first. With format=csv, all of them as one file.',
+      querystring: listQuery({ format: oneOf(['csv']), permitNumber }),
+      response: { 200: pageReply(listedReport) },
     },
-    handler: async ({ account }) => ({
-      items: (await reportsSeenBy(db, account.userId)).map(seenBy(account)),
-    }),
+    async handler({ account: { userId }, query }, reply) {
+      const typed = query.permitNumber;
+      const permit = typed && (await findPermit(db, typed));
+      const filters = { permitNumber: permit?.number ?? typed, userId };
+      if (query.format) {
+        return sendCsv(reply, spreadsheetOf(db, filters));
+      }
+      const page = await pageSeenBy(db, filters, query.page);
+      return { ...page, items: page.items.map(seen) };
+    },
+  });
+
+  app.get('/breach-reports/:id', {
+    config,
+    schema: {
+      summary: 'One report, with its addenda',
+      params: idParams,
+      response: { 200: openedReport },
+    },
+    handler: async ({ account, params }) =>
+      seen(await openReport(db, account, params.id)),
   });
 
   app.post('/breach-reports/:id/resend', {
     config,
     schema: {
-      summary: 'Send the confirmation e-mail again',
+      summary: 'Send the confirmation e-mail to the caller again',
       params: idParams,
-      response: { 200: listedReport },
+      response: { 200: openedReport },
     },
     async handler({ account, params }) {
-      const report = await resendConfirmation(db, account, params.id);
+      const report = await resendConfirmation(app, account, params.id);
       app.mail.wake();
-      return seenBy(account)(report);
+      return seen(report);
     },
   });
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { CLIENT_TIME_HEADER } from '../../../rules/incidents.js';
-import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { newBreachReport } from '../../../test/support/permitHolders.js';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
@@ -24,9 +24,12 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
       filerRole: 'holder',
       injuries: true,
       personsInvolved: 0,
+      policeAgency: 'Austin PD, Officer Diaz',
       policeCalled: true,
       policeCaseNo: 'not issued yet',
+      serious: true,
       status: 'closed',
+      witnesses: 'Jo Park\nMel Ortiz',
     });
     const receipt = answered(await employee.post('/breach-reports', sent), 201);
     assert.match(receipt.refCode, /^[0-9A-Z]{8}$/);
@@ -41,6 +44,10 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
       canResend: true,
       confirmationEmailState: 'sent',
       county: 'Travis',
+      dueAt: new Date(Date.parse(sent.occurredAt) + DAY_MS).toISOString(),
+      late: false,
+      legacyNumber: 'MB1234',
+      permitClass: 'MB',
       filerEmail: employee.email,
       filerName: 'Sam Lee',
       filerRole: 'employee',
@@ -68,6 +75,8 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
       ['occurredAt', { occurredAt: fromNow(HOUR_MS) }],
       ['occurredAt', { occurredAt: fromNow(-366 * DAY_MS) }],
       ['occurredAt', { occurredAt: fromNow(-DAY_MS).replace('Z', '') }],
+      ['serious', { serious: 'maybe' }],
+      ['witnesses', { witnesses: 'x'.repeat(2001) }],
       ['id', { id: 'not-a-uuid' }],
     ]) {
       const { fields } = answered(await owner.file(permit, changes), 400);
@@ -79,21 +88,46 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
     assert.deepEqual(await owner.reports(), []);
   });
 
-  it('takes a late report, one with no id, and one from a phone whose clock is fast', async () => {
+  it('takes a late report and calls it late, unless its kind is not known', async () => {
     const { owner, permit } = await agency.linkedHolder();
-    answered(
-      await owner.file(permit, { occurredAt: fromNow(-30 * DAY_MS) }),
-      201,
-    );
-    answered(await owner.file(permit, { id: undefined }), 201);
-    const occurredAt = fromNow(HOUR_MS);
-    const report = newBreachReport(permit, { occurredAt });
-    answered(
-      await owner.request('POST', '/breach-reports', report, {
-        [CLIENT_TIME_HEADER]: occurredAt,
-      }),
-      201,
-    );
+    const occurredAt = fromNow(-2 * DAY_MS);
+    for (const [serious, late] of [
+      [true, true],
+      [false, false],
+      [undefined, null],
+    ]) {
+      const changes = { id: undefined, occurredAt, serious };
+      const { id } = answered(await owner.file(permit, changes), 201);
+      const report = answered(await owner.get(`/breach-reports/${id}`), 200);
+      assert.deepEqual(
+        [report.late, report.dueAt === null],
+        [late, late === null],
+      );
+    }
+  });
+
+  it('puts no incident after its receipt, however fast the phone', async () => {
+    const { owner, permit } = await agency.linkedHolder();
+    const fileAhead = (ms) =>
+      owner.request(
+        'POST',
+        '/breach-reports',
+        newBreachReport(permit, { occurredAt: fromNow(ms) }),
+        { [CLIENT_TIME_HEADER]: fromNow(ms) },
+      );
+    const { fields } = answered(await fileAhead(23 * HOUR_MS), 400);
+    assert.match(fields.occurredAt, /clock may be fast/);
+    const report = answered(await fileAhead(4 * MINUTE_MS), 201);
+    assert.equal(report.occurredAt, report.submittedAt);
+  });
+
+  it('takes reports for a week after an active permit goes missing from the file', async (t) => {
+    const { owner, permit } = await agency.linkedHolder();
+    await agency.licenses.drop(permit);
+    t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 6 * DAY_MS });
+    answered(await owner.file(permit), 201);
+    t.mock.timers.tick(2 * DAY_MS);
+    answered(await owner.file(permit), 409, 'permit_not_active');
   });
 
   it('answers 409 for any permit that is not active, and stores and sends nothing', async () => {
@@ -119,27 +153,5 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
     );
     await agency.licenses.change(permit, { license_status: 'Active' });
     answered(await owner.file(permit), 201);
-  });
-
-  it('shows a holder all of the permit’s reports, newest first, and an employee their own', async () => {
-    const holder = await agency.linkedHolder();
-    const filers = [
-      await agency.hire(holder),
-      holder.owner,
-      await agency.hire(holder),
-    ];
-    for (const filer of filers) answered(await filer.file(holder.permit), 201);
-    const seenBy = async (who) =>
-      (await who.reports()).map((one) => [one.filerEmail, one.canResend]);
-    assert.deepEqual(
-      await seenBy(holder.owner),
-      filers.map(({ email }, index) => [email, index === 1]).reverse(),
-    );
-    assert.deepEqual(await seenBy(await agency.signIn(filers[0].email)), [
-      [filers[0].email, true],
-    ]);
-    assert.deepEqual(await seenBy(await agency.claimant(holder.permit)), []);
-    await agency.revoke(holder.link);
-    assert.deepEqual(await seenBy(holder.owner), [[holder.owner.email, true]]);
   });
 });
