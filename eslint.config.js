@@ -10,7 +10,16 @@ const mayNotImport = (target, from) => ({ target, from });
 
 // The server's folders, lowest first, and what spans them all.
 const FLOORS = ['platform', 'directory', 'people', 'reports', 'review'];
-const ROOF = ['app.js', 'commands', 'health', 'jobs.js', 'pages', 'sample'];
+const ROOF = [
+  'app.js',
+  'commands',
+  'health',
+  'jobs.js',
+  'licenseListeners.js',
+  'pages',
+  'refresh',
+  'sample',
+];
 
 // Words for a person, as opposed to keys, names of screens and styles.
 const SENTENCE = '/[A-Za-z][a-z]+[,.:]? [a-z]{2}|^[A-Z][a-z]+ [A-Z][a-z]/';
@@ -63,7 +72,16 @@ const zones = [
 ];
 
 export default [
-  { ignores: ['app/dist', 'app/android', 'app/ios', 'data', 'out'] },
+  {
+    ignores: [
+      'app/dist',
+      'app/web/icons',
+      'app/android',
+      'app/ios',
+      'data',
+      'out',
+    ],
+  },
   js.configs.recommended,
   {
     plugins: { 'import-x': importX },
@@ -88,8 +106,10 @@ export default [
         __DEV__: 'readonly',
         AbortController: 'readonly',
         atob: 'readonly',
+        cancelAnimationFrame: 'readonly',
         clearInterval: 'readonly',
         clearTimeout: 'readonly',
+        requestAnimationFrame: 'readonly',
         setInterval: 'readonly',
         setTimeout: 'readonly',
         TextEncoder: 'readonly',

@@ -1,10 +1,13 @@
 /** The first message for each field of a list of zod issues. */
 function messagesByField(issues) {
-  const fields = {};
-  for (const { message, path } of issues) {
-    fields[path[0] ?? 'body'] ??= message;
+  const fields = new Map();
+  for (const { keys, message, path } of issues) {
+    for (const name of path.length > 0 ? [path[0]] : (keys ?? ['body'])) {
+      if (!fields.has(name))
+        fields.set(name, keys ? 'review.unknownField' : message);
+    }
   }
-  return fields;
+  return Object.fromEntries(fields);
 }
 
 /**

@@ -7,8 +7,7 @@ import complaintRoutes from './reports/complaints/routes.js';
 import { loadSecret } from './platform/db/secret.js';
 import healthRoutes from './health/routes.js';
 import { isTrial } from './platform/trial.js';
-import licenseRefresh from './directory/licenses/refreshPlugin.js';
-import counterSweep from './platform/limits/sweepJob.js';
+import jobs from './jobs.js';
 import mail from './platform/mail/plugin.js';
 import pageRoutes from './pages/routes.js';
 import permitLinkRoutes from './people/permit-links/routes.js';
@@ -28,9 +27,8 @@ const PLUGINS = [
   everyRequest,
   addressLimits,
   reference,
+  mail,
 ];
-
-const JOBS = [mail, licenseRefresh, counterSweep];
 
 const ROUTES = [
   businessRoutes,
@@ -55,8 +53,8 @@ export async function buildApp({ db, logger, settings }) {
     loggerInstance: logger,
     // Building the search index of a large file is part of getting ready.
     pluginTimeout: 0,
-    // Long enough for three photos on a poor connection.
-    requestTimeout: 10 * MINUTE_MS,
+    // Three full photos take 16 minutes at 128 kbit/s. A stalled upload ends sooner.
+    requestTimeout: 30 * MINUTE_MS,
     return503OnClosing: false,
     trustProxy: settings.trustProxy,
   });
@@ -65,6 +63,6 @@ export async function buildApp({ db, logger, settings }) {
   app.decorate('secret', await loadSecret(db));
   app.decorate('isTrial', () => isTrial(db, settings));
 
-  for (const plugin of [...PLUGINS, ...JOBS, ...ROUTES]) app.register(plugin);
+  for (const plugin of [...PLUGINS, jobs, ...ROUTES]) app.register(plugin);
   return app;
 }

@@ -27,7 +27,7 @@ const imports = program.command('import').description('import a data file');
 imports
   .command('licenses <file-or-url>')
   .description("import the regulator's license file")
-  .option('--force', 'accept a file that lost a column or many permits')
+  .option('--force', 'accept a file that was refused for changing too much')
   .action(run('imports', 'licenses'));
 imports
   .command('violations <file>')

@@ -1,13 +1,30 @@
 import { observable, runInAction } from 'mobx';
+import { chooseLanguage } from '../../rules/messages/languages.js';
 import { translator } from '../../rules/messages/translator.js';
+import { declareLanguage, preferredLanguages } from './device/languages.js';
 import './device/plurals.js';
+import storage from './device/storage.js';
+
+const KEY = 'language';
 
 const current = observable.box(translator(), { deep: false });
 
+function speak(language) {
+  runInAction(() => current.set(translator(language)));
+  declareLanguage(language);
+}
+
 export const currentLanguage = () => current.get().language;
 
-export async function speak(language) {
-  runInAction(() => current.set(translator(language)));
+/** The device's language, unless the person has chosen another. */
+export async function restoreLanguage() {
+  const chosen = await storage.get(KEY).catch(() => null);
+  speak(chooseLanguage(chosen ? [chosen] : preferredLanguages()));
+}
+
+export function switchLanguage(language) {
+  speak(language);
+  storage.set(KEY, language).catch(() => {});
 }
 
 /**

@@ -1,23 +1,18 @@
-// Every text color has at least 4.5:1 against the surfaces it is used on.
+import { adaptiveColor } from './device/appearance.js';
+import palette from './palette.json';
+
+/**
+ * palette.json gives each color as [light, dark], and the system chooses, so these
+ * are not strings to compute with. After a change there, run `npm run colors -w app`.
+ */
 export const PALETTE = {
-  amber: '#efb534',
-  amberInk: '#6b4a00',
-  amberTint: '#fdf3d9',
-  backdrop: '#eeeeee',
+  ...Object.fromEntries(
+    Object.entries(palette).map(([name, pair]) => [
+      name,
+      adaptiveColor(name, pair),
+    ]),
+  ),
   clear: 'transparent',
-  divider: '#dcdfe2',
-  green: '#1b6b3a',
-  greenTint: '#e1f3e7',
-  ink: '#2f3438',
-  inkMuted: '#5b636a',
-  outline: '#7d868d',
-  red: '#b3261e',
-  redTint: '#fdeae8',
-  scrim: 'rgba(0, 0, 0, 0.5)',
-  surface: '#ffffff',
-  teal: '#1e717e',
-  tealDark: '#155661',
-  tealTint: '#e3f2f5',
 };
 
 export const TEXT = {
@@ -56,11 +51,13 @@ export const SIZE = {
   gap: 12,
   gutter: 16,
   header: 60,
-  radius: 4,
+  radius: 10,
   touch: 48,
 };
 
-export const RAISED = { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.24)' };
+export const CARD = { borderRadius: 14, overflow: 'hidden' };
+
+export const RAISED = { boxShadow: '0 1px 6px rgba(0, 0, 0, 0.16)' };
 
 export const RULED = {
   borderBottomColor: PALETTE.divider,

@@ -10,9 +10,8 @@
       name="description"
       content="Look up licensed alcohol businesses in Texas and report violations."
     />
-    <meta name="color-scheme" content="light" />
+    <meta name="color-scheme" content="light dark" />
     <meta name="referrer" content="no-referrer" />
-    <meta name="theme-color" content="#1e717e" />
     <title>Liquor Search</title>
     <link rel="icon" href="./favicon.svg" type="image/svg+xml" />
     <link rel="stylesheet" href="./page.css" />

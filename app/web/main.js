@@ -1,4 +1,3 @@
-import './withoutEval.js';
 import '../index.js';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';

@@ -1,7 +1,7 @@
 @font-face {
   font-display: block;
   font-family: MaterialIcons-Regular;
-  src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+  src: url('./icons/icons.woff2?inline');
 }
 
 html,
@@ -11,7 +11,7 @@ body,
 }
 
 body {
-  background: #eeeeee;
+  background: var(--backdrop);
   font-family:
     -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial,
     sans-serif;

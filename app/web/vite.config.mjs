@@ -1,7 +1,10 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { defineConfig, transformWithOxc } from 'vite';
+
+const palette = createRequire(import.meta.url)('../src/palette.json');
 
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
 
@@ -35,6 +38,32 @@ const jsxInJs = {
   },
 };
 
+/** Declares the palette's variables, and colors the browser's own bar. */
+const appearances = {
+  name: 'appearances',
+  transformIndexHtml: () =>
+    ['light', 'dark'].flatMap((scheme, i) => {
+      const media = `(prefers-color-scheme: ${scheme})`;
+      const variables = Object.entries(palette).map(
+        ([name, pair]) => `--${name}:${pair[i]}`,
+      );
+      return [
+        // Paper is always light.
+        {
+          attrs: i ? { media: `screen and ${media}` } : {},
+          children: `:root{${variables.join(';')}}`,
+          injectTo: 'head',
+          tag: 'style',
+        },
+        {
+          attrs: { content: palette.bar[i], media, name: 'theme-color' },
+          injectTo: 'head',
+          tag: 'meta',
+        },
+      ];
+    }),
+};
+
 /** The server sends these copies to browsers that accept them. */
 const precompress = {
   name: 'precompress',
@@ -61,7 +90,7 @@ export default defineConfig({
     },
   },
   define: { __DEV__: 'false', global: 'globalThis' },
-  plugins: [webTwins, jsxInJs, precompress],
+  plugins: [webTwins, jsxInJs, appearances, precompress],
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,

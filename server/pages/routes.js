@@ -32,11 +32,11 @@ const HELMET = {
 
 // The build names each file under assets/ for its content.
 const cachePolicy = (file) =>
-  path.relative(BROWSER_BUILD, file).startsWith(`assets${path.sep}`)
+  path.basename(path.dirname(file)) === 'assets'
     ? 'public, max-age=31536000, immutable'
     : 'no-cache';
 
-/** What a browser opens: the app at /, and the API's reference page at /docs. */
+/** What a browser opens: the app, the reviewers' desk and the API's reference. */
 export default async function pageRoutes(app) {
   await app.register(helmet, HELMET);
   await app.register(swaggerUi, {
@@ -46,7 +46,6 @@ export default async function pageRoutes(app) {
   });
   await app.register(serveFiles, {
     cacheControl: false,
-    decorateReply: false,
     dotfiles: 'ignore',
     preCompressed: true,
     root: BROWSER_BUILD,
@@ -54,4 +53,11 @@ export default async function pageRoutes(app) {
       reply.header('cache-control', cachePolicy(file)),
     suppressWarning: true,
   });
+
+  const page = (url, file) =>
+    app.get(url, { schema: { hide: true } }, (request, reply) =>
+      reply.sendFile(file),
+    );
+  page('/b/:businessId', 'index.html');
+  page('/desk', 'desk/index.html');
 }

@@ -1,30 +1,38 @@
-import { Button } from '@rneui/themed';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PALETTE, SIZE, TEXT } from '../theme.js';
 import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
+import Tappable from './Tappable.js';
 
 const styles = StyleSheet.create({
-  button: { gap: 8, minHeight: SIZE.touch, paddingHorizontal: SIZE.gap },
+  button: {
+    alignItems: 'center',
+    borderRadius: SIZE.radius,
+    flexDirection: 'row',
+    gap: 8,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: SIZE.touch,
+    paddingHorizontal: SIZE.gap,
+    paddingVertical: 8,
+  },
   danger: { backgroundColor: PALETTE.red },
   disabled: { backgroundColor: PALETTE.divider },
   outline: {
     backgroundColor: PALETTE.surface,
-    borderColor: PALETTE.teal,
+    borderColor: PALETTE.outline,
     borderWidth: 1,
   },
   solid: { backgroundColor: PALETTE.teal },
-  text: { backgroundColor: PALETTE.clear },
   title: { ...TEXT.label, flexShrink: 1, textAlign: 'center' },
-  // The focus ring is drawn outside the button.
-  wrapper: { maxWidth: '100%', overflow: 'visible' },
 });
 
 const LOOKS = {
   danger: [styles.danger, PALETTE.surface],
+  disabled: [styles.disabled, PALETTE.inkMuted],
   outline: [styles.outline, PALETTE.teal],
   solid: [styles.solid, PALETTE.surface],
-  text: [styles.text, PALETTE.teal],
+  text: [null, PALETTE.teal],
 };
 
 export default function ActionButton({
@@ -37,18 +45,14 @@ export default function ActionButton({
   style,
   title,
 }) {
-  const [background, ink] = LOOKS[look];
-  const color = disabled ? PALETTE.ink : ink;
+  const [background, color] = LOOKS[disabled ? 'disabled' : look];
   return (
-    <Button
+    <Tappable
       aria-busy={Boolean(busy)}
       aria-label={label ?? title}
-      buttonStyle={[styles.button, background]}
-      containerStyle={[styles.wrapper, style]}
-      disabled={disabled}
-      disabledStyle={styles.disabled}
+      disabled={Boolean(disabled)}
       onPress={() => busy || onPress()}
-      radius={SIZE.radius}
+      style={[styles.button, background, style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
@@ -56,6 +60,6 @@ export default function ActionButton({
         icon && <Glyph color={color} name={icon} size={20} />
       )}
       <BodyText style={[styles.title, { color }]}>{title}</BodyText>
-    </Button>
+    </Tappable>
   );
 }

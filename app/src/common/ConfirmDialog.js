@@ -1,14 +1,15 @@
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { PALETTE, RAISED, SIZE } from '../theme.js';
+import { CARD, PALETTE, RAISED, SIZE } from '../theme.js';
 import ActionButton from './ActionButton.js';
 import ButtonRow from './ButtonRow.js';
 import BodyText from './BodyText.js';
+import { t } from '../i18n.js';
 
 const styles = StyleSheet.create({
   card: {
     ...RAISED,
+    ...CARD,
     backgroundColor: PALETTE.surface,
-    borderRadius: SIZE.radius,
     flexGrow: 0,
     maxWidth: 420,
     width: '100%',
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
 
 /** Asks before something that cannot be undone. Render it only while asking. */
 export default function ConfirmDialog({
-  no = 'Cancel',
+  no = t('common.cancel'),
   onNo,
   onYes,
   text,

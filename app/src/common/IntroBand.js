@@ -1,27 +1,19 @@
 import { StyleSheet, View } from 'react-native';
+import { SIZE } from '../theme.js';
 import BodyText from './BodyText.js';
-import { PALETTE, SIZE } from '../theme.js';
 
 const styles = StyleSheet.create({
-  band: {
-    backgroundColor: PALETTE.tealDark,
-    gap: 2,
-    paddingHorizontal: SIZE.gutter,
-    paddingVertical: 20,
-  },
-  lead: { color: PALETTE.surface },
-  promise: { color: PALETTE.tealTint },
+  intro: { gap: SIZE.gap },
+  words: { gap: 2, paddingHorizontal: 4, paddingVertical: 6 },
 });
 
-/** The band at the top of a first screen. Children attach below it. */
+/** What a first screen is for. Children follow it. */
 export default function IntroBand({ children, text, title }) {
   return (
-    <View>
-      <View style={styles.band}>
-        <BodyText heading={2} kind="title" style={styles.lead}>
-          {title}
-        </BodyText>
-        <BodyText style={styles.promise}>{text}</BodyText>
+    <View style={styles.intro}>
+      <View style={styles.words}>
+        <BodyText heading={2} kind="title">{title}</BodyText>
+        <BodyText kind="caption">{text}</BodyText>
       </View>
       {children}
     </View>

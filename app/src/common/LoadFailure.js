@@ -11,7 +11,11 @@ export default function LoadFailure({ error, onRetry, title }) {
       title={title}
       tone="bad"
     >
-      <ActionButton icon="refresh" onPress={onRetry} title="Try again" />
+      <ActionButton
+        icon="refresh"
+        onPress={onRetry}
+        title={t('common.tryAgain')}
+      />
     </Outcome>
   );
 }

@@ -4,6 +4,7 @@ import ActionButton from './ActionButton.js';
 import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
 import useAnnouncement from './useAnnouncement.js';
+import { useCorners } from './insetContext.js';
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 6 },
@@ -22,6 +23,7 @@ const styles = StyleSheet.create({
  */
 export default function Notice({
   actions = [],
+  children,
   icon,
   live,
   text,
@@ -35,7 +37,7 @@ export default function Notice({
   );
 
   return (
-    <View style={[styles.notice, { backgroundColor: tint }]}>
+    <View style={[styles.notice, useCorners(), { backgroundColor: tint }]}>
       <Glyph color={ink} name={icon ?? toneIcon} size={22} />
       <View style={styles.words}>
         {title && (
@@ -48,6 +50,7 @@ export default function Notice({
             {text}
           </BodyText>
         )}
+        {children}
         {shown.length > 0 && (
           <View style={styles.actions}>
             {shown.map((action) => (

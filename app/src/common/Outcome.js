@@ -3,6 +3,7 @@ import { PALETTE, SIZE } from '../theme.js';
 import BodyText from './BodyText.js';
 import IconDisc from './IconDisc.js';
 import useAnnouncement from './useAnnouncement.js';
+import { useCorners } from './insetContext.js';
 
 const styles = StyleSheet.create({
   centered: { maxWidth: '100%', textAlign: 'center' },
@@ -19,7 +20,7 @@ const styles = StyleSheet.create({
 export default function Outcome({ children, icon, text, title, tone }) {
   useAnnouncement(title);
   return (
-    <View style={styles.outcome}>
+    <View style={[styles.outcome, useCorners()]}>
       <IconDisc icon={icon} size={72} tone={tone} />
       <BodyText heading={2} kind="title" style={styles.centered}>
         {title}

@@ -9,11 +9,11 @@ const styles = StyleSheet.create({
 });
 
 /** A screen's frame: the top bar, and a body clear of notches and the home bar. */
-export default function Page({ action, belowTitle, children, title }) {
+export default function Page({ action, belowTitle, children, leading, title }) {
   const { bottom, left, right } = useSafeAreaInsets();
   return (
     <View style={styles.page}>
-      <TopBar action={action} title={title}>
+      <TopBar action={action} leading={leading} title={title}>
         {belowTitle}
       </TopBar>
       <View

@@ -2,25 +2,26 @@ import { observer } from 'mobx-react';
 import { useEffect, useRef } from 'react';
 import LoadFailure from './LoadFailure.js';
 import Notice from './Notice.js';
+import Placeholder from './Placeholder.js';
 import RowList from './RowList.js';
-import Spinner from './Spinner.js';
 import { t } from '../i18n.js';
 
 const Footer = observer(function Footer({ pages }) {
-  if (pages.loadingMore) return <Spinner label="Loading more" />;
+  if (pages.loadingMore)
+    return <Placeholder label={t('common.loadingMore')} rows={1} />;
   if (!pages.moreError) return null;
   return (
     <Notice
-      actions={[{ onPress: pages.loadMore, title: 'Try again' }]}
+      actions={[{ onPress: pages.loadMore, title: t('common.tryAgain') }]}
       text={t(pages.moreError.message)}
-      title="Could not load more"
+      title={t('common.moreFailed')}
       tone="bad"
     />
   );
 });
 
 const Empty = observer(function Empty({ children, failureTitle, pages }) {
-  if (pages.loading) return <Spinner />;
+  if (pages.loading) return <Placeholder rows={6} />;
   if (!pages.error) return children;
   return (
     <LoadFailure

@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { PALETTE, RULED, SIZE } from '../theme.js';
+import { PALETTE, SIZE } from '../theme.js';
 import BodyText from './BodyText.js';
+import { useCorners } from './insetContext.js';
 
 const styles = StyleSheet.create({
+  // The last row's rule is tucked out of sight.
+  flush: { marginBottom: -1 },
   heading: {
-    ...RULED,
     alignItems: 'center',
     flexDirection: 'row',
     gap: 10,
+    marginBottom: -4,
     paddingHorizontal: SIZE.gutter,
-    paddingVertical: SIZE.gap,
+    paddingTop: SIZE.gutter,
   },
   padded: { gap: SIZE.gutter, padding: SIZE.gutter },
-  panel: { ...RULED, backgroundColor: PALETTE.surface },
+  panel: { backgroundColor: PALETTE.surface },
   step: {
     backgroundColor: PALETTE.amber,
     borderRadius: 99,
@@ -20,14 +23,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 2,
   },
-  stepText: { textAlign: 'center' },
+  stepText: { color: PALETTE.onAmber, textAlign: 'center' },
   title: { flex: 1 },
 });
 
-/** A white section. `flush` leaves the padding to rows that run edge to edge. */
+/** A section. `flush` leaves the padding to rows that run from side to side. */
 export default function Panel({ children, flush, step, title }) {
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, useCorners()]}>
       {title && (
         <View style={styles.heading}>
           {step && (
@@ -42,7 +45,7 @@ export default function Panel({ children, flush, step, title }) {
           </BodyText>
         </View>
       )}
-      <View style={!flush && styles.padded}>{children}</View>
+      <View style={flush ? styles.flush : styles.padded}>{children}</View>
     </View>
   );
 }

@@ -1,18 +1,24 @@
 import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+import { REPAINTS_BY_ITSELF } from '../device/appearance.js';
+import { t } from '../i18n.js';
 import ActionButton from './ActionButton.js';
 import Outcome from './Outcome.js';
 import Page from './Page.js';
 
 function Broken({ resetErrorBoundary }) {
   return (
-    <Page title="Something went wrong">
+    <Page title={t('common.broken.bar')}>
       <Outcome
         icon="error-outline"
-        text="Your reports and drafts are still saved on this device."
-        title="This screen could not be shown"
+        text={t('common.broken.text')}
+        title={t('common.broken.title')}
         tone="bad"
       >
-        <ActionButton onPress={resetErrorBoundary} title="Try again" />
+        <ActionButton
+          onPress={resetErrorBoundary}
+          title={t('common.tryAgain')}
+        />
       </Outcome>
     </Page>
   );
@@ -20,5 +26,13 @@ function Broken({ resetErrorBoundary }) {
 
 /** Keeps a fault in one screen from taking down the app, and its queue with it. */
 export default function ScreenGuard({ children }) {
-  return <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>;
+  const scheme = useColorScheme();
+  return (
+    <ErrorBoundary
+      FallbackComponent={Broken}
+      key={REPAINTS_BY_ITSELF ? null : scheme}
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -1,11 +1,12 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PALETTE } from '../theme.js';
+import { t } from '../i18n.js';
 
 const styles = StyleSheet.create({
   spinner: { padding: 24 },
 });
 
-export default function Spinner({ label = 'Loading' }) {
+export default function Spinner({ label = t('common.loading') }) {
   return (
     <ActivityIndicator
       aria-label={label}

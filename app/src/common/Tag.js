@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SIZE, TONES } from '../theme.js';
+import { TONES } from '../theme.js';
 import BodyText from './BodyText.js';
 import Glyph from './Glyph.js';
 
@@ -7,7 +7,7 @@ const styles = StyleSheet.create({
   tag: {
     alignItems: 'center',
     alignSelf: 'flex-start',
-    borderRadius: SIZE.radius,
+    borderRadius: 6,
     flexDirection: 'row',
     gap: 4,
     maxWidth: '100%',

@@ -9,11 +9,11 @@ const SHOWN_MS = 4000;
 const ABOVE_SUBMIT_BAR = 88;
 
 const styles = StyleSheet.create({
-  text: { color: PALETTE.surface },
+  text: { color: PALETTE.onBar },
   toast: {
     ...RAISED,
     alignSelf: 'center',
-    backgroundColor: PALETTE.ink,
+    backgroundColor: PALETTE.toast,
     borderRadius: SIZE.radius,
     maxWidth: '90%',
     paddingHorizontal: SIZE.gutter,

@@ -1,32 +1,38 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PALETTE, RAISED, SIZE } from '../theme.js';
+import { PALETTE, SIZE } from '../theme.js';
 import BodyText from './BodyText.js';
 import GlyphButton from './GlyphButton.js';
+import { t } from '../i18n.js';
+import useHeadingFocus from './useHeadingFocus.js';
 
 const styles = StyleSheet.create({
-  bar: { ...RAISED, backgroundColor: PALETTE.teal, zIndex: 1 },
+  bar: { backgroundColor: PALETTE.bar, zIndex: 1 },
   row: {
     alignItems: 'center',
     flexDirection: 'row',
     minHeight: SIZE.header,
     paddingHorizontal: 4,
   },
-  side: { minWidth: SIZE.touch },
+  side: { minWidth: 56 },
   title: {
-    color: PALETTE.surface,
+    color: PALETTE.onBar,
     flex: 1,
-    fontWeight: '500',
+    fontWeight: '600',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     textAlign: 'center',
   },
 });
 
-/** `action` is `{ icon, label, onPress }`. Children sit below the title, on teal. */
-export default function TopBar({ action, children, title }) {
+/** `action` is `{ icon, label, onPress }` or an element. Children sit below the title, on teal. */
+export default function TopBar({ action, children, leading, title }) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const { left, right, top } = useSafeAreaInsets();
+  const heading = useHeadingFocus();
   const isFirstScreen = navigation.getState().routes[0].key === key;
 
   return (
@@ -39,25 +45,30 @@ export default function TopBar({ action, children, title }) {
     >
       <View style={styles.row}>
         <View style={styles.side}>
+          {leading}
           {!isFirstScreen && (
             <GlyphButton
-              color={PALETTE.surface}
+              color={PALETTE.onBar}
               icon="arrow-back"
-              label="Back"
+              label={t('common.back')}
               onPress={() => navigation.goBack()}
             />
           )}
         </View>
         <BodyText
+          accessible
           heading={1}
           kind="title"
           maxFontSizeMultiplier={1.6}
+          ref={heading}
           style={styles.title}
         >
           {title}
         </BodyText>
         <View style={styles.side}>
-          {action && <GlyphButton color={PALETTE.surface} {...action} />}
+          {isValidElement(action)
+            ? action
+            : action && <GlyphButton color={PALETTE.onBar} {...action} />}
         </View>
       </View>
       {children}

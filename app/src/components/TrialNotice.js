@@ -4,14 +4,16 @@ import Notice from '../common/Notice.js';
 import { useStores } from '../stores/context.js';
 import { t } from '../i18n.js';
 
-const UNCONFIRMED = `The app has not reached its server yet, so it cannot confirm that reports reach a regulator. The Texas Alcoholic Beverage Commission is at ${COMMISSION_PHONE}.`;
-
 /** Shown unless the server is known to be the regulator's. A report's own `trial` decides for it. */
 export default observer(function TrialNotice({ trial }) {
   const { server } = useStores();
   const isTrial = trial ?? server.facts?.trial;
   if (isTrial) return <Notice text={t(TRIAL_NOTICE)} tone="warning" />;
   return isTrial === undefined && server.unreachable ? (
-    <Notice icon="cloud-off" text={UNCONFIRMED} tone="warning" />
+    <Notice
+      icon="cloud-off"
+      text={t('home.unconfirmed', { phone: COMMISSION_PHONE })}
+      tone="warning"
+    />
   ) : null;
 });

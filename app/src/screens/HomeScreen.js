@@ -1,70 +1,75 @@
+import { observer } from 'mobx-react';
 import IntroBand from '../common/IntroBand.js';
 import MenuRow from '../common/MenuRow.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
 import ScrollingColumn from '../common/ScrollingColumn.js';
-import useComplaintOpener from '../components/complaint/useComplaintOpener.js';
 import DrinkingNote from '../components/DrinkingNote.js';
+import LanguageSwitch from '../components/home/LanguageSwitch.js';
+import LaunchState from '../components/home/LaunchState.js';
 import Tile from '../components/home/Tile.js';
-import UnsentNotices from '../components/home/UnsentNotices.js';
-import TrialNotice from '../components/TrialNotice.js';
-import { useStores } from '../stores/context.js';
+import { t } from '../i18n.js';
 
-export default function HomeScreen({ navigation }) {
-  const complaint = useComplaintOpener();
-  const { session } = useStores();
+const JOBS = [
+  {
+    detail: 'home.search',
+    icon: 'search',
+    look: 'teal',
+    screen: 'Search',
+    title: 'common.titles.search',
+  },
+  {
+    detail: 'home.complaint',
+    icon: 'campaign',
+    look: 'amber',
+    screen: 'Complaint',
+    title: 'common.titles.complaint',
+  },
+  {
+    detail: 'home.breach',
+    icon: 'local-police',
+    look: 'ink',
+    screen: 'Breach',
+    title: 'common.titles.breach',
+  },
+];
 
-  function openBreachForm() {
-    session.accountStores?.breachDraft.begin();
-    navigation.navigate('Breach');
-  }
-
+/** It shows before the stores exist, so it uses none. */
+export default observer(function HomeScreen({ launch, navigation }) {
+  const goTo = (screen) => () => navigation.navigate(screen);
   return (
     <Page
       action={{
         icon: 'settings',
-        label: 'Settings',
-        onPress: () => navigation.navigate('Settings'),
+        label: t('common.titles.settings'),
+        onPress: goTo('Settings'),
       }}
-      title="Liquor Search"
+      leading={<LanguageSwitch />}
+      title={t('home.name')}
     >
       <ScrollingColumn>
-        <IntroBand
-          text="Look up who holds the license, and report what you see."
-          title="Alcohol businesses in Texas"
-        >
-          <TrialNotice />
-        </IntroBand>
-        <UnsentNotices />
-        <Tile
-          detail="Any business licensed to sell, serve or make alcohol"
-          icon="search"
-          onPress={() => navigation.navigate('Search')}
-          title="Search"
-        />
-        <Tile
-          detail="Tell what you saw, anonymously if you wish"
-          icon="campaign"
-          onPress={() => complaint.open()}
-          title="Report a Violation"
-          tone="warning"
-        />
-        <Tile
-          detail="For permit holders and their employees"
-          icon="local-police"
-          onPress={openBreachForm}
-          title="Breach of Peace"
-        />
+        <IntroBand text={t('home.promise')} title={t('home.title')} />
+        {JOBS.map(({ detail, screen, title, ...look }) => (
+          <Tile
+            busy={launch.wanted?.name === screen && !launch.error}
+            detail={t(detail)}
+            key={screen}
+            onPress={goTo(screen)}
+            title={t(title)}
+            {...look}
+          />
+        ))}
         <Panel flush>
           <MenuRow
             icon="assignment"
             leadsOn
-            onPress={() => navigation.navigate('MyReports')}
-            title="My reports"
+            onPress={goTo('MyReports')}
+            title={t('home.myReports')}
           />
         </Panel>
+        <LaunchState launch={launch} />
         <DrinkingNote />
       </ScrollingColumn>
     </Page>
   );
-}
+});

@@ -7,6 +7,7 @@ import ScrollingColumn from '../common/ScrollingColumn.js';
 import AboutPanel from '../components/AboutPanel.js';
 import DrinkingNote from '../components/DrinkingNote.js';
 import { useStores } from '../stores/context.js';
+import { t } from '../i18n.js';
 
 export default observer(function SettingsScreen({ navigation }) {
   const { complaints, directory, session, toast } = useStores();
@@ -19,20 +20,20 @@ export default observer(function SettingsScreen({ navigation }) {
   const run = (task, done) => () =>
     task().then(
       () => toast.show(done),
-      () => toast.show('That did not work. Try again.'),
+      () => toast.show(t('common.failed')),
     );
 
   return (
-    <Page title="Settings">
+    <Page title={t('common.titles.settings')}>
       <ScrollingColumn>
-        <Panel flush title="Account">
+        <Panel flush title={t('settings.account')}>
           {!signedIn && (
             <MenuRow
-              detail="For permit holders, employees and reviewers"
+              detail={t('settings.signInFor')}
               icon="login"
               leadsOn
               onPress={goTo('SignIn')}
-              title="Sign in or register"
+              title={t('settings.signIn')}
             />
           )}
           {signedIn && (
@@ -40,37 +41,47 @@ export default observer(function SettingsScreen({ navigation }) {
               icon="badge"
               leadsOn
               onPress={goTo('Permits')}
-              title="My permits"
+              title={t('common.titles.permits')}
             />
           )}
           {signedIn && account.reviewer && (
             <MenuRow
-              detail="For reviewers"
+              detail={t('settings.forReviewers')}
               icon="fact-check"
               leadsOn
               onPress={goTo('Review')}
-              title="Report status"
+              title={t('common.titles.review')}
             />
           )}
           {account && (
             <MenuRow
               detail={account.email}
               icon="logout"
-              onPress={run(session.signOut, 'Signed out.')}
-              title="Sign out"
+              onPress={run(session.signOut, t('settings.signedOut'))}
+              title={t('settings.signOut')}
             />
           )}
         </Panel>
-        <Panel flush title="This device">
+        <Panel flush title={t('settings.device')}>
           <MenuRow
-            detail="Forgets saved searches. Your reports and their codes stay."
+            detail={t('settings.safetyDetail')}
+            icon="shield"
+            leadsOn
+            onPress={goTo('Safety')}
+            title={t('common.titles.safety')}
+          />
+          <MenuRow
+            detail={t('settings.clearCacheDetail')}
             icon="cleaning-services"
-            onPress={run(() => directory.clearCache(), 'Cache cleared.')}
-            title="Clear cache"
+            onPress={run(
+              () => directory.clearCache(),
+              t('settings.cacheCleared'),
+            )}
+            title={t('settings.clearCache')}
           />
         </Panel>
-        <DrinkingNote />
         <AboutPanel />
+        <DrinkingNote />
       </ScrollingColumn>
     </Page>
   );

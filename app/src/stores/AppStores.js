@@ -13,7 +13,6 @@ import ComplaintQueue from './complaints/ComplaintQueue.js';
 import Complaints from './complaints/Complaints.js';
 import inOrder from './inOrder.js';
 import keepInTouch from './keepInTouch.js';
-import LanguageStore from './LanguageStore.js';
 import MyReportsStore from './MyReportsStore.js';
 import QuietTime from './QuietTime.js';
 import Directory from './search/Directory.js';
@@ -55,7 +54,6 @@ export default class AppStores {
       currentPosition,
       storage,
     });
-    this.language = new LanguageStore({ storage });
     this.server = new ServerStore({ api, storage });
     this.session = new SessionStore({
       makeAccountApi: (auth) =>

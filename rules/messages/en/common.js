@@ -2,6 +2,11 @@ export default {
   address: 'Address',
   all: 'All',
   back: 'Back',
+  broken: {
+    bar: 'Something went wrong',
+    text: 'Your reports and drafts are still saved on this device.',
+    title: 'This screen could not be shown',
+  },
   cancel: 'Cancel',
   close: 'Close',
   copied: 'Copied.',

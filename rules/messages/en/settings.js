@@ -1,1 +1,25 @@
-export default {};
+export default {
+  about: 'About',
+  account: 'Account',
+  asOf: 'As of {{day}}',
+  cacheCleared: 'Cache cleared.',
+  clearCache: 'Clear cache',
+  clearCacheDetail:
+    'Forgets saved searches. Your reports and their codes stay.',
+  credits: 'Credits',
+  creditsText:
+    'License records: Texas Alcoholic Beverage Commission, through data.texas.gov. ZIP code centers and towns: GeoNames (CC BY 4.0). County shapes: U.S. Census Bureau, through us-atlas. Street addresses, where loaded: Texas Geographic Information Office or OpenAddresses.',
+  data: 'License data',
+  device: 'This device',
+  forReviewers: 'For reviewers',
+  noRegulator: 'No regulator: this is a trial',
+  notKnown: 'Not known yet',
+  reportsGoTo: 'Reports go to',
+  safetyDetail: 'What the app hides, and what it cannot',
+  sample: 'A fictional sample',
+  signIn: 'Sign in or register',
+  signInFor: 'For permit holders, employees and reviewers',
+  signOut: 'Sign out',
+  signedOut: 'Signed out.',
+  version: 'Version',
+};

@@ -2,6 +2,11 @@ export default {
   address: 'Dirección',
   all: 'Todos',
   back: 'Atrás',
+  broken: {
+    bar: 'Algo salió mal',
+    text: 'Sus reportes y borradores siguen guardados en este dispositivo.',
+    title: 'No se pudo mostrar esta pantalla',
+  },
   cancel: 'Cancelar',
   close: 'Cerrar',
   copied: 'Se copió.',

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  about: 'Acerca de',
+  account: 'Cuenta',
+  asOf: 'Al {{day}}',
+  cacheCleared: 'Se borró la caché.',
+  clearCache: 'Borrar la caché',
+  clearCacheDetail:
+    'Borra las búsquedas guardadas. Sus reportes y sus códigos se conservan.',
+  credits: 'Créditos',
+  creditsText:
+    'Registros de licencias: Comisión de Bebidas Alcohólicas de Texas, por medio de data.texas.gov. Centros de códigos postales y poblaciones: GeoNames (CC BY 4.0). Límites de los condados: Oficina del Censo de EE. UU., por medio de us-atlas. Direcciones, si se cargaron: Texas Geographic Information Office u OpenAddresses.',
+  data: 'Datos de licencias',
+  device: 'Este dispositivo',
+  forReviewers: 'Para revisores',
+  noRegulator: 'Ninguna autoridad: esto es una prueba',
+  notKnown: 'Todavía no se sabe',
+  reportsGoTo: 'Los reportes llegan a',
+  safetyDetail: 'Lo que la aplicación oculta y lo que no puede ocultar',
+  sample: 'Una muestra ficticia',
+  signIn: 'Iniciar sesión o registrarse',
+  signInFor: 'Para titulares de permisos, empleados y revisores',
+  signOut: 'Cerrar sesión',
+  signedOut: 'Se cerró la sesión.',
+  version: 'Versión',
+};

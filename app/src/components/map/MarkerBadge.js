@@ -1,6 +1,6 @@
-import MaterialIcons from '@react-native-vector-icons/material-icons';
 import { StyleSheet, Text, View } from 'react-native';
 import { PALETTE, RAISED } from '../../theme.js';
+import MaterialIcon from '../../device/MaterialIcon.js';
 
 export const MARKER_SIZE = 44;
 
@@ -29,7 +29,7 @@ const diameterOf = (count) =>
 /** A marker as both kinds of map draw it: one business, or a count. */
 export default function MarkerBadge({ count = 1, isSelected = false }) {
   const side = isSelected ? MARKER_SIZE : diameterOf(count);
-  const color = isSelected ? PALETTE.ink : PALETTE.surface;
+  const color = isSelected ? PALETTE.onAmber : PALETTE.surface;
   const backgroundColor = isSelected
     ? PALETTE.amber
     : count === 1
@@ -42,7 +42,7 @@ export default function MarkerBadge({ count = 1, isSelected = false }) {
         style={[styles.disk, { backgroundColor, height: side, width: side }]}
       >
         {count === 1 ? (
-          <MaterialIcons color={color} name="storefront" size={side * 0.58} />
+          <MaterialIcon color={color} name="storefront" size={side * 0.58} />
         ) : (
           <Text
             allowFontScaling={false}

@@ -1,7 +1,7 @@
-import MaterialIcons from '@react-native-vector-icons/material-icons';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { PALETTE, RAISED, SIZE } from '../../../theme.js';
 import { MAX_ZOOM, MIN_ZOOM } from '../camera.js';
+import MaterialIcon from '../../../device/MaterialIcon.js';
 
 const styles = StyleSheet.create({
   button: {
@@ -32,7 +32,7 @@ const MapButton = ({ disabled, icon, label, onPress }) => (
     role="button"
     style={({ pressed }) => [styles.button, pressed && styles.pressed]}
   >
-    <MaterialIcons
+    <MaterialIcon
       aria-hidden
       color={disabled ? PALETTE.divider : PALETTE.ink}
       name={icon}

@@ -1,0 +1,11 @@
+import TrialNotice from '../TrialNotice.js';
+import UnsentNotices from './UnsentNotices.js';
+
+export default function HomeNotices() {
+  return (
+    <>
+      <UnsentNotices />
+      <TrialNotice />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import * as beyondHome from './beyondHome.js';
+
+export default async function loadBeyondHome() {
+  return beyondHome;
+}
