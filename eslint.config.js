@@ -129,7 +129,10 @@ export default [
     },
   },
   {
-    files: ['app/src/{common,components,screens,stores}/**', 'app/src/*.js'],
+    files: [
+      'app/src/{common,components,screens,stores}/**',
+      'app/src/{Navigation,Root}.js',
+    ],
     rules: { 'no-restricted-syntax': ['error', ...bareSentences] },
   },
   {

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTE, RAISED, SIZE } from '../theme.js';
 import BodyText from './BodyText.js';
 import useAnnouncement from './useAnnouncement.js';
+import { t } from '../i18n.js';
 
 const SHOWN_MS = 4000;
 const ABOVE_SUBMIT_BAR = 88;
@@ -26,7 +27,8 @@ const styles = StyleSheet.create({
 /** A snack bar. `message` is `{ text }`, a new object each time. */
 export default function Toast({ message, onDone }) {
   const { bottom } = useSafeAreaInsets();
-  useAnnouncement(message.text);
+  const text = t(message.text);
+  useAnnouncement(text);
   useEffect(() => {
     const timer = setTimeout(onDone, SHOWN_MS);
     return () => clearTimeout(timer);
@@ -34,7 +36,7 @@ export default function Toast({ message, onDone }) {
 
   return (
     <View style={[styles.toast, { bottom: bottom + ABOVE_SUBMIT_BAR }]}>
-      <BodyText style={styles.text}>{message.text}</BodyText>
+      <BodyText style={styles.text}>{text}</BodyText>
     </View>
   );
 }

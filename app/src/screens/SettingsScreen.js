@@ -10,17 +10,17 @@ import { useStores } from '../stores/context.js';
 import { t } from '../i18n.js';
 
 export default observer(function SettingsScreen({ navigation }) {
-  const { complaints, directory, session, toast } = useStores();
+  const { directory, session, toast } = useStores();
   const { account, signedIn } = session;
   useEffect(() => {
-    if (!complaints.queue.isRecentlyActive()) session.refreshAccount();
-  }, [complaints, session]);
+    session.refreshAccount();
+  }, [session]);
 
   const goTo = (screen) => () => navigation.navigate(screen);
   const run = (task, done) => () =>
     task().then(
       () => toast.show(done),
-      () => toast.show(t('common.failed')),
+      () => toast.show('common.failed'),
     );
 
   return (
@@ -57,7 +57,7 @@ export default observer(function SettingsScreen({ navigation }) {
             <MenuRow
               detail={account.email}
               icon="logout"
-              onPress={run(session.signOut, t('settings.signedOut'))}
+              onPress={run(session.signOut, 'settings.signedOut')}
               title={t('settings.signOut')}
             />
           )}
@@ -73,10 +73,7 @@ export default observer(function SettingsScreen({ navigation }) {
           <MenuRow
             detail={t('settings.clearCacheDetail')}
             icon="cleaning-services"
-            onPress={run(
-              () => directory.clearCache(),
-              t('settings.cacheCleared'),
-            )}
+            onPress={run(() => directory.clearCache(), 'settings.cacheCleared')}
             title={t('settings.clearCache')}
           />
         </Panel>
