@@ -1,4 +1,4 @@
-import { remembering } from '../files/cells.js';
+import { readZip, remembering } from '../files/cells.js';
 import { readText } from '../files/readText.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';
 import { writeEdition } from '../editions/writeEdition.js';
@@ -9,7 +9,8 @@ import {
 } from '../geocoding/normalizeAddress.js';
 import { dropRepeatedStreets, STREETS } from '../geocoding/queries.js';
 import StreetPacker from '../geocoding/StreetPacker.js';
-import { readAddressRows } from './addressFile.js';
+import { isRough } from '../geocoding/streets.js';
+import { readAddressRows, streetIn } from './addressFile.js';
 import { placeAgain } from './placeAgain.js';
 
 const ROWS_LISTED = 10;
@@ -24,36 +25,41 @@ const isPosition = (lat, lon) =>
   Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && lat && lon;
 
 /** Returns a function from a row's cells to a point, or to why it is none. */
-function pointReader() {
+function pointReader(tally) {
   const streetOf = remembering(normalizeStreet, STREETS_REMEMBERED);
   const keyOf = remembering(cityKey);
+  const zipOf = remembering((cell) => readZip(cell)?.slice(0, 5) ?? '');
   // A spreadsheet may write 2000 as "2,000".
   const numberOf = (cell) =>
     /^\d{1,6}$/.test(cell)
       ? Number(cell)
       : normalizeAddress(cell.replace(/^(\d\d?)[,. ](?=\d{3}$)/, '$1')).number;
-  return (cells) => {
+  return (cells, row) => {
     const [lat, lon] = [degrees(cells.lat), degrees(cells.lon)];
     if (!isPosition(lat, lon)) return 'It has no usable position';
+    if (isRough({ lat, lon }))
+      return 'Its position has too few decimals to mark a door';
     const street = cells.number
-      ? streetOf(cells.street)
-      : normalizeAddress(cells.street);
+      ? streetOf(streetIn(cells))
+      : normalizeAddress(streetIn(cells));
     const number = cells.number ? numberOf(cells.number) : street.number;
     if (!number) return 'It has no house number';
     if (!street.name) return 'It has no street';
-    const zip = /^\d{5}/.exec(cells.zip)?.[0] ?? '';
+    const zip = cells.zip ? zipOf(cells.zip) : '';
+    if (cells.zip && !zip)
+      tally.note(row, 'A ZIP could not be read', cells.zip);
     return { city: keyOf(cells.city ?? ''), lat, lon, number, street, zip };
   };
 }
 
 async function storePoints(file, draft, tally) {
-  const toPoint = pointReader();
+  const toPoint = pointReader(tally);
   const packer = new StreetPacker();
   for await (const { problem, row, values } of await readAddressRows(
     readText(file),
   )) {
     tally.count();
-    const point = problem ?? toPoint(values);
+    const point = problem ?? toPoint(values, row);
     if (typeof point === 'string') tally.skip(row, point);
     else packer.add(point);
     if (packer.isFull) await draft.add('streets', packer.drain());

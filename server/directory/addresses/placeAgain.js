@@ -26,8 +26,8 @@ async function* withPositions(batches, spots) {
 async function readSpots(batches) {
   const spots = [];
   for await (const batch of batches) {
-    for (const { address, city, listed, state, zip } of batch) {
-      spots.push({ address, city, listed, state, zip });
+    for (const { address, city, county, listed, state, zip } of batch) {
+      spots.push({ address, city, county, listed, state, zip });
     }
   }
   return spots;

@@ -5,7 +5,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_SEARCHED = 50;
 
 // "Trade Name", "trade_name" and "TRADENAME" are one column.
-const nameKey = (name) => name.toLowerCase().replace(/[^a-z0-9]/g, '');
+export const nameKey = (name) => name.toLowerCase().replace(/[^a-z0-9]/g, '');
 
 function splitLine(line, delimiter) {
   try {

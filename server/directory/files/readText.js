@@ -1,12 +1,11 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
 import OperatorError from '../../platform/OperatorError.js';
+import { unpack } from './unpack.js';
 
 const OPENING_LENGTH = 64 * 1024;
 
 const NOT_UTF8 =
-  'The file is not UTF-8 text. Unpack it if it is an archive, or save it as "CSV UTF-8".';
+  'The file is not UTF-8 text. Save it as "CSV UTF-8" or as .xlsx.';
 
 export const CUT_SHORT = 'The file is cut short';
 
@@ -15,7 +14,7 @@ const CAUSES = {
   EISDIR: (file) => `${file} is a folder, not a file.`,
   ENOENT: (file) => `There is no file at ${file}.`,
   Z_BUF_ERROR: () => `${CUT_SHORT}: its compressed data stops early.`,
-  Z_DATA_ERROR: (file) => `${file} is not valid gzip data.`,
+  Z_DATA_ERROR: () => 'The file is not valid gzip data.',
 };
 
 /** Turns chunks of bytes into chunks of text, without a byte order mark. */
@@ -35,12 +34,13 @@ export async function* decodeText(bytes) {
   decode(undefined, `${CUT_SHORT}, or is not UTF-8: it ends inside a letter.`);
 }
 
-/** The text of a file, in chunks. A name that ends in .gz is unpacked. */
+/** The text of a table, in chunks, from a path or a stream of bytes. */
 export async function* readText(file) {
-  const stored = createReadStream(file);
   try {
     yield* decodeText(
-      /\.gz$/i.test(file) ? pipeline(stored, createGunzip(), () => {}) : stored,
+      typeof file === 'string'
+        ? unpack(createReadStream(file), file)
+        : unpack(file),
     );
   } catch (error) {
     throw CAUSES[error.code]

@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
+import { groupBy } from '../files/groupBy.js';
 import { cityKey, spellCity } from './cityNames.js';
 
 const KM_PER_DEGREE = 111.2;
-// A ZIP this far from the city that is written beside it is a slip of the pen.
+// A ZIP this far from the city that is written beside it disagrees with it.
 const MAX_ZIP_TO_CITY_KM = 80;
 
 export const NOWHERE = { lat: null, lon: null, locationPrecision: 'none' };
@@ -42,6 +43,8 @@ for (const [, zip, name, , , county, , , , lat, lon] of texasRows()) {
   cities.get(city).areas.push(area);
 }
 for (const city of cities.values()) {
+  const byCounty = [...groupBy(city.areas, (area) => area.county)];
+  [[city.county]] = byCounty.sort(([, a], [, b]) => b.length - a.length);
   city.lat = median(city.areas.map((area) => area.lat));
   city.lon = median(city.areas.map((area) => area.lon));
 }
@@ -49,7 +52,7 @@ for (const city of cities.values()) {
 /** `{city (its key), county, lat, lon, zip}` of a five-digit ZIP in Texas. */
 export const zipArea = (zip) => zips.get(zip);
 
-/** `{name, lat, lon, areas}` of a Texas city that has a ZIP in its name. */
+/** `{name, county, lat, lon, areas}` of a Texas city that has a ZIP in its name. */
 export const postalCity = (key) => cities.get(key);
 
 export const countyName = (name) =>
@@ -60,15 +63,40 @@ export function cityCenter(name) {
   return city && { lat: city.lat, lon: city.lon };
 }
 
-/** The center of a ZIP, else of a city (given by its key). */
-export function approximatePosition({ city, zip }) {
+/** One digit wrong, or two that changed places. */
+function isSlip(a, b) {
+  const wrong = [...a].filter((digit, at) => digit !== b[at]).length;
+  return (
+    wrong === 1 || (wrong === 2 && `${[...a].sort()}` === `${[...b].sort()}`)
+  );
+}
+
+/**
+ * Whether a town's name outweighs the ZIP beside it. Far apart, either the ZIP
+ * is wrong or the town is a namesake that the postal table lacks. The county
+ * decides. Without one, only a town of one ZIP is taken to have a namesake.
+ */
+function overrules(town, area, county) {
+  const isNear = (other) => kmBetween(area, other) < MAX_ZIP_TO_CITY_KM;
+  if (town.areas.some(isNear) || area.county === county) return false;
+  return (
+    town.areas.length > 1 ||
+    town.county === county ||
+    isSlip(town.areas[0].zip, area.zip)
+  );
+}
+
+/** The `zipArea` or the `postalCity` (given by its key) that an address is in. */
+export function likelyArea({ city, county, zip }) {
   const area = zips.get(zip);
   const town = cities.get(city);
-  const agree = (other) => kmBetween(area, other) < MAX_ZIP_TO_CITY_KM;
-  if (area && (!town || area.city === city || town.areas.some(agree))) {
-    return { lat: area.lat, lon: area.lon, locationPrecision: 'zip' };
-  }
-  return town
-    ? { lat: town.lat, lon: town.lon, locationPrecision: 'city' }
-    : NOWHERE;
+  return area && !(town && overrules(town, area, county)) ? area : town;
+}
+
+/** The center of the `likelyArea`. */
+export function approximatePosition(address) {
+  const area = likelyArea(address);
+  if (!area) return NOWHERE;
+  const { lat, lon, zip } = area;
+  return { lat, lon, locationPrecision: zip ? 'zip' : 'city' };
 }

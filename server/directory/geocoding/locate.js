@@ -1,4 +1,4 @@
-import { NOWHERE, postalCity } from './centers.js';
+import { countyName, likelyArea, NOWHERE, postalCity } from './centers.js';
 import { cityKey } from './cityNames.js';
 import { place } from './place.js';
 import { DIRECTIONS, SUFFIXES, UNIT_WORDS } from './streetWords.js';
@@ -11,6 +11,7 @@ const TEXAS = /[, ]+(?:tx|tex|texas)\.?$/i;
 // Two letters after a city, or a state that borders Texas.
 const ANOTHER_STATE =
   /,[^,]+, ?(?!tx)[a-z]{2}$|[, ](?:ok|la|ar|nm|oklahoma|louisiana|arkansas|new mexico)$/i;
+const COUNTY = /, ?([^,\d]+) county(?=,|$)/i;
 const LONGEST_CITY_WORDS = 4;
 
 /** Splits "12 Elm St Fort Worth", which has no comma, before a known city. */
@@ -47,21 +48,29 @@ function readTypedAddress(typed) {
     ? !TEXAS_ZIP.test(zip) && !TEXAS.test(beforeZip)
     : ANOTHER_STATE.test(beforeZip);
   if (elsewhere) return undefined;
-  const parts = beforeZip.replace(TEXAS, '').split(/ ?, ?/);
+  const local = beforeZip.replace(TEXAS, '');
+  const county = countyName(COUNTY.exec(local)?.[1] ?? '');
+  const parts = (county ? local.replace(COUNTY, '') : local).split(/ ?, ?/);
   const last = parts.pop();
   const isCity =
     parts.length > 0 && !/\d/.test(last) && !UNIT_WORDS.has(wordsOf(last)[0]);
   const [before, city] = isCity ? ['', last] : splitAtCity(last);
   // A place's name may come first: "The Owl, 12 Elm St, Austin".
   const address = [...parts, before].find((part) => /^\d/.test(part)) ?? '';
-  return { address, city, state: 'TX', zip };
+  return { address, city, county, state: 'TX', zip };
 }
 
 /** Where an address is, as a person typed it on one line. */
 export async function locatePlace(db, typedAddress) {
   const spot = readTypedAddress(typedAddress);
-  if (!spot) return { ...NOWHERE };
+  if (!spot) return { ...NOWHERE, county: null };
   await place(db, [spot]);
   const { lat, lon, locationPrecision } = spot;
-  return { lat, lon, locationPrecision };
+  const area = likelyArea({ ...spot, city: cityKey(spot.city) });
+  return {
+    county: spot.county ?? area?.county ?? null,
+    lat,
+    lon,
+    locationPrecision,
+  };
 }

@@ -32,18 +32,21 @@ async function placeOnStreets(db, editions, addresses) {
     const point = matchAddress(address, byName.get(address.name) ?? []);
     if (!point) continue;
     const { lat, lon } = point;
-    Object.assign(address.spot, { lat, lon, locationPrecision: 'address' });
+    // A neighbor's door beats the ZIP's center, but is still only approximate.
+    const locationPrecision =
+      point.number === address.number ? 'address' : 'zip';
+    Object.assign(address.spot, { lat, lon, locationPrecision });
   }
 }
 
 /**
- * Sets `lat`, `lon` and `locationPrecision` on each `{address, city, state,
- * zip}`: from address points, else the ZIP's center, else the city's.
+ * Sets `lat`, `lon` and `locationPrecision` on each `{address, city, county,
+ * state, zip}`: from address points, else the ZIP's center, else the city's.
  */
 export async function place(db, spots, draft) {
   const inTexas = (spot) => spot.state === 'TX';
   for (const spot of spots) {
-    const area = { city: keyOf(spot.city), zip: spot.zip };
+    const area = { city: keyOf(spot.city), county: spot.county, zip: spot.zip };
     Object.assign(spot, inTexas(spot) ? approximatePosition(area) : NOWHERE);
   }
   const editions = await streetEditions(db, draft);

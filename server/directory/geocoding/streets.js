@@ -3,6 +3,14 @@
 
 export const UNITS_PER_DEGREE = 1e6;
 
+const ROUGH_UNITS = UNITS_PER_DEGREE / 100;
+
+/** Cut to 0.01° or less, so that it can be a kilometer from the door. */
+export const isRough = ({ lat, lon }) =>
+  [lat, lon].every(
+    (degrees) => Math.round(degrees * UNITS_PER_DEGREE) % ROUGH_UNITS === 0,
+  );
+
 /** The points of a stored street whose numbers are within `reach` of `wanted`. */
 export function pointsNear(street, wanted, reach) {
   const { numbers, positions } = street;
@@ -17,5 +25,5 @@ export function pointsNear(street, wanted, reach) {
       street,
     });
   }
-  return points;
+  return points.filter((point) => !isRough(point));
 }

@@ -24,7 +24,7 @@ export const keepExactPins = (businesses, byPermit) =>
     const before = byPermit.get(business.permits[0].number);
     const stays =
       before?.locationPrecision === 'address' &&
-      ['address', 'city', 'state', 'zip'].every(
+      ['address', 'city', 'county', 'state', 'zip'].every(
         (key) => before[key] === business[key],
       );
     if (!stays) return true;

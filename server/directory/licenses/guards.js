@@ -1,11 +1,13 @@
 import { formatCount } from '../files/RowTally.js';
 import OperatorError from '../../platform/OperatorError.js';
-import { isChangeOfHolder } from './holders.js';
-import { LICENSE_FILE } from './licenseFile.js';
+import { hasNewHolder } from './holders.js';
 
 const MAX_SHARE_HARMED = 0.1;
+// The state's file keeps even expired permits, so few ever leave it.
+const MAX_SHARE_DROPPED = 0.005;
+const DROPS_ALWAYS_ALLOWED = 20;
 
-const refusal = (cause) =>
+export const refusal = (cause) =>
   new OperatorError(
     `${cause} Nothing was changed. If the file is right, import it with --force.`,
   );
@@ -18,16 +20,16 @@ export function countChanges(stored, licenses) {
     dropped: 0,
     newHolder: 0,
   };
-  for (const { listed, permitHolderId, permits } of stored) {
-    if (!listed) continue;
-    for (const permit of permits) {
+  for (const business of stored) {
+    if (!business.listed) continue;
+    for (const permit of business.permits) {
       const now = licenses.get(permit.number);
       if (!now) {
         changes.dropped += 1;
         continue;
       }
       changes.added -= 1;
-      if (now.holderId && isChangeOfHolder(permitHolderId, now.holderId)) {
+      if (hasNewHolder(now, business)) {
         changes.newHolder += 1;
       } else if (permit.status === 'active' && now.permit.status !== 'active') {
         changes.deactivated += 1;
@@ -37,20 +39,18 @@ export function countChanges(stored, licenses) {
   return changes;
 }
 
-export function refuseLostColumns(edition, fields) {
-  const lost = JSON.parse(edition.fileColumns)
-    .filter((field) => !fields.includes(field))
-    .map((field) => `"${LICENSE_FILE.columns[field][0]}"`);
-  if (lost.length === 0) return;
-  throw refusal(
-    `The file has lost ${lost.length === 1 ? 'a column' : 'columns'} that the last one had: ${lost.join(', ')}.`,
-  );
-}
-
 export function refuseGreatChange(
   edition,
   { deactivated, dropped, newHolder },
 ) {
+  if (
+    dropped >
+    Math.max(DROPS_ALWAYS_ALLOWED, edition.permits * MAX_SHARE_DROPPED)
+  ) {
+    throw refusal(
+      `The file may be cut short: it would drop ${formatCount(dropped)} of the ${formatCount(edition.permits)} permits, which is over half a percent.`,
+    );
+  }
   const harmed = deactivated + dropped + newHolder;
   if (harmed <= edition.permits * MAX_SHARE_HARMED) return;
   const effects = [

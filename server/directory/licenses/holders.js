@@ -11,7 +11,7 @@ export const isOwnHolder = (holderId) => holderId.startsWith(OWN_HOLDER);
 
 /** Whether these are two ids, and the file gave both. */
 export const isChangeOfHolder = (before, after) =>
-  before !== after && !isOwnHolder(before) && !isOwnHolder(after);
+  before !== after && [before, after].every((id) => id && !isOwnHolder(id));
 
 const IN_FULL = spellings(`
   BROTHERS BROS, ASSOCIATION ASSN ASSOC, ENTERPRISES ENTERPRISE ENT,
@@ -38,11 +38,18 @@ export function isSameOwner(a, b) {
   );
 }
 
-/** Of a permit whose holder id is not the same, known id. */
-const hasChangedHands = (before, { ownerName, permitHolderId }) =>
-  before.ownerName && ownerName
+/** A blank `holderId` is an unknown one. With a blank name, only the ids can tell. */
+function hasChangedHands(before, holderId, ownerName) {
+  if (holderId === before.permitHolderId) return false;
+  return before.ownerName && ownerName
     ? !isSameOwner(before.ownerName, ownerName)
-    : isChangeOfHolder(before.permitHolderId, permitHolderId);
+    : isChangeOfHolder(before.permitHolderId, holderId);
+}
+
+/** Whether a license gives its permit another owner, or another known id. */
+export const hasNewHolder = ({ holderId, ownerName }, before) =>
+  hasChangedHands(before, holderId, ownerName) ||
+  isChangeOfHolder(before.permitHolderId, holderId);
 
 /**
  * A license's `{holder, ownerName}`, given the business that had its permit. A
@@ -51,13 +58,11 @@ const hasChangedHands = (before, { ownerName, permitHolderId }) =>
 export function holderOf({ holderId, ownerName, permit }, before, edition) {
   const own = ownHolderId(permit.number);
   if (!before) return { holder: holderId || own, ownerName };
-  const { permitHolderId } = before;
-  const given = { ownerName, permitHolderId: holderId || permitHolderId };
-  if (holderId !== permitHolderId && hasChangedHands(before, given)) {
+  if (hasChangedHands(before, holderId, ownerName)) {
     return { holder: holderId || `${own}-${edition}`, ownerName };
   }
   return {
-    holder: given.permitHolderId,
+    holder: holderId || before.permitHolderId,
     ownerName: ownerName || before.ownerName,
   };
 }
@@ -74,7 +79,7 @@ export function holderChanges(businesses, byPermit) {
       const before = byPermit.get(number);
       const [from, to] = [before?.permitHolderId, business.permitHolderId];
       if (!before || from === to) continue;
-      const sold = hasChangedHands(before, business);
+      const sold = hasChangedHands(before, to, business.ownerName);
       changes[sold ? 'changedHands' : 'newHolderIds'].set(number, { from, to });
     }
   }

@@ -1,49 +1,37 @@
-import { place } from '../geocoding/place.js';
-import { readTable } from '../files/readTable.js';
-import { readText } from '../files/readText.js';
-import RowTally from '../files/RowTally.js';
 import { writeEdition } from '../editions/writeEdition.js';
 import { writeBriefly } from '../files/batches.js';
+import RowTally from '../files/RowTally.js';
+import { place } from '../geocoding/place.js';
 import { businessesByPermit, carryOver, keepExactPins } from './carryOver.js';
-import { downloadTables, isUrl } from './download.js';
-import { groupLicenses } from './groupLicenses.js';
 import {
-  countChanges,
-  refuseGreatChange,
+  refuseEmptiedColumns,
   refuseLostColumns,
-} from './guards.js';
-import { LICENSE_FILE, readLicenses } from './licenseFile.js';
+  refuseRewrittenColumns,
+  refuseSwappedAddresses,
+} from './columnGuards.js';
+import { groupLicenses } from './groupLicenses.js';
+import { countChanges, refuseGreatChange } from './guards.js';
 import { BUSINESSES, storedBusinesses } from './queries.js';
+import { readSource } from './readSource.js';
 import { inIdOrder, saveBusinesses } from './saveBusinesses.js';
-import { byStatus } from './statuses.js';
 import { licenseSummary } from './summary.js';
-import { tidyPlaces } from './tidyPlaces.js';
 
-/** Of rows with one license id, keeps the first that has the best status. */
-function byNumber(licenses, tally) {
-  const kept = new Map();
-  for (const license of licenses) {
-    const { number } = license.permit;
-    const rival = kept.get(number);
-    const wins = !rival || byStatus(license.permit, rival.permit) < 0;
-    if (wins) kept.set(number, license);
-    if (!rival) continue;
-    const { row } = wins ? rival : license;
-    tally.skip(row, 'Another row has the same license id', number);
-  }
-  return kept;
+/** `last` is the last real import, `{base, changes, stored}`, if there was one. */
+function refuseDoubtful({ fields, filled, licenses }, last) {
+  if (last) refuseLostColumns(last.base, fields);
+  refuseEmptiedColumns(last?.base, filled);
+  refuseSwappedAddresses([...licenses.values()]);
+  if (!last) return;
+  refuseGreatChange(last.base, last.changes);
+  refuseRewrittenColumns(last.stored, licenses);
 }
 
-async function readSource(source, tally, options) {
-  const tables = isUrl(source)
-    ? downloadTables(source, options)
-    : [await readTable(readText(source), LICENSE_FILE)];
-  const { fields, licenses } = await readLicenses(tables, tally);
-  const kept = byNumber(licenses, tally);
-  tally.requireRows();
-  tidyPlaces([...kept.values()]);
-  return { fields, licenses: kept };
-}
+const factsOf = ({ fields, filled, modifiedAt }) => ({
+  asOf: new Date(modifiedAt).toISOString(),
+  fileColumns: JSON.stringify(fields),
+  filledColumns: JSON.stringify(filled),
+  sample: 0,
+});
 
 async function readStored(db, edition) {
   const stored = [];
@@ -66,7 +54,8 @@ async function announce(trx, listeners, changes) {
 export async function importLicenses(db, source, options = {}) {
   const { force, listeners = [], onProgress } = options;
   const tally = new RowTally({ onProgress });
-  const { fields, licenses } = await readSource(source, tally, options);
+  const file = await readSource(source, tally, options);
+  const { licenses } = file;
 
   const outcome = await writeEdition(db, BUSINESSES, async (draft) => {
     onProgress?.('Grouping permits into businesses');
@@ -75,28 +64,23 @@ export async function importLicenses(db, source, options = {}) {
     const follows = base.asOf !== null && !sampleRetired;
     const stored = follows ? await readStored(db, base) : [];
     const changes = follows && countChanges(stored, licenses);
-    if (follows && !force) {
-      refuseLostColumns(base, fields);
-      refuseGreatChange(base, changes);
-    }
+    if (!force)
+      refuseDoubtful(file, follows ? { base, changes, stored } : undefined);
     const byPermit = businessesByPermit(stored);
     const businesses = groupLicenses(
       [...licenses.values()],
       byPermit,
       draft.id,
     );
-    await place(db, keepExactPins(businesses, byPermit));
-    const asOf = new Date().toISOString();
-    const { all, holders } = carryOver(businesses, stored, byPermit, asOf);
+    await place(
+      db,
+      base.exactPins ? keepExactPins(businesses, byPermit) : businesses,
+    );
+    const now = new Date().toISOString();
+    const { all, holders } = carryOver(businesses, stored, byPermit, now);
     const counts = await saveBusinesses(draft, inIdOrder(all), onProgress);
-    const facts = {
-      ...counts,
-      asOf,
-      fileColumns: JSON.stringify(fields),
-      sample: 0,
-    };
     const effects = await writeBriefly(db, async (trx) => {
-      await draft.publish(trx, facts);
+      await draft.publish(trx, { ...factsOf(file), ...counts });
       return announce(trx, listeners, { ...holders, sampleRetired });
     });
     return { businesses, changes, effects, sampleRetired };

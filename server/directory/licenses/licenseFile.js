@@ -54,21 +54,31 @@ export function refuseTooManyRows(rows) {
   );
 }
 
-/** Reads the file's tables (one, or its pages) into `{fields, licenses}`. */
+/**
+ * Reads the file's tables (one, or its pages) into `licenses`, with its `fields`,
+ * how many cells of each are `filled`, and when it was `modifiedAt`.
+ */
 export async function readLicenses(tables, tally) {
   const toLicense = licenseReader(tally);
   const licenses = [];
+  const filled = Object.fromEntries(
+    Object.keys(LICENSE_FILE.columns).map((field) => [field, 0]),
+  );
   let fields;
+  let modifiedAt = Date.now();
   for await (const table of tables) {
     fields = table.fields.filter((field) => fields?.includes(field) ?? true);
+    if (table.modifiedAt < modifiedAt) ({ modifiedAt } = table);
     for await (const { problem, row, values } of table.rows) {
       tally.count();
       refuseTooManyRows(tally.rows);
       const license = problem
         ? tally.skip(row, problem)
         : toLicense(values, row);
-      if (license) licenses.push(license);
+      if (!license) continue;
+      licenses.push(license);
+      for (const field of fields) if (values[field]) filled[field] += 1;
     }
   }
-  return { fields, licenses };
+  return { fields, filled, licenses, modifiedAt };
 }

@@ -1,27 +1,37 @@
 import { permitClassName } from '../../../rules/permitClasses.js';
 import { wordsOf } from '../geocoding/capitalWords.js';
-import { readDate, readId, remembering } from '../files/cells.js';
-import { readStatus } from './statuses.js';
+import { readId, readZip, remembering } from '../files/cells.js';
+import { readDate } from '../files/dates.js';
+import { guessStatus, readStatus } from './statuses.js';
 
 const CERTIFICATE_COLUMNS = { BP: 'brewpub', FB: 'food' };
 const UNITED_STATES = /^(?:u\.?s\.?a?\.?|united states(?: of america)?)?$/i;
 
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
 
-/** Five or nine digits, with the leading zeros that a spreadsheet drops. */
-function zipDigits(cell) {
-  const digits = /^\d{3,5}-?\d{0,4}$/.exec(cell.replace(/\.0+$/, ''))?.[0];
-  if (!digits) return cell;
-  const bare = digits.replace('-', '');
-  return bare.padStart(bare.length > 5 ? 9 : 5, '0');
+/** With neither a state nor a country, an address may be a foreign one. */
+const mayBeAbroad = (state, country) => state === '' && !country;
+
+/** An American ZIP is read or reported; another country's code stays as it is. */
+function postalCode(cell = '', state, country, unreadable) {
+  if (!cell || !UNITED_STATES.test(country ?? '')) return cell;
+  const zip = readZip(cell);
+  if (zip || (mayBeAbroad(state, country) && !/e\+/i.test(cell)))
+    return zip ?? cell;
+  unreadable(cell);
+  return '';
 }
 
-function mailingAddress(cells) {
+function mailingAddress(cells, unreadable) {
   if (!cells.mailAddress) return null;
   const domestic = UNITED_STATES.test(cells.mailCountry ?? '');
-  const zip = domestic
-    ? zipDigits(cells.mailZip ?? '').replace(/^(\d{5})(\d{4})$/, '$1-$2')
-    : cells.mailZip;
+  const code = postalCode(
+    cells.mailZip,
+    cells.mailState,
+    cells.mailCountry,
+    unreadable,
+  );
+  const zip = domestic ? code.replace(/^(\d{5})(\d{4})$/, '$1-$2') : code;
   return joined(
     '\n',
     cells.mailAddress,
@@ -62,16 +72,22 @@ export function licenseReader(tally) {
       return tally.skip(row, 'It has neither a trade name nor an owner');
     }
     const statusText = shared(cells.licenseStatus || cells.primaryStatus || '');
-    const status = statusOf(cells.primaryStatus || statusText);
-    if (!status) {
-      tally.note(row, 'The status is unknown, so not active', statusText);
+    const statusWords = cells.primaryStatus || statusText;
+    const status = statusOf(statusWords) ?? guessStatus(statusWords);
+    if (!statusOf(statusWords)) {
+      tally.note(
+        row,
+        `The status is unknown, and taken as ${status}`,
+        statusText,
+      );
     }
     const permitClass = classOf(cells.class);
     if (permitClassName(permitClass) === permitClass) {
       tally.note(row, 'The permit class is unknown', cells.class);
     }
     const domestic = UNITED_STATES.test(cells.country ?? '');
-    const zip = cells.zip ?? '';
+    const badZip = (cell) => tally.note(row, 'A ZIP could not be read', cell);
+    const zip = postalCode(cells.zip, cells.state, cells.country, badZip);
     return {
       address: joined(', ', cells.address, cells.address2),
       certificates: shared(certificatesOf(cells)),
@@ -79,7 +95,8 @@ export function licenseReader(tally) {
       county: shared(cells.county ?? ''),
       domestic,
       holderId: readId(cells.holderId ?? '', row),
-      mailingAddress: mailingAddress(cells),
+      mailingAddress: mailingAddress(cells, badZip),
+      mayBeAbroad: mayBeAbroad(cells.state, cells.country),
       ownerName: cells.ownerName,
       permit: {
         number,
@@ -87,7 +104,7 @@ export function licenseReader(tally) {
           cells.legacyNumber?.replace(/\s/g, '').toUpperCase() || null,
         businessId: null,
         class: permitClass,
-        status: status ?? 'expired',
+        status,
         statusText,
         issuedAt: date(cells.issuedAt || cells.renewedAt, row),
         expiresAt: date(cells.expiresAt, row),
@@ -95,7 +112,7 @@ export function licenseReader(tally) {
       row,
       state: shared(cells.state?.toUpperCase() ?? ''),
       tradeName: cells.tradeName || cells.ownerName,
-      zip: domestic ? zipDigits(zip).replace(/^(\d{5})\d{4}$/, '$1') : zip,
+      zip: domestic ? zip.replace(/^(\d{5})\d{4}$/, '$1') : zip,
     };
   };
 }

@@ -18,6 +18,10 @@ export const readStatus = (words) =>
     wordsOf(words).join(' ').toLowerCase().replace(' renewal pending', ''),
   ) ?? null;
 
+/** For words that are new to us. */
+export const guessStatus = (words) =>
+  /^active\b/i.test(words) ? 'active' : 'expired';
+
 /** Sorts permits with the best status first. */
 export const byStatus = (a, b) =>
   PERMIT_STATUSES.indexOf(a.status) - PERMIT_STATUSES.indexOf(b.status);

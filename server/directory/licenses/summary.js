@@ -8,7 +8,7 @@ export function placementLine(businesses) {
   for (const { locationPrecision } of businesses) {
     counts[locationPrecision] += 1;
   }
-  return `Pins: ${formatCount(counts.address)} at the address, ${formatCount(counts.zip)} at the ZIP's center, ${formatCount(counts.city)} at the city's center; ${formatCount(counts.none)} outside Texas or with no known place have none.`;
+  return `Pins: ${formatCount(counts.address)} at the address, ${formatCount(counts.zip)} at the ZIP's center or a neighboring number, ${formatCount(counts.city)} at the city's center; ${formatCount(counts.none)} outside Texas or with no known place have none.`;
 }
 
 const changesLine = ({ added, deactivated, dropped, newHolder }) =>

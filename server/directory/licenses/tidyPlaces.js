@@ -1,17 +1,27 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { countyName, postalCity, zipArea } from '../geocoding/centers.js';
+import {
+  countyName,
+  likelyArea,
+  postalCity,
+  zipArea,
+} from '../geocoding/centers.js';
 import { cityKey, spellCity } from '../geocoding/cityNames.js';
 import { remembering } from '../files/cells.js';
 
 const SHORTEST_CORRECTED = 6;
 
 /** With no state given, an address is in Texas if its parts say so together. */
-function stateOf({ county, domestic, state, zip }, city) {
+function stateOf({ county, domestic, mayBeAbroad, state, zip }, city) {
   if (!domestic) return state === 'TX' ? '' : state;
   if (state) return /^(?:TX|TEX|TEXAS)\.?$/.test(state) ? 'TX' : state;
   const area = zipArea(zip);
+  const agrees = () =>
+    area.city === city ||
+    !city ||
+    countyName(county) ||
+    (!mayBeAbroad && likelyArea({ city, zip }) === area);
   const inTexas = zip
-    ? area && (area.city === city || !city || countyName(county))
+    ? area && agrees()
     : postalCity(city) && countyName(county);
   return inTexas ? 'TX' : '';
 }
@@ -76,6 +86,6 @@ export function tidyPlaces(licenses) {
     license.city = names.get(key) ?? '';
     license.county =
       countyOf(license.county) ||
-      ((area ?? postalCity(key)?.areas[0])?.county ?? '');
+      (likelyArea({ city: key, zip: license.zip })?.county ?? '');
   }
 }

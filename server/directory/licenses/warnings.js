@@ -10,12 +10,12 @@ const inTexas = (moment) => formatMoment(moment, 'America/Chicago');
 export async function dataWarnings(db, { licenseSource }) {
   const dataset = await currentDataset(db);
   const { failedAt, failure } = await lastRefreshFailure(db);
-  const importedAt = dataset && !dataset.sample ? dataset.asOf : '';
+  const importedAt = dataset && !dataset.sample ? dataset.importedAt : '';
   const warnings = [];
   if (!dataset) warnings.push('No license data is loaded yet.');
-  if (importedAt && Date.now() - Date.parse(importedAt) > STALE_AFTER_MS) {
+  if (importedAt && Date.now() - Date.parse(dataset.asOf) > STALE_AFTER_MS) {
     warnings.push(
-      `The license data is stale: it was last imported on ${inTexas(importedAt)}.`,
+      `The license data is stale: its file dates from ${inTexas(dataset.asOf)}.`,
     );
   }
   if (licenseSource && failedAt && failedAt > importedAt) {

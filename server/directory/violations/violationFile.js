@@ -1,7 +1,9 @@
-import { readDate } from '../files/cells.js';
+import { texasDay } from '../../../rules/time.js';
+import { readAmount, readId } from '../files/cells.js';
+import { readDate } from '../files/dates.js';
 import { readTable } from '../files/readTable.js';
 
-// Our four columns, each followed by its name in the regulator's export.
+// Our columns, each followed by its name in the regulator's export.
 const VIOLATION_FILE = {
   title: 'a violations file',
   columns: {
@@ -9,7 +11,8 @@ const VIOLATION_FILE = {
     date: ['Date', 'violationDate'],
     category: ['Category', 'violationDesc'],
     outcome: ['Outcome', 'disposition'],
-    code: ['violationCode'],
+    caseNumber: ['Case Number', 'complaintNbr'],
+    code: ['Violation Code'],
     status: ['violationStatus'],
     fine: ['penaltyFine'],
   },
@@ -22,18 +25,30 @@ const dollars = new Intl.NumberFormat('en-US', {
   trailingZeroDisplay: 'stripIfInteger',
 });
 
-function outcomeOf({ fine = '', outcome, status }) {
-  const amount =
-    /^\$? ?[\d,]+(?:\.\d\d?)?$/.test(fine) && !/,\d\d?$/.test(fine)
-      ? Number(fine.replace(/[^\d.]/g, ''))
-      : 0;
+function outcomeOf({ fine = '', outcome, status }, row, tally) {
+  const amount = readAmount(fine);
+  if (amount === null)
+    tally.note(row, 'The fine could not be read, and is not shown', fine);
   const words = outcome || status || 'Not stated';
   return amount > 0 ? `${words} (fine of ${dollars.format(amount)})` : words;
 }
 
-/** Yields `{row, permit (as written), date, category, outcome}`. */
+const bareId = (cell, row) =>
+  readId(cell, row)
+    .toUpperCase()
+    .replace(/^0+(?=\d)/, '');
+
+/** One complaint can hold several violations, each with its code. */
+function caseKeyOf({ caseNumber = '', category, code }, row) {
+  const number = bareId(caseNumber, row);
+  if (!/[1-9]/.test(number)) return null;
+  return `${number}/${code ? bareId(code, row) : category.toLowerCase()}`;
+}
+
+/** Yields `{row, permit (as written), caseKey, date, category, outcome}`. */
 export async function* readCases(text, tally) {
   const { rows } = await readTable(text, VIOLATION_FILE);
+  const today = texasDay(Date.now());
   for await (const { problem, row, values } of rows) {
     tally.count();
     if (problem) {
@@ -44,11 +59,14 @@ export async function* readCases(text, tally) {
     const category = values.category || values.code;
     if (!category) tally.skip(row, 'It names no violation');
     else if (!date) tally.skip(row, 'Its date could not be read', values.date);
+    else if (date > today)
+      tally.skip(row, 'Its date is in the future', values.date);
     else {
       yield {
+        caseKey: caseKeyOf(values, row),
         category,
         date,
-        outcome: outcomeOf(values),
+        outcome: outcomeOf(values, row, tally),
         permit: values.permit,
         row,
       };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { readDate, readId } from '../../directory/files/cells.js';
+import { readAmount, readId, readZip } from '../../directory/files/cells.js';
+import { readDate } from '../../directory/files/dates.js';
 
 describe('dates in a file', () => {
   it('reads the spellings of the portal and of spreadsheets', () => {
@@ -65,4 +66,37 @@ describe('ids in a file', () => {
   it('stops at an id that has been rounded', () => {
     assert.throws(() => readId('2.1E+09', 3), /Row 3.*rounded/);
   });
+});
+
+it('reads a ZIP as far as a spreadsheet has left it', () => {
+  for (const [cell, zip] of [
+    ['78701.0', '78701'],
+    ['78,701', '78701'],
+    ['2134', '02134'],
+    ['78701-2412', '787012412'],
+    ['78701 2412', '787012412'],
+    ['78701-', '78701'],
+    ['787,012,412.00', '787012412'],
+    ['7.8701E+04', '78701'],
+    ['7.87012E+08', '78701'],
+    ['7.8701E+08', null],
+    ['7.87E+08', null],
+    ['787012', null],
+    ['N/A', null],
+  ]) {
+    assert.equal(readZip(cell), zip, cell);
+  }
+});
+
+it('reads an amount unless it could mean two', () => {
+  for (const cell of ['1500.5000', '$1,500.50', '1 500,5', '1.500,50 USD']) {
+    assert.equal(readAmount(cell), 1500.5, cell);
+  }
+  assert.deepEqual(['', '$ -', '1,500', '1.500', '(15)'].map(readAmount), [
+    0,
+    0,
+    1500,
+    null,
+    null,
+  ]);
 });

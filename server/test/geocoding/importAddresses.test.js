@@ -14,9 +14,9 @@ import {
 
 const pointsFile = (...lines) =>
   fileOf(['LON,LAT,NUMBER,STREET,CITY,POSTCODE', ...lines, ''].join('\n'));
-const FIRST = '-97.74,30.26,100,Elm Street,Austin,78701';
+const FIRST = '-97.7431,30.26,100,Elm Street,Austin,78701';
 const feature = JSON.stringify({
-  geometry: { coordinates: [-97.74, 30.26], type: 'Point' },
+  geometry: { coordinates: [-97.7431, 30.26], type: 'Point' },
   properties: { city: '', number: '100', postcode: '78701', street: 'ELM ST' },
   type: 'Feature',
 });
@@ -39,7 +39,7 @@ onEachDatabase('importing address points', ({ newDatabase }) => {
     const before = await currentDataset(db);
     const { report } = await importAddresses(
       db,
-      pointsFile(FIRST, ',,200,Elm Street,,', '-97.7,30.2,,Elm Street,,'),
+      pointsFile(FIRST, ',,200,Elm Street,,', '-97.7431,30.2,,Elm Street,,'),
     );
     assert.deepEqual(await latitudes(db), [30.26, null]);
     assert.match(report, /imported 1 address point, and left out 2/);
@@ -50,6 +50,7 @@ onEachDatabase('importing address points', ({ newDatabase }) => {
     assert.match(report, /1 at the address, 1 at the ZIP/);
     assert.deepEqual(await currentDataset(db), {
       ...before,
+      exactPins: 1,
       version: before.version + 1,
     });
   });
@@ -84,7 +85,7 @@ onEachDatabase('importing address points', ({ newDatabase }) => {
     await importAddresses(db, pointsFile(FIRST));
     await importAddresses(
       db,
-      pointsFile('-97.74,30.27,200,Elm Street,Austin,78701'),
+      pointsFile('-97.7431,30.27,200,Elm Street,Austin,78701'),
     );
     await importAddresses(db, pointsFile(FIRST.replace('30.26', '30.28')));
     assert.deepEqual(
@@ -115,9 +116,10 @@ onEachDatabase('importing address points', ({ newDatabase }) => {
         /no usable position/,
       ],
       [
-        'LAT,LON,NUMBER,STREET\n-97.74,30.26,100,Elm St\n',
+        'LAT,LON,NUMBER,STREET\n-97.7431,30.26,100,Elm St\n',
         /no usable position/,
       ],
+      ['LON,LAT,NUMBER,STREET\n-97.7,30.3,100,Elm St\n', /too few decimals/],
       ['NUMBER,STREET\n100,Elm St\n', /no column named "LON" or "LAT"/],
     ]) {
       await assert.rejects(importAddresses(db, fileOf(content)), cause);

@@ -31,7 +31,6 @@ const EXACT = {
   '9 RM 620, Austin 78701': 30.281,
   '2000 Ash St, Austin': 30.291,
   '100 Elm St, Ste B Austin': 30.261,
-  '114 Elm St, Austin': 30.263,
   '500 S Main, Austin': 30.251,
   '700 Main St, Austin': 30.272,
 };
@@ -59,7 +58,7 @@ onEachDatabase('locating a typed address', ({ newDatabase }) => {
     await importAddresses(db, fileOf(POINTS));
   });
 
-  it('finds the door, or its near neighbor on the same side', async () => {
+  it('finds the door', async () => {
     for (const [typed, lat] of Object.entries(EXACT)) {
       const found = await locatePlace(db, typed);
       assert.deepEqual(
@@ -68,6 +67,11 @@ onEachDatabase('locating a typed address', ({ newDatabase }) => {
         typed,
       );
     }
+  });
+
+  it('borrows from a neighbor on the same side, as approximate', async () => {
+    const found = await locatePlace(db, '114 Elm St, Austin');
+    assert.deepEqual([found.lat, found.locationPrecision], [30.263, 'zip']);
   });
 
   it('stays approximate when in doubt', async () => {
@@ -83,6 +87,7 @@ onEachDatabase('locating a typed address', ({ newDatabase }) => {
   it("falls back to the city's center", async () => {
     assert.deepEqual(await locatePlace(db, '1 Nowhere Ln, ft. worth'), {
       ...cityCenter('Fort Worth'),
+      county: 'Tarrant',
       locationPrecision: 'city',
     });
   });

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { downloadTables } from '../../directory/licenses/download.js';
+import { zipOf } from '../support/archives.js';
 import { csvOf, licenses } from '../support/dataFiles.js';
 import { startPortal, withStatus } from '../support/portal.js';
 
@@ -25,7 +27,7 @@ describe('downloading the license file', { concurrency: true }, () => {
         query.get('$offset'),
         headers['x-app-token'],
       ]),
-      ['0', '1200', '2400', '2500'].map((offset) => [offset, 'secret']),
+      ['0', '1200', '2400', '2500', null].map((offset) => [offset, 'secret']),
     );
   });
 
@@ -67,6 +69,27 @@ describe('downloading the license file', { concurrency: true }, () => {
     await assert.rejects(download(portal.url), /download failed.*404/);
     await assert.rejects(download(portal.url), /web page/);
     assert.equal(portal.requests.length, 2);
+  });
+
+  it("refuses an early empty page, by the portal's count", async () => {
+    const portal = await startPortal(licenses(5), { maxLimit: 3 });
+    portal.faults.push(undefined, (response, csv) =>
+      response.end(csv.split('\n')[0]),
+    );
+    await assert.rejects(download(portal.url), /after 3 rows.*counts 5/);
+  });
+
+  it('unpacks what it downloads, however it is labeled', async () => {
+    const portal = await startPortal(licenses(2));
+    portal.faults.push(
+      (response, csv) => response.end(gzipSync(csv)),
+      (response, csv) =>
+        response.setHeader('Content-Encoding', 'gzip').end(gzipSync(csv)),
+      (response, csv) => response.end(zipOf({ 'a.csv': csv })),
+    );
+    for (const name of ['/a.csv.gz', '/a.csv.gz', '/a.zip']) {
+      assert.equal((await download(new URL(name, portal.url).href)).length, 2);
+    }
   });
 
   it('stops when the server ignores the offset', async () => {

@@ -48,7 +48,7 @@ onEachDatabase('importing a license file', ({ newDatabase }) => {
         lat: 30.2713,
         lon: -97.7426,
         locationPrecision: 'zip',
-        updatedAt: asOf,
+        updatedAt: all[0].updatedAt,
         permits: [
           {
             number: '100001',

@@ -22,9 +22,12 @@ export async function startPortal(rows, { maxLimit = 50_000 } = {}) {
     const limit = Math.min(query.get('$limit') ?? DEFAULT_LIMIT, maxLimit);
     const shuffled = !query.has('$order') && portal.requests.length % 2 === 0;
     const ordered = shuffled ? portal.rows.toReversed() : portal.rows;
-    const csv = csvOf(ordered.slice(offset, offset + limit), {
-      columns: Object.keys(rows[0]),
-    });
+    const csv =
+      query.get('$select') === 'count(*)'
+        ? csvOf([{ count: String(ordered.length) }])
+        : csvOf(ordered.slice(offset, offset + limit), {
+            columns: Object.keys(rows[0]),
+          });
     const fault = portal.faults.shift();
     if (fault) fault(response, csv);
     else response.end(csv);
