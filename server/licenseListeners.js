@@ -1,5 +1,4 @@
 import { counted } from './directory/files/RowTally.js';
-import { dropSampleCases } from './directory/violations/queries.js';
 import { applyLicenseChanges } from './people/permit-links/licenseChanges.js';
 
 async function followLinks(trx, changes, settings) {
@@ -16,7 +15,7 @@ async function followLinks(trx, changes, settings) {
   ];
 }
 
-const LISTENERS = [dropSampleCases, followLinks];
+const LISTENERS = [followLinks];
 
 /**
  * What follows a license import, in its publishing transaction. Each listener

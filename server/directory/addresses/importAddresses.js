@@ -1,13 +1,14 @@
 import { readZip, remembering } from '../files/cells.js';
 import { readText } from '../files/readText.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';
+import { STREETS } from '../editions/kinds.js';
 import { writeEdition } from '../editions/writeEdition.js';
 import { cityKey } from '../geocoding/cityNames.js';
 import {
   normalizeAddress,
   normalizeStreet,
 } from '../geocoding/normalizeAddress.js';
-import { dropRepeatedStreets, STREETS } from '../geocoding/queries.js';
+import { dropRepeatedStreets } from '../geocoding/queries.js';
 import StreetPacker from '../geocoding/StreetPacker.js';
 import { isRough } from '../geocoding/streets.js';
 import { readAddressRows, streetIn } from './addressFile.js';

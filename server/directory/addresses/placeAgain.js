@@ -1,7 +1,8 @@
+import { BUSINESSES } from '../editions/kinds.js';
 import { writeEdition } from '../editions/writeEdition.js';
 import { writeBriefly } from '../files/batches.js';
 import { place } from '../geocoding/place.js';
-import { BUSINESSES, storedBusinesses } from '../licenses/queries.js';
+import { storedBusinesses } from '../licenses/queries.js';
 import { saveBusinesses } from '../licenses/saveBusinesses.js';
 import { placementLine } from '../licenses/summary.js';
 

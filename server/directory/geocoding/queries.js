@@ -1,11 +1,6 @@
+import { STREETS } from '../editions/kinds.js';
 import { currentEdition, currentIds } from '../editions/queries.js';
 import { inBatches, writeBriefly } from '../files/batches.js';
-
-export const STREETS = {
-  cumulative: true,
-  name: 'streets',
-  tables: { streets: 'name' },
-};
 
 /** The ids of the published editions, and of a draft's own. */
 export async function streetEditions(db, draft) {

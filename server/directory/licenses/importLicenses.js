@@ -1,3 +1,5 @@
+import { BUSINESSES, VIOLATIONS } from '../editions/kinds.js';
+import { endEditions } from '../editions/queries.js';
 import { writeEdition } from '../editions/writeEdition.js';
 import { writeBriefly } from '../files/batches.js';
 import RowTally from '../files/RowTally.js';
@@ -11,7 +13,7 @@ import {
 } from './columnGuards.js';
 import { groupLicenses } from './groupLicenses.js';
 import { countChanges, refuseGreatChange } from './guards.js';
-import { BUSINESSES, storedBusinesses } from './queries.js';
+import { storedBusinesses } from './queries.js';
 import { readSource } from './readSource.js';
 import { inIdOrder, saveBusinesses } from './saveBusinesses.js';
 import { licenseSummary } from './summary.js';
@@ -81,6 +83,8 @@ export async function importLicenses(db, source, options = {}) {
     const counts = await saveBusinesses(draft, inIdOrder(all), onProgress);
     const effects = await writeBriefly(db, async (trx) => {
       await draft.publish(trx, { ...factsOf(file), ...counts });
+      // No invented case may show on a real business.
+      if (sampleRetired) await endEditions(trx, VIOLATIONS);
       return announce(trx, listeners, { ...holders, sampleRetired });
     });
     return { businesses, changes, effects, sampleRetired };

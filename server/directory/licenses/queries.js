@@ -1,5 +1,6 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
 import { inBatches } from '../files/batches.js';
+import { BUSINESSES, VIOLATIONS } from '../editions/kinds.js';
 import {
   currentEdition,
   currentIds,
@@ -8,11 +9,6 @@ import {
 import { readEdition } from '../editions/readEdition.js';
 import { takesReports } from './permitHistory.js';
 import { everyPermit, fromRow, publicPart } from './records.js';
-
-export const BUSINESSES = {
-  name: 'businesses',
-  tables: { businesses: 'id', permitKeys: 'key' },
-};
 
 /** `asOf` is the file's own date. `violationsAsOf` changes without a new `version`. */
 export async function currentDataset(db) {
@@ -27,9 +23,7 @@ export async function currentDataset(db) {
       'exactPins',
     ])
     .select(
-      selectCurrent(db, { name: 'violations' })
-        .select('touchedAt')
-        .as('violationsAsOf'),
+      selectCurrent(db, VIOLATIONS).select('touchedAt').as('violationsAsOf'),
     )
     .executeTakeFirstOrThrow();
   if (!dataset.asOf) return undefined;

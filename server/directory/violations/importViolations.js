@@ -1,4 +1,5 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
+import { VIOLATIONS } from '../editions/kinds.js';
 import { writeEdition } from '../editions/writeEdition.js';
 import { writeBriefly } from '../files/batches.js';
 import { readId } from '../files/cells.js';
@@ -11,7 +12,7 @@ import {
 } from '../licenses/queries.js';
 import OperatorError from '../../platform/OperatorError.js';
 import { mergeCases, wholeKey } from './mergeCases.js';
-import { storedCases, VIOLATIONS } from './queries.js';
+import { storedCases } from './queries.js';
 import { readCases } from './violationFile.js';
 
 /** The file's cases that have a permit, without repeats. */

@@ -22,16 +22,22 @@ function newId(one, usedIds) {
 }
 
 /** A row with no number is the numbered case on record that has its facts. */
-function withCaseKey(one, byFacts) {
+function withCaseKey(one, byFacts, keysInFile) {
   if (one.caseKey) return one;
-  const alike = byFacts.get(factsKey(one)) ?? [];
+  const alike = (byFacts.get(factsKey(one)) ?? []).filter(
+    ({ caseKey }) => !keysInFile.has(caseKey),
+  );
   const known = alike.find(({ outcome }) => outcome === one.outcome);
   return { ...one, caseKey: (known ?? alike[0])?.caseKey ?? null };
 }
 
+const saysSame = (a, b) =>
+  factsKey(a) === factsKey(b) && a.outcome === b.outcome;
+
 // How a row finds the case that it continues, the surest way first.
 const LIKENESSES = [
-  (a, b) => factsKey(a) === factsKey(b) && a.outcome === b.outcome,
+  (a, b) => wholeKey(a) === wholeKey(b),
+  saysSame,
   (a, b) => a.permitNumber === b.permitNumber,
   () => true,
 ];
@@ -62,7 +68,8 @@ function pairUp(given, candidates) {
 export function mergeCases(stored, fromFile) {
   const byFacts = groupBy(stored, factsKey);
   const byKey = groupBy(stored, keyOf);
-  const given = fromFile.map((one) => withCaseKey(one, byFacts));
+  const keysInFile = new Set(fromFile.map(keyOf));
+  const given = fromFile.map((one) => withCaseKey(one, byFacts, keysInFile));
   const candidates = (one) =>
     [one.caseKey, factsKey(one)].flatMap((key) => byKey.get(key) ?? []);
   const pairs = pairUp(given, candidates);
@@ -75,7 +82,7 @@ export function mergeCases(stored, fromFile) {
     const stays = before?.permitNumber === one.permitNumber;
     cases.push({ ...one, id: stays ? before.id : newId(one, usedIds) });
     if (!before) counts.added += 1;
-    else counts[LIKENESSES[0](one, before) ? 'known' : 'updated'] += 1;
+    else counts[saysSame(one, before) ? 'known' : 'updated'] += 1;
   }
   return { ...counts, cases: cases.sort((a, b) => (a.id < b.id ? -1 : 1)) };
 }

@@ -1,16 +1,11 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
 import { texasDay } from '../../../rules/time.js';
-import {
-  currentEdition,
-  currentIds,
-  endEditions,
-} from '../editions/queries.js';
+import { VIOLATIONS } from '../editions/kinds.js';
+import { currentEdition, currentIds } from '../editions/queries.js';
 import { readEdition } from '../editions/readEdition.js';
 import { hadFormerHolder } from '../licenses/permitHistory.js';
 import { findStoredBusiness, permitsOfKeys } from '../licenses/queries.js';
 import { everyPermit } from '../licenses/records.js';
-
-export const VIOLATIONS = { name: 'violations', tables: { violations: 'id' } };
 
 const COLUMNS = ['permitNumber', 'caseKey', 'date', 'category', 'outcome'];
 
@@ -94,9 +89,4 @@ export async function withdrawCase(trx, id) {
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirst();
   return numInsertedOrUpdatedRows > 0n;
-}
-
-/** Listens to license imports: no invented case may show on a real business. */
-export async function dropSampleCases(trx, { sampleRetired }) {
-  if (sampleRetired) await endEditions(trx, VIOLATIONS);
 }

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import {
-  currentDataset,
   findBusiness,
   findPermit,
   findPermits,
@@ -32,7 +31,6 @@ onEachDatabase('importing a license file', ({ newDatabase }) => {
 
   it('makes a business of a row, and keeps its mailing address private', async () => {
     const { all, db } = await imported([license(1, { address_2: 'Suite 5' })]);
-    const { asOf } = await currentDataset(db);
     assert.deepEqual(all, [
       {
         id: 'b100001',
