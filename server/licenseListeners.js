@@ -1,5 +1,6 @@
 import { counted } from './directory/files/RowTally.js';
 import { applyLicenseChanges } from './people/permit-links/licenseChanges.js';
+import { followPermitHolders } from './reports/breach-reports/licenseChanges.js';
 
 async function followLinks(trx, changes, settings) {
   const { closedAccounts, revokedLinks } = await applyLicenseChanges(
@@ -15,7 +16,8 @@ async function followLinks(trx, changes, settings) {
   ];
 }
 
-const LISTENERS = [followLinks];
+// In this order: reports follow the links as they then stand.
+const LISTENERS = [followLinks, followPermitHolders];
 
 /**
  * What follows a license import, in its publishing transaction. Each listener
