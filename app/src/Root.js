@@ -6,6 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import TapShield from './common/TapShield.js';
 import { API_URL } from './config.js';
 import { sharedBusinessId } from './device/sharedLink.js';
 import { currentLanguage, restoreLanguage } from './i18n.js';
@@ -50,6 +51,7 @@ export default observer(function Root({ apiUrl = API_URL }) {
           {AppToast && <AppToast />}
         </StoresContext>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 });

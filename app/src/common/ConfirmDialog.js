@@ -4,6 +4,7 @@ import ActionButton from './ActionButton.js';
 import ButtonRow from './ButtonRow.js';
 import BodyText from './BodyText.js';
 import { t } from '../i18n.js';
+import TapShield from './TapShield.js';
 
 const styles = StyleSheet.create({
   card: {
@@ -52,6 +53,7 @@ export default function ConfirmDialog({
             <ActionButton look="danger" onPress={onYes} title={yes} />
           </ButtonRow>
         </ScrollView>
+        <TapShield />
       </View>
     </Modal>
   );

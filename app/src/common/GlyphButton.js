@@ -12,15 +12,11 @@ export default function GlyphButton({
   icon,
   label,
   labeled,
-  onPress,
   style,
+  ...props
 }) {
   return (
-    <Tappable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.button, style]}
-    >
+    <Tappable aria-label={label} style={[styles.button, style]} {...props}>
       <Glyph color={color} name={icon} />
       {labeled && (
         <BodyText kind="caption" maxFontSizeMultiplier={1.3} style={{ color }}>

@@ -12,7 +12,9 @@ export default function IntroBand({ children, text, title }) {
   return (
     <View style={styles.intro}>
       <View style={styles.words}>
-        <BodyText heading={2} kind="title">{title}</BodyText>
+        <BodyText heading={2} kind="title">
+          {title}
+        </BodyText>
         <BodyText kind="caption">{text}</BodyText>
       </View>
       {children}

@@ -72,10 +72,10 @@ export default class AppStores {
   }
 
   async restore() {
-    const { complaints, language, server, session } = this;
+    const { complaints, server, session } = this;
     await Promise.all(
-      [complaints, complaints.queue.spacing, language, server, session].map(
-        (store) => store.restore(),
+      [complaints, complaints.queue.spacing, server, session].map((store) =>
+        store.restore(),
       ),
     );
     this.directory.restore();
