@@ -1,16 +1,33 @@
-import { CLIENT_TIME_HEADER } from '../../../rules/incidents.js';
+import * as z from 'zod';
 import * as replies from './replies.js';
 
-export default function breachApi({ get, post }) {
-  return {
-    breachReports: () => get(replies.listReply, '/breach-reports'),
+const PATH = '/breach-reports';
+const EXPORT_TIMEOUT_MS = 120_000;
 
-    sendBreachReport: (body) =>
-      post(replies.receiptReply, '/breach-reports', body, {
-        [CLIENT_TIME_HEADER]: new Date().toISOString(),
+const recordReply = replies.receiptReply.extend({
+  addenda: z.array(z.looseObject({})),
+});
+const addendumReply = z.looseObject({ id: z.string(), number: z.number() });
+const csvReply = z.string().regex(/^\W*refCode/);
+
+export default function breachApi({ get, post, send }) {
+  return {
+    breachReports: (query) => get(replies.pageReply, PATH, query),
+
+    breachReportsCsv: (query) =>
+      send('get', csvReply, PATH, {
+        params: { ...query, format: 'csv' },
+        responseType: 'text',
+        timeout: EXPORT_TIMEOUT_MS,
       }),
 
-    resendConfirmation: (id) =>
-      post(replies.receiptReply, `/breach-reports/${id}/resend`),
+    breachReport: (id) => get(recordReply, `${PATH}/${id}`),
+
+    sendBreachReport: (body) => post(replies.receiptReply, PATH, body),
+
+    sendAddendum: (id, body) =>
+      post(addendumReply, `${PATH}/${id}/addenda`, body),
+
+    resendConfirmation: (id) => post(recordReply, `${PATH}/${id}/resend`),
   };
 }

@@ -1,7 +1,26 @@
-import { Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 /** Resolves to "shared" or "dismissed"; in a browser, also to "copied". */
 export async function shareText(message) {
   const { action } = await Share.share({ message });
   return action === Share.dismissedAction ? 'dismissed' : 'shared';
+}
+
+/** Rejects when no app takes a `mailto:` link. */
+export const openMail = (link) => Linking.openURL(link);
+
+/**
+ * Hands a file to another app. Android's share sheet takes only text from React
+ * Native, so there the file is opened in an app that the person chooses.
+ */
+export async function shareFile({ name, text, type }) {
+  const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
+  await BlobUtil.fs.writeFile(path, text, 'utf8');
+  if (Platform.OS === 'android') {
+    await BlobUtil.android.actionViewIntent(path, type, name);
+  } else {
+    await Share.share({ url: `file://${path}` });
+    await BlobUtil.fs.unlink(path);
+  }
 }

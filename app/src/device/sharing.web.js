@@ -11,3 +11,15 @@ export async function shareText(text) {
     throw error;
   }
 }
+
+export async function openMail(link) {
+  window.open(link, '_self');
+}
+
+const DOWNLOAD_START_MS = 60_000;
+
+export async function shareFile({ name, text, type }) {
+  const href = URL.createObjectURL(new Blob([text], { type }));
+  Object.assign(document.createElement('a'), { download: name, href }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+}

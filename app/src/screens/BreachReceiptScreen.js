@@ -1,19 +1,44 @@
+import { observer } from 'mobx-react';
+import ActionButton from '../common/ActionButton.js';
 import Outcome from '../common/Outcome.js';
+import useIsConfirmed from '../components/breach/useIsConfirmed.js';
 import Receipt from '../components/Receipt.js';
 import ReferenceCode from '../components/ReferenceCode.js';
+import { t } from '../i18n.js';
+import { useStores } from '../stores/context.js';
+import BreachRecordScreen from './BreachRecordScreen.js';
 
-export default function BreachReceiptScreen({ route }) {
-  const { filerEmail, refCode, trial } = route.params;
+const Filed = observer(function Filed({ onOpen, report }) {
+  const state = useIsConfirmed(report) ? 'sent' : 'pending';
+  const email = report.filerEmail;
   return (
-    <Receipt title="Breach of Peace" trial={trial}>
+    <Receipt title={t('common.titles.breach')} trial={report.trial}>
       <Outcome
         icon="check"
-        text="Keep that e-mail as your proof. If it does not arrive within 5 minutes, resend it from My Reports."
-        title={`Submitted, confirmation e-mailed to ${filerEmail}`}
+        text={t(`breach.receipt.${state}.text`)}
+        title={t(`breach.receipt.${state}.title`, { email })}
         tone="good"
       >
-        <ReferenceCode code={refCode} />
+        <ReferenceCode code={report.refCode} />
+        <ActionButton
+          look="text"
+          onPress={onOpen}
+          title={t('breach.record.open')}
+        />
       </Outcome>
     </Receipt>
   );
-}
+});
+
+export default observer(function BreachReceiptScreen({ navigation, route }) {
+  const { id } = route.params;
+  const report = useStores().session.accountStores?.breachReports.receiptOf(id);
+  // A browser's Forward can lead here under another account.
+  if (!report) return <BreachRecordScreen route={route} />;
+  return (
+    <Filed
+      onOpen={() => navigation.navigate('BreachRecord', { id })}
+      report={report}
+    />
+  );
+});

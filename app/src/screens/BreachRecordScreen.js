@@ -1,3 +1,54 @@
-export default function BreachRecordScreen() {
-  return null;
+import { observer } from 'mobx-react';
+import { useEffect } from 'react';
+import LoadFailure from '../common/LoadFailure.js';
+import Notice from '../common/Notice.js';
+import Page from '../common/Page.js';
+import Placeholder from '../common/Placeholder.js';
+import SignedIn from '../components/account/SignedIn.js';
+import BreachRecord from '../components/breach/BreachRecord.js';
+import QuietNotice from '../components/reports/QuietNotice.js';
+import useWhenReachable from '../components/useWhenReachable.js';
+import { t } from '../i18n.js';
+import { useStores } from '../stores/context.js';
+
+const Record = observer(function Record({ id }) {
+  const { quiet, session } = useStores();
+  const record = session.accountStores.breachReports.recordOf(id);
+  const { error, value } = record;
+  const isUnanswered = Boolean(error) && !error.held && !error.refused;
+  useEffect(() => {
+    record.load();
+  }, [record]);
+  useWhenReachable(isUnanswered, record.load);
+
+  const held = <QuietNotice error={error} onRefresh={record.load} />;
+  if (value && !error?.refused) {
+    return (
+      <BreachRecord report={value}>
+        {held}
+        {isUnanswered && (
+          <Notice icon="cloud-off" text={t(error.message)} tone="warning" />
+        )}
+      </BreachRecord>
+    );
+  }
+  if (!error) return <Placeholder rows={4} />;
+  if (error.held) return held;
+  return (
+    <LoadFailure
+      error={error}
+      onRetry={() => quiet.ask(record.load)}
+      title={t('breach.record.failed')}
+    />
+  );
+});
+
+export default function BreachRecordScreen({ route }) {
+  return (
+    <SignedIn>
+      <Page title={t('common.titles.breach')}>
+        <Record id={route.params.id} />
+      </Page>
+    </SignedIn>
+  );
 }

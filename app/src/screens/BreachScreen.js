@@ -1,62 +1,66 @@
 import { observer } from 'mobx-react';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import Page from '../common/Page.js';
-import Spinner from '../common/Spinner.js';
+import Placeholder from '../common/Placeholder.js';
 import LinkSteps from '../components/account/LinkSteps.js';
 import PermitsPage from '../components/account/PermitsPage.js';
 import SignedIn from '../components/account/SignedIn.js';
 import useFreshLinks from '../components/account/useFreshLinks.js';
 import BreachForm from '../components/breach/BreachForm.js';
 import NotFiledNotice from '../components/breach/NotFiledNotice.js';
+import OtherChannel from '../components/breach/OtherChannel.js';
+import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
-
-const TITLE = 'Breach of Peace';
 
 /** The form, or the step that the account lacks. */
 const NextStep = observer(function NextStep({ onFiled }) {
   const links = useFreshLinks();
-  if (links.linked.length > 0) {
+  const { error, value } = links.list;
+  const isLinked = links.linked.length > 0;
+  if (isLinked || (!value && !error)) {
     return (
-      <Page title={TITLE}>
-        <BreachForm onFiled={onFiled} />
+      <Page title={t('common.titles.breach')}>
+        {isLinked ? <BreachForm onFiled={onFiled} /> : <Placeholder rows={3} />}
       </Page>
     );
   }
-  if (!links.list.value && !links.list.error) {
-    return (
-      <Page title={TITLE}>
-        <Spinner />
-      </Page>
-    );
-  }
-  if (links.pending.length > 0 || !links.list.value) {
+  if (links.pending.length > 0 || !value) {
     return (
       <PermitsPage links={links}>
-        <NotFiledNotice reason="You can file once a link is confirmed." />
+        <NotFiledNotice reason={value && 'breach.notFiled.pending'} />
       </PermitsPage>
     );
   }
-  const revoked = links.all.length > 0;
   return (
     <LinkSteps>
-      <NotFiledNotice
-        reason={revoked ? 'Your link to the permit was revoked.' : undefined}
-      />
+      {links.all.length > 0 ? (
+        <NotFiledNotice reason="breach.notFiled.revoked" />
+      ) : (
+        <OtherChannel />
+      )}
     </LinkSteps>
   );
 });
 
-export default function BreachScreen({ navigation }) {
-  const { server } = useStores();
+export default observer(function BreachScreen({ navigation }) {
+  const { server, session } = useStores();
+  const draft = session.accountStores?.breachDraft;
+  useLayoutEffect(() => {
+    draft?.begin();
+  }, [draft]);
   useEffect(() => {
     server.check();
   }, [server]);
 
+  function showReceipt({ id }) {
+    draft.markReceiptSeen();
+    navigation.replace('BreachReceipt', { id });
+  }
+
+  const isStuck = server.unreachable || session.expired;
   return (
-    <SignedIn note={<NotFiledNotice />}>
-      <NextStep
-        onFiled={(receipt) => navigation.replace('BreachReceipt', receipt)}
-      />
+    <SignedIn note={isStuck ? <NotFiledNotice /> : <OtherChannel />}>
+      <NextStep onFiled={showReceipt} />
     </SignedIn>
   );
-}
+});

@@ -130,8 +130,7 @@ export default {
     filedNothing: 'The app has filed nothing.',
     intro: 'I am reporting a breach of the peace under 16 TAC §35.1.',
     mustSend:
-      'Finish the e-mail and send it to {{channel}}. If no e-mail opened, take its text from here.',
-    mustSendTitle: 'You must send it yourself',
+      'You must send the e-mail yourself, to {{channel}}. If none opened, take its text from here.',
     shareText: 'Share or copy the text',
     text: 'If you cannot file here in time, report to {{channel}}.',
     title: 'Cannot link in time?',

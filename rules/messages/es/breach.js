@@ -132,8 +132,7 @@ export default {
     filedNothing: 'La aplicación no ha presentado nada.',
     intro: 'Reporto una alteración del orden conforme a 16 TAC §35.1.',
     mustSend:
-      'Complete el correo y envíelo a {{channel}}. Si no se abrió ningún correo, tome su texto de aquí.',
-    mustSendTitle: 'Usted tiene que enviarlo',
+      'Usted tiene que enviar el correo a {{channel}}. Si no se abrió ninguno, tome su texto de aquí.',
     shareText: 'Compartir o copiar el texto',
     text: 'Si no puede presentarlo aquí a tiempo, reporte a {{channel}}.',
     title: '¿No puede vincularse a tiempo?',

@@ -1,94 +1,69 @@
 import { observer } from 'mobx-react';
-import { View } from 'react-native';
-import FormChoice, { YES_OR_NO } from '../../common/form/FormChoice.js';
 import FormBody from '../../common/form/FormBody.js';
+import FormChoice from '../../common/form/FormChoice.js';
 import FormTextInput, {
   CODE_KEYBOARD,
 } from '../../common/form/FormTextInput.js';
 import Panel from '../../common/Panel.js';
+import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import PermitHeading from '../account/PermitHeading.js';
-import DescriptionInput from '../DescriptionInput.js';
 import DiscardButton from '../DiscardButton.js';
-import IncidentTimeInput from '../IncidentTimeInput.js';
 import TrialNotice from '../TrialNotice.js';
-import { streetAndCity } from '../wording.js';
 import BreachNotices from './BreachNotices.js';
-
-const asOption = ({ business, permitNumber }) => ({
-  detail: `${streetAndCity(business)} · Permit ${permitNumber}`,
-  title: business.tradeName,
-  value: permitNumber,
-});
+import IncidentStep from './IncidentStep.js';
+import PremisesStep from './PremisesStep.js';
+import WhatToReport from './WhatToReport.js';
 
 export default observer(function BreachForm({ onFiled }) {
   const { server, session } = useStores();
   const { breachDraft: draft, links } = session.accountStores;
-  const { form, link } = draft;
+  const { email } = session.account;
 
   return (
     <FormBody
-      blockedBy={server.unreachable && 'Filing needs a connection.'}
-      form={form}
+      blockedBy={server.unreachable && t('breach.form.needsConnection')}
+      form={draft.form}
       onDone={onFiled}
-      submitTitle="Submit report"
+      submitTitle={t('common.submitReport')}
     >
-      <View>
-        <BreachNotices draft={draft} onFiled={onFiled} />
-        <TrialNotice />
-      </View>
-      <Panel title="Premises">
-        {link && links.linked.length === 1 ? (
-          <PermitHeading {...link} />
-        ) : (
-          <FormChoice
-            label="Premises"
-            labeledAbove
-            name="permitNumber"
-            options={links.linked.map(asOption)}
-          />
-        )}
-      </Panel>
-      <Panel title="Incident">
-        <IncidentTimeInput county={link?.business.county} />
-        <FormTextInput
-          label="Location on the premises"
-          name="locationOnPremises"
-          next="description"
-          placeholder="Patio, bar, parking lot"
-        />
-        <DescriptionInput placeholder="What happened, who was involved, and what staff did" />
-        <FormTextInput
-          inputMode="numeric"
-          label="Number of persons involved"
-          name="personsInvolved"
-        />
+      <BreachNotices draft={draft} />
+      <TrialNotice />
+      <WhatToReport />
+      <PremisesStep draft={draft} links={links.linked} />
+      <IncidentStep draft={draft} />
+      <Panel title={t('breach.form.police')}>
         <FormChoice
           across
-          label="Was anyone injured?"
-          name="injuries"
-          options={YES_OR_NO}
-        />
-      </Panel>
-      <Panel title="Police and contact">
-        <FormChoice
-          across
-          label="Were the police called?"
+          label={t('breach.form.policeCalled')}
           name="policeCalled"
-          options={YES_OR_NO}
         />
-        {form.values.policeCalled && (
-          <FormTextInput
-            {...CODE_KEYBOARD}
-            hint="If there is none so far, write “not issued yet”."
-            label="Police case number"
-            name="policeCaseNo"
-            next="contact"
-          />
+        {draft.form.values.policeCalled && (
+          <>
+            <FormTextInput
+              {...CODE_KEYBOARD}
+              hint={t('breach.form.caseNumberHint')}
+              label={t('breach.facts.policeCaseNo')}
+              name="policeCaseNo"
+              next="policeAgency"
+            />
+            <FormTextInput
+              label={t('breach.form.policeAgency')}
+              name="policeAgency"
+              next="witnesses"
+            />
+          </>
         )}
+      </Panel>
+      <Panel title={t('breach.form.people')}>
         <FormTextInput
-          hint={`The confirmation goes to ${session.account.email}.`}
-          label="Contact person and phone (optional)"
+          label={t('breach.form.witnesses')}
+          multiline
+          name="witnesses"
+          placeholder={t('breach.form.witnessesPlaceholder')}
+        />
+        <FormTextInput
+          hint={t('breach.form.confirmationGoesTo', { email })}
+          label={t('breach.form.contact')}
           name="contact"
         />
       </Panel>

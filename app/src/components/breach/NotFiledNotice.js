@@ -1,35 +1,34 @@
 import { observer } from 'mobx-react';
 import Notice from '../../common/Notice.js';
-import { useStores } from '../../stores/context.js';
 import { joined } from '../../formats.js';
 import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
+import EmailRegulator from './EmailRegulator.js';
 
-const NOTHING_FILED = 'Nothing has been filed.';
-const MAYBE_FILED =
-  'Your last try got no answer, so do not count this report as filed until you see a reference code. Submitting it again never files it twice.';
-
-/** For wherever filing is blocked: the plain truth, the deadline and the other way to report. */
+/**
+ * For someone who is stuck: the plain truth, the deadline and the other way to
+ * report. `reason` and `title` are messages.
+ */
 export default observer(function NotFiledNotice({
+  premises,
   reason,
+  title,
   tone = 'warning',
   ...notice
 }) {
-  const { server, session } = useStores();
-  const draft = session.accountStores?.breachDraft;
+  const draft = useStores().session.accountStores?.breachDraft;
   const truth =
-    draft?.unconfirmed && !draft.form.submitting ? MAYBE_FILED : NOTHING_FILED;
-  const otherWay = `If you cannot file here in time, report to ${server.breachChannel}.`;
+    draft?.unconfirmed && !draft.form.submitting
+      ? 'breach.notFiled.maybe'
+      : 'breach.notFiled.nothing';
   return (
     <Notice
       {...notice}
-      text={joined(
-        [
-          joined([reason, truth], ' '),
-          `${t('terms.breachDeadline')} ${otherWay}`,
-        ],
-        '\n\n',
-      )}
+      text={joined([reason && t(reason), t(truth)], ' ')}
+      title={title && t(title)}
       tone={tone}
-    />
+    >
+      <EmailRegulator premises={premises} />
+    </Notice>
   );
 });

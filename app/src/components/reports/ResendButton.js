@@ -5,7 +5,7 @@ export default function ResendButton({ report }) {
   const { session, toast } = useStores();
 
   async function resend() {
-    await session.accountStores.breachReports.resend(report);
+    await session.accountStores.breachReports.resend(report.id);
     toast.show('The confirmation is being sent again.');
   }
 

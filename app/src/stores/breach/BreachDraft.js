@@ -1,29 +1,20 @@
-import dayjs from 'dayjs';
-import { runInAction } from 'mobx';
-import { checkBreachReport } from '../../../../rules/breachReports.js';
+import { observableRef, runInAction } from 'mobx';
+import { zoneOfCounty } from '../../../../rules/time.js';
 import { newId } from '../../device/ids.js';
 import FormState from '../FormState.js';
 import { bestEffort } from '../inOrder.js';
 import makeStore from '../makeStore.js';
+import { checkValues, emptyValues } from './reportValues.js';
 
-const emptyValues = () => ({
-  contact: '',
-  description: '',
-  id: newId(),
-  injuries: undefined,
-  locationOnPremises: '',
-  occurredAt: dayjs().format(),
-  permitNumber: undefined,
-  personsInvolved: '',
-  policeCalled: undefined,
-  policeCaseNo: '',
-});
+const LINK_REFUSALS = ['link_required', 'permit_not_active'];
 
 /** A breach of peace report being written. It is kept until the server has it. */
 export default class BreachDraft {
   form;
   /** True if a try got no answer, so that the report may or may not be filed. */
   unconfirmed = false;
+  /** The receipt of a report whose filer had left the form when it came. */
+  unseenReceipt = null;
   #key;
   #lastTriedLinkId;
   #needs;
@@ -32,17 +23,16 @@ export default class BreachDraft {
     this.#key = `draft:breach:${needs.account.userId}`;
     this.#needs = needs;
     this.form = new FormState({
-      check: (values) => this.#check(values),
+      check: (values) => checkValues(values, this),
       initial: emptyValues,
       onChange: () => this.#keep(),
       send: (report) => this.#file(report),
     });
-    makeStore(this);
+    makeStore(this, { unseenReceipt: observableRef });
   }
 
   get started() {
-    const { description, locationOnPremises } = this.form.values;
-    return Boolean(description || locationOnPremises);
+    return this.form.isEntered;
   }
 
   /** The chosen permit; with only one, that one. */
@@ -53,82 +43,79 @@ export default class BreachDraft {
     return linked.find((link) => link.permitNumber === permitNumber);
   }
 
+  get timeZone() {
+    return zoneOfCounty(this.link?.business.county);
+  }
+
   /** Why the last try failed, unless another link has been chosen since. */
   get failure() {
     const { form, link } = this;
-    const { failure } = form;
-    return !link || link.id === this.#lastTriedLinkId ? failure : null;
+    return !link || link.id === this.#lastTriedLinkId ? form.failure : null;
   }
 
   async restore() {
-    const { unconfirmed = false, values } =
-      (await this.#needs.storage.get(this.#key)) ?? {};
-    this.form.reset(values);
-    runInAction(() => (this.unconfirmed = unconfirmed));
+    const saved = await this.#needs.storage.get(this.#key);
+    if (!saved) return;
+    this.form.restore(saved.values);
+    runInAction(() => (this.unconfirmed = Boolean(saved.unconfirmed)));
   }
 
-  /** Readies the draft for the form: an empty one starts at the present time. */
+  /** An empty form starts at the present time, and an old refusal is no longer news. */
   begin() {
-    if (!this.started && !this.unconfirmed) this.form.reset();
+    if (this.started) this.form.failure = null;
+    else this.form.reset();
+  }
+
+  markReceiptSeen() {
+    this.unseenReceipt = null;
   }
 
   /** Keeps the text, under a new id, after an earlier version turned out to be filed. */
-  fileAsNew() {
+  takeNewId() {
     this.unconfirmed = false;
     this.form.set({ id: newId() });
-    return this.form.submit();
   }
 
   discard() {
     this.unconfirmed = false;
     this.form.reset();
-    bestEffort(this.#needs.storage.remove(this.#key));
-  }
-
-  #check({ policeCaseNo, ...values }) {
-    const permitNumber = this.link?.permitNumber;
-    const result = checkBreachReport(
-      { ...values, ...(values.policeCalled && { policeCaseNo }), permitNumber },
-      Date.now(),
-    );
-    return permitNumber
-      ? result
-      : { fields: { ...result.fields, permitNumber: 'Choose the premises.' } };
+    this.#keep();
   }
 
   #keep() {
-    const values = { ...this.form.values };
+    const { storage } = this.#needs;
+    const { form, started, unconfirmed } = this;
     return bestEffort(
-      this.#needs.storage.set(this.#key, {
-        unconfirmed: this.unconfirmed,
-        values,
-      }),
+      started
+        ? storage.set(this.#key, { unconfirmed, values: { ...form.values } })
+        : storage.remove(this.#key),
     );
   }
 
   async #file(report) {
-    const { api, links, reports, server } = this.#needs;
+    const { api, links, server } = this.#needs;
     const { link, unconfirmed } = this;
     this.#lastTriedLinkId = link.id;
     this.unconfirmed = true;
     this.form.values.permitNumber = link.permitNumber;
     await this.#keep();
     try {
-      const receipt = await api.sendBreachReport(report);
-      reports.add({
-        ...receipt,
-        canResend: true,
-        tradeName: link.business.tradeName,
-      });
-      this.discard();
-      return receipt;
+      return this.#finish(report, await api.sendBreachReport(report));
     } catch (error) {
       if (error.refused) runInAction(() => (this.unconfirmed = unconfirmed));
       else server.check();
-      if (error.code === 'link_required') links.list.load();
-      if (error.code === 'id_reused') reports.list.load();
+      if (LINK_REFUSALS.includes(error.code)) links.list.load();
       this.#keep();
       throw error;
     }
+  }
+
+  #finish(report, receipt) {
+    const { links, reports } = this.#needs;
+    reports.add({ ...receipt, status: 'submitted' });
+    links.markUsed?.(receipt.permitNumber);
+    runInAction(() => (this.unseenReceipt = receipt));
+    if (this.form.values.id === report.id) this.discard();
+    return receipt;
   }
 }

@@ -2,102 +2,102 @@ import { observableRef, runInAction } from 'mobx';
 import { bestEffort } from '../inOrder.js';
 import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
+import Pages from '../Pages.js';
+import AddendumDrafts from './AddendumDrafts.js';
+import ReportsByPremises from './ReportsByPremises.js';
+import summaryOf from './summaryOf.js';
 
 const KEY = 'account:breachReports';
-// After filing or resending, how long to wait before each look at the e-mail's state.
-const FOLLOW_UP_MS = [500, 1500, 3000, 10_000, 20_000];
+const MOST_SAVED = 200;
 
-/** What My Reports shows. The report's text stays on the server. */
-const summaryOf = (report) => ({
-  canResend: report.canResend,
-  confirmationEmailState: report.confirmationEmailState,
-  createdAt: report.submittedAt ?? new Date().toISOString(),
-  filerName: report.filerName,
-  id: report.id,
-  kind: 'breach',
-  place: report.tradeName,
-  refCode: report.refCode,
-  status: report.status ?? 'submitted',
-  timeZone: report.timeZone,
-  trial: report.trial,
-});
-
-/** The account's breach of peace reports, saved so that they can be read offline. */
+/** The account's breach of peace reports. The newest are saved, to be listed offline. */
 export default class BreachReports {
-  hiddenIds = [];
+  addenda;
+  byPremises;
+  /** Newest first. */
+  entries = [];
   list;
+  /** Counts resends, so that a view looks again at a pending confirmation. */
+  resends = 0;
   #api;
-  #followUp;
+  #receipts = new Map();
+  #records = new Map();
   #storage;
 
-  constructor({ api, storage }) {
+  constructor({ account, api, storage }) {
     this.#api = api;
     this.#storage = storage;
-    this.list = new Loadable(async (signal) => {
-      const reports = (await api.breachReports()).items.map(summaryOf);
-      if (!signal.aborted) this.#save(reports);
-      return reports;
+    this.addenda = new AddendumDrafts({ account, api, reports: this, storage });
+    this.byPremises = new ReportsByPremises({ api });
+    this.list = new Pages(async (page, signal) => {
+      const reply = await api.breachReports({ page });
+      if (!signal.aborted) this.#takePage(page, reply.items.map(summaryOf));
+      return reply;
     });
-    makeStore(this, { hiddenIds: observableRef });
-  }
-
-  get entries() {
-    return (this.list.value ?? []).filter(
-      ({ id }) => !this.hiddenIds.includes(id),
-    );
+    makeStore(this, { entries: observableRef });
   }
 
   async restore() {
-    const { hiddenIds = [], reports } = (await this.#storage.get(KEY)) ?? {};
-    this.list.replace(reports);
-    runInAction(() => (this.hiddenIds = hiddenIds));
-  }
-
-  add(report) {
-    const others = (this.list.value ?? []).filter(({ id }) => id !== report.id);
-    this.list.replace([summaryOf(report), ...others]);
-    this.#save();
-    this.#follow(report.id);
-  }
-
-  async resend({ id }) {
-    this.add(await this.#api.resendConfirmation(id));
-  }
-
-  /** Takes a report off this device's list until the next sign-in. */
-  hide({ id }) {
-    this.hiddenIds = [...this.hiddenIds, id];
-    this.#save();
-  }
-
-  stopFollowing() {
-    clearTimeout(this.#followUp);
-    this.#followUp = undefined;
+    const saved = await this.#storage.get(KEY);
+    runInAction(() => (this.entries = saved?.reports ?? []));
+    await this.addenda.restore();
   }
 
   forget() {
-    this.stopFollowing();
-    this.list.replace(undefined);
+    this.list.clear();
+    this.entries = [];
     return this.#storage.remove(KEY);
   }
 
-  #follow(id, [delay, ...later] = FOLLOW_UP_MS) {
-    this.stopFollowing();
-    if (!delay) return;
-    const timer = setTimeout(async () => {
-      await this.list.load();
-      const report = this.list.value?.find((each) => each.id === id);
-      if (
-        timer === this.#followUp &&
-        report?.confirmationEmailState === 'pending'
-      ) {
-        this.#follow(id, later);
-      }
-    }, delay);
-    this.#followUp = timer;
+  /** The whole report, as a Loadable. */
+  recordOf(id) {
+    if (!this.#records.has(id)) {
+      this.#records.set(id, new Loadable(() => this.#fetch(id)));
+    }
+    return this.#records.get(id);
   }
 
-  #save(reports = this.list.value) {
-    bestEffort(this.#storage.set(KEY, { hiddenIds: this.hiddenIds, reports }));
+  /** What the server answered when this device filed the report. */
+  receiptOf(id) {
+    return this.#receipts.get(id);
+  }
+
+  /** Updates a record with no sign of loading or of failure. */
+  async refresh(id) {
+    const report = await bestEffort(this.#fetch(id));
+    if (report) this.recordOf(id).replace(report);
+  }
+
+  async resend(id) {
+    this.recordOf(id).replace(await this.#api.resendConfirmation(id));
+    runInAction(() => (this.resends += 1));
+  }
+
+  /** Lists a report that has just been filed. */
+  add(report) {
+    this.#receipts.set(report.id, report);
+    const others = this.entries.filter(({ id }) => id !== report.id);
+    this.#keep([summaryOf(report), ...others]);
+  }
+
+  #takePage(page, summaries) {
+    const all = page === 1 ? summaries : [...this.entries, ...summaries];
+    this.#keep([...new Map(all.map((one) => [one.id, one])).values()]);
+  }
+
+  async #fetch(id) {
+    const report = await this.#api.breachReport(id);
+    this.#keep(
+      this.entries.map((entry) =>
+        entry.id === id ? summaryOf(report) : entry,
+      ),
+    );
+    return report;
+  }
+
+  #keep(entries) {
+    runInAction(() => (this.entries = entries));
+    const reports = entries.slice(0, MOST_SAVED);
+    bestEffort(this.#storage.set(KEY, { reports }));
   }
 }

@@ -1,0 +1,49 @@
+import { observer } from 'mobx-react';
+import { View } from 'react-native';
+import { message } from '../../../../rules/messages/message.js';
+import Tag from '../../common/Tag.js';
+import TaskButton from '../../common/TaskButton.js';
+import useAnnouncement from '../../common/useAnnouncement.js';
+import WrappingRow from '../../common/WrappingRow.js';
+import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
+import useIsConfirmed from './useIsConfirmed.js';
+
+const LOOKS = {
+  pending: { icon: 'schedule', tone: 'warning' },
+  sent: { icon: 'mark-email-read', tone: 'good' },
+};
+
+/** The state of a report's e-mail. Resend is offered until it is sent, or `always`. */
+export default observer(function Confirmation({ always, children, report }) {
+  const { session, toast } = useStores();
+  const isConfirmed = useIsConfirmed(report);
+  const state = isConfirmed ? 'sent' : 'pending';
+  const text = t(`breach.confirmation.${state}`);
+  useAnnouncement(!isConfirmed && text);
+
+  async function resend() {
+    const { account, accountStores } = session;
+    await accountStores.breachReports.resend(report.id);
+    toast.show(
+      message('breach.confirmation.resending', { email: account.email }),
+    );
+  }
+
+  return (
+    <WrappingRow spread>
+      {children}
+      <View>
+        <Tag {...LOOKS[state]} text={text} />
+      </View>
+      {(always || !isConfirmed) && (
+        <TaskButton
+          icon="send"
+          look="text"
+          task={resend}
+          title={t('breach.confirmation.resend')}
+        />
+      )}
+    </WrappingRow>
+  );
+});

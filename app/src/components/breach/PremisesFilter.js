@@ -1,0 +1,77 @@
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import ActionButton from '../../common/ActionButton.js';
+import BodyText from '../../common/BodyText.js';
+import ButtonRow from '../../common/ButtonRow.js';
+import Panel from '../../common/Panel.js';
+import TaskButton from '../../common/TaskButton.js';
+import { shareFile } from '../../device/sharing.js';
+import { joined } from '../../formats.js';
+import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
+import PermitHeading from '../account/PermitHeading.js';
+import PermitRows from './PermitRows.js';
+
+/** Says which reports are listed, changes that, and exports them. */
+export default observer(function PremisesFilter({ links, reports }) {
+  const { quiet } = useStores();
+  const [isChoosing, setChoosing] = useState(false);
+  const { pages, permitNumber } = reports;
+  const link = links.find((one) => one.permitNumber === permitNumber);
+  const count = pages.head?.total;
+
+  function show(chosen) {
+    setChoosing(false);
+    quiet.ask(() => reports.show(chosen?.permitNumber));
+  }
+
+  async function exportCsv() {
+    await shareFile({
+      name: `${joined(['breach-reports', permitNumber], '-')}.csv`,
+      text: await quiet.ask(reports.csv),
+      type: 'text/csv',
+    });
+  }
+
+  if (isChoosing) {
+    return (
+      <Panel title={t('breach.list.choose')}>
+        <ActionButton
+          look="outline"
+          onPress={() => show()}
+          title={t('breach.list.allPremises')}
+        />
+        <PermitRows chosen={permitNumber ?? ''} links={links} onPress={show} />
+      </Panel>
+    );
+  }
+  return (
+    <Panel>
+      {link ? (
+        <PermitHeading {...link} />
+      ) : (
+        <BodyText kind="subtitle">{t('breach.list.allPremises')}</BodyText>
+      )}
+      {count > 0 && (
+        <BodyText kind="caption">{t('breach.list.count', { count })}</BodyText>
+      )}
+      <ButtonRow>
+        {links.length > 1 && (
+          <ActionButton
+            icon="filter-list"
+            look="outline"
+            onPress={() => setChoosing(true)}
+            title={t('breach.list.choose')}
+          />
+        )}
+        {count > 0 && (
+          <TaskButton
+            icon="file-download"
+            task={exportCsv}
+            title={t('breach.list.export')}
+          />
+        )}
+      </ButtonRow>
+    </Panel>
+  );
+});
