@@ -8,6 +8,7 @@ import {
   oneOf,
   optional,
   pageNumber,
+  yesOrNo,
 } from './fields.js';
 import { message } from './messages/message.js';
 
@@ -31,7 +32,7 @@ export const PERMIT_STATUSES = ['active', 'suspended', 'expired', 'cancelled'];
 export const LOCATION_PRECISIONS = ['address', 'zip', 'city', 'none'];
 
 export const PAGE_SIZE = 25;
-export const MAX_PINS = 2000;
+export const MAX_PINS = 500;
 export const NEAR_RADIUS_KM = 40;
 export const QUERY_LENGTH = { max: 200, min: 2 };
 
@@ -42,20 +43,32 @@ export const bestPermitStatus = (permits) =>
 
 const SHORT_QUERY = message('requests.shortQuery', { min: QUERY_LENGTH.min });
 
+const queryText = line(SHORT_QUERY, QUERY_LENGTH.max).refine(
+  (text) => countCharacters(text) >= QUERY_LENGTH.min,
+  SHORT_QUERY,
+);
+
+const corners = z.tuple([longitude, latitude, longitude, latitude]);
+
+const bbox = z
+  .string('requests.bbox')
+  .transform((text) => corners.safeParse(text.split(',')).data)
+  .refine((box) => box && box[1] <= box[3], 'requests.bbox')
+  .describe('west,south,east,north');
+
+export const citySearchSchema = z.object({ q: queryText });
+
 /** Check `positionErrors` too. */
 export const searchSchema = z.object({
-  q: optional(
-    line(SHORT_QUERY, QUERY_LENGTH.max).refine(
-      (text) => countCharacters(text) >= QUERY_LENGTH.min,
-      SHORT_QUERY,
-    ),
-  ),
+  q: optional(queryText),
   type: optional(oneOf(BUSINESS_TYPES)),
   city: optional(line('requests.city', 100)),
   lat: optional(latitude),
   lon: optional(longitude),
   radiusKm: optional(numberBetween(0, NEAR_RADIUS_KM)),
   match: optional(oneOf(['name'])),
+  hasViolations: optional(yesOrNo),
+  bbox: optional(bbox),
   page: optional(pageNumber),
 });
 

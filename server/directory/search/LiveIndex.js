@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
+import { aliasesVersion } from '../aliases/queries.js';
 import { currentDataset } from '../licenses/queries.js';
+import { violationCounts, violationsVersion } from '../violations/queries.js';
 import { collectGarbage } from './collectGarbage.js';
-import Searcher from './index/Searcher.js';
+import Searcher from './Searcher.js';
 
 const POLL_MS = 250;
 const RETRY_MS = 3000;
@@ -17,7 +19,7 @@ const HEAP_LIMITS = {
 /** Keeps `searcher` in step with the database. The old one answers while a new one is built. */
 export default class LiveIndex {
   searcher;
-  #version;
+  #versions = {};
   #worker;
   #following;
   #stopping = new AbortController();
@@ -58,10 +60,19 @@ export default class LiveIndex {
 
   async #catchUp() {
     const dataset = await currentDataset(this.db);
-    if (this.searcher && dataset?.version === this.#version) return;
-    this.searcher = new Searcher(await this.#build(dataset?.businesses));
-    this.#version = dataset?.version;
-    if (this.#following) collectGarbage();
+    const versions = {
+      index: `${dataset?.version} ${await aliasesVersion(this.db)}`,
+      violations: await violationsVersion(this.db),
+    };
+    const isNew = versions.index !== this.#versions.index;
+    if (!isNew && versions.violations === this.#versions.violations) return;
+    const searcher = isNew
+      ? new Searcher(await this.#build(dataset?.businesses))
+      : this.searcher;
+    searcher.setViolationCounts(await violationCounts(this.db));
+    this.searcher = searcher;
+    this.#versions = versions;
+    if (isNew && this.#following) collectGarbage();
   }
 
   async #build(expectedRows) {

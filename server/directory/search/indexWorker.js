@@ -1,5 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { openDatabase } from '../../platform/db/open.js';
+import { allAliases } from '../aliases/queries.js';
+import { aliasesAmong } from '../aliases/targets.js';
 import { listedBusinesses } from '../licenses/queries.js';
 import { buildIndex } from './index/buildIndex.js';
 
@@ -15,7 +17,13 @@ function buffersIn(value) {
 async function* readBusinesses(settings) {
   const db = openDatabase(settings);
   try {
-    yield* listedBusinesses(db);
+    const aliases = await allAliases(db);
+    for await (const batch of listedBusinesses(db)) {
+      for (const business of batch) {
+        business.aliases = aliasesAmong(aliases, business);
+      }
+      yield batch;
+    }
   } finally {
     await db.destroy();
   }

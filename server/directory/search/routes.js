@@ -1,54 +1,51 @@
+import compress from '@fastify/compress';
+import fp from 'fastify-plugin';
 import * as z from 'zod';
-import {
-  MAX_PINS,
-  PAGE_SIZE,
-  searchSchema,
-} from '../../../rules/businesses.js';
+import { citySearchSchema, searchSchema } from '../../../rules/businesses.js';
 import { line, positionErrors } from '../../../rules/fields.js';
 import { validate } from '../../../rules/validate.js';
-import { cityCenter } from '../geocoding/centers.js';
-import { currentDataset, findBusiness } from '../licenses/queries.js';
 import { checkedByHandler } from '../../platform/http/schemas.js';
-import { Problem, valid } from '../../platform/problems.js';
-import { violationsOf } from '../violations/queries.js';
-import { pageJson, pinsJson, withStatus } from './index/rowJson.js';
+import { valid } from '../../platform/problems.js';
+import { readBusinessDetail } from './businessDetail.js';
 import LiveIndex from './LiveIndex.js';
-import { businessDetail, businessPage, businessPins } from './schemas.js';
-import { sendJson } from './sendJson.js';
+import {
+  businessDetail,
+  businessPage,
+  businessPins,
+  citySuggestions,
+} from './schemas.js';
 
 const tags = ['Businesses'];
 
-const searchRoute = (summary, querystring, reply) => ({
-  schema: { querystring, response: { 200: reply }, summary, tags },
+// A page takes less time to compress than to hand to another thread.
+const COMPRESSION = {
+  encodings: ['gzip'],
+  globalDecompression: false,
+  syncThreshold: 64 * 1024,
+  zlibOptions: { level: 1 },
+};
+
+/** A route whose `answer(filters)` is the bytes of its JSON. */
+const searchRoute = (summary, querystring, shape, answer) => ({
+  handler({ query }, reply) {
+    const filters = valid(validate(searchSchema, query, positionErrors(query)));
+    reply.type('application/json; charset=utf-8').send(answer(filters));
+  },
+  schema: { querystring, response: { 200: shape }, summary, tags },
   validatorCompiler: checkedByHandler,
 });
 
-const filtersOf = ({ query }) =>
-  valid(validate(searchSchema, query, positionErrors(query)));
-
-export default async function businessRoutes(app) {
-  const live = new LiveIndex(app);
-  app.addHook('onReady', () => live.start());
-  app.addHook('onClose', () => live.stop());
+async function routes(app, { live }) {
+  await app.register(compress, COMPRESSION);
 
   app.get(
     '/businesses',
-    searchRoute('Search the licensed businesses', searchSchema, businessPage),
-    (request, reply) => {
-      const { searcher } = live;
-      const filters = filtersOf(request);
-      const { page = 1 } = filters;
-      const found = searcher.search(filters, {
-        count: PAGE_SIZE,
-        skip: (page - 1) * PAGE_SIZE,
-      });
-      const { matchedCity, total } = found;
-      return sendJson(
-        request,
-        reply,
-        pageJson(searcher.index.json, found, { page, total, matchedCity }),
-      );
-    },
+    searchRoute(
+      'Search the licensed businesses',
+      searchSchema,
+      businessPage,
+      (filters) => live.searcher.page(filters),
+    ),
   );
 
   app.get(
@@ -57,50 +54,45 @@ export default async function businessRoutes(app) {
       'The map pins of a search',
       searchSchema.omit({ page: true }),
       businessPins,
+      (filters) => live.searcher.pins(filters),
     ),
-    (request, reply) => {
-      const { searcher } = live;
-      const filters = filtersOf(request);
-      const found = searcher.search(filters, { count: MAX_PINS, onMap: true });
-      const { city = filters.city, mappable, matchedCity, total } = found;
-      const center = (city && cityCenter(city)) ?? null;
-      return sendJson(
-        request,
-        reply,
-        pinsJson(searcher.index.json, found, {
-          total,
-          mappable,
-          center,
-          matchedCity,
-        }),
-      );
-    },
   );
 
   app.get(
     '/businesses/:id',
     {
       schema: {
-        params: z.object({ id: line('Give the id of a business.') }),
+        params: z.object({ id: line('requests.businessId') }),
         response: { 200: businessDetail },
         summary: 'A business with its permits and public violations',
         tags,
       },
     },
-    async ({ params: { id } }) => {
-      const [business, violations, dataset] = await Promise.all([
-        findBusiness(app.db, id),
-        violationsOf(app.db, id),
-        currentDataset(app.db),
-      ]);
-      if (!business)
-        throw new Problem('not_found', { title: 'No business has that id.' });
-      return {
-        ...withStatus(business),
-        listed: business.listed !== false,
-        violations,
-        violationsAsOf: dataset?.violationsAsOf ?? null,
-      };
+    ({ params }) => readBusinessDetail(app.db, params.id),
+  );
+
+  app.get(
+    '/cities',
+    {
+      schema: {
+        querystring: citySearchSchema,
+        response: { 200: citySuggestions },
+        summary: 'Suggestions for a city or a ZIP that is being typed',
+        tags,
+      },
     },
+    ({ query }) => ({ items: live.searcher.cities.suggest(query.q) }),
   );
 }
+
+/** Also gives other subjects `searchBusinesses(filters, count)`: the first items. */
+export default fp(async (app) => {
+  const live = new LiveIndex(app);
+  app.addHook('onReady', () => live.start());
+  app.addHook('onClose', () => live.stop());
+  app.decorate(
+    'searchBusinesses',
+    (filters, count) => JSON.parse(live.searcher.page(filters, count)).items,
+  );
+  app.register(routes, { live });
+});

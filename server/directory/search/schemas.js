@@ -19,7 +19,7 @@ const permit = z.object({
   expiresAt: text.describe('YYYY-MM-DD'),
 });
 
-const pin = z.object({
+const place = z.object({
   id: z.string(),
   tradeName: z.string(),
   type: z.enum(BUSINESS_TYPES),
@@ -29,9 +29,11 @@ const pin = z.object({
   lon: z.number().nullable(),
   locationPrecision: z.enum(LOCATION_PRECISIONS),
   status: status.describe("The best of its permits' statuses."),
+  violationCount: z.int().describe('How many public cases it has.'),
 });
 
-const business = pin.extend({
+const business = place.extend({
+  aliases: z.array(z.string()).describe('Other names that it is known by.'),
   permitHolderId: text,
   ownerName: text,
   state: text,
@@ -41,23 +43,64 @@ const business = pin.extend({
   permits: z.array(permit),
 });
 
-const matchedCity = text.describe(
-  'The city that is listed because q is its name.',
-);
+const closeMatch = z
+  .literal(true)
+  .optional()
+  .describe('It has only some of the words. These follow the full matches.');
+
+const reading = {
+  matchedCity: text.describe('The city that is listed because q names it.'),
+  matchedType: z
+    .enum(BUSINESS_TYPES)
+    .nullable()
+    .describe(
+      'The type that is listed because q names it, as in "Austin bars".',
+    ),
+};
+
+const bounds = z.array(z.number()).length(4);
 
 export const businessPage = z.object({
-  items: z.array(business.extend({ distanceKm: z.number().optional() })),
+  items: z.array(
+    business.extend({ distanceKm: z.number().optional(), closeMatch }),
+  ),
   page: z.int(),
   total: z.int(),
-  matchedCity,
+  ...reading,
 });
 
 export const businessPins = z.object({
-  items: z.array(pin),
+  items: z.array(
+    place.extend({
+      violationCount: z.int().describe('The sum for all that it stands for.'),
+      count: z.int().describe('The results it stands for, itself included.'),
+      bounds: bounds
+        .optional()
+        .describe('Theirs, if more than one. As a bbox, it lists them.'),
+      closeMatch,
+    }),
+  ),
   total: z.int().describe('All results, with or without a position.'),
   mappable: z.int().describe('The results that have a position.'),
+  inView: z.int().describe('Those within bbox: the sum of the counts.'),
+  bounds: bounds
+    .nullable()
+    .describe('West, south, east and north of them all.'),
   center: z.object({ lat: z.number(), lon: z.number() }).nullable(),
-  matchedCity,
+  ...reading,
+});
+
+export const citySuggestions = z.object({
+  items: z.array(
+    z.object({
+      value: z.string().describe('What to send as city.'),
+      name: z.string(),
+      state: z.string(),
+      zip: text,
+      lat: z.number().nullable(),
+      lon: z.number().nullable(),
+    }),
+  ),
 });
 
 export const businessDetail = business.extend({
@@ -69,6 +112,9 @@ export const businessDetail = business.extend({
       date: z.string(),
       category: text,
       outcome: text,
+      formerHolder: z
+        .boolean()
+        .describe('From before the permit changed hands.'),
     }),
   ),
   violationsAsOf: text.describe('Null if violation records were never loaded.'),

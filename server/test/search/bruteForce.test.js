@@ -63,28 +63,34 @@ const filters = (q) =>
     )
     .map(([fields, where]) => ({ ...fields, ...where, match: 'name' }));
 
-function scan(businesses, { city, lat, lon, q, radiusKm = 40, type }, cities) {
-  const passes = (one) =>
-    (!city || one.city === city) &&
-    (!type || one.type === type) &&
-    (!lat || (one.lat && haversineKm(one, { lat, lon }) <= radiusKm));
-  const text = q
-    ? scanForText(businesses, parseQuery(q, cities))
-    : { all: businesses, exact: businesses };
-  const exact = text.exact.filter(passes);
-  return {
-    all: lat && exact.length > 0 ? exact : text.all.filter(passes),
-    exact,
-  };
+const NO_CITIES = { named: () => undefined };
+
+function scan(businesses, { city, lat, lon, q, radiusKm = 40, type }) {
+  const passing = businesses.filter(
+    (one) =>
+      (!city || one.city === city) &&
+      (!type || one.type === type) &&
+      (!lat || (one.lat && haversineKm(one, { lat, lon }) <= radiusKm)),
+  );
+  const { all, exact } = q
+    ? scanForText(passing, parseQuery(q, NO_CITIES))
+    : { all: passing, exact: passing };
+  return { all: lat && exact.length > 0 ? exact : all, exact, passing };
 }
 
 const idsOf = (list) => list.map(({ id }) => id);
 
-function checkSearch({ businesses, search }, filters) {
-  const { all, exact } = scan(businesses, filters, new Map());
-  const { items, total } = search(filters);
+function checkSearch({ businesses, pins, search }, filters) {
+  const { all, exact, passing } = scan(businesses, filters);
+  const { items: shown, total } = search(filters);
+  const [items, close] = [shown.slice(0, all.length), shown.slice(all.length)];
   assert.deepEqual(idsOf(items).sort(), idsOf(all));
-  assert.equal(total, all.length);
+  assert.equal(total, new Set(idsOf(shown)).size);
+  assert.ok(!items.some(({ closeMatch }) => closeMatch));
+  assert.ok(close.length === 0 || (all.length < 5 && total <= 25));
+  for (const { closeMatch, id } of close) {
+    assert.ok(closeMatch && idsOf(passing).includes(id));
+  }
 
   if (filters.lat) {
     const distances = items.map((item) => haversineKm(item, filters));
@@ -95,15 +101,15 @@ function checkSearch({ businesses, search }, filters) {
   } else
     assert.deepEqual(idsOf(items.slice(0, exact.length)).sort(), idsOf(exact));
 
-  for (let skip = 0; skip <= Math.min(total, 30); skip += 3) {
-    const page = search(filters, { count: 3, skip });
-    assert.deepEqual(page.items, items.slice(skip, skip + 3));
-    assert.equal(page.total, total);
+  for (let page = 1; page <= Math.min(total / 3 + 2, 10); page += 1) {
+    const found = search({ ...filters, page }, 3);
+    assert.deepEqual(found.items, shown.slice(3 * page - 3, 3 * page));
+    assert.equal(found.total, total);
   }
-  const placed = items.filter((item) => item.lat !== null);
-  const pins = search(filters, { count: 5, onMap: true });
-  assert.deepEqual(pins.items, placed.slice(0, 5));
-  assert.deepEqual([pins.mappable, pins.total], [placed.length, total]);
+  const { length: placed } = shown.filter((item) => item.lat !== null);
+  const map = pins(filters);
+  const pinned = map.items.reduce((sum, { count }) => sum + count, 0);
+  assert.deepEqual([pinned, map.mappable, map.total], [placed, placed, total]);
 }
 
 const holds = (list, searches, numRuns) =>
@@ -145,7 +151,7 @@ it('finds a business by its own name, owner or address, with no typo', () =>
       const { address, ownerName, tradeName } = fields;
       for (const q of [address, ownerName, tradeName]) {
         assert.equal(
-          scanForText(businesses, parseQuery(q, new Map())).exact.length,
+          scanForText(businesses, parseQuery(q, NO_CITIES)).exact.length,
           1,
           q,
         );

@@ -86,6 +86,7 @@ describe('the other fields', async () => {
       number: '100000351',
       ownerName: 'Ramona Quill',
       tradeName: 'Wanted',
+      zip: '76102',
     },
     { address: '9 S Pecan St', tradeName: 'Third' },
     { address: '4767 S R L Thornton Fwy', tradeName: 'Fourth' },

@@ -34,6 +34,7 @@ onEachDatabase('Searching an imported file', ({ newApp }) => {
     assert.deepEqual(await search(app, { lat: 30, lon: -97, q: 'gone' }), {
       items: [],
       matchedCity: null,
+      matchedType: null,
       page: 1,
       total: 0,
     });
@@ -62,13 +63,13 @@ onEachDatabase('Searching an imported file', ({ newApp }) => {
       assert.deepEqual(await names(q), ['Peña']);
   });
 
-  it('gives at most 2,000 pins, and no phone or mailing address', async () => {
+  it('gives one pin for a crowd on one spot, and no phone or mailing address', async () => {
     const app = await emptyApp();
     await importNames(app, Array(2001).fill('Chain'));
     const { items, mappable, total } = (
       await app.inject('/businesses/pins?q=chain')
     ).json();
-    assert.deepEqual([items.length, mappable, total], [2000, 2001, 2001]);
+    assert.deepEqual([items[0].count, mappable, total], [2001, 2001, 2001]);
     for (const url of ['/businesses', `/businesses/${items[0].id}`]) {
       assert.doesNotMatch((await app.inject(url)).body, /5550199|PO Box/i);
     }

@@ -1,5 +1,6 @@
 // What a search should find, worked out by looking at every business in turn.
-import { TYPOS } from '../../directory/search/index/findSpans.js';
+import { PAGE_SIZE } from '../../../rules/businesses.js';
+import { TYPOS } from '../../directory/search/matching/findSpans.js';
 import { eachPhrase } from '../../directory/search/text/phrases.js';
 import { spellingsOf } from '../../directory/search/text/spellings.js';
 
@@ -19,6 +20,7 @@ function runsOf(business) {
   eachPhrase(business, (text, field, insideField) => {
     const words = text.split(' ');
     for (let from = 0; from < (insideField ? words.length : 1); from += 1) {
+      if (from > 0 && words[from] === 'and' && words[from + 1]) continue;
       for (let to = from + 1; to <= words.length; to += 1) {
         runs.push(words.slice(from, to).join(''));
       }
@@ -101,9 +103,10 @@ function matching(businesses, { permit, words }, typos) {
   });
 }
 
-/** The businesses that match a parsed query: `all`, and of those the `exact`. */
+/** The businesses that fully match a parsed query: `all`, and of those the `exact`. */
 export function scanForText(businesses, query) {
   const exact = matching(businesses, query, TYPOS.none);
+  if (exact.length >= PAGE_SIZE || query.permit) return { all: exact, exact };
   const all = matching(
     businesses,
     query,

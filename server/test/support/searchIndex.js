@@ -1,6 +1,5 @@
 import { buildIndex } from '../../directory/search/index/buildIndex.js';
-import { pageJson } from '../../directory/search/index/rowJson.js';
-import Searcher from '../../directory/search/index/Searcher.js';
+import Searcher from '../../directory/search/Searcher.js';
 
 function business(details, place) {
   const {
@@ -11,34 +10,44 @@ function business(details, place) {
   } = typeof details === 'string' ? { tradeName: details } : details;
   return {
     address: '1 Elm Rd',
+    aliases: [],
     city: 'Llano',
     id: `b${String(place).padStart(4, '0')}`,
     lat: null,
     lon: null,
     locationPrecision: 'none',
     ownerName: 'Holder',
-    permitHolderId: 'h',
+    permitHolderId: `h${place}`,
     permits: [
       { legacyNumber, number: number ?? `${500000000 + place}`, status },
     ],
-    type: 'bar',
+    state: 'TX',
+    type: 'other',
+    zip: '78643',
     ...rest,
   };
 }
 
-/** Indexes businesses, each given by its name or by the fields that matter. */
+/**
+ * Indexes businesses, each given by its name or by the fields that matter.
+ * `names` gives a search's full matches, and `closeNames` its close ones.
+ */
 export async function indexOf(list) {
   const businesses = list.map(business);
   const searcher = new Searcher(await buildIndex([businesses]));
 
-  function search(filters, window = { count: 10_000 }) {
-    const found = searcher.search(filters, window);
-    const { items } = JSON.parse(
-      pageJson(searcher.index.json, found, { page: 1 }),
-    );
-    return { ...found, items };
-  }
-  const names = (q, filters) =>
-    search({ q, ...filters }).items.map((item) => item.tradeName);
-  return { businesses, names, search };
+  const search = (filters, count = 10_000) =>
+    JSON.parse(searcher.page(filters, count));
+  const namesOf = (isClose) => (q, filters) =>
+    search({ q, ...filters })
+      .items.filter(({ closeMatch = false }) => closeMatch === isClose)
+      .map((item) => item.tradeName);
+  return {
+    businesses,
+    closeNames: namesOf(true),
+    names: namesOf(false),
+    pins: (filters) => JSON.parse(searcher.pins(filters)),
+    search,
+    searcher,
+  };
 }

@@ -1,25 +1,33 @@
-import { eachPhrase } from '../text/phrases.js';
+import { addName, eachPhrase, FIELD } from '../text/phrases.js';
+import { allocate } from './allocate.js';
 import { buildTrie } from './buildTrie.js';
 import Column from './Column.js';
-import { END, SPACE } from './trie.js';
+import { groupRows } from './groups.js';
+import { END, FIELD_BITS, SPACE } from './trie.js';
 
-/** A posting is a row, shifted by this, and the FIELD that its phrase is of. */
-export const FIELD_BITS = 3;
 const FIELD_MASK = 2 ** FIELD_BITS - 1;
 
-/** Gathers the phrases of each business in turn, then makes their trie. */
+/**
+ * Gathers the phrases of businesses, then makes their trie. A business's `place`
+ * is how many were read before it.
+ */
 export default class PhraseList {
-  #businesses = 0;
+  #place;
 
   constructor(expectedBusinesses) {
-    this.text = new Column(Uint8Array, expectedBusinesses * 160);
-    this.starts = new Column(Uint32Array, expectedBusinesses * 24);
-    this.postings = new Column(Int32Array, expectedBusinesses * 24);
+    this.text = new Column(Uint8Array, expectedBusinesses * 220);
+    this.starts = new Column(Uint32Array, expectedBusinesses * 28);
+    this.postings = new Column(Int32Array, expectedBusinesses * 28);
   }
 
-  add(business) {
+  add(place, business) {
+    this.#place = place;
     eachPhrase(business, this.#addText);
-    this.#businesses += 1;
+  }
+
+  addHolderSign(place, sign) {
+    this.#place = place;
+    addName(sign, FIELD.holderSign, FIELD.holderSign, this.#addText);
   }
 
   #addText = (words, field, insideField) => {
@@ -29,25 +37,34 @@ export default class PhraseList {
     this.#startPhrase(at, field);
     for (let i = 0; i < words.length; i += 1) {
       text[at + i] = words.charCodeAt(i);
-      if (text[at + i] === SPACE && insideField !== undefined) {
-        this.#startPhrase(at + i + 1, insideField);
-      }
+      if (text[at + i] !== SPACE || insideField === undefined) continue;
+      // A query leaves "and" out, so only a false typo would begin there.
+      if (words.startsWith('and ', i + 1)) continue;
+      this.#startPhrase(at + i + 1, insideField);
     }
     text[at + words.length] = END;
   };
 
   #startPhrase(at, field) {
     this.starts.push(at);
-    this.postings.push((this.#businesses << FIELD_BITS) | field);
+    this.postings.push((this.#place << FIELD_BITS) | field);
   }
 
-  /** `rowOf` gives the row of each business, by the order it was added in. */
+  /** `rowOf` gives the row of each place. */
   toTrie(rowOf) {
     const postings = this.postings.toArray();
     for (let i = 0; i < postings.length; i += 1) {
       const row = rowOf[postings[i] >> FIELD_BITS];
       postings[i] = (row << FIELD_BITS) | (postings[i] & FIELD_MASK);
     }
-    return buildTrie(this.text.toArray(), this.starts.toArray(), postings);
+    const trie = buildTrie(
+      this.text.toArray(),
+      this.starts.toArray(),
+      postings,
+    );
+    const rows = allocate(Int32Array, postings.length);
+    for (let i = 0; i < rows.length; i += 1)
+      rows[i] = postings[i] >> FIELD_BITS;
+    return { ...trie, places: groupRows(rows, rowOf.length) };
   }
 }

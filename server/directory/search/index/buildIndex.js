@@ -1,58 +1,71 @@
-import { cityKey } from '../text/cityKey.js';
-import { plainText } from '../text/words.js';
+import { cityKey } from '../../geocoding/cityNames.js';
+import { publicBusiness } from '../publicBusiness.js';
+import { plainText } from '../text/plainText.js';
 import { allocate } from './allocate.js';
 import { buildCells } from './cells.js';
 import Column from './Column.js';
+import HolderNames from './HolderNames.js';
 import { buildListings, TYPES } from './listings.js';
 import PhraseList from './PhraseList.js';
-import { JsonWriter, withStatus } from './rowJson.js';
+import { JsonWriter } from './rowJson.js';
 import { pointAt } from './sphere.js';
 
 /** Rows are numbered in this order, which settles every tie in a search. */
-const sortKey = ({ id, status, tradeName }) =>
-  [status === 'active' ? 0 : 1, plainText(tradeName), '', id].join(' ');
+const sortKey = ({ id, status }, name) =>
+  [status === 'active' ? 0 : 1, name, '', id].join(' ');
 
-/** Numbers the cities as they come. Its `cities` maps a key to `{ name, number }`. */
+/** Numbers the cities as they come. `cities` has `{ key, name, number, state }`. */
 function cityNumberer() {
-  const cities = new Map();
-  const numberByName = new Map();
-  function numberOf(name) {
-    if (!numberByName.has(name)) {
-      const key = cityKey(name);
-      if (!cities.has(key)) cities.set(key, { name, number: cities.size });
-      numberByName.set(name, cities.get(key).number);
+  const byKey = new Map();
+  const bySpelling = new Map();
+  function numberOf({ city: name, state }) {
+    const spelling = `${name},${state}`;
+    if (!bySpelling.has(spelling)) {
+      const city = { key: cityKey(name), name, number: byKey.size, state };
+      const key = `${city.key},${state}`;
+      if (!byKey.has(key)) byKey.set(key, city);
+      bySpelling.set(spelling, byKey.get(key).number);
     }
-    return numberByName.get(name);
+    return bySpelling.get(spelling);
   }
-  return { cities, numberOf };
+  return { cities: () => [...byKey.values()], numberOf };
 }
 
 /**
- * Indexes batches of businesses. But for a map of cities, the result is made of
- * typed arrays. `expectedRows` only saves memory and time.
+ * Indexes batches of businesses, each with its `aliases`. But for the cities and
+ * the holders' words, the result is made of typed arrays. `expectedRows` only
+ * saves memory and time.
  */
 export async function buildIndex(batches, expectedRows = 0) {
   const phrases = new PhraseList(expectedRows);
   const json = new JsonWriter(expectedRows);
+  const holders = new HolderNames();
   const { cities, numberOf } = cityNumberer();
   const added = {
-    cities: new Column(Uint32Array, expectedRows),
+    cityOf: new Column(Uint32Array, expectedRows),
     lats: new Column(Float64Array, expectedRows),
     lons: new Column(Float64Array, expectedRows),
     types: new Column(Uint8Array, expectedRows),
+    zips: new Column(Uint32Array, expectedRows),
   };
   const sortKeys = [];
 
   for await (const batch of batches) {
-    for (const business of batch.map(withStatus)) {
-      phrases.add(business);
+    for (const business of batch.map(publicBusiness)) {
+      const name = plainText(business.tradeName);
+      phrases.add(sortKeys.length, business);
+      holders.add(sortKeys.length, business, name);
       json.add(business);
-      sortKeys.push(sortKey(business));
-      added.cities.push(numberOf(business.city));
-      added.types.push(TYPES.indexOf(business.type));
+      sortKeys.push(sortKey(business, name));
+      added.cityOf.push(numberOf(business));
       added.lats.push(business.lat ?? NaN);
       added.lons.push(business.lon ?? NaN);
+      added.types.push(TYPES.indexOf(business.type));
+      added.zips.push(Number(business.zip));
     }
+  }
+  for (const [place, sign] of holders.borrowedSigns()) {
+    phrases.addHolderSign(place, sign);
   }
 
   const order = Array.from(sortKeys.keys()).sort((a, b) =>
@@ -60,27 +73,24 @@ export async function buildIndex(batches, expectedRows = 0) {
   );
   const rowOf = new Uint32Array(order.length);
   order.forEach((place, row) => (rowOf[place] = row));
-  const [cityOf, types, lats, lons] = [
-    added.cities,
-    added.types,
-    added.lats,
-    added.lons,
-  ].map((column) =>
+  const [cityOf, lats, lons, types, zips] = Object.values(added).map((column) =>
     column.toArray().map((_, row) => column.values[order[row]]),
   );
   const points = allocate(Float64Array, 3 * order.length);
   lats.forEach((lat, row) => points.set(pointAt(lat, lons[row]), 3 * row));
-  const listings = buildListings(cityOf, cities.size, types);
-  cities.delete('');
 
   return {
     cells: buildCells({ lats, lons, points, typeCount: TYPES.length, types }),
-    cities,
+    cities: cities(),
     cityOf,
+    holders: holders.wordCounts(),
     json: json.finish(order),
-    listings,
+    lats,
+    listings: buildListings(cityOf, cities().length, types),
+    lons,
     points,
     trie: phrases.toTrie(rowOf),
     types,
+    zips,
   };
 }

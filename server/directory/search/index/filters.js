@@ -1,19 +1,9 @@
 // Each moves the rows that pass to the front of their list, and returns that part.
-import { LOWEST_EXACT } from './ranking.js';
 
-export function keepSame(rows, column, value) {
+export function keepIf(rows, passes) {
   let kept = 0;
   for (let i = 0; i < rows.length; i += 1) {
-    if (column[rows[i]] === value) rows[kept++] = rows[i];
-  }
-  return rows.subarray(0, kept);
-}
-
-/** If none passes, the list is as it was. */
-export function keepExact(rows, scores) {
-  let kept = 0;
-  for (let i = 0; i < rows.length; i += 1) {
-    if (scores[rows[i]] >= LOWEST_EXACT) rows[kept++] = rows[i];
+    if (passes(rows[i])) rows[kept++] = rows[i];
   }
   return rows.subarray(0, kept);
 }
@@ -32,3 +22,13 @@ export function keepInside(rows, points, { point, reach }) {
   }
   return rows.subarray(0, kept);
 }
+
+/** A test of whether a row is in a `bbox`, whose west is east of its east across 180°. */
+export const inBox =
+  ({ lats, lons }, [west, south, east, north]) =>
+  (row) =>
+    lats[row] >= south &&
+    lats[row] <= north &&
+    (west <= east
+      ? lons[row] >= west && lons[row] <= east
+      : lons[row] >= west || lons[row] <= east);

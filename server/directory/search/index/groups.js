@@ -1,14 +1,18 @@
+import { allocate } from './allocate.js';
+
 /** Sorts the rows by their key, a number below `keyCount`. A negative one is left out. */
 export function groupRows(keys, keyCount) {
   const starts = new Uint32Array(keyCount + 1);
-  for (const key of keys) if (key >= 0) starts[key + 1] += 1;
+  for (let row = 0; row < keys.length; row += 1) {
+    if (keys[row] >= 0) starts[keys[row] + 1] += 1;
+  }
   for (let key = 0; key < keyCount; key += 1) starts[key + 1] += starts[key];
 
-  const rows = new Int32Array(starts[keyCount]);
+  const rows = allocate(Int32Array, starts[keyCount]);
   const next = starts.slice();
-  keys.forEach((key, row) => {
-    if (key >= 0) rows[next[key]++] = row;
-  });
+  for (let row = 0; row < keys.length; row += 1) {
+    if (keys[row] >= 0) rows[next[keys[row]]++] = row;
+  }
   return { rows, starts };
 }
 

@@ -1,36 +1,11 @@
-import { bestPermitStatus } from '../../../../rules/businesses.js';
 import { allocate } from './allocate.js';
 import Column from './Column.js';
 
-// Each business is serialized once, without its closing brace so that a distance
-// can follow. A pin's fields come first: a pin is the start of the same bytes.
+// Each business is serialized once, without its closing brace so that what
+// depends on the search can follow.
 const BLOCK_BYTES = 2 ** 26;
-const [BLOCK, START, PIN_END, END] = [0, 1, 2, 3];
-const PLACE_SIZE = 4;
-const [COMMA, CLOSING_BRACE] = Buffer.from(',}');
-
-/** A business as the API gives it. */
-export const withStatus = (business) => ({
-  id: business.id,
-  tradeName: business.tradeName,
-  type: business.type,
-  address: business.address,
-  city: business.city,
-  lat: business.lat,
-  lon: business.lon,
-  locationPrecision: business.locationPrecision,
-  status: bestPermitStatus(business.permits) ?? 'cancelled',
-  permitHolderId: business.permitHolderId,
-  ownerName: business.ownerName,
-  state: business.state,
-  zip: business.zip,
-  county: business.county,
-  updatedAt: business.updatedAt,
-  permits: business.permits,
-});
-
-// Inside a JSON string the quotes would be escaped, so this is always the key.
-const AFTER_PIN = ',"permitHolderId":';
+const [BLOCK, START, END] = [0, 1, 2];
+const PLACE_SIZE = 3;
 
 export class JsonWriter {
   #blocks = [];
@@ -49,13 +24,9 @@ export class JsonWriter {
       this.#blocks.push(this.#block);
       this.#used = 0;
     }
-    const start = this.#used;
-    this.#used += this.#block.write(json, start) - 1;
     this.#places.push(this.#blocks.length - 1);
-    this.#places.push(start);
-    this.#places.push(
-      start + Buffer.byteLength(json.slice(0, json.indexOf(AFTER_PIN))),
-    );
+    this.#places.push(this.#used);
+    this.#used += this.#block.write(json, this.#used) - 1;
     this.#places.push(this.#used);
   }
 
@@ -67,48 +38,38 @@ export class JsonWriter {
       const at = place * PLACE_SIZE;
       places.set(added.subarray(at, at + PLACE_SIZE), row * PLACE_SIZE);
     });
-    return { blocks: this.#blocks, places };
+    return { blocks: this.#blocks.map(({ buffer }) => buffer), places };
   }
 }
 
-/** `{"items": rows, ...rest}` as bytes. `extras` has more members for each item. */
-function listJson({ blocks, places }, rows, endField, rest, extras) {
+function bytesOf({ blocks, places }, row) {
+  const at = row * PLACE_SIZE;
+  const start = places[at + START];
+  const length = places[at + END] - start;
+  return new Uint8Array(blocks[places[at + BLOCK]], start, length);
+}
+
+export const businessAt = (json, row) =>
+  JSON.parse(`${Buffer.from(bytesOf(json, row))}}`);
+
+/** `{"items": rows, ...rest}` as bytes. `extras` has more members for each item, in ASCII. */
+export function pageJson(json, { extras, rows }, rest) {
   const head = '{"items":[';
   const tail = `],${JSON.stringify(rest).slice(1)}`;
-  let size =
-    head.length + Buffer.byteLength(tail) + Math.max(2 * rows.length - 1, 0);
-  for (let i = 0; i < rows.length; i += 1) {
-    const at = rows[i] * PLACE_SIZE;
-    size +=
-      places[at + endField] - places[at + START] + (extras?.[i].length ?? 0);
-  }
+  const businesses = rows.map((row) => bytesOf(json, row));
+  const ends = extras.map(
+    (extra, i) => extra + (i + 1 < rows.length ? '},' : '}'),
+  );
+  let size = head.length + Buffer.byteLength(tail);
+  businesses.forEach((bytes, i) => (size += bytes.length + ends[i].length));
 
   const body = Buffer.allocUnsafe(size);
   let used = body.write(head);
-  for (let i = 0; i < rows.length; i += 1) {
-    const at = rows[i] * PLACE_SIZE;
-    const bytes = blocks[places[at + BLOCK]].subarray(
-      places[at + START],
-      places[at + endField],
-    );
-    if (i > 0) body[used++] = COMMA;
+  businesses.forEach((bytes, i) => {
     body.set(bytes, used);
     used += bytes.length;
-    if (extras) used += body.write(extras[i], used);
-    body[used++] = CLOSING_BRACE;
-  }
+    used += body.write(ends[i], used, 'latin1');
+  });
   body.write(tail, used);
   return body;
 }
-
-export const pageJson = (json, { distancesKm, rows }, rest) =>
-  listJson(
-    json,
-    rows,
-    END,
-    rest,
-    distancesKm?.map((km) => `,"distanceKm":${km}`),
-  );
-
-export const pinsJson = (json, { rows }, rest) =>
-  listJson(json, rows, PIN_END, rest);

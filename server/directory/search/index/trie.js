@@ -2,12 +2,18 @@
 // without a copy. Nodes are numbered breadth first. The phrases below a node are
 // `postings[start[node]]` up to `postings[end[node]]`.
 //
+// `places` groups the places in `postings` by their row,
+// so that a few rows can be checked without a look at all the others.
+//
 // A cursor is a node and the count of its label's symbols that have been read.
 
 export const END = 0;
 export const SPACE = 32;
 export const ROOT = 0;
 export const NOWHERE = -1;
+
+/** A posting is a row, shifted by this, and the FIELD that its phrase is of. */
+export const FIELD_BITS = 4;
 
 const LABEL_BITS = 5;
 export const LONGEST_LABEL = 2 ** LABEL_BITS - 1;
@@ -54,4 +60,14 @@ export function step(trie, cursor, symbol) {
     }
   }
   return NOWHERE;
+}
+
+/** The `start` and `end` of the postings of a whole phrase, if any has it. */
+export function findPhrase(trie, text) {
+  let cursor = ROOT;
+  for (let at = 0; at <= text.length && cursor !== NOWHERE; at += 1) {
+    cursor = step(trie, cursor, at < text.length ? text.charCodeAt(at) : END);
+  }
+  if (cursor === NOWHERE) return undefined;
+  return { end: trie.end[nodeAt(cursor)], start: trie.start[nodeAt(cursor)] };
 }

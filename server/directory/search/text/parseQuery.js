@@ -1,9 +1,17 @@
 import { permitKey } from '../../../../rules/permitNumbers.js';
-import { keyOfCityWords } from './cityKey.js';
-import { plainText, withoutFillers } from './words.js';
+import { kindsIn } from './kinds.js';
+import { plainText, withoutFillers } from './plainText.js';
+import { withUsualRoads } from './roads.js';
+import { endingState, TEXAS } from './states.js';
 
 const PERMIT_NUMBER = /^[a-z]{0,3}[\s#-]*\d[\d\s-]{4,}(\.0)?$/i;
-const STATE_AND_ZIP = /[\s,]+(tx|texas)\.?([\s,]+\d{5}(-\d{4})?)?$/i;
+const COUNTRY =
+  /(?:,|(?<=\d{4}))\s*(?:u\.?s\.?a?|united states|estados unidos|ee\.? ?uu)\.?$/i;
+const ZIP_SUFFIX = /(?<=\b\d{5})-\d{4}$/;
+const ZIP = /^\d{5}$/;
+const NEAR_ME = / (?:near me|nearby|cerca de mi)$/;
+// "Torchy's - Heights", "Hopdoddy (The Domain)"
+const BEFORE_LABEL = /^.{4,}?(?= [-–—|(@]|[-–—,] | at )/i;
 const THE = /^the\b/i;
 const LONGEST_CITY_WORDS = 4;
 
@@ -23,8 +31,11 @@ function joinInitials(words) {
   return joined;
 }
 
-const typedWords = (text) =>
-  joinInitials(withoutFillers(plainText(text)).match(/[^ ]+/g) ?? []);
+function typedWords(text) {
+  const plain = plainText(text.replace(COUNTRY, '').replace(ZIP_SUFFIX, ''));
+  const usual = withUsualRoads(withoutFillers(plain)).replace(NEAR_ME, '');
+  return usual === '' ? [] : joinInitials(usual.split(' '));
+}
 
 /** A legacy number includes its class. A current one, which is longer, does not. */
 const typedPermit = (text) =>
@@ -32,36 +43,55 @@ const typedPermit = (text) =>
     .toLowerCase()
     .replace(/^\D+(?=\d{9})/, '');
 
-function endsInCity(words, cities) {
+function endsInCity(words, state, cities) {
   for (let count = 1; count <= LONGEST_CITY_WORDS; count += 1) {
-    if (cities.has(keyOfCityWords(words.slice(-count)))) return true;
+    if (cities.named(words.slice(-count).join(' '), state)) return true;
   }
   return false;
 }
 
-/** "Austin, TX 78701" says no more than "Austin". */
-function wordsBeforeState(text, cities) {
-  const stateAt = text.search(STATE_AND_ZIP);
-  if (stateAt < 0) return undefined;
-  const words = typedWords(text.slice(0, stateAt));
-  return endsInCity(words, cities) ? words : undefined;
+/** A state's name is one after a city of that state, or before a ZIP. */
+function takeState(words, cities) {
+  const zip = ZIP.test(words.at(-1)) ? words.slice(-1) : [];
+  const { before, state } =
+    endingState(words.slice(0, words.length - zip.length)) ?? {};
+  const isState =
+    state &&
+    ((state === TEXAS && zip.length > 0) || endsInCity(before, state, cities));
+  return isState ? { state, words: [...before, ...zip] } : { words };
 }
 
-/** "Woodlands" is The Woodlands, but "The Liberty" is not Liberty. */
-function namedCity(text, words, cities) {
-  const city = cities.get(keyOfCityWords(words));
-  return city && THE.test(text) && !THE.test(city.name) ? undefined : city;
+/** "Austin", "bars", "austin bars" and "bares en Austin" ask for a list. */
+function askedList(text, { kinds, state, words }, cities) {
+  const kind = kinds.find((one) => one.isPlural);
+  const rest = kind
+    ? words.toSpliced(kind.firstWord, kind.nextWord - kind.firstWord)
+    : words;
+  if (kind && rest.length === 0) return { type: kind.type };
+  if (rest.length > LONGEST_CITY_WORDS) return undefined;
+  const city = cities.named(rest.join(' '), state);
+  // "Woodlands" is The Woodlands, but "The Liberty" is not Liberty.
+  if (!city || (THE.test(text) && !THE.test(city.name))) return undefined;
+  return { city, type: kind?.type };
 }
 
 /**
- * The `words` that must match, the `city` of `cities` that they name, if any,
- * and the `permit` number that the whole text may be.
+ * The `words` that must match, the `kinds` of business that some of them name,
+ * the `state` that was typed after them, the `permit` number that the whole text
+ * may be, and the `list` of a city or a type that it may ask for. The words from
+ * `labelFrom` on were set apart, as a branch's label is.
  */
 export function parseQuery(text, cities) {
-  const words = wordsBeforeState(text, cities) ?? typedWords(text);
+  const { state, words: all } = takeState(typedWords(text), cities);
+  const words = all.slice(0, MOST_WORDS);
+  const kinds = kindsIn(words);
+  const name = BEFORE_LABEL.exec(text)?.[0];
   return {
-    city: namedCity(text, words, cities),
+    kinds,
+    labelFrom: name ? typedWords(name).length : words.length,
+    list: askedList(text, { kinds, state, words }, cities),
     permit: PERMIT_NUMBER.test(text) ? typedPermit(text) : undefined,
-    words: words.slice(0, MOST_WORDS),
+    state,
+    words,
   };
 }

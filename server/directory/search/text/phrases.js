@@ -1,6 +1,7 @@
 import { permitKey } from '../../../../rules/permitNumbers.js';
+import { plainText, withoutFillers } from './plainText.js';
+import { houseIn, withUsualRoads } from './roads.js';
 import { inUsualSpelling } from './spellings.js';
-import { plainText, withoutFillers } from './words.js';
 
 /** Where in a business a phrase starts. */
 export const FIELD = {
@@ -11,6 +12,17 @@ export const FIELD = {
   city: 4,
   street: 5,
   permit: 6,
+  zip: 7,
+  type: 8,
+  // The sign on the other premises of its holder: see HolderNames.js.
+  holderSign: 9,
+};
+
+/** Phrases that are looked up whole. No typed word begins with their marks. */
+export const TERM = {
+  house: (house) => `#${house}`,
+  id: (id) => `@${id}`,
+  type: (type) => `*${type}`,
 };
 
 const LEGAL_FORM = / (co|corp|corporation|inc|l ?l ?c|l ?p|ltd)$/;
@@ -20,9 +32,10 @@ const STORE_NUMBER = /\s*(#|\bno\b\.?)\s*\d+[a-z]?\W*$/i;
 // Initials stay together, as they do in a query.
 const STREET_BREAK = /(?<=\b(?:\d+|[ns][ew]|ste?)) |(?<=\b[a-z]) (?![a-z]\b)/;
 
-const usualText = (text) => inUsualSpelling(withoutFillers(text));
+const usualText = (text) =>
+  inUsualSpelling(withUsualRoads(withoutFillers(text)));
 
-function addName(name, field, insideField, add) {
+export function addName(name, field, insideField, add) {
   const asWritten = plainText(name);
   const usual = usualText(asWritten);
   add(asWritten, field, insideField);
@@ -41,6 +54,16 @@ function addName(name, field, insideField, add) {
   if (short !== usual) add(short, field);
 }
 
+function addStreet(address, add) {
+  const asWritten = withoutFillers(plainText(address));
+  const usual = withUsualRoads(asWritten);
+  const parts = asWritten.split(STREET_BREAK);
+  if (usual !== asWritten) parts.push(...usual.split(STREET_BREAK));
+  for (const part of new Set(parts)) add(part, FIELD.street, FIELD.street);
+  const house = houseIn(usual)?.house;
+  if (house) add(TERM.house(house), FIELD.street);
+}
+
 function addPermitNumber(number, add) {
   const key = permitKey(number).toLowerCase();
   const digits = key.replace(/^\D+/, '');
@@ -54,16 +77,18 @@ function addPermitNumber(number, add) {
  * at its first word and, given `insideField`, one of that at each later word.
  */
 export function eachPhrase(business, add) {
-  const { address, city, ownerName, permits, tradeName } = business;
-  addName(tradeName, FIELD.name, FIELD.insideName, add);
+  const { aliases, ownerName, permits, tradeName } = business;
+  for (const name of [tradeName, ...aliases]) {
+    addName(name, FIELD.name, FIELD.insideName, add);
+  }
   if (ownerName && ownerName !== tradeName) {
     addName(ownerName, FIELD.owner, FIELD.insideOwner, add);
   }
-  add(plainText(city), FIELD.city, FIELD.city);
-  const street = withoutFillers(plainText(address));
-  for (const part of street.split(STREET_BREAK)) {
-    add(part, FIELD.street, FIELD.street);
-  }
+  addStreet(business.address, add);
+  add(plainText(business.city), FIELD.city, FIELD.city);
+  add(plainText(business.zip ?? ''), FIELD.zip);
+  add(TERM.type(business.type), FIELD.type);
+  add(TERM.id(business.id), FIELD.permit);
   for (const { legacyNumber, number } of permits) {
     addPermitNumber(number, add);
     if (legacyNumber) addPermitNumber(legacyNumber, add);

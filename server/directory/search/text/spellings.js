@@ -12,7 +12,9 @@ const ELSEWHERE = groups(`1st first, 2nd second, 3rd third, 4th fourth,
   expy expwy expressway, fwy frwy freeway, hwy highway, i ih interstate,
   ln lane, pkwy parkway, pl place, rd road, sq square, ste suite, trl trail,
   n and, bbq barbq barbecue barbeque, bros brothers, co company,
-  corp corporation, inc incorporated, ltd limited, mr mister, tx texas`);
+  corp corporation, inc incorporated, ltd limited, mr mister, tx texas,
+  brewery brewing, center centre ctr, grill grille, jr junior, market mkt,
+  theater theatre`);
 
 const USUAL = new Map(
   IN_NAMES.flatMap((group) => group.map((word) => [word, group[0]])),

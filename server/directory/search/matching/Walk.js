@@ -1,5 +1,4 @@
 import { spellingsOf } from '../text/spellings.js';
-import { FIT } from './ranking.js';
 import {
   BRANCH_STRIDE,
   END,
@@ -11,7 +10,20 @@ import {
   SPACE,
   step,
   symbolAt,
-} from './trie.js';
+} from '../index/trie.js';
+
+/** How a run of typed words ends in the phrase that it matches. */
+export const FIT = {
+  whole: 0,
+  word: 1,
+  prefix: 2,
+  // A prefix that needs a space which was not typed: "heb" in "He Brews".
+  splitPrefix: 3,
+  // A prefix that is not the query's last word. Only a close match has one.
+  earlyPrefix: 4,
+};
+
+const SHORTEST_EARLY_PREFIX = 5;
 
 const isLetter = (symbol) => symbol >= 97;
 
@@ -108,30 +120,36 @@ export default class Walk {
       for (const fit of [FIT.whole, FIT.word]) {
         const ended = step(trie, cursor, fit === FIT.whole ? END : SPACE);
         if (ended === NOWHERE) continue;
-        this.addSpan(word, longerFrom, trie.end[nodeAt(ended)], fit, hasTypo);
+        this.addSpan(cursor, word, longerFrom, ended, fit, hasTypo);
         longerFrom = trie.end[nodeAt(ended)];
       }
-      const mayBePrefix = hasTypo
-        ? letters >= typos.shortestPrefix
-        : text === spellings[word][0];
-      if (isLast && mayBePrefix) {
-        const fit = hasGuessedSpace ? FIT.strainedPrefix : FIT.prefix;
-        this.addSpan(word, longerFrom, trie.end[nodeAt(cursor)], fit, hasTypo);
+      const isAsTyped = !hasTypo && text === spellings[word][0];
+      if (!isLast) {
+        if (isAsTyped && text.length >= SHORTEST_EARLY_PREFIX) {
+          this.addSpan(
+            cursor,
+            word,
+            longerFrom,
+            cursor,
+            FIT.earlyPrefix,
+            false,
+          );
+        }
+      } else if (hasTypo ? letters >= typos.shortestPrefix : isAsTyped) {
+        const fit = hasGuessedSpace ? FIT.splitPrefix : FIT.prefix;
+        this.addSpan(cursor, word, longerFrom, cursor, fit, hasTypo);
       }
     }
     if (!isLast) this.beginWord(cursor, word + 1, letters, hasTypo);
   }
 
-  addSpan(lastWord, start, end, fit, hasTypo) {
+  /** The span runs from `start` to the last of the phrases below `upTo`. */
+  addSpan(cursor, lastWord, start, upTo, fit, hasTypo) {
+    const { firstWord, trie } = this;
+    const end = trie.end[nodeAt(upTo)];
     if (start === end) return;
-    const { firstWord } = this;
-    this.spans.push({
-      end,
-      firstWord,
-      fit,
-      hasTypo,
-      nextWord: lastWord + 1,
-      start,
-    });
+    const uses = trie.end[nodeAt(cursor)] - trie.start[nodeAt(cursor)];
+    const nextWord = lastWord + 1;
+    this.spans.push({ end, firstWord, fit, hasTypo, nextWord, start, uses });
   }
 }

@@ -1,0 +1,114 @@
+import { PAGE_SIZE } from '../../../rules/businesses.js';
+import Cities, { centerOf, cityLabel } from './Cities.js';
+import BestRows, { bestRows } from './index/BestRows.js';
+import { collectNearby } from './index/cells.js';
+import { inBox } from './index/filters.js';
+import { pageJson } from './index/rowJson.js';
+import { chordTo, kmOfChord, rankOfChord } from './index/sphere.js';
+import { FIELD_BITS, findPhrase } from './index/trie.js';
+import TextMatcher from './matching/TextMatcher.js';
+import { boundsOf, pinsJson } from './pins.js';
+import Scope from './Scope.js';
+import { TERM } from './text/phrases.js';
+
+const readingOf = ({ list }) => ({
+  matchedCity: list?.city ? cityLabel(list.city) : null,
+  matchedType: list?.type ?? null,
+});
+
+/** Answers searches from the result of `buildIndex`, as the bytes of their JSON. */
+export default class Searcher {
+  constructor(index) {
+    this.index = index;
+    this.cities = new Cities(index);
+    this.matcher = new TextMatcher(index, this.cities);
+    this.violationCounts = new Uint32Array(index.types.length);
+  }
+
+  /** Takes a map from business id to count. Cases change without a new index. */
+  setViolationCounts(counts) {
+    const { trie } = this.index;
+    this.violationCounts.fill(0);
+    for (const [id, count] of counts) {
+      const found = findPhrase(trie, TERM.id(id));
+      if (!found) continue;
+      this.violationCounts[trie.postings[found.start] >> FIELD_BITS] = count;
+    }
+  }
+
+  page(filters, count = PAGE_SIZE) {
+    const { bbox, page = 1 } = filters;
+    const scope = new Scope(this, filters);
+    const window = { count, skip: (page - 1) * count };
+    const { close, rows, total } = this.#pageRows(scope, bbox, window);
+    const extras = rows.map(
+      (row) =>
+        `,"violationCount":${this.violationCounts[row]}` +
+        (scope.circle ? `,"distanceKm":${this.#km(row, scope.circle)}` : '') +
+        (close.includes(row) ? ',"closeMatch":true' : ''),
+    );
+    const rest = { page, total, ...readingOf(scope) };
+    return pageJson(this.index.json, { extras, rows }, rest);
+  }
+
+  pins(filters) {
+    const { bbox } = filters;
+    const scope = new Scope(this, filters);
+    const { close, rows } = this.#results(scope);
+    const all = [...rows, ...close];
+    const mappable = all.filter((row) => !Number.isNaN(this.index.lats[row]));
+    const inView = bbox ? mappable.filter(inBox(this.index, bbox)) : mappable;
+    return pinsJson(
+      { ...this, close, rows: inView },
+      {
+        total: all.length,
+        mappable: mappable.length,
+        inView: inView.length,
+        bounds: boundsOf(this.index, mappable),
+        center: centerOf(scope.place),
+        ...readingOf(scope),
+      },
+    );
+  }
+
+  #km(row, { point }) {
+    const km = kmOfChord(chordTo(this.index.points, row, point));
+    return Math.round(km * 1000) / 1000;
+  }
+
+  #results(scope) {
+    const { circle, keep, query } = scope;
+    return query
+      ? this.matcher.match(query, { byDistance: Boolean(circle), keep })
+      : { close: [], rows: scope.listed() };
+  }
+
+  /** The `rows` in a window of the results, their `total`, and which are `close`. */
+  #pageRows(scope, bbox, { count, skip }) {
+    const { circle, city, query, tests, type } = scope;
+    if (circle && !query && city === undefined && !bbox && !tests.length) {
+      const best = new BestRows(skip + count);
+      const total = collectNearby(this.index, circle, type, best);
+      return { close: [], rows: best.take(skip), total };
+    }
+
+    let { close, rows } = this.#results(scope);
+    if (bbox) {
+      const isInView = inBox(this.index, bbox);
+      [close, rows] = [close.filter(isInView), rows.filter(isInView)];
+    }
+    let shown;
+    if (circle) {
+      const { points } = this.index;
+      const rankOf = (row) => rankOfChord(chordTo(points, row, circle.point));
+      shown = bestRows(rows, rankOf, { count, skip });
+      close.sort((a, b) => rankOf(a) - rankOf(b));
+    } else if (query) {
+      shown = bestRows(rows, this.matcher.rankOf, { count, skip });
+    } else shown = [...rows.subarray(skip, skip + count)];
+
+    const closeFrom = Math.max(skip - rows.length, 0);
+    shown.push(...close.slice(closeFrom, closeFrom + count - shown.length));
+    return { close, rows: shown, total: rows.length + close.length };
+  }
+}

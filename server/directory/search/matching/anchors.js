@@ -1,0 +1,115 @@
+// A close match must share something telling with the query: its anchor. Common
+// words alone are none, so nonsense finds nothing even beside them.
+import { FIELD, TERM } from '../text/phrases.js';
+import { houseIn } from '../text/roads.js';
+import { TRADE_WORDS } from '../text/tradeWords.js';
+import { isGuess } from './closePoints.js';
+import { termSpans } from './findSpans.js';
+import { NEVER } from './Scorer.js';
+import { FIT } from './Walk.js';
+
+// A word is common if more than this share of holders, and more than a handful,
+// have it in a name.
+const RARE_SHARE = 1 / 1000;
+const HANDFUL = 8;
+
+const SHORTEST_WORD = 2;
+// A shorter word is one typo away from too many others.
+const SHORTEST_GUESS = 6;
+const LONGEST_CITY_WORDS = 3;
+const HOUSE_WEIGHT = 20;
+
+const inFields = (...fields) =>
+  Object.keys(FIELD).map((field) => (fields.includes(field) ? 1 : NEVER));
+
+const IN_A_NAME = inFields(
+  'name',
+  'insideName',
+  'owner',
+  'insideOwner',
+  'holderSign',
+);
+const AS_THE_NAME = inFields('name');
+const IN_THE_STREET = inFields('street');
+
+const isNumber = (word) => word < 'a';
+const isRare = (count, outOf) => count <= Math.max(outOf * RARE_SHARE, HANDFUL);
+
+/** Whether a word is in no business at all: a far label, a typo or nonsense. */
+const hasUnknownWord = (words, spans) =>
+  words.some(
+    (word, at) =>
+      !isNumber(word) &&
+      !spans.some(
+        ({ firstWord, hasTypo, nextWord }) =>
+          !hasTypo && firstWord <= at && at < nextWord,
+      ),
+  );
+
+/** By word, whether it may tell one place from another. A closing city does not. */
+function tellingWords(words, cities, isDoubtful) {
+  const telling = words.map(
+    (word) => !isNumber(word) && !TRADE_WORDS.has(word),
+  );
+  for (let from = 0; from < words.length; from += 1) {
+    const last = Math.min(from + LONGEST_CITY_WORDS, words.length);
+    for (let to = from + 1; to <= last; to += 1) {
+      if (!isDoubtful && (from === 0 || to < words.length)) continue;
+      if (cities.names.has(words.slice(from, to).join(' '))) {
+        telling.fill(false, from, to);
+      }
+    }
+  }
+  return telling;
+}
+
+/** The fields in which a span is an anchor, if any. */
+function anchorFields(span, { isDoubtful, telling, words }, facts) {
+  const { firstWord, fit, nextWord, uses } = span;
+  const own = words.slice(firstWord, nextWord);
+  const isTelling =
+    telling.slice(firstWord, nextWord).includes(true) ||
+    // A number is a branch's, unless it is in the words that open the query.
+    (firstWord === 0 && own.some(isNumber));
+  if (!isTelling || fit === FIT.splitPrefix) return undefined;
+  const { length } = own.join('');
+  if (length < SHORTEST_WORD) return undefined;
+
+  const { holders, rowCount } = facts;
+  const isUncommon =
+    own.length > 1
+      ? isRare(uses, rowCount)
+      : isRare(holders.byWord.get(own[0]) ?? 0, holders.count);
+  if (isGuess(span)) {
+    const isSafe = length >= SHORTEST_GUESS && isRare(uses, rowCount);
+    return isSafe && isUncommon ? IN_A_NAME : undefined;
+  }
+  if (isUncommon) return IN_A_NAME;
+  // A chain's name is common: "Hilton" counts if it leads and the rest makes sense.
+  if (!isDoubtful && firstWord <= telling.indexOf(true)) return IN_A_NAME;
+  const isName = fit === FIT.whole || own.length > 1;
+  return firstWord === 0 && isName ? AS_THE_NAME : undefined;
+}
+
+/** The span of a house number with its street, as a pasted address has them. */
+export function houseSpans(trie, words) {
+  const { before, house } = houseIn(words.join(' ')) ?? {};
+  if (!house) return [];
+  const firstWord = before === '' ? 0 : before.split(' ').length;
+  return termSpans(trie, TERM.house(house), {
+    firstWord,
+    nextWord: firstWord + 1,
+  }).map((span) => ({ ...span, fields: IN_THE_STREET, weight: HOUSE_WEIGHT }));
+}
+
+/** The spans that are anchors, each with its `fields`, the weightiest first. */
+export function anchorsOf(spans, words, facts) {
+  const isDoubtful = hasUnknownWord(words, spans);
+  const telling = tellingWords(words, facts.cities, isDoubtful);
+  for (const span of spans) {
+    span.fields ??= anchorFields(span, { isDoubtful, telling, words }, facts);
+  }
+  return spans
+    .filter(({ fields }) => fields)
+    .sort((a, b) => b.weight - a.weight);
+}

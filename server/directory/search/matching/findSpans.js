@@ -1,0 +1,83 @@
+import { findPhrase } from '../index/trie.js';
+import { TERM } from '../text/phrases.js';
+import Walk, { FIT } from './Walk.js';
+
+/**
+ * Which typos count. `shortest` is the fewest letters that the typed text or the
+ * one it is taken for must have; `shortestPrefix` is the same for an unfinished word.
+ */
+export const TYPOS = {
+  none: { inFirstLetter: false, shortest: Infinity, shortestPrefix: Infinity },
+  likely: { inFirstLetter: false, shortest: 5, shortestPrefix: Infinity },
+  any: { inFirstLetter: true, shortest: 4, shortestPrefix: 6 },
+};
+
+/** The span, if any, of a TERM that stands for some of a query's words. */
+export function termSpans(trie, term, { firstWord, nextWord }) {
+  const { end, start } = findPhrase(trie, term) ?? {};
+  return end
+    ? [
+        {
+          end,
+          firstWord,
+          fit: FIT.whole,
+          hasTypo: false,
+          nextWord,
+          start,
+          uses: end - start,
+        },
+      ]
+    : [];
+}
+
+/**
+ * A span says that the query's words from `firstWord` up to `nextWord` begin the
+ * phrases from `start` up to `end`. `uses` counts the phrases that begin so with any
+ * `fit`. Spans come in the order of `firstWord`.
+ */
+export function findSpans(trie, { kinds, permit, words }, typos) {
+  const spans = [];
+  if (permit) {
+    new Walk(trie, [permit], TYPOS.none, spans).walkFrom(0);
+    for (const span of spans) span.nextWord = words.length;
+  }
+  const walk = new Walk(trie, words, typos, spans);
+  for (let word = 0; word < words.length; word += 1) {
+    walk.walkFrom(word);
+    const kind = kinds.find(({ firstWord }) => firstWord === word);
+    if (kind) spans.push(...termSpans(trie, TERM.type(kind.type), kind));
+  }
+  return spans;
+}
+
+/** The spans that are on some way from the first word to the last. */
+export function wholeWays(all, wordCount) {
+  const spans = all.filter(({ fit }) => fit !== FIT.earlyPrefix);
+  let reached = 1;
+  for (const { firstWord, nextWord } of spans) {
+    if (reached & (1 << firstWord)) reached |= 1 << nextWord;
+  }
+  let leading = 1 << wordCount;
+  for (let i = spans.length - 1; i >= 0; i -= 1) {
+    if (leading & (1 << spans[i].nextWord)) leading |= 1 << spans[i].firstWord;
+  }
+  return spans.filter(
+    ({ firstWord, nextWord }) =>
+      reached & (1 << firstWord) && leading & (1 << nextWord),
+  );
+}
+
+export const postingsIn = (spans) =>
+  spans.reduce((sum, { end, start }) => sum + end - start, 0);
+
+/** The spans of the word that has the fewest postings. A full match is in one. */
+export function ofRarestWord(spans, wordCount) {
+  let rarest = spans;
+  for (let word = 0; word < wordCount; word += 1) {
+    const own = spans.filter(
+      ({ firstWord, nextWord }) => firstWord <= word && word < nextWord,
+    );
+    if (postingsIn(own) < postingsIn(rarest)) rarest = own;
+  }
+  return rarest;
+}
