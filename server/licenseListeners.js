@@ -1,3 +1,4 @@
+import { dropSampleAliases } from './directory/aliases/queries.js';
 import { counted } from './directory/files/RowTally.js';
 import { applyLicenseChanges } from './people/permit-links/licenseChanges.js';
 import { followPermitHolders } from './reports/breach-reports/licenseChanges.js';
@@ -16,8 +17,8 @@ async function followLinks(trx, changes, settings) {
   ];
 }
 
-// In this order: reports follow the links as they then stand.
-const LISTENERS = [followLinks, followPermitHolders];
+// Reports follow the links as they then stand.
+const LISTENERS = [dropSampleAliases, followLinks, followPermitHolders];
 
 /**
  * What follows a license import, in its publishing transaction. Each listener
