@@ -20,7 +20,7 @@ export const REPORTER_OUTCOMES = OUTCOMES.filter((one) => one !== 'spam');
 
 export const randomCode = (length) =>
   Array.from(
-    crypto.getRandomValues(new Uint8Array(length)),
+    globalThis.crypto.getRandomValues(new Uint8Array(length)),
     (byte) => CROCKFORD[byte % CROCKFORD.length],
   ).join('');
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../rules/time.js';
 import { deleteExpired } from './people/accounts/expiryJob.js';
-import { sweepCounters } from './platform/limits/sweep.js';
+import { sweepCounters } from './platform/limits/sweepQueries.js';
 import { scheduledJob } from './platform/scheduledJob.js';
 import Refresher from './refresh/Refresher.js';
 import { tellReviewers } from './review/notices/tellReviewers.js';

@@ -1,20 +1,10 @@
 import { randomBytes } from 'node:crypto';
-
-const read = (db) =>
-  db
-    .selectFrom('secrets')
-    .select('value')
-    .where('name', '=', 'hmac')
-    .executeTakeFirst();
+import { findSecret, insertSecret } from '../queries.js';
 
 /** The key for HMACs: made on first start, and the same on every node. */
 export async function loadSecret(db) {
-  if (!(await read(db))) {
-    await db
-      .insertInto('secrets')
-      .values({ name: 'hmac', value: randomBytes(32) })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+  if (!(await findSecret(db, 'hmac'))) {
+    await insertSecret(db, 'hmac', randomBytes(32));
   }
-  return (await read(db)).value;
+  return findSecret(db, 'hmac');
 }

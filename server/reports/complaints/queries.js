@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { inNoOrder } from '../../platform/db/dialect.js';
 import { statusColumn } from '../cases/queries.js';
 
@@ -51,7 +52,7 @@ export const findByCodeAndKey = (db, refCode, followUpKeyHash) =>
 
 /** `owner` is `{ complaintId, additionId? }`. Resolves to the photos' ids. */
 export async function insertPhotos(trx, owner, jpegs) {
-  const ids = jpegs.map(() => crypto.randomUUID());
+  const ids = jpegs.map(() => randomUUID());
   for (const [position, jpeg] of jpegs.entries()) {
     await trx
       .insertInto('photos')

@@ -9,7 +9,7 @@ import { makePhoto } from '../../../test/support/photos.js';
 import { fileComplaint } from '../../reports/complaints/fileComplaint.js';
 import PhotoCleaner from '../../reports/complaints/photos/PhotoCleaner.js';
 import { isPostgres } from '../../platform/db/dialect.js';
-import { sweepCounters } from '../../platform/limits/sweep.js';
+import { sweepCounters } from '../../platform/limits/sweepQueries.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 import { everyRow } from '../support/followUps.js';
