@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
+import { newFollowUpKey } from '../../rules/followUp.js';
 import * as demo from '../../server/sample/demo.js';
 import { onEachDatabase } from '../../server/test/support/databases.js';
 import { newComplaint } from '../support/complaints.js';
@@ -28,7 +29,11 @@ async function furnish(url, mail) {
   const json = newBreachReport(demo.DEMO_PERMIT);
   await call(`${url}/breach-reports`, { json, token: holder });
   const photos = [await makePhoto()];
-  const { body } = await sendComplaint(url, newComplaint({ photos }));
+  const followUpKey = newFollowUpKey();
+  const { body } = await sendComplaint(
+    url,
+    newComplaint({ followUpKey, photos }),
+  );
   const complaint = await call(`${url}/admin/complaints/${body.id}`, {
     token: reviewer,
   });
@@ -38,6 +43,7 @@ async function furnish(url, mail) {
     code: ['123456'],
     description: [json.description],
     domain: ['holder.example'],
+    followUpKey: [followUpKey],
     occurredAt: [json.occurredAt],
     permitHolderId: [demo.OTHER_HOLDER_ID],
     permitNumber: [demo.DEMO_PERMIT, demo.OTHER_PERMIT],
@@ -46,6 +52,7 @@ async function furnish(url, mail) {
     placeAddress: ['1 Elm St, Waco'],
     placeName: ['The Owl'],
     q: ['austin', 'co', demo.DEMO_PERMIT],
+    refCode: [body.refCode],
     refCodes: [body.refCode],
   };
   const ids = [link.business.id, body.id, json.id, pending.id];
@@ -80,6 +87,7 @@ onEachDatabase('requests made from the OpenAPI description', ({ newEnv }) => {
     const operations = await operationsAt(server.url);
     assert.ok(operations.length > 25);
 
+    const unreached = [];
     for (const route of operations) {
       const name = `${route.method} ${route.template}`;
       const usual = route.template.startsWith('/admin') ? reviewer : holder;
@@ -97,11 +105,8 @@ onEachDatabase('requests made from the OpenAPI description', ({ newEnv }) => {
         fc.asyncProperty(requestsFor(route, values), tokens, isAnswered),
         { numRuns: RUNS, seed: SEED },
       );
-      assert.notDeepEqual(
-        statuses,
-        new Set([400]),
-        `${name} was never reached`,
-      );
+      if (statuses.size === 1 && statuses.has(400)) unreached.push(name);
     }
+    assert.deepEqual(unreached, []);
   });
 });
