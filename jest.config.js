@@ -64,5 +64,6 @@ const browserProject = {
 
 export default {
   projects: [phoneProject('ios'), phoneProject('android'), browserProject],
+  silent: true,
   testTimeout: 60_000,
 };

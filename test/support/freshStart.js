@@ -1,19 +1,22 @@
-import { openApp } from 'journey-driver';
+import { keepDriverOpen, openApp } from 'journey-driver';
 import { startWorld } from './world.js';
 
-/** Gives each test a new server, as `scene.world`, and a freshly installed app, as `scene.app`. */
+/**
+ * Gives each test a server as it first started, as `scene.world`, and a freshly
+ * installed app, as `scene.app`.
+ */
 export function freshStart(settings, device) {
   const scene = {};
+  let closeDriver;
+  beforeAll(async () => (closeDriver = await keepDriverOpen()));
   beforeEach(async () => {
-    scene.world = await startWorld(settings);
+    if (!(await scene.world?.reset())) {
+      await scene.world?.stop();
+      scene.world = await startWorld(settings);
+    }
     scene.app = await openApp(scene.world.network.url, device);
   });
-  afterEach(async () => {
-    try {
-      await scene.app.close();
-    } finally {
-      await scene.world.stop();
-    }
-  });
+  afterEach(() => scene.app.close());
+  afterAll(() => Promise.all([scene.world?.stop(), closeDriver()]));
   return scene;
 }

@@ -2,6 +2,7 @@ import { execFile, execFileSync } from 'node:child_process';
 import { chownSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import pg from 'pg';
 import { makeTempFolder, removeFolder } from './folders.js';
 import { freePort } from './loopback.js';
 
@@ -48,7 +49,7 @@ export async function startPostgres({ fsync = false } = {}) {
       env,
       ...user,
     });
-  const options = `-h 127.0.0.1 -k ${folder} -c fsync=${fsync}`;
+  const options = `-h 127.0.0.1 -k ${folder} -N 500 -c fsync=${fsync}`;
   const resume = () => run('pg_ctl', 'start', '-l', 'log', '-o', options);
   const halt = () => run('pg_ctl', 'stop', '-m', 'immediate');
 
@@ -84,6 +85,28 @@ export async function startPostgres({ fsync = false } = {}) {
     async stop() {
       if (existsSync(path.join(env.PGDATA, 'postmaster.pid'))) await halt();
       removeFolder(folder);
+    },
+  };
+}
+
+/** The PostgreSQL that scripts/test.js started for all files, or else one of the caller's own. */
+export async function sharedPostgres() {
+  const connectionString = process.env.TEST_POSTGRES_URL;
+  if (!connectionString) return startPostgres();
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  const names = [];
+  return {
+    async newDatabase() {
+      const name = `test${process.pid}_${names.length}`;
+      names.push(name);
+      await client.query(`create database ${name}`);
+      return new URL(name, connectionString).href;
+    },
+    async stop() {
+      for (const name of names)
+        await client.query(`drop database ${name} with (force)`);
+      await client.end();
     },
   };
 }

@@ -33,6 +33,7 @@ export async function startServer(settings = {}, { command } = {}) {
   const env = { PORT: '0', RATE_LIMIT_PER_MINUTE: '0', ...settings };
   env.DATA_DIR ??= makeTempFolder();
   const runs = [];
+  let hasRunCommand = false;
 
   async function boot() {
     const run = launch(['start'], env, command);
@@ -56,6 +57,8 @@ export async function startServer(settings = {}, { command } = {}) {
 
   return {
     dataDir: env.DATA_DIR,
+    /** True while it runs as it started, and no command has changed its data. */
+    isUntouched: () => !hasRunCommand && !runs[0].hasEnded,
     /** Ends it with SIGKILL and keeps its data. */
     kill: () => end('SIGKILL'),
     /** All that it has printed, across restarts. */
@@ -68,7 +71,10 @@ export async function startServer(settings = {}, { command } = {}) {
       await boot();
     },
     /** Runs another command with the same settings. */
-    run: (...args) => launch(args, env, command).ended,
+    run(...args) {
+      hasRunCommand = true;
+      return launch(args, env, command).ended;
+    },
     /** Ends it with SIGTERM and deletes the temporary DATA_DIR. */
     async stop() {
       const result = await end('SIGTERM');

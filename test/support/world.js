@@ -4,24 +4,45 @@ import { startFaultyProxy } from './faultyProxy.js';
 import { startMailServer } from './mailServer.js';
 import { startServer } from './server.js';
 
+async function copyDatabase(from, to) {
+  const db = new Database(from);
+  await db.backup(to);
+  db.close();
+}
+
 /** The real server on its sample, a mail server, and a proxy that plays the network. */
 export async function startWorld(settings) {
   const mail = await startMailServer();
   const server = await startServer({ SMTP_URL: mail.url, ...settings });
-  const network = await startFaultyProxy(server.url);
+  const file = path.join(server.dataDir, 'liquor-search.sqlite');
+  const asStarted = `${file}.as-started`;
+  await copyDatabase(file, asStarted);
 
-  return {
+  const world = {
     mail,
-    network,
-    server,
+    network: await startFaultyProxy(server.url),
+    /**
+     * Puts everything back as it started, which is far quicker than starting
+     * again. Resolves to false if a test stopped the server or ran a command.
+     */
+    async reset() {
+      if (!server.isUntouched()) return false;
+      await world.network.stop();
+      await copyDatabase(asStarted, file);
+      mail.accept();
+      mail.messages.length = 0;
+      world.network = await startFaultyProxy(server.url);
+      return true;
+    },
     /** The requests that the app sent to `url`, as sent. */
     sent: (url) =>
-      network.requests.filter((r) => r.method === 'POST' && r.url === url),
+      world.network.requests.filter(
+        (r) => r.method === 'POST' && r.url === url,
+      ),
+    server,
     /** Runs a statement on the server's database, through another process's eyes. */
     sql(text, ...values) {
-      const db = new Database(
-        path.join(server.dataDir, 'liquor-search.sqlite'),
-      );
+      const db = new Database(file);
       try {
         const statement = db.prepare(text);
         return statement.reader
@@ -31,6 +52,7 @@ export async function startWorld(settings) {
         db.close();
       }
     },
-    stop: () => Promise.all([network.stop(), server.stop(), mail.stop()]),
+    stop: () => Promise.all([world.network.stop(), server.stop(), mail.stop()]),
   };
+  return world;
 }

@@ -1,6 +1,6 @@
 import { after, before, describe } from 'node:test';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
-import { skipPostgres, startPostgres } from '../../../test/support/postgres.js';
+import { sharedPostgres, skipPostgres } from '../../../test/support/postgres.js';
 import { buildApp } from '../../app.js';
 import { connect } from '../../platform/db/connect.js';
 import { createLogger } from '../../platform/logger.js';
@@ -69,7 +69,7 @@ export function onSqlite(title, declare) {
 export function onEachDatabase(title, declare) {
   onSqlite(title, declare);
   describe(`${title} on PostgreSQL`, { skip: skipPostgres }, () => {
-    before(() => (postgres ??= startPostgres()));
+    before(() => (postgres ??= sharedPostgres()));
     declare(tools('PostgreSQL', async () => (await postgres).newDatabase()));
   });
 }

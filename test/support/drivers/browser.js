@@ -19,11 +19,22 @@ function recordOpenedLinks() {
   };
 }
 
+let sharedBrowser;
+
+/** Lets the apps that follow share one browser. Resolves to what closes it. */
+export async function keepDriverOpen() {
+  sharedBrowser = await launchChromium();
+  return async () => {
+    await sharedBrowser.close();
+    sharedBrowser = undefined;
+  };
+}
+
 export async function openApp(
   url,
   { language = 'en', ...contextOptions } = {},
 ) {
-  const browser = await launchChromium();
+  const browser = sharedBrowser ?? (await launchChromium());
   const context = await browser.newContext({
     geolocation: AUSTIN,
     locale: `${language}-US`,
@@ -37,7 +48,15 @@ export async function openApp(
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error));
   page.setDefaultTimeout(30_000);
-  await page.goto(url);
+  // A test may cut the network at once, so all of the app is fetched first.
+  const launch = () =>
+    Promise.all([
+      page.waitForEvent('requestfinished', (sent) =>
+        sent.url().includes('beyondHome'),
+      ),
+      page.goto(url),
+    ]);
+  await launch();
 
   const shown = (text) =>
     page
@@ -66,7 +85,7 @@ export async function openApp(
     },
     announcements: () => page.locator('#announcements p').allTextContents(),
     async close() {
-      await browser.close();
+      await (sharedBrowser ? context : browser).close();
       assert.deepEqual(crashes, []);
     },
     controlNames: (name) =>
@@ -87,7 +106,7 @@ export async function openApp(
     async relaunch(meanwhile) {
       await page.goto('about:blank');
       await meanwhile?.();
-      await page.goto(url);
+      await launch();
     },
     see: (text) => shown(text).first().textContent(),
     seeImage: (name) => page.getByRole('img', { name }).first().waitFor(),

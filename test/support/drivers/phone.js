@@ -16,6 +16,8 @@ import { state } from '../phone/state.js';
 
 export const describeJourney = describe;
 
+export const keepDriverOpen = async () => () => {};
+
 const PATIENCE = { interval: 25, timeout: 30_000 };
 const ROLES = /^(button|radio|switch)$/;
 
