@@ -43,7 +43,7 @@ export function readAmount(cell) {
   const text = cell.replace(/usd|[$\s']/gi, '');
   if (text === '' || text === '-') return 0;
   if (/^[1-9]\d{0,2}\.\d{3}$/.test(text)) return null;
-  if (/^(?:\d+|\d{1,3}(?:,\d{3})+)(?:\.\d*)?$/.test(text))
+  if (/^(?:\d+|\d{1,3}(?:,\d{3})+)(?:\.\d*)?(?:e\+?0?\d)?$/i.test(text))
     return Number(text.replaceAll(',', ''));
   if (/^(?:\d+|\d{1,3}(?:\.\d{3})+),\d+$/.test(text)) {
     return Number(text.replaceAll('.', '').replace(',', '.'));

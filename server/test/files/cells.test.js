@@ -89,7 +89,13 @@ it('reads a ZIP as far as a spreadsheet has left it', () => {
 });
 
 it('reads an amount unless it could mean two', () => {
-  for (const cell of ['1500.5000', '$1,500.50', '1 500,5', '1.500,50 USD']) {
+  for (const cell of [
+    '1500.5000',
+    '1.5005E+03',
+    '$1,500.50',
+    '1 500,5',
+    '1.500,50 USD',
+  ]) {
     assert.equal(readAmount(cell), 1500.5, cell);
   }
   assert.deepEqual(['', '$ -', '1,500', '1.500', '(15)'].map(readAmount), [
