@@ -17,6 +17,9 @@ const FAULTS = {
     sent.status = (await forward(target, sent)).answer.statusCode;
     response.destroy();
   },
+  async holdReply(target, sent) {
+    sent.status = (await forward(target, sent)).answer.statusCode;
+  },
   async loginPage(target, sent, response) {
     response.writeHead(200, { 'content-type': 'text/html' }).end(LOGIN_PAGE);
   },
@@ -29,6 +32,12 @@ const FAULTS = {
     response.destroy();
   },
   async stall() {},
+  async tooLarge(target, sent, response) {
+    response.writeHead(413, { 'content-type': 'text/html' }).end('Too large');
+  },
+  async unavailable(target, sent, response) {
+    response.writeHead(503, { 'content-type': 'text/html' }).end('Down');
+  },
 };
 
 /**
@@ -42,7 +51,7 @@ export async function startFaultyProxy(target) {
   async function handle(request, response) {
     const { headers, method, url } = request;
     const sent = { body: await buffer(request), headers, method, url };
-    sent.fault = chooseFault(sent) || 'pass';
+    sent.fault = (await chooseFault(sent)) || 'pass';
     requests.push(sent);
     // Browsers silently repeat a request that fails on a reused connection.
     response.shouldKeepAlive = false;
@@ -55,6 +64,9 @@ export async function startFaultyProxy(target) {
   const port = await listen(server);
 
   return {
+    /** Lets a request that a fault has kept from the server reach it after all. */
+    deliverLate: async (sent) =>
+      (await forward(target, sent)).answer.statusCode,
     requests,
     /** Takes a key of FAULTS, or a function that picks one for each request. */
     set(fault) {

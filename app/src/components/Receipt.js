@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import ActionButton from '../common/ActionButton.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
@@ -13,10 +12,8 @@ export default function Receipt({ action, children, title, trial }) {
   return (
     <Page action={action} title={title}>
       <ScrollingColumn>
-        <View>
-          <TrialNotice trial={trial} />
-          {children}
-        </View>
+        <TrialNotice trial={trial} />
+        {children}
         <Panel>
           <ActionButton
             onPress={() => navigation.popTo('MyReports')}

@@ -4,23 +4,13 @@ import MenuRow from '../common/MenuRow.js';
 import Outcome from '../common/Outcome.js';
 import Page from '../common/Page.js';
 import RowList from '../common/RowList.js';
-import Spinner from '../common/Spinner.js';
-import StaticRow from '../common/StaticRow.js';
-import ConfirmationState from '../components/reports/ConfirmationState.js';
-import ReportSummary from '../components/reports/ReportSummary.js';
-import ResendButton from '../components/reports/ResendButton.js';
+import Placeholder from '../common/Placeholder.js';
+import BreachListLink from '../components/breach/BreachListLink.js';
+import BreachRow from '../components/breach/BreachRow.js';
 import FreshnessNotices from '../components/reports/FreshnessNotices.js';
 import ReportRow from '../components/reports/ReportRow.js';
 import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
-
-const BreachRow = ({ entry }) => (
-  <StaticRow>
-    <ReportSummary {...entry} what={entry.filerName} when="" />
-    <ConfirmationState report={entry} />
-    {entry.canResend && <ResendButton report={entry} />}
-  </StaticRow>
-);
 
 // Keyed, so that a recycled row keeps nothing of the report before it.
 function renderItem({ item }) {
@@ -46,7 +36,7 @@ export default observer(function MyReportsScreen({ navigation }) {
       <RowList
         empty={
           myReports.loading ? (
-            <Spinner />
+            <Placeholder rows={3} />
           ) : (
             <Outcome
               icon="assignment"
@@ -64,6 +54,7 @@ export default observer(function MyReportsScreen({ navigation }) {
               onPress={() => navigation.navigate('AddByCode')}
               title={t('followUp.byCode.open')}
             />
+            <BreachListLink />
           </>
         }
         items={myReports.entries}

@@ -4,7 +4,7 @@ import { Fragment, useEffect } from 'react';
 import ActionButton from '../../common/ActionButton.js';
 import BodyText from '../../common/BodyText.js';
 import Panel from '../../common/Panel.js';
-import Spinner from '../../common/Spinner.js';
+import Placeholder from '../../common/Placeholder.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import RemoveButton from '../reports/RemoveButton.js';
@@ -31,7 +31,7 @@ export default observer(function Conversation({ entry, loading }) {
 
   return (
     <Panel title={t('followUp.messages')}>
-      {!messages && loading && <Spinner />}
+      {!messages && loading && <Placeholder rows={1} />}
       {!messages?.length && (messages || !loading) && (
         <BodyText kind="note">
           {t(messages ? 'followUp.noMessages' : 'followUp.messagesOffline')}
