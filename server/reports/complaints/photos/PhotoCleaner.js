@@ -1,17 +1,19 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
+import { message } from '../../../../rules/messages/message.js';
+import { longestSideWithin, MAX_MEGAPIXELS } from '../../../../rules/photos.js';
 import { invalidInput } from '../../../platform/problems.js';
+import { profileOfHeic, withProfile } from './colorProfile.js';
 
-const MAX_MEGAPIXELS = 100;
 const ORDINARY_MEGAPIXELS = 25;
-const STORED_SIDE = 4096;
+const STORED_PIXELS = 14e6;
 
 sharp.cache(false);
 
-const refusal = (message) => invalidInput({ photos: message });
-const wrongType = () => refusal('Each photo must be a JPEG or HEIC image.');
-const damaged = () => refusal('A photo is damaged or cut short.');
+const refusal = (cause) => invalidInput({ photos: cause });
+const wrongType = () => refusal('photos.wrongType');
+const damaged = () => refusal('photos.damaged');
 
 // Read here so that no decoder of another format ever sees the bytes.
 const hasKnownSignature = (bytes) =>
@@ -21,7 +23,7 @@ const hasKnownSignature = (bytes) =>
 /** Judges a photo by its header, without decoding it. */
 async function inspect(bytes) {
   if (!hasKnownSignature(bytes)) throw wrongType();
-  const { compression, format, height, width } = await sharp(bytes, {
+  const { compression, format, height, icc, width } = await sharp(bytes, {
     failOn: 'error',
     limitInputPixels: false,
   })
@@ -31,22 +33,20 @@ async function inspect(bytes) {
   if (format !== 'jpeg' && !isHeic) throw wrongType();
   const megapixels = (width * height) / 1e6;
   if (megapixels > MAX_MEGAPIXELS) {
-    throw refusal(`A photo cannot be over ${MAX_MEGAPIXELS} megapixels.`);
+    throw refusal(message('photos.tooManyPixels', { max: MAX_MEGAPIXELS }));
   }
-  return { bytes, isHeic, megapixels, size: { height, width } };
+  return { bytes, icc, isHeic, megapixels, size: { height, width } };
 }
 
-// sharp writes no metadata unless it is asked to. Optimized coding would save a
-// seventh of the bytes for nearly twice the time.
+function shrink(image, size) {
+  const side = longestSideWithin(size, STORED_PIXELS);
+  return image.autoOrient().resize(side, side, { fit: 'inside' });
+}
+
+// sharp converts to sRGB, and writes no metadata unless it is asked to. Optimized
+// coding would save a seventh of the bytes for nearly twice the time.
 const encode = (image) =>
-  image
-    .autoOrient()
-    .resize(STORED_SIDE, STORED_SIDE, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .jpeg({ optimizeCoding: false, quality: 85 })
-    .toBuffer();
+  image.jpeg({ optimizeCoding: false, quality: 85 }).toBuffer();
 
 /** Turns uploads into upright JPEGs with no metadata, off the main thread. */
 export default class PhotoCleaner {
@@ -77,14 +77,26 @@ export default class PhotoCleaner {
     return this.#heicWorkers.destroy();
   }
 
-  async #convert({ bytes, isHeic, size }) {
+  async #convert(photo) {
     try {
       // Cameras write JPEGs that draw warnings from a decoder and look fine.
-      if (!isHeic) return await encode(sharp(bytes, { failOn: 'error' }));
-      const pixels = await this.#heicWorkers.run({ bytes, size });
-      return await encode(sharp(pixels, { raw: { ...size, channels: 4 } }));
+      const image = photo.isHeic
+        ? await this.#openHeic(photo)
+        : shrink(sharp(photo.bytes, { failOn: 'error' }), photo.size);
+      return await encode(image);
     } catch {
       throw damaged();
     }
+  }
+
+  async #openHeic(photo) {
+    const { bytes, size } = photo;
+    const pixels = await this.#heicWorkers.run({ bytes, size });
+    const image = shrink(
+      sharp(pixels, { raw: { ...size, channels: 4 } }),
+      size,
+    );
+    const profile = await profileOfHeic(photo);
+    return profile ? withProfile(image, profile) : image;
   }
 }
