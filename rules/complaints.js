@@ -42,14 +42,14 @@ const anonymousFlag = optional(yesOrNo);
 
 export const complaintSchema = z.object({
   ...incidentFields,
-  businessId: optional(line('Choose a business.', 64)),
-  placeName: optional(line('Enter the name of the place.')),
-  placeAddress: optional(line('Enter the address of the place.', 300)),
+  businessId: optional(line('complaint.errors.business', 64)),
+  placeName: optional(line('complaint.errors.placeName')),
+  placeAddress: optional(line('complaint.errors.address', 300)),
   lat: optional(latitude),
   lon: optional(longitude),
-  category: z.enum(COMPLAINT_CATEGORIES, 'Choose what happened.'),
+  category: z.enum(COMPLAINT_CATEGORIES, 'complaint.errors.category'),
   anonymous: anonymousFlag,
-  reporterName: optional(line('Enter your name.', 100)),
+  reporterName: optional(line('fields.name', 100)),
   reporterEmail: optional(email),
   reporterPhone: optional(phone),
 });
@@ -67,12 +67,12 @@ export function withoutReporterIfAnonymous(complaint) {
 function placeErrors({ businessId, placeAddress, placeName }) {
   if (!isBlank(businessId)) return {};
   const errors = {};
-  if (isBlank(placeName)) errors.placeName = 'Enter the name of the place.';
+  if (isBlank(placeName)) errors.placeName = 'complaint.errors.placeName';
   if (isBlank(placeAddress)) {
-    errors.placeAddress = 'Enter the address, or the street and city.';
+    errors.placeAddress = 'complaint.errors.address';
   }
   if (errors.placeName && errors.placeAddress) {
-    errors.businessId = 'Choose a business, or type its name and address.';
+    errors.businessId = 'complaint.errors.business';
   }
   return errors;
 }
@@ -80,9 +80,9 @@ function placeErrors({ businessId, placeAddress, placeName }) {
 function reporterErrors(complaint) {
   if (isAnonymous(complaint)) return {};
   const errors = {};
-  if (isBlank(complaint.reporterName)) errors.reporterName = 'Enter your name.';
+  if (isBlank(complaint.reporterName)) errors.reporterName = 'fields.name';
   if (isBlank(complaint.reporterEmail) && isBlank(complaint.reporterPhone)) {
-    errors.reporterEmail = 'Enter an e-mail address or a phone number.';
+    errors.reporterEmail = 'complaint.errors.contact';
   }
   return errors;
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { countCharacters, optional, paragraphs } from './fields.js';
 import { message } from './messages/message.js';
-import { DAY_MS, MINUTE_MS } from './time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time.js';
 
 // What complaints and breach of peace reports have in common.
 
@@ -39,6 +39,17 @@ export function timeWindowErrors({ occurredAt }, now) {
     return { occurredAt: message('fields.timeTooOld', { days: MAX_AGE_DAYS }) };
   }
   return {};
+}
+
+/**
+ * When clocks go back, a time on the device's clock happens twice. Gives the later
+ * one that is not in the future.
+ */
+export function latestReading(date, now) {
+  const readings = [-HOUR_MS, 0, HOUR_MS]
+    .map((shift) => new Date(date.getTime() + shift))
+    .filter((reading) => reading.getHours() === date.getHours());
+  return readings.filter((reading) => reading <= now).pop() ?? readings[0];
 }
 
 /** "Now" is the phone's own, if its clock is within a day of the server's. */

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { Platform } from 'react-native';
-import * as picker from 'react-native-image-picker';
 import { freshStart } from '../../test/support/freshStart.js';
 import { phone } from '../../test/support/phone/index.js';
+import { makePhoto, metadataOf } from '../../test/support/photos.js';
 import {
   openArmadillo,
   REF_CODE,
@@ -54,17 +54,94 @@ test('the queue is sent on return to the foreground', async () => {
   await app.see('Report submitted');
 });
 
-test('killed behind the camera, the app opens on the form', async () => {
-  const { app } = scene;
-  const camera = jest
-    .spyOn(picker, 'launchCamera')
-    .mockReturnValue(new Promise(() => {}));
+describe('on Android, killed behind the camera', () => {
+  const onAndroid = Platform.OS === 'android' ? test : test.skip;
+
+  async function dieBehindCamera(bytes) {
+    phone.loseCameraResult();
+    phone.offerPhotos(bytes);
+    await scene.app.press('Take photo');
+    await scene.app.until(() => phone.cacheFiles().length);
+    await scene.app.relaunch();
+  }
+
+  onAndroid('the app opens on the form, with the photo cleaned', async () => {
+    const { app } = scene;
+    await writeComplaint(app);
+    await dieBehindCamera(await makePhoto());
+
+    await app.see(/Your report is back, with that photo/);
+    await app.seeImage('Photo 1');
+    expect(await app.valueOf('Description')).toBe(WHAT_I_SAW);
+    expect(phone.cacheFiles()).toEqual([]);
+    expect(await metadataOf(phone.documentFiles()[0])).toEqual([]);
+  });
+
+  onAndroid('the form says so if no photo was taken', async () => {
+    await writeComplaint(scene.app);
+    await dieBehindCamera(Buffer.alloc(0));
+
+    await scene.app.see(/Your report is back, but add that photo again/);
+    expect(phone.cacheFiles()).toEqual([]);
+  });
+
+  onAndroid(
+    'the photo of an unsaved form is deleted, with a word',
+    async () => {
+      await writeComplaint(scene.app);
+      await scene.app.press('Keep nothing on this phone');
+      await dieBehindCamera(await makePhoto());
+
+      await scene.app.see(/so that photo was deleted/);
+      expect([...phone.cacheFiles(), ...phone.documentFiles()]).toEqual([]);
+    },
+  );
+});
+
+test('Submit does not drop a position that is still being found', async () => {
+  const { app, world } = scene;
+  phone.stallLocation();
   await writeComplaint(app);
-  await app.press('Take photo');
-  await app.until(() => camera.mock.calls.length);
-  await app.relaunch();
-  camera.mockRestore();
-  expect(await app.valueOf('Description')).toBe(WHAT_I_SAW);
+  await app.press('Use my location');
+  await app.press('Submit report');
+  await app.see(/^Your location is still being found/);
+  expect(world.sent('/complaints')).toEqual([]);
+
+  await app.press('Skip location');
+  await app.press('Submit report');
+  await app.see(REF_CODE);
+});
+
+test('an approximate position is not taken for the place', async () => {
+  phone.setPosition({ accuracy: 2000, lat: 30.25, lon: -97.75 });
+  await writeComplaint(scene.app);
+  await scene.app.press('Use my location');
+  await scene.app.see(/only an approximate location/);
+  expect(phone.storage()['draft:complaint']).not.toContain('-97.75');
+});
+
+test('each photo that is left out is counted, with its cause', async () => {
+  const good = await makePhoto();
+  await writeComplaint(scene.app);
+  phone.offerPhotos(good, Buffer.from('text'), good, good, good);
+  await scene.app.press('Choose photo');
+
+  await scene.app.seeImage('Photo 3');
+  await scene.app.see('2 photos were not added');
+  await scene.app.see(/could not be read as a photo.*room for 3 photos/);
+});
+
+test('the emergency number and the hotline open the phone’s own apps', async () => {
+  await writeComplaint(scene.app);
+  await scene.app.press('Human trafficking');
+  for (const name of [/call 911/, /Call 1-888-373-7888/, /Text 233733/]) {
+    await act(async () => fireEvent.press(screen.getByRole('link', { name })));
+  }
+  expect(phone.openedLinks()).toEqual([
+    'tel:911',
+    'tel:18883737888',
+    'sms:233733',
+  ]);
 });
 
 test('a denied camera shows the way to the settings', async () => {

@@ -1,4 +1,5 @@
 import { describeJourney } from 'journey-driver';
+import { translator } from '../../rules/messages/translator.js';
 import { TRIAL_NOTICE } from '../../rules/regulator.js';
 import { freshStart } from '../support/freshStart.js';
 import { makePhoto } from '../support/photos.js';
@@ -10,7 +11,6 @@ import {
   WHAT_I_SAW,
   writeComplaint,
 } from '../support/steps.js';
-import { translator } from '../../rules/messages/translator.js';
 
 describeJourney('reporting a violation', () => {
   const scene = freshStart();
@@ -24,7 +24,9 @@ describeJourney('reporting a violation', () => {
     await app.see('In an emergency, call 911');
     await app.see(translator()(TRIAL_NOTICE));
     await app.press('Human trafficking');
-    await app.see(/1-888-373-7888 or text 233733/);
+    await app.see('Call 1-888-373-7888');
+    await app.see('Text 233733');
+    await app.press('Keep nothing on this phone');
     await app.type('Description', `  ${WHAT_I_SAW} 😟\nIt’s “not right”.  `);
     await app.pressTwice('Submit report');
 
@@ -101,38 +103,18 @@ describeJourney('reporting a violation', () => {
     await app.see(REF_CODE);
     expect(world.sql('select * from photos')).toHaveLength(2);
   });
+});
 
-  test('a half-written form comes back after a kill', async () => {
+describeJourney('reporting a violation in Spanish', () => {
+  const scene = freshStart({}, { language: 'es' });
+
+  test('from an empty form to a reference code', async () => {
     const { app } = scene;
-    await writeComplaint(app);
-    await app.addPhoto(await makePhoto());
-    await app.seeImage('Photo 1');
-    await app.relaunch();
-
-    await app.press('Continue it');
-    expect(await app.valueOf('Description')).toBe(WHAT_I_SAW);
-    await app.seeImage('Photo 1');
-  });
-
-  test('a form that was only opened leaves no draft', async () => {
-    const { app } = scene;
-    await openArmadillo(app);
-    await app.press('Report');
-    await app.see('In an emergency, call 911');
-    await app.relaunch();
-    await app.see('Please drink responsibly');
-    expect(await app.storage()).not.toHaveProperty('draft:complaint');
-  });
-
-  test('an unfinished report is not moved to another business without a question', async () => {
-    const { app } = scene;
-    await writeComplaint(app);
-    await app.press('Back');
-    await openArmadillo(app);
-    await app.press('Report');
-    await app.see(/^It is about Corner Tap\./);
-    await app.press('Start a new one');
-    await app.see('412 Jackalope St, Austin');
-    expect(await app.valueOf('Description')).toBe('');
+    await writeComplaint(app, 'Poco');
+    await app.press('Enviar reporte');
+    await app.see('Describa lo que pasó con 20 caracteres como mínimo.');
+    await app.type('Descripción', WHAT_I_SAW);
+    await app.press('Enviar reporte');
+    expect(await app.see(REF_CODE)).toHaveLength(8);
   });
 });

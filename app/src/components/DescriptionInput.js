@@ -3,19 +3,19 @@ import { countCharacters, tidyText } from '../../../rules/fields.js';
 import { DESCRIPTION_LENGTH } from '../../../rules/incidents.js';
 import { useForm } from '../common/form/formContext.js';
 import FormTextInput from '../common/form/FormTextInput.js';
-import { counted } from './wording.js';
+import { t } from '../i18n.js';
 
 const { max, min } = DESCRIPTION_LENGTH;
 
 export default observer(function DescriptionInput({ placeholder }) {
   const { form } = useForm();
-  const count = countCharacters(tidyText(form.values.description));
-  const soFar = `${count.toLocaleString('en-US')} of ${counted(max, 'character')}`;
+  const length = countCharacters(tidyText(form.values.description));
+  const hint = length < min ? 'fields.charactersShort' : 'fields.characters';
 
   return (
     <FormTextInput
-      hint={count < min ? `${soFar} (${min} or more)` : soFar}
-      label="Description"
+      hint={t(hint, { length, max, min })}
+      label={t('common.description')}
       multiline
       name="description"
       placeholder={placeholder}

@@ -1,12 +1,6 @@
 import { observer } from 'mobx-react';
 import TaskButton from '../common/TaskButton.js';
-
-const QUESTION = {
-  no: 'Keep it',
-  text: 'What you have entered will be deleted from this device.',
-  title: 'Discard this report?',
-  yes: 'Discard',
-};
+import { t } from '../i18n.js';
 
 export default observer(function DiscardButton({ draft }) {
   if (!draft.started) return null;
@@ -14,9 +8,14 @@ export default observer(function DiscardButton({ draft }) {
     <TaskButton
       icon="delete-outline"
       look="text"
-      question={QUESTION}
+      question={{
+        no: t('complaint.discard.no'),
+        text: t('complaint.discard.text'),
+        title: t('complaint.discard.title'),
+        yes: t('complaint.discard.yes'),
+      }}
       task={draft.discard}
-      title="Discard this report"
+      title={t('complaint.discard.button')}
     />
   );
 });

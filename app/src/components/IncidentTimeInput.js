@@ -1,37 +1,48 @@
 import dayjs from 'dayjs';
 import { observer } from 'mobx-react';
-import { MAX_AGE_DAYS } from '../../../rules/incidents.js';
-import { zoneOfCounty } from '../../../rules/time.js';
+import { latestReading, MAX_AGE_DAYS } from '../../../rules/incidents.js';
+import { zoneOfAddress, zoneOfCounty } from '../../../rules/time.js';
 import FieldFrame from '../common/form/FieldFrame.js';
 import { useForm } from '../common/form/formContext.js';
 import DateTimeInput from '../device/DateTimeInput.js';
 import { formatMoment } from '../formats.js';
+import { t } from '../i18n.js';
 
-const LABEL = 'Date and time';
-
-/** The picker runs on the phone's clock; the hint names the zone, and the premises' if it differs. */
-export default observer(function IncidentTimeInput({ county }) {
-  const { form } = useForm();
-  const moment = new Date(form.values.occurredAt);
+function hintFor(moment, zone) {
   const here = formatMoment(moment);
-  const there = county ? formatMoment(moment, zoneOfCounty(county)) : here;
+  const there = formatMoment(moment, zone);
+  return here === there ? here : t('fields.timeThere', { here, there });
+}
+
+/**
+ * The picker runs on the phone's clock. The hint names its zone, and that of the
+ * place's `county` or typed `address` if it differs.
+ */
+export default observer(function IncidentTimeInput({ address = '', county }) {
+  const { form } = useForm();
+  const { occurredAt } = form.values;
+  const moment = occurredAt ? new Date(occurredAt) : null;
+  const zone = county ? zoneOfCounty(county) : zoneOfAddress(address);
+  const label = t('common.dateAndTime');
+  const change = (date) =>
+    form.set({
+      occurredAt: date ? dayjs(latestReading(date, Date.now())).format() : '',
+    });
 
   return (
     <FieldFrame
-      hint={
-        here === there ? here : `${here}, which is ${there} at the business`
-      }
-      label={LABEL}
+      hint={moment && hintFor(moment, zone)}
+      label={label}
       name="occurredAt"
     >
       <DateTimeInput
-        label={LABEL}
+        label={label}
         maximumDate={dayjs().endOf('day').toDate()}
         minimumDate={dayjs()
           .subtract(MAX_AGE_DAYS, 'day')
           .startOf('day')
           .toDate()}
-        onChange={(date) => form.set({ occurredAt: dayjs(date).format() })}
+        onChange={change}
         value={moment}
       />
     </FieldFrame>

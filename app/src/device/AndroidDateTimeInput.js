@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { currentLocale } from '../formats.js';
+import { t } from '../i18n.js';
 import { PALETTE, SIZE, TEXT } from '../theme.js';
 
 const styles = StyleSheet.create({
@@ -13,14 +14,28 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touch,
     paddingHorizontal: SIZE.gap,
   },
+  pressed: { opacity: 0.6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZE.gap },
 });
 
 // Android has one dialog for the date and another for the time. Each changes
 // only its own half of the value.
 const PARTS = [
-  { format: 'ddd, MMM D, YYYY', mode: 'date' },
-  { format: 'h:mm A', mode: 'time' },
+  {
+    format: {
+      day: 'numeric',
+      month: 'short',
+      weekday: 'short',
+      year: 'numeric',
+    },
+    mode: 'date',
+    name: 'fields.datePart',
+  },
+  {
+    format: { hour: 'numeric', minute: '2-digit' },
+    mode: 'time',
+    name: 'fields.timePart',
+  },
 ];
 
 export default function AndroidDateTimeInput({
@@ -30,6 +45,7 @@ export default function AndroidDateTimeInput({
   onChange,
   value,
 }) {
+  const shown = (format) => value.toLocaleString(currentLocale(), format);
   const open = (mode) =>
     DateTimePickerAndroid.open({
       maximumDate,
@@ -41,17 +57,16 @@ export default function AndroidDateTimeInput({
 
   return (
     <View style={styles.row}>
-      {PARTS.map(({ format, mode }) => (
+      {PARTS.map(({ format, mode, name }) => (
         <Pressable
-          android_ripple={{ color: PALETTE.divider }}
-          aria-label={`${label}: ${mode}`}
-          aria-valuetext={dayjs(value).format(format)}
+          aria-label={t(name, { label })}
+          aria-valuetext={shown(format)}
           key={mode}
           onPress={() => open(mode)}
           role="button"
-          style={styles.part}
+          style={({ pressed }) => [styles.part, pressed && styles.pressed]}
         >
-          <Text style={TEXT.body}>{dayjs(value).format(format)}</Text>
+          <Text style={TEXT.body}>{shown(format)}</Text>
         </Pressable>
       ))}
     </View>

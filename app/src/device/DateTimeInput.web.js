@@ -15,8 +15,12 @@ const style = {
   width: '100%',
 };
 
-const toText = (date) => date && dayjs(date).format('YYYY-MM-DDTHH:mm');
+const toText = (date) => (date ? dayjs(date).format('YYYY-MM-DDTHH:mm') : '');
 
+// On the way to 2026, the input reports the years 0002, 0020 and 0202.
+const toDate = (text) => (/^[1-9]\d{3}-/.test(text) ? new Date(text) : null);
+
+/** While a part is missing, its `value` is null. */
 export default function DateTimeInput({
   label,
   maximumDate,
@@ -24,26 +28,24 @@ export default function DateTimeInput({
   onChange,
   value,
 }) {
-  // While a part is being retyped, the input has no value to report.
-  const [isIncomplete, setIncomplete] = useState(false);
+  // Writing to the input would restart the part that is being typed.
+  const [typed, setTyped] = useState('');
+  const isTyped = toText(toDate(typed)) === toText(value);
 
-  const change = ({ target }) => {
-    const date = new Date(target.value);
-    const isDate = !Number.isNaN(date.getTime());
-    setIncomplete(!isDate);
-    if (isDate) onChange(date);
-  };
+  function change({ target }) {
+    setTyped(target.value);
+    onChange(toDate(target.value));
+  }
 
   return (
     <input
       aria-label={label}
       max={toText(maximumDate)}
       min={toText(minimumDate)}
-      onBlur={() => setIncomplete(false)}
       onChange={change}
       style={style}
       type="datetime-local"
-      value={isIncomplete ? '' : toText(value)}
+      value={isTyped ? typed : toText(value)}
     />
   );
 }

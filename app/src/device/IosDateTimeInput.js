@@ -1,5 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { StyleSheet } from 'react-native';
+import { currentLocale } from '../formats.js';
 import { PALETTE, SIZE } from '../theme.js';
 
 const styles = StyleSheet.create({
@@ -18,12 +19,12 @@ export default function IosDateTimeInput({
       accentColor={PALETTE.teal}
       accessibilityLabel={label}
       display="compact"
+      locale={currentLocale()}
       maximumDate={maximumDate}
       minimumDate={minimumDate}
       mode="datetime"
       onValueChange={(event, date) => onChange(date)}
       style={styles.picker}
-      themeVariant="light"
       value={value}
     />
   );

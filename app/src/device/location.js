@@ -20,7 +20,10 @@ if (Platform.OS !== 'web') {
   });
 }
 
-/** Asks for permission if need be. Rejects as "denied" or "unavailable". */
+/**
+ * Resolves to `{ lat, lon, accuracy }`, the last in meters. Asks for permission if
+ * need be. Rejects as "denied" or "unavailable".
+ */
 export const currentPosition = () =>
   new Promise((resolve, reject) => {
     const fail = (error) => {
@@ -28,7 +31,12 @@ export const currentPosition = () =>
       reject(new DeviceError(code, error));
     };
     Geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
+      ({ coords }) =>
+        resolve({
+          accuracy: coords.accuracy,
+          lat: coords.latitude,
+          lon: coords.longitude,
+        }),
       fail,
       COARSE_OR_RECENT,
     );

@@ -1,4 +1,3 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
 import BlobUtil from 'react-native-blob-util';
 
 const { fs } = BlobUtil;
@@ -8,36 +7,18 @@ const { fs } = BlobUtil;
 const folder = () => `${fs.dirs.DocumentDir}/photos`;
 const pathOf = (name) => `${folder()}/${name}`;
 
-const NO_EXTRA_ROTATION = 0;
-const CACHE_FOLDER = null;
-const KEEP_METADATA = false;
-
-/** Stores an upright JPEG with no metadata, and resolves to its size. */
-export async function keepAsJpeg(uri, name, { longestSide, quality }) {
-  const { path, size } = await ImageResizer.createResizedImage(
-    uri,
-    longestSide,
-    longestSide,
-    'JPEG',
-    quality * 100,
-    NO_EXTRA_ROTATION,
-    CACHE_FOLDER,
-    KEEP_METADATA,
-    { mode: 'contain', onlyScaleDown: true },
-  );
+export async function write(name, base64) {
   if (!(await fs.exists(folder()))) await fs.mkdir(folder());
-  await fs.mv(path, pathOf(name));
-  return size;
+  await fs.writeFile(pathOf(name), base64, 'base64');
 }
 
-export const readBase64 = async (name) =>
+/** Base64, or null if there is no such photo. */
+export const read = async (name) =>
   (await fs.exists(pathOf(name))) ? fs.readFile(pathOf(name), 'base64') : null;
 
-export const photoUri = async (name) => `file://${pathOf(name)}`;
-
-export async function deletePhoto(name) {
+export async function remove(name) {
   if (await fs.exists(pathOf(name))) await fs.unlink(pathOf(name));
 }
 
-export const listPhotos = async () =>
+export const list = async () =>
   (await fs.exists(folder())) ? fs.ls(folder()) : [];

@@ -6,7 +6,7 @@ const askForFiles = (attributes) =>
       input.remove();
     };
     Object.assign(input, attributes, {
-      accept: 'image/*',
+      accept: 'image/*,.heic,.heif',
       hidden: true,
       oncancel: finish,
       onchange: finish,
@@ -24,5 +24,7 @@ export const openLibrary = (limit) => askForFiles({ multiple: limit > 1 });
 
 /** The browser lends the user's own file and makes no copy. */
 export function discardOriginal() {}
+
+export const abandonedOriginals = async () => [];
 
 export const openAppSettings = undefined;

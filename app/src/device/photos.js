@@ -1,52 +1,63 @@
 import { MAX_PHOTO_BYTES } from '../../../rules/complaints.js';
 import DeviceError from './DeviceError.js';
 import { newId } from './ids.js';
-import { deletePhoto, keepAsJpeg, readBase64 } from './photoFiles.js';
-import { discardOriginal, openCamera, openLibrary } from './photoPicker.js';
+import { cleanPhoto } from './photoCleaning.js';
+import {
+  abandonedOriginals,
+  discardOriginal,
+  openCamera,
+  openLibrary,
+} from './photoPicker.js';
+import { holdPhoto } from './photoStore.js';
 
-export { deletePhoto, listPhotos, photoUri } from './photoFiles.js';
 export { openAppSettings } from './photoPicker.js';
+export {
+  deletePhoto,
+  listPhotos,
+  photoUri,
+  readPhoto,
+  savePhoto,
+  unsavePhoto,
+} from './photoStore.js';
 
-const JPEG = { longestSide: 2048, quality: 0.8 };
+const JPEG = { maxPixels: 2048 * 1536, quality: 0.8 };
 
-/**
- * Re-encodes every photo, however small, since that is what turns it upright
- * and drops its GPS tags. If one fails, none is kept.
- */
-async function keepAll(originals, limit) {
-  const names = [];
-  try {
-    for (const original of originals.slice(0, limit)) {
-      const name = `${newId()}.jpg`;
-      names.push(name);
-      const size = await keepAsJpeg(original, name, JPEG);
-      if (size > MAX_PHOTO_BYTES) throw new Error('The photo is too large.');
-    }
-    return names;
-  } catch (error) {
-    await Promise.allSettled(names.map(deletePhoto));
-    throw new DeviceError('unusable', error);
-  } finally {
-    await Promise.allSettled(originals.map(discardOriginal));
+/** Every photo is cleaned, however small, since that is what drops its GPS tags. */
+async function hold(original) {
+  const base64 = await cleanPhoto(original, JPEG);
+  if (!base64 || atob(base64).length > MAX_PHOTO_BYTES) {
+    throw new DeviceError('unusable');
   }
+  const name = `${newId()}.jpg`;
+  holdPhoto(name, base64);
+  return name;
+}
+
+async function holdAll(originals, limit) {
+  const names = [];
+  const leftOut = [];
+  for (const original of originals) {
+    try {
+      if (names.length < limit) names.push(await hold(original));
+      else leftOut.push('too_many');
+    } catch (error) {
+      leftOut.push(error instanceof DeviceError ? error.code : 'unusable');
+    }
+  }
+  await Promise.allSettled(originals.map(discardOriginal));
+  return { leftOut, names };
 }
 
 /**
- * Resolves to the kept photos' names, none if the user backs out. Rejects as
- * "denied", "no_camera" or "unusable".
+ * Resolves to the `names` of the new photos, which are not yet saved, and to why
+ * each other one was `leftOut`. Rejects as "denied", "no_camera" or "unusable".
  */
-export const takePhoto = async () => keepAll(await openCamera(), 1);
+export const takePhoto = async () => holdAll(await openCamera(), 1);
 
 /** Like `takePhoto`, for up to `limit` photos from the library. */
 export const choosePhotos = async (limit) =>
-  keepAll(await openLibrary(limit), limit);
+  holdAll(await openLibrary(limit), limit);
 
-/** The photo's bytes, or null if it is gone. */
-export async function readPhoto(name) {
-  const base64 = await readBase64(name);
-  if (base64 === null) return null;
-  const binary = atob(base64);
-  const bytes = new Uint8Array(binary.length);
-  for (let i = 0; i < bytes.length; i++) bytes[i] = binary.charCodeAt(i);
-  return bytes;
-}
+/** Like `choosePhotos`, from what the picker had when the app was last killed. */
+export const recoverPhotos = async (limit) =>
+  holdAll(await abandonedOriginals(), limit);

@@ -1,39 +1,23 @@
 import Page from '../common/Page.js';
-import ConfirmDialog from '../common/ConfirmDialog.js';
-import ComplaintForm from '../components/complaint/ComplaintForm.js';
-import { useStores } from '../stores/context.js';
+import MendingForm from '../components/complaint/MendingForm.js';
+import NewComplaintForm from '../components/complaint/NewComplaintForm.js';
+import WithBusiness from '../components/complaint/WithBusiness.js';
+import ExitButton from '../components/safety/ExitButton.js';
+import { t } from '../i18n.js';
 
-export default function ComplaintScreen({ navigation, route }) {
-  const { complaints } = useStores();
-  const { instead, repairing } = route.params ?? {};
-  const draft = complaints.draftFor({ repairing });
-  const keepDraft = () => navigation.setParams({ instead: undefined });
-
-  function startOver() {
-    draft.discard();
-    complaints.begin(instead);
-    keepDraft();
-  }
-
+/** Opens about a `businessId`, a typed `placeName` or neither, or on the unsent report `mendId`. */
+export default function ComplaintScreen({ route }) {
+  const { businessId, mendId, placeName } = route.params ?? {};
   return (
-    <Page title="Report a Violation">
-      <ComplaintForm
-        draft={draft}
-        onFiled={(id) => navigation.replace('ComplaintReceipt', { id })}
-        onFindBusiness={() =>
-          navigation.navigate('ChooseBusiness', { repairing })
-        }
-        repairing={repairing}
-      />
-      {instead && (
-        <ConfirmDialog
-          no="Finish that one"
-          onNo={keepDraft}
-          onYes={startOver}
-          text={`It is about ${draft.placeName}. Starting a new report deletes it.`}
-          title="You have an unfinished report"
-          yes="Start a new one"
-        />
+    <Page action={<ExitButton />} title={t('common.titles.complaint')}>
+      {mendId ? (
+        <MendingForm id={mendId} />
+      ) : businessId ? (
+        <WithBusiness id={businessId}>
+          {(business) => <NewComplaintForm business={business} />}
+        </WithBusiness>
+      ) : (
+        <NewComplaintForm placeName={placeName} />
       )}
     </Page>
   );

@@ -1,3 +1,22 @@
+import { SAFETY_SECTIONS } from '../../../rules/safety.js';
+import Page from '../common/Page.js';
+import ScrollingColumn from '../common/ScrollingColumn.js';
+import ExitButton from '../components/safety/ExitButton.js';
+import HotlineNotice from '../components/safety/HotlineNotice.js';
+import SafetyCard from '../components/safety/SafetyCard.js';
+import SafetySection from '../components/safety/SafetySection.js';
+import { t } from '../i18n.js';
+
 export default function SafetyScreen() {
-  return null;
+  return (
+    <Page action={<ExitButton />} title={t('common.titles.safety')}>
+      <ScrollingColumn>
+        <SafetyCard />
+        {SAFETY_SECTIONS.map((section) => (
+          <SafetySection key={section.name} {...section} />
+        ))}
+        <HotlineNotice />
+      </ScrollingColumn>
+    </Page>
+  );
 }

@@ -25,7 +25,7 @@ export default class FormState {
    * - `check(values)` is a rule from rules/, and gives `{ value }` or `{ fields }`.
    * - `send(value)` does the work.
    * - `fieldByCode` puts a server's refusal beside a field.
-   * - `onChange()` follows each edit.
+   * - `onChange(changes)` follows each edit.
    * - `modes` names the values that only change what the form shows.
    */
   constructor(options) {
@@ -59,7 +59,7 @@ export default class FormState {
         else delete this.errors[name];
       }
     }
-    this.#options.onChange?.();
+    this.#options.onChange?.(changes);
   }
 
   /** Opens the form anew. `prefilled` values do not count as entered. */

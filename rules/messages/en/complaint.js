@@ -1,1 +1,76 @@
-export default {};
+export default {
+  addingPhoto: 'Adding your photo…',
+  businessFailed: 'Could not load that business',
+  chooseBusiness: 'Choose a Business',
+  descriptionPlaceholder:
+    'Who was involved, what they did, and where in the building',
+  discard: {
+    button: 'Discard this report',
+    no: 'Keep it',
+    text: 'What you have entered will be deleted from this device.',
+    title: 'Discard this report?',
+    yes: 'Discard',
+  },
+  errors: {
+    address: 'Enter the address, or the street and city.',
+    business: 'Choose a business, or type its name and address.',
+    category: 'Choose what happened.',
+    contact: 'Enter an e-mail address or a phone number.',
+    placeName: 'Enter the name of the place.',
+  },
+  noLongerUnsent: {
+    text: 'It has been sent or removed. My Reports shows which.',
+    title: 'This report can no longer be changed',
+  },
+  notSaved:
+    'The report could not be saved on this device, so it was not sent. Free some storage, then submit it again.',
+  place: {
+    addressPlaceholder: 'Street and city',
+    change: 'Change',
+    find: 'Find the business',
+    findInstead: 'Find it in search instead',
+    name: 'Name of the place',
+    type: 'Type a place',
+  },
+  position: {
+    add: 'Use my location',
+    added: 'Location added',
+    addedText: 'It will be sent as the place of the incident.',
+    hint: 'Optional. Your position is sent as the place of the incident, so use it only while you are there.',
+    remove: 'Remove location',
+    skip: 'Skip location',
+    troubles: {
+      approximate:
+        'This device gave only an approximate location, so it was not added. Turn on precise location, or send the report without it.',
+      denied:
+        'Location is off for this app. The report can be sent without it.',
+      place_changed: 'Your location was removed, because the place changed.',
+      unavailable:
+        'Your location could not be found. The report can be sent without it.',
+    },
+    wait: 'Your location is still being found. Wait for it or skip it, then submit again.',
+  },
+  reporter: {
+    anonymous: 'Report anonymously',
+    anonymousHint:
+      'Your name and account are not sent, but what you write or photograph can still show who you are.',
+    namedHint:
+      'Give your name, and an e-mail address or a phone number. Only reviewers see them.',
+    phone: 'Phone',
+  },
+  steps: {
+    category: 'What happened?',
+    description: 'What did you see?',
+    photos: 'Photos (optional)',
+    place: 'Where did it happen?',
+    reporter: 'About you',
+    time: 'When?',
+  },
+  unfinished: {
+    about: 'It is about {{place}}. Starting a new report deletes it.',
+    no: 'Finish that one',
+    noPlace: 'It names no place yet. Starting a new report deletes it.',
+    title: 'You have an unfinished report',
+    yes: 'Start a new one',
+  },
+};

@@ -1,4 +1,8 @@
 export default {
+  characters: '{{length, number}} of {{max, number}} characters',
+  charactersShort:
+    '{{length, number}} of {{max, number}} characters ({{min}} or more)',
+  datePart: '{{label}}: date',
   email: 'Enter an e-mail address, like name@example.com.',
   emailAccents: 'Before the @, use plain letters, without accents or ñ.',
   halfPosition: 'Give both lat and lon, or neither.',
@@ -14,6 +18,8 @@ export default {
   timeInFuture: 'The date and time cannot be in the future.',
   timeOffset:
     'Give the date and time with a UTC offset, like 2027-01-05T21:30:00-06:00.',
+  timePart: '{{label}}: time',
+  timeThere: '{{here}}, which is {{there}} at the business',
   timeTooOld: 'The date cannot be over {{days}} days ago.',
   tooLong: 'Use at most {{max, number}} characters.',
   trueOrFalse: 'Use true or false.',

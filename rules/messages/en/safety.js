@@ -1,1 +1,54 @@
-export default { exit: 'Exit' };
+export default {
+  calendar: 'Calendar',
+  call: 'Call {{number}}',
+  callsShow: 'Calls show in the phone’s history.',
+  cannotHide: {
+    content:
+      'What you write or photograph. A detail that only you could know can point to you.',
+    device:
+      'The app on this phone, the site in its browser history, your calls and texts, and the photos in your gallery.',
+    network:
+      'That you used this service, from whoever runs the Wi-Fi or pays the phone bill.',
+    title: 'What it cannot hide',
+    watching: 'Anything at all, from someone who has put spyware on the phone.',
+  },
+  emergency: 'In an emergency, call 911',
+  exit: 'Exit',
+  hides: {
+    exit: 'Exit, at the top of the form, switches to a calendar at once. The house at its top brings you back.',
+    identity:
+      'An anonymous report carries no name or account, and your network address is not stored.',
+    keepNothing:
+      'With “Keep nothing on this phone”, no draft is saved, and the report is erased here once it is sent and you have seen its code.',
+    photos: 'Photos lose their location and camera details.',
+    publicity: 'Your report is never shown to the public.',
+    title: 'What the app hides',
+  },
+  home: 'Home',
+  hotline: 'National Human Trafficking Hotline',
+  hotlineText: 'Free and confidential, at any hour.',
+  keepNothing: {
+    isOn: '“Keep nothing on this phone” is on, so no draft is saved. You can turn it off in step 6.',
+    label: 'Keep nothing on this phone',
+    offHint:
+      'Turn this on if someone else may look at this phone. Otherwise your draft is saved here, and the report is listed in My Reports.',
+    onHint:
+      'No draft is saved, and leaving this form erases it. Once the report is sent you see its code one time, so be ready to write it down.',
+  },
+  leave: {
+    no: 'Stay',
+    text: '“Keep nothing on this phone” is on, so what you have entered is not saved.',
+    title: 'Leave and erase this report?',
+    yes: 'Leave and erase',
+  },
+  noDialer: 'No phone app opened. Dial the number yourself.',
+  safer: {
+    device:
+      'If someone may check this phone, use a device they cannot reach: a library computer, or a trusted friend’s phone.',
+    title: 'A safer way',
+    window:
+      'Use a private browser window, stay off the business’s Wi-Fi, and close the window once you have your code.',
+  },
+  text: 'Text {{number}}',
+  textsShow: 'Calls and texts show in the phone’s history.',
+};

@@ -1,4 +1,8 @@
 export default {
+  characters: '{{length, number}} de {{max, number}} caracteres',
+  charactersShort:
+    '{{length, number}} de {{max, number}} caracteres ({{min}} o más)',
+  datePart: '{{label}}: fecha',
   email: 'Escriba un correo electrónico, como nombre@example.com.',
   emailAccents: 'Antes de la @, use letras sin acentos y sin ñ.',
   halfPosition: 'Indique lat y lon, o ninguno de los dos.',
@@ -14,6 +18,8 @@ export default {
   timeInFuture: 'La fecha y la hora no pueden estar en el futuro.',
   timeOffset:
     'Indique la fecha y la hora con su diferencia de UTC, como 2027-01-05T21:30:00-06:00.',
+  timePart: '{{label}}: hora',
+  timeThere: '{{here}}; en el negocio, {{there}}',
   timeTooOld: 'La fecha no puede ser de hace más de {{days}} días.',
   tooLong: 'Use {{max, number}} caracteres como máximo.',
   trueOrFalse: 'Use true o false.',

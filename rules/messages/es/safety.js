@@ -1,1 +1,55 @@
-export default { exit: 'Salir' };
+export default {
+  calendar: 'Calendario',
+  call: 'Llamar al {{number}}',
+  callsShow: 'Las llamadas quedan en el historial del teléfono.',
+  cannotHide: {
+    content:
+      'Lo que escriba o fotografíe. Un detalle que solo usted conoce puede revelar quién es.',
+    device:
+      'La app en este teléfono, el sitio en el historial del navegador, sus llamadas y mensajes, y las fotos de su galería.',
+    network:
+      'Que usó este servicio. Lo puede ver quien maneja el Wi-Fi o paga el teléfono.',
+    title: 'Lo que no puede ocultar',
+    watching:
+      'Lo que haga en el teléfono, si alguien le instaló un programa espía.',
+  },
+  emergency: 'En una emergencia, llame al 911',
+  exit: 'Salir',
+  hides: {
+    exit: 'Salir, arriba del formulario, cambia al instante a un calendario. Para regresar, toque la casita de arriba.',
+    identity:
+      'Un reporte anónimo no lleva nombre ni cuenta, y su dirección de red no se guarda.',
+    keepNothing:
+      'Con “No guardar nada en este teléfono”, no se guarda un borrador, y el reporte se borra de aquí cuando se envía y usted ve su código.',
+    photos: 'A las fotos se les quitan la ubicación y los datos de la cámara.',
+    publicity: 'Su reporte nunca se muestra al público.',
+    title: 'Lo que la app oculta',
+  },
+  home: 'Inicio',
+  hotline: 'Línea Nacional contra la Trata de Personas',
+  hotlineText: 'Gratis y confidencial, a cualquier hora.',
+  keepNothing: {
+    isOn: '“No guardar nada en este teléfono” está activado, así que no se guarda un borrador. Puede desactivarlo en el paso 6.',
+    label: 'No guardar nada en este teléfono',
+    offHint:
+      'Actívelo si otra persona podría ver este teléfono. Si no, su borrador se guarda aquí y el reporte aparece en Mis reportes.',
+    onHint:
+      'No se guarda un borrador, y al salir de este formulario todo se borra. Cuando se envíe el reporte verá su código una sola vez, así que tenga con qué anotarlo.',
+  },
+  leave: {
+    no: 'Quedarme',
+    text: '“No guardar nada en este teléfono” está activado, así que lo que escribió no está guardado.',
+    title: '¿Salir y borrar este reporte?',
+    yes: 'Salir y borrar',
+  },
+  noDialer: 'No se abrió ninguna app de teléfono. Marque el número usted.',
+  safer: {
+    device:
+      'Si alguien podría revisar este teléfono, use un dispositivo fuera de su alcance: una computadora de la biblioteca, o el teléfono de alguien de confianza.',
+    title: 'Una forma más segura',
+    window:
+      'Use una ventana privada del navegador, no use el Wi-Fi del negocio y cierre la ventana cuando tenga su código.',
+  },
+  text: 'Mandar texto al {{number}}',
+  textsShow: 'Las llamadas y los textos quedan en el historial del teléfono.',
+};

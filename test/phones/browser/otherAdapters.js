@@ -11,6 +11,7 @@ export default function otherAdaptersTests(tab) {
     await context().setGeolocation({ latitude: 31.76, longitude: -106.49 });
     await tab.page.reload();
     expect(await tab.call('currentPosition')).toEqual({
+      accuracy: 0,
       lat: 31.76,
       lon: -106.49,
     });
@@ -81,5 +82,17 @@ export default function otherAdaptersTests(tab) {
 
     expect(await input.inputValue()).toBe('2027-02-05T21:30');
     expect((await tab.call('reports')).at(-1)).toBe('2027-02-06T03:30:00.000Z');
+  });
+
+  test('a year can be typed digit by digit, and is no date until it is whole', async () => {
+    await tab.call('show', 'When');
+    const input = tab.page.getByLabel('When');
+
+    await input.pressSequentially('1231202');
+    expect((await tab.call('reports')).at(-1)).toBeNull();
+    await tab.page.keyboard.type('6');
+
+    expect(await input.inputValue()).toBe('2026-12-31T21:30');
+    expect((await tab.call('reports')).at(-1)).toBe('2027-01-01T03:30:00.000Z');
   });
 }

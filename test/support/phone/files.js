@@ -3,9 +3,9 @@ import {
   mkdirSync,
   readdirSync,
   readFileSync,
-  renameSync,
   rmSync,
   statSync,
+  writeFileSync,
 } from 'node:fs';
 import { eventSource } from './events.js';
 import { cacheFolder, documentsFolder } from './state.js';
@@ -46,9 +46,11 @@ export const ReactNativeBlobUtil = {
   ls: async (path) => readdirSync(path),
   // Like both platforms, it refuses a folder that exists.
   mkdir: async (path) => mkdirSync(path),
-  mv: withCallback(renameSync),
   readFile: async (path, encoding) => readFileSync(path, encoding),
+  stat: (path, callback) => callback(null, { size: statSync(path).size }),
   unlink: withCallback((path) =>
     rmSync(path, { force: true, recursive: true }),
   ),
+  writeFile: async (path, encoding, data) =>
+    writeFileSync(path, data, encoding),
 };

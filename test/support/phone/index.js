@@ -23,6 +23,7 @@ export const phone = {
     Object.assign(state, { location: 'allowed', position });
   },
   denyLocation: () => void (state.location = 'denied'),
+  stallLocation: () => void (state.location = 'slow'),
   turnLocationOff: () => void (state.location = 'unavailable'),
 
   /** With `reported`, NetInfo says something other than what is so. */
@@ -40,6 +41,8 @@ export const phone = {
   /** The files' bytes that the camera or library returns next; else it is canceled. */
   offerPhotos: (...photos) => void (state.photos = photos),
   denyCamera: () => void (state.camera = 'denied'),
+  /** The camera leaves its file and never answers, as when the app is killed behind it. */
+  loseCameraResult: () => void (state.camera = 'kills'),
   removeCamera: () => void (state.camera = 'missing'),
   /** What Android's date and time dialogs return; else they are dismissed. */
   offerDateTime: (date) => void (state.dateTime = date),

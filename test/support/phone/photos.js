@@ -6,31 +6,36 @@ import { isAndroid } from './events.js';
 import { cacheFolder, state } from './state.js';
 
 /** The picker copies the bytes as they are, and calls any of them a JPEG. */
-function toAsset(bytes) {
+async function toAsset(bytes) {
   const prefix = isAndroid() ? 'rn_image_picker_lib_temp_' : '';
   const fileName = `${prefix}${randomUUID()}.jpg`;
   const file = path.join(cacheFolder(), fileName);
   writeFileSync(file, bytes);
   const uri = pathToFileURL(file).href;
-  return { fileName, fileSize: bytes.length, type: 'image/jpg', uri };
+  const { height = -1, width = -1 } = await jest
+    .requireActual('sharp')(bytes)
+    .metadata()
+    .catch(() => ({}));
+  return { fileName, height, type: 'image/jpg', uri, width };
 }
 
-function pick() {
+async function pick() {
   const photos = state.photos.splice(0);
   return photos.length > 0
-    ? { assets: photos.map(toAsset) }
+    ? { assets: await Promise.all(photos.map(toAsset)) }
     : { didCancel: true };
 }
 
 const CAMERA_ERRORS = { denied: 'permission', missing: 'camera_unavailable' };
 
 export const ImagePicker = {
-  launchCamera(options, callback) {
+  async launchCamera(options, callback) {
     const errorCode = CAMERA_ERRORS[state.camera];
-    callback(errorCode ? { errorCode } : pick());
+    const result = errorCode ? { errorCode } : await pick();
+    if (state.camera !== 'kills') callback(result);
   },
   // Android's older pickers ignore `selectionLimit`, and so does this.
-  launchImageLibrary: (options, callback) => callback(pick()),
+  launchImageLibrary: (options, callback) => pick().then(callback),
 };
 
 /** Both platforms choose the decoder by the bytes, and apply the orientation. */

@@ -12,11 +12,12 @@ export const RNCGeolocation = {
   ...eventSource,
   getCurrentPosition({ enableHighAccuracy }, onPosition, onError) {
     state.locationRequests += 1;
+    if (state.location === 'slow') return;
     const error = ERRORS[state.location] ?? (enableHighAccuracy && TIMED_OUT);
     if (error) return onError(error);
-    const { lat: latitude, lon: longitude } = state.position;
+    const { accuracy = 60, lat: latitude, lon: longitude } = state.position;
     onPosition({
-      coords: { accuracy: 60, latitude, longitude },
+      coords: { accuracy, latitude, longitude },
       timestamp: Date.now(),
     });
   },

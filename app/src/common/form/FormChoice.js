@@ -32,8 +32,6 @@ const yesOrNo = () => [
   { title: t('common.no'), value: false },
 ];
 
-export const YES_OR_NO = undefined;
-
 /**
  * One of a few `options`, each `{ title, detail, value }`, or else yes or no.
  * `labeledAbove` leaves the visible label to the panel's heading.

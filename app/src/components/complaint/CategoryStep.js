@@ -4,6 +4,7 @@ import FormChoice from '../../common/form/FormChoice.js';
 import { useForm } from '../../common/form/formContext.js';
 import Notice from '../../common/Notice.js';
 import { t } from '../../i18n.js';
+import HotlineNotice from '../safety/HotlineNotice.js';
 
 const options = () =>
   COMPLAINT_CATEGORIES.map((value) => ({
@@ -12,22 +13,22 @@ const options = () =>
   }));
 
 export default observer(function CategoryStep() {
-  const { form } = useForm();
+  const { category, keepNothing } = useForm().form.values;
+  const isTrafficking = category === 'human_trafficking';
   return (
     <>
       <FormChoice
-        label="What happened?"
+        label={t('complaint.steps.category')}
         labeledAbove
         name="category"
         options={options()}
       />
-      {form.values.category === 'human_trafficking' && (
+      {isTrafficking && <HotlineNotice live />}
+      {isTrafficking && keepNothing && (
         <Notice
-          icon="phone"
+          icon="phonelink-erase"
           live
-          text="Call 1-888-373-7888 or text 233733, at any hour."
-          title="National Human Trafficking Hotline"
-          tone="urgent"
+          text={t('safety.keepNothing.isOn')}
         />
       )}
     </>

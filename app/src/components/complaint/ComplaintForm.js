@@ -1,60 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { View } from 'react-native';
 import FailureNotice from '../../common/form/FailureNotice.js';
 import FormBody from '../../common/form/FormBody.js';
 import Notice from '../../common/Notice.js';
 import Panel from '../../common/Panel.js';
+import { t } from '../../i18n.js';
 import DescriptionInput from '../DescriptionInput.js';
-import DiscardButton from '../DiscardButton.js';
 import IncidentTimeInput from '../IncidentTimeInput.js';
+import SafetyCard from '../safety/SafetyCard.js';
 import TrialNotice from '../TrialNotice.js';
 import CategoryStep from './CategoryStep.js';
 import PhotoStep from './PhotoStep.js';
 import PlaceStep from './PlaceStep.js';
 import ReporterStep from './ReporterStep.js';
 
-export default observer(function ComplaintForm({
-  draft,
-  onFiled,
-  onFindBusiness,
-  repairing,
-}) {
-  const { form } = draft;
+/** Children go below the last step. */
+export default observer(function ComplaintForm({ children, draft, mendId }) {
+  const navigation = useNavigation();
+  const { form, photos, reopenedNote } = draft;
+  const { business, placeAddress, typesPlace } = form.values;
   return (
     <FormBody
-      blockedBy={draft.waitingFor.photo && 'Adding your photo…'}
+      blockedBy={photos.busy && t('complaint.addingPhoto')}
       form={form}
-      onDone={onFiled}
-      submitTitle="Submit report"
+      onDone={(id) => navigation.replace('ComplaintReceipt', { id })}
+      submitTitle={t('common.submitReport')}
     >
-      <View>
-        <FailureNotice />
-        <Notice
-          icon="emergency"
-          title="In an emergency, call 911"
-          tone="urgent"
+      <FailureNotice />
+      {reopenedNote && <Notice live text={t(reopenedNote)} />}
+      <SafetyCard onAsk={() => navigation.navigate('Safety')} />
+      <Panel step={1} title={t('complaint.steps.place')}>
+        <PlaceStep
+          draft={draft}
+          onFindBusiness={() =>
+            navigation.navigate('ChooseBusiness', { mendId })
+          }
         />
-        <TrialNotice />
-      </View>
-      <Panel step={1} title="Where did it happen?">
-        <PlaceStep draft={draft} onFindBusiness={onFindBusiness} />
       </Panel>
-      <Panel step={2} title="What happened?">
+      <TrialNotice />
+      <Panel step={2} title={t('complaint.steps.category')}>
         <CategoryStep />
       </Panel>
-      <Panel step={3} title="When?">
-        <IncidentTimeInput county={form.values.business?.county} />
+      <Panel step={3} title={t('complaint.steps.time')}>
+        <IncidentTimeInput
+          address={typesPlace ? placeAddress : undefined}
+          county={business?.county}
+        />
       </Panel>
-      <Panel step={4} title="What did you see?">
-        <DescriptionInput placeholder="Who was involved, what they did, and where in the building" />
+      <Panel step={4} title={t('complaint.steps.description')}>
+        <DescriptionInput placeholder={t('complaint.descriptionPlaceholder')} />
       </Panel>
-      <Panel step={5} title="Photos (optional)">
-        <PhotoStep draft={draft} />
+      <Panel step={5} title={t('complaint.steps.photos')}>
+        <PhotoStep picks={photos} />
       </Panel>
-      <Panel step={6} title="About you">
+      <Panel step={6} title={t('complaint.steps.reporter')}>
         <ReporterStep />
       </Panel>
-      {!repairing && <DiscardButton draft={draft} />}
+      {children}
     </FormBody>
   );
 });

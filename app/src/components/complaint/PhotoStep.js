@@ -1,72 +1,71 @@
 import { observer } from 'mobx-react';
-import { MAX_PHOTOS } from '../../../../rules/complaints.js';
+import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '../../../../rules/complaints.js';
 import ActionButton from '../../common/ActionButton.js';
 import ButtonRow from '../../common/ButtonRow.js';
 import FieldFrame from '../../common/form/FieldFrame.js';
-import WrappingRow from '../../common/WrappingRow.js';
 import Notice from '../../common/Notice.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import { openAppSettings } from '../../device/photos.js';
+import { t } from '../../i18n.js';
 import PhotoThumbnail from './PhotoThumbnail.js';
 
-const TROUBLES = {
-  denied:
-    'The camera is off for this app. Allow it in your phone’s settings, or choose a photo instead.',
-  no_camera: 'No camera is available. Choose a photo instead.',
-  unusable:
-    'That photo could not be prepared, so it was not added. Try another.',
-};
+const LIMITS = { max: MAX_PHOTOS, megabytes: MAX_PHOTO_BYTES / 2 ** 20 };
 
-export default observer(function PhotoStep({ draft }) {
-  const { photos } = draft.form.values;
-  const trouble = draft.troubles.photo;
+function LeftOutNotice({ causes }) {
+  const canBeAllowed = causes.includes('denied') && openAppSettings;
+  return (
+    <Notice
+      actions={[
+        canBeAllowed && {
+          onPress: openAppSettings,
+          title: t('photos.openSettings'),
+        },
+      ]}
+      text={[...new Set(causes)]
+        .map((cause) => t(`photos.causes.${cause}`, LIMITS))
+        .join(' ')}
+      title={t('photos.leftOut', { count: causes.length })}
+      tone="bad"
+    />
+  );
+}
+
+/** The photos of the form around it. `picks` is a PhotoPicks. */
+export default observer(function PhotoStep({ picks }) {
+  const { busy, leftOut, names, room } = picks;
   const source = (from, icon, title) => (
     <ActionButton
-      busy={draft.waitingFor.photo}
+      busy={busy}
       icon={icon}
       look="outline"
-      onPress={() => draft.addPhotos(from)}
+      onPress={() => picks.add(from)}
       title={title}
     />
   );
 
   return (
     <>
-      {photos.length > 0 && (
+      {names.length > 0 && (
         <WrappingRow>
-          {photos.map((name, index) => (
+          {names.map((name, index) => (
             <PhotoThumbnail
               key={name}
               name={name}
               number={index + 1}
-              onRemove={() => draft.removePhoto(name)}
+              onRemove={() => picks.remove(name)}
             />
           ))}
         </WrappingRow>
       )}
-      <FieldFrame
-        hint={`Up to ${MAX_PHOTOS}. Location and camera details are removed from each.`}
-        name="photos"
-      >
-        {photos.length < MAX_PHOTOS && (
+      {leftOut.length > 0 && <LeftOutNotice causes={leftOut} />}
+      <FieldFrame hint={t('photos.hint', LIMITS)} name="photos">
+        {room > 0 && (
           <ButtonRow>
-            {source('camera', 'photo-camera', 'Take photo')}
-            {source('library', 'photo-library', 'Choose photo')}
+            {source('camera', 'photo-camera', t('photos.take'))}
+            {source('library', 'photo-library', t('photos.choose'))}
           </ButtonRow>
         )}
       </FieldFrame>
-      {trouble && (
-        <Notice
-          actions={[
-            trouble === 'denied' &&
-              openAppSettings && {
-                onPress: openAppSettings,
-                title: 'Open settings',
-              },
-          ]}
-          text={TROUBLES[trouble] ?? TROUBLES.unusable}
-          tone="bad"
-        />
-      )}
     </>
   );
 });

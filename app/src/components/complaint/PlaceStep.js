@@ -5,6 +5,7 @@ import ButtonRow from '../../common/ButtonRow.js';
 import BodyText from '../../common/BodyText.js';
 import FieldFrame from '../../common/form/FieldFrame.js';
 import FormTextInput from '../../common/form/FormTextInput.js';
+import { t } from '../../i18n.js';
 import { streetAndCity } from '../wording.js';
 import PositionButton from './PositionButton.js';
 
@@ -25,17 +26,17 @@ export default observer(function PlaceStep({ draft, onFindBusiness }) {
         <>
           <FormTextInput
             autoCapitalize="words"
-            label="Name of the place"
+            label={t('complaint.place.name')}
             name="placeName"
             next="placeAddress"
           />
           <FormTextInput
             autoCapitalize="words"
-            label="Address"
+            label={t('common.address')}
             name="placeAddress"
-            placeholder="Street and city"
+            placeholder={t('complaint.place.addressPlaceholder')}
           />
-          {find('Find it in search instead')}
+          {find(t('complaint.place.findInstead'))}
         </>
       ) : (
         <>
@@ -47,12 +48,14 @@ export default observer(function PlaceStep({ draft, onFindBusiness }) {
           )}
           <FieldFrame name="businessId">
             <ButtonRow>
-              {business ? find('Change') : find('Find the business', 'solid')}
+              {business
+                ? find(t('complaint.place.change'))
+                : find(t('complaint.place.find'), 'solid')}
               <ActionButton
                 icon="edit"
                 look="outline"
-                onPress={draft.typePlace}
-                title="Type a place"
+                onPress={() => draft.changePlace({ placeName: '' })}
+                title={t('complaint.place.type')}
               />
             </ButtonRow>
           </FieldFrame>

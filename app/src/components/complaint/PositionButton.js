@@ -1,51 +1,45 @@
 import { observer } from 'mobx-react';
-import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../common/ActionButton.js';
-import BodyText from '../../common/BodyText.js';
+import ButtonRow from '../../common/ButtonRow.js';
 import ErrorText from '../../common/ErrorText.js';
+import FieldFrame from '../../common/form/FieldFrame.js';
 import Notice from '../../common/Notice.js';
-
-const styles = StyleSheet.create({
-  stack: { gap: 4 },
-});
-
-const TROUBLES = {
-  denied: 'Location is off for this app. The report can be sent without it.',
-  unavailable:
-    'Your location could not be found. The report can be sent without it.',
-};
+import { t } from '../../i18n.js';
 
 export default observer(function PositionButton({ draft }) {
+  const { add, busy, remove, trouble } = draft.position;
   if (draft.form.values.position) {
     return (
       <Notice
-        actions={[
-          {
-            onPress: () => draft.form.set({ position: null }),
-            title: 'Remove location',
-          },
-        ]}
+        actions={[{ onPress: remove, title: t('complaint.position.remove') }]}
         icon="my-location"
         live
-        text="It will be sent as the place of the incident."
-        title="Location added"
+        text={t('complaint.position.addedText')}
+        title={t('complaint.position.added')}
       />
     );
   }
   return (
-    <View style={styles.stack}>
-      <ActionButton
-        busy={draft.waitingFor.position}
-        icon="my-location"
-        look="outline"
-        onPress={draft.addPosition}
-        title="Use my location"
+    <FieldFrame hint={t('complaint.position.hint')} name="position">
+      <ButtonRow>
+        <ActionButton
+          busy={busy}
+          icon="my-location"
+          look="outline"
+          onPress={add}
+          title={t('complaint.position.add')}
+        />
+        {busy && (
+          <ActionButton
+            look="outline"
+            onPress={remove}
+            title={t('complaint.position.skip')}
+          />
+        )}
+      </ButtonRow>
+      <ErrorText
+        message={trouble && `complaint.position.troubles.${trouble}`}
       />
-      <ErrorText message={TROUBLES[draft.troubles.position]} />
-      <BodyText kind="caption">
-        Optional. Your position is sent as the place of the incident, so use it
-        only while you are there.
-      </BodyText>
-    </View>
+    </FieldFrame>
   );
 });

@@ -4,19 +4,19 @@ import FormSwitch from '../../common/form/FormSwitch.js';
 import FormTextInput, {
   EMAIL_KEYBOARD,
 } from '../../common/form/FormTextInput.js';
-
-const ANONYMOUS =
-  'Your name and account are not sent, but what you write or photograph can still show who you are.';
-const NAMED =
-  'Give your name, and an e-mail address or a phone number. Only reviewers see them.';
+import { t } from '../../i18n.js';
 
 export default observer(function ReporterStep() {
-  const { anonymous } = useForm().form.values;
+  const { anonymous, keepNothing } = useForm().form.values;
   return (
     <>
       <FormSwitch
-        hint={anonymous ? ANONYMOUS : NAMED}
-        label="Report anonymously"
+        hint={t(
+          anonymous
+            ? 'complaint.reporter.anonymousHint'
+            : 'complaint.reporter.namedHint',
+        )}
+        label={t('complaint.reporter.anonymous')}
         name="anonymous"
       />
       {!anonymous && (
@@ -24,24 +24,33 @@ export default observer(function ReporterStep() {
           <FormTextInput
             autoCapitalize="words"
             autoComplete="name"
-            label="Your name"
+            label={t('common.yourName')}
             name="reporterName"
             next="reporterEmail"
           />
           <FormTextInput
             {...EMAIL_KEYBOARD}
-            label="E-mail"
+            label={t('common.email')}
             name="reporterEmail"
             next="reporterPhone"
           />
           <FormTextInput
             autoComplete="tel"
             inputMode="tel"
-            label="Phone"
+            label={t('complaint.reporter.phone')}
             name="reporterPhone"
           />
         </>
       )}
+      <FormSwitch
+        hint={t(
+          keepNothing
+            ? 'safety.keepNothing.onHint'
+            : 'safety.keepNothing.offHint',
+        )}
+        label={t('safety.keepNothing.label')}
+        name="keepNothing"
+      />
     </>
   );
 });

@@ -1,21 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStores } from '../../stores/context.js';
 
-/** Opens the violation form: empty, about `{ business }` or `{ placeName }`, or on a failed report. */
 export default function useComplaintOpener() {
   const navigation = useNavigation();
-  const { complaints } = useStores();
   return {
-    open(subject) {
-      const ready = complaints.begin(subject);
-      navigation.navigate(
-        'Complaint',
-        ready ? undefined : { instead: subject },
-      );
-    },
-    repair(id) {
-      complaints.beginRepair(id);
-      navigation.navigate('Complaint', { repairing: true });
-    },
+    open: ({ business, ...params } = {}) =>
+      navigation.navigate('Complaint', { businessId: business?.id, ...params }),
+    repair: (mendId) => navigation.navigate('Complaint', { mendId }),
   };
 }

@@ -1,101 +1,117 @@
 import { runInAction, toJS } from 'mobx';
-import {
-  MAX_PHOTOS,
-  withoutReporterIfAnonymous,
-} from '../../../../rules/complaints.js';
+import { withoutReporterIfAnonymous } from '../../../../rules/complaints.js';
 import FormState from '../FormState.js';
 import { bestEffort } from '../inOrder.js';
 import makeStore from '../makeStore.js';
-import { areStarted, check, emptyValues } from './formValues.js';
+import { check, emptyValues, MODES, placeValues } from './formValues.js';
+import PhotoPicks from './PhotoPicks.js';
+import PositionPick from './PositionPick.js';
 
-const NOT_SAVED =
-  'The report could not be saved on this device, so it was not sent. Free some storage, then submit it again.';
-
-/** A complaint being written. `save(values)` keeps each edit; `save(null)` forgets them. */
+/**
+ * A complaint being written. `save(values)` keeps each edit; `save(null)` forgets
+ * them. One that `isMending` an unsent report is on the device whatever its switch says.
+ */
 export default class ComplaintDraft {
   form;
-  /** "photo" and "position" -> whether the device is being asked for it. */
-  waitingFor = {};
-  /** "photo" and "position" -> the code of the last failure. */
-  troubles = {};
-  #device;
+  photos;
+  position;
+  /** Says that the app was killed behind the camera, and what became of the photo. */
+  reopenedNote = null;
+  #forgetLookups;
+  #isMending;
   #queue;
   #save;
 
-  constructor({ device, queue, save }) {
-    this.#device = device;
+  constructor({ device, forgetLookups, isMending, queue, save }) {
+    this.#forgetLookups = forgetLookups;
+    this.#isMending = isMending;
     this.#queue = queue;
     this.#save = save;
-    this.form = new FormState({
-      check,
+    const form = new FormState({
+      check: (values) => check(values, this.position.busy),
       initial: emptyValues,
-      onChange: () => this.#keep(),
+      modes: MODES,
+      onChange: (changes) => this.#follow(changes),
       send: (fields) => this.#file(fields),
     });
+    this.form = form;
+    this.photos = new PhotoPicks({
+      // Android may kill the app behind the camera; the mark reopens the form.
+      beforePick: () => isMending || this.#keep({ leftForPhoto: true }),
+      form,
+      maySave: () => !this.isUnsaved,
+      photos: device.photos,
+    });
+    this.position = new PositionPick({ ...device, form });
     makeStore(this);
   }
 
   get started() {
-    return areStarted(this.form.values);
+    return this.form.isEntered;
+  }
+
+  /** True if it is only in memory, and ends when its form is left. */
+  get isUnsaved() {
+    return this.form.values.keepNothing && !this.#isMending;
   }
 
   get placeName() {
-    const { business, placeName, typesPlace } = this.form.values;
-    return typesPlace ? placeName : business?.tradeName;
+    const { business, placeAddress, placeName, typesPlace } = this.form.values;
+    return typesPlace ? placeName || placeAddress : business?.tradeName;
   }
 
-  chooseBusiness({ address, city, county, id, tradeName }) {
-    const business = { address, city, county, id, tradeName };
-    this.form.set({ business, typesPlace: false });
+  /**
+   * Readies the draft for the form, about a `business`, a typed `placeName` or
+   * neither. Returns false, changing nothing, if it holds a report that is not about that place.
+   */
+  begin(place = {}) {
+    const { business, placeName } = place;
+    if (!this.started) {
+      this.reset(placeValues(place));
+      return true;
+    }
+    if (business) return business.id === this.form.values.business?.id;
+    return placeName == null;
   }
 
-  typePlace(placeName = this.form.values.placeName) {
-    this.form.set({ business: null, placeName, typesPlace: true });
+  /** Takes a `business` or a typed `placeName`, as the person has chosen. */
+  changePlace(place) {
+    if (place.business?.id !== this.form.values.business?.id) {
+      this.position.leavePlace();
+    }
+    this.form.set(placeValues(place));
   }
 
-  addPosition() {
-    return this.#fromDevice('position', async () => ({
-      position: await this.#device.currentPosition(),
-    }));
-  }
-
-  /** `source` is "camera" or "library". */
-  addPhotos(source) {
-    return this.#fromDevice('photo', async () => {
-      const { choosePhotos, takePhoto } = this.#device.photos;
-      // Android may kill the app behind the camera; the mark reopens the form.
-      await this.#keep({ leftForPhoto: true });
-      const added = await (source === 'camera'
-        ? takePhoto()
-        : choosePhotos(MAX_PHOTOS - this.form.values.photos.length));
-      return { photos: [...this.form.values.photos, ...added] };
-    });
-  }
-
-  removePhoto(name) {
-    const photos = this.form.values.photos.filter((each) => each !== name);
-    this.form.set({ photos });
-    bestEffort(this.#device.photos.deletePhoto(name));
+  /** Empties the form and ignores answers still on their way. What is saved stays. */
+  reset(prefilled) {
+    this.form.reset(prefilled);
+    this.photos.forgetLeftOut();
+    this.position.reset();
+    runInAction(() => (this.reopenedNote = null));
   }
 
   discard() {
-    this.form.values.photos.forEach(this.removePhoto);
-    this.#clear();
+    if (this.isUnsaved) this.#forgetLookups?.();
+    this.photos.discard();
+    this.reset();
+    this.#keep();
   }
 
-  async #fromDevice(what, fetchChanges) {
-    if (this.waitingFor[what]) return;
-    const { id } = this.form.values;
-    this.waitingFor[what] = true;
-    this.troubles[what] = undefined;
-    const changes = await fetchChanges().catch(({ code = 'unusable' }) => {
-      runInAction(() => (this.troubles[what] = code));
-    });
-    runInAction(() => {
-      this.waitingFor[what] = false;
-      // An answer that comes after the form was filed belongs to no report.
-      if (id === this.form.values.id) this.form.set(changes ?? {});
-    });
+  async recoverPhoto() {
+    const outcome = (await this.photos.recover()) ? 'with' : 'without';
+    runInAction(() => (this.reopenedNote = `photos.reopened.${outcome}`));
+  }
+
+  #follow({ category, keepNothing }) {
+    if (category === 'human_trafficking') {
+      return this.form.set({ keepNothing: true });
+    }
+    if (keepNothing !== undefined) this.#placePhotos();
+    this.#keep();
+  }
+
+  #placePhotos() {
+    bestEffort(this.photos.setSaved(!this.isUnsaved));
   }
 
   get #kept() {
@@ -104,23 +120,21 @@ export default class ComplaintDraft {
 
   // A form that was only opened leaves no trace of which business it was about.
   #keep(marks) {
-    const isWorthKeeping = marks || this.started;
-    return bestEffort(
-      this.#save(isWorthKeeping ? { ...this.#kept, ...marks } : null),
-    );
+    const isKept = (marks || this.started) && !this.isUnsaved;
+    return bestEffort(this.#save(isKept ? { ...this.#kept, ...marks } : null));
   }
 
   async #file(fields) {
-    await this.#queue.file(fields, this.#kept).catch(() => {
-      throw new Error(NOT_SAVED);
-    });
-    this.#clear();
+    const values = this.#kept;
+    try {
+      await this.photos.setSaved(true);
+      await this.#queue.file(fields, values);
+    } catch {
+      this.#placePhotos();
+      throw new Error('complaint.notSaved');
+    }
+    this.reset();
+    this.#keep();
     return fields.id;
-  }
-
-  #clear() {
-    this.form.reset();
-    runInAction(() => (this.troubles = {}));
-    bestEffort(this.#save(null));
   }
 }

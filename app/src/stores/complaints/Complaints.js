@@ -1,7 +1,5 @@
 import { bestEffort } from '../inOrder.js';
-import ComplaintBook from './ComplaintBook.js';
 import ComplaintDraft from './ComplaintDraft.js';
-import ComplaintQueue from './ComplaintQueue.js';
 
 const DRAFT_KEY = 'draft:complaint';
 
@@ -10,18 +8,24 @@ export default class Complaints {
   /** True if the app was last closed while the camera or the library was open. */
   interrupted = false;
   #device;
-  #repair;
+  #mending = new Map();
   #storage;
+  #tell;
 
-  constructor({ api, device, storage }) {
-    const { photos } = device;
+  /** `forgetLookups()` clears the cache of businesses; `tell(message)` shows a toast. */
+  constructor({ book, device, forgetLookups, queue, storage, tell }) {
     this.#device = device;
     this.#storage = storage;
-    this.book = new ComplaintBook({ api, photos, storage });
-    this.queue = new ComplaintQueue({ api, book: this.book, photos, storage });
-    this.draft = this.#newDraft((values) =>
-      values ? storage.set(DRAFT_KEY, values) : storage.remove(DRAFT_KEY),
-    );
+    this.#tell = tell;
+    this.book = book;
+    this.queue = queue;
+    this.draft = new ComplaintDraft({
+      device,
+      forgetLookups,
+      queue,
+      save: (values) =>
+        values ? storage.set(DRAFT_KEY, values) : storage.remove(DRAFT_KEY),
+    });
   }
 
   async restore() {
@@ -32,62 +36,50 @@ export default class Complaints {
     if (this.book.byId.has(values.id)) {
       await bestEffort(this.#storage.remove(DRAFT_KEY));
     } else {
-      this.draft.form.reset(values);
+      this.draft.form.restore(values);
       this.interrupted = Boolean(leftForPhoto);
-      if (leftForPhoto) this.draft.form.set({});
     }
+    if (this.interrupted) await this.draft.recoverPhoto();
     await bestEffort(this.#deleteStrayPhotos());
   }
 
-  /**
-   * Readies the draft for the form, about a `business` or a typed `placeName`.
-   * Returns false, changing nothing, if an unfinished report is about another place.
-   */
-  begin({ business, placeName } = {}) {
-    const { draft } = this;
-    if (!draft.started) draft.form.reset();
-    if (!business && placeName == null) return true;
-
-    const sameBusiness =
-      business && business.id === draft.form.values.business?.id;
-    if (draft.started && draft.placeName && !sameBusiness) return false;
-    if (business) draft.chooseBusiness(business);
-    else draft.typePlace(placeName);
-    return true;
-  }
-
-  /** Readies a draft that edits a failed complaint where it is stored. */
-  beginRepair(id) {
-    const { errors, unsent } = this.book.byId.get(id);
-    const draft = this.#newDraft(async (form) => {
-      if (form) await this.book.update(id, { unsent: { form } });
-    });
-    draft.form.reset(unsent.form);
-    draft.form.refuse(errors);
-    this.#repair = draft;
-  }
-
-  draftFor({ repairing } = {}) {
-    return (repairing && this.#repair) || this.draft;
-  }
-
-  #newDraft(save) {
-    return new ComplaintDraft({
+  /** A draft that edits an unsent report where it is stored, or undefined if it is unsent no more. */
+  beginMending(id) {
+    const unsent = this.queue.beginMending(id);
+    if (!unsent) return undefined;
+    const draft = new ComplaintDraft({
       device: this.#device,
+      isMending: true,
       queue: this.queue,
-      save,
+      save: async (values) => values && this.queue.keepEdits(id, values),
     });
+    draft.form.restore(unsent.form);
+    draft.form.refuse(unsent.errors);
+    this.#mending.set(id, draft);
+    return draft;
+  }
+
+  endMending(id) {
+    this.#mending.get(id)?.reset();
+    this.#mending.delete(id);
+    this.queue.endMending(id);
+  }
+
+  draftFor({ mendId } = {}) {
+    return this.#mending.get(mendId) ?? this.draft;
   }
 
   async #deleteStrayPhotos() {
-    const { deletePhoto, listPhotos } = this.#device.photos;
-    const names = await listPhotos();
+    const { deletePhoto, listPhotos, recoverPhotos } = this.#device.photos;
     const wanted = new Set([
-      ...this.draft.form.values.photos,
-      ...this.book.entries.flatMap(({ unsent }) => unsent?.form.photos ?? []),
+      ...this.draft.photos.names,
+      ...this.book.photoNames,
     ]);
-    await Promise.all(
-      names.filter((n) => !wanted.has(n)).map((n) => deletePhoto(n)),
-    );
+    const stray = (await listPhotos()).filter((name) => !wanted.has(name));
+    await Promise.all(stray.map((name) => deletePhoto(name)));
+
+    // The camera's photo for a form that was not saved has nowhere to go.
+    const { leftOut } = await recoverPhotos(0);
+    if (leftOut.length > 0) this.#tell?.('photos.deletedAtLaunch');
   }
 }

@@ -15,7 +15,7 @@ const reports = [];
 function When() {
   const [value, setValue] = useState(new Date('2027-01-05T21:30-06:00'));
   const onChange = (date) => {
-    reports.push(date.toISOString());
+    reports.push(date && date.toISOString());
     setValue(date);
   };
   return <DateTimeInput label="When" onChange={onChange} value={value} />;

@@ -1,0 +1,2 @@
+/** Only a browser's tab has a title. */
+export function showWindowTitle() {}
