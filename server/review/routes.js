@@ -7,6 +7,7 @@ import { addFeedRoute } from './finding/feedRoute.js';
 import { addListRoutes } from './finding/listRoutes.js';
 import { addLinkRoutes } from './linkRoutes.js';
 import { addOverviewRoutes } from './overview/routes.js';
+import { addViolationRoutes } from './violationRoutes.js';
 import { addEvidenceRoutes } from './working/evidenceRoutes.js';
 import { addHistoryRoutes } from './working/historyRoutes.js';
 import { addRecordRoutes } from './working/recordRoutes.js';
@@ -28,6 +29,7 @@ async function reviewersOwnRoutes(app) {
   app.addHook('preParsing', async ({ account }) => requirePerson(account));
   addLinkRoutes(app);
   addDomainRoutes(app);
+  addViolationRoutes(app);
   addAuditRoute(app);
 }
 

@@ -32,41 +32,50 @@ export const caseView = z.object({
   trial: z.boolean(),
 });
 
-const breach = KINDS.breach.schema.shape;
-
-export const reportRow = caseView.extend({
+const listed = caseView.extend({
   placeName: z.string(),
   placeAddress: z.string(),
   occurredAt: z.string(),
   timeZone: z.string(),
   excerpt: z.string().describe('The start of the description.'),
-  createdAt: z.string().optional(),
-  ...z
-    .object(breach)
-    .pick({
-      address: true,
-      dueAt: true,
-      injuries: true,
-      late: true,
-      permitNumber: true,
-      serious: true,
-      submittedAt: true,
-      tradeName: true,
-    })
-    .partial().shape,
 });
 
+const { breach } = KINDS;
+const breachForm = breach.schema.omit(
+  Object.fromEntries(breach.reporterFields.map((name) => [name, true])),
+);
+
+/** A row of any list, with `more` fields. It has nothing of the reporter. */
+export const rowWith = (more) =>
+  z.discriminatedUnion('kind', [
+    listed.extend({
+      ...more,
+      kind: z.literal('complaint'),
+      createdAt: z.string(),
+    }),
+    breachForm.extend({ ...listed.shape, ...more, kind: z.literal('breach') }),
+  ]);
+
+export const reportRow = rowWith({});
+
+const written = {
+  text: z.string().nullish(),
+  photoIds: z.array(z.string()).optional(),
+  policeCaseNo: z.string().nullish(),
+};
+const addition = z.object({ id: z.string(), at: z.string(), ...written });
+
 export function wholeReport(kind) {
-  const { reporterFields, schema } = KINDS[kind];
+  const { additions, reporterFields, schema } = KINDS[kind];
   const reporter = reporterFields.map((name) => [
     name,
     schema.shape[name].optional(),
   ]);
   return z.object({
-    ...reportRow.shape,
     ...schema.shape,
-    ...caseView.shape,
+    ...listed.shape,
     ...Object.fromEntries(reporter),
+    [additions.field]: z.array(addition),
   });
 }
 
@@ -79,10 +88,8 @@ export const historyEvent = z.object({
   actor: z.string().describe('An e-mail address, token:NAME or reporter.'),
   at: z.string(),
   data: z.object({
-    text: z.string().nullish(),
+    ...written,
     reason: z.string().optional(),
-    photoIds: z.array(z.string()).optional(),
-    policeCaseNo: z.string().nullish(),
     status: textMove,
     outcome: textMove,
     priority: textMove,

@@ -1,5 +1,4 @@
 import { PRIORITIES, REPORT_KINDS } from '../../rules/review.js';
-import { filedRows } from '../reports/cases/queries.js';
 import { priorityReason } from '../reports/cases/ranking.js';
 import { KINDS } from './reportKinds.js';
 
@@ -30,9 +29,14 @@ export const viewOfCase = (record) => ({
 
 /** A report as it was filed and as it now stands. */
 export function viewOf(record, filed, { reporter } = {}) {
-  const { fromRow, reporterFields } = KINDS[record.kind];
-  const view = Object.assign(fromRow(filed, record), viewOfCase(record));
-  view.excerpt = EXCERPT.exec(filed.description)[0].replace(/\s+/g, ' ');
+  const { reporterFields } = KINDS[record.kind];
+  const view = {
+    placeAddress: filed.address,
+    placeName: filed.tradeName,
+    ...filed,
+    ...viewOfCase(record),
+    excerpt: EXCERPT.exec(filed.description)[0].replace(/\s+/g, ' '),
+  };
   if (!reporter) for (const name of reporterFields) view[name] = undefined;
   return view;
 }
@@ -42,7 +46,7 @@ export async function viewsOf(db, records, options) {
   const filed = {};
   for (const kind of REPORT_KINDS) {
     const ids = records.filter((one) => one.kind === kind).map(({ id }) => id);
-    const rows = ids.length > 0 ? await filedRows(db, kind, ids) : [];
+    const rows = ids.length > 0 ? await KINDS[kind].findMany(db, ids) : [];
     filed[kind] = new Map(rows.map((row) => [row.id, row]));
   }
   return records.flatMap((record) => {

@@ -5,6 +5,9 @@
 const CHILD =
   '(child|children|kids?|bab(y|ies)|toddlers?|infants?|little (girl|boy)s?|minors?|underage|teen(ager)?s?|1?\\d (year|yr)s? olds?)';
 const NINO = '(nin[oa]s?|ninit[oa]s?|bebes?|menor(es)?|adolescentes?)';
+const BEFORE_A_DRINK =
+  '(a|the|another|after|one|first|last|free|each|every|per|his|her|double|tequila|vodka|whiskey|jello|screen|\\d+\\w*)';
+const UNDENIED = '(?<!\\b(no|nobody was|no one was|not|without) )';
 const near = (one, other) =>
   `${one}( \\S+){0,6} ${other}|${other}( \\S+){0,6} ${one}`;
 
@@ -28,12 +31,11 @@ export const PRIORITY_RULES = {
       'knife|knives|knifed|machetes?|switchblade|stab(s|bed|bing)?|bomb threat',
       // A bar is full of shots, and of people who shoot pool.
       'shoot(s|ing|ings)?(?! (pool|darts|dice|craps|tequila|whiskey|a video))',
-      'shootout|(was|were|got|get|been|he|she|they|someone|somebody) shot',
-      'shot (him|her|me|at|dead|someone|somebody|my|his|a man|a woman)',
-      'shots? (were |was )?fired|fired (\\S+ ){0,2}shots?|opened fire',
+      `(?<!\\b${BEFORE_A_DRINK} )shot(?! (of|after shot|glass\\w*|girls?|specials?|pool))`,
+      'shots? (were |was )?fired|fired (\\S+ ){0,2}shots?|opened fire|shootout',
     ],
     es: [
-      'armas?|armad[oa]s?|pistolas?|escopetas?|balas?|balazos?|balacera|tiroteo',
+      '(?<!\\bse )armas?|armad[oa]s?|pistolas?|escopetas?|balas?|balazos?|balacera|tiroteo',
       'dispar(o|os|a|an|ar|aron|ando)|disparar(le|me|nos|a)|balear(on)?|balead[oa]s?',
       'cuchill(o|os|ada|adas)|navaja(s|zos?)?|(a)?punal\\w*|acuchill\\w+',
     ],
@@ -47,7 +49,7 @@ export const PRIORITY_RULES = {
       '(will|going to|gonna|would) (hurt|beat|burn)',
     ],
     es: [
-      'amenaz\\w+|mat(ar|o|aron|ara|aria|en)|matar(l[aoe]s?|me|nos|te)|asesin\\w+',
+      'amenaz\\w+|mat(ar|a|o|aron|ara|aria|en)|matar(l[aoe]s?|me|nos|te)|asesin\\w+',
       'violad[oa]s?|violarl[ao]|l[ao] viol(o|aron)|abuso sexual|secuestr\\w+|estrangul\\w+',
       'van? a (golpear|lastimar|quemar|hacer dano)',
     ],
@@ -71,7 +73,7 @@ export const PRIORITY_RULES = {
     en: [
       near(
         CHILD,
-        '(danger|abus\\w+|molest\\w+|grop\\w+|sex|naked|stripping|prostitut\\w+|locked|left alone|beat(en|ing)?|hit(ting)?|hurt|drugged|unconscious|passed out)',
+        `${UNDENIED}(danger|abus\\w+|molest\\w+|grop\\w+|sex|naked|stripping|prostitut\\w+|locked|left alone|beat(en|ing)?|hit(ting)?|hurt|drugged|unconscious|passed out)`,
       ),
     ],
     es: [
@@ -90,7 +92,7 @@ export const PRIORITY_RULES = {
     priority: 'high',
     reason: 'Words of injury',
     en: [
-      '(?<!(no|nobody was|no one was|not|without) )(injur(y|ies|ed)|hurt)',
+      `${UNDENIED}(injur(y|ies|ed)|hurt)`,
       'bleeding|blood|unconscious|knocked out|ambulance|hospital|overdos\\w+',
     ],
     es: [

@@ -1,6 +1,5 @@
-import { randomInt } from 'node:crypto';
-import { HOUR_MS } from '../../../rules/time.js';
 import { isPostgres } from '../../platform/db/dialect.js';
+import { newKey } from './keys.js';
 
 // A case is the working state of one report, of either kind. It outlives a purge.
 
@@ -12,15 +11,11 @@ const casesOf = (db, kind) => db.selectFrom('cases').where('kind', '=', kind);
 export const skippingLocked = (trx) => (query) =>
   isPostgres(trx) ? query.forUpdate().skipLocked() : query;
 
-/** Keys follow the hour of arrival, and tell nothing of the order within it. */
-export const newKey = (receivedAt) =>
-  Math.floor(Date.parse(receivedAt) / HOUR_MS) * 2 ** 32 + randomInt(2 ** 32);
-
 /** Resolves to the new case's key. */
 export async function insertCase(trx, record) {
   const inserted = await trx
     .insertInto('cases')
-    .values({ ...record, key: newKey(record.receivedAt) })
+    .values({ ...record, key: newKey(record) })
     .onConflict((conflict) => conflict.column('key').doNothing())
     .returning('key')
     .executeTakeFirst();

@@ -45,8 +45,8 @@ export async function dropDeletedWords(db) {
   );
 }
 
-/** A subquery for the keys of the cases that have every word, or its start. */
-export function keysWithWords(db, text) {
+/** A query on the cases that have every word of `text`, or its start. */
+export function casesWithWords(db, text) {
   const words = [...new Set(plainWords(text))];
   const terms = (quote, prefixMark) =>
     words.map(
@@ -59,5 +59,10 @@ export function keysWithWords(db, text) {
   const matches = isPostgres(db)
     ? sql`words @@ ${terms("'", ':*').join(' & ')}::tsquery`
     : sql`case_words match ${terms('"', '*').join(' ') || '""'}`;
-  return db.selectFrom('caseWords').select('rowid').where(matches);
+  // A cross join makes SQLite begin with the words.
+  return db
+    .selectFrom('caseWords')
+    .crossJoin('cases')
+    .whereRef('cases.key', '=', 'caseWords.rowid')
+    .where(matches);
 }

@@ -36,9 +36,7 @@ async function unusedRefCode(trx, kind) {
  * row. Resolves to `{ isRepeat, row }` once that is committed. For a report that
  * a purge has erased, `row` is only `{ id, refCode, trial, erased }`.
  */
-export async function fileOnce(db, { content, id, prepare, store, ...named }) {
-  const kind =
-    named.kind ?? (named.table === 'complaints' ? 'complaint' : 'breach');
+export async function fileOnce(db, { content, id, kind, prepare, store }) {
   const identity = {
     fingerprint: fingerprint(content),
     id: reportId.safeParse(id).data ?? randomUUID(),

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { REPORT_KINDS } from '../../../rules/review.js';
+import { PRIORITIES, REPORT_KINDS } from '../../../rules/review.js';
 import { audit } from '../../platform/audit.js';
 import { actorOf, requirePerson } from '../access.js';
 import { KINDS } from '../reportKinds.js';
@@ -24,7 +24,7 @@ const COLUMNS_OF = {
   complaint: ['anonymous', 'lat', 'lon', 'locationPrecision'],
 };
 
-async function* batchesOf(db, filters, { reporter, sort }) {
+async function* byAge(db, filters, { reporter, sort }) {
   let after;
   do {
     const records = await casesAfter(db, filters, {
@@ -33,10 +33,17 @@ async function* batchesOf(db, filters, { reporter, sort }) {
       sort,
     });
     yield await viewsOf(db, records, { reporter });
-    after = records[BATCH - 1];
+    after = records[BATCH - 1]?.key;
     // SQLite answers without ever giving way to other requests.
     await nextTurn();
   } while (after);
+}
+
+async function* batchesOf(db, filters, { reporter, sort }) {
+  if (sort !== 'priority') return yield* byAge(db, filters, { reporter, sort });
+  for (const priority of filters.priority ? [filters.priority] : PRIORITIES) {
+    yield* byAge(db, { ...filters, priority }, { reporter });
+  }
 }
 
 /** Records an export, and resolves to its `{ columns, batches }`. */

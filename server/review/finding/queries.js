@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { pageOf } from '../../platform/paging.js';
+import { firstKeyAt } from '../../reports/cases/keys.js';
 import { urgencyOf } from '../../reports/cases/ranking.js';
-import { keysWithWords } from '../../reports/cases/wordQueries.js';
+import { casesWithWords } from '../../reports/cases/wordQueries.js';
 import { endOf, startOf } from '../days.js';
 
 const equal = (column) => (value) => sql`${sql.ref(column)} = ${value}`;
@@ -18,60 +19,57 @@ const CONDITIONS = {
   caseNumber: inAnyCase('caseNumber'),
   category: equal('category'),
   county: (name) => inAnyCase('county')(name.replace(/ county$/i, '')),
-  from: (day) => sql`received_at >= ${startOf(day)}`,
+  from: (day) => sql`key >= ${firstKeyAt(startOf(day))}`,
   hold: flag('hold'),
   kind: equal('kind'),
   late: flag('late'),
   open: (value) => (value ? sql`status <> 'closed'` : sql`status = 'closed'`),
   outcome: equal('outcome'),
   priority: (priority) => equal('urgency')(urgencyOf(priority)),
-  q: (text, db) => sql`key in ${keysWithWords(db, text)}`,
   refCode: equal('refCode'),
   status: equal('status'),
-  to: (day) => sql`received_at < ${endOf(day)}`,
+  to: (day) => sql`key < ${firstKeyAt(endOf(day))}`,
   trial: flag('trial'),
   unread: flag('unread'),
 };
 
 /** The cases that fit every given filter, erased ones too. */
-export const casesWhere = (db, filters) =>
+export const casesWhere = (db, { q, ...filters }) =>
   Object.entries(filters)
     .filter(([, value]) => value !== undefined)
     .reduce(
-      (query, [name, value]) => query.where(CONDITIONS[name](value, db)),
-      db.selectFrom('cases'),
+      (query, [name, value]) => query.where(CONDITIONS[name](value)),
+      q ? casesWithWords(db, q) : db.selectFrom('cases'),
     );
 
 export const reportsWhere = (db, filters) =>
   casesWhere(db, filters).where(sql`erased = 0`);
 
-const ORDERS = {
-  newest: { columns: ['receivedAt', 'key'], direction: 'desc' },
-  oldest: { columns: ['receivedAt', 'key'], direction: 'asc' },
-  priority: { columns: ['urgency', 'receivedAt', 'key'], direction: 'asc' },
-};
+// The word index gives its rows in order only if asked by its own name for the key.
+const keyOf = ({ q }) => (q ? 'caseWords.rowid' : 'key');
 
-const ordered = (query, { columns, direction }) =>
-  columns.reduce((so, name) => so.orderBy(name, direction), query.selectAll());
+const ordered = (query, filters, sort) =>
+  query
+    .$if(sort === 'priority', (so) => so.orderBy('urgency'))
+    .orderBy(keyOf(filters), sort === 'newest' ? 'desc' : 'asc');
 
-export const pageOfCases = (db, filters, { page, sort = 'oldest' }) =>
-  pageOf(reportsWhere(db, filters), {}, page, (query) =>
-    ordered(query, ORDERS[sort]),
+/** Finds the page's keys first, which an index alone can do. */
+export async function pageOfCases(db, filters, { page, sort }) {
+  const found = await pageOf(reportsWhere(db, filters), {}, page, (query) =>
+    ordered(query, filters, sort).select('key'),
   );
+  const keys = found.items.map(({ key }) => key);
+  if (keys.length === 0) return found;
+  const rows = db.selectFrom('cases').selectAll().where('key', 'in', keys);
+  return { ...found, items: await ordered(rows, {}, sort).execute() };
+}
 
-/** The next `limit` cases of a list, past the case `after`. */
-export function casesAfter(db, filters, { after, limit, sort = 'oldest' }) {
-  const { columns, direction } = ORDERS[sort];
-  return ordered(reportsWhere(db, filters), ORDERS[sort])
-    .$if(Boolean(after), (query) =>
-      query.where((where) =>
-        where(
-          where.refTuple(...columns),
-          direction === 'asc' ? '>' : '<',
-          where.tuple(...columns.map((name) => after[name])),
-        ),
-      ),
+/** The next `limit` cases by age, past the key `after`. */
+export const casesAfter = (db, filters, { after, limit, sort }) =>
+  ordered(reportsWhere(db, filters), filters, sort)
+    .selectAll('cases')
+    .$if(after !== undefined, (query) =>
+      query.where(keyOf(filters), sort === 'newest' ? '<' : '>', BigInt(after)),
     )
     .limit(limit)
     .execute();
-}

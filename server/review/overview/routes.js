@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { line } from '../../../rules/fields.js';
 import { reportQuery } from '../finding/filters.js';
-import { reportRow } from '../schemas.js';
+import { rowWith } from '../schemas.js';
 import { businessReports, MAX_BUSINESS_REPORTS } from './businessReports.js';
 import { queueCounts } from './queueCounts.js';
 import { statistics } from './statistics.js';
@@ -12,7 +12,7 @@ const tally = { total: z.int(), closed: z.int(), meanHoursToClose: hours };
 const tallies = (name) =>
   z.array(z.object({ [name]: z.string().nullable(), ...tally }));
 
-const reportAtBusiness = reportRow.extend({
+const reportAtBusiness = rowWith({
   night: z.string().describe('The day on which its night began.'),
   likelyDuplicate: z.boolean().describe('Another of its kind has that night.'),
   unreportedFight: z

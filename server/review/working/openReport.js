@@ -12,13 +12,18 @@ export const requireReport = async (db, kind, id) =>
 
 /** The whole report. Showing its reporter is recorded first. */
 export async function openReport(db, account, record, { reporter = true }) {
-  const filed = await KINDS[record.kind].find(db, record.id);
+  const { additions, find } = KINDS[record.kind];
+  const filed = await find(db, record.id);
   if (!filed) throw new Problem('report_erased');
   const isShown = reporter && !account.isService && !record.anonymous;
   if (isShown) {
     await audit(db, actorOf(account), 'reporter_details_opened', record.id);
   }
-  return viewOf(record, filed, { reporter: isShown });
+  const added = await eventsOf(db, record.kind, [record.id], [additions.type]);
+  return {
+    ...viewOf(record, filed, { reporter: isShown }),
+    [additions.field]: added.map(({ at, data, id }) => ({ ...data, at, id })),
+  };
 }
 
 export async function historyOf(db, kind, id) {

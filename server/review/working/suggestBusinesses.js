@@ -1,3 +1,4 @@
+import { searchSchema } from '../../../rules/businesses.js';
 import { findFiled } from '../../reports/cases/queries.js';
 import { plainWords } from '../../reports/cases/plainWords.js';
 import { requireReport } from './openReport.js';
@@ -20,7 +21,10 @@ export async function suggestBusinesses(app, id) {
     `${placeName} ${town}`,
     placeName,
     placeAddress,
-  ].flatMap((q) => app.searchBusinesses({ q }, CANDIDATES));
+  ]
+    .map((q) => searchSchema.safeParse({ q }).data)
+    .filter(Boolean)
+    .flatMap((filters) => app.searchBusinesses(filters, CANDIDATES));
 
   const typed = [...wordsOf(placeName, placeAddress)];
   function likeness({ address, city, tradeName, zip }) {

@@ -75,53 +75,67 @@ const createEvents = (db) =>
 
 const HOUR_MS = 3_600_000;
 
-async function carryOver(db, report) {
+function newKey({ anonymous }, moment, taken) {
+  const place = anonymous
+    ? randomInt(2 ** 31)
+    : 2 ** 31 + (moment % HOUR_MS) * 512;
+  let key = Math.floor(moment / HOUR_MS) * 2 ** 32 + place;
+  while (taken.has(key)) key += 1;
+  taken.add(key);
+  return key;
+}
+
+// With no `receivedDay`, a case is ranked and indexed when the server starts.
+function caseOf(report, moves, takenKeys) {
+  const exact = Date.parse(report.receivedAt);
+  const moment = report.anonymous ? exact - (exact % HOUR_MS) : exact;
+  const receivedAt = new Date(moment).toISOString();
+  const closedAt =
+    report.status === 'closed' ? (moves.at(-1)?.at ?? receivedAt) : null;
+  return {
+    ...report,
+    closedAt,
+    hoursToClose: closedAt && (Date.parse(closedAt) - moment) / HOUR_MS,
+    key: newKey(report, moment, takenKeys),
+    receivedAt,
+    urgency: 2,
+    version: moves.length,
+  };
+}
+
+function eventOf({ key }, { actor, at, detail }, index) {
+  const [from, to] = detail.split(' to ');
+  return {
+    actor,
+    at,
+    caseKey: key,
+    data: JSON.stringify({ status: { from, to } }),
+    id: randomUUID(),
+    position: index + 1,
+    type: 'changed',
+  };
+}
+
+async function carryOver(db, reports, takenKeys) {
   const moves = await db
     .selectFrom('auditRecord')
-    .select(['actor', 'at', 'detail'])
-    .where('subjectId', '=', report.id)
+    .selectAll()
+    .where(
+      'subjectId',
+      'in',
+      reports.map(({ id }) => id),
+    )
     .where('action', '=', 'status_changed')
     .orderBy('seq')
     .execute();
-  const hour = Math.floor(Date.parse(report.receivedAt) / HOUR_MS);
-  const key = hour * 2 ** 32 + randomInt(2 ** 32);
-  const receivedAt = report.anonymous
-    ? new Date(hour * HOUR_MS).toISOString()
-    : report.receivedAt;
-  const closedAt =
-    report.status === 'closed' ? (moves.at(-1)?.at ?? receivedAt) : null;
-  // With no `receivedDay`, it is ranked and indexed when the server starts.
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('cases')
-    .values({
-      ...report,
-      closedAt,
-      hoursToClose:
-        closedAt && (Date.parse(closedAt) - Date.parse(receivedAt)) / HOUR_MS,
-      key,
-      receivedAt,
-      urgency: 2,
-      version: moves.length,
-    })
-    .onConflict((conflict) => conflict.column('key').doNothing())
-    .executeTakeFirst();
-  if (!numInsertedOrUpdatedRows) return carryOver(db, report);
-
-  for (const [index, { actor, at, detail }] of moves.entries()) {
-    const [from, to] = detail.split(' to ');
-    await db
-      .insertInto('reportEvents')
-      .values({
-        actor,
-        at,
-        caseKey: key,
-        data: JSON.stringify({ status: { from, to } }),
-        id: randomUUID(),
-        position: index + 1,
-        type: 'changed',
-      })
-      .execute();
-  }
+  const movesOf = ({ id }) => moves.filter(({ subjectId }) => subjectId === id);
+  const cases = reports.map((one) => caseOf(one, movesOf(one), takenKeys));
+  const events = cases.flatMap((one) =>
+    movesOf(one).map((move, index) => eventOf(one, move, index)),
+  );
+  await db.insertInto('cases').values(cases).execute();
+  if (events.length > 0)
+    await db.insertInto('reportEvents').values(events).execute();
 }
 
 export async function up(db) {
@@ -135,7 +149,10 @@ export async function up(db) {
     select 'breach', id, ref_code, status, trial, 'breach_of_peace', 0,
       submitted_at from breach_reports
     order by id`.execute(db);
-  for (const report of rows) await carryOver(db, report);
+  const takenKeys = new Set();
+  for (let first = 0; first < rows.length; first += 200) {
+    await carryOver(db, rows.slice(first, first + 200), takenKeys);
+  }
 
   // Details are JSON from here on. Those written as prose stay, as strings.
   await db

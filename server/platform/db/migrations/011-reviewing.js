@@ -1,19 +1,49 @@
 import { sql } from 'kysely';
+import { isPostgres } from '../dialect.js';
 
 const required = (column) => column.notNull();
 const primary = (column) => column.primaryKey().notNull();
 
-const INDEXES = [
-  sql`cases_by_age on cases (received_at, key)`,
-  sql`cases_by_business on cases (business_id, occurred_at)`,
-  sql`cases_to_describe on cases (key) where received_day is null`,
-  sql`cases_to_announce on cases (key) where to_announce = 1`,
-  sql`cases_to_feed on cases (key) where to_feed = 1`,
-  sql`cases_in_feed on cases (feed_position)`,
+// Each of these gives one filter's reports in order, and holds the columns of the
+// common other filters, so that a list is counted without reading the table.
+const FACETS = ['kind', 'urgency', 'status', 'category', 'outcome'];
+function forLists(name, first, { also = [], where = 'erased = 0' } = {}) {
+  const columns = new Set([...first, 'key', ...FACETS, ...also, 'erased']);
+  return `cases_${name} on cases (${[...columns]}) where ${where}`;
+}
+
+const OPEN = {
+  also: ['assignee', 'unread', 'late'],
+  where: "status <> 'closed'",
+};
+
+export const INDEXES = [
+  forLists('by_age', []),
+  ...['urgency', 'status', 'category', 'outcome'].map((name) =>
+    forLists(`by_${name}`, [name]),
+  ),
+  ...['county', 'assignee'].map((name) =>
+    forLists(`by_${name}`, [`lower(${name})`], { also: [name] }),
+  ),
+  ...['late', 'hold', 'unread', 'trial'].map((name) =>
+    forLists(name, [name], { where: `${name} = 1` }),
+  ),
+  forLists('open_by_age', [], OPEN),
+  forLists('open_by_urgency', ['urgency'], OPEN),
+  'cases_by_number on cases (lower(case_number))',
+  'cases_by_business on cases (business_id, occurred_at)',
+  'cases_to_describe on cases (key) where received_day is null',
+  'cases_to_announce on cases (key) where to_announce = 1',
+  'cases_to_feed on cases (key) where to_feed = 1',
+  'cases_in_feed on cases (feed_position)',
 ];
 
+// PostgreSQL stores repeated entries once, which makes this the quickest to count.
+const COUNTING = `cases_counted on cases (${FACETS}, late, hold, unread, trial) where erased = 0`;
+
 export async function up(db) {
-  for (const index of INDEXES) await sql`create index ${index}`.execute(db);
+  for (const index of isPostgres(db) ? [...INDEXES, COUNTING] : INDEXES)
+    await sql`create index ${sql.raw(index)}`.execute(db);
 
   await db.schema
     .createTable('serviceTokens')
