@@ -58,11 +58,15 @@ async function inspect(page, name) {
   return [...faults, ...found.map((fault) => `${name} ${fault}`)];
 }
 
-for (const language of Object.keys(LANGUAGES))
+// The languages take turns in the light and the dark, so that axe sees both.
+for (const [i, language] of Object.keys(LANGUAGES).entries())
   describeInChromium(
     `every screen in ${language}, at three widths and with text doubled`,
     () => {
-      const scene = freshStart({}, { language });
+      const scene = freshStart(
+        {},
+        { colorScheme: i % 2 ? 'dark' : 'light', language },
+      );
 
       test.each(TOUR_NAMES)(
         '%s: nothing is clipped, and axe finds nothing',
