@@ -56,17 +56,17 @@ export function refuseSwappedAddresses(licenses) {
   );
 }
 
-// field -> its value, in a license or in the same shape made from a business.
+// field -> its value, given a license or a business, a permit and its mail.
 const VALUES = {
   address: (one) => one.address,
   city: (one) => one.city,
-  class: (one) => one.permit.class,
+  class: (_, permit) => permit.class,
   county: (one) => one.county,
-  expiresAt: (one) => one.permit.expiresAt,
-  issuedAt: (one) => one.permit.issuedAt,
-  legacyNumber: (one) => one.permit.legacyNumber,
-  licenseStatus: (one) => one.permit.status,
-  mailAddress: (one) => one.mailingAddress,
+  expiresAt: (_, permit) => permit.expiresAt,
+  issuedAt: (_, permit) => permit.issuedAt,
+  legacyNumber: (_, permit) => permit.legacyNumber,
+  licenseStatus: (_, permit) => permit.status,
+  mailAddress: (_, __, mail) => mail,
   ownerName: (one) => one.ownerName,
   state: (one) => one.state,
   tradeName: (one) => one.tradeName,
@@ -88,16 +88,16 @@ export function refuseRewrittenColumns(stored, licenses) {
     for (const [at, permit] of business.permits.entries()) {
       const now = licenses.get(permit.number);
       if (!now) continue;
-      const before = {
-        ...business,
-        mailingAddress: business.mailingAddresses[at],
-        permit,
-      };
       for (const column of columns) {
-        const value = column.of(before);
+        const value = column.of(
+          business,
+          permit,
+          business.mailingAddresses[at],
+        );
         if (!value) continue;
         column.had += 1;
-        if (differ(value, column.of(now))) column.changed += 1;
+        if (differ(value, column.of(now, now.permit, now.mailingAddress)))
+          column.changed += 1;
       }
     }
   }

@@ -26,9 +26,9 @@ function toBusiness(licenses) {
   const [best] = licenses;
   return {
     id: null,
-    permitHolderId: best.holder,
+    permitHolderId: best.holder.id,
     tradeName: best.tradeName,
-    ownerName: best.ownerName,
+    ownerName: best.holder.name,
     type: businessType(licenses),
     address: best.address,
     city: best.city,
@@ -57,11 +57,10 @@ export function groupLicenses(licenses, byPermit, edition) {
     license.address
       ? premisesKey(license)
       : (before(license)?.id ?? premisesKey(license));
-  const held = licenses.map((one) => ({
-    ...one,
-    ...holderOf(one, before(one), edition),
-  }));
-  return [...groupBy(held, ({ holder }) => holder).values()]
+  for (const license of licenses) {
+    license.holder = holderOf(license, before(license), edition);
+  }
+  return [...groupBy(licenses, ({ holder }) => holder.id).values()]
     .flatMap((ofOne) =>
       ofOne.length === 1
         ? [ofOne]

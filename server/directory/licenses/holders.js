@@ -52,18 +52,18 @@ export const hasNewHolder = ({ holderId, ownerName }, before) =>
   isChangeOfHolder(before.permitHolderId, holderId);
 
 /**
- * A license's `{holder, ownerName}`, given the business that had its permit. A
+ * A license's holder, `{id, name}`, given the business that had its permit. A
  * blank cell keeps what was known, but a new owner always gets a new holder id.
  */
 export function holderOf({ holderId, ownerName, permit }, before, edition) {
   const own = ownHolderId(permit.number);
-  if (!before) return { holder: holderId || own, ownerName };
+  if (!before) return { id: holderId || own, name: ownerName };
   if (hasChangedHands(before, holderId, ownerName)) {
-    return { holder: holderId || `${own}-${edition}`, ownerName };
+    return { id: holderId || `${own}-${edition}`, name: ownerName };
   }
   return {
-    holder: holderId || before.permitHolderId,
-    ownerName: ownerName || before.ownerName,
+    id: holderId || before.permitHolderId,
+    name: ownerName || before.ownerName,
   };
 }
 

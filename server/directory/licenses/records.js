@@ -28,12 +28,21 @@ export function toRow(business) {
  * A Business with `listed`, `formerPermits` (those that left the file while it
  * stayed), `mailingAddresses` (in the order of `permits`) and `permitHistory`.
  */
-export const fromRow = (row) =>
-  Object.assign(JSON.parse(row.publicRecord), {
-    listed: row.listed === 1,
-    permitHistory: {},
-    ...JSON.parse(row.privateRecord),
+export function fromRow(row) {
+  const business = JSON.parse(row.publicRecord);
+  const {
+    formerPermits,
+    mailingAddresses,
+    permitHistory = {},
+  } = JSON.parse(row.privateRecord);
+  const listed = row.listed === 1;
+  return Object.assign(business, {
+    formerPermits,
+    listed,
+    mailingAddresses,
+    permitHistory,
   });
+}
 
 export const everyPermit = (business) => [
   ...business.permits,
