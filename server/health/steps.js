@@ -1,8 +1,10 @@
 import { addressesAsOf } from '../directory/geocoding/queries.js';
 import { currentDataset } from '../directory/licenses/queries.js';
 import { dataWarnings } from '../directory/licenses/warnings.js';
-import { reviewerWarnings } from '../people/accounts/reviewers.js';
+import { listReviewers } from '../people/accounts/queries.js';
+import { NO_REVIEWER } from '../people/accounts/reviewers.js';
 import { hasRealSender } from '../platform/mail/transports.js';
+import { DEMO_REVIEWER_EMAIL } from '../sample/demo.js';
 import { diskWarnings } from './disk.js';
 
 // A step from trial to service is `{ name, faults }`: sentences that each say
@@ -23,7 +25,7 @@ async function dataSteps(db, settings) {
       ),
     },
     {
-      name: 'License data under two days old',
+      name: 'No stale data or failed refresh',
       faults: await dataWarnings(db, settings),
       watched: true,
     },
@@ -54,6 +56,17 @@ async function dataSteps(db, settings) {
   ];
 }
 
+/** The sample's reviewer will do for a trial, and is closed with the sample. */
+async function reviewerStep(db) {
+  const reviewers = await listReviewers(db);
+  const hasOwn = reviewers.some(({ email }) => email !== DEMO_REVIEWER_EMAIL);
+  return {
+    name: 'A reviewer of your own',
+    faults: unless(hasOwn, NO_REVIEWER),
+    watched: reviewers.length === 0,
+  };
+}
+
 const agencySteps = async (db, settings) => [
   {
     name: "The agency's name",
@@ -62,7 +75,7 @@ const agencySteps = async (db, settings) => [
       'Set AGENCY_NAME to the regulator that receives the reports.',
     ),
   },
-  { name: 'A reviewer', faults: await reviewerWarnings(db), watched: true },
+  await reviewerStep(db),
   {
     name: 'A mail server',
     faults: unless(

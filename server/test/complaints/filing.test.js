@@ -119,6 +119,15 @@ onEachDatabase('filing a complaint', ({ newApp }) => {
     assert.deepEqual([unknown.lat, unknown.locationPrecision], [null, 'none']);
   });
 
+  it('places a town by its ZIP, not at its namesake, and keeps the county', async () => {
+    const at = (placeAddress) => desk.file(newComplaint({ placeAddress }));
+    const pinehurst = await at('2400 MacArthur Dr, Pinehurst, TX 77630');
+    assert.equal(pinehurst.county, 'Orange');
+    assert.ok(Math.hypot(pinehurst.lat - 30.1, pinehurst.lon + 93.8) < 0.2);
+    const circleville = await at('600 Highway 95, Circleville 76574');
+    assert.equal(circleville.county, 'Williamson');
+  });
+
   it('takes a position that was sent as the place of the incident', async () => {
     const stored = await desk.file(newComplaint({ lat: 30.5, lon: -97.5 }));
     assert.deepEqual(
