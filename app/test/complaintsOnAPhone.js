@@ -1,4 +1,5 @@
 import { phone } from '../../test/support/phone/index.js';
+import { setUplink } from '../../test/support/phone/networking.js';
 import { startWorld } from '../../test/support/world.js';
 import publicApi from '../src/api/publicApi.js';
 import * as photos from '../src/device/photos.js';
@@ -16,6 +17,7 @@ export function sharedWorld() {
   afterAll(() => scene.world.stop());
   beforeEach(() => {
     phone.reset();
+    setUplink();
     scene.world.network.set('pass');
     scene.world.network.requests.length = 0;
   });
@@ -50,12 +52,37 @@ export function write({ draft }, changes) {
   draft.form.set({
     category: 'fight',
     description,
+    occurredAt: new Date().toISOString(),
     placeAddress: 'Austin',
     placeName: 'Corner Tap',
     typesPlace: true,
     ...changes,
   });
   return description;
+}
+
+export const NAMED = {
+  anonymous: false,
+  reporterEmail: 'rosa@people.example',
+  reporterName: 'Rosa',
+};
+
+/** Submits a report, with `photo` if given, and does not wait for its try. */
+export async function submit(complaints, { photo, ...changes } = {}) {
+  const description = write(complaints, changes);
+  if (photo) {
+    phone.offerPhotos(photo);
+    await complaints.draft.photos.add('library');
+  }
+  const id = await complaints.draft.form.submit();
+  return { description, entry: () => complaints.book.byId.get(id), id };
+}
+
+/** Like `submit`, and waits until nothing is on its way. */
+export async function file(complaints, changes) {
+  const report = await submit(complaints, changes);
+  await complaints.queue.sender.sendDue();
+  return report;
 }
 
 export const copiesOf = (world, description) =>

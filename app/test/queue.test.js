@@ -1,20 +1,20 @@
 import { eventually } from '../../test/support/eventually.js';
 import { phone } from '../../test/support/phone/index.js';
 import { makePhoto } from '../../test/support/photos.js';
-import { copiesOf, launch, sharedWorld, write } from './complaintsOnAPhone.js';
+import {
+  copiesOf,
+  file,
+  launch,
+  NAMED,
+  sharedWorld,
+  write,
+} from './complaintsOnAPhone.js';
 
 const scene = sharedWorld();
 
-async function file(complaints, changes) {
-  const description = write(complaints, changes);
-  const id = await complaints.draft.form.submit();
-  await complaints.queue.flush();
-  return { description, entry: () => complaints.book.byId.get(id), id };
-}
-
 test('a request that is never answered times out, and blocks no other', async () => {
   const { world } = scene;
-  const complaints = await launch(world, { timeoutMs: 3000 });
+  const complaints = await launch(world, { timeoutMs: 1500 });
   const stuck = write(complaints);
   world.network.set(({ body }) => body.includes(stuck) && 'stall');
   const stuckId = await complaints.draft.form.submit();
@@ -46,7 +46,7 @@ test('a photo outlasts the cache folder, arrives as multipart, then is deleted',
   const before = await launch(world);
   phone.setOnline(false);
   phone.offerPhotos(await makePhoto());
-  await before.draft.addPhotos('camera');
+  await before.draft.photos.add('camera');
   const { id } = await file(before);
 
   phone.emptyCacheFolder();
@@ -66,12 +66,13 @@ test('a photo outlasts the cache folder, arrives as multipart, then is deleted',
   expect(JSON.stringify(phone.storage())).not.toContain('seen at the bar');
 });
 
-test('a location that never comes holds up neither a photo nor the report', async () => {
+test('a location that never comes holds up no photo, and can be given up', async () => {
   const currentPosition = () => new Promise(() => {});
   const complaints = await launch(scene.world, { currentPosition });
-  complaints.draft.addPosition();
+  complaints.draft.position.add();
   phone.offerPhotos(await makePhoto());
-  await complaints.draft.addPhotos('library');
+  await complaints.draft.photos.add('library');
+  complaints.draft.position.remove();
   const { id } = await file(complaints);
   expect(
     scene.world.sql('select id from photos where complaint_id = ?', id),
@@ -83,7 +84,7 @@ test('with the storage full, nothing is sent and the form keeps its text', async
   phone.setStorageFull(true);
   const { description } = await file(complaints);
 
-  expect(complaints.draft.form.failure.message).toMatch(/could not be saved/);
+  expect(complaints.draft.form.failure.message).toMatch(/notSaved/);
   expect(complaints.draft.form.values.description).toBe(description);
   expect(scene.world.sent('/complaints')).toEqual([]);
 });
@@ -130,14 +131,12 @@ test('anonymous codes are polled apart from named ones', async () => {
   const { world } = scene;
   const complaints = await launch(world);
   const anonymous = await file(complaints);
-  const named = await file(complaints, {
-    anonymous: false,
-    reporterEmail: 'rosa@people.example',
-    reporterName: 'Rosa',
-  });
-  await complaints.book.pollStatuses();
+  const named = await file(complaints, NAMED);
+  await complaints.queue.sender.sendNow(named.id);
+  await complaints.updates.fetchAll();
 
-  expect(world.network.requests.slice(2).map(({ url }) => url)).toEqual(
+  const urls = world.network.requests.map(({ url }) => url);
+  expect(urls.filter((url) => url.includes('/status'))).toEqual(
     [anonymous, named].map(
       ({ entry }) => `/complaints/status?refCodes=${entry().refCode}`,
     ),

@@ -70,7 +70,7 @@ test('through kills, lost replies and reconnects, every report is stored exactly
         if (!file) continue;
         const description = write(complaints);
         phone.offerPhotos(...(file.withPhoto ? [photo] : []));
-        await draft.addPhotos('library');
+        await draft.photos.add('library');
         // The draft has been saved by now: from here on it must not be lost.
         const report = { description, photos: 0 };
         reports.push(report);

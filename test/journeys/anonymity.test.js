@@ -41,6 +41,14 @@ describeJourney('anonymity', () => {
       world.network.requests.some(({ url }) => url.includes(refCode)),
     );
     await app.see(/update only when you refresh/);
+    // No screen can forget the quiet time, and a restart does not end it.
+    await app.relaunch();
+    await app.press('Breach of Peace');
+    await app.press('Back');
+    await app.press('Settings');
+    await app.press('Back');
+    await app.press(/^My reports/);
+    await app.see(/update only when you refresh/);
 
     // As sent: nothing from then on carries the account.
     const identity = [token, account.userId, account.email, PHOTO_OWNER];
@@ -77,8 +85,28 @@ describeJourney('anonymity', () => {
 
     await app.press('Refresh');
     await app.until(() =>
-      world.network.requests.some(({ url }) => url === '/breach-reports'),
+      world.network.requests.some(({ url }) =>
+        url.startsWith('/breach-reports'),
+      ),
     );
+  });
+
+  test('a named report waits after an anonymous one, says why, and can be sent now', async () => {
+    const { app, world } = scene;
+    await writeComplaint(app);
+    await app.press('Submit report');
+    await app.see(REF_CODE);
+    await app.press('Done');
+    await writeComplaint(app);
+    await app.press('Report anonymously');
+    await app.type('Your name', 'Rosa Ibarra');
+    await app.type('E-mail', 'rosa@people.example');
+    await app.press('Submit report');
+    await app.see('Waiting, for your privacy');
+    expect(world.sent('/complaints')).toHaveLength(1);
+
+    await app.press('Send now');
+    await app.see('Report submitted');
   });
 
   test('a name typed before turning anonymous on is kept nowhere', async () => {

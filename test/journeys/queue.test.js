@@ -86,6 +86,19 @@ describeJourney('a report on a bad connection', () => {
     expect(stored()).toHaveLength(1);
   });
 
+  test('a report removed while it uploads is stopped, and the app says so', async () => {
+    const { app, world } = scene;
+    await writeComplaint(app);
+    world.network.set(({ url }) => url === '/complaints' && 'stall');
+    await app.press('Submit report');
+    await app.press('Go to My Reports');
+    await app.press('Remove the report about Corner Tap');
+    await app.press('Remove it');
+    await app.see('The report was stopped. It was not filed.');
+    await app.see('No reports yet');
+    expect(stored()).toEqual([]);
+  });
+
   test('clearing the cache keeps the queue, and an entry can be removed', async () => {
     const { app } = scene;
     const keys = async () => Object.keys(await app.storage()).join();

@@ -6,7 +6,8 @@ import multipart from './multipart.js';
 // bytes as sent once they are in the socket's buffer.
 const REPORTS_PROGRESS = Platform.OS !== 'web';
 const SOCKET_BUFFER_BYTES = 256 * 1024;
-const SLOW_BYTES_PER_MS = 8;
+// What 64 kbit/s carries in one ordinary timeout.
+const BYTES_PER_TIMEOUT = 120_000;
 
 /**
  * Returns `upload(shape, url, options)`, which may take any time while it moves,
@@ -24,17 +25,18 @@ export default function uploader(request, timeoutMs) {
     const unseen = REPORTS_PROGRESS
       ? Math.min(body.length, SOCKET_BUFFER_BYTES)
       : body.length;
-    const silenceMs = timeoutMs + (unseen / SLOW_BYTES_PER_MS) * 2 ** timeouts;
+    const silenceMs =
+      timeoutMs * (1 + (unseen / BYTES_PER_TIMEOUT) * 2 ** timeouts);
 
     const controller = new AbortController();
     const stop = () => controller.abort();
     if (signal.aborted) stop();
     signal.addEventListener('abort', stop);
     let timer = setTimeout(stop, silenceMs);
-    function onUploadProgress() {
+    function onUploadProgress({ loaded }) {
       clearTimeout(timer);
       timer = setTimeout(stop, silenceMs);
-      onProgress();
+      if (loaded < body.length) onProgress();
     }
 
     try {

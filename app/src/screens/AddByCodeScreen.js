@@ -44,7 +44,7 @@ export default function AddByCodeScreen({ navigation, route }) {
           {!knownId && (
             <FormSwitch
               hint={t('followUp.byCode.keepNothingHint')}
-              label={t('followUp.byCode.keepNothing')}
+              label={t('safety.keepNothing.label')}
               name="keepNothing"
             />
           )}

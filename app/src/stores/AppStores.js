@@ -11,7 +11,7 @@ import SessionStore from './account/SessionStore.js';
 import ComplaintBook from './complaints/ComplaintBook.js';
 import ComplaintQueue from './complaints/ComplaintQueue.js';
 import Complaints from './complaints/Complaints.js';
-import inOrder from './inOrder.js';
+import inOrder, { bestEffort } from './inOrder.js';
 import keepInTouch from './keepInTouch.js';
 import MyReportsStore from './MyReportsStore.js';
 import QuietTime from './QuietTime.js';
@@ -27,9 +27,11 @@ export default class AppStores {
 
   constructor(apiUrl, { waits } = {}) {
     const api = publicApi(apiUrl);
+    const lookups = directoryApi(apiUrl);
     const storage = inOrder(deviceStorage);
+    const tell = (message) => this.toast.show(message);
     const book = new ComplaintBook({ photos, storage });
-    const quiet = new QuietTime(() => this.complaints.queue.isRecentlyActive());
+    const quiet = new QuietTime(() => queue.isRecentlyActive());
     const queue = new ComplaintQueue({
       api,
       book,
@@ -37,36 +39,40 @@ export default class AppStores {
       onTry: () => quiet.resume(),
       photos,
       storage,
-      tell: (message) => this.toast.show(message),
+      tell,
       waits,
     });
     this.#apiUrl = apiUrl;
     this.quiet = quiet;
     this.complaints = new Complaints({
-      api,
       book,
       device: { currentPosition, photos },
+      forgetLookups: () => bestEffort(this.directory.clearCache()),
       queue,
       storage,
+      tell,
     });
     this.directory = new Directory({
-      api: directoryApi(apiUrl),
+      api: lookups,
       currentPosition,
       storage,
     });
     this.server = new ServerStore({ api, storage });
     this.session = new SessionStore({
+      directoryApi: lookups,
       makeAccountApi: (auth) =>
         accountApi(signedInRequester(apiUrl, { ...auth, quiet })),
+      quiet,
       server: this.server,
       signInApi: signInApi(apiUrl),
       storage,
     });
     this.myReports = new MyReportsStore({
       ...this,
-      ...this.complaints,
       api,
+      book,
       photos,
+      queue,
     });
     this.toast = new ToastStore();
   }

@@ -1,3 +1,4 @@
+import AdditionDraft from './followUp/AdditionDraft.js';
 import codeForm from './followUp/codeForm.js';
 import ReportUpdates from './followUp/ReportUpdates.js';
 import { bestEffort } from './inOrder.js';
@@ -61,6 +62,10 @@ export default class MyReportsStore {
         ? directory.forget(businessId)
         : directory.clearCache(),
     );
+  }
+
+  newAddition(ids) {
+    return new AdditionDraft(this.#needs, ids);
   }
 
   newCodeForm(id) {

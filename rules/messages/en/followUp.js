@@ -9,8 +9,6 @@ export default {
   addition: {
     hint: 'For your safety, you cannot read this again once it is sent.',
     label: 'What do you want to add?',
-    photos: 'Photos (optional)',
-    preparingPhoto: 'Adding your photo…',
     send: 'Send',
     title: 'Add to Report',
   },
@@ -18,7 +16,6 @@ export default {
   byCode: {
     intro:
       'Follow a report that you filed on another device, or that this one has forgotten.',
-    keepNothing: 'Keep nothing on this phone',
     keepNothingHint: 'The report is forgotten again when you leave its page.',
     keyHint:
       'Optional. The code alone shows the status; with the key you can also read messages and answer.',

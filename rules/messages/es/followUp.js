@@ -9,8 +9,6 @@ export default {
   addition: {
     hint: 'Por su seguridad, no podrá volver a leerlo después de enviarlo.',
     label: '¿Qué quiere agregar?',
-    photos: 'Fotos (opcional)',
-    preparingPhoto: 'Agregando su foto…',
     send: 'Enviar',
     title: 'Agregar al reporte',
   },
@@ -18,7 +16,6 @@ export default {
   byCode: {
     intro:
       'Siga un reporte que presentó en otro dispositivo, o que este ya olvidó.',
-    keepNothing: 'No guardar nada en este teléfono',
     keepNothingHint: 'El reporte se vuelve a olvidar al salir de su página.',
     keyHint:
       'Opcional. El código solo muestra el estado; con la clave también puede leer mensajes y responder.',

@@ -1,4 +1,5 @@
 import { request as httpRequest } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { emit, eventSource, isAndroid } from './events.js';
 import { state } from './state.js';
 
@@ -7,6 +8,26 @@ import { state } from './state.js';
 
 const inFlight = new Map();
 let lastIosId = 0;
+let uplinkBytesPerMs = Infinity;
+
+const TICK_MS = 10;
+
+/** All requests share the uplink. With no argument, it is unlimited again. */
+export function setUplink(bytesPerMs = Infinity) {
+  uplinkBytesPerMs = bytesPerMs;
+}
+
+async function write(id, request, body) {
+  for (let sent = 0; sent < body.length && inFlight.has(id);) {
+    const share = Math.ceil((uplinkBytesPerMs * TICK_MS) / inFlight.size);
+    const piece = body.subarray(sent, sent + share);
+    request.write(piece);
+    sent += piece.length;
+    emit('didSendNetworkData', [id, sent, body.length]);
+    if (sent < body.length) await sleep(TICK_MS);
+  }
+  request.end();
+}
 
 function finish(id, error = null, isTimeout = false) {
   if (!inFlight.has(id)) return;
@@ -78,7 +99,9 @@ function send(
   const timer =
     timeout && setTimeout(finish, timeout, id, 'timeout', !isAndroid());
   inFlight.set(id, { request, timer });
-  request.end(body);
+  if (body) request.setHeader('content-length', body.length);
+  // Like every event, progress comes after the call has returned.
+  queueMicrotask(() => write(id, request, body ?? ''));
 }
 
 function sendOnIos(query, onId) {

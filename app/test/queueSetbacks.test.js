@@ -1,0 +1,121 @@
+import { eventually } from '../../test/support/eventually.js';
+import { phone } from '../../test/support/phone/index.js';
+import { setUplink } from '../../test/support/phone/networking.js';
+import { makePhoto } from '../../test/support/photos.js';
+import { deletePhoto } from '../src/device/photos.js';
+import {
+  copiesOf,
+  file,
+  launch,
+  sharedWorld,
+  submit,
+} from './complaintsOnAPhone.js';
+
+const scene = sharedWorld();
+const uploads = () =>
+  phone.requests().filter(({ url }) => url.endsWith('/complaints'));
+
+afterEach(() => jest.restoreAllMocks());
+
+test('on a slow link, photos go in turn, and none times out while it moves', async () => {
+  const photo = await makePhoto({ grain: 60, height: 240, width: 320 });
+  const complaints = await launch(scene.world, { timeoutMs: 1000 });
+  phone.setOnline(false);
+  const reports = [];
+  while (reports.length < 3) reports.push(await file(complaints, { photo }));
+
+  // Each upload takes longer than the silence that would end it.
+  const before = uploads().length;
+  setUplink(uploads()[0].body.length / 1800);
+  phone.setOnline(true);
+  const flushed = complaints.queue.flush();
+  await eventually(() => reports[0].entry().refCode);
+  expect(uploads().length - before).toBeLessThan(3);
+  await flushed;
+
+  expect(reports.map(({ entry }) => entry().status)).toEqual(
+    Array(3).fill('submitted'),
+  );
+  expect(uploads().length - before).toBe(3);
+});
+
+test('a stuck photo holds up no text, and no photo once it has stalled', async () => {
+  const { world } = scene;
+  const photo = await makePhoto();
+  const complaints = await launch(world, { timeoutMs: 1500 });
+  const { sender } = complaints.queue;
+  world.network.set(({ body }) => body.includes('Stuck Bar') && 'stall');
+  const stuck = await submit(complaints, { photo, placeName: 'Stuck Bar' });
+  const text = await submit(complaints);
+  expect([...sender.attempts.keys()]).toEqual([stuck.id, text.id]);
+  await sender.sendDue();
+  expect(sender.setbacks.get(stuck.id).reason).toBe('slow');
+
+  sender.flush();
+  const next = await submit(complaints, { photo });
+  expect(sender.attempts.has(next.id)).toBe(true);
+  await eventually(() => next.entry().refCode && text.entry().refCode);
+  await sender.stop();
+});
+
+test('a 503 is told as the server’s trouble, and tried less and less often', async () => {
+  const { world } = scene;
+  const complaints = await launch(world);
+  const { sender } = complaints.queue;
+  let now = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => now);
+  world.network.set('unavailable');
+  const { id } = await file(complaints);
+  expect(sender.setbacks.get(id).reason).toBe('server');
+
+  const seconds = [];
+  for (let second = 10; second <= 1300; second += 10) {
+    const before = uploads().length;
+    now += 10_000;
+    await sender.sendDue();
+    if (uploads().length > before) seconds.push(second);
+  }
+  expect(seconds).toEqual([10, 30, 70, 150, 310, 630, 1230]);
+});
+
+test('a report that is too large for a proxy is not uploaded again on every reconnect', async () => {
+  const complaints = await launch(scene.world);
+  scene.world.network.set('tooLarge');
+  const { entry, id } = await file(complaints);
+  await complaints.queue.flush();
+
+  expect(entry().status).toBe('queued');
+  expect(complaints.queue.sender.setbacks.get(id).reason).toBe('tooLarge');
+  expect(uploads()).toHaveLength(1);
+});
+
+test('a report is not sent while it is open for mending, nor half mended', async () => {
+  const { world } = scene;
+  const complaints = await launch(world);
+  const { queue } = complaints;
+  world.network.set('unavailable');
+  const [looked, changed] = [await file(complaints), await file(complaints)];
+  world.network.set('pass');
+  queue.beginMending(looked.id);
+  const { form } = queue.beginMending(changed.id);
+  await queue.flush();
+  expect(copiesOf(world, looked.description)).toEqual([]);
+
+  await queue.keepEdits(changed.id, { ...form, description: 'Half of it' });
+  [looked, changed].forEach(({ id }) => queue.endMending(id));
+  await queue.flush();
+  expect(copiesOf(world, looked.description)).toHaveLength(1);
+  expect(copiesOf(world, changed.description)).toEqual([]);
+  const again = (await launch(world)).queue.beginMending(changed.id);
+  expect(again.form.description).toBe('Half of it');
+});
+
+test('a photo whose file is gone is counted, and the rest is sent', async () => {
+  const complaints = await launch(scene.world);
+  phone.setOnline(false);
+  const { entry } = await file(complaints, { photo: await makePhoto() });
+  await deletePhoto(entry().unsent.form.photos[0]);
+  phone.setOnline(true);
+  await complaints.queue.flush();
+  expect(entry()).toMatchObject({ photosLost: 1, status: 'submitted' });
+});

@@ -1,0 +1,112 @@
+import fc from 'fast-check';
+import { MINUTE_MS } from '../../rules/time.js';
+import { phone } from '../../test/support/phone/index.js';
+import { file, launch, NAMED, sharedWorld } from './complaintsOnAPhone.js';
+
+const scene = sharedWorld();
+const statuses = (...reports) => reports.map(({ entry }) => entry().status);
+
+let now;
+beforeEach(() => {
+  now = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => now);
+});
+afterEach(() => jest.restoreAllMocks());
+
+test('on reconnecting, anonymous reports go first, and a named one 10 to 60 minutes later', async () => {
+  const complaints = await launch(scene.world);
+  const { sender } = complaints.queue;
+  phone.setOnline(false);
+  const named = await file(complaints, NAMED);
+  const anonymous = [await file(complaints), await file(complaints)];
+  now += 120 * MINUTE_MS;
+  phone.setOnline(true);
+  await sender.restart();
+  expect(statuses(...anonymous, named)).toEqual([
+    'submitted',
+    'submitted',
+    'queued',
+  ]);
+  expect(sender.isKeptApart(named.entry())).toBe(true);
+
+  const { book, queue } = await launch(scene.world);
+  now += 10 * MINUTE_MS - 1;
+  await queue.flush();
+  expect(book.queued).toHaveLength(1);
+  now += 50 * MINUTE_MS + 2;
+  await queue.sender.sendDue();
+  expect(book.queued).toEqual([]);
+
+  now += 61 * MINUTE_MS;
+  await queue.sender.sendDue();
+  expect(phone.storage().spacing).toBeUndefined();
+});
+
+test.each([
+  ['a named report waits after an anonymous one', {}, NAMED],
+  ['an anonymous report waits after a named one', NAMED, {}],
+])('%s, unless it is sent now', async (title, first, second) => {
+  const complaints = await launch(scene.world);
+  const reports = [
+    await file(complaints, first),
+    await file(complaints, second),
+  ];
+  expect(statuses(...reports)).toEqual(['submitted', 'queued']);
+  await complaints.queue.sender.sendNow(reports[1].id);
+  expect(statuses(...reports)).toEqual(['submitted', 'submitted']);
+});
+
+test('a named report waits for an anonymous one whose reply was lost, but not forever', async () => {
+  const { network } = scene.world;
+  const complaints = await launch(scene.world);
+  network.set(({ body }) => !body.includes('Rosa') && 'dropReply');
+  await file(complaints);
+  const named = await file(complaints, NAMED);
+  expect(named.entry().status).toBe('queued');
+
+  now += 61 * MINUTE_MS;
+  await complaints.queue.sender.sendDue();
+  expect(named.entry().status).toBe('submitted');
+});
+
+test('whatever the order of filing, outages and restarts, the two kinds arrive 10 minutes apart', async () => {
+  const step = fc.oneof(
+    fc.record({ file: fc.constantFrom({}, NAMED) }),
+    fc.record({ isOnline: fc.boolean() }),
+    fc.record({ minutes: fc.integer({ max: 40, min: 1 }) }),
+    fc.constant({ relaunch: true }),
+  );
+  let pairs = 0;
+
+  async function play(steps) {
+    phone.reset();
+    const arrivals = [];
+    scene.world.network.set(
+      ({ body }) => void arrivals.push([body.includes('Rosa'), now]),
+    );
+    let complaints = await launch(scene.world);
+    const ending = [{ isOnline: true }, { minutes: 61 }, { minutes: 61 }];
+    for (const each of [...steps, ...ending]) {
+      if (each.file) await file(complaints, each.file);
+      if ('isOnline' in each) phone.setOnline(each.isOnline);
+      if (each.relaunch) complaints = await launch(scene.world);
+      now += (each.minutes ?? 0) * MINUTE_MS;
+      await complaints.queue.flush();
+    }
+    expect(complaints.book.queued).toEqual([]);
+    arrivals.slice(1).forEach(([isNamed, at], before) => {
+      if (isNamed === arrivals[before][0]) return;
+      expect(at - arrivals[before][1]).toBeGreaterThanOrEqual(10 * MINUTE_MS);
+      pairs += 1;
+    });
+  }
+
+  const start = now;
+  await fc.assert(
+    fc
+      .asyncProperty(fc.array(step, { maxLength: 10, minLength: 8 }), play)
+      .beforeEach(() => void (now = start)),
+    { endOnFailure: true, numRuns: 25, seed: 11 },
+  );
+  expect(pairs).toBeGreaterThan(5);
+});

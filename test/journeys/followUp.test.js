@@ -1,0 +1,130 @@
+import { describeJourney } from 'journey-driver';
+import { freshStart } from '../support/freshStart.js';
+import { makePhoto, metadataOf } from '../support/photos.js';
+import { REF_CODE, writeComplaint } from '../support/steps.js';
+import {
+  addByCode,
+  allOnDevice,
+  FOLLOW_UP_KEY,
+  QUESTION,
+  reviewerOf,
+} from '../support/steps/followUp.js';
+
+const ANSWER = 'By the kitchen door, at about eleven.';
+
+async function fileOne(app) {
+  await writeComplaint(app);
+  await app.press(app.t('common.submitReport'));
+  const refCode = await app.see(REF_CODE);
+  await app.press(app.t('followUp.showKey'));
+  return { key: await app.see(FOLLOW_UP_KEY), refCode };
+}
+
+describeJourney('coming back, in Spanish', () => {
+  const scene = freshStart({}, { language: 'es' });
+
+  test('a question is marked, answered offline with a photo, and the outcome is told', async () => {
+    const { app, world } = scene;
+    const { t } = app;
+    const { refCode } = await fileOne(app);
+    const reviewer = await reviewerOf(world, refCode);
+    await reviewer.ask();
+    await app.press(t('myReports.goThere'));
+    await app.see('Mensaje nuevo');
+    await app.press(/^Corner Tap/);
+    await app.see(QUESTION);
+
+    await app.press(t('followUp.actions.answer'));
+    await app.type(t('followUp.addition.label'), ANSWER);
+    await app.addPhoto(await makePhoto());
+    await app.seeImage(/^Foto 1/);
+    await app.press(t('common.back'));
+    await app.press(t('followUp.actions.continue'));
+    expect(await app.valueOf(t('followUp.addition.label'))).toBe(ANSWER);
+    world.network.set('dropReply');
+    await app.press(t('followUp.addition.send'));
+    await app.see(t('myReports.unsent.offline.title'));
+
+    await app.relaunch(() => world.network.set('pass'));
+    await app.until(() =>
+      world.sent('/complaints/messages').some(({ status }) => status === 200),
+    );
+    const answers = (await reviewer.history()).filter((event) =>
+      JSON.stringify(event).includes(ANSWER),
+    );
+    expect(answers).toHaveLength(1);
+    const [{ jpeg }, ...more] = world.sql('select jpeg from photos');
+    expect([await metadataOf(jpeg), more]).toEqual([[], []]);
+
+    await reviewer.change({ outcome: 'action_taken', status: 'closed' });
+    await app.press(/^Mis reportes/);
+    await app.press(/^Corner Tap/);
+    await app.see('La agencia tomó medidas.');
+    await app.see(t('followUp.youAdded'));
+    expect(await app.texts('Mensaje nuevo')).toEqual([]);
+    expect(await allOnDevice(app)).not.toMatch(/kitchen|Which door|\.jpg/);
+  });
+});
+
+describeJourney('coming back', () => {
+  const scene = freshStart();
+
+  test('on another phone, the code gives the status and the key gives the rest', async () => {
+    const { app, world } = scene;
+    const { key, refCode } = await fileOne(app);
+    const reviewer = await reviewerOf(world, refCode);
+    await reviewer.ask();
+    await reviewer.change({ outcome: 'spam', status: 'closed' });
+    await app.press('Go to My Reports');
+    await app.press(`Remove ${refCode}`);
+    await app.press('Remove it');
+    await app.see('No reports yet');
+
+    await addByCode(app, 'ZZZZ9999');
+    await app.press('Find the report');
+    await app.see(/^No violation report has that code/);
+    await app.type('Reference code', ` ${refCode.toLowerCase()}\u200b`);
+    await app.press('Find the report');
+    await app.see('The agency has finished with this report.');
+    expect(await app.texts(QUESTION)).toEqual([]);
+
+    await app.press('Enter the key');
+    await app.type('Follow-up key', 'AAAA-BBBB-CCCC-DDDD');
+    await app.press('Find the report');
+    await app.see(/^That key does not go with this code/);
+    await app.type('Follow-up key', key.toLowerCase());
+    await app.press('Find the report');
+    await app.see(QUESTION);
+    expect(await app.texts(/spam/i)).toEqual([]);
+    const keys = Object.keys(await app.storage());
+    expect(keys.filter((name) => name.startsWith('complaint:'))).toHaveLength(
+      1,
+    );
+  });
+
+  test('a report that the server has lost says so, and can be made again', async () => {
+    const { app, world } = scene;
+    const { refCode } = await fileOne(app);
+    world.sql("update complaints set ref_code = 'ZZZZ9999'");
+    await app.press('Go to My Reports');
+    await app.see('The server does not have this report');
+    expect(await app.texts('Submitted')).toEqual([]);
+
+    await app.press('Report again');
+    expect(await app.valueOf('Name of the place')).toBe('Corner Tap');
+    await app.press('Back');
+    world.sql('update complaints set ref_code = ?', refCode);
+    await app.press('Refresh');
+    await app.see('Submitted');
+  });
+
+  test('"Offline" goes by itself once the server answers again', async () => {
+    const { app, world } = scene;
+    await fileOne(app);
+    world.network.set('refuse');
+    await app.press('Go to My Reports');
+    await app.see('Offline');
+    world.network.set('pass');
+    await app.gone('Offline');
+  });
+});
