@@ -9,7 +9,7 @@ import {
 
 const PATH = '/admin/holders/:permitHolderId/domain';
 
-const params = z.object({ permitHolderId: line('Give the holder’s id.') });
+const params = z.object({ permitHolderId: line('fields.id') });
 const response = {
   200: z.object({ permitHolderId: z.string(), domain: z.string() }),
 };
@@ -19,7 +19,7 @@ export function addDomainRoutes(app) {
 
   app.put(PATH, {
     schema: {
-      summary: 'Record the e-mail domain whose addresses act for a holder',
+      summary: 'Record the e-mail domain that links a holder’s first account',
       params,
       body: z.object({ domain: domainSchema }),
       response,

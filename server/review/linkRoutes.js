@@ -1,26 +1,45 @@
 import * as z from 'zod';
 import { email, line, oneOf } from '../../rules/fields.js';
-import { LINK_STATES } from '../../rules/permitLinks.js';
+import { LETTER_STATES, LINK_STATES } from '../../rules/permitLinks.js';
 import { permitNumber } from '../../rules/permitNumbers.js';
 import { actAsReviewer } from '../people/accounts/guards.js';
+import { requirePending } from '../people/permit-links/claims.js';
 import { proveHolder } from '../people/permit-links/holders.js';
 import { issueLetter } from '../people/permit-links/letters.js';
-import { requirePermit } from '../people/permit-links/permits.js';
-import { findLink, listLinks } from '../people/permit-links/queries.js';
-import { revokeLink } from '../people/permit-links/revocation.js';
-import { reviewedLink } from '../people/permit-links/schemas.js';
-import { reviewersView, reviewersViews } from '../people/permit-links/views.js';
-import { Problem } from '../platform/problems.js';
+import { requireLink, requirePermit } from '../people/permit-links/permits.js';
+import {
+  claimsByLetter,
+  listForReviewers,
+} from '../people/permit-links/reviewersLists.js';
+import { revokeAsReviewer } from '../people/permit-links/revocation.js';
+import { letter, reviewedLink } from '../people/permit-links/schemas.js';
+import { freshView } from '../people/permit-links/views.js';
 import {
   idParams,
   listQuery,
   pageReply,
 } from '../platform/http/listSchemas.js';
 
-function requirePending({ state }) {
-  if (state === 'pending') return;
-  throw new Problem('link_state_conflict', {
-    title: `This link is ${state}, not pending.`,
+const LETTERS_AT_ONCE = 500;
+
+function addLetters(app) {
+  const ids = z.array(idParams.shape.id).max(LETTERS_AT_ONCE).optional();
+  app.post('/admin/permit-links/letters', {
+    schema: {
+      summary: 'Issue every letter that is due, or new ones for these claims',
+      body: z.object({ ids }).nullish(),
+      response: { 200: z.object({ items: z.array(letter) }) },
+    },
+    handler: ({ account, body }) =>
+      actAsReviewer(app.db, account, async (trx, reviewer) => {
+        const states = body?.ids ? ['due', 'issued', 'expired'] : ['due'];
+        const claims = await claimsByLetter(trx, { id: body?.ids }, states);
+        const items = [];
+        for (const claim of claims.slice(0, LETTERS_AT_ONCE)) {
+          items.push(await issueLetter(trx, app, reviewer, claim));
+        }
+        return { items };
+      }),
   });
 }
 
@@ -32,19 +51,19 @@ export function addLinkRoutes(app) {
       summary: 'List permit links, oldest first',
       querystring: listQuery({
         state: oneOf(LINK_STATES),
+        letter: oneOf(LETTER_STATES),
         email,
         permitNumber,
-        permitHolderId: line('Give the holder’s id.'),
+        permitHolderId: line('fields.id'),
       }),
       response: { 200: pageReply(reviewedLink) },
     },
-    async handler({ query: { page, permitHolderId, ...filters } }) {
+    async handler({ query: { permitHolderId, ...filters } }) {
       filters.holderId = permitHolderId;
       filters.permitNumber &&= (
         await requirePermit(db, filters.permitNumber)
       ).number;
-      const found = await listLinks(db, filters, page);
-      return { ...found, items: await reviewersViews(db, found.items) };
+      return listForReviewers(db, filters);
     },
   });
 
@@ -54,20 +73,16 @@ export function addLinkRoutes(app) {
       schema: { summary, params: idParams, response: { 200: reply } },
       handler: ({ account, params }) =>
         actAsReviewer(db, account, async (trx, reviewer) => {
-          const link = await findLink(trx, params);
-          if (!link) throw new Problem('not_found');
-          return (await act(trx, reviewer, link)) ?? reviewersView(trx, link);
+          const link = await requireLink(trx, params);
+          return (await act(trx, reviewer, link)) ?? freshView(trx, link);
         }),
     });
 
   addAction(
     'letter',
     'Issue a letter with a code, for the mailing address in the license file',
-    z.object({ code: z.string(), address: z.string(), text: z.string() }),
-    (trx, reviewer, link) => {
-      requirePending(link);
-      return issueLetter(trx, app, reviewer, link);
-    },
+    letter,
+    (trx, reviewer, link) => issueLetter(trx, app, reviewer, link),
   );
 
   addAction(
@@ -84,11 +99,10 @@ export function addLinkRoutes(app) {
 
   addAction(
     'revoke',
-    'Revoke a link or turn down a claim, with all that rests on it',
+    'Revoke a link or refuse a claim, with all that rests on it',
     reviewedLink,
-    async (trx, reviewer, link) => {
-      const cause = { actor: reviewer.email, reason: 'a reviewer’s decision' };
-      await revokeLink(trx, settings, link, cause);
-    },
+    (trx, reviewer, link) => revokeAsReviewer(trx, settings, reviewer, link),
   );
+
+  addLetters(app);
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { texasDay } from '../../../rules/time.js';
 
 export const toAccount = (row) =>
   row && {
@@ -42,7 +41,7 @@ export const upsertAccount = async (db, email, columns) =>
       .insertInto('accounts')
       .values({
         // Only the day: a first sign-in's time could be laid beside a report's.
-        createdAt: `${texasDay(Date.now())}T00:00:00.000Z`,
+        createdAt: `${new Date().toISOString().slice(0, 10)}T00:00:00.000Z`,
         displayName: '',
         email,
         id: randomUUID(),

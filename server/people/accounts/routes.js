@@ -5,7 +5,6 @@ import {
   signInSchema,
 } from '../../../rules/accounts.js';
 import { languageOf } from '../../platform/http/language.js';
-import expiryJob from './expiryJob.js';
 import { requireSignIn, tokenOf } from './guards.js';
 import { updateAccount } from './queries.js';
 import { endSession } from './sessions.js';
@@ -84,5 +83,4 @@ export default async function accountRoutes(app) {
   });
 
   app.register(signedInRoutes);
-  app.register(expiryJob);
 }

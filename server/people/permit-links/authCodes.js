@@ -1,34 +1,30 @@
 import { digest } from '../../platform/digest.js';
 import { newRefCode } from '../../platform/randomCodes.js';
-import { findLink, LINKED_HOLDER } from './queries.js';
+import { addAuthCodes, deleteAuthCodes } from './authCodeQueries.js';
+import { linkedHolders } from './queries.js';
 
 // A permit has one code for its employees, for as long as it has a linked holder.
 
 const LENGTH = 6;
 export const LONG_LENGTH = 16;
 
-export const findAuthCode = (db, permitNumber) =>
-  db
-    .selectFrom('authCodes')
-    .selectAll()
-    .where('permitNumber', '=', permitNumber)
-    .executeTakeFirst();
+export const permitsOf = (links) => [
+  ...new Set(links.map(({ permitNumber }) => permitNumber)),
+];
 
-export const ensureAuthCode = (trx, permitNumber) =>
-  trx
-    .insertInto('authCodes')
-    .values({ code: newRefCode().slice(0, LENGTH), permitNumber })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+export const ensureAuthCodes = (trx, links) =>
+  addAuthCodes(
+    trx,
+    permitsOf(links).map((permitNumber) => ({
+      code: newRefCode().slice(0, LENGTH),
+      permitNumber,
+    })),
+  );
 
-export async function replaceAuthCode(trx, permitNumber) {
-  await trx
-    .deleteFrom('authCodes')
-    .where('permitNumber', '=', permitNumber)
-    .execute();
-  if (await findLink(trx, { ...LINKED_HOLDER, permitNumber })) {
-    await ensureAuthCode(trx, permitNumber);
-  }
+/** Replaces the codes of these links' permits. */
+export async function replaceAuthCodes(trx, links) {
+  await deleteAuthCodes(trx, permitsOf(links));
+  await ensureAuthCodes(trx, await linkedHolders(trx, permitsOf(links)));
 }
 
 /** Too long to guess, and replaced along with the code that it stands for. */
@@ -36,10 +32,3 @@ export const longAuthCode = (secret, { code, permitNumber }) =>
   digest(secret, 'long authorization code', permitNumber, code)
     .slice(0, LONG_LENGTH)
     .toUpperCase();
-
-export const noteLongCodeMailed = (trx, permitNumber) =>
-  trx
-    .updateTable('authCodes')
-    .set({ longCodeMailed: 1 })
-    .where('permitNumber', '=', permitNumber)
-    .execute();

@@ -21,3 +21,13 @@ export const saveDomain = (db, holderId, domain) =>
 
 export const deleteDomain = (db, holderId) =>
   db.deleteFrom('holderDomains').where('holderId', '=', holderId).execute();
+
+export const addDemoDomain = (db, holderId, domain) =>
+  db
+    .insertInto('holderDomains')
+    .values({ demo: 1, domain, holderId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const listDomains = (db) =>
+  db.selectFrom('holderDomains').selectAll().execute();

@@ -1,4 +1,6 @@
+import punycode from 'punycode.js';
 import * as z from 'zod';
+import { tidyCode } from '../../../rules/typedText.js';
 import { domainOf } from '../../platform/emailAddresses.js';
 import { isKnownHolder } from '../../directory/licenses/queries.js';
 import { Problem } from '../../platform/problems.js';
@@ -9,15 +11,14 @@ import { findLinks } from './queries.js';
 import { withdrawLink } from './revocation.js';
 
 const BAD_DOMAIN =
-  'Enter the part of an e-mail address after the @, in plain letters, like example.com.';
+  'Enter the part of an e-mail address after the @, like example.com.';
 
-// Only ASCII passes, as in an e-mail address, so no letter can pose as another.
+// It is kept in ASCII, as in an e-mail address, so no letter can pose as another.
 export const domainSchema = z
   .string(BAD_DOMAIN)
-  .trim()
-  .toLowerCase()
-  .overwrite((text) => text.replace(/^@/, ''))
+  .overwrite((text) => tidyCode(text).toLowerCase().replace(/^@/, ''))
   .max(253, { abort: true, error: BAD_DOMAIN })
+  .overwrite(punycode.toASCII)
   .regex(z.regexes.domain, BAD_DOMAIN)
   .refine(
     (domain) => !isPublicDomain(domain),
@@ -30,7 +31,7 @@ export async function recordDomain(trx, reviewer, holderId, domain) {
     throw new Problem('not_found', { title: 'No permit holder has that id.' });
   }
   await saveDomain(trx, holderId, domain);
-  await audit(trx, reviewer.email, 'domain_recorded', holderId, domain);
+  await audit(trx, reviewer.email, 'domain_recorded', holderId, { domain });
 }
 
 /** Takes a domain back, and revokes the links that it made. */
@@ -40,12 +41,11 @@ export async function withdrawDomain(trx, settings, reviewer, holderId) {
     throw new Problem('not_found', { title: 'That holder has no domain.' });
   }
   await deleteDomain(trx, holderId);
-  await audit(trx, reviewer.email, 'domain_withdrawn', holderId, domain);
-  const cause = { actor: reviewer.email, reason: `${domain} was withdrawn` };
-  const byDomain = { holderId, proof: 'domain', state: 'linked' };
+  await audit(trx, reviewer.email, 'domain_withdrawn', holderId, { domain });
+  const byDomain = { proof: 'domain', provedFor: holderId, state: 'linked' };
   for (const link of await findLinks(trx, byDomain)) {
     if (domainOf(link.email) === domain) {
-      await withdrawLink(trx, settings, link, cause);
+      await withdrawLink(trx, settings, reviewer.email, link, 'reviewer');
     }
   }
   return domain;

@@ -1,20 +1,26 @@
+import { readCode } from '../../../rules/followUp.js';
 import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
 import { mailboxOf } from '../../platform/emailAddresses.js';
 import { digest } from '../../platform/digest.js';
 import { refund, spend } from '../../platform/limits/counters.js';
 import { lasting } from '../../platform/limits/windows.js';
 import { Problem } from '../../platform/problems.js';
-import { readRefCode } from '../../platform/randomCodes.js';
 import { audit } from '../../platform/audit.js';
+import { findAuthCodes, noteLongCodeMailed } from './authCodeQueries.js';
 import * as authCodes from './authCodes.js';
-import { codeGuessedAt, notify } from './notices.js';
-import { findLink, findLinks, LINKED_HOLDER, startLink } from './queries.js';
+import { codeGuessedAt } from './notices.js';
+import { notify } from './notify.js';
+import {
+  findLink,
+  LINKED_EMPLOYEE,
+  linkedHolders,
+  saveLinks,
+} from './queries.js';
 
 const GUESSES_BY_ACCOUNT = {
   max: 5,
   name: 'wrong authorization codes by account',
   problem: 'too_many_tries',
-  title: 'Too many wrong codes. Try again in an hour.',
   window: lasting(HOUR_MS),
 };
 
@@ -24,24 +30,23 @@ const GUESSES_AT_PERMIT = {
   max: 20,
   name: 'wrong authorization codes by permit',
   problem: 'too_many_tries',
-  title:
-    'Too many wrong codes were tried for this permit. Ask the permit holder for the long code that we e-mailed to them.',
+  title: 'links.askForLongCode',
   window: lasting(DAY_MS),
 };
 
 async function mailLongCodeOnce(trx, { secret, settings }, current) {
   if (current.longCodeMailed) return;
   const { permitNumber } = current;
-  const links = await findLinks(trx, { ...LINKED_HOLDER, permitNumber });
+  const links = await linkedHolders(trx, permitNumber);
   const write = codeGuessedAt(authCodes.longAuthCode(secret, current));
-  await notify(trx, settings, { links, permitNumber }, write);
-  await authCodes.noteLongCodeMailed(trx, permitNumber);
+  await notify(trx, settings, links, write);
+  await noteLongCodeMailed(trx, permitNumber);
 }
 
 /** Resolves to the problem with a typed code, if it has one. */
 async function judge(trx, app, permitNumber, typed) {
   const wrong = new Problem('wrong_auth_code');
-  const current = await authCodes.findAuthCode(trx, permitNumber);
+  const [current] = await findAuthCodes(trx, [permitNumber]);
   if (!current) return wrong;
   // Comparing digests takes the same time however many characters are right.
   const is = (code) => digest(app.secret, code) === digest(app.secret, typed);
@@ -68,7 +73,7 @@ async function judge(trx, app, permitNumber, typed) {
 export async function tryAuthCode(trx, app, { email }, permit, typed) {
   const guesser = digest(app.secret, mailboxOf(email));
   await spend(trx, GUESSES_BY_ACCOUNT, guesser);
-  const problem = await judge(trx, app, permit.number, readRefCode(typed));
+  const problem = await judge(trx, app, permit.number, readCode(typed));
   if (problem?.code !== 'wrong_auth_code') {
     await refund(trx, GUESSES_BY_ACCOUNT, guesser);
   }
@@ -83,13 +88,12 @@ export async function linkEmployee(trx, account, permit) {
     userId: account.userId,
   });
   if (earlier) return earlier;
-  const link = await startLink(trx, account, permit, {
+  const [link] = await saveLinks(trx, account, [permit], {
+    ...LINKED_EMPLOYEE,
     linkedAt: new Date().toISOString(),
     proof: 'auth_code',
-    role: 'employee',
-    state: 'linked',
   });
-  const detail = `${account.email}, permit ${permit.number}`;
+  const detail = { email: account.email, permitNumber: permit.number };
   await audit(trx, account.email, 'employee_linked', link.id, detail);
   return link;
 }

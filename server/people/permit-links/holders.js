@@ -1,110 +1,81 @@
-import { DAY_MS } from '../../../rules/time.js';
-import { domainOf } from '../../platform/emailAddresses.js';
-import { spend } from '../../platform/limits/counters.js';
-import { lasting } from '../../platform/limits/windows.js';
 import { audit } from '../../platform/audit.js';
-import { ensureAuthCode } from './authCodes.js';
-import { isDistrusted } from './distrust.js';
-import { recordedDomain } from './domainQueries.js';
-import { holderLinked, notify } from './notices.js';
+import { ensureAuthCodes, permitsOf } from './authCodes.js';
+import { isDistrusted } from './distrustQueries.js';
+import * as notices from './notices.js';
+import { notify } from './notify.js';
 import * as links from './queries.js';
+import Standing from './Standing.js';
 
-const { LINKED_HOLDER } = links;
+/** A proof that rests on a link, and falls when a reviewer revokes its root. */
+export const restingOn = (link, proof) => ({
+  proof,
+  provedByLinkId: link.provedByLinkId ?? link.id,
+  provedFor: link.provedFor,
+});
 
-// Each of these is work for a reviewer.
-const PENDING_CLAIMS = {
-  max: 20,
-  name: 'pending claims',
-  problem: 'too_many_tries',
-  title: 'You have asked for too many permits today. Try again tomorrow.',
-  window: lasting(DAY_MS),
-};
-
-/** How the claimant is already known to act for the holder, if at all. */
-async function standingProof(trx, { email, holderId, userId }) {
-  if (await isDistrusted(trx, { email, holderId })) return undefined;
-  if ((await recordedDomain(trx, holderId)) === domainOf(email)) {
-    return { proof: 'domain' };
-  }
-  const proved = await links.findLink(trx, {
-    ...LINKED_HOLDER,
-    holderId,
-    userId,
-  });
-  return (
-    proved && {
-      proof: 'other_permit',
-      provedByLinkId: proved.provedByLinkId ?? proved.id,
-    }
-  );
-}
+export const permitOf = ({ holderId, permitNumber }) => ({
+  holderId,
+  number: permitNumber,
+});
 
 // A newcomer could go on to any of the holder's permits, so all its holders
-// hear of the first link. After that, only those of the permit in question.
-async function tellOtherHolders(trx, settings, link) {
-  const { holderId, permitNumber, userId } = link;
-  const holders = await links.findLinks(trx, { ...LINKED_HOLDER, holderId });
-  const isNewcomer = !holders.some((holder) => holder.userId === userId);
-  const others = holders.filter(
-    (holder) =>
-      holder.userId !== userId &&
-      (isNewcomer || holder.permitNumber === permitNumber),
-  );
-  await notify(
-    trx,
-    settings,
-    { links: others, permitNumber },
-    holderLinked(link),
-  );
+// hear of the first link. After that, only those of the permits in question.
+async function tellOtherHolders(trx, settings, before, made) {
+  const [first] = made;
+  const numbers = new Set(permitsOf(made));
+  const told = before.proofOf(first.userId, first)
+    ? before.links.filter(
+        ({ permitNumber, userId }) =>
+          userId !== first.userId && numbers.has(permitNumber),
+      )
+    : before
+        .othersOver(first)
+        .map((other) => ({ ...other, permitNumber: first.permitNumber }));
+  await notify(trx, settings, told, notices.holderLinked(first));
 }
 
-async function linkHolder(trx, settings, link, { actor, ...proof }) {
-  const { permitNumber, userId } = link;
-  await tellOtherHolders(trx, settings, link);
-  await links.updateLink(trx, link.id, {
+/** Links an account to some of one holder's permits. Resolves to the links. */
+export async function linkHolder(trx, settings, account, permits, cause) {
+  if (permits.length === 0) return [];
+  const { actor, ...proof } = cause;
+  const before = await Standing.load(trx, permits[0].holderId);
+  const made = await links.saveLinks(trx, account, permits, {
+    ...links.LINKED_HOLDER,
     ...proof,
     linkedAt: new Date().toISOString(),
-    state: 'linked',
   });
-  await links.deleteLinks(trx, { permitNumber, role: 'employee', userId });
-  await ensureAuthCode(trx, permitNumber);
-  const detail = `${link.email}, permit ${permitNumber}, proof: ${proof.proof}`;
-  await audit(trx, actor, 'holder_linked', link.id, detail);
+  const { email, userId } = account;
+  const asEmployee = { permitNumber: permitsOf(made), role: 'employee' };
+  await links.deleteLinks(trx, { ...asEmployee, userId });
+  await ensureAuthCodes(trx, made);
+  for (const { id, permitNumber } of made) {
+    const detail = { email, permitNumber, proof: proof.proof };
+    await audit(trx, actor, 'holder_linked', id, detail);
+  }
+  await tellOtherHolders(trx, settings, before, made);
+  return made;
 }
 
-async function linkIfKnown(trx, settings, link) {
-  const proof = await standingProof(trx, link);
-  if (proof) {
-    await linkHolder(trx, settings, link, { ...proof, actor: link.email });
-  }
-  return Boolean(proof);
+/** The link by which an account may take the holder's other permits unasked. */
+export async function standingProof(trx, standing, account, holderId) {
+  const proved = standing.proofOf(account.userId, { holderId });
+  return proved && !(await isDistrusted(trx, proved))
+    ? { ...restingOn(proved, 'other_permit'), actor: account.email }
+    : undefined;
 }
 
 /** Links a pending claim, and with it the account's others on that holder. */
-export async function proveHolder(trx, settings, link, { actor, proof }) {
-  await linkHolder(trx, settings, link, { actor, proof });
-  const { holderId, userId } = link;
-  const waiting = { holderId, state: 'pending', userId };
-  for (const other of await links.findLinks(trx, waiting)) {
-    await linkIfKnown(trx, settings, other);
+export async function proveHolder(trx, settings, claim, cause) {
+  const { holderId, userId } = claim;
+  const made = await linkHolder(trx, settings, claim, [permitOf(claim)], cause);
+  const standing = await Standing.load(trx, holderId);
+  const proof = await standingProof(trx, standing, claim, holderId);
+  if (proof) {
+    const waiting = { holderId, state: 'pending', userId };
+    const permits = (await links.findLinks(trx, waiting)).map(permitOf);
+    made.push(...(await linkHolder(trx, settings, claim, permits, proof)));
   }
-}
-
-/** Asking again changes nothing of a claim, or of the letter sent for it. */
-export async function claimAsHolder(trx, { settings }, account, permit) {
-  const earlier = await links.findLink(trx, {
-    permitNumber: permit.number,
-    role: 'holder',
-    userId: account.userId,
-  });
-  if (earlier?.state === 'linked') return earlier;
-
-  const isNew = earlier?.state !== 'pending';
-  const claim = { role: 'holder', state: 'pending' };
-  const link = isNew
-    ? await links.startLink(trx, account, permit, claim)
-    : earlier;
-  const isLinked = await linkIfKnown(trx, settings, link);
-  if (isNew && !isLinked) await spend(trx, PENDING_CLAIMS, account.userId);
-  return link;
+  if (cause.proof !== 'letter') {
+    await notify(trx, settings, made, notices.claimApproved);
+  }
 }

@@ -1,29 +1,42 @@
 import { fullAddress } from '../../../rules/businesses.js';
+import { DEFAULT_LANGUAGE } from '../../../rules/messages/languages.js';
+import { translator } from '../../../rules/messages/translator.js';
 import { TRIAL_NOTICE } from '../../../rules/regulator.js';
 import { formatMoment, zoneOfCounty } from '../../../rules/time.js';
-import { asLine } from '../../platform/mail/compose.js';
-import { translator } from '../../../rules/messages/translator.js';
+import { tidyLine } from '../../../rules/typedText.js';
 
-const when = (moment) => formatMoment(moment, zoneOfCounty());
+const when = (moment, language) =>
+  formatMoment(moment, zoneOfCounty(), language);
 
-/** The letter that asks the holder on file whether a claimant acts for them. */
-export function letterText(
-  sender,
-  { code, expiresAt, issuedAt, link, permit },
-) {
-  const { business } = permit;
-  const name = asLine(link.displayName);
+function paragraphsIn(language, sender, { code, expiresAt, link, permit }) {
+  const t = translator(language);
+  const { business, number } = permit;
+  const name = tidyLine(link.displayName);
   return [
-    `${sender.name}\n${when(issuedAt)}`,
-    `${business.ownerName}\n${permit.mailingAddress}`,
-    sender.trial && translator()(TRIAL_NOTICE),
-    `Someone has asked to act as the holder of permit ${permit.number} (${business.tradeName}, ${fullAddress(business)}). They would be able to file and read its breach of peace reports, to let employees file them, and to do the same for your other permits.`,
-    `    Their e-mail address: ${link.email}\n    Their name, as they typed it: ${name ? `“${name}”` : 'none given'}`,
-    'If that e-mail address is yours, or belongs to someone who acts for you, enter this code under “My permits” in the app, or give it to them:',
+    sender.trial && t(TRIAL_NOTICE),
+    t('linkMail.letter.asked', {
+      business: `${business.tradeName}, ${fullAddress(business)}`,
+      number,
+    }),
+    `    ${t('common.email')}: ${link.email}\n    ${t('linkMail.typedName')}: ${name ? `“${name}”` : t('linkMail.noName')}`,
+    t('linkMail.letter.ifYours'),
     `    ${code}`,
-    `It works only for that account, until ${when(expiresAt)}.`,
-    `If you do not know the address, give this code to nobody and tell ${sender.breachChannel}. Without the code they get no access.`,
-  ]
-    .filter(Boolean)
+    t('linkMail.letter.until', { time: when(expiresAt, language) }),
+    t('linkMail.letter.ifNot', sender),
+  ].filter(Boolean);
+}
+
+/**
+ * The letter that asks the holder on file whether a claimant acts for them. Its
+ * reader need not be the claimant, so it always has the English too.
+ */
+export function writeLetter(sender, facts) {
+  const { code, issuedAt, link, permit } = facts;
+  const body = [...new Set([link.language, DEFAULT_LANGUAGE])]
+    .flatMap((language) => paragraphsIn(language, sender, facts))
     .join('\n\n');
+  const [from, address] = [sender.name, permit.mailingAddress];
+  const recipient = permit.business.ownerName ?? permit.business.tradeName;
+  const text = `${from}\n${when(issuedAt)}\n\n${recipient}\n${address}\n\n${body}`;
+  return { address, body, code, from, id: link.id, issuedAt, recipient, text };
 }

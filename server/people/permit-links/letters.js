@@ -1,16 +1,17 @@
+import { readCode } from '../../../rules/followUp.js';
 import { LETTER_CODE_DAYS } from '../../../rules/permitLinks.js';
 import { DAY_MS } from '../../../rules/time.js';
-import { digest } from '../../platform/digest.js';
-import { actAs } from '../accounts/guards.js';
 import { findPermit } from '../../directory/licenses/queries.js';
+import { audit } from '../../platform/audit.js';
+import { digest } from '../../platform/digest.js';
+import { spend } from '../../platform/limits/counters.js';
 import { senderOf } from '../../platform/mail/compose.js';
 import { Problem } from '../../platform/problems.js';
-import { newRefCode, readRefCode } from '../../platform/randomCodes.js';
-import { audit } from '../../platform/audit.js';
+import { newRefCode } from '../../platform/randomCodes.js';
+import { REQUESTS, requirePending } from './claims.js';
 import { proveHolder } from './holders.js';
-import { letterText } from './letterText.js';
-import { findLink, updateLink } from './queries.js';
-import { ownView } from './views.js';
+import { writeLetter } from './letterText.js';
+import { updateLinks } from './queries.js';
 
 // A letter's code and its tries belong to one account's claim. Nobody else can
 // use the code, or use up the tries.
@@ -21,67 +22,69 @@ const hashOf = (secret, link, code) =>
 
 const expiryOf = (issuedAt) => Date.parse(issuedAt) + LETTER_CODE_DAYS * DAY_MS;
 
-/** Replaces any earlier letter. Resolves to `{ code, address, text }`. */
-export async function issueLetter(trx, { secret, settings }, reviewer, link) {
+const hasLiveLetter = ({ letterIssuedAt, letterTriesLeft }) =>
+  letterTriesLeft > 0 && Date.now() < expiryOf(letterIssuedAt);
+
+/** Where a pending claim's letter stands: one of `LETTER_STATES`. */
+export function letterStateOf(link, { mailingAddress }) {
+  if (hasLiveLetter(link) && !link.letterAskedAt) return 'issued';
+  if (!mailingAddress) return 'no_address';
+  return link.letterIssuedAt && !link.letterAskedAt ? 'expired' : 'due';
+}
+
+async function permitToWriteTo(trx, link) {
+  requirePending(link);
   const permit = await findPermit(trx, link.permitNumber);
-  const address = permit.mailingAddress;
-  if (!address) throw new Problem('no_mailing_address');
+  if (!permit.mailingAddress) throw new Problem('no_mailing_address');
+  return permit;
+}
+
+/** Replaces any earlier letter, and resolves to the new one. */
+export async function issueLetter(trx, { secret, settings }, reviewer, link) {
+  const permit = await permitToWriteTo(trx, link);
   const code = newRefCode();
   const issuedAt = new Date().toISOString();
-  await updateLink(trx, link.id, {
-    letterCodeHash: hashOf(secret, link, code),
-    letterIssuedAt: issuedAt,
-    letterTriesLeft: TRIES,
+  await updateLinks(
+    trx,
+    { id: link.id },
+    {
+      letterAskedAt: null,
+      letterCodeHash: hashOf(secret, link, code),
+      letterIssuedAt: issuedAt,
+      letterTriesLeft: TRIES,
+    },
+  );
+  await audit(trx, reviewer.email, 'letter_issued', link.id, {
+    address: permit.mailingAddress,
+    email: link.email,
+    permitNumber: permit.number,
   });
-  const detail = `${link.email}, permit ${permit.number}, sent to ${address}`;
-  await audit(trx, reviewer.email, 'letter_issued', link.id, detail);
-  const letter = {
-    code,
-    expiresAt: expiryOf(issuedAt),
-    issuedAt,
-    link,
-    permit,
-  };
-  return {
-    address,
-    code,
-    text: letterText(await senderOf(trx, settings), letter),
-  };
+  const expiresAt = expiryOf(issuedAt);
+  const facts = { code, expiresAt, issuedAt, link, permit };
+  return writeLetter(await senderOf(trx, settings), facts);
 }
 
-function requireLiveLetter({ letterIssuedAt, letterTriesLeft }) {
-  if (letterTriesLeft > 0 && Date.now() < expiryOf(letterIssuedAt)) return;
-  throw new Problem('wrong_letter_code', {
-    title: letterIssuedAt
-      ? 'The letter’s code has expired or had too many wrong tries. Ask the regulator for a new letter.'
-      : 'That code is wrong: no letter has been issued for this request yet.',
-  });
+/** The earlier letter's code works on until a reviewer issues the new one. */
+export async function askForLetter(trx, link) {
+  const permit = await permitToWriteTo(trx, link);
+  if (letterStateOf(link, permit) === 'due') return;
+  await spend(trx, REQUESTS, link.userId);
+  const letterAskedAt = new Date().toISOString();
+  await updateLinks(trx, { id: link.id }, { letterAskedAt });
 }
 
-/** Resolves to the link. Repeating it after a lost reply is harmless. */
-export async function confirmLetter(app, caller, { code, permitNumber }) {
-  const linked = await actAs(app.db, caller, async (trx, { email, userId }) => {
-    const permit = await findPermit(trx, permitNumber);
-    const link =
-      permit &&
-      (await findLink(trx, {
-        permitNumber: permit.number,
-        role: 'holder',
-        userId,
-      }));
-    if (!link || link.state === 'revoked') throw new Problem('link_required');
-
-    const typedHash = hashOf(app.secret, link, readRefCode(code));
-    const isRight = typedHash === link.letterCodeHash;
-    if (link.state === 'pending') {
-      requireLiveLetter(link);
-      const proof = { actor: email, proof: 'letter' };
-      const letterTriesLeft = link.letterTriesLeft - 1;
-      await updateLink(trx, link.id, { letterTriesLeft });
-      if (isRight) await proveHolder(trx, app.settings, link, proof);
-    }
-    return isRight && ownView(trx, link);
-  });
-  if (!linked) throw new Problem('wrong_letter_code');
-  return linked;
+/** Uses one try, and resolves to whether the code was right. Safe to repeat. */
+export async function tryLetterCode(trx, { secret, settings }, link, code) {
+  const isRight = hashOf(secret, link, readCode(code)) === link.letterCodeHash;
+  if (link.state === 'linked') return isRight;
+  if (!hasLiveLetter(link)) {
+    throw new Problem('wrong_letter_code', {
+      title: link.letterIssuedAt ? 'links.letter.expired' : 'links.noLetterYet',
+    });
+  }
+  const letterTriesLeft = link.letterTriesLeft - 1;
+  await updateLinks(trx, { id: link.id }, { letterTriesLeft });
+  const cause = { actor: link.email, proof: 'letter' };
+  if (isRight) await proveHolder(trx, settings, link, cause);
+  return isRight;
 }

@@ -1,76 +1,53 @@
-import { fullAddress } from '../../../rules/businesses.js';
-import { findPermit } from '../../directory/licenses/queries.js';
-import { compose, senderOf } from '../../platform/mail/compose.js';
-import { enqueue } from '../../platform/mail/outbox.js';
-import { translator } from '../../../rules/messages/translator.js';
+// The wording of each e-mail about links, as `notify` takes it.
 
-/** Queues `write(permit, sender)` once for each address among `links`. */
-export async function notify(trx, settings, { links, permitNumber }, write) {
-  if (links.length === 0) return;
-  const sender = await senderOf(trx, settings);
-  const permit = await findPermit(trx, permitNumber);
-  for (const email of new Set(links.map((link) => link.email))) {
-    await enqueue(trx, compose(sender, email, write(permit, sender)));
-  }
-}
-
-const notice = (heading, { business, number }, blocks) => ({
-  subject: `${heading}: ${business.tradeName}`,
-  heading,
-  blocks: [
-    ...blocks,
-    {
-      title: 'Permit',
-      facts: [
-        ['Number', number],
-        ['Business', business.tradeName],
-        ['Address', fullAddress(business)],
-      ],
-    },
+// Someone else's address stays in plain letters, so that none can pose as another.
+const accountBlock = (t, { displayName, email }) => ({
+  title: t('linkMail.account'),
+  facts: [
+    [t('common.email'), email],
+    [t('linkMail.typedName'), displayName || t('linkMail.noName')],
   ],
 });
 
-export const holderLinked = (link) => (permit, sender) =>
-  notice('Another permit holder has linked', permit, [
-    {
-      paragraph:
-        'The account below can now file breach of peace reports for this permit, read them, and let employees in.',
-    },
-    {
-      title: 'Account',
-      facts: [
-        ['E-mail', link.email],
-        ['Name, as they typed it', link.displayName || 'None given'],
-      ],
-    },
-    {
-      paragraph: `If they do not act for you, write to ${sender.breachChannel} at once and ask for the link to be revoked.`,
-    },
-  ]);
+export const holderLinked = (newcomer) => (t, link, sender) => ({
+  heading: t('linkMail.holderLinked.heading'),
+  blocks: [
+    { paragraph: t('linkMail.holderLinked.text') },
+    accountBlock(t, newcomer),
+    { paragraph: t('linkMail.holderLinked.ifNot', sender) },
+  ],
+});
 
-export const codeGuessedAt = (longCode) => (permit) =>
-  notice('Someone is guessing your employee code', permit, [
-    {
-      paragraph:
-        'So many wrong codes were tried for this permit that its 6-character code is paused for up to a day. Employees who are linked stay linked.',
-    },
+export const holderAsked = (claim) => (t) => ({
+  heading: t('linkMail.holderAsked.heading'),
+  blocks: [
+    { paragraph: t('linkMail.holderAsked.text') },
+    accountBlock(t, claim),
+  ],
+});
+
+export const claimApproved = (t) => ({
+  heading: t('linkMail.approved.heading'),
+  blocks: [{ paragraph: t('linkMail.approved.text') }],
+});
+
+export const linkEnded = (t, { reason, state }, sender) => ({
+  heading: t(state === 'pending' ? 'linkMail.refused' : 'linkMail.unlinked'),
+  blocks: [
+    { paragraph: t(`links.revokedFor.${reason}`) },
+    { paragraph: t('linkMail.otherChannel', sender) },
+    { paragraph: t('terms.breachDeadline') },
+  ],
+});
+
+export const codeGuessedAt = (longCode) => (t) => ({
+  heading: t('linkMail.guessing.heading'),
+  blocks: [
+    { paragraph: t('linkMail.guessing.text') },
     {
       code: longCode.match(/.{4}/g).join('-'),
-      label: 'A new employee can enter this long code instead',
+      label: t('linkMail.guessing.longCode'),
     },
-    {
-      paragraph:
-        'It works until the 6-character code is replaced, so keep this e-mail.',
-    },
-  ]);
-
-export const employeeUnlinked = (permit, sender) =>
-  notice('You are no longer linked', permit, [
-    {
-      paragraph:
-        'You joined this permit with a code that was known to someone who is no longer linked as its holder. Ask the permit holder for the new code, and link again in the app.',
-    },
-    {
-      paragraph: `Until then, report any breach of peace to ${sender.breachChannel}. ${translator()('terms.breachDeadline')}`,
-    },
-  ]);
+    { paragraph: t('linkMail.guessing.keep') },
+  ],
+});

@@ -1,6 +1,6 @@
 import { findPermit } from '../../directory/licenses/queries.js';
 import { Problem } from '../../platform/problems.js';
-import { findLink, LINKED_HOLDER } from './queries.js';
+import { findLink } from './queries.js';
 
 export async function requirePermit(db, typedNumber) {
   const permit = await findPermit(db, typedNumber);
@@ -8,16 +8,21 @@ export async function requirePermit(db, typedNumber) {
   return permit;
 }
 
-/** The account's link as a linked holder of the permit, or the 403. */
-export async function requireHolder(db, { userId }, typedNumber) {
+export async function requireLink(db, which) {
+  const link = await findLink(db, which);
+  if (!link) throw new Problem('not_found');
+  return link;
+}
+
+export async function findHolderLink(db, { userId }, typedNumber, state) {
   const permit = await findPermit(db, typedNumber);
-  const link =
-    permit &&
-    (await findLink(db, {
-      ...LINKED_HOLDER,
-      permitNumber: permit.number,
-      userId,
-    }));
+  const which = { permitNumber: permit?.number, role: 'holder', state, userId };
+  return permit && findLink(db, which);
+}
+
+/** The account's link as a linked holder of the permit, or the 403. */
+export async function requireHolder(db, account, typedNumber) {
+  const link = await findHolderLink(db, account, typedNumber, 'linked');
   if (!link) throw new Problem('holder_required');
   return link;
 }

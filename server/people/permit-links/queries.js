@@ -1,19 +1,27 @@
 import { randomUUID } from 'node:crypto';
+import { inBatches } from '../../directory/files/batches.js';
 import { pageOf } from '../../platform/paging.js';
 
 export const LINKED_HOLDER = { role: 'holder', state: 'linked' };
 export const LINKED_EMPLOYEE = { role: 'employee', state: 'linked' };
 
-export const NO_LETTER = {
-  letterCodeHash: null,
-  letterIssuedAt: null,
-  letterTriesLeft: 0,
-};
+// `which` picks links by their columns' values; a list stands for any in it.
+const picking = (which) => (where) =>
+  where.and(
+    Object.entries(which)
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => {
+        const column = name === 'id' ? 'permitLinks.id' : name;
+        if (!Array.isArray(value)) return where(column, '=', value);
+        return value.length > 0 ? where(column, 'in', value) : where.or([]);
+      }),
+  );
 
-const linksWithAccounts = (db) =>
+const matching = (db, which) =>
   db
     .selectFrom('permitLinks')
-    .innerJoin('accounts', 'accounts.id', 'permitLinks.userId');
+    .innerJoin('accounts', 'accounts.id', 'permitLinks.userId')
+    .where(picking(which));
 
 const oldestFirst = (query) =>
   query
@@ -21,78 +29,66 @@ const oldestFirst = (query) =>
     .select(['email', 'displayName', 'language'])
     .orderBy('seq');
 
-const matching = (db, { id, ...columns }) =>
-  oldestFirst(linksWithAccounts(db)).where((where) =>
-    where.and({
-      ...columns,
-      ...(id !== undefined && { 'permitLinks.id': id }),
-    }),
-  );
+/** Links with their accounts' `email`, `displayName` and `language`. */
+export const findLinks = (db, which) =>
+  oldestFirst(matching(db, which)).execute();
 
-/** The links whose columns have these values, with their accounts' names. */
-export const findLinks = (db, columns) => matching(db, columns).execute();
+export const findLink = (db, which) =>
+  oldestFirst(matching(db, which)).limit(1).executeTakeFirst();
 
-export const findLink = (db, columns) =>
-  matching(db, columns).limit(1).executeTakeFirst();
-
-/** A permit's linked holders, each with `userId`, `email` and `language`. */
 export const linkedHolders = (db, permitNumber) =>
   findLinks(db, { ...LINKED_HOLDER, permitNumber });
 
-export const listLinks = (db, filters, page) =>
-  pageOf(linksWithAccounts(db), filters, page, oldestFirst);
+export const listLinks = (db, which, page) =>
+  pageOf(matching(db, which), {}, page, oldestFirst);
 
-const asLinkedHolder = (db, columns) =>
-  db
-    .selectFrom('permitLinks')
-    .where((where) => where.and({ ...columns, ...LINKED_HOLDER }));
+/** Each `{ permitNumber }` that has a link. */
+export const linkedPermits = (db) =>
+  db.selectFrom('permitLinks').select('permitNumber').distinct().execute();
 
-/** link id -> its permit's code, for the linked holders among these links. */
-export async function codesHeldBy(db, columns) {
-  const rows = await asLinkedHolder(db, columns)
-    .innerJoin(
-      'authCodes',
-      'authCodes.permitNumber',
-      'permitLinks.permitNumber',
-    )
-    .select(['id', 'code'])
-    .execute();
-  return new Map(rows.map(({ code, id }) => [id, code]));
-}
+export const updateLinks = (db, which, columns) =>
+  db.updateTable('permitLinks').set(columns).where(picking(which)).execute();
 
-/** The employees of the linked holders among these links. */
-export const employeesOfHolder = (db, columns) =>
-  matching(db, LINKED_EMPLOYEE)
-    .where(
-      'permitNumber',
-      'in',
-      asLinkedHolder(db, columns).select('permitNumber'),
-    )
-    .execute();
+export const deleteLinks = (db, which) =>
+  db.deleteFrom('permitLinks').where(picking(which)).execute();
 
-export const updateLink = (db, id, columns) =>
-  db.updateTable('permitLinks').set(columns).where('id', '=', id).execute();
+const NO_LETTER = {
+  letterAskedAt: null,
+  letterCodeHash: null,
+  letterIssuedAt: null,
+  letterTriesLeft: 0,
+};
 
-export const deleteLinks = (db, columns) =>
-  db
-    .deleteFrom('permitLinks')
-    .where((where) => where.and(columns))
-    .execute();
+export const markRevoked = (db, id, revokedFor) =>
+  updateLinks(db, { id }, { ...NO_LETTER, revokedFor, state: 'revoked' });
 
-/** Starts a new link in place of any that the account had in that role. */
-export async function startLink(trx, { userId }, permit, { role, ...columns }) {
-  const id = randomUUID();
-  const place = { permitNumber: permit.number, role, userId };
-  await deleteLinks(trx, place);
-  await trx
-    .insertInto('permitLinks')
-    .values({
-      ...place,
-      ...columns,
-      holderId: permit.holderId,
-      id,
-      requestedAt: new Date().toISOString(),
-    })
-    .execute();
-  return findLink(trx, { id });
+/**
+ * Gives the account a link with these columns to each permit, and resolves to
+ * those links. A pending one keeps its id; a revoked one gives way to a new one.
+ */
+export async function saveLinks(trx, { userId }, permits, columns) {
+  const permitNumber = permits.map(({ number }) => number);
+  const places = { permitNumber, role: columns.role, userId };
+  await deleteLinks(trx, { ...places, state: 'revoked' });
+  const rows = permits.map(({ holderId, number }) => ({
+    holderId,
+    id: randomUUID(),
+    permitNumber: number,
+    provedFor: holderId,
+    requestedAt: new Date().toISOString(),
+    userId,
+    ...columns,
+  }));
+  for (const batch of inBatches(rows)) {
+    await trx
+      .insertInto('permitLinks')
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['userId', 'permitNumber', 'role'])
+          .doUpdateSet(columns),
+      )
+      .execute();
+  }
+  return findLinks(trx, places);
 }

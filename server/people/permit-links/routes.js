@@ -5,22 +5,20 @@ import {
   permitLinkSchema,
 } from '../../../rules/permitLinks.js';
 import { permitNumber } from '../../../rules/permitNumbers.js';
-import { actAs, requireSignIn } from '../accounts/guards.js';
-import { Problem, valid } from '../../platform/problems.js';
 import { idParams } from '../../platform/http/listSchemas.js';
-import { confirmLetter } from './letters.js';
-import { requireHolder, requirePermit } from './permits.js';
-import { findLink } from './queries.js';
-import { requestLink } from './requestLink.js';
-import { regenerateAuthCode, revokeLink } from './revocation.js';
-import { ownLink, permitPreview } from './schemas.js';
+import { valid } from '../../platform/problems.js';
+import { actAs, requireSignIn } from '../accounts/guards.js';
+import { addHolderRoutes, config } from './holderRoutes.js';
+import { askForLetter } from './letters.js';
+import { requireLink, requirePermit } from './permits.js';
+import { confirmLetter, requestLink } from './requestLink.js';
+import { ownLink, ownLinks, permitPreview } from './schemas.js';
 import { ownView, ownViews } from './views.js';
 
 const response = { 200: ownLink };
-const config = { rateLimit: { max: 300 } };
 
 export default async function permitLinkRoutes(app) {
-  const { db, settings } = app;
+  const { db } = app;
   requireSignIn(app, 'Permit links');
 
   app.get('/permits/:permitNumber', {
@@ -35,10 +33,7 @@ export default async function permitLinkRoutes(app) {
   app.get('/permit-links', {
     // The way to the breach of peace form leads through here.
     config: { rateLimit: false },
-    schema: {
-      summary: 'The account’s links',
-      response: { 200: z.object({ items: z.array(ownLink) }) },
-    },
+    schema: { summary: 'The account’s links', response: { 200: ownLinks } },
     handler: async ({ account }) => ({
       items: await ownViews(db, account.userId),
     }),
@@ -66,36 +61,20 @@ export default async function permitLinkRoutes(app) {
     handler: ({ account, body }) => confirmLetter(app, account, body),
   });
 
-  app.post('/permit-links/regenerate', {
+  app.post('/permit-links/:id/letter', {
     config,
     schema: {
-      summary: 'Replace the permit’s code and unlink all its employees',
-      body: z.object({ permitNumber }),
-      response,
-    },
-    handler: ({ account, body }) =>
-      actAs(db, account, async (trx) => {
-        const holder = await requireHolder(trx, account, body.permitNumber);
-        await regenerateAuthCode(trx, holder);
-        return ownView(trx, holder);
-      }),
-  });
-
-  app.delete('/permit-links/:id', {
-    config,
-    schema: {
-      summary: 'Remove one employee, which also replaces the permit’s code',
+      summary: 'Ask for a new letter for one’s own pending claim',
       params: idParams,
       response,
     },
     handler: ({ account, params }) =>
-      actAs(db, account, async (trx) => {
-        const employee = await findLink(trx, { ...params, role: 'employee' });
-        if (!employee) throw new Problem('not_found');
-        const holder = await requireHolder(trx, account, employee.permitNumber);
-        const cause = { actor: holder.email, reason: 'removed by the holder' };
-        await revokeLink(trx, settings, employee, cause);
-        return ownView(trx, holder);
+      actAs(db, account, async (trx, { userId }) => {
+        const claim = await requireLink(trx, { ...params, userId });
+        await askForLetter(trx, claim);
+        return ownView(trx, claim);
       }),
   });
+
+  addHolderRoutes(app);
 }

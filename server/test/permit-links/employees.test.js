@@ -111,7 +111,7 @@ onEachDatabase('linking employees', ({ newApp }) => {
       `/permit-links/${fired.link.id}`,
     );
     assert.equal(answered(again, 200).authCode, link.authCode);
-    answered(await owner.request('DELETE', `/permit-links/${link.id}`), 404);
+    answered(await kept.remove(link), 403, 'holder_required');
   });
 
   it('lets an employee go on filing while a claim as holder is pending', async () => {

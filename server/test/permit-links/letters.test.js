@@ -129,6 +129,7 @@ onEachDatabase('linking by letter', ({ newApp }) => {
     };
     const { permit } = await agency.licenses.addHolder(blank);
     const claimant = await agency.claimant(permit);
+    assert.equal(claimant.link.letter, 'no_address');
     answered(
       await agency.issueLetter(claimant.link),
       409,
@@ -140,6 +141,50 @@ onEachDatabase('linking by letter', ({ newApp }) => {
       ['linked', 'reviewer', undefined],
     );
     answered(await claimant.file(permit), 201);
+  });
+
+  it('lets the claimant ask for a new letter, and says where the letter stands', async (t) => {
+    const { claimant, letter, permit } = await claimWithLetter();
+    const ask = (who) => who.post(`/permit-links/${claimant.link.id}/letter`);
+    assert.equal(claimant.link.letter, 'due');
+    assert.equal((await claimant.linkTo(permit)).letter, 'issued');
+    t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 31 * DAY_MS });
+    assert.equal((await claimant.linkTo(permit)).letter, 'expired');
+    t.mock.timers.reset();
+
+    answered(await ask(await agency.signIn()), 404);
+    assert.equal(answered(await ask(claimant), 200).letter, 'due');
+    answered(await claimant.confirm(permit, letter.code), 200);
+    answered(await ask(claimant), 409, 'link_state_conflict');
+  });
+
+  it('issues all the letters that are due at once, and again by id', async () => {
+    const issue = async (body) =>
+      answered(
+        await agency.reviewer.post('/admin/permit-links/letters', body),
+        200,
+      ).items;
+    await issue();
+    const { permit } = await claimWithLetter();
+    const [english, spanish] = [
+      await agency.signIn(),
+      await agency.signIn(undefined, { language: 'es' }),
+    ];
+    for (const who of [english, spanish]) await who.claim(permit);
+    const due = await agency.reviewer.get('/admin/permit-links?letter=due');
+    assert.equal(answered(due, 200).total, 2);
+
+    const [first, second, ...more] = await issue();
+    assert.deepEqual([more, await issue()], [[], []]);
+    assert.equal(first.recipient, 'Blue Heron LLC');
+    assert.doesNotMatch(first.body, /Alguien/);
+    assert.match(second.body, /^Alguien pidió.*Someone has asked/s);
+    answered(await spanish.confirm(permit, second.code), 200);
+
+    const again = await issue({ ids: [first.id, second.id] });
+    assert.equal(again.length, 1);
+    answered(await english.confirm(permit, first.code), 403);
+    answered(await english.confirm(permit, again[0].code), 200);
   });
 
   it('limits how many claims one account can put before the reviewers', async () => {

@@ -88,6 +88,22 @@ onEachDatabase('a link that a reviewer revokes', ({ newApp }) => {
     await agency.hire(holder);
   });
 
+  it('takes with it the holders whom it approved, though its first link was withdrawn', async () => {
+    const { permits } = await agency.licenses.addHolder({}, {}, {});
+    const impostor = await agency.claimant(permits[0]);
+    await agency.approve(impostor.link);
+    await impostor.claimAll(permits[0]);
+    const friend = await agency.coHolder({
+      owner: impostor,
+      permit: permits[2],
+    });
+    answered(await impostor.remove(impostor.link), 200);
+
+    await agency.revoke(await impostor.linkTo(permits[1]));
+    for (const who of [impostor, friend])
+      answered(await who.file(permits[2]), 403);
+  });
+
   it('replaces the code that a revoked employee knew', async () => {
     const holder = await agency.linkedHolder();
     const [revoked, kept] = [

@@ -46,6 +46,13 @@ function storiesOf(agency) {
       return { ...employee, link: answered(joined, 200) };
     },
 
+    /** A new account, linked as a holder with the owner's approval. */
+    async coHolder({ owner, permit }, email) {
+      const claimant = await this.claimant(permit, email);
+      answered(await owner.approve(claimant.link), 200);
+      return claimant;
+    },
+
     /** A new account with a pending claim. */
     async claimant(permit, email) {
       const claimant = await agency.signIn(email);
@@ -96,7 +103,7 @@ export function useAgency(newApp, { env, ...options } = {}) {
     Object.assign(agency, {
       app,
       db,
-      licenses: permitFile(db),
+      licenses: permitFile(db, app.settings),
       nobody: person(url),
       reviewer: await signIn('inspector@commission.example'),
       rows: (table) => db.selectFrom(table).selectAll().execute(),

@@ -36,6 +36,8 @@ export function person(url, { email, token } = {}) {
   const items = async (path) => answered(await get(path), 200).items;
 
   return {
+    approve: ({ id }) => post(`/permit-links/${id}/approve`),
+    claimAll: (permitNumber) => post('/permit-links/all', { permitNumber }),
     claim: (permitNumber, more) =>
       post('/permit-links', { permitNumber, role: 'holder', ...more }),
     confirm: (permitNumber, code) =>
@@ -57,6 +59,7 @@ export function person(url, { email, token } = {}) {
       ),
     links: () => items('/permit-links'),
     post,
+    remove: ({ id }) => request('DELETE', `/permit-links/${id}`),
     reports: () => items('/breach-reports'),
     request,
     token,

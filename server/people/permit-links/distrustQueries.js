@@ -1,8 +1,8 @@
 import { mailboxOf } from '../../platform/emailAddresses.js';
 
 // Someone whom a reviewer or a holder has unlinked by name never again becomes a
-// holder of that holder's permits without a reviewer: not by domain, not by
-// another permit, and not under a +tag of the same address.
+// holder of that holder's permits unless a person approves it: not by domain, not
+// by another permit, and not under a +tag of the same address.
 
 const entryOf = ({ email, holderId }) => ({
   holderId,
@@ -25,14 +25,17 @@ export const isDistrusted = async (db, link) =>
       .executeTakeFirst(),
   );
 
-/** The license file has named a holder that it had left blank. */
+/** The license file has given a holder another id. */
 export async function carryDistrust(trx, from, to) {
   const entries = await trx
-    .deleteFrom('distrustedMailboxes')
+    .selectFrom('distrustedMailboxes')
+    .select('mailbox')
     .where('holderId', '=', from)
-    .returning('mailbox')
     .execute();
   for (const { mailbox } of entries) {
     await distrust(trx, { email: mailbox, holderId: to });
   }
 }
+
+export const forgetDistrust = (trx) =>
+  trx.deleteFrom('distrustedMailboxes').execute();
