@@ -3,6 +3,9 @@ import path from 'node:path';
 import helmet from '@fastify/helmet';
 import serveFiles from '@fastify/static';
 import swaggerUi from '@fastify/swagger-ui';
+import { chooseLanguage } from '../../rules/messages/languages.js';
+import { languageOf } from '../platform/http/language.js';
+import { privacyNotice } from './privacyNotice.js';
 
 const BROWSER_BUILD = path.join(import.meta.dirname, '../../app/dist');
 
@@ -36,7 +39,7 @@ const cachePolicy = (file) =>
     ? 'public, max-age=31536000, immutable'
     : 'no-cache';
 
-/** What a browser opens: the app, the reviewers' desk and the API's reference. */
+/** What a browser opens: the app, the desk, the privacy notice and the API's reference. */
 export default async function pageRoutes(app) {
   await app.register(helmet, HELMET);
   await app.register(swaggerUi, {
@@ -60,4 +63,17 @@ export default async function pageRoutes(app) {
     );
   page('/b/:businessId', 'index.html');
   page('/desk', 'desk/index.html');
+
+  app.get('/privacy', { schema: { hide: true } }, async (request, reply) =>
+    reply.type('text/html; charset=utf-8').send(
+      privacyNotice({
+        agencyName: app.settings.agencyName,
+        language: chooseLanguage([
+          String(request.query.lang),
+          languageOf(request),
+        ]),
+        trial: await app.isTrial(),
+      }),
+    ),
+  );
 }

@@ -3,17 +3,25 @@ import { COMMISSION_PHONE, TRIAL_NOTICE } from '../../../rules/regulator.js';
 import Notice from '../common/Notice.js';
 import { useStores } from '../stores/context.js';
 import { t } from '../i18n.js';
+import { PALETTE } from '../theme.js';
+import PhoneLinks from './safety/PhoneLinks.js';
 
 /** Shown unless the server is known to be the regulator's. A report's own `trial` decides for it. */
 export default observer(function TrialNotice({ trial }) {
   const { server } = useStores();
   const isTrial = trial ?? server.facts?.trial;
-  if (isTrial) return <Notice text={t(TRIAL_NOTICE)} tone="warning" />;
-  return isTrial === undefined && server.unreachable ? (
+  if (!(isTrial ?? server.unreachable)) return null;
+  return (
     <Notice
-      icon="cloud-off"
-      text={t('home.unconfirmed', { phone: COMMISSION_PHONE })}
+      icon={isTrial ? undefined : 'cloud-off'}
+      text={
+        isTrial
+          ? t(TRIAL_NOTICE)
+          : t('home.unconfirmed', { phone: COMMISSION_PHONE })
+      }
       tone="warning"
-    />
-  ) : null;
+    >
+      <PhoneLinks call={COMMISSION_PHONE} color={PALETTE.amberInk} />
+    </Notice>
+  );
 });

@@ -13,6 +13,7 @@ export { default as map } from './map.js';
 export { default as myReports } from './myReports.js';
 export { default as permitClasses } from './permitClasses.js';
 export { default as photos } from './photos.js';
+export { default as privacy } from './privacy.js';
 export { default as problems } from './problems.js';
 export { default as reporterMail } from './reporterMail.js';
 export { default as requests } from './requests.js';

@@ -57,6 +57,22 @@ onSqlite('the pages', ({ newApp }) => {
     },
   );
 
+  it('include the privacy notice, in the language that is asked for', async () => {
+    const notice = async (url, language = '') =>
+      (await app.inject({ headers: { 'accept-language': language }, url }))
+        .body;
+    assert.match(
+      await notice('/privacy'),
+      /What the server keeps[^]*What it cannot hide/,
+    );
+    assert.match(
+      await notice('/privacy', 'vi, es-MX;q=0.8'),
+      /lang="es">[^]*Lo que guarda/,
+    );
+    assert.match(await notice('/privacy?lang=en', 'es'), /This is a trial/);
+    assert.doesNotMatch(await notice('/privacy?lang=<b>'), /<b>|privacy\.\w/);
+  });
+
   it('reach no file outside the build', async () => {
     for (const url of ['/..%2fpackage.json', '/%2e%2e/package.json', '/%00']) {
       assert.ok([400, 404].includes((await app.inject(url)).statusCode), url);

@@ -78,7 +78,7 @@ export async function openApp(
   return {
     async addPhoto(buffer) {
       const chooser = page.waitForEvent('filechooser');
-      await press('Choose photo');
+      await press(translator(language)('photos.choose'));
       await (
         await chooser
       ).setFiles({ buffer, mimeType: 'image/jpeg', name: 'IMG_1.jpg' });

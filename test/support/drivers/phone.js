@@ -62,7 +62,7 @@ export async function openApp(url, { language = 'en' } = {}) {
   return {
     addPhoto(bytes) {
       phone.offerPhotos(bytes);
-      return press('Choose photo');
+      return press(translator(language)('photos.choose'));
     },
     announcements: phone.announcements,
     async close() {

@@ -1,0 +1,25 @@
+export default {
+  kept: {
+    accounts:
+      'An account: your e-mail address, name, language and linked permits. You need none to search or to report a violation.',
+    breachReports:
+      'A breach of peace report: its answers and addenda, and who filed it.',
+    complaints:
+      'A violation report: what you write, your photos, a position only if you choose to send it, and the hour it arrived. With anonymous off, also your name, how to reach you, your language and the exact time.',
+    searches:
+      'Nothing about your searches, your position in “Near me”, or your network address.',
+    title: 'What the server keeps',
+  },
+  runBy:
+    'This service is run by {{agencyName}}. Ask them about anything on this page.',
+  title: 'Liquor Search privacy notice',
+  use: {
+    erasing:
+      'Reports are kept until the agency erases them, which it can do once they are closed. Accounts do not expire.',
+    maps: 'On a phone, Apple or Google draws the map, and learns which area is on screen.',
+    nobodyElse: 'The app has no advertising, analytics or tracking.',
+    readers:
+      'The agency’s reviewers and its case system read reports. A permit’s holders see its breach of peace reports, and never a violation report.',
+    title: 'Who sees it, and for how long',
+  },
+};

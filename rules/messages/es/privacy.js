@@ -1,0 +1,26 @@
+export default {
+  kept: {
+    accounts:
+      'Una cuenta: su correo electrónico, nombre, idioma y permisos vinculados. No necesita una para buscar ni para reportar una infracción.',
+    breachReports:
+      'Un reporte de alteración del orden: sus respuestas y adendas, y quién lo presentó.',
+    complaints:
+      'Un reporte de infracción: lo que escribe, sus fotos, una ubicación solo si decide enviarla y la hora en que llegó. Si no es anónimo, también su nombre, cómo contactarle, su idioma y la hora exacta.',
+    searches:
+      'Nada sobre sus búsquedas, su ubicación en “Cerca de mí” ni su dirección de red.',
+    title: 'Lo que guarda el servidor',
+  },
+  runBy:
+    'Este servicio lo opera {{agencyName}}. Diríjase a esa agencia con cualquier pregunta sobre esta página.',
+  title: 'Aviso de privacidad de Liquor Search',
+  use: {
+    erasing:
+      'Los reportes se conservan hasta que la agencia los borra, lo que puede hacer una vez cerrados. Las cuentas no vencen.',
+    maps: 'En un teléfono, Apple o Google dibuja el mapa y sabe qué zona aparece en la pantalla.',
+    nobodyElse:
+      'La aplicación no tiene publicidad, estadísticas de uso ni rastreo.',
+    readers:
+      'Los revisores de la agencia y su sistema de casos leen los reportes. Los titulares de un permiso ven sus reportes de alteración del orden, pero nunca un reporte de infracción.',
+    title: 'Quién lo ve y por cuánto tiempo',
+  },
+};
