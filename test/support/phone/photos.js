@@ -5,6 +5,12 @@ import { pathToFileURL } from 'node:url';
 import { isAndroid } from './events.js';
 import { cacheFolder, state } from './state.js';
 
+const sizeOf = (file) =>
+  jest
+    .requireActual('sharp')(file)
+    .metadata()
+    .catch(() => ({ height: -1, width: -1 }));
+
 /** The picker copies the bytes as they are, and calls any of them a JPEG. */
 async function toAsset(bytes) {
   const prefix = isAndroid() ? 'rn_image_picker_lib_temp_' : '';
@@ -12,10 +18,7 @@ async function toAsset(bytes) {
   const file = path.join(cacheFolder(), fileName);
   writeFileSync(file, bytes);
   const uri = pathToFileURL(file).href;
-  const { height = -1, width = -1 } = await jest
-    .requireActual('sharp')(bytes)
-    .metadata()
-    .catch(() => ({}));
+  const { height, width } = await sizeOf(file);
   return { fileName, height, type: 'image/jpg', uri, width };
 }
 
