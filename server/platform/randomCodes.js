@@ -1,5 +1,3 @@
 import { randomCode, REF_CODE_LENGTH } from '../../rules/followUp.js';
 
-export { readCode as readRefCode } from '../../rules/followUp.js';
-
 export const newRefCode = () => randomCode(REF_CODE_LENGTH);

@@ -5,7 +5,7 @@
  */
 export function scheduledJob(
   app,
-  { everyMs = 60_000, failure, run, runsOnClose, runsOnStart, stop },
+  { everyMs, failure, run, runsOnClose, runsOnStart, stop },
 ) {
   let running;
   let timer;

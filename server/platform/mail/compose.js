@@ -59,4 +59,3 @@ export function compose(sender, recipient, content) {
     text: renderText(page),
   };
 }
-export { tidyLine as asLine };
