@@ -1,0 +1,52 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
+import {
+  DEMO_HOLDER_EMAIL,
+  DEMO_PERMIT,
+  DEMO_SECOND_PERMIT,
+} from '../../server/sample/demo.js';
+import { openBreachForm, staffedPermits } from '../support/breachScenes.js';
+import { describeInChromium } from '../support/chromium.js';
+import { freshStart } from '../support/freshStart.js';
+
+describeInChromium('what a holder takes away', () => {
+  const scene = freshStart();
+
+  test('a printed page that is only the report, and a CSV of one premises', async () => {
+    const { app } = scene;
+    const { page } = app;
+    const permits = [DEMO_PERMIT, DEMO_SECOND_PERMIT];
+    const { employee } = await staffedPermits(scene, permits);
+    const description = 'A guest wrote <b>this</b> on the wall, señor.';
+    await employee.file(DEMO_PERMIT);
+    const { body } = await employee.file(DEMO_SECOND_PERMIT, { description });
+    await openBreachForm(scene, DEMO_HOLDER_EMAIL);
+    await app.press('Back');
+    await app.press('My reports');
+    await app.press(/^Breach reports by premises/);
+    await app.see('2 reports');
+    await app.press('Filter by premises');
+    await app.press(new RegExp(DEMO_SECOND_PERMIT));
+    await app.see('1 report');
+
+    const download = page.waitForEvent('download');
+    await app.press('Export CSV');
+    const file = readFileSync(await (await download).path(), 'utf8');
+    expect(file).toMatch(/^\uFEFFrefCode,/);
+    expect(parse(file, { bom: true, columns: true })).toMatchObject([
+      { description, refCode: body.refCode },
+    ]);
+
+    await app.press(/El Paso/);
+    await app.see(description);
+    await page.emulateMedia({ media: 'print' });
+    const printed = await page.locator('body').innerText();
+    expect(printed).toMatch(`Breach of peace report ${body.refCode}`);
+    expect(printed).toContain(description);
+    expect(printed).not.toMatch(/Resend|Share|Print/);
+
+    await page.emulateMedia({ media: 'screen' });
+    await app.press('Back');
+    await page.locator('.print-sheet').waitFor({ state: 'detached' });
+  });
+});
