@@ -1,4 +1,4 @@
-import { formatMoment } from '../../../rules/time.js';
+import { setImmediate } from 'node:timers/promises';
 import { batchesSeenBy } from './listQueries.js';
 import { withAddenda } from './record.js';
 import { storedReport } from './schemas.js';
@@ -28,15 +28,29 @@ const addendumText = ({ at, filerName, policeCaseNo, text }) =>
     .filter(Boolean)
     .join(' ');
 
+const clocks = {};
+
+/** "2027-01-05 21:30", which is how Swedish writes it, and a spreadsheet reads it. */
+function localTime({ occurredAt, timeZone }) {
+  clocks[timeZone] ??= new Intl.DateTimeFormat('sv', {
+    dateStyle: 'short',
+    timeStyle: 'short',
+    timeZone,
+  });
+  return clocks[timeZone].format(Date.parse(occurredAt));
+}
+
 const toRow = (report) => ({
   ...report,
   addenda: report.addenda.map(addendumText).join('\n'),
-  occurredAtLocal: formatMoment(report.occurredAt, report.timeZone),
+  occurredAtLocal: localTime(report),
 });
 
 async function* rowBatches(db, filters) {
   for await (const reports of batchesSeenBy(db, filters)) {
     yield (await withAddenda(db, reports)).map(toRow);
+    // SQLite answers at once, and would leave other requests no turn.
+    await setImmediate();
   }
 }
 

@@ -35,7 +35,7 @@ async function markCurrentHolders(db) {
 // An account's list is counted and ordered from these alone.
 const INDEXES = {
   breachReportsByPermit: ['permitNumber', 'ofCurrentHolder', 'seq'],
-  breachReportsByFiler: ['userId', 'permitNumber', 'ofCurrentHolder', 'seq'],
+  breachReportsByFiler: ['userId', 'ofCurrentHolder', 'permitNumber', 'seq'],
 };
 
 export async function up(db) {
