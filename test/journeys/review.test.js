@@ -17,7 +17,8 @@ describeJourney('review and settings', () => {
       world.mail,
       DEMO_REVIEWER_EMAIL,
     );
-    const [{ id }] = (await reviewer.get('/admin/complaints')).body.items;
+    const found = await reviewer.get(`/admin/complaints?refCode=${refCode}`);
+    const [{ id }] = found.body.items;
     await reviewer.request('PATCH', `/admin/complaints/${id}`, {
       status: 'under_review',
     });

@@ -9,6 +9,9 @@ export default function accountApi(signedIn) {
 
     account: () => get(replies.accountReply, '/account'),
 
+    setLanguage: (language) =>
+      send('patch', replies.accountReply, '/account', { data: { language } }),
+
     signOut: () => post(replies.NO_CONTENT, '/auth/sign-out'),
 
     permit: (number) =>
@@ -18,13 +21,22 @@ export default function accountApi(signedIn) {
 
     link: (body) => post(replies.linkReply, '/permit-links', body),
 
+    linkAll: (permitNumber) =>
+      post(replies.listReply, '/permit-links/all', { permitNumber }),
+
+    approveClaim: (linkId) =>
+      post(replies.linkReply, `/permit-links/${linkId}/approve`),
+
+    askForLetter: (linkId) =>
+      post(replies.linkReply, `/permit-links/${linkId}/letter`),
+
     confirmLink: (body) =>
       post(replies.linkReply, '/permit-links/confirm', body),
 
     regenerateCode: (permitNumber) =>
       post(replies.linkReply, '/permit-links/regenerate', { permitNumber }),
 
-    removeEmployee: (linkId) =>
+    removeLink: (linkId) =>
       send('delete', replies.linkReply, `/permit-links/${linkId}`),
 
     reviewList: (kind, query) =>

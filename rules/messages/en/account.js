@@ -1,4 +1,20 @@
 export default {
+  changeEmail: 'Change e-mail',
+  checkEmail: 'Check your e-mail',
+  code: 'Code',
+  codeMail: {
+    failed: 'Any code sent to {{email}} in the last {{minutes}} minutes works.',
+    resent: '$t(account.codeMail.sent)',
+    sending:
+      'We are still sending a 6-digit code to {{email}}. Enter it when it arrives.',
+    sent: 'We sent a 6-digit code to {{email}}. It works for {{minutes}} minutes.',
+  },
+  emailHint:
+    'Use your work address if you have one. A new address registers a new account.',
+  expired: 'Your sign-in has expired. Sign in again to pick up where you were.',
+  forWhom: 'For permit holders and employees',
+  intro:
+    'We e-mail you a code, so there is no password. Searching and reporting a violation need no account.',
   mail: {
     enter: 'Enter this code in the app',
     heading: 'Your sign-in code',
@@ -8,9 +24,24 @@ export default {
     once: 'It works once, for {{minutes}} minutes. Give it to nobody: whoever has it can file reports in your name.',
     subject: '{{code}} is your sign-in code',
   },
+  maybeSent:
+    'We could not tell whether the code was sent. If none arrives, tap Resend code.',
   noCode: 'Enter the 6-digit code from the e-mail.',
+  resend: 'Resend code',
+  resent: 'A new code is on its way.',
+  review: {
+    complaints: 'Violation reports',
+    empty: 'No such reports',
+    emptyText: 'Reports are listed here, oldest first.',
+    failed: 'Could not load the reports',
+    happened: 'Happened {{time}}',
+  },
   reviewingEnded:
     'A reviewer’s sign-in lasts {{hours}} hours. Sign in again to continue.',
+  sendCode: 'Send me a code',
+  signIn: 'Sign in',
+  trialHint:
+    'A trial server with no mail server prints the e-mail on its console.',
   useLongCode:
     'Too many wrong codes were tried. Enter the long code from the same e-mail.',
   useNewestCode:

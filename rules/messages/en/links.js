@@ -1,19 +1,141 @@
 export default {
+  all: {
+    button_one: 'Link it too',
+    button_other: 'Link all {{count, number}}',
+    done_one: 'Linked 1 more permit.',
+    done_other: 'Linked {{count, number}} more permits.',
+    text_one: '{{owner}} has 1 more permit.',
+    text_other: '{{owner}} has {{count, number}} more permits.',
+  },
   askForLongCode:
     'Too many wrong codes were tried for this permit. Ask the permit holder for the long code that we e-mailed to them.',
+  claims: {
+    approve: 'Approve',
+    approveWhom: 'Approve {{email}}',
+    approved: '{{email}} is now a holder.',
+    asks: '“{{name}}” asks to be a holder for {{owner}}, permit {{permitNumber}}.',
+    powers:
+      '{{email}} could read every breach of peace report, let employees in, and link your other permits. Someone who only files reports needs just the employees’ code.',
+    question: 'Make this account a holder?',
+    refuse: 'Refuse',
+    refuseWhom: 'Refuse {{email}}',
+    refused: 'The request from {{email}} was refused.',
+    revokedBefore: 'Removed or refused before',
+    title: 'Waiting for your answer',
+    yes: 'Make holder',
+  },
+  code: {
+    invitation:
+      'To file breach of peace reports for {{name}}, open Liquor Search and link permit {{permitNumber}} as an employee, with code {{authCode}}.',
+    label: 'Authorization code for employees',
+    share: 'Share code',
+    unknown: 'The code shows here once the server has confirmed it.',
+  },
+  employees: 'Employees',
+  empty: {
+    text: 'Link a permit to file breach of peace reports for it.',
+    title: 'No permits linked',
+  },
+  expires: 'Expires {{date}}',
+  expiring: {
+    show: 'Show which',
+    showAll: 'Show all permits',
+    text_one: '1 permit expires within {{days}} days.',
+    text_other: '{{count, number}} permits expire within {{days}} days.',
+  },
+  expiry: 'Expiry {{date}}',
+  find: {
+    button: 'Find permit',
+    byName: 'Or find it by name',
+    name: 'Business name',
+    narrow: 'There are more. Add the city or the street to find yours.',
+    number: 'Permit number',
+    numberHint:
+      'As printed on the permit. The older kind, such as MB 123456, works too.',
+    text: 'Link {{email}} to a permit to file breach of peace reports for it.',
+    title: 'Which permit is yours?',
+  },
+  leave: {
+    button: {
+      linked: 'Unlink this permit',
+      pending: 'Withdraw request',
+      revoked: 'Dismiss',
+    },
+    text: {
+      linked:
+        'You can no longer file reports for it, and its code for employees is replaced. Everyone else stays linked.',
+      pending: 'The code in any letter that was sent will stop working.',
+    },
+    title: {
+      linked: 'Unlink this permit?',
+      pending: 'Withdraw your request?',
+    },
+    yes: {
+      linked: 'Unlink',
+      pending: 'Withdraw',
+    },
+  },
   letter: {
+    ask: 'Ask for a new letter',
+    asked:
+      'You asked for a new letter. Once a reviewer issues it, only its code will work.',
+    code: 'Code from the letter',
+    confirm: 'Confirm code',
+    due: 'To confirm that you are the holder, a reviewer will send a letter to the permit’s mailing address in the state’s records. Its code works for {{days}} days.',
     expired:
       'The letter’s code has expired or had too many wrong tries. Ask for a new letter.',
+    issued:
+      'A letter was issued on {{date}} to the permit’s mailing address in the state’s records. Its code works for {{days}} days.',
+    no_address:
+      'The state’s records have no mailing address for this permit, so no letter can be sent. A reviewer will decide on your request, and we will e-mail you the answer.',
+    orHolder:
+      'If another holder of this business is already linked, they can approve you at once, under My permits.',
   },
   linkedBeforeYou: 'You can remove only a holder who linked after you.',
+  linkedEarlier: 'Linked before you',
+  linkedTo: 'Linked to {{name}}.',
   noAuthCode: 'Enter the 6-character code from the permit holder.',
+  noEmployees: 'None yet. Share the code with those who may file reports.',
   noLetterCode: 'Enter the code from the letter.',
   noLetterYet:
     'That code is wrong: no letter has been issued for this request yet.',
   noRole: 'Choose permit holder or employee.',
   notPending: 'This request has already been decided.',
+  notUpdated: 'Could not update your permits',
   oneByOne:
     'This link holds for its own permit only. Ask for each of the others by itself.',
+  otherHolders: 'Other holders',
+  permit: 'Permit {{number}}',
+  permitIs: {
+    active: 'Permit active',
+    cancelled: 'Permit cancelled',
+    expired: 'Permit expired',
+    suspended: 'Permit suspended',
+  },
+  permitTitle: 'Permit',
+  regenerate: {
+    button: 'Regenerate',
+    done: 'The code is new, and all employees are unlinked.',
+    text: 'All employees will be unlinked from this permit. Each must link again with the new code before filing a report.',
+    title: 'Regenerate the code?',
+    yes: 'Unlink all',
+  },
+  remove: {
+    done: '{{name}} was removed, and the code they knew no longer works.',
+    label: 'Remove {{name}}',
+    text: {
+      employee:
+        'They can no longer file for this permit. The code is replaced so that they cannot rejoin; other employees stay linked.',
+      holder:
+        'They lose access to all of this holder’s permits, and the codes that they knew are replaced. Employees stay linked.',
+    },
+    title: 'Remove {{name}}?',
+    yes: {
+      employee: 'Remove employee',
+      holder: 'Remove holder',
+    },
+  },
+  revoked: 'This link was revoked. You can ask to link the permit again.',
   revokedFor: {
     changed_hands:
       'The state’s license file shows that the permit has a new owner. If it is still yours, link it again.',
@@ -28,4 +150,40 @@ export default {
     removed: 'A permit holder removed you.',
     reviewer: 'A reviewer revoked this link.',
   },
+  role: {
+    code: 'Authorization code',
+    codeHint: 'The holder finds it in Settings, under My permits.',
+    is: {
+      employee: '$t(links.roles.employee)',
+      holder: 'Permit holder',
+    },
+    label: 'Your role',
+    nameHint: 'It goes on the reports that you file.',
+    needs: {
+      employee: 'You need the holder’s 6-character code',
+      holder:
+        'Confirmed by your e-mail’s domain, by another holder or by a letter',
+    },
+    notMine: 'This is not my permit',
+    owner: 'Owner',
+    submit: 'Link this permit',
+  },
+  roles: {
+    employee: 'Employee',
+    holder: 'Holder',
+  },
+  rows: {
+    count_one: '1 permit',
+    count_other: '{{count, number}} permits',
+    more: 'Show more',
+    none: 'No permit matches. Try fewer words.',
+    placeholder: 'Name, street, city or number',
+    search: 'Search your permits',
+  },
+  states: {
+    linked: 'Linked',
+    pending: 'Pending',
+    revoked: 'Revoked',
+  },
+  title: 'Link a permit',
 };

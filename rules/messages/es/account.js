@@ -1,4 +1,21 @@
 export default {
+  changeEmail: 'Cambiar correo',
+  checkEmail: 'Revise su correo',
+  code: 'Código',
+  codeMail: {
+    failed:
+      'Sirve cualquier código enviado a {{email}} en los últimos {{minutes}} minutos.',
+    resent: '$t(account.codeMail.sent)',
+    sending:
+      'Todavía estamos enviando un código de 6 dígitos a {{email}}. Escríbalo cuando llegue.',
+    sent: 'Enviamos un código de 6 dígitos a {{email}}. Sirve durante {{minutes}} minutos.',
+  },
+  emailHint:
+    'Use su correo del trabajo si tiene uno. Con un correo nuevo se registra una cuenta nueva.',
+  expired: 'Su sesión venció. Inicie sesión de nuevo para seguir donde estaba.',
+  forWhom: 'Para titulares de permisos y empleados',
+  intro:
+    'Le enviamos un código por correo, así que no hay contraseña. Para buscar o reportar una infracción no necesita una cuenta.',
   mail: {
     enter: 'Escriba este código en la aplicación',
     heading: 'Su código para iniciar sesión',
@@ -8,9 +25,24 @@ export default {
     once: 'Sirve una sola vez, durante {{minutes}} minutos. No se lo dé a nadie: quien lo tenga puede presentar reportes a su nombre.',
     subject: '{{code}} es su código para iniciar sesión',
   },
+  maybeSent:
+    'No pudimos confirmar si se envió el código. Si no llega, toque Reenviar código.',
   noCode: 'Escriba el código de 6 dígitos que viene en el correo.',
+  resend: 'Reenviar código',
+  resent: 'Un código nuevo va en camino.',
+  review: {
+    complaints: 'Reportes de infracciones',
+    empty: 'No hay reportes así',
+    emptyText: 'Los reportes aparecen aquí, del más antiguo al más reciente.',
+    failed: 'No se pudieron cargar los reportes',
+    happened: 'Ocurrió el {{time}}',
+  },
   reviewingEnded:
     'La sesión de un revisor dura {{hours}} horas. Inicie sesión de nuevo para continuar.',
+  sendCode: 'Enviarme un código',
+  signIn: 'Iniciar sesión',
+  trialHint:
+    'Un servidor de prueba sin servidor de correo muestra el mensaje en su consola.',
   useLongCode:
     'Se probaron demasiados códigos incorrectos. Escriba el código largo que viene en el mismo correo.',
   useNewestCode:

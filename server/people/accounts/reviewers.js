@@ -2,7 +2,7 @@ import { email as emailSchema } from '../../../rules/fields.js';
 import { audit, OPERATOR } from '../../platform/audit.js';
 import OperatorError from '../../platform/OperatorError.js';
 import { takeAccessLock } from './guards.js';
-import { findAccountOf, listReviewers, upsertAccount } from './queries.js';
+import { findAccountOf, upsertAccount } from './queries.js';
 import { endReviewing, startReviewing } from './sessions.js';
 
 /** Runs `change(trx, email, isReviewer)`, and records it as `action`. */
@@ -32,7 +32,3 @@ export const removeReviewer = (db, typed) =>
 
 export const NO_REVIEWER =
   'There is no reviewer, so nobody reads the reports. Add one with: liquor-search reviewer add EMAIL';
-
-/** Sentences for /health. */
-export const reviewerWarnings = async (db) =>
-  (await listReviewers(db)).length > 0 ? [] : [NO_REVIEWER];

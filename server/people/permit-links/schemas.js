@@ -21,6 +21,7 @@ export const permitPreview = z.object({
   legacyNumber: z.string().nullish(),
   class: z.string(),
   status: z.enum(PERMIT_STATUSES),
+  expiresAt: z.string().nullish(),
   business,
 });
 

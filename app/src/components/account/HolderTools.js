@@ -1,92 +1,76 @@
-import { StyleSheet, View } from 'react-native';
-import ButtonRow from '../../common/ButtonRow.js';
+import { observer } from 'mobx-react';
 import BodyText from '../../common/BodyText.js';
-import WrappingRow from '../../common/WrappingRow.js';
+import ButtonRow from '../../common/ButtonRow.js';
+import Panel from '../../common/Panel.js';
 import TaskButton from '../../common/TaskButton.js';
 import { shareText } from '../../device/sharing.js';
+import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import ReferenceCode from '../ReferenceCode.js';
+import PersonRow from './PersonRow.js';
 
-const styles = StyleSheet.create({
-  person: { flexShrink: 1 },
-});
-
-const REGENERATE = {
-  text: 'All employees will be unlinked from this permit. Each must link again with the new code before filing a report.',
-  title: 'Regenerate the code?',
-  yes: 'Unlink all',
-};
-
-function Employee({ employee }) {
-  const { session, toast } = useStores();
-  const name = employee.displayName || employee.email;
-
-  async function remove() {
-    await session.accountStores.links.removeEmployee(employee);
-    toast.show(`${name} was removed, and the code is new.`);
+const AuthCode = observer(function AuthCode({ changes, link }) {
+  const { toast } = useStores();
+  const { authCode, business, permitNumber } = link;
+  if (!authCode || !changes.areCodesCurrent) {
+    return <BodyText kind="caption">{t('links.code.unknown')}</BodyText>;
   }
-
-  return (
-    <WrappingRow spread>
-      <View style={styles.person}>
-        <BodyText>{name}</BodyText>
-        <BodyText kind="caption">{employee.email}</BodyText>
-      </View>
-      <TaskButton
-        label={`Remove ${name}`}
-        look="text"
-        question={{
-          text: 'They can no longer file for this permit. The code is replaced so that they cannot rejoin; other employees stay linked.',
-          title: `Remove ${name}?`,
-          yes: 'Remove employee',
-        }}
-        task={remove}
-        title="Remove"
-      />
-    </WrappingRow>
-  );
-}
-
-/** A linked holder's authorization code and employees. */
-export default function HolderTools({ link }) {
-  const { session, toast } = useStores();
-  const { authCode, business, employees = [], permitNumber } = link;
 
   async function share() {
-    const how = await shareText(
-      `To file breach of peace reports for ${business.tradeName}, open Liquor Search and link permit ${permitNumber} as an employee, with code ${authCode}.`,
-    );
-    if (how === 'copied') toast.show('The invitation was copied.');
-  }
-
-  async function regenerate() {
-    await session.accountStores.links.regenerateCode(link);
-    toast.show('The code is new, and all employees are unlinked.');
+    const facts = { authCode, name: business.tradeName, permitNumber };
+    const how = await shareText(t('links.code.invitation', facts));
+    if (how === 'copied') toast.show('common.copied');
   }
 
   return (
     <>
-      <ReferenceCode code={authCode} label="Authorization code for employees" />
+      <ReferenceCode code={authCode} label={t('links.code.label')} />
       <ButtonRow>
-        <TaskButton icon="share" task={share} title="Share code" />
+        <TaskButton icon="share" task={share} title={t('links.code.share')} />
         <TaskButton
           icon="autorenew"
-          question={REGENERATE}
-          task={regenerate}
-          title="Regenerate"
+          question={{
+            text: t('links.regenerate.text'),
+            title: t('links.regenerate.title'),
+            yes: t('links.regenerate.yes'),
+          }}
+          task={() =>
+            changes.regenerateCode(link).then(
+              () => toast.show('links.regenerate.done'),
+              (error) => toast.show(error.message),
+            )
+          }
+          title={t('links.regenerate.button')}
         />
       </ButtonRow>
-      <BodyText heading={2} kind="label">
-        Employees
-      </BodyText>
-      {employees.length === 0 && (
-        <BodyText kind="caption">
-          None yet. Share the code with those who may file reports.
-        </BodyText>
-      )}
-      {employees.map((employee) => (
-        <Employee employee={employee} key={employee.id} />
-      ))}
     </>
   );
-}
+});
+
+/** A linked holder's authorization code, employees and fellow holders. */
+export default observer(function HolderTools({ link }) {
+  const { links } = useStores().session.accountStores;
+  const { employees } = link;
+  const holders = links.holdersBeside(link);
+
+  return (
+    <>
+      <Panel title={t('links.employees')}>
+        <AuthCode changes={links.changes} link={link} />
+        {employees?.length === 0 && (
+          <BodyText kind="caption">{t('links.noEmployees')}</BodyText>
+        )}
+        {employees?.map((person) => (
+          <PersonRow key={person.id} person={person} role="employee" />
+        ))}
+      </Panel>
+      {holders.length > 0 && (
+        <Panel title={t('links.otherHolders')}>
+          {holders.map((person) => (
+            <PersonRow key={person.id} person={person} role="holder" />
+          ))}
+        </Panel>
+      )}
+    </>
+  );
+});

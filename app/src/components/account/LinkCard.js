@@ -1,39 +1,55 @@
 import BodyText from '../../common/BodyText.js';
 import Panel from '../../common/Panel.js';
 import Tag from '../../common/Tag.js';
+import TaskButton from '../../common/TaskButton.js';
+import { isKnownMessage, t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
 import HolderTools from './HolderTools.js';
 import LetterStep from './LetterStep.js';
 import PermitHeading from './PermitHeading.js';
+import StateTag from './StateTag.js';
 
-const STATE_TAGS = {
-  linked: { icon: 'link', text: 'Linked', tone: 'good' },
-  pending: { icon: 'schedule', text: 'Pending', tone: 'warning' },
-  revoked: { icon: 'link-off', text: 'Revoked', tone: 'bad' },
-};
+function whyRevoked({ revokedFor }) {
+  const reason = `links.revokedFor.${revokedFor}`;
+  return t(isKnownMessage(reason) ? reason : 'links.revoked');
+}
 
-const ROLES = {
-  employee: {
-    revoked: 'To link again, ask the permit holder for the current code.',
-    text: 'Employee',
-  },
-  holder: {
-    revoked:
-      'If you hold this permit, link it again and a reviewer will check it.',
-    text: 'Holder',
-  },
-};
-
-export default function LinkCard({ link }) {
-  const role = ROLES[link.role];
+function LeaveButton({ link }) {
+  const { changes } = useStores().session.accountStores.links;
+  const { state } = link;
+  const title = t(`links.leave.button.${state}`);
   return (
-    <Panel>
-      <PermitHeading {...link}>
-        <Tag {...STATE_TAGS[link.state]} />
-        <Tag icon="badge" text={role.text} tone="info" />
-      </PermitHeading>
-      {link.state === 'pending' && <LetterStep link={link} />}
-      {link.state === 'revoked' && <BodyText>{role.revoked}</BodyText>}
-      {link.authCode && <HolderTools link={link} />}
-    </Panel>
+    <TaskButton
+      look="text"
+      question={
+        state !== 'revoked' && {
+          text: t(`links.leave.text.${state}`),
+          title: t(`links.leave.title.${state}`),
+          yes: t(`links.leave.yes.${state}`),
+        }
+      }
+      task={() => changes.remove(link)}
+      title={title}
+    />
+  );
+}
+
+/** All of one link, as panels for a column. */
+export default function LinkCard({ link }) {
+  const { role, state } = link;
+  return (
+    <>
+      <Panel>
+        <PermitHeading {...link}>
+          <StateTag state={state} />
+          <Tag icon="badge" text={t(`links.roles.${role}`)} tone="info" />
+        </PermitHeading>
+        {state === 'pending' && <LetterStep link={link} />}
+        {state === 'revoked' && <BodyText>{whyRevoked(link)}</BodyText>}
+        {state !== 'linked' && <LeaveButton link={link} />}
+      </Panel>
+      {state === 'linked' && role === 'holder' && <HolderTools link={link} />}
+      {state === 'linked' && <LeaveButton link={link} />}
+    </>
   );
 }

@@ -1,4 +1,6 @@
 import { observer } from 'mobx-react';
+import { emailAsTyped } from '../../../../rules/emailAddress.js';
+import { message } from '../../../../rules/messages/message.js';
 import FailureNotice from '../../common/form/FailureNotice.js';
 import FormBody from '../../common/form/FormBody.js';
 import FormTextInput, {
@@ -7,7 +9,9 @@ import FormTextInput, {
 import IntroBand from '../../common/IntroBand.js';
 import Page from '../../common/Page.js';
 import Panel from '../../common/Panel.js';
+import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
+import NameSearch from './NameSearch.js';
 import RoleStep from './RoleStep.js';
 
 /** The page that links a permit. Children go below its fields. */
@@ -16,34 +20,38 @@ export default observer(function LinkSteps({ children, onLinked }) {
   const { flow } = session.accountStores.links;
 
   function finish(link) {
-    if (link.state === 'linked')
-      toast.show(`Linked to ${link.business.tradeName}.`);
+    if (link.state === 'linked') {
+      toast.show(message('links.linkedTo', { name: link.business.tradeName }));
+    }
     onLinked?.(link);
   }
 
   return (
-    <Page title="Link a permit">
+    <Page title={t('links.title')}>
       {flow.permit ? (
         <RoleStep flow={flow} onDone={finish}>
           {children}
         </RoleStep>
       ) : (
-        <FormBody form={flow.numberForm} submitTitle="Find permit">
+        <FormBody form={flow.numberForm} submitTitle={t('links.find.button')}>
           <IntroBand
-            text={`Link ${session.account.email} to a permit to file breach of peace reports for it.`}
-            title="Which permit is yours?"
+            text={t('links.find.text', {
+              email: emailAsTyped(session.account.email),
+            })}
+            title={t('links.find.title')}
           >
             <FailureNotice />
             <Panel>
               <FormTextInput
                 {...CODE_KEYBOARD}
-                hint="As printed on the permit. The older kind, such as MB 123456, works too."
-                label="Permit number"
+                hint={t('links.find.numberHint')}
+                label={t('links.find.number')}
                 name="permitNumber"
                 submits
               />
             </Panel>
           </IntroBand>
+          <NameSearch flow={flow} />
           {children}
         </FormBody>
       )}

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { View } from 'react-native';
+import { LINK_ROLES } from '../../../../rules/permitLinks.js';
 import ActionButton from '../../common/ActionButton.js';
 import Fact from '../../common/Fact.js';
 import FormChoice from '../../common/form/FormChoice.js';
@@ -9,56 +9,53 @@ import FormTextInput, {
   CODE_KEYBOARD,
 } from '../../common/form/FormTextInput.js';
 import Panel from '../../common/Panel.js';
-import PermitHeading from './PermitHeading.js';
+import { t } from '../../i18n.js';
+import PermitHeading, { asHeading } from './PermitHeading.js';
 
-const ROLES = [
-  {
-    detail: 'Confirmed by your e-mail’s domain, or by a letter',
-    title: 'Permit holder',
-    value: 'holder',
-  },
-  {
-    detail: 'You need the holder’s 6-character code',
-    title: 'Employee',
-    value: 'employee',
-  },
-];
+const roles = () =>
+  LINK_ROLES.map((value) => ({
+    detail: t(`links.role.needs.${value}`),
+    title: t(`links.role.is.${value}`),
+    value,
+  }));
 
 export default observer(function RoleStep({ children, flow, onDone }) {
   const { changePermit, linkForm, permit } = flow;
   if (!permit) return null;
   return (
-    <FormBody form={linkForm} onDone={onDone} submitTitle="Link this permit">
-      <View>
-        <FailureNotice />
-        <Panel>
-          <PermitHeading
-            business={permit.business}
-            permitNumber={permit.number}
-            permitStatus={permit.status}
-          />
-          <Fact label="Owner" value={permit.business.ownerName} />
-          <ActionButton
-            look="outline"
-            onPress={changePermit}
-            title="This is not my permit"
-          />
-        </Panel>
-      </View>
+    <FormBody
+      form={linkForm}
+      onDone={onDone}
+      submitTitle={t('links.role.submit')}
+    >
+      <FailureNotice />
+      <Panel>
+        <PermitHeading {...asHeading(permit)} />
+        <Fact label={t('links.role.owner')} value={permit.business.ownerName} />
+        <ActionButton
+          look="outline"
+          onPress={changePermit}
+          title={t('links.role.notMine')}
+        />
+      </Panel>
       <Panel>
         <FormTextInput
           autoCapitalize="words"
           autoComplete="name"
-          hint="It goes on the reports that you file."
-          label="Your name"
+          hint={t('links.role.nameHint')}
+          label={t('common.yourName')}
           name="displayName"
         />
-        <FormChoice label="Your role" name="role" options={ROLES} />
+        <FormChoice
+          label={t('links.role.label')}
+          name="role"
+          options={roles()}
+        />
         {linkForm.values.role === 'employee' && (
           <FormTextInput
             {...CODE_KEYBOARD}
-            hint="The holder finds it in Settings, under My permits."
-            label="Authorization code"
+            hint={t('links.role.codeHint')}
+            label={t('links.role.code')}
             name="authCode"
             submits
           />

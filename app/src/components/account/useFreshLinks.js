@@ -1,11 +1,25 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { currentLanguage } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
+import useWhenReachable from '../useWhenReachable.js';
 
-/** The signed-in account's links, loaded again when the screen opens. */
+/**
+ * For an observer: the signed-in account's links, loaded again whenever the
+ * screen is shown, and when a server that could not be reached is back.
+ */
 export default function useFreshLinks() {
-  const { links } = useStores().session.accountStores;
-  useEffect(() => {
-    links.list.load();
-  }, [links]);
+  const { session } = useStores();
+  const { links } = session.accountStores;
+  const { error, load } = links.list;
+  useFocusEffect(
+    useCallback(() => {
+      load();
+      // A change of language that could not be sent at the time.
+      if (session.account.language !== currentLanguage())
+        session.refreshAccount();
+    }, [load, session]),
+  );
+  useWhenReachable(Boolean(error) && !error.held && !error.refused, load);
   return links;
 }

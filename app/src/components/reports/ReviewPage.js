@@ -14,10 +14,17 @@ import ReportSummary from './ReportSummary.js';
 import { formatMoment } from '../../formats.js';
 import { t } from '../../i18n.js';
 import { reportTag } from '../statusTags.js';
+import useWhenReachable from '../useWhenReachable.js';
 
 const KINDS = {
-  complaints: { statuses: COMPLAINT_STATUSES, title: 'Violation reports' },
-  'breach-reports': { statuses: BREACH_STATUSES, title: 'Breach of peace' },
+  complaints: {
+    statuses: COMPLAINT_STATUSES,
+    title: 'account.review.complaints',
+  },
+  'breach-reports': {
+    statuses: BREACH_STATUSES,
+    title: 'common.titles.breach',
+  },
 };
 
 const renderItem = ({ item }) => (
@@ -28,24 +35,30 @@ const renderItem = ({ item }) => (
       what={
         item.category
           ? t(`terms.categories.${item.category}`)
-          : `Permit ${item.permitNumber}`
+          : t('links.permit', { number: item.permitNumber })
       }
-      when={`Happened ${formatMoment(item.occurredAt, item.timeZone)}`}
+      when={t('account.review.happened', {
+        time: formatMoment(item.occurredAt, item.timeZone),
+      })}
     />
   </StaticRow>
 );
 
 export default observer(function ReviewPage() {
-  const { session } = useStores();
+  const { quiet, session } = useStores();
   const [list] = useState(() => new ReviewList(session.api));
+  const { error } = list.pages;
+  const refresh = () => quiet.ask(list.pages.load);
+  // Nobody opens this screen but to ask for it.
   useEffect(() => {
-    list.pages.load();
-  }, [list]);
+    quiet.ask(list.pages.load);
+  }, [list, quiet]);
+  useWhenReachable(Boolean(error) && !error.code, list.pages.load);
 
   return (
     <Page
-      action={{ icon: 'refresh', label: 'Refresh', onPress: list.pages.load }}
-      title="Report status"
+      action={{ icon: 'refresh', label: t('common.refresh'), onPress: refresh }}
+      title={t('common.titles.review')}
     >
       <PillStrip>
         {Object.entries(KINDS).map(([kind, { title }]) => (
@@ -53,7 +66,7 @@ export default observer(function ReviewPage() {
             key={kind}
             on={list.kind === kind}
             onPress={() => list.chooseKind(kind)}
-            title={title}
+            title={t(title)}
           />
         ))}
       </PillStrip>
@@ -63,7 +76,7 @@ export default observer(function ReviewPage() {
             key={status ?? 'all'}
             on={list.status === status}
             onPress={() => list.chooseStatus(status)}
-            title={status ? reportTag(status).text : 'All'}
+            title={status ? reportTag(status).text : t('common.all')}
           />
         ))}
       </PillStrip>
@@ -71,11 +84,11 @@ export default observer(function ReviewPage() {
         empty={
           <Outcome
             icon="inbox"
-            text="Reports are listed here, oldest first."
-            title="No such reports"
+            text={t('account.review.emptyText')}
+            title={t('account.review.empty')}
           />
         }
-        failureTitle="Could not load the reports"
+        failureTitle={t('account.review.failed')}
         pages={list.pages}
         renderItem={renderItem}
       />

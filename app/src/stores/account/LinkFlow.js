@@ -7,6 +7,7 @@ import {
 import { validate } from '../../../../rules/validate.js';
 import FormState from '../FormState.js';
 import makeStore from '../makeStore.js';
+import PermitSearch from './PermitSearch.js';
 
 const numberSchema = permitLinkSchema.pick({ permitNumber: true });
 const namedLinkSchema = permitLinkSchema.extend({ displayName });
@@ -15,9 +16,12 @@ const namedLinkSchema = permitLinkSchema.extend({ displayName });
 export default class LinkFlow {
   linkForm;
   numberForm;
+  /** `{ number, status, business }`, once it is found. */
   permit = null;
+  search;
 
-  constructor({ account, api, onLink }) {
+  constructor({ account, api, directoryApi, onLink, quiet }) {
+    this.search = new PermitSearch(directoryApi);
     let knownName = account.displayName ?? '';
     this.numberForm = new FormState({
       check: (values) => validate(numberSchema, values),
@@ -26,10 +30,8 @@ export default class LinkFlow {
         permit_not_found: 'permitNumber',
       },
       initial: () => ({ permitNumber: '' }),
-      send: async ({ permitNumber }) => {
-        const permit = await api.permit(permitNumber);
-        runInAction(() => (this.permit = permit));
-      },
+      send: async ({ permitNumber }) =>
+        this.choose(await quiet.ask(() => api.permit(permitNumber))),
     });
     this.linkForm = new FormState({
       check: ({ authCode, ...values }) =>
@@ -52,6 +54,7 @@ export default class LinkFlow {
         knownName = body.displayName;
         runInAction(() => {
           this.permit = null;
+          this.search.text.type('');
           this.numberForm.reset();
           this.linkForm.reset();
           onLink(link);
@@ -60,6 +63,10 @@ export default class LinkFlow {
       },
     });
     makeStore(this, { permit: observableRef });
+  }
+
+  choose(permit) {
+    this.permit = permit;
   }
 
   changePermit() {

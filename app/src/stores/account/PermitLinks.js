@@ -1,86 +1,122 @@
+import { observableRef, runInAction } from 'mobx';
 import { letterCodeSchema } from '../../../../rules/permitLinks.js';
 import { validate } from '../../../../rules/validate.js';
 import FormState from '../FormState.js';
 import { bestEffort } from '../inOrder.js';
 import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
+import LinkChanges from './LinkChanges.js';
 import LinkFlow from './LinkFlow.js';
+import { inUsefulOrder, uniqueBy } from './linkLists.js';
 
 const KEY = 'account:links';
+const LAST_USED_KEY = 'account:lastPermits';
+const LAST_USED_KEPT = 20;
 
 /** The account's permits. They are saved, so that the form opens offline too. */
 export default class PermitLinks {
+  changes;
   flow;
+  lastUsed = [];
   list;
   #api;
   #letterForms = new Map();
   #storage;
 
-  constructor({ account, api, storage }) {
+  constructor({ api, storage, ...shared }) {
     this.#api = api;
     this.#storage = storage;
-    this.flow = new LinkFlow({
-      account,
-      api,
-      onLink: (link) => this.#take(link),
-    });
+    const onLink = (link) => this.#take(link);
+    this.flow = new LinkFlow({ ...shared, api, onLink });
     this.list = new Loadable(async (signal) => {
       const { items } = await api.links();
       if (!signal.aborted) this.#save(items);
       return items;
     });
-    makeStore(this);
+    this.changes = new LinkChanges(api, this.list);
+    makeStore(this, { lastUsed: observableRef });
   }
 
   get all() {
-    return this.list.value ?? [];
+    return inUsefulOrder(this.list.value ?? [], this.lastUsed);
   }
 
-  /** One for each permit, though an account can be both its employee and its holder. */
   get linked() {
-    const linked = this.all.filter(({ state }) => state === 'linked');
-    return [...new Map(linked.map((l) => [l.permitNumber, l])).values()];
+    return this.all.filter(({ state }) => state === 'linked');
   }
 
   get pending() {
     return this.all.filter(({ state }) => state === 'pending');
   }
 
+  /** Other accounts' claims that wait for this one: the first of each account. */
+  get claims() {
+    const claims = this.all.flatMap((link) =>
+      (link.claims ?? []).map((claim) => ({ ...claim, link })),
+    );
+    return uniqueBy(claims, ({ email, link }) => email + link.permitHolderId);
+  }
+
+  /** A link of each holder that has more permits to link. */
+  get expandable() {
+    const links = this.linked.filter((link) => link.unlinkedPermits > 0);
+    return uniqueBy(links, ({ permitHolderId }) => permitHolderId);
+  }
+
+  /** The other holders of a link's business, whichever of its permits they linked. */
+  holdersBeside(link) {
+    const same = this.linked.filter(
+      ({ permitHolderId }) => permitHolderId === link.permitHolderId,
+    );
+    const holders = [link, ...same].flatMap((one) => one.holders ?? []);
+    return uniqueBy(holders, ({ email }) => email);
+  }
+
   async restore() {
     this.list.replace((await this.#storage.get(KEY)) ?? undefined);
+    const lastUsed = (await this.#storage.get(LAST_USED_KEY)) ?? [];
+    runInAction(() => (this.lastUsed = lastUsed));
   }
 
   forget() {
     this.list.replace(undefined);
-    return this.#storage.remove(KEY);
+    return Promise.all(
+      [KEY, LAST_USED_KEY].map((k) => this.#storage.remove(k)),
+    );
+  }
+
+  markUsed(permitNumber) {
+    const numbers = new Set([permitNumber, ...this.lastUsed]);
+    this.lastUsed = [...numbers].slice(0, LAST_USED_KEPT);
+    bestEffort(this.#storage.set(LAST_USED_KEY, this.lastUsed));
   }
 
   /** The form for the code in a pending link's letter. */
-  letterFormOf({ permitNumber }) {
-    if (!this.#letterForms.has(permitNumber)) {
+  letterFormOf({ id, permitNumber }) {
+    if (!this.#letterForms.has(id)) {
       const form = new FormState({
         check: ({ code }) => validate(letterCodeSchema, { code, permitNumber }),
         fieldByCode: { wrong_letter_code: 'code' },
         initial: () => ({ code: '' }),
-        send: async (body) => this.#take(await this.#api.confirmLink(body)),
+        send: (body) =>
+          this.#api
+            .confirmLink(body)
+            .then((link) => this.#take(link))
+            .finally(() => void this.list.load()),
       });
-      this.#letterForms.set(permitNumber, form);
+      this.#letterForms.set(id, form);
     }
-    return this.#letterForms.get(permitNumber);
-  }
-
-  async regenerateCode({ permitNumber }) {
-    this.#take(await this.#api.regenerateCode(permitNumber));
-  }
-
-  async removeEmployee({ id }) {
-    this.#take(await this.#api.removeEmployee(id));
+    return this.#letterForms.get(id);
   }
 
   #take(link) {
-    const links = this.all.some(({ id }) => id === link.id)
-      ? this.all.map((each) => (each.id === link.id ? link : each))
-      : [...this.all, link];
+    // A link that is made takes the place of the account's others to its permit.
+    const isReplaced = ({ permitNumber, role }) =>
+      permitNumber === link.permitNumber &&
+      (role === link.role ||
+        (link.role === 'holder' && link.state === 'linked'));
+    const links = [...this.all.filter((one) => !isReplaced(one)), link];
+    this.markUsed(link.permitNumber);
     this.list.replace(links);
     this.#save(links);
     return link;
@@ -88,7 +124,9 @@ export default class PermitLinks {
 
   #save(links) {
     // The code admits anyone who reads it, so it is not left on the device.
-    const kept = links.map(({ authCode, employees, ...link }) => link);
+    const kept = links.map(
+      ({ authCode, claims, employees, holders, ...link }) => link,
+    );
     bestEffort(this.#storage.set(KEY, kept));
   }
 }

@@ -1,8 +1,10 @@
-import { observableRef, runInAction } from 'mobx';
-import { bestEffort } from '../inOrder.js';
-import makeStore from '../makeStore.js';
+import { observableRef, reaction, runInAction } from 'mobx';
+import { currentLanguage } from '../../i18n.js';
 import BreachDraft from '../breach/BreachDraft.js';
 import BreachReports from '../breach/BreachReports.js';
+import { bestEffort } from '../inOrder.js';
+import makeStore from '../makeStore.js';
+import closable from './closable.js';
 import PermitLinks from './PermitLinks.js';
 import SignInFlow from './SignInFlow.js';
 
@@ -16,20 +18,27 @@ export default class SessionStore {
   account = null;
   /** The account's own stores: `{ breachDraft, breachReports, links }`. */
   accountStores = null;
+  /** The account's own API, which goes silent when the account leaves. */
+  api = null;
   signIn;
   token = null;
-  #server;
-  #storage;
+  #api;
+  #close;
+  #shared;
 
-  constructor({ makeAccountApi, signInApi, server, storage }) {
-    this.#server = server;
-    this.#storage = storage;
+  /** `shared` is what the account's stores are given besides. */
+  constructor({ makeAccountApi, signInApi, ...shared }) {
+    this.#shared = shared;
     this.signIn = new SignInFlow({
       api: signInApi,
       onSignedIn: (session) => this.#enter(session),
     });
-    makeStore(this, { account: observableRef, accountStores: observableRef });
-    this.api = makeAccountApi({
+    makeStore(this, {
+      account: observableRef,
+      accountStores: observableRef,
+      api: observableRef,
+    });
+    this.#api = makeAccountApi({
       currentToken: () => this.token,
       onExpired: this.expire,
     });
@@ -45,13 +54,17 @@ export default class SessionStore {
 
   /** Makes no request: at launch one would coincide with the queue's. */
   async restore() {
-    const session = await this.#storage.get(KEY);
+    const session = await this.#shared.storage.get(KEY);
     if (session) await this.#enter(session);
   }
 
+  /** Also gives the account the app's language. It reads first, to respect the quiet time. */
   async refreshAccount() {
-    const { token } = this;
-    const account = token && (await bestEffort(this.api.account()));
+    const { api, token } = this;
+    let account = token && (await bestEffort(api.account()));
+    if (account && account.language !== currentLanguage()) {
+      account = await bestEffort(api.setLanguage(currentLanguage()));
+    }
     if (account && token === this.token) await this.#enter({ account, token });
   }
 
@@ -62,43 +75,42 @@ export default class SessionStore {
   }
 
   async signOut() {
-    if (this.signedIn) bestEffort(this.api.signOut());
-    const { accountStores } = this;
+    if (this.signedIn) bestEffort(this.#api.signOut());
     Object.assign(this, { account: null, accountStores: null, token: null });
     this.signIn.emailForm.reset();
-    await Promise.all([
-      this.#storage.remove(KEY),
-      accountStores.breachReports.forget(),
-      accountStores.links.forget(),
-    ]);
+    await Promise.all([this.#shared.storage.remove(KEY), this.#close?.()]);
   }
 
   async #enter({ account, token }) {
-    const accountStores =
-      account.userId === this.account?.userId
-        ? this.accountStores
-        : await this.#open(account);
-    runInAction(() => Object.assign(this, { account, accountStores, token }));
+    const opened =
+      account.userId !== this.account?.userId && (await this.#open(account));
+    runInAction(() => Object.assign(this, opened, { account, token }));
     if (!token) this.signIn.emailForm.reset({ email: account.email });
-    await bestEffort(this.#storage.set(KEY, { account, token }));
+    await bestEffort(this.#shared.storage.set(KEY, { account, token }));
   }
 
   async #open(account) {
-    await this.accountStores?.breachReports.forget();
-    await this.accountStores?.links.forget();
-    const shared = { account, api: this.api, storage: this.#storage };
+    await this.#close?.();
+    const { api, close } = closable(this.#api);
+    const shared = { ...this.#shared, account, api };
     const links = new PermitLinks(shared);
     const breachReports = new BreachReports(shared);
     const breachDraft = new BreachDraft({
       ...shared,
       links,
       reports: breachReports,
-      server: this.#server,
     });
+    const stopFollowing = reaction(currentLanguage, this.refreshAccount);
+    this.#close = () => {
+      this.#close = undefined;
+      close();
+      stopFollowing();
+      return Promise.all([breachReports.forget(), links.forget()]);
+    };
     const accountStores = { breachDraft, breachReports, links };
     await Promise.all(
       Object.values(accountStores).map((store) => store.restore()),
     );
-    return accountStores;
+    return { accountStores, api };
   }
 }
