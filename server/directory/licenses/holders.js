@@ -5,12 +5,12 @@ import { everyPermit } from './records.js';
 const OWN_HOLDER = 'permit-';
 
 /** The first holder of a permit for which the file names none. */
-export const ownHolderId = (permitNumber) => OWN_HOLDER + permitNumber;
+const ownHolderId = (permitNumber) => OWN_HOLDER + permitNumber;
 
 export const isOwnHolder = (holderId) => holderId.startsWith(OWN_HOLDER);
 
 /** Whether these are two ids, and the file gave both. */
-export const isChangeOfHolder = (before, after) =>
+const isChangeOfHolder = (before, after) =>
   before !== after && [before, after].every((id) => id && !isOwnHolder(id));
 
 const IN_FULL = spellings(`

@@ -140,12 +140,6 @@ export async function permitsOfKeys(db, keys) {
   return found;
 }
 
-/** permit number -> holder id */
-export async function holdersOfPermits(db, numbers) {
-  const found = await permitsOfKeys(db, [...numbers].map(permitKey));
-  return new Map([...found.values()].map((one) => [one.number, one.holderId]));
-}
-
 /** `[{number, holderId}]` of every permit under these holder ids. */
 export async function permitsOfHolders(db, holderIds) {
   const pages = [];

@@ -5,8 +5,8 @@ import {
   findBusiness,
   findPermit,
   findPermits,
-  holdersOfPermits,
   isKnownHolder,
+  permitsOfHolders,
 } from '../../directory/licenses/queries.js';
 import { onEachDatabase } from '../support/databases.js';
 import {
@@ -203,10 +203,9 @@ onEachDatabase('importing a license file', ({ newDatabase }) => {
       await findPermits(db, ['100001', '7']),
       new Map([['100001', await findPermit(db, '100001')]]),
     );
-    assert.deepEqual(
-      await holdersOfPermits(db, ['100001', '7']),
-      new Map([['100001', '7001']]),
-    );
+    assert.deepEqual(await permitsOfHolders(db, ['7001', '7']), [
+      { holderId: '7001', number: '100001' },
+    ]);
     assert.deepEqual(
       [await isKnownHolder(db, '7001'), await isKnownHolder(db, '1')],
       [true, false],
