@@ -32,10 +32,10 @@ export default observer(function FormSwitch({ hint, label, name }) {
           aria-label={label}
           onValueChange={turn}
           style={styles.switch}
-          thumbColor={PALETTE.surface}
+          thumbColor={PALETTE.onBar}
           trackColor={{ false: PALETTE.outline, true: PALETTE.teal }}
           value={on}
-          {...Platform.select({ web: { activeThumbColor: PALETTE.surface } })}
+          {...Platform.select({ web: { activeThumbColor: PALETTE.onBar } })}
         />
       </View>
     </FieldFrame>

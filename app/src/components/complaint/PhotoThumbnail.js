@@ -52,7 +52,7 @@ export default function PhotoThumbnail({ name, number, onRemove }) {
         </View>
       )}
       <GlyphButton
-        color={PALETTE.surface}
+        color={PALETTE.onBar}
         icon="close"
         label={t('photos.remove', { number })}
         onPress={onRemove}

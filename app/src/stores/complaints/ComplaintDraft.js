@@ -102,11 +102,11 @@ export default class ComplaintDraft {
     runInAction(() => (this.reopenedNote = `photos.reopened.${outcome}`));
   }
 
-  #follow({ category, keepNothing }) {
+  #follow({ category, keepNothing, photos }) {
     if (category === 'human_trafficking') {
       return this.form.set({ keepNothing: true });
     }
-    if (keepNothing !== undefined) this.#placePhotos();
+    if (keepNothing !== undefined || photos) this.#placePhotos();
     this.#keep();
   }
 
