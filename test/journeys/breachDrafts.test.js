@@ -88,8 +88,8 @@ describeJourney('a breach of peace report that is not filed yet', () => {
     const arrive = await submitSlowly();
     await app.press('Back');
     await app.press('Settings');
-    await app.press('Sign out');
-    await app.press('Sign in');
+    await app.press(/^Sign out/);
+    await app.press(/^Sign in/);
     await signIn(scene, 'next@people.example');
     await arrive();
     await app.press('Back');

@@ -21,7 +21,7 @@ export default {
   },
   deadline: {
     asap: 'Report as soon as possible.',
-    dueBy: 'Due by {{time}} ({{day}})',
+    dueBy: 'Due by {{weekday}} {{time}} ({{day}})',
     late: 'Filed late',
     onTime: 'Filed on time',
     passed:

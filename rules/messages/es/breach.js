@@ -21,7 +21,7 @@ export default {
   },
   deadline: {
     asap: 'Reporte lo antes posible.',
-    dueBy: 'Plazo: {{time}} ({{day}})',
+    dueBy: 'Plazo: {{weekday}} {{time}} ({{day}})',
     late: 'Presentado tarde',
     onTime: 'Presentado a tiempo',
     passed:

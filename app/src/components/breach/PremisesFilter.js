@@ -10,7 +10,7 @@ import { joined } from '../../formats.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import PermitHeading from '../account/PermitHeading.js';
-import PermitRows from './PermitRows.js';
+import PermitRows from '../account/PermitRows.js';
 
 /** Says which reports are listed, changes that, and exports them. */
 export default observer(function PremisesFilter({ links, reports }) {

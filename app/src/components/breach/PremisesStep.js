@@ -5,7 +5,7 @@ import FieldFrame from '../../common/form/FieldFrame.js';
 import Panel from '../../common/Panel.js';
 import { t } from '../../i18n.js';
 import PermitHeading from '../account/PermitHeading.js';
-import PermitRows from './PermitRows.js';
+import PermitRows from '../account/PermitRows.js';
 
 export default observer(function PremisesStep({ draft, links }) {
   const [isChanging, setChanging] = useState(false);

@@ -5,7 +5,6 @@ const TIME = {
   hour: 'numeric',
   minute: '2-digit',
   timeZoneName: 'short',
-  weekday: 'short',
 };
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' };
 
@@ -15,5 +14,9 @@ export default function dueBy({ dueAt, timeZone }) {
     new Date(dueAt)
       .toLocaleString(currentLocale(), { ...parts, timeZone })
       .replace(/\s/g, ' ');
-  return t('breach.deadline.dueBy', { day: written(DAY), time: written(TIME) });
+  return t('breach.deadline.dueBy', {
+    day: written(DAY),
+    time: written(TIME),
+    weekday: written({ weekday: 'short' }),
+  });
 }

@@ -113,7 +113,7 @@ export default class BreachDraft {
   #finish(report, receipt) {
     const { links, reports } = this.#needs;
     reports.add({ ...receipt, status: 'submitted' });
-    links.markUsed?.(receipt.permitNumber);
+    links.markUsed(receipt.permitNumber);
     runInAction(() => (this.unseenReceipt = receipt));
     if (this.form.values.id === report.id) this.discard();
     return receipt;
