@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { emailAsTyped } from '../../../rules/emailAddress.js';
 import ActionButton from '../common/ActionButton.js';
 import Outcome from '../common/Outcome.js';
 import useIsConfirmed from '../components/breach/useIsConfirmed.js';
@@ -10,7 +11,7 @@ import BreachRecordScreen from './BreachRecordScreen.js';
 
 const Filed = observer(function Filed({ onOpen, report }) {
   const state = useIsConfirmed(report) ? 'sent' : 'pending';
-  const email = report.filerEmail;
+  const email = emailAsTyped(report.filerEmail);
   return (
     <Receipt title={t('common.titles.breach')} trial={report.trial}>
       <Outcome

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { emailAsTyped } from '../../../../rules/emailAddress.js';
 import FormBody from '../../common/form/FormBody.js';
 import FormChoice from '../../common/form/FormChoice.js';
 import FormTextInput, {
@@ -17,7 +18,7 @@ import WhatToReport from './WhatToReport.js';
 export default observer(function BreachForm({ onFiled }) {
   const { server, session } = useStores();
   const { breachDraft: draft, links } = session.accountStores;
-  const { email } = session.account;
+  const email = emailAsTyped(session.account.email);
 
   return (
     <FormBody

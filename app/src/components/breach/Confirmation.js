@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react';
 import { View } from 'react-native';
+import { emailAsTyped } from '../../../../rules/emailAddress.js';
 import { message } from '../../../../rules/messages/message.js';
 import Tag from '../../common/Tag.js';
 import TaskButton from '../../common/TaskButton.js';
@@ -25,9 +26,8 @@ export default observer(function Confirmation({ always, children, report }) {
   async function resend() {
     const { account, accountStores } = session;
     await accountStores.breachReports.resend(report.id);
-    toast.show(
-      message('breach.confirmation.resending', { email: account.email }),
-    );
+    const email = emailAsTyped(account.email);
+    toast.show(message('breach.confirmation.resending', { email }));
   }
 
   return (

@@ -49,8 +49,9 @@ export default class BreachDraft {
 
   /** Why the last try failed, unless another link has been chosen since. */
   get failure() {
-    const { form, link } = this;
-    return !link || link.id === this.#lastTriedLinkId ? form.failure : null;
+    const { failure } = this.form;
+    const { link } = this;
+    return !link || link.id === this.#lastTriedLinkId ? failure : null;
   }
 
   async restore() {
