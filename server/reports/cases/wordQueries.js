@@ -1,15 +1,13 @@
 import { sql } from 'kysely';
 import { isPostgres } from '../../platform/db/dialect.js';
-import { plainWords } from './plainWords.js';
+import { stemsOf } from './plainWords.js';
 
-// Each database's own full-text index, fed the same plain words. A row's
-// `rowid` is its case's key.
-
-const SHORTEST_PREFIX = 3;
+// Each database's own full-text index, fed the same stems. A row's `rowid` is
+// its case's key. Matching by prefix would take SQLite ten times as long.
 
 function indexed(db, text) {
-  const words = [...new Set(plainWords(text))].join(' ');
-  return isPostgres(db) ? sql`${words}::tsvector` : sql`${` ${words}`}`;
+  const words = stemsOf(text).join(' ');
+  return isPostgres(db) ? sql`${words}::tsvector` : ` ${words}`;
 }
 
 // A JavaScript number reaches SQLite as a float, which is no row id.
@@ -45,24 +43,19 @@ export async function dropDeletedWords(db) {
   );
 }
 
-/** A query on the cases that have every word of `text`, or its start. */
+/** A query on the cases, not erased, that have every word of `text`. */
 export function casesWithWords(db, text) {
-  const words = [...new Set(plainWords(text))];
-  const terms = (quote, prefixMark) =>
-    words.map(
-      (word) =>
-        quote +
-        word +
-        quote +
-        (word.length < SHORTEST_PREFIX ? '' : prefixMark),
-    );
-  const matches = isPostgres(db)
-    ? sql`words @@ ${terms("'", ':*').join(' & ')}::tsquery`
-    : sql`case_words match ${terms('"', '*').join(' ') || '""'}`;
-  // A cross join makes SQLite begin with the words.
+  const stems = stemsOf(text);
+  const [cases, matches] = isPostgres(db)
+    ? [sql`cases`, sql`words @@ ${stems.join(' & ')}::tsquery`]
+    : [
+        // A cross join makes SQLite begin with the words, and this index is narrow.
+        sql`(select * from cases indexed by cases_by_age where erased = 0)`,
+        sql`case_words match ${`"${stems.join('" "')}"`}`,
+      ];
   return db
     .selectFrom('caseWords')
-    .crossJoin('cases')
+    .crossJoin(cases.as('cases'))
     .whereRef('cases.key', '=', 'caseWords.rowid')
     .where(matches);
 }

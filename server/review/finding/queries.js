@@ -1,9 +1,12 @@
 import { sql } from 'kysely';
+import { STATUSES_OF } from '../../../rules/review.js';
 import { pageOf } from '../../platform/paging.js';
 import { firstKeyAt } from '../../reports/cases/keys.js';
 import { urgencyOf } from '../../reports/cases/ranking.js';
 import { casesWithWords } from '../../reports/cases/wordQueries.js';
 import { endOf, startOf } from '../days.js';
+
+const OPEN_STATUSES = STATUSES_OF.complaint.slice(0, -1);
 
 const equal = (column) => (value) => sql`${sql.ref(column)} = ${value}`;
 const flag = (column) => (value) =>
@@ -23,7 +26,10 @@ const CONDITIONS = {
   hold: flag('hold'),
   kind: equal('kind'),
   late: flag('late'),
-  open: (value) => (value ? sql`status <> 'closed'` : sql`status = 'closed'`),
+  open: (value) =>
+    value
+      ? sql`status in (${sql.join(OPEN_STATUSES)})`
+      : sql`status = 'closed'`,
   outcome: equal('outcome'),
   priority: (priority) => equal('urgency')(urgencyOf(priority)),
   refCode: equal('refCode'),

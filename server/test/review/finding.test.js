@@ -47,8 +47,8 @@ onEachDatabase('finding reports', ({ newApp }) => {
     await finds('refCode=-');
   });
 
-  it('finds all the words or their starts, however they are accented', async () => {
-    await finds('q=SISTER+shoo', threat);
+  it('finds all the words, whatever their accents and endings', async () => {
+    await finds('q=SISTERS+shooting', threat);
     await finds('q=sister+dice');
     await finds('q=pena', named);
     await finds('q=constable', named);

@@ -48,6 +48,8 @@ async function createCases(db) {
     ? [
         sql`create table case_words (rowid bigint primary key, words tsvector not null)`,
         sql`create index case_words_by_word on case_words using gin (words) with (fastupdate = off)`,
+        // Else a rare word is taken for a common one, and sought row by row.
+        sql`alter table case_words alter words set statistics 1000`,
       ]
     : [
         sql`create virtual table case_words using fts5 (words, detail = none, columnsize = 0)`,

@@ -12,14 +12,10 @@ function forLists(name, first, { also = [], where = 'erased = 0' } = {}) {
   return `cases_${name} on cases (${[...columns]}) where ${where}`;
 }
 
-const OPEN = {
-  also: ['assignee', 'unread', 'late'],
-  where: "status <> 'closed'",
-};
-
 export const INDEXES = [
   forLists('by_age', []),
-  ...['urgency', 'status', 'category', 'outcome'].map((name) =>
+  forLists('by_status', ['status'], { also: ['unread', 'late', 'assignee'] }),
+  ...['urgency', 'category', 'outcome'].map((name) =>
     forLists(`by_${name}`, [name]),
   ),
   ...['county', 'assignee'].map((name) =>
@@ -28,8 +24,6 @@ export const INDEXES = [
   ...['late', 'hold', 'unread', 'trial'].map((name) =>
     forLists(name, [name], { where: `${name} = 1` }),
   ),
-  forLists('open_by_age', [], OPEN),
-  forLists('open_by_urgency', ['urgency'], OPEN),
   'cases_by_number on cases (lower(case_number))',
   'cases_by_business on cases (business_id, occurred_at)',
   'cases_to_describe on cases (key) where received_day is null',
