@@ -48,7 +48,10 @@ const browserProject = {
     '^journey-driver$': '<rootDir>/test/support/drivers/browser.js',
   },
   testEnvironment: 'node',
-  testMatch: [JOURNEYS, '<rootDir>/test/{browser,phones/browser}/**/*.test.js'],
+  testMatch: [
+    JOURNEYS,
+    '<rootDir>/test/{browser,desk,phones/browser}/**/*.test.js',
+  ],
   transform: {
     '\\.js$': [
       'babel-jest',

@@ -5,14 +5,14 @@ import { startWorld } from './world.js';
  * Gives each test a server as it first started, as `scene.world`, and a freshly
  * installed app, as `scene.app`.
  */
-export function freshStart(settings, device) {
+export function freshStart(settings, { sampleReports, ...device } = {}) {
   const scene = {};
   let closeDriver;
   beforeAll(async () => (closeDriver = await keepDriverOpen()));
   beforeEach(async () => {
     if (!(await scene.world?.reset())) {
       await scene.world?.stop();
-      scene.world = await startWorld(settings);
+      scene.world = await startWorld(settings, { sampleReports });
     }
     scene.app = await openApp(scene.world.network.url, device);
   });

@@ -5,6 +5,10 @@ import { eventually } from './eventually.js';
 import { makeTempFolder, removeFolder } from './folders.js';
 
 const CLI = [process.execPath, path.resolve('server/cli.js')];
+const CLI_ON_BARE_SAMPLE = [
+  process.execPath,
+  path.resolve('test/support/withBareSample.js'),
+];
 
 function launch(args, env, [program, ...prefix] = CLI) {
   const child = spawn(program, [...prefix, ...args], {
@@ -29,14 +33,21 @@ export const runCommand = (args, env) => launch(args, env).ended;
  * Runs `liquor-search start` in a child process, on a free port, with a
  * temporary DATA_DIR and no per-address limits unless `settings` says otherwise.
  */
-export async function startServer(settings = {}, { command } = {}) {
+export async function startServer(
+  settings = {},
+  { command, sampleReports = true } = {},
+) {
   const env = { PORT: '0', RATE_LIMIT_PER_MINUTE: '0', ...settings };
   env.DATA_DIR ??= makeTempFolder();
   const runs = [];
   let hasRunCommand = false;
 
   async function boot() {
-    const run = launch(['start'], env, command);
+    const run = launch(
+      ['start'],
+      env,
+      command ?? (sampleReports ? CLI : CLI_ON_BARE_SAMPLE),
+    );
     runs.push(run);
     const address = await eventually(
       () => {

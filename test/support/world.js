@@ -11,9 +11,12 @@ async function copyDatabase(from, to) {
 }
 
 /** The real server on its sample, a mail server, and a proxy that plays the network. */
-export async function startWorld(settings) {
+export async function startWorld(settings, { sampleReports = false } = {}) {
   const mail = await startMailServer();
-  const server = await startServer({ SMTP_URL: mail.url, ...settings });
+  const server = await startServer(
+    { SMTP_URL: mail.url, ...settings },
+    options,
+  );
   const file = path.join(server.dataDir, 'liquor-search.sqlite');
   const asStarted = `${file}.as-started`;
   await copyDatabase(file, asStarted);
