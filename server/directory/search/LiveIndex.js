@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { aliasesVersion } from '../aliases/queries.js';
 import { currentDataset } from '../licenses/queries.js';
-import { violationCounts, violationsVersion } from '../violations/queries.js';
+import { violationsVersion } from '../violations/queries.js';
 import { collectGarbage } from './collectGarbage.js';
 import Searcher from './Searcher.js';
 
@@ -66,22 +66,24 @@ export default class LiveIndex {
     };
     const isNew = versions.index !== this.#versions.index;
     if (!isNew && versions.violations === this.#versions.violations) return;
-    const searcher = isNew
-      ? new Searcher(await this.#build(dataset?.businesses))
-      : this.searcher;
-    searcher.setViolationCounts(await violationCounts(this.db));
+    const { counts, index } = await this.#readInWorker({
+      expectedRows: dataset?.businesses,
+      withIndex: isNew,
+    });
+    const searcher = isNew ? new Searcher(index) : this.searcher;
+    searcher.setViolationCounts(counts);
     this.searcher = searcher;
     this.#versions = versions;
     if (isNew && this.#following) collectGarbage();
   }
 
-  async #build(expectedRows) {
+  async #readInWorker(task) {
     const { signal } = this.#stopping;
     signal.throwIfAborted();
     const { databaseUrl, dataDir } = this.settings;
     this.#worker = new Worker(new URL('indexWorker.js', import.meta.url), {
       resourceLimits: HEAP_LIMITS,
-      workerData: { expectedRows, settings: { databaseUrl, dataDir } },
+      workerData: { ...task, settings: { databaseUrl, dataDir } },
     });
     const built = once(this.#worker, 'message', { signal });
     this.#worker.on('error', () => {});

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '../../../rules/businesses.js';
 import Cities, { centerOf, cityLabel } from './Cities.js';
-import BestRows, { bestRows } from './index/BestRows.js';
+import BestRows from './index/BestRows.js';
 import { collectNearby } from './index/cells.js';
 import { inBox } from './index/filters.js';
 import { pageJson } from './index/rowJson.js';
@@ -80,7 +80,7 @@ export default class Searcher {
     const { circle, keep, query } = scope;
     return query
       ? this.matcher.match(query, { byDistance: Boolean(circle), keep })
-      : { close: [], rows: scope.listed() };
+      : { close: [], isInOrder: true, rows: scope.listed() };
   }
 
   /** The `rows` in a window of the results, their `total`, and which are `close`. */
@@ -92,7 +92,8 @@ export default class Searcher {
       return { close: [], rows: best.take(skip), total };
     }
 
-    let { close, rows } = this.#results(scope);
+    const results = this.#results(scope);
+    let { close, rows } = results;
     if (bbox) {
       const isInView = inBox(this.index, bbox);
       [close, rows] = [close.filter(isInView), rows.filter(isInView)];
@@ -101,11 +102,13 @@ export default class Searcher {
     if (circle) {
       const { points } = this.index;
       const rankOf = (row) => rankOfChord(chordTo(points, row, circle.point));
-      shown = bestRows(rows, rankOf, { count, skip });
+      const best = new BestRows(skip + count);
+      for (const row of rows) best.offer(rankOf(row), row);
+      shown = best.take(skip);
       close.sort((a, b) => rankOf(a) - rankOf(b));
-    } else if (query) {
-      shown = bestRows(rows, this.matcher.rankOf, { count, skip });
-    } else shown = [...rows.subarray(skip, skip + count)];
+    } else if (results.isInOrder) {
+      shown = Array.from(rows.slice(skip, skip + count));
+    } else shown = this.matcher.best(rows, { count, skip });
 
     const closeFrom = Math.max(skip - rows.length, 0);
     shown.push(...close.slice(closeFrom, closeFrom + count - shown.length));

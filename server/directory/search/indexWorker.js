@@ -3,6 +3,7 @@ import { openDatabase } from '../../platform/db/open.js';
 import { allAliases } from '../aliases/queries.js';
 import { aliasesAmong } from '../aliases/targets.js';
 import { listedBusinesses } from '../licenses/queries.js';
+import { violationCounts } from '../violations/queries.js';
 import { buildIndex } from './index/buildIndex.js';
 
 function buffersIn(value) {
@@ -14,21 +15,24 @@ function buffersIn(value) {
 }
 
 // Closes the database, and frees its cache, before the costliest part of the build.
-async function* readBusinesses(settings) {
-  const db = openDatabase(settings);
-  try {
-    const aliases = await allAliases(db);
-    for await (const batch of listedBusinesses(db)) {
-      for (const business of batch) {
-        business.aliases = aliasesAmong(aliases, business);
-      }
-      yield batch;
+async function* readBusinesses(db) {
+  const aliases = await allAliases(db);
+  for await (const batch of listedBusinesses(db)) {
+    for (const business of batch) {
+      business.aliases = aliasesAmong(aliases, business);
     }
-  } finally {
-    await db.destroy();
+    yield batch;
   }
+  await db.destroy();
 }
 
-const { expectedRows, settings } = workerData;
-const index = await buildIndex(readBusinesses(settings), expectedRows);
-parentPort.postMessage(index, buffersIn(index));
+const { expectedRows, settings, withIndex } = workerData;
+const db = openDatabase(settings);
+try {
+  const counts = await violationCounts(db);
+  const index =
+    withIndex && (await buildIndex(readBusinesses(db), expectedRows));
+  parentPort.postMessage({ counts, index }, buffersIn(index));
+} finally {
+  await db.destroy();
+}

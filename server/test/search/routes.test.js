@@ -5,6 +5,7 @@ import {
   businessDetail,
   businessPage,
   businessPins,
+  citySuggestions,
 } from '../../directory/search/schemas.js';
 import { DEMO_LEGACY_PERMIT, DEMO_PERMIT } from '../../sample/demo.js';
 import { haversineKm } from '../support/bruteForceSearch.js';
@@ -73,12 +74,23 @@ onEachDatabase('Searching the sample', ({ newApp }) => {
   it('pins the results that have a position, and centers on the city', async () => {
     const all = await pins({});
     assert.ok(all.mappable < all.total);
-    assert.deepEqual([all.items.length, all.center], [all.mappable, null]);
+    assert.deepEqual([all.inView, all.center], [all.mappable, null]);
+    const { inView, total } = await pins({ bbox: '-98,30,-97.5,30.6' });
+    assert.ok(inView > 0 && inView < all.inView && total === all.total);
     for (const query of [{ q: 'austin' }, { city: 'AUSTIN' }]) {
       const { center, total } = await pins(query);
       assert.ok(haversineKm(center, AUSTIN) < 15);
       assert.equal(total, (await search(query)).total);
     }
+  });
+
+  it('suggests cities for the City box, each of which is a filter', async () => {
+    const { items } = await get('/cities', citySuggestions, { q: 'Austn' });
+    const found = await search({ city: items[0].value });
+    assert.deepEqual(
+      [items[0].name, found.items[0].city],
+      ['Austin', 'Austin'],
+    );
   });
 
   it('opens a business with its permits and violations', async () => {
@@ -102,6 +114,9 @@ onEachDatabase('Searching the sample', ({ newApp }) => {
 
   it('names the parameter that is wrong', async () => {
     const wrong = {
+      'bbox=1,2,3': 'bbox',
+      'bbox=-98,31,-97,30': 'bbox',
+      'hasViolations=maybe': 'hasViolations',
       'lat=30': 'lon',
       'lat=91&lon=0': 'lat',
       'page=0': 'page',

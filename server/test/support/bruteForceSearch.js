@@ -1,6 +1,4 @@
 // What a search should find, worked out by looking at every business in turn.
-import { PAGE_SIZE } from '../../../rules/businesses.js';
-import { TYPOS } from '../../directory/search/matching/findSpans.js';
 import { eachPhrase } from '../../directory/search/text/phrases.js';
 import { spellingsOf } from '../../directory/search/text/spellings.js';
 
@@ -47,49 +45,53 @@ function slipsOf(word, from) {
 
 const lettersIn = (text) => text.replace(/\d/g, '').length;
 
-/** Every way to read these words as one run. */
+/** Every way to read these words as one run. `typos` has those that count in each. */
 const readingsOf = (words, typos) =>
   words.reduce(
     (readings, word, place) =>
-      readings.flatMap(({ hasTypo, letters, pattern }) => [
+      readings.flatMap(({ letters, pattern, typo }) => [
         ...spellingsOf(word).map((spelling) => ({
           endsAsTyped: spelling === word,
-          hasTypo,
           letters: letters + lettersIn(spelling),
           pattern: pattern + spelling,
+          typo,
         })),
-        ...(hasTypo
+        ...(typo || !typos[place]
           ? []
-          : slipsOf(word, place === 0 && !typos.inFirstLetter ? 1 : 0)
+          : slipsOf(word, place === 0 && !typos[0].inFirstLetter ? 1 : 0)
         ).map(([slip, added]) => ({
-          hasTypo: true,
           letters: letters + word.length + added,
           pattern: pattern + slip,
+          typo: typos[place],
         })),
       ]),
-    [{ hasTypo: false, letters: 0, pattern: '' }],
+    [{ letters: 0, pattern: '' }],
   );
 
 function patternOf(words, endsQuery, typos) {
   const patterns = readingsOf(words, typos)
-    .filter(({ hasTypo, letters }) => !hasTypo || letters >= typos.shortest)
-    .map(({ endsAsTyped, hasTypo, letters, pattern }) =>
-      endsQuery && (hasTypo ? letters >= typos.shortestPrefix : endsAsTyped)
+    .filter(({ letters, typo }) => !typo || letters >= typo.shortest)
+    .map(({ endsAsTyped, letters, pattern, typo }) =>
+      endsQuery && (typo ? letters >= typo.shortestPrefix : endsAsTyped)
         ? pattern
         : `${pattern}$`,
     );
   return new RegExp(`^(${patterns.join('|')})`);
 }
 
+const RUNS = new WeakMap();
+
 function matching(businesses, { permit, words }, typos) {
   const patterns = words.map((_, from) =>
     words.slice(from).map((_, extra) => {
       const to = from + extra + 1;
-      return [to, patternOf(words.slice(from, to), to === words.length, typos)];
+      const own = [words, typos].map((list) => list.slice(from, to));
+      return [to, patternOf(own[0], to === words.length, own[1])];
     }),
   );
   return businesses.filter((business) => {
-    const runs = runsOf(business);
+    if (!RUNS.has(business)) RUNS.set(business, runsOf(business));
+    const runs = RUNS.get(business);
     const matchesFrom = (from) =>
       from === words.length ||
       patterns[from].some(
@@ -104,13 +106,7 @@ function matching(businesses, { permit, words }, typos) {
 }
 
 /** The businesses that fully match a parsed query: `all`, and of those the `exact`. */
-export function scanForText(businesses, query) {
-  const exact = matching(businesses, query, TYPOS.none);
-  if (exact.length >= PAGE_SIZE || query.permit) return { all: exact, exact };
-  const all = matching(
-    businesses,
-    query,
-    exact.length > 0 ? TYPOS.likely : TYPOS.any,
-  );
-  return { all, exact };
-}
+export const scanForText = (businesses, query, typos = []) => ({
+  all: matching(businesses, query, typos),
+  exact: matching(businesses, query, []),
+});

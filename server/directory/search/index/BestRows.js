@@ -62,10 +62,3 @@ export default class BestRows {
     return rows.reverse();
   }
 }
-
-/** Up to `count` of the rows by `rankOf`, after the first `skip`. */
-export function bestRows(rows, rankOf, { count, skip = 0 }) {
-  const best = new BestRows(skip + count);
-  for (let i = 0; i < rows.length; i += 1) best.offer(rankOf(rows[i]), rows[i]);
-  return best.take(skip);
-}

@@ -1,7 +1,8 @@
+import BestRows from '../index/BestRows.js';
 import { FIELD_BITS } from '../index/trie.js';
 
-/** Every score is below this. */
-export const TOP_SCORE = 2 ** 16;
+// Every score is below this.
+const TOP_SCORE = 2 ** 16;
 
 /** The points of a field in which a span does not count. */
 export const NEVER = -TOP_SCORE;
@@ -11,7 +12,7 @@ const ROW_SHIFT = FIELD_BITS;
 const FIELD_MASK = 2 ** FIELD_BITS - 1;
 
 // To check one row's phrases takes about as long as to pass this many postings.
-const POSTINGS_PER_ROW = 16;
+const POSTINGS_PER_ROW = 24;
 
 /**
  * Turns spans into rows with `scores`, which are by row. Both hold until the next
@@ -20,13 +21,21 @@ const POSTINGS_PER_ROW = 16;
 export default class Scorer {
   #trie;
   #found;
+  #foundCount = 0;
 
-  // By row, its place from 1 on among the rows that `total` is at work on, or 0.
+  // A copy of what was found, which callers may change.
+  #rows;
+
+  // The rows that `total` is at work on: a bit for each, and its place among them.
+  // The bits are few enough to stay in the CPU's nearest cache.
+  #isTaken;
   #slots;
 
   constructor(trie, rowCount) {
     this.#trie = trie;
-    this.#found = new Int32Array(rowCount);
+    this.#found = new Int32Array(rowCount + 1);
+    this.#rows = new Int32Array(rowCount);
+    this.#isTaken = new Int32Array((rowCount >> 5) + 1);
     this.#slots = new Int32Array(rowCount);
     this.scores = new Uint16Array(rowCount);
   }
@@ -35,19 +44,24 @@ export default class Scorer {
   gather(spans, pointsOf) {
     const { postings } = this.#trie;
     const found = this.#found;
-    const scores = this.scores.fill(0);
+    const { scores } = this;
+    for (let i = 0; i < this.#foundCount; i += 1) scores[found[i]] = 0;
     let count = 0;
     for (const span of spans) {
       const points = pointsOf(span);
       for (let i = span.start, { end } = span; i < end; i += 1) {
         const row = postings[i] >> ROW_SHIFT;
-        const score = points[postings[i] & FIELD_MASK];
-        if (score <= scores[row]) continue;
-        if (scores[row] === 0) found[count++] = row;
-        scores[row] = score;
+        const old = scores[row];
+        const gain = points[postings[i] & FIELD_MASK] - old;
+        // Most of a search is spent here, so arithmetic stands in for branches.
+        scores[row] = old + (gain & ~(gain >> 31));
+        found[count] = row;
+        count += ((old - 1) & -gain) >>> 31;
       }
     }
-    return found.subarray(0, count);
+    this.#foundCount = count;
+    this.#rows.set(found.subarray(0, count));
+    return this.#rows.subarray(0, count);
   }
 
   /**
@@ -55,7 +69,11 @@ export default class Scorer {
    * that have one. With `maySkip`, a way can leave words out.
    */
   total(rows, spans, { maySkip = false, pointsOf, wordCount }) {
-    rows.forEach((row, i) => (this.#slots[row] = i + 1));
+    const isTaken = this.#isTaken.fill(0);
+    for (let i = 0; i < rows.length; i += 1) {
+      isTaken[rows[i] >> 5] |= 1 << rows[i];
+      this.#slots[rows[i]] = i;
+    }
     // At [n][i], the best score of rows[i] for the first n words, or 0.
     const upTo = [new Array(rows.length).fill(1)];
     for (let word = 1; word <= wordCount; word += 1) {
@@ -69,27 +87,38 @@ export default class Scorer {
       upTo.push(after);
     }
 
+    const totals = upTo[wordCount];
     let count = 0;
-    rows.forEach((row, i) => {
-      this.#slots[row] = 0;
-      this.scores[row] = upTo[wordCount][i];
-      if (this.scores[row] > 0) rows[count++] = row;
-    });
+    for (let i = 0; i < rows.length; i += 1) {
+      if (totals[i] === 0) continue;
+      this.scores[rows[i]] = totals[i];
+      rows[count++] = rows[i];
+    }
     return rows.subarray(0, count);
+  }
+
+  /** Up to `count` of the rows, the best first, after the first `skip`. */
+  best(rows, { count, skip = 0 }) {
+    const { scores } = this;
+    const best = new BestRows(skip + count);
+    for (let i = 0; i < rows.length; i += 1) {
+      best.offer(TOP_SCORE - scores[rows[i]], rows[i]);
+    }
+    return best.take(skip);
   }
 
   /** Goes through the span's postings or the rows' phrases, whichever are fewer. */
   #extend(rows, { end, start }, points, before, after) {
     const { places, postings } = this.#trie;
-    const slots = this.#slots;
     const raise = (i, place) => {
       const score = before[i] + points[postings[place] & FIELD_MASK];
-      if (score > after[i]) after[i] = score;
+      if (before[i] > 0 && score > after[i]) after[i] = score;
     };
     if (end - start < rows.length * POSTINGS_PER_ROW) {
+      const isTaken = this.#isTaken;
       for (let place = start; place < end; place += 1) {
-        const slot = slots[postings[place] >> ROW_SHIFT];
-        if (slot > 0 && before[slot - 1] > 0) raise(slot - 1, place);
+        const row = postings[place] >> ROW_SHIFT;
+        if (isTaken[row >> 5] & (1 << row)) raise(this.#slots[row], place);
       }
       return;
     }
@@ -98,8 +127,7 @@ export default class Scorer {
       const last = places.starts[rows[i] + 1];
       for (let at = places.starts[rows[i]]; at < last; at += 1) {
         const place = places.rows[at];
-        if (place >= end) break;
-        if (place >= start) raise(i, place);
+        if (place >= start && place < end) raise(i, place);
       }
     }
   }

@@ -1,10 +1,10 @@
 import { PAGE_SIZE } from '../../../../rules/businesses.js';
-import { bestRows } from '../index/BestRows.js';
 import { anchorsOf, houseSpans } from './anchors.js';
 import { closePoints, weigh } from './closePoints.js';
-import { findSpans, ofRarestWord, TYPOS, wholeWays } from './findSpans.js';
-import { fullPoints, openingPoints } from './fullPoints.js';
-import Scorer, { TOP_SCORE } from './Scorer.js';
+import { findSpans, ofRarestWord, wholeWays } from './findSpans.js';
+import { fullPoints, isExact, openingPoints } from './fullPoints.js';
+import Scorer from './Scorer.js';
+import { typosToTry } from './typos.js';
 
 const ENOUGH_FULL_MATCHES = 5;
 
@@ -27,34 +27,38 @@ export default class TextMatcher {
     this.#trie = trie;
   }
 
-  /** The lower, the better a row matched. Holds until the next `match`. */
-  rankOf = (row) => TOP_SCORE - this.#scorer.scores[row];
+  /** A window of the last `match`'s `rows`, best first. */
+  best(rows, window) {
+    return this.#scorer.best(rows, window);
+  }
 
   /**
-   * The full matches as `rows`, in no order, and the `close` ones, best first.
+   * The full matches as `rows`, in no order unless `isInOrder`, and the `close`
+   * ones, best first.
    * `keep(rows)` leaves those that pass the search's other filters.
    */
   match(query, { byDistance, keep }) {
-    const exact = findSpans(this.#trie, query, TYPOS.none);
-    let rows = this.#full(query, exact, keep);
-    if (rows.length >= PAGE_SIZE || query.permit) return { close: [], rows };
-
-    const hasExact = rows.length > 0;
-    const typos = hasExact ? TYPOS.likely : TYPOS.any;
-    const spans = findSpans(this.#trie, query, typos);
-    // A list by distance cannot put typos behind, so they only stand in.
-    if (spans.length > exact.length && !(byDistance && hasExact)) {
-      rows = this.#full(query, spans, keep);
-    }
-    if (rows.length >= ENOUGH_FULL_MATCHES) return { close: [], rows };
-
-    const full = rows.slice();
+    const spans = this.#spans(query);
     const { scores } = this.#scorer;
-    const fullScores = full.map((row) => scores[row]);
+    let rows = this.#full(query, spans, keep);
+    if (byDistance && spans.some(({ hasTypo }) => hasTypo)) {
+      // A list by distance cannot put typos behind, so they only stand in.
+      const exact = rows.filter((row) => isExact(scores[row]));
+      if (exact.length > 0) rows = exact;
+    }
+    if (rows.length >= ENOUGH_FULL_MATCHES || query.permit) {
+      return { close: [], rows };
+    }
+    const full = this.#scorer.best(rows, { count: rows.length });
     const share = CLOSE_SHARE[byDistance ? 'byDistance' : 'byScore'];
     const close = this.#close(query, spans, { full, keep, share });
-    full.forEach((row, i) => (scores[row] = fullScores[i]));
-    return { close, rows: full };
+    return { close, isInOrder: true, rows: full };
+  }
+
+  #spans(query) {
+    const exact = findSpans(this.#trie, query);
+    const typos = query.permit ? [] : typosToTry(query.words, exact);
+    return typos.some(Boolean) ? findSpans(this.#trie, query, typos) : exact;
   }
 
   #full({ words: { length: wordCount } }, allSpans, keep) {
@@ -92,7 +96,7 @@ export default class TextMatcher {
       wordCount: words.length,
     });
     const { scores } = this.#scorer;
-    const best = bestRows(rows, this.rankOf, { count: PAGE_SIZE });
+    const best = this.best(rows, { count: PAGE_SIZE });
     return best
       .filter((row) => scores[row] >= share * scores[best[0]])
       .filter((row) => !full.includes(row))

@@ -27,10 +27,13 @@ const SHORTEST_EARLY_PREFIX = 5;
 
 const isLetter = (symbol) => symbol >= 97;
 
-/** Reads words down the trie, over any spaces and through at most one typo. */
+/**
+ * Reads words down the trie, over any spaces and through at most one typo.
+ * `typos` has, by word, the TYPOS that count in it, if any. Once a typo is
+ * made, its TYPOS go along as `typo`.
+ */
 export default class Walk {
   firstWord = 0;
-  mayHaveTypo = false;
 
   constructor(trie, words, typos, spans) {
     this.spans = spans;
@@ -41,18 +44,13 @@ export default class Walk {
 
   /** Adds the spans that begin with a word. */
   walkFrom(word) {
-    let mostLetters = 1;
-    for (const texts of this.spellings.slice(word)) {
-      mostLetters += Math.max(...texts.map(({ length }) => length));
-    }
     this.firstWord = word;
-    this.mayHaveTypo = mostLetters >= this.typos.shortest;
-    this.beginWord(ROOT, word, 0, false);
+    this.beginWord(ROOT, word, 0, undefined);
   }
 
-  beginWord(cursor, word, letters, hasTypo) {
+  beginWord(cursor, word, letters, typo) {
     for (const text of this.spellings[word]) {
-      this.read(cursor, word, text, 0, letters, hasTypo, false);
+      this.read(cursor, word, text, 0, letters, typo, false);
     }
   }
 
@@ -60,19 +58,21 @@ export default class Walk {
    * Reads `text`, a spelling of the query's `word`, from `at`. `letters` counts the
    * span's so far; `hasGuessedSpace` says that its last space was not a typed one.
    */
-  read(cursor, word, text, at, letters, hasTypo, hasGuessedSpace) {
+  read(cursor, word, text, at, letters, typo, hasGuessedSpace) {
     const { trie } = this;
+    const mayHaveTypo =
+      !typo && this.typos[word] && text === this.spellings[word][0];
     for (; cursor !== NOWHERE; at += 1) {
-      if (!hasTypo && this.mayHaveTypo) {
+      if (mayHaveTypo) {
         this.tryTypos(cursor, word, text, at, letters, hasGuessedSpace);
       }
       if (at === text.length) {
-        this.endWord(cursor, word, text, letters, hasTypo, hasGuessedSpace);
+        this.endWord(cursor, word, text, letters, typo, hasGuessedSpace);
         return;
       }
       const spaced = step(trie, cursor, SPACE);
       if (spaced !== NOWHERE) {
-        this.read(spaced, word, text, at, letters, hasTypo, at > 0);
+        this.read(spaced, word, text, at, letters, typo, at > 0);
       }
       const symbol = text.charCodeAt(at);
       if (isLetter(symbol)) letters += 1;
@@ -80,22 +80,21 @@ export default class Walk {
     }
   }
 
-  /** One letter too many, swapped, missing or wrong. A digit is never a typo. */
+  /** One letter too many, swapped, missing or wrong. */
   tryTypos(cursor, word, text, at, letters, hasGuessedSpace) {
-    const { trie, typos } = this;
-    if (cursor === ROOT && !typos.inFirstLetter) return;
-    const isTyped = text === this.spellings[word][0];
-    if (!isTyped || !isLetter(text.charCodeAt(0))) return;
+    const { trie } = this;
+    const typo = this.typos[word];
+    if (cursor === ROOT && !typo.inFirstLetter) return;
     const symbol = at < text.length ? text.charCodeAt(at) : END;
     const after = letters + 1;
 
     if (symbol !== END) {
-      this.read(cursor, word, text, at + 1, after, true, hasGuessedSpace);
+      this.read(cursor, word, text, at + 1, after, typo, hasGuessedSpace);
     }
     if (at + 1 < text.length && text[at] !== text[at + 1]) {
       const swapped =
         text.slice(0, at) + text[at + 1] + text[at] + text.slice(at + 2);
-      this.read(cursor, word, swapped, at, letters, true, hasGuessedSpace);
+      this.read(cursor, word, swapped, at, letters, typo, hasGuessedSpace);
     }
     const last = lastBranch(trie, cursor);
     for (
@@ -105,51 +104,50 @@ export default class Walk {
     ) {
       const meant = symbolAt(trie, next);
       if (!isLetter(meant) || meant === symbol) continue;
-      this.read(next, word, text, at, after, true, hasGuessedSpace);
+      this.read(next, word, text, at, after, typo, hasGuessedSpace);
       if (symbol === END) continue;
-      this.read(next, word, text, at + 1, after, true, hasGuessedSpace);
+      this.read(next, word, text, at + 1, after, typo, hasGuessedSpace);
     }
   }
 
   /** Below a cursor, phrases that end come first, then words that end, then the rest. */
-  endWord(cursor, word, text, letters, hasTypo, hasGuessedSpace) {
-    const { spellings, trie, typos } = this;
+  endWord(cursor, word, text, letters, typo, hasGuessedSpace) {
+    const { spellings, trie } = this;
     const isLast = word === spellings.length - 1;
-    if (!hasTypo || letters >= typos.shortest) {
-      let longerFrom = trie.start[nodeAt(cursor)];
+    if (!typo || letters >= typo.shortest) {
+      let from = trie.start[nodeAt(cursor)];
       for (const fit of [FIT.whole, FIT.word]) {
         const ended = step(trie, cursor, fit === FIT.whole ? END : SPACE);
         if (ended === NOWHERE) continue;
-        this.addSpan(cursor, word, longerFrom, ended, fit, hasTypo);
-        longerFrom = trie.end[nodeAt(ended)];
+        this.addSpan(cursor, word, from, ended, fit, typo);
+        from = trie.end[nodeAt(ended)];
       }
-      const isAsTyped = !hasTypo && text === spellings[word][0];
+      const isAsTyped = !typo && text === spellings[word][0];
       if (!isLast) {
         if (isAsTyped && text.length >= SHORTEST_EARLY_PREFIX) {
-          this.addSpan(
-            cursor,
-            word,
-            longerFrom,
-            cursor,
-            FIT.earlyPrefix,
-            false,
-          );
+          this.addSpan(cursor, word, from, cursor, FIT.earlyPrefix, typo);
         }
-      } else if (hasTypo ? letters >= typos.shortestPrefix : isAsTyped) {
+      } else if (typo ? letters >= typo.shortestPrefix : isAsTyped) {
         const fit = hasGuessedSpace ? FIT.splitPrefix : FIT.prefix;
-        this.addSpan(cursor, word, longerFrom, cursor, fit, hasTypo);
+        this.addSpan(cursor, word, from, cursor, fit, typo);
       }
     }
-    if (!isLast) this.beginWord(cursor, word + 1, letters, hasTypo);
+    if (!isLast) this.beginWord(cursor, word + 1, letters, typo);
   }
 
   /** The span runs from `start` to the last of the phrases below `upTo`. */
-  addSpan(cursor, lastWord, start, upTo, fit, hasTypo) {
+  addSpan(cursor, lastWord, start, upTo, fit, typo) {
     const { firstWord, trie } = this;
     const end = trie.end[nodeAt(upTo)];
     if (start === end) return;
-    const uses = trie.end[nodeAt(cursor)] - trie.start[nodeAt(cursor)];
-    const nextWord = lastWord + 1;
-    this.spans.push({ end, firstWord, fit, hasTypo, nextWord, start, uses });
+    this.spans.push({
+      end,
+      firstWord,
+      fit,
+      hasTypo: Boolean(typo),
+      nextWord: lastWord + 1,
+      start,
+      uses: trie.end[nodeAt(cursor)] - trie.start[nodeAt(cursor)],
+    });
   }
 }

@@ -8,6 +8,9 @@ import { FIT } from './Walk.js';
 const TRADE_WORD_WEIGHT = 2;
 const MOST_WEIGHT = 8;
 
+// In a smaller file, such as the sample, no word would look rare.
+const FEWEST_HOLDERS = 3000;
+
 // A sign leads with the name. A branch or a neighborhood comes after it.
 const LATER_WORD_SHARE = 0.88;
 const LABEL_SHARE = 0.5;
@@ -37,7 +40,10 @@ const POINTS_PER_WEIGHT = 100;
 const SHARES = Object.keys(FIELD).map((field) => FIELD_SHARES[field]);
 
 const rarity = (count, outOf) =>
-  Math.min(Math.log((outOf + 1) / Math.max(count, 1)), MOST_WEIGHT);
+  Math.min(
+    Math.log(Math.max(outOf, count, FEWEST_HOLDERS) / count),
+    MOST_WEIGHT,
+  );
 
 export const isGuess = ({ fit, hasTypo }) => hasTypo || fit >= FIT.prefix;
 

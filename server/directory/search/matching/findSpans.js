@@ -2,16 +2,6 @@ import { findPhrase } from '../index/trie.js';
 import { TERM } from '../text/phrases.js';
 import Walk, { FIT } from './Walk.js';
 
-/**
- * Which typos count. `shortest` is the fewest letters that the typed text or the
- * one it is taken for must have; `shortestPrefix` is the same for an unfinished word.
- */
-export const TYPOS = {
-  none: { inFirstLetter: false, shortest: Infinity, shortestPrefix: Infinity },
-  likely: { inFirstLetter: false, shortest: 5, shortestPrefix: Infinity },
-  any: { inFirstLetter: true, shortest: 4, shortestPrefix: 6 },
-};
-
 /** The span, if any, of a TERM that stands for some of a query's words. */
 export function termSpans(trie, term, { firstWord, nextWord }) {
   const { end, start } = findPhrase(trie, term) ?? {};
@@ -35,10 +25,10 @@ export function termSpans(trie, term, { firstWord, nextWord }) {
  * phrases from `start` up to `end`. `uses` counts the phrases that begin so with any
  * `fit`. Spans come in the order of `firstWord`.
  */
-export function findSpans(trie, { kinds, permit, words }, typos) {
+export function findSpans(trie, { kinds, permit, words }, typos = []) {
   const spans = [];
   if (permit) {
-    new Walk(trie, [permit], TYPOS.none, spans).walkFrom(0);
+    new Walk(trie, [permit], [], spans).walkFrom(0);
     for (const span of spans) span.nextWord = words.length;
   }
   const walk = new Walk(trie, words, typos, spans);
@@ -70,13 +60,16 @@ export function wholeWays(all, wordCount) {
 export const postingsIn = (spans) =>
   spans.reduce((sum, { end, start }) => sum + end - start, 0);
 
+export const spansWith = (word, spans) =>
+  spans.filter(
+    ({ firstWord, nextWord }) => firstWord <= word && word < nextWord,
+  );
+
 /** The spans of the word that has the fewest postings. A full match is in one. */
 export function ofRarestWord(spans, wordCount) {
   let rarest = spans;
   for (let word = 0; word < wordCount; word += 1) {
-    const own = spans.filter(
-      ({ firstWord, nextWord }) => firstWord <= word && word < nextWord,
-    );
+    const own = spansWith(word, spans);
     if (postingsIn(own) < postingsIn(rarest)) rarest = own;
   }
   return rarest;

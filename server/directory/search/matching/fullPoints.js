@@ -34,8 +34,10 @@ const LATER_COSTS = {
 // More than the longest query can cost without one.
 const TYPO_COST = 1000;
 
-/** What a row starts with. */
-export const PERFECT = 20 * TYPO_COST;
+// What a row starts with.
+const PERFECT = 20 * TYPO_COST;
+
+export const isExact = (score) => score > PERFECT - TYPO_COST;
 
 const pointsByField = (costs, fit, base) =>
   Object.keys(FIELD).map((field) => {
