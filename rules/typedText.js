@@ -19,13 +19,16 @@ const DASH = /[\u2010-\u2015\u2212]/g;
 export const countCharacters = (text) => Array.from(text).length;
 
 /** Prose, with its line breaks and nothing that cannot be seen. */
-export const tidyText = (text) =>
-  text
+export function tidyText(text) {
+  // Most text is plain ASCII, and every search passes through here.
+  if (/^[ -~]*$/.test(text)) return text.trim();
+  return text
     .replace(LINE_BREAK, '\n')
     .replace(CONTROL, (char) => ('\n\t'.includes(char) ? char : ''))
     .replace(SHAPED_OR_INVISIBLE, '$1')
     .normalize('NFC')
     .trim();
+}
 
 export const tidyLine = (text) => tidyText(text).replace(/\s+/g, ' ');
 
