@@ -1,7 +1,12 @@
+import * as z from 'zod';
 import * as replies from './replies.js';
 import requester from './requester.js';
 
 const LOOKUP_TIMEOUT_MS = 8000;
+
+const citiesReply = z.looseObject({
+  items: z.array(z.looseObject({ value: z.string() })),
+});
 
 export default function directoryApi(
   baseUrl,
@@ -17,6 +22,8 @@ export default function directoryApi(
 
     pins: (query, signal) =>
       get(replies.pageReply, '/businesses/pins', query, signal),
+
+    cities: (q, signal) => get(citiesReply, '/cities', { q }, signal),
 
     business: (id) =>
       get(replies.businessReply, `/businesses/${encodeURIComponent(id)}`),

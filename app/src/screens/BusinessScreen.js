@@ -13,10 +13,11 @@ import { useStores } from '../stores/context.js';
 export default observer(function BusinessScreen({ route }) {
   const { directory } = useStores();
   // What the tapped row or pin knew is shown at once.
-  const known = route.params.business;
+  const { businessId } = route.params;
+  const known = directory.knownBusiness(businessId);
   const detail = useMemo(
-    () => directory.detailOf(known.id),
-    [directory, known.id],
+    () => directory.detailOf(businessId),
+    [directory, businessId],
   );
   useEffect(() => {
     detail.load();
@@ -26,20 +27,20 @@ export default observer(function BusinessScreen({ route }) {
   return (
     <Page title="Business">
       <ScrollingColumn>
-        <BusinessHeading business={business} />
-        {business.permits && (
+        {business && <BusinessHeading business={business} />}
+        {business?.permits && (
           <>
             <BusinessFacts business={business} />
-            <PermitList permits={business.permits} />
+            <PermitList permits={business?.permits} />
           </>
         )}
-        {detail.value && <ViolationList {...detail.value} />}
+        {detail.value?.violations && <ViolationList {...detail.value} />}
         {detail.loading && <Spinner />}
         {detail.error && (
           <LoadFailure
             error={detail.error}
             onRetry={detail.load}
-            title={`Could not load ${business.permits ? 'public violations' : 'the details'}`}
+            title={`Could not load ${business?.permits ? 'public violations' : 'the details'}`}
           />
         )}
       </ScrollingColumn>

@@ -1,19 +1,20 @@
 import { useCallback } from 'react';
-import useComplaintOpener from '../components/complaint/useComplaintOpener.js';
 import BusinessFinder from '../components/search/BusinessFinder.js';
+import { t } from '../i18n.js';
 
 export default function SearchScreen({ navigation }) {
-  const complaint = useComplaintOpener();
-  const openDetail = useCallback(
-    (business) => navigation.navigate('Business', { business }),
+  const openBusiness = useCallback(
+    ({ id }) => navigation.navigate('Business', { businessId: id }),
     [navigation],
   );
 
   return (
     <BusinessFinder
-      onChoose={openDetail}
-      onUnlisted={(placeName) => complaint.open({ placeName })}
-      title="Search"
+      onChoose={openBusiness}
+      onUnlisted={(placeName) =>
+        navigation.navigate('Complaint', { placeName })
+      }
+      title={t('common.titles.search')}
     />
   );
 }

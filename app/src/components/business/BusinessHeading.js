@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fullAddress } from '../../../../rules/businesses.js';
@@ -11,7 +12,6 @@ import Panel from '../../common/Panel.js';
 import Tag from '../../common/Tag.js';
 import { openDirections } from '../../device/directions.js';
 import { SIZE } from '../../theme.js';
-import useComplaintOpener from '../complaint/useComplaintOpener.js';
 import { TYPE_ICONS } from '../wording.js';
 import { formatMoment } from '../../formats.js';
 import { t } from '../../i18n.js';
@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
 
 /** The name, the status, and the two things to do about a business. */
 export default function BusinessHeading({ business }) {
-  const complaint = useComplaintOpener();
+  const navigation = useNavigation();
   const [noMapsApp, setNoMapsApp] = useState(false);
   const tag = permitTag(business.status);
 
@@ -70,7 +70,9 @@ export default function BusinessHeading({ business }) {
           )}
           <ActionButton
             icon="campaign"
-            onPress={() => complaint.open({ business })}
+            onPress={() =>
+              navigation.navigate('Complaint', { businessId: business.id })
+            }
             title="Report"
           />
         </ButtonRow>

@@ -15,14 +15,14 @@ export default class SearchStore {
   showsMap = false;
   text = new TypedText();
   type = undefined;
-  #api;
-  #cache;
+  #directory;
 
-  constructor({ api, cache, currentPosition }) {
-    this.#api = api;
-    this.#cache = cache;
+  constructor(directory, currentPosition) {
+    this.#directory = directory;
     this.nearMe = new NearMe(currentPosition);
-    this.pinsReply = new Loadable((signal) => api.pins(this.query, signal));
+    this.pinsReply = new Loadable((signal) =>
+      directory.pins(this.query, signal),
+    );
     this.results = new Pages((page, signal) => this.#fetchPage(page, signal));
     makeStore(this, { query: computedStruct });
   }
@@ -94,22 +94,13 @@ export default class SearchStore {
   }
 
   async #fetchPage(page, signal) {
-    const query = { ...this.query, page };
     try {
-      return await this.#cache.through(query, () =>
-        this.#api.search(query, signal),
-      );
+      return await this.#directory.search({ ...this.query, page }, signal);
     } catch (error) {
       const last =
-        page === 1 &&
-        !error.refused &&
-        (await this.#cache.newest(
-          ({ answer, question }) => question.page === 1 && answer.total > 0,
-        ));
+        page === 1 && !error.refused && (await this.#directory.lastSearch());
       if (!last) throw error;
-      // `savedQuery` tells the screen that these rows answer another search.
-      const { answer, question, savedAt } = last;
-      return { ...answer, ended: true, savedAt, savedQuery: question };
+      return last;
     }
   }
 }
