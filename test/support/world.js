@@ -15,7 +15,7 @@ export async function startWorld(settings, { sampleReports = false } = {}) {
   const mail = await startMailServer();
   const server = await startServer(
     { SMTP_URL: mail.url, ...settings },
-    options,
+    { sampleReports },
   );
   const file = path.join(server.dataDir, 'liquor-search.sqlite');
   const asStarted = `${file}.as-started`;
