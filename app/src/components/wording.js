@@ -1,3 +1,4 @@
+import { displayName } from '../../../rules/licensedNames.js';
 import { joined } from '../formats.js';
 
 const MILES_PER_KM = 0.621371;
@@ -20,7 +21,7 @@ export const counted = (count, one, many = `${one}s`) =>
   `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
 
 export const streetAndCity = ({ address, city, state = 'TX' }) =>
-  joined([address, city, state !== 'TX' && state]);
+  joined([displayName(address), displayName(city), state !== 'TX' && state]);
 
 export function formatDistance({ distanceKm, locationPrecision }) {
   if (distanceKm == null) return undefined;
