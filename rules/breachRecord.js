@@ -16,6 +16,7 @@ export const SECTIONS = {
     'county',
   ],
   filer: ['filerName', 'filerRole', 'filerEmail', 'contact'],
+  receipt: ['submittedAt', 'dueAt', 'late'],
   incident: [
     'occurredAt',
     'serious',
@@ -26,7 +27,6 @@ export const SECTIONS = {
     'policeCaseNo',
     'policeAgency',
   ],
-  receipt: ['submittedAt', 'dueAt', 'late'],
 };
 export const LONG_ANSWERS = ['description', 'witnesses'];
 const ADDENDUM = ['at', 'filerName', 'filerRole', 'filerEmail', 'policeCaseNo'];
@@ -45,12 +45,12 @@ export function answerOf(record, name, t) {
   return String(value);
 }
 
-export const factsOf = (record, names, t) =>
+const factsOf = (record, names, t) =>
   names
     .map((name) => [t(`breach.facts.${name}`), answerOf(record, name, t)])
     .filter(([, answer]) => answer);
 
-export const sectionBlock = (report, section, t) => ({
+const sectionBlock = (report, section, t) => ({
   facts: factsOf(report, SECTIONS[section], t),
   title: t(`breach.sections.${section}`),
 });

@@ -21,12 +21,12 @@ describeJourney('a breach of peace report that is not filed yet', () => {
   async function submitSlowly() {
     const { app, world } = scene;
     let release;
-    world.network.set(
-      ({ method, url }) =>
-        method === 'POST' &&
-        url === '/breach-reports' &&
-        new Promise((resolve) => (release = () => resolve('pass'))),
-    );
+    world.network.set(({ method, url }) => {
+      // The token must outlast the report that carries it.
+      if (url === '/auth/sign-out') return 'refuse';
+      if (method !== 'POST' || url !== '/breach-reports') return 'pass';
+      return new Promise((resolve) => (release = () => resolve('pass')));
+    });
     await app.press('Submit report');
     await app.until(() => Boolean(release));
     return async () => {

@@ -4,6 +4,8 @@ export default {
     added: 'Addendum filed.',
     alreadyFiled:
       'An earlier version of this addendum was already filed. Your later changes were not sent.',
+    count_one: '{{count}} addendum, below',
+    count_other: '{{count}} addenda, below',
     heading: 'Addendum {{number}}',
     intro:
       'The report itself never changes. What you add is dated, kept with it and confirmed by e-mail.',
@@ -165,8 +167,12 @@ export default {
     receipt: 'Filing',
   },
   whatToReport: {
-    cases:
-      '• Police or medics were called.\n• Someone was hurt, or threatened with a weapon.\n• Someone fired a gun.\n• Property was destroyed, and that was reported to police.',
+    cases: {
+      called: 'Police or medics were called.',
+      gun: 'Someone fired a gun.',
+      hurt: 'Someone was hurt, or threatened with a weapon.',
+      property: 'Property was destroyed, and that was reported to police.',
+    },
     rule: 'This is a summary. The rule itself (16 TAC §35.1) decides.',
     title: 'What must be reported?',
   },

@@ -4,6 +4,8 @@ export default {
     added: 'Se presentó el anexo.',
     alreadyFiled:
       'Ya se había presentado una versión anterior de este anexo. Sus cambios posteriores no se enviaron.',
+    count_one: '{{count}} anexo, abajo',
+    count_other: '{{count}} anexos, abajo',
     heading: 'Anexo {{number}}',
     intro:
       'El reporte original nunca cambia. Lo que agregue lleva fecha, se guarda con él y se confirma por correo electrónico.',
@@ -167,8 +169,12 @@ export default {
     receipt: 'Presentación',
   },
   whatToReport: {
-    cases:
-      '• Se llamó a la policía o a los paramédicos.\n• Alguien resultó herido o fue amenazado con un arma.\n• Alguien disparó un arma de fuego.\n• Se destruyeron bienes y se reportó a la policía.',
+    cases: {
+      called: 'Se llamó a la policía o a los paramédicos.',
+      gun: 'Alguien disparó un arma de fuego.',
+      hurt: 'Alguien resultó herido o fue amenazado con un arma.',
+      property: 'Se destruyeron bienes y se reportó a la policía.',
+    },
     rule: 'Esto es un resumen. Lo que vale es la regla misma (16 TAC §35.1).',
     title: '¿Qué se debe reportar?',
   },

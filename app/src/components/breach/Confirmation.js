@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { emailAsTyped } from '../../../../rules/emailAddress.js';
 import { message } from '../../../../rules/messages/message.js';
 import Tag from '../../common/Tag.js';
@@ -9,6 +9,10 @@ import WrappingRow from '../../common/WrappingRow.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import useIsConfirmed from './useIsConfirmed.js';
+
+const styles = StyleSheet.create({
+  tag: { maxWidth: '100%' },
+});
 
 const LOOKS = {
   pending: { icon: 'schedule', tone: 'warning' },
@@ -33,7 +37,7 @@ export default observer(function Confirmation({ always, children, report }) {
   return (
     <WrappingRow spread>
       {children}
-      <View>
+      <View style={styles.tag}>
         <Tag {...LOOKS[state]} text={text} />
       </View>
       {(always || !isConfirmed) && (

@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
 export default function RecordHeading({ document, report }) {
   const navigation = useNavigation();
   const { canAdd, dueAt, id, late, refCode, status, tradeName, trial } = report;
+  const count = report.addenda.length;
   return (
     <Panel>
       <ReferenceCode code={refCode} />
@@ -35,6 +36,13 @@ export default function RecordHeading({ document, report }) {
             <Tag
               text={t(late ? 'breach.deadline.late' : 'breach.deadline.onTime')}
               tone={late ? 'warning' : 'good'}
+            />
+          )}
+          {count > 0 && (
+            <Tag
+              icon="post-add"
+              text={t('breach.addendum.count', { count })}
+              tone="info"
             />
           )}
         </WrappingRow>

@@ -9,10 +9,11 @@ import { SIZE } from '../../theme.js';
 
 const styles = StyleSheet.create({
   answer: {
-    gap: SIZE.gap,
+    gap: 8,
     paddingBottom: SIZE.gutter,
     paddingHorizontal: SIZE.gutter,
   },
+  item: { flexDirection: 'row', gap: 8 },
   question: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -20,8 +21,10 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touch,
     paddingHorizontal: SIZE.gutter,
   },
-  title: { flex: 1 },
+  words: { flex: 1 },
 });
+
+const CASES = ['called', 'hurt', 'gun', 'property'];
 
 /** Folded away, so that it keeps the first question on the screen. */
 export default function WhatToReport() {
@@ -34,14 +37,21 @@ export default function WhatToReport() {
         style={styles.question}
       >
         <Glyph name="help-outline" />
-        <BodyText kind="label" style={styles.title}>
+        <BodyText kind="label" style={styles.words}>
           {t('breach.whatToReport.title')}
         </BodyText>
         <Glyph name={isOpen ? 'expand-less' : 'expand-more'} />
       </Tappable>
       {isOpen && (
         <View style={styles.answer}>
-          <BodyText>{t('breach.whatToReport.cases')}</BodyText>
+          {CASES.map((name) => (
+            <View key={name} style={styles.item}>
+              <BodyText aria-hidden>•</BodyText>
+              <BodyText style={styles.words}>
+                {t(`breach.whatToReport.cases.${name}`)}
+              </BodyText>
+            </View>
+          ))}
           <BodyText kind="caption">{t('breach.whatToReport.rule')}</BodyText>
         </View>
       )}
