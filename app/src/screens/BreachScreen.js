@@ -31,13 +31,10 @@ const NextStep = observer(function NextStep({ onFiled }) {
       </PermitsPage>
     );
   }
+  const reason = links.all.length > 0 && 'breach.notFiled.revoked';
   return (
     <LinkSteps>
-      {links.all.length > 0 ? (
-        <NotFiledNotice reason="breach.notFiled.revoked" />
-      ) : (
-        <OtherChannel />
-      )}
+      {reason ? <NotFiledNotice reason={reason} /> : <OtherChannel />}
     </LinkSteps>
   );
 });
