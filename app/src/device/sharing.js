@@ -12,13 +12,14 @@ export const openMail = (link) => Linking.openURL(link);
 
 /**
  * Hands a file to another app. Android's share sheet takes only text from React
- * Native, so there the file is opened in an app that the person chooses.
+ * Native, so there the file is opened in an app for its type, if there is one.
  */
 export async function shareFile({ name, text, type }) {
   const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
   await BlobUtil.fs.writeFile(path, text, 'utf8');
   if (Platform.OS === 'android') {
-    await BlobUtil.android.actionViewIntent(path, type, name);
+    // Given a chooser's title, the library leaves out a flag that Android requires.
+    await BlobUtil.android.actionViewIntent(path, type);
   } else {
     await Share.share({ url: `file://${path}` });
     await BlobUtil.fs.unlink(path);

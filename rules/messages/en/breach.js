@@ -113,6 +113,8 @@ export default {
     kind: 'Breach of peace',
     link: 'Breach reports by premises',
     linkDetail: 'Filter them, or export CSV',
+    notOpened:
+      'No app took the file. Install a spreadsheet app, or export from a browser.',
     title: 'Breach reports',
   },
   notFiled: {

@@ -115,6 +115,8 @@ export default {
     kind: 'Alteración del orden',
     link: 'Alteraciones del orden por local',
     linkDetail: 'Fíltrelas o exporte un CSV',
+    notOpened:
+      'Ninguna aplicación abrió el archivo. Instale una de hojas de cálculo, o exporte desde un navegador.',
     title: 'Reportes por local',
   },
   notFiled: {

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { displayName } from '../../../../rules/licensedNames.js';
 import BodyText from '../../common/BodyText.js';
 import FailureNotice from '../../common/form/FailureNotice.js';
 import FormBody from '../../common/form/FormBody.js';
@@ -28,7 +29,9 @@ export default observer(function AddendumForm({ onDone, reportId }) {
         <FailureNotice />
       )}
       <TrialNotice trial={report?.trial} />
-      <Panel title={report && `${report.refCode} · ${report.tradeName}`}>
+      <Panel
+        title={report && `${report.refCode} · ${displayName(report.tradeName)}`}
+      >
         <BodyText kind="note">{t('breach.addendum.intro')}</BodyText>
         <FormTextInput
           {...CODE_KEYBOARD}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { displayName } from '../../../../rules/licensedNames.js';
 import BodyText from '../../common/BodyText.js';
 import Glyph from '../../common/Glyph.js';
 import StaticRow from '../../common/StaticRow.js';
@@ -25,6 +26,7 @@ export default function BreachRow({ entry }) {
     entry.occurredAt ?? entry.createdAt,
     entry.timeZone,
   );
+  const where = address?.replace(/^[^,]+/, (street) => displayName(street));
   const what = joined([t('breach.list.kind'), filerName], ' · ');
   return (
     <StaticRow>
@@ -33,9 +35,9 @@ export default function BreachRow({ entry }) {
         style={styles.opener}
       >
         <View style={styles.words}>
-          <BodyText kind="subtitle">{place}</BodyText>
+          <BodyText kind="subtitle">{displayName(place)}</BodyText>
           <BodyText kind="caption">
-            {joined([address, what, when], '\n')}
+            {joined([where, what, when], '\n')}
           </BodyText>
           <WrappingRow>
             <Tag {...reportTag(status)} />

@@ -30,6 +30,8 @@ export default observer(function PremisesFilter({ links, reports }) {
       name: `${joined(['breach-reports', permitNumber], '-')}.csv`,
       text: await quiet.ask(reports.csv),
       type: 'text/csv',
+    }).catch(() => {
+      throw new Error('breach.list.notOpened');
     });
   }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { displayName } from '../../../../rules/licensedNames.js';
 import ActionButton from '../../common/ActionButton.js';
 import BodyText from '../../common/BodyText.js';
 import ButtonRow from '../../common/ButtonRow.js';
@@ -28,7 +29,7 @@ export default function RecordHeading({ document, report }) {
     <Panel>
       <ReferenceCode code={refCode} />
       <View style={styles.state}>
-        <BodyText kind="subtitle">{tradeName}</BodyText>
+        <BodyText kind="subtitle">{displayName(tradeName)}</BodyText>
         {dueAt && <BodyText kind="caption">{dueBy(report)}</BodyText>}
         <WrappingRow>
           <Tag {...reportTag(status)} />

@@ -7,7 +7,10 @@ export default function ShareButton({ text, title }) {
   const { toast } = useStores();
 
   async function share() {
-    if ((await shareText(text())) === 'copied') toast.show('common.copied');
+    const outcome = await shareText(text()).catch(() => {
+      throw new Error('common.failed');
+    });
+    if (outcome === 'copied') toast.show('common.copied');
   }
 
   return <TaskButton icon="share" task={share} title={title} />;

@@ -15,7 +15,7 @@ export default function dueBy({ dueAt, timeZone }) {
       .toLocaleString(currentLocale(), { ...parts, timeZone })
       .replace(/\s/g, ' ');
   return t('breach.deadline.dueBy', {
-    day: written(DAY),
+    day: written(DAY).replaceAll(' ', '\u00a0'),
     time: written(TIME),
     weekday: written({ weekday: 'short' }),
   });
