@@ -16,7 +16,7 @@ export const takeUnannounced = (trx, urgencies) =>
         .selectFrom('cases')
         .select('key')
         .where(sql`to_announce = 1`)
-        .where(sql`urgency + 0`, 'in', urgencies)
+        .where('urgency', 'in', urgencies)
         .$call(skippingLocked(trx)),
     )
     .returning(['refCode', 'category', 'urgency', 'unread', 'status'])

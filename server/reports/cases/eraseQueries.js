@@ -18,7 +18,7 @@ export const countClosed = (db, closedBefore) =>
 export const lockErasable = (trx, closedBefore, { after, limit }) =>
   erasable(trx, closedBefore)
     .select(['key', 'kind', 'id'])
-    .where(sql`hold + 0 = 0`)
+    .where('hold', '=', 0)
     .where('key', '>', after)
     .orderBy('key')
     .limit(limit)

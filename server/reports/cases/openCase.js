@@ -1,5 +1,6 @@
 import { BREACH_CATEGORY } from '../../../rules/review.js';
 import { HOUR_MS, texasDay } from '../../../rules/time.js';
+import { locatePlace } from '../../directory/geocoding/locate.js';
 import { findBusiness, findPermit } from '../../directory/licenses/queries.js';
 import {
   findFiled,
@@ -14,19 +15,19 @@ import { insertWords } from './wordQueries.js';
 export const reporterTime = ({ anonymous }, moment = Date.now()) =>
   new Date(anonymous ? moment - (moment % HOUR_MS) : moment).toISOString();
 
+const findPlace = (db, { businessId, placeAddress }) =>
+  businessId ? findBusiness(db, businessId) : locatePlace(db, placeAddress);
+
 /** What a case takes from each kind's row. `labels` are searched, not ranked. */
 const FACTS_OF = {
-  async complaint(db, row) {
-    const business = row.businessId && (await findBusiness(db, row.businessId));
-    return {
-      anonymous: row.anonymous,
-      businessId: row.businessId,
-      category: row.category,
-      county: row.county ?? business?.county,
-      labels: [row.placeName, row.placeAddress],
-      receivedAt: reporterTime(row, Date.parse(row.createdAt)),
-    };
-  },
+  complaint: async (db, row) => ({
+    anonymous: row.anonymous,
+    businessId: row.businessId,
+    category: row.category,
+    county: row.county ?? (await findPlace(db, row))?.county,
+    labels: [row.placeName, row.placeAddress],
+    receivedAt: reporterTime(row, Date.parse(row.createdAt)),
+  }),
   breach: async (db, row) => ({
     anonymous: 0,
     businessId: (await findPermit(db, row.permitNumber))?.business.id,

@@ -8,7 +8,11 @@ import {
   emptyCases,
   lockErasable,
 } from '../../reports/cases/eraseQueries.js';
-import { deleteWords, dropDeletedWords } from '../../reports/cases/wordQueries.js';
+import {
+  deleteWords,
+  dropDeletedWords,
+} from '../../reports/cases/wordQueries.js';
+import { describeOlderReports } from '../../reports/cases/openCase.js';
 import { deleteEvents } from '../../reports/history/queries.js';
 import { day, endOf, startOf } from '../days.js';
 import { KINDS } from '../reportKinds.js';
@@ -58,11 +62,16 @@ async function erase(trx, records, before) {
  */
 export async function purgeReports({ db, settings }, before, onProgress) {
   const closedBefore = cutOff(before);
+  // Their counts must be taken first, if no server has started since an upgrade.
+  await describeOlderReports(db);
   let after = 0;
   let erased = 0;
   for (;;) {
     const records = await db.transaction().execute(async (trx) => {
-      const next = await lockErasable(trx, closedBefore, { after, limit: BATCH });
+      const next = await lockErasable(trx, closedBefore, {
+        after,
+        limit: BATCH,
+      });
       if (next.length > 0) await erase(trx, next, before);
       return next;
     });

@@ -70,6 +70,7 @@ onEachDatabase('finding reports', ({ newApp }) => {
     await finds('late=true', late);
     await finds('hold=true&caseNumber=a-7731', named);
     await finds(`from=${day(-1)}&to=${day(0)}`, plain, threat, named, late);
+    await finds('from=0001-01-01&to=9999-12-31&late=true', late);
     await finds(`from=${day(1)}`);
     await finds(`to=${day(-2)}`);
   });
@@ -118,6 +119,7 @@ onEachDatabase('finding reports', ({ newApp }) => {
 
     const [row] = parse(await csv('q=pena&reporter=true'), { columns: true });
     assert.equal(row.description, `'${FORMULA}`);
+    assert.match(row.lon, /^-97\./);
     assert.equal(row.reporterName, 'Rosa Witness');
     const { items } = await read('/audit?action=reports_exported&sort=newest');
     assert.deepEqual(items[0].detail, { filters: { q: '…' }, reporter: true });

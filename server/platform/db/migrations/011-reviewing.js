@@ -12,9 +12,12 @@ function forLists(name, first, { also = [], where = 'erased = 0' } = {}) {
   return `cases_${name} on cases (${[...columns]}) where ${where}`;
 }
 
-export const INDEXES = [
+const INDEXES = [
   forLists('by_age', []),
   forLists('by_status', ['status'], { also: ['unread', 'late', 'assignee'] }),
+  forLists('by_status_and_urgency', ['status', 'urgency'], {
+    also: ['assignee'],
+  }),
   ...['urgency', 'category', 'outcome'].map((name) =>
     forLists(`by_${name}`, [name]),
   ),
