@@ -52,6 +52,7 @@ export default {
     number: 'Permit number',
     numberHint:
       'As printed on the permit. The older kind, such as MB 123456, works too.',
+    pickOne: 'Enter the number, or tap your permit in the list below.',
     text: 'Link {{email}} to a permit to file breach of peace reports for it.',
     title: 'Which permit is yours?',
   },

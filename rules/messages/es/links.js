@@ -44,7 +44,7 @@ export default {
     text_other:
       '{{count, number}} permisos vencen en los próximos {{days}} días.',
   },
-  expiry: 'Vencimiento: {{date}}',
+  expiry: 'Vence: {{date}}',
   find: {
     button: 'Buscar permiso',
     byName: 'O búsquelo por nombre',
@@ -53,6 +53,7 @@ export default {
     number: 'Número de permiso',
     numberHint:
       'Tal como aparece en el permiso. También sirve el formato anterior, como MB 123456.',
+    pickOne: 'Escriba el número o toque su permiso en la lista de abajo.',
     text: 'Vincule {{email}} a un permiso para presentar sus reportes de alteración del orden.',
     title: '¿Cuál es su permiso?',
   },

@@ -2,7 +2,7 @@ import { permitsOfHolders } from '../../directory/licenses/queries.js';
 import { findAuthCodes } from './authCodeQueries.js';
 import { permitsOf } from './authCodes.js';
 import { isDistrusted } from './distrustQueries.js';
-import { findLinks } from './queries.js';
+import { findOthersLinks } from './queries.js';
 import Standing from './Standing.js';
 
 const isLinkedHolder = ({ role, state }) =>
@@ -34,11 +34,9 @@ export async function holdersParts(db, userId, links) {
   const held = links.filter(isLinkedHolder);
   if (held.length === 0) return new Map();
   const holderId = [...new Set(held.map((link) => link.holderId))];
-  const around = await findLinks(db, {
-    holderId,
-    state: ['linked', 'pending'],
-  });
-  const standing = new Standing(around.filter(isLinkedHolder));
+  const live = { holderId, state: ['linked', 'pending'] };
+  const others = await findOthersLinks(db, userId, live);
+  const standing = new Standing([...held, ...others.filter(isLinkedHolder)]);
   const codes = await findAuthCodes(db, permitsOf(held));
   const codeOf = new Map(codes.map((one) => [one.permitNumber, one.code]));
   const unlinked = await countUnlinked(db, standing, held);
@@ -55,8 +53,8 @@ export async function holdersParts(db, userId, links) {
     ]),
   );
 
-  for (const other of around) {
-    const say = other.userId !== userId && standing.sayOf(userId, other);
+  for (const other of others) {
+    const say = standing.sayOf(userId, other);
     const part = say && parts.get(say.id);
     if (!part) continue;
     if (other.state === 'pending') {

@@ -36,6 +36,9 @@ export const findLinks = (db, which) =>
 export const findLink = (db, which) =>
   oldestFirst(matching(db, which)).limit(1).executeTakeFirst();
 
+export const findOthersLinks = (db, userId, which) =>
+  oldestFirst(matching(db, which).where('userId', '!=', userId)).execute();
+
 export const linkedHolders = (db, permitNumber) =>
   findLinks(db, { ...LINKED_HOLDER, permitNumber });
 

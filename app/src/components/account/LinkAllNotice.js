@@ -1,8 +1,13 @@
+import { StyleSheet } from 'react-native';
 import { message } from '../../../../rules/messages/message.js';
 import Notice from '../../common/Notice.js';
 import TaskButton from '../../common/TaskButton.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
+
+const styles = StyleSheet.create({
+  button: { marginTop: 6 },
+});
 
 /** Offers a proved holder the rest of the holder's permits. */
 export default function LinkAllNotice({ link }) {
@@ -17,7 +22,11 @@ export default function LinkAllNotice({ link }) {
 
   return (
     <Notice icon="add-link" text={t('links.all.text', { count, owner })}>
-      <TaskButton task={linkAll} title={t('links.all.button', { count })} />
+      <TaskButton
+        style={styles.button}
+        task={linkAll}
+        title={t('links.all.button', { count })}
+      />
     </Notice>
   );
 }

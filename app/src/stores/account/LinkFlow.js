@@ -1,4 +1,5 @@
 import { observableRef, runInAction } from 'mobx';
+import { isBlank } from '../../../../rules/fields.js';
 import {
   checkPermitLink,
   displayName,
@@ -24,7 +25,10 @@ export default class LinkFlow {
     this.search = new PermitSearch(directoryApi);
     let knownName = account.displayName ?? '';
     this.numberForm = new FormState({
-      check: (values) => validate(numberSchema, values),
+      check: (values) =>
+        isBlank(values.permitNumber) && this.search.text.term
+          ? { fields: { permitNumber: 'links.find.pickOne' } }
+          : validate(numberSchema, values),
       fieldByCode: {
         not_found: 'permitNumber',
         permit_not_found: 'permitNumber',
