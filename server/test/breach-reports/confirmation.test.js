@@ -106,7 +106,8 @@ onEachDatabase('the confirmation e-mail', ({ newApp }) => {
       trade_name: FORGERY,
     });
     const forger = await agency.signIn(`o'brien@${holder.domain}`);
-    answered(await forger.claim(holder.permit, { displayName: FORGERY }), 200);
+    const claim = await forger.claim(holder.permit, { displayName: FORGERY });
+    await agency.approve(answered(claim, 200));
     const confirmation = await confirmationOf(
       agency,
       { ...holder, owner: forger },
