@@ -107,25 +107,25 @@ describeJourney('signing in and linking a permit', () => {
 
   test('a reply for an account that has left never reaches the next', async () => {
     const { app, world } = scene;
-    await (await other(DEMO_HOLDER_EMAIL)).claim(DEMO_PERMIT);
-    await signInFromSettings(scene, DEMO_HOLDER_EMAIL);
     let release;
-    world.network.set(({ url }) => {
+    world.network.set(({ method, url }) => {
       if (url === '/auth/sign-out') return 'refuse';
-      if (url !== '/permit-links' || release) return 'pass';
+      if (url !== '/permit-links' || method !== 'POST') return 'pass';
       return new Promise((resolve) => (release = resolve));
     });
+    await signInFromSettings(scene, DEMO_HOLDER_EMAIL);
     await app.press('My permits');
+    await app.press('Link a permit');
+    await linkPermit(app, DEMO_PERMIT);
     await app.until(() => release);
+    await app.press('Back');
     await app.press('Back');
     await app.press(/^Sign out/);
     await app.press(/^Sign in or register/);
     await signIn(scene, STAFF);
 
     release();
-    await app.until(() =>
-      world.network.requests.some((r) => r.url === '/permit-links' && r.status),
-    );
+    await app.until(() => world.sent('/permit-links')[0]?.status === 200);
     world.network.set('refuse');
     await app.press('My permits');
     await app.see('Could not update your permits');

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
+import { displayName } from '../../../../rules/licensedNames.js';
 import { message } from '../../../../rules/messages/message.js';
 import BodyText from '../../common/BodyText.js';
 import ButtonRow from '../../common/ButtonRow.js';
@@ -16,7 +17,7 @@ const styles = StyleSheet.create({
 // Anyone can type any name, so the address is what is shown first and asked about.
 function Claim({ changes, claim }) {
   const { toast } = useStores();
-  const { displayName, email, link, permitNumber, revokedBefore } = claim;
+  const { email, link, permitNumber, revokedBefore } = claim;
   const decide = (change, done) => async () => {
     await change(claim);
     toast.show(message(done, { email }));
@@ -26,8 +27,10 @@ function Claim({ changes, claim }) {
       <BodyText kind="label">{email}</BodyText>
       <BodyText kind="caption">
         {t('links.claims.asks', {
-          name: displayName || email,
-          owner: link.business.ownerName ?? link.business.tradeName,
+          name: claim.displayName || email,
+          owner: displayName(
+            link.business.ownerName ?? link.business.tradeName,
+          ),
           permitNumber,
         })}
       </BodyText>

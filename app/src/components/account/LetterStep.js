@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { displayName } from '../../../../rules/licensedNames.js';
 import { message } from '../../../../rules/messages/message.js';
 import { LETTER_CODE_DAYS } from '../../../../rules/permitLinks.js';
 import BodyText from '../../common/BodyText.js';
@@ -20,7 +21,9 @@ export default observer(function LetterStep({ link }) {
   const { links } = session.accountStores;
   const { business, letter = 'due', letterIssuedAt } = link;
   const context = useFormContext(links.letterFormOf(link), () =>
-    toast.show(message('links.linkedTo', { name: business.tradeName })),
+    toast.show(
+      message('links.linkedTo', { name: displayName(business.tradeName) }),
+    ),
   );
   const isAskedAgain = letter === 'due' && letterIssuedAt;
 

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { displayName } from '../../../../rules/licensedNames.js';
 import { message } from '../../../../rules/messages/message.js';
 import Notice from '../../common/Notice.js';
 import TaskButton from '../../common/TaskButton.js';
@@ -13,7 +14,7 @@ const styles = StyleSheet.create({
 export default function LinkAllNotice({ link }) {
   const { session, toast } = useStores();
   const { business, unlinkedPermits: count } = link;
-  const owner = business.ownerName ?? business.tradeName;
+  const owner = displayName(business.ownerName ?? business.tradeName);
 
   async function linkAll() {
     await session.accountStores.links.changes.linkAll(link);

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { displayName } from '../../../../rules/licensedNames.js';
 import { emailAsTyped } from '../../../../rules/emailAddress.js';
 import { message } from '../../../../rules/messages/message.js';
 import FailureNotice from '../../common/form/FailureNotice.js';
@@ -21,7 +22,11 @@ export default observer(function LinkSteps({ children, onLinked }) {
 
   function finish(link) {
     if (link.state === 'linked') {
-      toast.show(message('links.linkedTo', { name: link.business.tradeName }));
+      toast.show(
+        message('links.linkedTo', {
+          name: displayName(link.business.tradeName),
+        }),
+      );
     }
     onLinked?.(link);
   }

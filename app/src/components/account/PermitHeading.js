@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { displayName } from '../../../../rules/licensedNames.js';
 import BodyText from '../../common/BodyText.js';
 import Tag from '../../common/Tag.js';
 import WrappingRow from '../../common/WrappingRow.js';
@@ -34,7 +35,7 @@ export default function PermitHeading({
   );
   return (
     <View style={styles.heading}>
-      <BodyText kind={kind}>{business.tradeName}</BodyText>
+      <BodyText kind={kind}>{displayName(business.tradeName)}</BodyText>
       <BodyText kind="caption">{`${streetAndCity(business)}\n${permit}`}</BodyText>
       <WrappingRow>
         {children}

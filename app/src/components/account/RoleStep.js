@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { displayName } from '../../../../rules/licensedNames.js';
 import { LINK_ROLES } from '../../../../rules/permitLinks.js';
 import ActionButton from '../../common/ActionButton.js';
 import Fact from '../../common/Fact.js';
@@ -31,7 +32,10 @@ export default observer(function RoleStep({ children, flow, onDone }) {
       <FailureNotice />
       <Panel>
         <PermitHeading {...asHeading(permit)} />
-        <Fact label={t('links.role.owner')} value={permit.business.ownerName} />
+        <Fact
+          label={t('links.role.owner')}
+          value={displayName(permit.business.ownerName)}
+        />
         <ActionButton
           look="outline"
           onPress={changePermit}
