@@ -31,7 +31,9 @@ async function dropRowNumbers(db, name) {
   for (const statement of [
     sql`pragma defer_foreign_keys = on`,
     sql`create temporary table kept as select * from ${table}`,
+    sql`pragma secure_delete = on`,
     sql`drop table ${table}`,
+    sql`pragma secure_delete = fast`,
     sql.raw(`${create} without rowid`),
     sql`insert into ${table} select * from kept order by 1`,
     sql`drop table kept`,
