@@ -1,0 +1,13 @@
+/** A titled part of a page. `actions` stand beside the title. */
+export default function Section({ actions, children, level = 3, title }) {
+  const Heading = `h${level}`;
+  return (
+    <section className="section">
+      <header>
+        <Heading>{title}</Heading>
+        {actions}
+      </header>
+      {children}
+    </section>
+  );
+}

@@ -1,0 +1,10 @@
+import logo from '../../web/favicon.svg';
+
+export default function Brand() {
+  return (
+    <span className="brand">
+      <img alt="" src={logo} />
+      Review Desk
+    </span>
+  );
+}

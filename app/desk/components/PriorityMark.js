@@ -1,0 +1,17 @@
+import Icon from '../common/Icon.js';
+import { PRIORITIES } from '../wording.js';
+
+const ICONS = {
+  high: 'keyboard-double-arrow-up',
+  normal: 'remove',
+  urgent: 'error',
+};
+
+export default function PriorityMark({ priority }) {
+  return (
+    <span className={`priority ${priority}`}>
+      <Icon name={ICONS[priority]} size={15} />
+      {PRIORITIES[priority]}
+    </span>
+  );
+}

@@ -1,0 +1,50 @@
+import { formatDay, joined } from '../../../src/formats.js';
+import { useStores } from '../../../src/stores/context.js';
+import AskingButton from '../../common/AskingButton.js';
+import Section from '../../common/Section.js';
+
+export default function PublicCases({ business, onChanged }) {
+  const { api, toast } = useStores();
+  const { violations, violationsAsOf } = business;
+
+  async function withdraw(id) {
+    await api.withdrawCase(id);
+    toast.show('The case is withdrawn.');
+    await onChanged();
+  }
+
+  return (
+    <Section title="Public cases">
+      {violations.length === 0 && (
+        <p className="muted">
+          {violationsAsOf ? 'None on record.' : 'No records are loaded.'}
+        </p>
+      )}
+      {violations.map(({ category, date, formerHolder, id, outcome }) => (
+        <div className="line" key={id}>
+          <div className="event grows">
+            <strong>{category}</strong>
+            <small>
+              {joined(
+                [formatDay(date), outcome, formerHolder && 'Former holder'],
+                ' · ',
+              )}
+            </small>
+          </div>
+          <AskingButton
+            question={{
+              look: 'danger',
+              send: () => withdraw(id),
+              submitTitle: 'Withdraw case',
+              text: `“${category}” of ${formatDay(date)} leaves the public page of ${business.tradeName}, and no later import brings it back. This cannot be undone.`,
+              title: 'Withdraw this public case?',
+            }}
+            label={`Withdraw ${category}, ${formatDay(date)}`}
+          >
+            Withdraw
+          </AskingButton>
+        </div>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,21 @@
+import FormTextInput from '../../../src/common/form/FormTextInput.js';
+import { useStores } from '../../../src/stores/context.js';
+import Choices from '../../common/Choices.js';
+
+export default function AssigneeField({ name }) {
+  const { email } = useStores().session;
+  return (
+    <>
+      <FormTextInput
+        hint="A reviewer’s e-mail address puts it under Mine. Leave it empty for nobody."
+        label="Person or office"
+        name={name}
+        submits
+      />
+      <Choices
+        name={name}
+        options={[{ detail: email, title: 'Assign to me', value: email }]}
+      />
+    </>
+  );
+}

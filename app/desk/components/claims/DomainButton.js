@@ -1,0 +1,48 @@
+import FormTextInput from '../../../src/common/form/FormTextInput.js';
+import { useStores } from '../../../src/stores/context.js';
+import AskingButton from '../../common/AskingButton.js';
+
+/** `holder` is `{ permitHolderId, ownerName }`, with the `holderDomain` if it is known. */
+export default function DomainButton({ holder }) {
+  const { claims } = useStores();
+  const { holderDomain, ownerName, permitHolderId } = holder;
+  const name = ownerName ?? 'this holder';
+  return (
+    <AskingButton
+      label={`Domain of ${name}`}
+      question={{
+        children: (
+          <>
+            <FormTextInput
+              hint="For example, moonrise.example. It replaces any earlier one."
+              label="E-mail domain"
+              name="domain"
+              submits
+            />
+            {holderDomain !== null && (
+              <AskingButton
+                look="link"
+                question={{
+                  look: 'danger',
+                  send: () => claims.withdrawDomain(permitHolderId),
+                  submitTitle: 'Withdraw domain',
+                  text: 'The links that it made are revoked too.',
+                  title: `Withdraw the domain of ${name}?`,
+                }}
+              >
+                Withdraw a domain that was wrong
+              </AskingButton>
+            )}
+          </>
+        ),
+        initial: { domain: holderDomain ?? '' },
+        send: ({ domain }) => claims.recordDomain(permitHolderId, domain),
+        submitTitle: 'Record domain',
+        text: 'The first person with an address at this domain links as the holder with no letter. Confirm it with the holder first. A claim that already waits still needs your approval.',
+        title: `Domain of ${name}`,
+      }}
+    >
+      Domain
+    </AskingButton>
+  );
+}

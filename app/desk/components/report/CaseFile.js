@@ -1,0 +1,86 @@
+import { observer } from 'mobx-react';
+import { PrintSheet } from '../../../src/device/printing.js';
+import { formatMoment, joined } from '../../../src/formats.js';
+import { useStores } from '../../../src/stores/context.js';
+import {
+  CATEGORIES,
+  KINDS,
+  OUTCOMES,
+  PRIORITIES,
+  STATUSES,
+} from '../../wording.js';
+import { reviewerOf, summaryOf, textOf } from './eventWords.js';
+import {
+  incidentFacts,
+  known,
+  placeFacts,
+  reporterFacts,
+} from './reportFacts.js';
+
+const caseFacts = ({ original, record }) =>
+  known([
+    ['Category', CATEGORIES[record.category]],
+    ['Status', STATUSES[record.status]],
+    ['Outcome', OUTCOMES[record.outcome]],
+    ['Closed', record.closedAt && formatMoment(record.closedAt)],
+    ['Priority', `${PRIORITIES[record.priority]}. ${record.priorityReason}`],
+    ['Assignee', record.assignee],
+    ['Case number', record.caseNumber],
+    ['Duplicate of', original?.refCode ?? record.duplicateOf],
+    ['Hold', record.hold && 'On hold'],
+  ]);
+
+function reporterBlock({ record, reporter }) {
+  if (reporter.value) return { facts: reporterFacts(reporter.value) };
+  return {
+    quotation: record.anonymous ? 'Anonymous.' : 'Named, and left out.',
+  };
+}
+
+/** What the browser prints while a report is open. */
+export default observer(function CaseFile({ report }) {
+  const { session } = useStores();
+  const { history, record } = report.file.value;
+
+  const photos = (ids = []) => (
+    <span className="printed-photos">
+      {ids.map((id) => (
+        <img
+          alt="A photo that did not load"
+          key={id}
+          src={report.photo(id).value}
+        />
+      ))}
+    </span>
+  );
+  const events = history.map((event) => (
+    <span className="printed-event" key={event.id}>
+      <b>{summaryOf(event)}</b>
+      {joined([formatMoment(event.at), reviewerOf(event)], ' · ')}
+      <q>{textOf(event)}</q>
+      {photos(event.data.photoIds)}
+    </span>
+  ));
+
+  return (
+    <PrintSheet
+      blocks={[
+        { facts: caseFacts(report.file.value), title: 'Case' },
+        { facts: placeFacts(report.file.value), title: 'Place' },
+        { facts: incidentFacts(record), title: 'Incident' },
+        { quotation: record.description, title: 'What was reported' },
+        record.photoIds?.length > 0 && {
+          quotation: photos(record.photoIds),
+          title: 'Photos',
+        },
+        { ...reporterBlock(report), title: 'Reporter' },
+        events.length > 0 && { quotation: events, title: 'History' },
+      ].filter(Boolean)}
+      heading={`Case file ${record.refCode}`}
+      lines={[
+        joined([KINDS[record.kind], record.trial && 'made in a trial']),
+        `For ${session.email}, as it stood on ${formatMoment(Date.now())}`,
+      ]}
+    />
+  );
+});

@@ -1,0 +1,10 @@
+import '../src/withoutEval.js';
+import { createRoot } from 'react-dom/client';
+import { API_URL } from '../src/config.js';
+import Root from './Root.js';
+import Session from './stores/Session.js';
+
+const session = new Session(API_URL);
+session.watch();
+
+createRoot(document.getElementById('root')).render(<Root session={session} />);

@@ -1,0 +1,59 @@
+import { observer } from 'mobx-react';
+import Outcome from '../../src/common/Outcome.js';
+import { useStores } from '../../src/stores/context.js';
+import Button from '../common/Button.js';
+import Filter from '../common/Filter.js';
+import Loaded from '../common/Loaded.js';
+import Pager from '../common/Pager.js';
+import Table from '../common/Table.js';
+import useLoaded from '../common/useLoaded.js';
+import ClaimRow from '../components/claims/ClaimRow.js';
+import IssuedLetters from '../components/claims/IssuedLetters.js';
+import LettersButton from '../components/claims/LettersButton.js';
+
+const STATES = { pending: 'Waiting', linked: 'Linked', revoked: 'Revoked' };
+const COLUMNS = ['Person', 'Permit', 'Mailing address', 'Standing', 'Actions'];
+
+export default observer(function ClaimsScreen() {
+  const list = useLoaded(useStores().claims.list);
+  const { ownerName, permitHolderId } = list.filters;
+  return (
+    <div className="page">
+      <IssuedLetters />
+      <div className="card">
+        <div className="tools labeled">
+          <Filter label="Show" list={list} name="state" options={STATES} />
+          <Filter label="E-mail address" list={list} name="email" whole />
+          <Filter label="Permit number" list={list} name="permitNumber" whole />
+          {permitHolderId && (
+            <Button
+              icon="close"
+              onClick={() => list.filterOnly({ state: 'pending' })}
+            >
+              Only for {ownerName ?? 'one holder'}
+            </Button>
+          )}
+          <Pager list={list} />
+          <LettersButton />
+        </div>
+        <Loaded from={list.result} what="the claims">
+          {({ items }) =>
+            items.length > 0 ? (
+              <Table className="claims" columns={COLUMNS} label="Claims">
+                {items.map((claim) => (
+                  <ClaimRow claim={claim} key={claim.id} />
+                ))}
+              </Table>
+            ) : (
+              <Outcome
+                icon="how-to-reg"
+                text="Someone who asks to act as a permit’s holder waits here for a letter or your approval."
+                title="Nobody is listed"
+              />
+            )
+          }
+        </Loaded>
+      </div>
+    </div>
+  );
+});

@@ -1,0 +1,28 @@
+import { useStores } from '../../src/stores/context.js';
+import Filter, { YES_OR_NO } from '../common/Filter.js';
+import Loaded from '../common/Loaded.js';
+import useLoaded from '../common/useLoaded.js';
+import Charts from '../components/statistics/Charts.js';
+import { KINDS } from '../wording.js';
+
+export default function StatisticsScreen() {
+  const list = useLoaded(useStores().statistics);
+  return (
+    <div className="page">
+      <div className="card tools labeled">
+        <Filter label="Received from" list={list} name="from" type="date" />
+        <Filter label="Received until" list={list} name="to" type="date" />
+        <Filter label="Kind" list={list} name="kind" options={KINDS} />
+        <Filter
+          label="Made in a trial"
+          list={list}
+          name="trial"
+          options={YES_OR_NO}
+        />
+      </div>
+      <Loaded from={list.result} what="the statistics">
+        {(statistics) => <Charts {...statistics} />}
+      </Loaded>
+    </div>
+  );
+}

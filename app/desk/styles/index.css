@@ -1,0 +1,10 @@
+@import '../../web/page.css';
+@import './base.css';
+@import './controls.css';
+@import './layout.css';
+@import './dialog.css';
+@import './tables.css';
+@import './queue.css';
+@import './report.css';
+@import './charts.css';
+@import './print.css';

@@ -1,0 +1,69 @@
+import {
+  BREACH_CATEGORY,
+  REPORT_CATEGORIES,
+  STATUSES_OF,
+} from '../../rules/review.js';
+import { HOUR_MS } from '../../rules/time.js';
+import { formatNumber } from '../src/formats.js';
+import { t } from '../src/i18n.js';
+
+// The desk is only ever in English, so the catalog can be read once.
+const named = (values, nameOf) =>
+  Object.fromEntries(values.map((value) => [value, nameOf(value)]));
+
+export const KINDS = {
+  complaint: 'Violation report',
+  breach: 'Breach of peace report',
+};
+
+export const CATEGORIES = named(REPORT_CATEGORIES, (category) =>
+  category === BREACH_CATEGORY
+    ? 'Breach of peace'
+    : t(`terms.categories.${category}`),
+);
+
+/** For a narrow column. */
+export const SHORT_CATEGORIES = {
+  ...CATEGORIES,
+  breach_of_peace: 'Breach',
+  drugs: 'Drugs',
+  fight: 'Fight',
+  human_trafficking: 'Trafficking',
+  minor_served: 'Minor served',
+  other: 'Other',
+  over_service: 'Over-service',
+};
+
+export const STATUSES = named(STATUSES_OF.complaint, (status) =>
+  t(`terms.reportStatuses.${status}`),
+);
+
+export const PRIORITIES = { urgent: 'Urgent', high: 'High', normal: 'Normal' };
+
+export const OUTCOMES = {
+  action_taken: 'Action taken',
+  no_violation_found: 'No violation found',
+  not_enough_information: 'Not enough information',
+  referred: 'Referred',
+  duplicate: 'Duplicate',
+  spam: 'Spam',
+};
+
+export const counted = (count, noun) =>
+  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+export function formatHours(hours) {
+  if (hours == null) return '–';
+  if (hours < 1) return '<1 h';
+  return hours < 48 ? `${Math.floor(hours)} h` : `${Math.floor(hours / 24)} d`;
+}
+
+export const ageOf = (moment) =>
+  formatHours((Date.now() - Date.parse(moment)) / HOUR_MS);
+
+/** "status_changed" and "permitNumber" as words. */
+export const inWords = (name) =>
+  name
+    .replace(/_|(?=[A-Z])/g, ' ')
+    .toLowerCase()
+    .replace(/^./, (letter) => letter.toUpperCase());
