@@ -105,7 +105,7 @@ describeJourney('coming back', () => {
   test('a report that the server has lost says so, and can be made again', async () => {
     const { app, world } = scene;
     const { refCode } = await fileOne(app);
-    world.sql("update complaints set ref_code = 'ZZZZ9999'");
+    world.sql("update cases set ref_code = 'ZZZZ9999'");
     await app.press('Go to My Reports');
     await app.see('The server does not have this report');
     expect(await app.texts('Submitted')).toEqual([]);
@@ -113,7 +113,7 @@ describeJourney('coming back', () => {
     await app.press('Report again');
     expect(await app.valueOf('Name of the place')).toBe('Corner Tap');
     await app.press('Back');
-    world.sql('update complaints set ref_code = ?', refCode);
+    world.sql('update cases set ref_code = ?', refCode);
     await app.press('Refresh');
     await app.see('Submitted');
   });

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BodyText from '../../common/BodyText.js';
 import Glyph from '../../common/Glyph.js';
+import { InsetContext } from '../../common/insetContext.js';
 import StaticRow from '../../common/StaticRow.js';
 import Tag from '../../common/Tag.js';
 import Tappable from '../../common/Tappable.js';
@@ -73,8 +74,10 @@ export default observer(function ReportRow({ entry }) {
         </View>
         <Glyph color={PALETTE.inkMuted} name="chevron-right" />
       </Tappable>
-      {unsent && !refCode && <UnsentNotice entry={entry} />}
-      <ReportNotices entry={entry} />
+      <InsetContext value>
+        {unsent && !refCode && <UnsentNotice entry={entry} />}
+        <ReportNotices entry={entry} />
+      </InsetContext>
       <WrappingRow spread style={styles.foot}>
         <BodyText kind={refCode ? 'label' : 'caption'} selectable>
           {codeOf(entry)}

@@ -91,7 +91,6 @@ export default class ComplaintQueue {
   async keepEdits(id, form) {
     const entry = this.#book.byId.get(id);
     if (!entry?.unsent || entry.refCode) return;
-    const { errors = {} } = entry;
     const hidden = form.keepNothing && {
       businessId: undefined,
       category: undefined,
@@ -100,7 +99,7 @@ export default class ComplaintQueue {
     };
     await this.#book.update(id, {
       ...hidden,
-      errors,
+      errors: {},
       status: 'failed',
       unsent: { form },
     });

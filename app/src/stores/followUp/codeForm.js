@@ -3,17 +3,20 @@ import { validate } from '../../../../rules/validate.js';
 import { newId } from '../../device/ids.js';
 import FormState from '../FormState.js';
 
-const notFound = (fields) => Object.assign(new Error(), { fields });
+const FIELD_BY_CODE = { unknownCode: 'refCode', wrongKey: 'followUpKey' };
+
+const refusal = (code) =>
+  Object.assign(new Error(`followUp.byCode.${code}`), { code });
 
 /** The form that brings a filed report to this device. It gives the entry's id. */
 export default function codeForm({ api, book }) {
   async function statusOf({ followUpKey, refCode }) {
     const [found] = (await api.complaintStatuses([refCode])).items;
-    if (!found) throw notFound({ refCode: 'followUp.byCode.unknownCode' });
+    if (!found) throw refusal('unknownCode');
     if (followUpKey) {
       await api.complaintThread({ followUpKey, refCode }).catch((error) => {
         if (error.status !== 404) throw error;
-        throw notFound({ followUpKey: 'followUp.byCode.wrongKey' });
+        throw refusal('wrongKey');
       });
     }
     return found.status;
@@ -41,6 +44,7 @@ export default function codeForm({ api, book }) {
 
   const form = new FormState({
     check: (values) => validate(reportByCode, values),
+    fieldByCode: FIELD_BY_CODE,
     initial: () => ({ followUpKey: '', keepNothing: false, refCode: '' }),
     send,
   });
