@@ -7,6 +7,7 @@ import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
 import PhotoStep from '../components/complaint/PhotoStep.js';
 import MessageBubble from '../components/followUp/MessageBubble.js';
+import MissingReport from '../components/followUp/MissingReport.js';
 import ExitButton from '../components/safety/ExitButton.js';
 import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
@@ -15,7 +16,8 @@ export default observer(function AddToReportScreen({ navigation, route }) {
   const { myReports } = useStores();
   const [draft] = useState(() => myReports.newAddition(route.params));
   const last = myReports.updates.messages.get(route.params.reportId)?.at(-1);
-  useEffect(() => draft.open(), [draft]);
+  useEffect(() => draft?.open(), [draft]);
+  if (!draft) return <MissingReport />;
 
   return (
     <Page action={<ExitButton />} title={t('followUp.addition.title')}>

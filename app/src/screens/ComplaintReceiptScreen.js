@@ -15,10 +15,10 @@ export default observer(function ComplaintReceiptScreen({ navigation, route }) {
   const keepNothing = entry?.keepNothing;
   useNoTrace(id);
 
-  // Back would lead through the business's page and the search for it.
+  // Back, or a browser's Forward, would lead through the business's page and the search for it.
   useEffect(() => {
     const { routes } = navigation.getState();
-    if (keepNothing && routes.length > 2) {
+    if (keepNothing) {
       navigation.reset({ index: 1, routes: [routes[0], routes.at(-1)] });
     }
   }, [keepNothing, navigation]);

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react';
 import { useEffect, useMemo } from 'react';
 import useWhileShown from '../common/form/useWhileShown.js';
-import Outcome from '../common/Outcome.js';
 import Page from '../common/Page.js';
 import ComplaintRecord from '../components/followUp/ComplaintRecord.js';
+import MissingReport from '../components/followUp/MissingReport.js';
 import useNoTrace from '../components/reports/useNoTrace.js';
 import ExitButton from '../components/safety/ExitButton.js';
 import { t } from '../i18n.js';
@@ -20,17 +20,14 @@ export default observer(function ComplaintRecordScreen({ navigation, route }) {
     update.load();
   }, [entry?.followUpKey, entry?.lastAdditionId, entry?.refCode, update]);
 
+  if (!entry) return <MissingReport />;
   return (
     <Page action={<ExitButton />} title={t('myReports.yourReport')}>
-      {entry ? (
-        <ComplaintRecord
-          entry={entry}
-          onRemoved={whileShown(() => navigation.goBack())}
-          update={update}
-        />
-      ) : (
-        <Outcome icon="assignment" title={t('myReports.notHere')} />
-      )}
+      <ComplaintRecord
+        entry={entry}
+        onRemoved={whileShown(() => navigation.goBack())}
+        update={update}
+      />
     </Page>
   );
 });

@@ -58,13 +58,13 @@ export default class MyReportsStore {
     await queue.remove(id);
     if (kind === 'addition') return;
     await bestEffort(
-      businessId && directory.forget
-        ? directory.forget(businessId)
-        : directory.clearCache(),
+      businessId ? directory.forget(businessId) : directory.clearCache(),
     );
   }
 
+  /** Undefined if the report is no longer on the device. */
   newAddition(ids) {
+    if (!this.#needs.book.byId.has(ids.reportId)) return undefined;
     return new AdditionDraft(this.#needs, ids);
   }
 

@@ -1,11 +1,12 @@
 import Outcome from '../../common/Outcome.js';
 import { t } from '../../i18n.js';
 import ReportCodes from './ReportCodes.js';
+import { placeOf } from './wordsOf.js';
 
-function textOf({ anonymous, keepNothing, place }) {
-  if (keepNothing) return undefined;
-  return t(anonymous ? 'myReports.filedAnonymously' : 'myReports.filed', {
-    place,
+function textOf(entry) {
+  if (entry.keepNothing) return undefined;
+  return t(entry.anonymous ? 'myReports.filedAnonymously' : 'myReports.filed', {
+    place: placeOf(entry),
   });
 }
 

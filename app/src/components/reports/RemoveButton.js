@@ -1,6 +1,7 @@
 import TaskButton from '../../common/TaskButton.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
+import { placeOf } from './wordsOf.js';
 
 function stageOf({ kind, lost, refCode, status }) {
   if (kind === 'addition') return 'addition';
@@ -8,9 +9,10 @@ function stageOf({ kind, lost, refCode, status }) {
   return refCode ? 'filed' : 'unsent';
 }
 
-function labelOf({ keepNothing, place, refCode }) {
+function labelOf(entry) {
+  const { keepNothing, place, refCode } = entry;
   if (refCode && !keepNothing) return t('myReports.remove.code', { refCode });
-  return place && t('myReports.remove.place', { place });
+  return place && t('myReports.remove.place', { place: placeOf(entry) });
 }
 
 export default function RemoveButton({ entry, onRemoved }) {

@@ -1,13 +1,21 @@
 import { COMPLAINTS_PER_DEVICE_PER_DAY } from '../../../../rules/complaints.js';
+import { displayName } from '../../../../rules/licensedNames.js';
 import { formatMoment, joined } from '../../formats.js';
 import { t } from '../../i18n.js';
 import { reportTag } from '../statusTags.js';
 
 // What is said of a complaint on this device.
 
-function placeOf({ keepNothing, place, removedTooLate, status }) {
+export function placeOf({
+  businessId,
+  keepNothing,
+  place,
+  removedTooLate,
+  status,
+}) {
   if (keepNothing) return t('myReports.private');
   if (removedTooLate || status === 'cancelling') return t('myReports.removed');
+  if (businessId) return displayName(place);
   return place ?? t('myReports.addedByCode');
 }
 
