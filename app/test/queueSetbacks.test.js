@@ -29,6 +29,7 @@ test('on a slow link, photos go in turn, and none times out while it moves', asy
   setUplink(uploads()[0].body.length / 1800);
   phone.setOnline(true);
   const flushed = complaints.queue.flush();
+  expect(complaints.queue.sender.troubleOf(reports[2])).toBeUndefined();
   await eventually(() => reports[0].entry().refCode);
   expect(uploads().length - before).toBeLessThan(3);
   await flushed;

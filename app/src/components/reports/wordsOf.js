@@ -44,7 +44,7 @@ function reasonOf(entry, sender) {
     return Object.keys(entry.errors).length > 0 ? 'refused' : 'edited';
   }
   if (sender.isKeptApart(entry)) return 'keptApart';
-  return sender.setbacks.get(entry.id)?.reason ?? 'sending';
+  return sender.troubleOf(entry) ?? 'sending';
 }
 
 /** `{ reason, text, title }` for a complaint or an addition that the server does not have. */

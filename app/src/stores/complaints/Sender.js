@@ -36,6 +36,13 @@ export default class Sender {
     );
   }
 
+  /** Why its last try failed, unless that was for want of a connection that is back. */
+  troubleOf({ id }) {
+    const setback = this.setbacks.get(id);
+    const isOver = setback?.tries === 0 && isUnanswered(setback);
+    return isOver ? undefined : setback?.reason;
+  }
+
   /** Starts whatever is due, anonymous reports first. Resolves when nothing is on its way. */
   async sendDue() {
     this.#startDue();
