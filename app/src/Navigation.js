@@ -8,6 +8,7 @@ import { observer } from 'mobx-react';
 import { useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import ScreenGuard from './common/ScreenGuard.js';
+import historyGuard from './historyGuard.js';
 import HomeScreen from './screens/HomeScreen.js';
 import { PALETTE } from './theme.js';
 
@@ -53,6 +54,7 @@ export default observer(function Navigation({ launch }) {
     >
       <Stack.Navigator
         screenLayout={guarded}
+        UNSTABLE_router={historyGuard}
         screenOptions={{ cardStyle: styles.card, headerShown: false }}
       >
         <Stack.Screen name="Home">
