@@ -5,11 +5,9 @@ import { collectNearby } from './index/cells.js';
 import { inBox } from './index/filters.js';
 import { pageJson } from './index/rowJson.js';
 import { chordTo, kmOfChord, rankOfChord } from './index/sphere.js';
-import { FIELD_BITS, findPhrase } from './index/trie.js';
 import TextMatcher from './matching/TextMatcher.js';
 import { boundsOf, pinsJson } from './pins.js';
 import Scope from './Scope.js';
-import { TERM } from './text/phrases.js';
 
 const readingOf = ({ list }) => ({
   matchedCity: list?.city ? cityLabel(list.city) : null,
@@ -27,13 +25,9 @@ export default class Searcher {
 
   /** Takes a map from business id to count. Cases change without a new index. */
   setViolationCounts(counts) {
-    const { trie } = this.index;
-    this.violationCounts.fill(0);
-    for (const [id, count] of counts) {
-      const found = findPhrase(trie, TERM.id(id));
-      if (!found) continue;
-      this.violationCounts[trie.postings[found.start] >> FIELD_BITS] = count;
-    }
+    this.index.ids.forEach((id, row) => {
+      this.violationCounts[row] = counts.get(id) ?? 0;
+    });
   }
 
   page(filters, count = PAGE_SIZE) {
@@ -107,7 +101,9 @@ export default class Searcher {
       shown = best.take(skip);
       close.sort((a, b) => rankOf(a) - rankOf(b));
     } else if (results.isInOrder) {
-      shown = Array.from(rows.slice(skip, skip + count));
+      shown = [];
+      const end = Math.min(skip + count, rows.length);
+      for (let i = skip; i < end; i += 1) shown.push(rows[i]);
     } else shown = this.matcher.best(rows, { count, skip });
 
     const closeFrom = Math.max(skip - rows.length, 0);

@@ -1,7 +1,7 @@
 import { MAX_PINS } from '../../../rules/businesses.js';
 import { businessAt } from './index/rowJson.js';
 
-export const MOST_PIN_BYTES = 100_000;
+const MOST_PIN_BYTES = 100_000;
 
 // The first grid is about this many squares across the results.
 const SQUARES_ACROSS = 64;
@@ -69,6 +69,6 @@ export function pinsJson(results, rest) {
   for (const groups of groupings(results.index, results.rows)) {
     const items = groups.map((group) => pinOf(results, group));
     const body = Buffer.from(JSON.stringify({ items, ...rest }));
-    if (body.length <= MOST_PIN_BYTES) return body;
+    if (body.length <= MOST_PIN_BYTES || items.length === 1) return body;
   }
 }

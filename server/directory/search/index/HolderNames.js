@@ -20,34 +20,33 @@ function usualSigns(names) {
     .map((group) => group.reduce((a, b) => (b.length < a.length ? b : a)));
 }
 
+function isCompanyName({ name, ownerName }) {
+  const company = lettersOf(withoutFillers(plainText(ownerName ?? '')));
+  return company !== '' && lettersOf(withoutFillers(name)).startsWith(company);
+}
+
 /** What the names of each holder's businesses show, taken together. */
 export default class HolderNames {
   #byHolder = new Map();
-  #names = [];
-  #isCompanyName = [];
 
   /** `name` is the trade name as plain text. */
   add(place, { ownerName, permitHolderId }, name) {
-    const places = this.#byHolder.get(permitHolderId);
-    if (places) places.push(place);
-    else this.#byHolder.set(permitHolderId, [place]);
-    this.#names[place] = withoutFillers(name);
-    const company = lettersOf(withoutFillers(plainText(ownerName ?? '')));
-    this.#isCompanyName[place] =
-      company !== '' && lettersOf(this.#names[place]).startsWith(company);
+    const one = { name, ownerName, place };
+    const held = this.#byHolder.get(permitHolderId);
+    if (held) held.push(one);
+    else this.#byHolder.set(permitHolderId, [one]);
   }
 
   /** Yields `[place, sign]` for each business that has only its company's name. */
   *borrowedSigns() {
-    for (const places of this.#byHolder.values()) {
-      const unsigned = places.filter((place) => this.#isCompanyName[place]);
-      if (unsigned.length === 0 || unsigned.length === places.length) continue;
+    for (const held of this.#byHolder.values()) {
+      if (held.length === 1) continue;
+      const groups = groupBy(held, isCompanyName);
+      if (groups.size === 1) continue;
       const signs = usualSigns(
-        places
-          .filter((place) => !this.#isCompanyName[place])
-          .map((place) => this.#names[place]),
+        groups.get(false).map(({ name }) => withoutFillers(name)),
       );
-      for (const place of unsigned) {
+      for (const { place } of groups.get(true)) {
         for (const sign of signs) yield [place, sign];
       }
     }
@@ -56,9 +55,9 @@ export default class HolderNames {
   /** The `count` of holders, and `byWord` how many use each word. A chain is one. */
   wordCounts() {
     const byWord = new Map();
-    for (const places of this.#byHolder.values()) {
-      const words = places.flatMap((place) => this.#names[place].split(' '));
-      for (const word of new Set(words)) {
+    for (const held of this.#byHolder.values()) {
+      const names = held.map(({ name }) => name).join(' ');
+      for (const word of new Set(names.split(' '))) {
         byWord.set(word, (byWord.get(word) ?? 0) + 1);
       }
     }

@@ -32,8 +32,8 @@ function cityNumberer() {
 }
 
 /**
- * Indexes batches of businesses, each with its `aliases`. But for the cities and
- * the holders' words, the result is made of typed arrays. `expectedRows` only
+ * Indexes batches of businesses, each with its `aliases`. But for the ids, the
+ * cities and the holders' words, the result is made of typed arrays. `expectedRows` only
  * saves memory and time.
  */
 export async function buildIndex(batches, expectedRows = 0) {
@@ -48,14 +48,16 @@ export async function buildIndex(batches, expectedRows = 0) {
     types: new Column(Uint8Array, expectedRows),
     zips: new Column(Uint32Array, expectedRows),
   };
+  const ids = [];
   const sortKeys = [];
 
   for await (const batch of batches) {
     for (const business of batch.map(publicBusiness)) {
       const name = plainText(business.tradeName);
-      phrases.add(sortKeys.length, business);
-      holders.add(sortKeys.length, business, name);
+      phrases.add(ids.length, business);
+      holders.add(ids.length, business, name);
       json.add(business);
+      ids.push(business.id);
       sortKeys.push(sortKey(business, name));
       added.cityOf.push(numberOf(business));
       added.lats.push(business.lat ?? NaN);
@@ -84,6 +86,7 @@ export async function buildIndex(batches, expectedRows = 0) {
     cities: cities(),
     cityOf,
     holders: holders.wordCounts(),
+    ids: order.map((place) => ids[place]),
     json: json.finish(order),
     lats,
     listings: buildListings(cityOf, cities().length, types),

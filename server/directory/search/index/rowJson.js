@@ -6,6 +6,7 @@ import Column from './Column.js';
 const BLOCK_BYTES = 2 ** 26;
 const [BLOCK, START, END] = [0, 1, 2];
 const PLACE_SIZE = 3;
+const [COMMA, CLOSING_BRACE] = Buffer.from(',}');
 
 export class JsonWriter {
   #blocks = [];
@@ -57,19 +58,22 @@ export function pageJson(json, { extras, rows }, rest) {
   const head = '{"items":[';
   const tail = `],${JSON.stringify(rest).slice(1)}`;
   const businesses = rows.map((row) => bytesOf(json, row));
-  const ends = extras.map(
-    (extra, i) => extra + (i + 1 < rows.length ? '},' : '}'),
-  );
-  let size = head.length + Buffer.byteLength(tail);
-  businesses.forEach((bytes, i) => (size += bytes.length + ends[i].length));
+  let size = head.length + Buffer.byteLength(tail) - Math.sign(rows.length);
+  for (let i = 0; i < rows.length; i += 1) {
+    size += businesses[i].length + extras[i].length + 2;
+  }
 
   const body = Buffer.allocUnsafe(size);
   let used = body.write(head);
-  businesses.forEach((bytes, i) => {
-    body.set(bytes, used);
-    used += bytes.length;
-    used += body.write(ends[i], used, 'latin1');
-  });
+  for (let i = 0; i < rows.length; i += 1) {
+    if (i > 0) body[used++] = COMMA;
+    body.set(businesses[i], used);
+    used += businesses[i].length;
+    for (let at = 0; at < extras[i].length; at += 1) {
+      body[used++] = extras[i].charCodeAt(at);
+    }
+    body[used++] = CLOSING_BRACE;
+  }
   body.write(tail, used);
   return body;
 }

@@ -14,6 +14,10 @@ const FIELD_MASK = 2 ** FIELD_BITS - 1;
 // To check one row's phrases takes about as long as to pass this many postings.
 const POSTINGS_PER_ROW = 24;
 
+function raise(i, points, before, after) {
+  if (before[i] > 0) after[i] = Math.max(after[i], before[i] + points);
+}
+
 /**
  * Turns spans into rows with `scores`, which are by row. Both hold until the next
  * `gather`. `pointsOf(span)` says what a span is worth in each FIELD.
@@ -82,7 +86,10 @@ export default class Scorer {
         : new Array(rows.length).fill(0);
       for (const span of spans) {
         if (span.nextWord !== word) continue;
-        this.#extend(rows, span, pointsOf(span), upTo[span.firstWord], after);
+        const [points, before] = [pointsOf(span), upTo[span.firstWord]];
+        if (span.end - span.start < rows.length * POSTINGS_PER_ROW) {
+          this.#extendByPostings(span, points, before, after);
+        } else this.#extendByRows(rows, span, points, before, after);
       }
       upTo.push(after);
     }
@@ -107,27 +114,32 @@ export default class Scorer {
     return best.take(skip);
   }
 
-  /** Goes through the span's postings or the rows' phrases, whichever are fewer. */
-  #extend(rows, { end, start }, points, before, after) {
-    const { places, postings } = this.#trie;
-    const raise = (i, place) => {
-      const score = before[i] + points[postings[place] & FIELD_MASK];
-      if (before[i] > 0 && score > after[i]) after[i] = score;
-    };
-    if (end - start < rows.length * POSTINGS_PER_ROW) {
-      const isTaken = this.#isTaken;
-      for (let place = start; place < end; place += 1) {
-        const row = postings[place] >> ROW_SHIFT;
-        if (isTaken[row >> 5] & (1 << row)) raise(this.#slots[row], place);
-      }
-      return;
+  /** Raises scores from `before` into `after`, by a pass over the span's postings. */
+  #extendByPostings({ end, start }, points, before, after) {
+    const { postings } = this.#trie;
+    const isTaken = this.#isTaken;
+    for (let place = start; place < end; place += 1) {
+      const row = postings[place] >> ROW_SHIFT;
+      if ((isTaken[row >> 5] & (1 << row)) === 0) continue;
+      raise(
+        this.#slots[row],
+        points[postings[place] & FIELD_MASK],
+        before,
+        after,
+      );
     }
+  }
+
+  /** The same, by a look at each row's phrases. */
+  #extendByRows(rows, { end, start }, points, before, after) {
+    const { postings } = this.#trie;
+    const { rows: places, starts } = this.#trie.places;
     for (let i = 0; i < rows.length; i += 1) {
       if (before[i] === 0) continue;
-      const last = places.starts[rows[i] + 1];
-      for (let at = places.starts[rows[i]]; at < last; at += 1) {
-        const place = places.rows[at];
-        if (place >= start && place < end) raise(i, place);
+      const last = starts[rows[i] + 1];
+      for (let at = starts[rows[i]]; at < last && places[at] < end; at += 1) {
+        if (places[at] < start) continue;
+        raise(i, points[postings[places[at]] & FIELD_MASK], before, after);
       }
     }
   }

@@ -87,7 +87,7 @@ export default class TextMatcher {
     const { words } = query;
     weigh(wordSpans, query, this.#facts);
     const spans = [...wordSpans, ...houseSpans(this.#trie, words)];
-    const rows = this.#candidates(anchorsOf(spans, words, this.#facts), keep);
+    const rows = this.#candidates(anchorsOf(spans, query, this.#facts), keep);
     if (rows.length === 0) return [];
 
     this.#scorer.total(rows, spans, {

@@ -63,32 +63,33 @@ function tellingWords(words, cities, isDoubtful) {
   return telling;
 }
 
+function isUncommon(own, span, { holders, rowCount }) {
+  const isSeldomFound = isRare(span.uses, rowCount);
+  if (own.length > 1) return isSeldomFound;
+  const isSeldomHeld = isRare(holders.byWord.get(own[0]) ?? 0, holders.count);
+  return isSeldomHeld && (isSeldomFound || !isGuess(span));
+}
+
 /** The fields in which a span is an anchor, if any. */
 function anchorFields(span, { isDoubtful, telling, words }, facts) {
-  const { firstWord, fit, nextWord, uses } = span;
+  const { firstWord, fit, nextWord } = span;
   const own = words.slice(firstWord, nextWord);
+  const shortest = isGuess(span) ? SHORTEST_GUESS : SHORTEST_WORD;
+  if (own.join('').length < shortest || fit === FIT.splitPrefix)
+    return undefined;
+
+  const opens = firstWord === 0;
   const isTelling =
     telling.slice(firstWord, nextWord).includes(true) ||
     // A number is a branch's, unless it is in the words that open the query.
-    (firstWord === 0 && own.some(isNumber));
-  if (!isTelling || fit === FIT.splitPrefix) return undefined;
-  const { length } = own.join('');
-  if (length < SHORTEST_WORD) return undefined;
+    (opens && own.some(isNumber));
+  if (isTelling && isUncommon(own, span, facts)) return IN_A_NAME;
 
-  const { holders, rowCount } = facts;
-  const isUncommon =
-    own.length > 1
-      ? isRare(uses, rowCount)
-      : isRare(holders.byWord.get(own[0]) ?? 0, holders.count);
-  if (isGuess(span)) {
-    const isSafe = length >= SHORTEST_GUESS && isRare(uses, rowCount);
-    return isSafe && isUncommon ? IN_A_NAME : undefined;
-  }
-  if (isUncommon) return IN_A_NAME;
-  // A chain's name is common: "Hilton" counts if it leads and the rest makes sense.
-  if (!isDoubtful && firstWord <= telling.indexOf(true)) return IN_A_NAME;
-  const isName = fit === FIT.whole || own.length > 1;
-  return firstWord === 0 && isName ? AS_THE_NAME : undefined;
+  // A chain's name is common. It counts where it leads, as in "Hilton Lounge".
+  const leads = isTelling && firstWord <= telling.indexOf(true);
+  if (leads && !isDoubtful && !isGuess(span)) return IN_A_NAME;
+  const isName = opens && (fit === FIT.whole || own.length > 1);
+  return isName && (isTelling || !isDoubtful) ? AS_THE_NAME : undefined;
 }
 
 /** The span of a house number with its street, as a pasted address has them. */
@@ -103,8 +104,8 @@ export function houseSpans(trie, words) {
 }
 
 /** The spans that are anchors, each with its `fields`, the weightiest first. */
-export function anchorsOf(spans, words, facts) {
-  const isDoubtful = hasUnknownWord(words, spans);
+export function anchorsOf(spans, { labelFrom, words }, facts) {
+  const isDoubtful = hasUnknownWord(words.slice(0, labelFrom), spans);
   const telling = tellingWords(words, facts.cities, isDoubtful);
   for (const span of spans) {
     span.fields ??= anchorFields(span, { isDoubtful, telling, words }, facts);

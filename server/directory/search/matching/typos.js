@@ -11,7 +11,7 @@ export const TYPOS = {
 };
 
 // A word that is in this many phrases is meant as it was typed.
-const COMMON_POSTINGS = 300;
+const COMMON_POSTINGS = 100;
 
 /**
  * By word, the TYPOS to look for, given the spans without any. The less a word

@@ -1,3 +1,4 @@
+import { BUSINESS_TYPES } from '../../../../rules/businesses.js';
 import { permitKey } from '../../../../rules/permitNumbers.js';
 import { plainText, withoutFillers } from './plainText.js';
 import { houseIn, withUsualRoads } from './roads.js';
@@ -21,8 +22,7 @@ export const FIELD = {
 /** Phrases that are looked up whole. No typed word begins with their marks. */
 export const TERM = {
   house: (house) => `#${house}`,
-  id: (id) => `@${id}`,
-  type: (type) => `*${type}`,
+  type: (type) => `*${BUSINESS_TYPES.indexOf(type)}`,
 };
 
 const LEGAL_FORM = / (co|corp|corporation|inc|l ?l ?c|l ?p|ltd)$/;
@@ -58,8 +58,10 @@ function addStreet(address, add) {
   const asWritten = withoutFillers(plainText(address));
   const usual = withUsualRoads(asWritten);
   const parts = asWritten.split(STREET_BREAK);
-  if (usual !== asWritten) parts.push(...usual.split(STREET_BREAK));
-  for (const part of new Set(parts)) add(part, FIELD.street, FIELD.street);
+  for (const part of usual === asWritten ? [] : usual.split(STREET_BREAK)) {
+    if (!parts.includes(part)) parts.push(part);
+  }
+  for (const part of parts) add(part, FIELD.street, FIELD.street);
   const house = houseIn(usual)?.house;
   if (house) add(TERM.house(house), FIELD.street);
 }
@@ -88,7 +90,6 @@ export function eachPhrase(business, add) {
   add(plainText(business.city), FIELD.city, FIELD.city);
   add(plainText(business.zip ?? ''), FIELD.zip);
   add(TERM.type(business.type), FIELD.type);
-  add(TERM.id(business.id), FIELD.permit);
   for (const { legacyNumber, number } of permits) {
     addPermitNumber(number, add);
     if (legacyNumber) addPermitNumber(legacyNumber, add);

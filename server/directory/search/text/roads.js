@@ -33,9 +33,11 @@ const FRONTAGE = / (?:(?:frontage|service|access) (?:rd|road)|svrd)\b/g;
 
 /** Takes and gives plain text: "ranch road 620" and "rm 620" become "fm 620". */
 export const withUsualRoads = (text) =>
-  text
-    .replace(ROAD, (road, ...names) => ROADS[names.indexOf(road)][0])
-    .replace(FRONTAGE, '');
+  text.search(ROAD) < 0
+    ? text
+    : text
+        .replace(ROAD, (road, ...names) => ROADS[names.indexOf(road)][0])
+        .replace(FRONTAGE, '');
 
 const HOUSE =
   /(?:^| )(\d+) (?:(?:[a-z]|[ns][ew]|north|south|east|west) )*(\w+)/;

@@ -11,7 +11,7 @@ const ELSEWHERE = groups(`1st first, 2nd second, 3rd third, 4th fourth,
   sw southwest, ave avenue, blvd boulevard, cir circle, ct court, dr drive,
   expy expwy expressway, fwy frwy freeway, hwy highway, i ih interstate,
   ln lane, pkwy parkway, pl place, rd road, sq square, ste suite, trl trail,
-  n and, bbq barbq barbecue barbeque, bros brothers, co company,
+  n and, bbq barbq barbque barbecue barbeque, bros brothers, co company,
   corp corporation, inc incorporated, ltd limited, mr mister, tx texas,
   brewery brewing, center centre ctr, grill grille, jr junior, market mkt,
   theater theatre`);
