@@ -1,66 +1,8 @@
-// Current classes, and those from before 2021 that old permits still carry.
-const CLASS_NAMES = new Map(
-  Object.entries({
-    A: "Agent's Permit",
-    AB: 'Airline Beverage Permit',
-    AW: "Manufacturer's Agent's Warehousing Permit",
-    B: "Brewer's Permit",
-    BA: "Manufacturer's License",
-    BB: "General Distributor's License",
-    BC: "Branch Distributor's License",
-    BD: "Local Distributor's License",
-    BE: "Retail Dealer's On-Premise License",
-    BF: "Retail Dealer's Off-Premise License",
-    BG: "Wine and Malt Beverage Retailer's Permit",
-    BH: 'Temporary License',
-    BI: "Importer's License",
-    BJ: "Importer's Carrier's License",
-    BK: "Agent's Beer License",
-    BL: "Retail Dealer's On-Premise Late Hours License",
-    BN: "Nonresident Brewer's License",
-    BP: 'Brewpub License',
-    BQ: "Wine and Malt Beverage Retailer's Off-Premise Permit",
-    BS: "Nonresident Manufacturer's License",
-    BW: "Brewer's License",
-    C: "Carrier's Permit",
-    CA: 'Temporary Charitable Auction Permit',
-    CB: "Caterer's Permit",
-    CD: 'Consumer Delivery Permit',
-    D: "Distiller's and Rectifier's Permit",
-    DA: "Brewer's Self-Distribution Permit",
-    DB: "Manufacturer's Self-Distribution License",
-    DS: "Out-of-State Winery Direct Shipper's Permit",
-    E: 'Local Cartage Permit',
-    ET: 'Third-Party Local Cartage Permit',
-    FB: 'Food and Beverage Certificate',
-    FC: 'Forwarding Center Authority',
-    G: 'Winery Permit',
-    J: 'Bonded Warehouse Permit',
-    'J/JD': 'Bonded Warehouse Permit',
-    JD: 'Bonded Warehouse Permit (Dry Area)',
-    K: 'Public Storage Permit',
-    L: 'Private Storage Permit',
-    LH: 'Late Hours Certificate',
-    LP: "Local Distributor's Permit",
-    MB: 'Mixed Beverage Permit',
-    N: 'Private Club Registration Permit',
-    NB: 'Private Club Malt Beverage and Wine Permit',
-    NE: 'Private Club Exemption Certificate',
-    NT: 'Nonprofit Entity Temporary Event Permit',
-    O: "Private Carrier's Permit",
-    P: 'Package Store Permit',
-    PE: 'Beverage Cartage Permit',
-    PR: 'Promotional Permit',
-    Q: 'Wine-Only Package Store Permit',
-    RM: 'Mixed Beverage Restaurant Permit with FB',
-    S: "Nonresident Seller's Permit",
-    TB: 'Daily Temporary Mixed Beverage Permit',
-    TN: 'Daily Temporary Private Club Permit',
-    TR: 'Passenger Transportation Permit',
-    U: "Nonresident Brewer's Permit",
-    W: "Wholesaler's Permit",
-    X: "General Class B Wholesaler's Permit",
-  }),
-);
+import CLASSES from './messages/en/permitClasses.js';
 
-export const permitClassName = (code) => CLASS_NAMES.get(code) ?? code;
+/** A message that names the class, or the code itself if it is new to us. */
+export const permitClassName = (code) =>
+  Object.hasOwn(CLASSES, code) ? `permitClasses.${code}` : code;
+
+/** A permit's `statusText` once it has left the file: our words, not the regulator's. */
+export const NOT_IN_FILE = 'No longer in the license file';

@@ -30,7 +30,7 @@ describeJourney('search and business detail', () => {
     expect(rows.length).toBeGreaterThan(2);
     for (const row of rows) {
       expect(row).toMatch(
-        /, Austin, (Active|Expired|Suspended|Cancelled), Brewery$/,
+        /, Austin, (Active|Expired|Suspended|Cancelled), Brewery(, \d+ public cases?)?$/,
       );
     }
 
@@ -105,9 +105,9 @@ describeJourney('search and business detail', () => {
   test('pins on one spot open as a list that leads to the detail', async () => {
     const { app } = scene;
     await searchFor(app, 'firefly market way');
-    await app.see('4 businesses');
+    await app.see(/^4 businesses/);
     await app.press('Map');
-    await app.press('4 businesses at one spot');
+    await app.press(/^4 businesses at one spot/);
     await app.see(/^4 businesses here/);
     await app.press(/^Café Luciérnaga, /);
     await app.see('Public violations');

@@ -1,5 +1,6 @@
 import { displayName } from '../../../rules/licensedNames.js';
-import { joined } from '../formats.js';
+import { formatNumber, joined } from '../formats.js';
+import { t } from '../i18n.js';
 
 const MILES_PER_KM = 0.621371;
 
@@ -17,16 +18,15 @@ export const TYPE_ICONS = {
   winery: 'wine-bar',
 };
 
-export const counted = (count, one, many = `${one}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
-
 export const streetAndCity = ({ address, city, state = 'TX' }) =>
   joined([displayName(address), displayName(city), state !== 'TX' && state]);
+
+export const formatCases = (count) => count > 0 && t('search.cases', { count });
 
 export function formatDistance({ distanceKm, locationPrecision }) {
   if (distanceKm == null) return undefined;
   const miles = distanceKm * MILES_PER_KM;
   return locationPrecision === 'address'
-    ? `${miles.toFixed(1)} mi`
-    : `about ${Math.max(1, Math.round(miles))} mi`;
+    ? t('search.miles', { miles: formatNumber(Math.round(miles * 10) / 10) })
+    : t('search.aboutMiles', { miles: Math.max(1, Math.round(miles)) });
 }

@@ -9,8 +9,22 @@ const position = ({ lat, lon }) => (lat == null ? null : `${lat},${lon}`);
 const encode = (text) =>
   encodeURIComponent(text.replace(/[()]/g, ' ').replace(/\s+/g, ' ').trim());
 
+// A license's address can go on to other lots, a suite or whom to ask for.
+const BEYOND_THE_STREET =
+  /\s('|(includ\w*|exclud\w*|attn|c\/o|stes?|suites?|unit|bldg|building|space|spc)\b).*/i;
+
+function streetOf(address) {
+  const lines = address.split(/,\s*/);
+  const numbered = lines.find((line) => /^\d+\S*\s/.test(line));
+  return (numbered ?? address).replace(BEYOND_THE_STREET, '').trim();
+}
+
 const postalAddress = ({ address, city, state, tradeName, zip }) =>
-  encode([address || tradeName, city, state, zip].filter(Boolean).join(', '));
+  encode(
+    [address ? streetOf(address) : tradeName, city, state, zip]
+      .filter(Boolean)
+      .join(', '),
+  );
 
 export function geoLink(business) {
   const pin = position(business);

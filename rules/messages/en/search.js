@@ -1,1 +1,64 @@
-export default {};
+export default {
+  aboutMiles: 'about {{miles}} mi',
+  alsoKnownAs: 'Also known as {{names}}',
+  area: {
+    address: 'At a known address',
+    away: '{{distance}} away',
+    city: 'Somewhere in {{city}}',
+    notice:
+      'These places are known only to their ZIP code, so the nearest may not be first. Type a name or street to find yours.',
+    zip: 'Somewhere in ZIP {{zip}}',
+  },
+  box: 'Search by name, owner, city or permit number',
+  boxHint: 'Name, owner, city or permit',
+  businesses_one: '{{count, number}} business',
+  businesses_other: '{{count, number}} businesses',
+  cases_one: '{{count, number}} public case',
+  cases_other: '{{count, number}} public cases',
+  city: {
+    choose: 'Choose a city',
+    chooseText: 'Tap a suggestion above, or keep typing.',
+    hint: 'City or ZIP code',
+    label: 'City',
+    why: {
+      denied: 'Location is off for this app. Enter a city instead.',
+      unavailable: 'Your location could not be found. Enter a city instead.',
+    },
+  },
+  clear: 'Clear search',
+  close: {
+    count_one: '{{count}} close match',
+    count_other: '{{count}} close matches',
+    only: 'No exact match',
+    text: 'A sign often differs from its license. Check the street.',
+    title: 'Close matches',
+  },
+  failed: 'Search is not available',
+  inCity: 'in {{city}}',
+  inRange: 'within 25 miles',
+  list: 'List',
+  locating: 'Finding your location',
+  map: 'Map',
+  miles: '{{miles}} mi',
+  namesInstead: 'Search names instead',
+  nearMe: 'Near me',
+  noAddress: 'No address on file',
+  none: {
+    text: 'Try its street, or turn off a filter. You can report a place even if it has no license.',
+    title: 'No licensed businesses match.',
+  },
+  saved: {
+    earlier:
+      'This search needs a connection. Below is an earlier one, for {{search}}, saved {{when}}.',
+    last: 'Below is your last search, for {{search}}, saved {{when}}.',
+    these: 'These results were saved {{when}}.',
+  },
+  searching: 'Searching…',
+  start: {
+    text: 'Type the name on the sign, an owner, a street, a city or a permit number, or choose a filter.',
+    title: 'Find a licensed business',
+    tooShort: 'Type at least {{min}} characters.',
+  },
+  unlisted: 'Report a place that is not listed',
+  withCases: 'Has public cases',
+};

@@ -1,1 +1,65 @@
-export default {};
+export default {
+  aboutMiles: 'aprox. {{miles}} mi',
+  alsoKnownAs: 'También se conoce como {{names}}',
+  area: {
+    address: 'Con ubicación exacta',
+    away: 'A {{distance}}',
+    city: 'En algún lugar de {{city}}',
+    notice:
+      'De estos lugares solo se conoce el código postal, así que el más cercano puede no salir primero. Escriba un nombre o una calle para encontrar el suyo.',
+    zip: 'En el código postal {{zip}}',
+  },
+  box: 'Buscar por nombre, dueño, ciudad o número de permiso',
+  boxHint: 'Nombre, ciudad o permiso',
+  businesses_one: '{{count, number}} negocio',
+  businesses_other: '{{count, number}} negocios',
+  cases_one: '{{count, number}} caso público',
+  cases_other: '{{count, number}} casos públicos',
+  city: {
+    choose: 'Elija una ciudad',
+    chooseText: 'Toque una sugerencia de arriba, o siga escribiendo.',
+    hint: 'Ciudad o código postal',
+    label: 'Ciudad',
+    why: {
+      denied:
+        'La ubicación está desactivada para esta app. Escriba una ciudad.',
+      unavailable: 'No se pudo encontrar su ubicación. Escriba una ciudad.',
+    },
+  },
+  clear: 'Borrar la búsqueda',
+  close: {
+    count_one: '{{count}} resultado parecido',
+    count_other: '{{count}} resultados parecidos',
+    only: 'Ningún resultado exacto',
+    text: 'El letrero muchas veces no dice lo mismo que la licencia. Revise la calle.',
+    title: 'Resultados parecidos',
+  },
+  failed: 'La búsqueda no está disponible',
+  inCity: 'en {{city}}',
+  inRange: 'a menos de 25 millas',
+  list: 'Lista',
+  locating: 'Buscando su ubicación',
+  map: 'Mapa',
+  miles: '{{miles}} mi',
+  namesInstead: 'Mejor buscar nombres',
+  nearMe: 'Cerca de mí',
+  noAddress: 'Sin dirección registrada',
+  none: {
+    text: 'Pruebe con la calle, o quite un filtro. Puede reportar un lugar aunque no tenga licencia.',
+    title: 'Ningún negocio con licencia coincide.',
+  },
+  saved: {
+    earlier:
+      'Esta búsqueda necesita conexión. Abajo está una anterior, de {{search}}, guardada el {{when}}.',
+    last: 'Abajo está su última búsqueda, de {{search}}, guardada el {{when}}.',
+    these: 'Estos resultados se guardaron el {{when}}.',
+  },
+  searching: 'Buscando…',
+  start: {
+    text: 'Escriba el nombre del letrero, el dueño, una calle, una ciudad o un número de permiso, o elija un filtro.',
+    title: 'Busque un negocio con licencia',
+    tooShort: 'Escriba por lo menos {{min}} caracteres.',
+  },
+  unlisted: 'Reportar un lugar que no aparece',
+  withCases: 'Con casos públicos',
+};

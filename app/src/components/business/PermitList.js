@@ -1,44 +1,39 @@
-import { permitClassName } from '../../../../rules/permitClasses.js';
-import BodyText from '../../common/BodyText.js';
-import StaticRow from '../../common/StaticRow.js';
-import WrappingRow from '../../common/WrappingRow.js';
+import { useState } from 'react';
+import ActionButton from '../../common/ActionButton.js';
 import Panel from '../../common/Panel.js';
-import Tag from '../../common/Tag.js';
-import { formatDay, joined } from '../../formats.js';
-import { permitTag } from '../statusTags.js';
+import StaticRow from '../../common/StaticRow.js';
+import { t } from '../../i18n.js';
+import PermitFacts from './PermitFacts.js';
 
-function Permit({ permit }) {
-  const { expiresAt, legacyNumber, number, status, statusText } = permit;
-  const tag = permitTag(status);
-  return (
-    <StaticRow>
-      <BodyText kind="label">{`${permitClassName(permit.class)} (${permit.class})`}</BodyText>
-      <WrappingRow>
-        <Tag {...tag} />
-        {expiresAt && (
-          <BodyText kind="caption">{`Expiry date ${formatDay(expiresAt)}`}</BodyText>
-        )}
-      </WrappingRow>
-      <BodyText kind="note" selectable>
-        {joined([
-          `Permit ${number}`,
-          legacyNumber && `formerly ${legacyNumber}`,
-        ])}
-      </BodyText>
-      {statusText && statusText !== tag.text ? (
-        <BodyText kind="caption">{`In the regulator’s words: ${statusText}`}</BodyText>
-      ) : null}
-    </StaticRow>
-  );
-}
+const FOLDED = 3;
 
 export default function PermitList({ permits }) {
+  const [isOpen, setOpen] = useState(false);
   if (permits.length === 0) return null;
+  // A button in place of a single permit would save no room.
+  const folds = permits.length > FOLDED + 1;
+  const shown = folds && !isOpen ? permits.slice(0, FOLDED) : permits;
+
   return (
-    <Panel flush title="Permits">
-      {permits.map((permit) => (
-        <Permit key={permit.number} permit={permit} />
+    <Panel flush title={t('business.permits.title')}>
+      {shown.map((permit) => (
+        <PermitFacts key={permit.number} permit={permit} />
       ))}
+      {folds && (
+        <StaticRow>
+          <ActionButton
+            icon={isOpen ? 'expand-less' : 'expand-more'}
+            look="outline"
+            onPress={() => setOpen(!isOpen)}
+            title={t(
+              isOpen
+                ? 'business.permits.showFewer'
+                : 'business.permits.showAll',
+              { count: permits.length },
+            )}
+          />
+        </StaticRow>
+      )}
     </Panel>
   );
 }

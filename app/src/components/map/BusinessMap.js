@@ -14,8 +14,7 @@ const styles = StyleSheet.create({
 });
 
 function homeBounds(points, center) {
-  if (center)
-    return boundsAround(project(center), center.spanKm ?? CITY_SPAN_KM);
+  if (center) return boundsAround(project(center), CITY_SPAN_KM);
   if (points.length === 0) return TEXAS;
   const { bottom, left, right, top } = boundsAround(
     centerOf(boundsOf(points)),
@@ -25,27 +24,23 @@ function homeBounds(points, center) {
 }
 
 /**
- * Clustered pins, filling the parent. It frames the pins, or shows `center`
- * (`{lat, lon, spanKm?}`). `onSelect` gets the pins on a tapped spot, and none
- * for a tap beside them.
+ * Clustered pins, filling the parent. It opens on `center` (`{lat, lon}`), or else
+ * on the places `around`. `here` is the user's position. `onSelect` gets the pins
+ * on a tapped spot, and none for a tap beside them; `onView` gets the box in view.
  */
-export default function BusinessMap({ center, onSelect, pins, selectedId }) {
+export default function BusinessMap({ around, center, pins, ...props }) {
   const [size, onLayout] = useSize();
   const points = useMemo(() => toPoints(pins), [pins]);
 
   // Equal bounds are the same object, so that a redraw leaves the view alone.
-  const boundsText = JSON.stringify(homeBounds(points, center));
+  const boundsText = JSON.stringify(
+    homeBounds((around ?? pins).map(project), center),
+  );
   const home = useMemo(() => JSON.parse(boundsText), [boundsText]);
 
   return (
     <View onLayout={onLayout} style={styles.map}>
-      <FullMap
-        home={home}
-        onSelect={onSelect}
-        points={points}
-        selectedId={selectedId}
-        size={size}
-      />
+      <FullMap home={home} points={points} size={size} {...props} />
     </View>
   );
 }

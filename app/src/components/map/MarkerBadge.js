@@ -1,11 +1,20 @@
 import { StyleSheet, Text, View } from 'react-native';
+import Glyph from '../../common/Glyph.js';
 import { PALETTE, RAISED } from '../../theme.js';
-import MaterialIcon from '../../device/MaterialIcon.js';
 
 export const MARKER_SIZE = 44;
 
 const styles = StyleSheet.create({
-  count: { fontSize: 14, fontWeight: '700' },
+  cases: {
+    backgroundColor: PALETTE.red,
+    borderRadius: 9,
+    minWidth: 18,
+    paddingHorizontal: 3,
+    position: 'absolute',
+    right: 0,
+    top: 0,
+  },
+  digits: { fontWeight: '700', lineHeight: 18, textAlign: 'center' },
   disk: {
     ...RAISED,
     alignItems: 'center',
@@ -26,15 +35,27 @@ const styles = StyleSheet.create({
 const diameterOf = (count) =>
   count === 1 ? 30 : Math.min(28 + 4 * String(count).length, MARKER_SIZE);
 
-/** A marker as both kinds of map draw it: one business, or a count. */
-export default function MarkerBadge({ count = 1, isSelected = false }) {
+const Digits = ({ color, count, fontSize }) => (
+  <Text
+    allowFontScaling={false}
+    selectable={false}
+    style={[styles.digits, { color, fontSize }]}
+  >
+    {count}
+  </Text>
+);
+
+function fillOf({ count, isClose, isSelected }) {
+  if (isSelected) return PALETTE.amber;
+  if (isClose) return PALETTE.inkMuted;
+  return count === 1 ? PALETTE.teal : PALETTE.tealDark;
+}
+
+/** A marker as both kinds of map draw it: one business or a count, and its public `cases`. */
+export default function MarkerBadge({ cases, count = 1, isClose, isSelected }) {
   const side = isSelected ? MARKER_SIZE : diameterOf(count);
   const color = isSelected ? PALETTE.onAmber : PALETTE.surface;
-  const backgroundColor = isSelected
-    ? PALETTE.amber
-    : count === 1
-      ? PALETTE.teal
-      : PALETTE.tealDark;
+  const backgroundColor = fillOf({ count, isClose, isSelected });
 
   return (
     <View aria-hidden collapsable={false} style={styles.target}>
@@ -42,17 +63,20 @@ export default function MarkerBadge({ count = 1, isSelected = false }) {
         style={[styles.disk, { backgroundColor, height: side, width: side }]}
       >
         {count === 1 ? (
-          <MaterialIcon color={color} name="storefront" size={side * 0.58} />
+          <Glyph color={color} name="storefront" size={side * 0.58} />
         ) : (
-          <Text
-            allowFontScaling={false}
-            selectable={false}
-            style={[styles.count, { color }]}
-          >
-            {count}
-          </Text>
+          <Digits
+            color={color}
+            count={count}
+            fontSize={count > 9999 ? 11 : 14}
+          />
         )}
       </View>
+      {cases > 0 && (
+        <View style={styles.cases}>
+          <Digits color={PALETTE.surface} count={cases} fontSize={12} />
+        </View>
+      )}
     </View>
   );
 }

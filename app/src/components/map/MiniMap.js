@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n.js';
 import { PALETTE } from '../../theme.js';
 import { SmallMap } from './renderers.js';
 import useSize from './useSize.js';
@@ -25,7 +26,7 @@ export default function MiniMap({ business }) {
   return (
     <View
       accessible
-      aria-label={`Map showing ${business.tradeName}`}
+      aria-label={t('map.showing', { name: business.tradeName })}
       onLayout={onLayout}
       role="img"
       style={styles.frame}

@@ -82,6 +82,15 @@ export function viewBounds({ x, y, zoom }, { height, width }, margin = 0) {
   };
 }
 
+/** Bounds as `[west, south, east, north]`, in degrees to about a meter. */
+export function toBox({ bottom, left, right, top }) {
+  const southwest = unproject({ x: Math.max(left, 0), y: bottom });
+  const northeast = unproject({ x: Math.min(right, 1), y: top });
+  return [southwest, northeast].flatMap(({ lat, lon }) =>
+    [lon, lat].map((degrees) => Number(degrees.toFixed(5))),
+  );
+}
+
 export const contains = ({ bottom, left, right, top }, { x, y }) =>
   x >= left && x <= right && y >= top && y <= bottom;
 

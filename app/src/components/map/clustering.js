@@ -1,3 +1,4 @@
+import { cornersOf, countOf } from '../../stores/search/pins.js';
 import { boundsOf, frame, MAX_ZOOM, project, scaleAt } from './camera.js';
 
 /** The least distance between two markers, across or down, in screen points. */
@@ -13,6 +14,14 @@ const gap = (a, b) => Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y));
 /** Projects the pins once, for clustering at any zoom. */
 export const toPoints = (pins) => pins.map((pin) => ({ ...project(pin), pin }));
 
+export const pinsOf = (points) => points.map(({ pin }) => pin);
+
+const weightOf = (points) => countOf(pinsOf(points));
+
+/** The corners of all that a cluster's pins stand for. */
+const extentOf = ({ points }) =>
+  points.flatMap(({ pin }) => cornersOf(pin)).map(project);
+
 /** Points in small square bins, the fullest first. */
 function binsOf(points, side) {
   const bins = new Map();
@@ -21,7 +30,7 @@ function binsOf(points, side) {
     if (bins.has(key)) bins.get(key).push(point);
     else bins.set(key, [point]);
   }
-  return [...bins.values()].sort((a, b) => b.length - a.length);
+  return [...bins.values()].sort((a, b) => weightOf(b) - weightOf(a));
 }
 
 function nearest(grid, point, reach) {
@@ -64,7 +73,7 @@ export function clusterPoints(points, zoom) {
 
 /** Whether no zoom would tell the cluster's pins apart. */
 export const isOneSpot = (cluster) =>
-  cluster.points.every(
+  extentOf(cluster).every(
     (point) =>
       gap(cluster, point) * scaleAt(MAX_ZOOM) <
       SPACING * (1 + 1 / BINS_PER_SPACING),
@@ -72,7 +81,7 @@ export const isOneSpot = (cluster) =>
 
 /** A camera on the cluster's pins, at least one step closer. */
 export function cameraInto(cluster, camera, size) {
-  const framed = frame(boundsOf(cluster.points), size);
+  const framed = frame(boundsOf(extentOf(cluster)), size);
   const zoom = Math.min(Math.max(framed.zoom, camera.zoom + 1), MAX_ZOOM);
   return { ...framed, zoom };
 }

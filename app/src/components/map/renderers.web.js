@@ -1,36 +1,33 @@
 import { lazy, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { ActivityIndicator, StyleSheet, Text } from 'react-native';
+import { t } from '../../i18n.js';
 import { PALETTE, SIZE, TEXT } from '../../theme.js';
-
-const PRELOAD_AFTER_MS = 2_500;
 
 const styles = StyleSheet.create({
   notice: { margin: 'auto', padding: SIZE.gutter, textAlign: 'center' },
 });
 
-const loading = (
+const Loading = () => (
   <ActivityIndicator
-    aria-label="Loading the map"
+    aria-label={t('map.loading')}
     color={PALETTE.teal}
     style={styles.notice}
   />
 );
 
-const failed = (
-  <Text style={[TEXT.caption, styles.notice]}>
-    The map could not be loaded. Reload the page when you are online.
-  </Text>
+const Failed = () => (
+  <Text style={[TEXT.caption, styles.notice]}>{t('map.failed')}</Text>
 );
 
-/** Keeps a map out of the first screen, but has it at hand before going offline. */
-function deferred(load) {
-  setTimeout(() => load().catch(() => {}), PRELOAD_AFTER_MS);
-  const Loaded = lazy(load);
+/** Fetches a map right after the other screens, which do not wait for it. */
+function deferred(loading) {
+  loading.catch(() => {});
+  const Loaded = lazy(() => loading);
   return function DeferredMap(props) {
     return (
-      <ErrorBoundary fallback={failed}>
-        <Suspense fallback={loading}>
+      <ErrorBoundary FallbackComponent={Failed}>
+        <Suspense fallback={<Loading />}>
           <Loaded {...props} />
         </Suspense>
       </ErrorBoundary>
@@ -38,5 +35,5 @@ function deferred(load) {
   };
 }
 
-export const FullMap = deferred(() => import('./outline/OutlineMap.js'));
-export const SmallMap = deferred(() => import('./outline/OutlineMiniMap.js'));
+export const FullMap = deferred(import('./outline/OutlineMap.js'));
+export const SmallMap = deferred(import('./outline/OutlineMiniMap.js'));

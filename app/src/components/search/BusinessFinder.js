@@ -1,14 +1,13 @@
 import { observer } from 'mobx-react';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import Page from '../../common/Page.js';
-import PagedRows from '../../common/PagedRows.js';
+import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import BusinessRow from './BusinessRow.js';
+import useWhenReachable from '../useWhenReachable.js';
 import CityPrompt from './CityPrompt.js';
 import Filters from './Filters.js';
-import NoResults from './NoResults.js';
+import ResultList from './ResultList.js';
 import ResultMap from './ResultMap.js';
-import ResultSummary from './ResultSummary.js';
 import SearchBox from './SearchBox.js';
 
 /** A whole search page. `onChoose` must keep its identity, or every row renders again. */
@@ -17,23 +16,23 @@ export default observer(function BusinessFinder({
   onUnlisted,
   title,
 }) {
-  const { directory } = useStores();
+  const { directory, server } = useStores();
   const [search] = useState(() => directory.newSearch());
-  useEffect(() => search.start(), [search]);
-  const { results, showsMap } = search;
-  const renderItem = useCallback(
-    ({ item }) => <BusinessRow business={item} onPress={onChoose} />,
-    [onChoose],
-  );
-  const summary = <ResultSummary search={search} />;
+  useEffect(() => {
+    server.check();
+    return search.start(() => server.unreachable);
+  }, [search, server]);
+  useWhenReachable(search.isStale, search.retry);
+  useWhenReachable(search.map.failed, search.map.retry);
+  const { showsMap } = search;
 
   return (
     <Page
       action={{
         icon: showsMap ? 'view-list' : 'map',
-        onPress: () => search.showMap(!showsMap),
-        label: showsMap ? 'List' : 'Map',
+        label: t(showsMap ? 'search.list' : 'search.map'),
         labeled: true,
+        onPress: () => search.showMap(!showsMap),
       }}
       belowTitle={<SearchBox text={search.text} />}
       title={title}
@@ -41,16 +40,12 @@ export default observer(function BusinessFinder({
       <Filters search={search} />
       <CityPrompt nearMe={search.nearMe} />
       {search.hasMapToShow ? (
-        <ResultMap onOpen={onChoose} search={search}>
-          {summary}
-        </ResultMap>
+        <ResultMap onChoose={onChoose} search={search} />
       ) : (
-        <PagedRows
-          empty={<NoResults onUnlisted={onUnlisted} search={search} />}
-          failureTitle="Search is not available"
-          header={summary}
-          pages={results}
-          renderItem={renderItem}
+        <ResultList
+          onChoose={onChoose}
+          onUnlisted={() => onUnlisted(search.text.settled)}
+          search={search}
         />
       )}
     </Page>

@@ -1,16 +1,21 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { displayName } from '../../../../rules/licensedNames.js';
 import BodyText from '../../common/BodyText.js';
 import Glyph from '../../common/Glyph.js';
-import WrappingRow from '../../common/WrappingRow.js';
 import IconDisc from '../../common/IconDisc.js';
-import Tag from '../../common/Tag.js';
 import Tappable from '../../common/Tappable.js';
-import { PALETTE, RULED, SIZE } from '../../theme.js';
-import { formatDistance, streetAndCity, TYPE_ICONS } from '../wording.js';
 import { joined } from '../../formats.js';
 import { t } from '../../i18n.js';
+import { PALETTE, RULED, SIZE } from '../../theme.js';
+import StatusLine from '../business/StatusLine.js';
 import { permitTag } from '../statusTags.js';
+import {
+  formatCases,
+  formatDistance,
+  streetAndCity,
+  TYPE_ICONS,
+} from '../wording.js';
 
 const styles = StyleSheet.create({
   row: {
@@ -28,27 +33,36 @@ const styles = StyleSheet.create({
 
 /** A search result, or a pin. */
 export default memo(function BusinessRow({ business, onPress }) {
-  const tag = permitTag(business.status);
-  const place = streetAndCity(business) || 'No address on file';
-  const kind = joined(
-    [t(`terms.businessTypes.${business.type}`), formatDistance(business)],
-    ' · ',
-  );
+  const { aliases = [], status, type, violationCount } = business;
+  const name = displayName(business.tradeName);
+  const otherNames =
+    aliases.length > 0 &&
+    t('search.alsoKnownAs', { names: joined(aliases.map(displayName)) });
+  const place = streetAndCity(business) || t('search.noAddress');
+  const facts = [t(`terms.businessTypes.${type}`), formatDistance(business)];
 
   return (
     <Tappable
-      aria-label={joined([business.tradeName, place, tag.text, kind])}
+      aria-label={joined([
+        name,
+        otherNames,
+        place,
+        permitTag(status)?.text,
+        ...facts,
+        formatCases(violationCount),
+      ])}
       onPress={() => onPress(business)}
       style={styles.row}
     >
-      <IconDisc icon={TYPE_ICONS[business.type]} />
+      <IconDisc
+        icon={TYPE_ICONS[type]}
+        tone={status === 'active' ? 'info' : 'plain'}
+      />
       <View style={styles.words}>
-        <BodyText kind="label">{business.tradeName}</BodyText>
+        <BodyText kind="label">{name}</BodyText>
+        {otherNames && <BodyText kind="note">{otherNames}</BodyText>}
         <BodyText kind="caption">{place}</BodyText>
-        <WrappingRow>
-          <Tag {...tag} />
-          <BodyText kind="caption">{kind}</BodyText>
-        </WrappingRow>
+        <StatusLine cases={violationCount} facts={facts} status={status} />
       </View>
       <Glyph color={PALETTE.inkMuted} name="chevron-right" />
     </Tappable>

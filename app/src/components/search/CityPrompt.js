@@ -1,8 +1,11 @@
 import { observer } from 'mobx-react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import BodyText from '../../common/BodyText.js';
 import InputBox from '../../common/InputBox.js';
+import Pill from '../../common/Pill.js';
 import useAnnouncement from '../../common/useAnnouncement.js';
+import { joined } from '../../formats.js';
+import { t } from '../../i18n.js';
 import { COLUMN, PALETTE, SIZE } from '../../theme.js';
 
 const styles = StyleSheet.create({
@@ -13,15 +16,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SIZE.gutter,
     paddingVertical: SIZE.gap,
   },
+  suggestions: { gap: 8 },
 });
 
-const REASONS = {
-  denied: 'Location is off for this app. Enter a city instead.',
-  unavailable: 'Your location could not be found. Enter a city instead.',
-};
-
 export default observer(function CityPrompt({ nearMe }) {
-  const reason = REASONS[nearMe.state];
+  const reason = nearMe.needsCity && t(`search.city.why.${nearMe.state}`);
   useAnnouncement(reason);
   if (!reason) return null;
   return (
@@ -31,13 +30,29 @@ export default observer(function CityPrompt({ nearMe }) {
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="search"
-        label="City"
+        label={t('search.city.label')}
         maxLength={100}
         onChangeText={nearMe.city.type}
         onSubmitEditing={nearMe.city.settle}
-        placeholder="City"
+        placeholder={t('search.city.hint')}
         value={nearMe.city.typed}
       />
+      {nearMe.suggestions.length > 0 && (
+        <ScrollView
+          contentContainerStyle={styles.suggestions}
+          horizontal
+          keyboardShouldPersistTaps="handled"
+        >
+          {nearMe.suggestions.map((city) => (
+            <Pill
+              icon="place"
+              key={city.value}
+              onPress={() => nearMe.chooseCity(city)}
+              title={joined([city.value, city.zip && city.name], ' ')}
+            />
+          ))}
+        </ScrollView>
+      )}
     </View>
   );
 });

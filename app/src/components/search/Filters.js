@@ -12,7 +12,13 @@ export default observer(function Filters({ search }) {
         icon="near-me"
         on={search.nearMe.on}
         onPress={search.nearMe.toggle}
-        title="Near me"
+        title={t('search.nearMe')}
+      />
+      <Pill
+        icon="gavel"
+        on={search.hasViolations}
+        onPress={search.toggleHasViolations}
+        title={t('search.withCases')}
       />
       {BUSINESS_TYPES.map((type) => (
         <Pill

@@ -1,36 +1,42 @@
 import { observer } from 'mobx-react';
 import { QUERY_LENGTH } from '../../../../rules/businesses.js';
-import ActionButton from '../../common/ActionButton.js';
 import Outcome from '../../common/Outcome.js';
-import Spinner from '../../common/Spinner.js';
+import Placeholder from '../../common/Placeholder.js';
+import { t } from '../../i18n.js';
 
-export default observer(function NoResults({ onUnlisted, search }) {
-  if (search.nearMe.state === 'locating')
-    return <Spinner label="Finding your location" />;
-  if (!search.query) {
+/** Why there are no rows. Children are what to do when nothing matches. */
+export default observer(function NoResults({ children, search }) {
+  const { nearMe, query, text } = search;
+  if (nearMe.state === 'locating')
+    return <Placeholder label={t('search.locating')} rows={6} />;
+  if (nearMe.suggestions.length > 0) {
+    return (
+      <Outcome
+        icon="place"
+        text={t('search.city.chooseText')}
+        title={t('search.city.choose')}
+      />
+    );
+  }
+  if (!query) {
     return (
       <Outcome
         icon="storefront"
-        text={
-          search.text.tooShort
-            ? `Type at least ${QUERY_LENGTH.min} characters.`
-            : 'Type a name, owner, street, city or permit number, or choose a filter.'
-        }
-        title="Find a licensed business"
+        text={t(
+          text.tooShort ? 'search.start.tooShort' : 'search.start.text',
+          QUERY_LENGTH,
+        )}
+        title={t('search.start.title')}
       />
     );
   }
   return (
     <Outcome
       icon="search-off"
-      text="Try fewer words, or turn off a filter. You can report a place even if it has no license."
-      title="No licensed businesses match."
+      text={t('search.none.text')}
+      title={t('search.none.title')}
     >
-      <ActionButton
-        look="outline"
-        onPress={() => onUnlisted(search.text.settled)}
-        title="Report a place that is not listed"
-      />
+      {children}
     </Outcome>
   );
 });

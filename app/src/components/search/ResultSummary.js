@@ -2,79 +2,88 @@ import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../common/ActionButton.js';
 import BodyText from '../../common/BodyText.js';
-import WrappingRow from '../../common/WrappingRow.js';
-import Notice from '../../common/Notice.js';
 import useAnnouncement from '../../common/useAnnouncement.js';
-import { SIZE } from '../../theme.js';
-import { counted } from '../wording.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import { formatMoment, joined } from '../../formats.js';
 import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
+import { SIZE } from '../../theme.js';
+import OfflineNotice from '../business/OfflineNotice.js';
 
 const styles = StyleSheet.create({
   count: { paddingVertical: 14 },
   line: { paddingLeft: SIZE.gutter, paddingRight: 4, rowGap: 0 },
 });
 
-const describe = ({ city, lat, q, type }) =>
+const typeName = (type) => type && t(`terms.businessTypes.${type}`);
+
+const describe = ({ city, hasViolations, lat, q, type }) =>
   joined([
     q && `“${q}”`,
-    type && t(`terms.businessTypes.${type}`),
+    typeName(type),
+    hasViolations && t('search.withCases'),
     city,
-    lat != null && 'near you',
+    lat != null && t('search.nearMe'),
   ]);
 
-function SavedNotice({ onRetry, savedAt, savedQuery }) {
+function savedText({ savedAt, savedQuery }, query) {
   const when = formatMoment(savedAt);
-  return (
-    <Notice
-      actions={[{ onPress: onRetry, title: 'Try again' }]}
-      icon="cloud-off"
-      live
-      text={
-        savedQuery
-          ? `This search needs a connection. Below is an earlier one, for ${describe(savedQuery)}, saved ${when}.`
-          : `These results were saved ${when}.`
-      }
-      title="Offline"
-      tone="warning"
-    />
-  );
+  if (!savedQuery) return t('search.saved.these', { when });
+  const search = describe(savedQuery);
+  return t(query ? 'search.saved.earlier' : 'search.saved.last', {
+    search,
+    when,
+  });
 }
 
-function countOf({ matchedCity, savedQuery, total }, query) {
-  if (savedQuery || total === 0) return undefined;
+function countOf({ items, matchedCity, matchedType, total }, query) {
+  // Close matches are all on the first page.
+  const close = items.filter(({ closeMatch }) => closeMatch).length;
+  const full = [
+    total > close
+      ? t('search.businesses', { count: total - close })
+      : t('search.close.only'),
+    matchedCity && t('search.inCity', { city: matchedCity }),
+    query.lat != null && t('search.inRange'),
+  ];
   return joined(
     [
-      counted(total, 'business', 'businesses'),
-      matchedCity && `in ${matchedCity}`,
-      query.lat != null && 'within 25 miles',
+      typeName(matchedType),
+      joined(full, ' '),
+      close > 0 && t('search.close.count', { count: close }),
     ],
-    ' ',
+    ' · ',
   );
 }
 
 /** What the rows answer, and whether they come from the cache. */
 export default observer(function ResultSummary({ search }) {
-  const { query, results } = search;
-  const { head, loading } = results;
-  const count = head && query && !loading ? countOf(head, query) : undefined;
+  const { server } = useStores();
+  const { answer, query, results, saved } = search;
+  const count = answer?.total > 0 ? countOf(answer, query) : undefined;
+  const isList =
+    search.text.term && (answer?.matchedCity || answer?.matchedType);
   useAnnouncement(count);
-  if (!head || !query) return null;
-  const saved = [head, results.tail].find(({ savedAt }) => savedAt);
+  const line = query && results.loading ? t('search.searching') : count;
 
   return (
     <View>
-      {saved && <SavedNotice {...saved} onRetry={search.retry} />}
-      {(loading || count || search.listsCity) && (
+      {saved && (
+        <OfflineNotice
+          onRetry={query ? search.retry : server.check}
+          text={savedText(saved, query)}
+        />
+      )}
+      {Boolean(line || isList) && (
         <WrappingRow spread style={styles.line}>
           <BodyText kind="caption" style={styles.count}>
-            {loading ? 'Searching…' : count}
+            {line}
           </BodyText>
-          {search.listsCity && (
+          {Boolean(isList) && (
             <ActionButton
               look="text"
               onPress={search.searchNames}
-              title="Search names instead"
+              title={t('search.namesInstead')}
             />
           )}
         </WrappingRow>

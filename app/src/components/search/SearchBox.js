@@ -4,6 +4,7 @@ import { QUERY_LENGTH } from '../../../../rules/businesses.js';
 import Glyph from '../../common/Glyph.js';
 import GlyphButton from '../../common/GlyphButton.js';
 import InputBox from '../../common/InputBox.js';
+import { t } from '../../i18n.js';
 import { COLUMN, PALETTE, SIZE } from '../../theme.js';
 
 const styles = StyleSheet.create({
@@ -23,11 +24,11 @@ export default observer(function SearchBox({ text }) {
           autoCorrect={false}
           autoFocus
           enterKeyHint="search"
-          label="Search by name, owner, city or permit number"
+          label={t('search.box')}
           maxLength={QUERY_LENGTH.max}
           onChangeText={text.type}
           onSubmitEditing={text.settle}
-          placeholder="Name, owner, city or permit"
+          placeholder={t('search.boxHint')}
           style={styles.input}
           value={text.typed}
         />
@@ -38,7 +39,7 @@ export default observer(function SearchBox({ text }) {
           <GlyphButton
             color={PALETTE.inkMuted}
             icon="close"
-            label="Clear search"
+            label={t('search.clear')}
             onPress={() => text.type('')}
             style={styles.clear}
           />

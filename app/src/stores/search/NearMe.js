@@ -1,4 +1,5 @@
-import { observableRef, runInAction } from 'mobx';
+import { observableRef, reaction, runInAction } from 'mobx';
+import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
 import TypedText from './TypedText.js';
 
@@ -11,11 +12,33 @@ export default class NearMe {
   position = null;
   /** "off", "locating", "located", "denied" or "unavailable". */
   state = 'off';
+  #cities;
   #currentPosition;
 
-  constructor(currentPosition) {
+  constructor(directory, currentPosition) {
+    this.#cities = new Loadable((signal) =>
+      directory.cities(this.city.term, signal),
+    );
     this.#currentPosition = currentPosition;
     makeStore(this, { position: observableRef });
+  }
+
+  /** Returns its stop. */
+  start() {
+    return reaction(
+      () => this.city.term,
+      (term) => (term ? this.#cities.load() : this.#cities.replace(undefined)),
+    );
+  }
+
+  /** Cities and ZIPs that the typed text may mean, until it is one of them. */
+  get suggestions() {
+    const { error, value } = this.#cities;
+    const cities = this.needsCity && value && !error ? value.items : [];
+    const typed = this.city.term?.toLowerCase();
+    return cities.some((city) => city.value.toLowerCase() === typed)
+      ? []
+      : cities;
   }
 
   get on() {
@@ -28,6 +51,11 @@ export default class NearMe {
 
   get filter() {
     return this.needsCity ? { city: this.city.term } : this.position;
+  }
+
+  chooseCity({ value }) {
+    this.city.type(value);
+    this.city.settle();
   }
 
   async toggle() {

@@ -1,16 +1,19 @@
 import { computedStruct, reaction } from 'mobx';
-import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
 import Pages from '../Pages.js';
+import MapResults from './MapResults.js';
 import NearMe from './NearMe.js';
 import TypedText from './TypedText.js';
 
-/** One search: what is asked, its rows and its pins. */
+const NOTHING = { items: [], total: 0 };
+
+/** One search: what is asked, its rows and its map. */
 export default class SearchStore {
+  hasViolations = false;
+  map;
   nearMe;
-  /** The text for which the user chose names over the city of that name. */
+  /** The text for which the user chose names over the city or type of that name. */
   namesOnlyFor = null;
-  pinsReply;
   results;
   showsMap = false;
   text = new TypedText();
@@ -19,25 +22,25 @@ export default class SearchStore {
 
   constructor(directory, currentPosition) {
     this.#directory = directory;
-    this.nearMe = new NearMe(currentPosition);
-    this.pinsReply = new Loadable((signal) =>
-      directory.pins(this.query, signal),
-    );
+    this.map = new MapResults(directory, this);
+    this.nearMe = new NearMe(directory, currentPosition);
     this.results = new Pages((page, signal) => this.#fetchPage(page, signal));
     makeStore(this, { query: computedStruct });
   }
 
-  /** Follows the query. Returns its stop, after which nothing more is asked. */
-  start() {
+  /**
+   * Follows the query, and shows the last search while there is none and the app
+   * `isOffline()`. Returns its stop, after which nothing more is asked.
+   */
+  start(isOffline = () => false) {
     const stops = [
       reaction(
-        () => this.query,
-        (query) => (query ? this.results.load() : this.results.clear()),
+        () => this.query ?? isOffline(),
+        (hasRows) => (hasRows ? this.results.load() : this.results.clear()),
+        { fireImmediately: true },
       ),
-      reaction(
-        () => this.showsMap && this.query,
-        (query) => (query ? this.pinsReply.load() : this.pinsReply.replace()),
-      ),
+      ...this.map.start(),
+      this.nearMe.start(),
     ];
     return () => stops.forEach((stop) => stop());
   }
@@ -45,25 +48,34 @@ export default class SearchStore {
   /** Null while there is nothing to search for. */
   get query() {
     const q = this.text.term;
-    const match = q === this.namesOnlyFor ? 'name' : undefined;
-    const query = { match, q, type: this.type, ...this.nearMe.filter };
+    const query = {
+      hasViolations: this.hasViolations || undefined,
+      match: q === this.namesOnlyFor ? 'name' : undefined,
+      q,
+      type: this.type,
+      ...this.nearMe.filter,
+    };
     return Object.values(query).some((value) => value != null) ? query : null;
   }
 
-  /** True if the text was taken as a city's name. */
-  get listsCity() {
+  /** The first page, once it is the answer to this query. */
+  get answer() {
     const { head, loading } = this.results;
-    return Boolean(
-      head?.matchedCity && !head.savedQuery && !loading && this.text.term,
-    );
+    return this.query && !loading && !head?.savedQuery ? head : undefined;
   }
 
-  /** With no answer from the server, the map shows the rows at hand. */
-  get pins() {
-    const { error, value } = this.pinsReply;
-    return value && !error
-      ? value.items
-      : this.results.items.filter(({ lat }) => lat != null);
+  /** The page that came from the cache, if one did. */
+  get saved() {
+    const { head, tail } = this.results;
+    return [head, tail].find((page) => page?.savedAt);
+  }
+
+  /** True if only the want of a server keeps it from being up to date. */
+  get isStale() {
+    const { error, loading } = this.results;
+    return Boolean(
+      this.query && !loading && (this.saved || (error && !error.refused)),
+    );
   }
 
   /** A search that failed or found nothing explains itself in the list. */
@@ -72,12 +84,12 @@ export default class SearchStore {
     return this.showsMap && !error && head?.total !== 0;
   }
 
-  get mapCenter() {
-    return (!this.pinsReply.error && this.pinsReply.value?.center) || undefined;
-  }
-
   chooseType(type) {
     this.type = type === this.type ? undefined : type;
+  }
+
+  toggleHasViolations() {
+    this.hasViolations = !this.hasViolations;
   }
 
   searchNames() {
@@ -90,15 +102,17 @@ export default class SearchStore {
 
   retry() {
     this.results.load();
-    if (this.showsMap) this.pinsReply.load();
+    this.map.retry();
   }
 
   async #fetchPage(page, signal) {
+    const directory = this.#directory;
+    if (!this.query) return (await directory.lastSearch()) ?? NOTHING;
     try {
-      return await this.#directory.search({ ...this.query, page }, signal);
+      return await directory.search({ ...this.query, page }, signal);
     } catch (error) {
       const last =
-        page === 1 && !error.refused && (await this.#directory.lastSearch());
+        page === 1 && !error.refused && (await directory.lastSearch());
       if (!last) throw error;
       return last;
     }

@@ -1,16 +1,11 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import GlyphButton from '../../../common/GlyphButton.js';
+import { t } from '../../../i18n.js';
 import { PALETTE, RAISED, SIZE } from '../../../theme.js';
 import { MAX_ZOOM, MIN_ZOOM } from '../camera.js';
-import MaterialIcon from '../../../device/MaterialIcon.js';
 
 const styles = StyleSheet.create({
-  button: {
-    alignItems: 'center',
-    backgroundColor: PALETTE.surface,
-    height: 44,
-    justifyContent: 'center',
-    width: 44,
-  },
+  button: { backgroundColor: PALETTE.surface },
   column: {
     ...RAISED,
     backgroundColor: PALETTE.divider,
@@ -21,24 +16,15 @@ const styles = StyleSheet.create({
     right: 8,
     top: 8,
   },
-  pressed: { backgroundColor: PALETTE.tealTint },
 });
 
-const MapButton = ({ disabled, icon, label, onPress }) => (
-  <Pressable
-    aria-label={label}
-    disabled={disabled}
-    onPress={onPress}
-    role="button"
-    style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-  >
-    <MaterialIcon
-      aria-hidden
-      color={disabled ? PALETTE.divider : PALETTE.ink}
-      name={icon}
-      size={22}
-    />
-  </Pressable>
+const MapButton = (props) => (
+  <GlyphButton
+    color={props.disabled ? PALETTE.outline : PALETTE.ink}
+    repeats
+    style={styles.button}
+    {...props}
+  />
 );
 
 export default function MapButtons({ onHome, onZoom, zoom }) {
@@ -47,16 +33,16 @@ export default function MapButtons({ onHome, onZoom, zoom }) {
       <MapButton
         disabled={zoom >= MAX_ZOOM}
         icon="add"
-        label="Zoom in"
+        label={t('map.zoomIn')}
         onPress={() => onZoom(1)}
       />
       <MapButton
         disabled={zoom <= MIN_ZOOM}
         icon="remove"
-        label="Zoom out"
+        label={t('map.zoomOut')}
         onPress={() => onZoom(-1)}
       />
-      <MapButton icon="crop-free" label="Reset the view" onPress={onHome} />
+      <MapButton icon="crop-free" label={t('map.reset')} onPress={onHome} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { frame, move, toScreen } from '../camera.js';
+import { t } from '../../../i18n.js';
+import { frame, move, project, toScreen } from '../camera.js';
 import MarkerBadge, { MARKER_SIZE } from '../MarkerBadge.js';
 import useClusters from '../useClusters.js';
 import Basemap from './Basemap.js';
@@ -9,6 +10,7 @@ import MapLegend from './MapLegend.js';
 import { whereabouts } from './measures.js';
 import useTouches from './useTouches.js';
 import useWheelAndKeys from './useWheelAndKeys.js';
+import YouAreHere from './YouAreHere.js';
 
 const WHEREABOUTS_FROM_ZOOM = 10;
 const HALF = MARKER_SIZE / 2;
@@ -25,13 +27,8 @@ const styles = StyleSheet.create({
 });
 
 /** The map for where the platform has none: county outlines and town names. */
-export default function OutlineMap({
-  home,
-  onSelect,
-  points,
-  selectedId,
-  size,
-}) {
+export default function OutlineMap({ here, home, ...props }) {
+  const { onSelect, size } = props;
   // The user's own view holds until there is a new home.
   const [chosen, setChosen] = useState(null);
   const cameraOf = (view) =>
@@ -44,10 +41,7 @@ export default function OutlineMap({
     camera,
     margin: HALF,
     onMove: (next) => setChosen({ camera: next, home }),
-    onSelect,
-    points,
-    selectedId,
-    size,
+    ...props,
   });
 
   const surface = useRef(null);
@@ -71,10 +65,7 @@ export default function OutlineMap({
           pressed && styles.pressed,
         ]}
       >
-        <MarkerBadge
-          count={cluster.points.length}
-          isSelected={cluster.isSelected}
-        />
+        <MarkerBadge {...cluster} />
       </Pressable>
     );
   };
@@ -82,7 +73,7 @@ export default function OutlineMap({
   return (
     <>
       <View
-        aria-label="Map of the results"
+        aria-label={t('map.results')}
         ref={surface}
         role="group"
         style={styles.surface}
@@ -90,6 +81,7 @@ export default function OutlineMap({
       >
         <Basemap camera={camera} markers={all} size={size} />
         {visible.map(renderMarker)}
+        {here && <YouAreHere {...toScreen(project(here), camera, size)} />}
       </View>
       <MapLegend
         camera={camera}

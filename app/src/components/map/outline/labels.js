@@ -1,3 +1,4 @@
+import { displayName } from '../../../../../rules/licensedNames.js';
 import { contains, toScreen } from '../camera.js';
 import { MARKER_SIZE } from '../MarkerBadge.js';
 import { counties, towns } from './geography.js';
@@ -26,7 +27,7 @@ function candidates(markers, zoom) {
   const named =
     zoom < PIN_NAMES_FROM_ZOOM
       ? []
-      : markers.filter(({ points }) => points?.length === 1);
+      : markers.filter(({ count }) => count === 1);
   const townLabel = ({ name, rank, x, y }) => ({
     fontSize: rank >= CITY_RANK ? 14 : 12,
     kind: rank >= CITY_RANK ? 'city' : 'town',
@@ -41,7 +42,7 @@ function candidates(markers, zoom) {
       fontSize: 12,
       kind: 'pin',
       offsets: [29, -29],
-      text: shorten(points[0].pin.tradeName),
+      text: shorten(displayName(points[0].pin.tradeName)),
       x,
       y,
     })),

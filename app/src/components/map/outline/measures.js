@@ -1,3 +1,5 @@
+import { formatNumber } from '../../../formats.js';
+import { t } from '../../../i18n.js';
 import { kmAcross, scaleAt } from '../camera.js';
 import { countyAt, townNear } from './geography.js';
 
@@ -14,11 +16,13 @@ function roundBelow(limit) {
 export function scaleBar(camera, maxWidth) {
   const miles =
     (maxWidth * kmAcross(camera)) / scaleAt(camera.zoom) / KM_PER_MILE;
-  const [limit, unit] =
-    miles >= 1 ? [miles, 'mi'] : [miles * FEET_PER_MILE, 'ft'];
+  const limit = miles >= 1 ? miles : miles * FEET_PER_MILE;
   const length = roundBelow(limit);
   return {
-    text: `${length.toLocaleString('en-US')} ${unit}`,
+    text:
+      miles >= 1
+        ? t('search.miles', { miles: length })
+        : t('map.feet', { feet: formatNumber(length) }),
     width: (maxWidth * length) / limit,
   };
 }
@@ -26,5 +30,7 @@ export function scaleBar(camera, maxWidth) {
 /** "Near Austin, Travis County". Nothing outside Texas. */
 export function whereabouts(point) {
   const county = countyAt(point);
-  return county && `Near ${townNear(point).name}, ${county.name} County`;
+  return (
+    county && t('map.near', { county: county.name, town: townNear(point).name })
+  );
 }

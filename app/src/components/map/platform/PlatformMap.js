@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { contains, frame, viewBounds } from '../camera.js';
 import MarkerBadge, { MARKER_SIZE } from '../MarkerBadge.js';
@@ -17,13 +17,8 @@ const MARKER_BOX = { height: MARKER_SIZE, width: MARKER_SIZE };
 const MARGIN = 120;
 
 /** Apple's map on iOS and Google's on Android, under our own clusters. */
-export default function PlatformMap({
-  home,
-  onSelect,
-  points,
-  selectedId,
-  size,
-}) {
+export default function PlatformMap({ here, home, ...props }) {
+  const { onSelect, size } = props;
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
   const [region, setRegion] = useState(() => toRegion(frame(home, size), size));
@@ -40,10 +35,7 @@ export default function PlatformMap({
     camera,
     margin: MARGIN,
     onMove,
-    onSelect,
-    points,
-    selectedId,
-    size,
+    ...props,
   });
 
   // The map can also be told of a tap that was a marker's.
@@ -68,10 +60,11 @@ export default function PlatformMap({
       pitchEnabled={false}
       ref={map}
       rotateEnabled={false}
+      showsMyLocationButton={false}
       showsPointsOfInterests={false}
+      showsUserLocation={Boolean(here)}
       style={StyleSheet.absoluteFill}
       toolbarEnabled={false}
-      userInterfaceStyle="light"
     >
       {visible.map((cluster) => (
         <Marker
@@ -81,13 +74,12 @@ export default function PlatformMap({
           anchor={MIDDLE}
           coordinate={toCoordinate(cluster)}
           // Android draws a marker into a bitmap, which a new key renews.
-          key={`${cluster.id} ${cluster.points.length} ${cluster.isSelected}`}
+          key={`${cluster.id} ${cluster.name} ${cluster.isSelected}`}
           onPress={() => press(cluster)}
+          // Google's marker is no view: TalkBack reads its title, and not its label.
+          title={Platform.OS === 'android' ? cluster.name : undefined}
         >
-          <MarkerBadge
-            count={cluster.points.length}
-            isSelected={cluster.isSelected}
-          />
+          <MarkerBadge {...cluster} />
         </Marker>
       ))}
     </MapView>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { PALETTE } from '../../../theme.js';
 import { boundsAround, frame, project } from '../camera.js';
@@ -8,17 +8,19 @@ import { toRegion } from './regions.js';
 const STREET_SPAN_KM = 0.4;
 
 export default function PlatformMiniMap({ business, radiusKm, size }) {
+  const scheme = useColorScheme();
   const spanKm = radiusKm ? 2 * radiusKm : STREET_SPAN_KM;
   const camera = frame(boundsAround(project(business), spanKm), size);
   const coordinate = { latitude: business.lat, longitude: business.lon };
 
   return (
     <MapView
-      liteMode
+      // Android takes the style when it makes the map, and none if `liteMode` is given.
+      key={scheme}
+      {...(scheme !== 'dark' && { liteMode: true })}
       region={toRegion(camera, size)}
       style={StyleSheet.absoluteFill}
       toolbarEnabled={false}
-      userInterfaceStyle="light"
     >
       {radiusKm ? (
         <Circle

@@ -1,0 +1,116 @@
+import debounce from 'lodash.debounce';
+import { action, observableRef, reaction } from 'mobx';
+import Loadable from '../Loadable.js';
+import makeStore from '../makeStore.js';
+import Pages from '../Pages.js';
+import { boxOf, countOf, isSpread, placesToFrame } from './pins.js';
+
+const SETTLE_MS = 200;
+
+/**
+ * A search on the map. One reply stands for all of its results; where that has
+ * joined places that lie apart, what is in view is asked for again.
+ */
+export default class MapResults {
+  /** The spot that was tapped: its `pins`, and `rows` if they stand for more. */
+  spot = null;
+  /** What the map shows, as `west,south,east,north`. */
+  view = null;
+  #inView;
+  #search;
+  #directory;
+  #whole;
+  #settleView = debounce(
+    action((view) => (this.view = view)),
+    SETTLE_MS,
+  );
+
+  constructor(directory, search) {
+    const pinsOf = async (query, signal, bbox) => ({
+      ...(await directory.pins({ ...query, bbox }, signal)),
+      query,
+    });
+    this.#directory = directory;
+    this.#search = search;
+    this.#whole = new Loadable((signal) => pinsOf(search.query, signal));
+    this.#inView = new Loadable((signal) =>
+      pinsOf(search.query, signal, this.view),
+    );
+    makeStore(this, { spot: observableRef });
+  }
+
+  /** Returns its stops. */
+  start() {
+    const search = this.#search;
+    return [
+      reaction(
+        () => search.showsMap && search.query,
+        (query) => {
+          this.spot = null;
+          this.#inView.replace(undefined);
+          return query ? this.#whole.load() : this.#whole.replace(undefined);
+        },
+      ),
+      reaction(
+        () => this.whole?.items.some(isSpread) && this.view,
+        (view) => view && this.#inView.load(),
+      ),
+      this.#settleView.cancel,
+    ];
+  }
+
+  /** The reply for all of this search's results, and never an earlier search's. */
+  get whole() {
+    const { value } = this.#whole;
+    return value?.query === this.#search.query ? value : undefined;
+  }
+
+  /** With no answer from the server, the map shows the rows at hand. */
+  get showsRows() {
+    return !this.whole && (Boolean(this.#whole.error) || !this.#search.query);
+  }
+
+  get failed() {
+    return Boolean(this.#whole.error || this.#inView.error);
+  }
+
+  get pins() {
+    const { items, loading } = this.#search.results;
+    if (this.showsRows)
+      return loading ? [] : items.filter(({ lat }) => lat != null);
+    if (!this.whole) return [];
+    const { error, value } = this.#inView;
+    return (value && !error ? value : this.whole).items;
+  }
+
+  /** Where the map opens. It stays where it is while the next search loads. */
+  get home() {
+    const reply = this.showsRows ? { items: this.pins } : this.#whole.value;
+    const query = reply?.query ?? this.#search.query;
+    return {
+      around: placesToFrame(reply?.items ?? [], query),
+      center: (query?.lat == null && reply?.center) || undefined,
+    };
+  }
+
+  follow(view) {
+    this.#settleView(view);
+  }
+
+  select(pins) {
+    const query = { ...this.#search.query, bbox: boxOf(pins).join() };
+    const rows =
+      countOf(pins) > pins.length
+        ? new Pages((page, signal) =>
+            this.#directory.search({ ...query, page }, signal),
+          )
+        : undefined;
+    rows?.load();
+    this.spot = pins.length > 0 ? { pins, rows } : null;
+  }
+
+  retry() {
+    if (this.#whole.error) this.#whole.load();
+    else if (this.#inView.error) this.#inView.load();
+  }
+}
