@@ -1,4 +1,4 @@
-import { factsOf, SECTIONS } from '../../../../rules/breachRecord.js';
+import { answerOf, SECTIONS } from '../../../../rules/breachRecord.js';
 import { fullAddress } from '../../../../rules/businesses.js';
 import { displayName } from '../../../../rules/licensedNames.js';
 import { translator } from '../../../../rules/messages/translator.js';
@@ -8,7 +8,11 @@ import { formatMoment, joined } from '../../../src/formats.js';
 
 export const known = (facts) => facts.filter(([, value]) => value);
 
-const breachFacts = (record, names) => factsOf(record, names, translator());
+const t = translator();
+const breachFacts = (record, names) =>
+  known(
+    names.map((name) => [t(`breach.facts.${name}`), answerOf(record, name, t)]),
+  );
 
 export function receivedAt({ anonymous, receivedAt: at, timeZone }) {
   const moment = formatMoment(at, timeZone);
