@@ -1,3 +1,4 @@
+import { NOT_IN_FILE } from '../../../rules/permitClasses.js';
 import { PERMIT_STATUSES } from '../../../rules/businesses.js';
 import { wordsOf } from '../geocoding/capitalWords.js';
 
@@ -30,5 +31,5 @@ export const byStatus = (a, b) =>
 export const asDeparted = (permit) => ({
   ...permit,
   status: permit.status === 'cancelled' ? 'cancelled' : 'expired',
-  statusText: 'No longer in the license file',
+  statusText: NOT_IN_FILE,
 });
