@@ -8,7 +8,7 @@ import { useStores } from '../../stores/context.js';
 /** Draws `children(business)`: at once if the business was just on screen, or else once it has loaded. */
 export default observer(function WithBusiness({ children, id }) {
   const { directory } = useStores();
-  const [known] = useState(() => directory.knownBusiness?.(id));
+  const [known] = useState(() => directory.knownBusiness(id));
   const [detail] = useState(() => directory.detailOf(id));
   useEffect(() => {
     if (!known) detail.load();
