@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react';
 import { View } from 'react-native';
+import { displayName } from '../../../../rules/licensedNames.js';
 import ActionButton from '../../common/ActionButton.js';
 import ButtonRow from '../../common/ButtonRow.js';
 import BodyText from '../../common/BodyText.js';
@@ -42,7 +43,9 @@ export default observer(function PlaceStep({ draft, onFindBusiness }) {
         <>
           {business && (
             <View>
-              <BodyText kind="label">{business.tradeName}</BodyText>
+              <BodyText kind="label">
+                {displayName(business.tradeName)}
+              </BodyText>
               <BodyText kind="caption">{streetAndCity(business)}</BodyText>
             </View>
           )}

@@ -1,5 +1,6 @@
 import { runInAction, toJS } from 'mobx';
 import { withoutReporterIfAnonymous } from '../../../../rules/complaints.js';
+import { displayName } from '../../../../rules/licensedNames.js';
 import FormState from '../FormState.js';
 import { bestEffort } from '../inOrder.js';
 import makeStore from '../makeStore.js';
@@ -55,9 +56,12 @@ export default class ComplaintDraft {
     return this.form.values.keepNothing && !this.#isMending;
   }
 
+  /** The place, as it is shown. */
   get placeName() {
     const { business, placeAddress, placeName, typesPlace } = this.form.values;
-    return typesPlace ? placeName || placeAddress : business?.tradeName;
+    return typesPlace
+      ? placeName || placeAddress
+      : displayName(business?.tradeName);
   }
 
   /**
