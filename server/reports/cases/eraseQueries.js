@@ -44,6 +44,10 @@ export const emptyCases = (trx, keys) =>
     .where('key', 'in', keys)
     .execute();
 
+/** For the sample's fictional reports, which no statistic should count. */
+export const deleteCases = (trx, keys) =>
+  trx.deleteFrom('cases').where('key', 'in', keys).execute();
+
 export const isAnyErased = async (db, refCodes) =>
   Boolean(
     await db

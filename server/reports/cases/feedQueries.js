@@ -13,13 +13,10 @@ const waiting = (db) =>
     .select('key')
     .where(sql`to_feed = 1`);
 
+/** Kept apart from the cases, so that deleting one frees no position. */
 export const lastPosition = async (db) =>
-  (
-    await db
-      .selectFrom('cases')
-      .select((from) => from.fn.max('feedPosition').as('last'))
-      .executeTakeFirst()
-  ).last ?? 0;
+  (await db.selectFrom('feedEnd').select('position').executeTakeFirstOrThrow())
+    .position;
 
 /** Moves up to `limit` changed cases to the end of the feed. */
 export async function positionChanges(db, limit) {
@@ -30,13 +27,18 @@ export async function positionChanges(db, limit) {
       .orderBy('key')
       .limit(limit)
       .$call(skippingLocked(trx));
-    await sql`
+    const last = await lastPosition(trx);
+    const { numAffectedRows } = await sql`
       update cases
-      set to_feed = 0, feed_position = ${await lastPosition(trx)} + numbered.place
+      set to_feed = 0, feed_position = ${last} + numbered.place
       from (
         select key, row_number() over (order by key) as place from ${next} as due
       ) as numbered
       where cases.key = numbered.key`.execute(trx);
+    await trx
+      .updateTable('feedEnd')
+      .set({ position: last + Number(numAffectedRows) })
+      .execute();
   });
 }
 

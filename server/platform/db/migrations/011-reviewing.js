@@ -43,6 +43,12 @@ export async function up(db) {
     await sql`create index ${sql.raw(index)}`.execute(db);
 
   await db.schema
+    .createTable('feedEnd')
+    .addColumn('position', 'bigint', required)
+    .execute();
+  await db.insertInto('feedEnd').values({ position: 0 }).execute();
+
+  await db.schema
     .createTable('serviceTokens')
     .addColumn('name', 'text', primary)
     .addColumn('tokenHash', 'text', (column) => column.notNull().unique())
