@@ -4,45 +4,43 @@ import { toReport, wholeReports } from './queries.js';
 
 const BATCH_SIZE = 100;
 
+async function permitsOf(query) {
+  const rows = await query.select('permitNumber').distinct().execute();
+  return new Set(rows.map(({ permitNumber }) => permitNumber));
+}
+
 /**
  * The `seq` of each report that the account filed, and of each that was filed
  * under the current holder of a permit that it holds.
  */
 async function seenBy(db, { permitNumber, userId }) {
-  const permitsOf = (query) => query.select('permitNumber');
-  const held = permitsOf(db.selectFrom('permitLinks')).where((where) =>
-    where.and({ ...LINKED_HOLDER, userId }),
-  );
-  const reports = db
-    .selectFrom('breachReports')
-    .$if(Boolean(permitNumber), (query) =>
-      query.where('permitNumber', '=', permitNumber),
-    );
+  const narrowed = (table) =>
+    db
+      .selectFrom(table)
+      .$if(Boolean(permitNumber), (query) =>
+        query.where('permitNumber', '=', permitNumber),
+      );
+  const reports = narrowed('breachReports');
   const current = reports.where('ofCurrentHolder', '=', 1);
   const own = (query) => query.where('userId', '=', userId);
-  const onPermits = (query, numbers) =>
-    query.select('seq').where('permitNumber', 'in', numbers);
 
-  // Asking this of each permit is much quicker than asking it of each report.
-  const notHeld = await permitsOf(own(current))
-    .distinct()
-    .except(held)
-    .execute();
+  // Asking of each permit whether it is held is much quicker than asking it of
+  // each report.
+  const [held, filedFor] = await Promise.all([
+    permitsOf(own(narrowed('permitLinks')).where((w) => w.and(LINKED_HOLDER))),
+    permitsOf(own(current)),
+  ]);
+  const notHeld = [...filedFor].filter((number) => !held.has(number));
   const parts = [
-    onPermits(current, held),
-    own(reports).select('seq').where('ofCurrentHolder', '=', 0),
-    ...(notHeld.length > 0
-      ? [
-          onPermits(
-            own(current),
-            notHeld.map((one) => one.permitNumber),
-          ),
-        ]
-      : []),
+    own(reports).where('ofCurrentHolder', '=', 0),
+    held.size > 0 && current.where('permitNumber', 'in', [...held]),
+    notHeld.length > 0 && own(current).where('permitNumber', 'in', notHeld),
   ];
-  return db.selectFrom(
-    parts.reduce((all, part) => all.unionAll(part)).as('seen'),
-  );
+  const union = parts
+    .filter(Boolean)
+    .map((part) => part.select('seq'))
+    .reduce((all, part) => all.unionAll(part));
+  return db.selectFrom(union.as('seen'));
 }
 
 const newestFirst = (query) => query.select('seq').orderBy('seq', 'desc');
