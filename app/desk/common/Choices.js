@@ -3,10 +3,10 @@ import { useForm } from '../../src/common/form/formContext.js';
 import Button from './Button.js';
 
 /**
- * Answers that submit the form at once, by a click or by their number. Each of
- * `options` is `{ title, detail, value }`.
+ * Answers that submit the form at once, by a click or, if `numbered`, by their
+ * number. Each of `options` is `{ title, detail, value }`.
  */
-export default observer(function Choices({ name, options }) {
+export default observer(function Choices({ name, numbered = true, options }) {
   const { form, submit } = useForm();
 
   function choose(value) {
@@ -18,7 +18,7 @@ export default observer(function Choices({ name, options }) {
   return (
     <div className="choices">
       {options.map(({ detail, title, value }, index) => {
-        const key = index < 9 ? String(index + 1) : undefined;
+        const key = numbered ? String(index + 1) : undefined;
         return (
           <Button
             aria-busy={form.submitting && form.values[name] === value}

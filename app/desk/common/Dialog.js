@@ -16,6 +16,7 @@ export default function Dialog({ children, className, onClose, title }) {
 
   function cancel(event) {
     event.preventDefault();
+    event.stopPropagation();
     onClose();
   }
 
@@ -24,6 +25,8 @@ export default function Dialog({ children, className, onClose, title }) {
       aria-labelledby={titleId}
       className={className}
       onCancel={cancel}
+      // A second Escape cannot be refused, but only `onClose` may end it.
+      onClose={() => dialog.current?.showModal()}
       ref={dialog}
     >
       <header>

@@ -30,7 +30,8 @@ export default class Session {
     this.api = deskApi(apiUrl, {
       currentToken: () => this.#token,
       onExpired: (token) => {
-        if (token === this.#token) this.end('Your sign-in has run out.');
+        const isCurrent = this.email && token === this.#token;
+        if (isCurrent) this.end('Your sign-in has run out.');
       },
     });
     this.flow = new SignInFlow({

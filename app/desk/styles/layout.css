@@ -194,7 +194,7 @@
 .facts > div {
   display: grid;
   gap: 12px;
-  grid-template-columns: minmax(0, 2fr) minmax(0, 5fr);
+  grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
   overflow-wrap: anywhere;
   padding: 2px 0;
 }

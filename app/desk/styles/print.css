@@ -27,6 +27,8 @@
 
   .card {
     break-inside: avoid;
+    margin-bottom: 8px;
+    print-color-adjust: exact;
   }
 
   .printed-event {
@@ -58,6 +60,7 @@
 
   .print-sheet .letter {
     break-before: page;
+    font-size: 11pt;
     page: letter;
 
     /* The top third shows through a No. 10 window, so it has only the address. */
@@ -67,7 +70,6 @@
     }
 
     address {
-      font-size: 11pt;
       font-style: normal;
       line-height: 1.15;
       position: absolute;

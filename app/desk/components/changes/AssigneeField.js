@@ -14,6 +14,7 @@ export default function AssigneeField({ name }) {
       />
       <Choices
         name={name}
+        numbered={false}
         options={[{ detail: email, title: 'Assign to me', value: email }]}
       />
     </>

@@ -45,6 +45,7 @@ export default observer(function BusinessField({ name, reports }) {
             {items.length === 0 && <p>None found. Try a name and a city.</p>}
             <Choices
               name={name}
+              numbered={false}
               options={[
                 ...items.slice(0, SHOWN).map(optionOf),
                 ...(isAttached ? [NONE] : []),

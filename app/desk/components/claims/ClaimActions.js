@@ -45,7 +45,7 @@ export default function ClaimActions({ claim }) {
         action('Letter', {
           send: () => claims.issueLetters([id]),
           submitTitle: 'Issue and print',
-          text: `It goes to ${mailingAddress}. The code in any earlier letter stops working.`,
+          text: `It goes to ${mailingAddress.replaceAll('\n', ', ')}. The code in any earlier letter stops working.`,
           title: `Issue a letter for ${email}?`,
         })}
     </div>

@@ -54,7 +54,7 @@ export default function ClaimRow({ claim }) {
           )}
         </small>
       </td>
-      <td>{claim.mailingAddress ?? 'None on file'}</td>
+      <td className="words">{claim.mailingAddress ?? 'None on file'}</td>
       <td>
         {standing}
         <small>{detail}</small>

@@ -1,6 +1,29 @@
+import { useForm } from '../../../src/common/form/formContext.js';
 import FormTextInput from '../../../src/common/form/FormTextInput.js';
 import { useStores } from '../../../src/stores/context.js';
 import AskingButton from '../../common/AskingButton.js';
+
+function WithdrawButton({ holderId, name }) {
+  const { claims } = useStores();
+  const { form } = useForm();
+  return (
+    <AskingButton
+      look="link"
+      question={{
+        look: 'danger',
+        async send() {
+          await claims.withdrawDomain(holderId);
+          form.set({ domain: '' });
+        },
+        submitTitle: 'Withdraw domain',
+        text: 'The links that it made are revoked too.',
+        title: `Withdraw the domain of ${name}?`,
+      }}
+    >
+      Withdraw a domain that was wrong
+    </AskingButton>
+  );
+}
 
 /** `holder` is `{ permitHolderId, ownerName }`, with the `holderDomain` if it is known. */
 export default function DomainButton({ holder }) {
@@ -20,18 +43,7 @@ export default function DomainButton({ holder }) {
               submits
             />
             {holderDomain !== null && (
-              <AskingButton
-                look="link"
-                question={{
-                  look: 'danger',
-                  send: () => claims.withdrawDomain(permitHolderId),
-                  submitTitle: 'Withdraw domain',
-                  text: 'The links that it made are revoked too.',
-                  title: `Withdraw the domain of ${name}?`,
-                }}
-              >
-                Withdraw a domain that was wrong
-              </AskingButton>
+              <WithdrawButton holderId={permitHolderId} name={name} />
             )}
           </>
         ),

@@ -8,15 +8,12 @@ import { useStores } from '../../../src/stores/context.js';
 import Button from '../../common/Button.js';
 import { counted } from '../../wording.js';
 
-/** The city, state and ZIP go on a line of their own. */
-const inLines = (address) => address.replace(/, (?=[^,]+,[^,]+$)/, '\n');
-
 const Letter = ({ address, body, from, issuedAt, recipient }) => (
   <article className="letter">
     <header>
       <h1>{from}</h1>
       <p>{formatDay(issuedAt)}</p>
-      <address>{`${recipient}\n${inLines(address)}`}</address>
+      <address>{`${recipient}\n${address}`}</address>
     </header>
     {body.split('\n\n').map((paragraph, index) => (
       <p className={/^\s/.test(paragraph) ? 'set-off' : undefined} key={index}>
