@@ -101,11 +101,10 @@ export default class Cities {
   #citiesFor(text) {
     const { key, state } = this.#parse(text);
     if (key === '') return [];
-    // "San Ma" ends in a state's letters, and "Port Is" in a short form.
-    const starts = [
-      cityKey(text),
-      plainText(text).replaceAll(' ', '').toUpperCase(),
-    ];
+    // An unfinished word may look like a state or a short form: "San Ma", "Ft W".
+    const words = plainText(text).split(' ');
+    const last = words.pop().toUpperCase();
+    const starts = [cityKey(text), cityKey(words.join(' ')) + last];
     const begun = starts
       .flatMap((start) => [...this.#searchable.atPrefix(start).values()].flat())
       .sort((a, b) => b.size - a.size);

@@ -10,7 +10,7 @@ import Searcher from './Searcher.js';
 const POLL_MS = 250;
 const RETRY_MS = 3000;
 
-// Far above what the largest file needs. Under a limit V8 collects garbage sooner.
+// Enough for ten times the state's file. Under a limit V8 collects garbage sooner.
 const HEAP_LIMITS = {
   maxOldGenerationSizeMb: 800,
   maxYoungGenerationSizeMb: 12,

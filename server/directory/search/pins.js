@@ -4,7 +4,7 @@ import { businessAt } from './index/rowJson.js';
 const MOST_PIN_BYTES = 100_000;
 
 // The first grid is about this many squares across the results.
-const SQUARES_ACROSS = 64;
+const SQUARES_ACROSS = 32;
 const SMALLEST_SQUARE_DEGREES = 2 ** -20;
 
 /** `[west, south, east, north]` of rows that have positions, or null for none. */
@@ -53,6 +53,7 @@ function pinOf({ close, index, violationCounts }, group) {
     type: business.type,
     address: business.address,
     city: business.city,
+    county: business.county,
     lat: business.lat,
     lon: business.lon,
     locationPrecision: business.locationPrecision,

@@ -25,6 +25,7 @@ const place = z.object({
   type: z.enum(BUSINESS_TYPES),
   address: text,
   city: text,
+  county: text,
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   locationPrecision: z.enum(LOCATION_PRECISIONS),
@@ -38,7 +39,6 @@ const business = place.extend({
   ownerName: text,
   state: text,
   zip: text,
-  county: text,
   updatedAt: text,
   permits: z.array(permit),
 });

@@ -22,6 +22,7 @@ describe('what people add to a search', async () => {
     { city: 'La Feria', lat: 26.16, lon: -97.82, tradeName: 'Far Off' },
     { city: 'Portland', tradeName: 'Gulf Taps' },
     { city: 'Portland', state: 'OR', tradeName: 'Rain Taps', zip: '97205' },
+    { city: 'Fort Worth', tradeName: 'Stockyard' },
     { city: 'San Marcos', tradeName: 'Float' },
   ]);
   const finds = (wanted, ...queries) => {
@@ -83,6 +84,7 @@ describe('what people add to a search', async () => {
     assert.deepEqual(values('port'), ['Portland', 'Portland, OR']);
     assert.deepEqual(values('portland or'), ['Portland, OR']);
     assert.deepEqual(values('san ma'), ['San Marcos']);
+    assert.deepEqual(values('Ft. W'), ['Fort Worth']);
     assert.deepEqual(values('Austn'), ['Austin']);
     assert.deepEqual(values('787'), ['78701', '78704']);
     assert.deepEqual(values('?!'), []);
