@@ -97,7 +97,8 @@ export default class Searcher {
       const { points } = this.index;
       const rankOf = (row) => rankOfChord(chordTo(points, row, circle.point));
       const best = new BestRows(skip + count);
-      for (const row of rows) best.offer(rankOf(row), row);
+      for (let i = 0; i < rows.length; i += 1)
+        best.offer(rankOf(rows[i]), rows[i]);
       shown = best.take(skip);
       close.sort((a, b) => rankOf(a) - rankOf(b));
     } else if (results.isInOrder) {

@@ -1,5 +1,6 @@
 // Each moves the rows that pass to the front of their list, and returns that part.
 
+/** If none passes, the list is as it was. */
 export function keepIf(rows, passes) {
   let kept = 0;
   for (let i = 0; i < rows.length; i += 1) {

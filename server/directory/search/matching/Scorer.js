@@ -14,6 +14,8 @@ const FIELD_MASK = 2 ** FIELD_BITS - 1;
 // To check one row's phrases takes about as long as to pass this many postings.
 const POSTINGS_PER_ROW = 24;
 
+const MOST_ROWS_CLEARED_SINGLY = 1500;
+
 function raise(i, points, before, after) {
   if (before[i] > 0) after[i] = Math.max(after[i], before[i] + points);
 }
@@ -49,7 +51,8 @@ export default class Scorer {
     const { postings } = this.#trie;
     const found = this.#found;
     const { scores } = this;
-    for (let i = 0; i < this.#foundCount; i += 1) scores[found[i]] = 0;
+    if (this.#foundCount > MOST_ROWS_CLEARED_SINGLY) scores.fill(0);
+    else for (let i = 0; i < this.#foundCount; i += 1) scores[found[i]] = 0;
     let count = 0;
     for (const span of spans) {
       const points = pointsOf(span);

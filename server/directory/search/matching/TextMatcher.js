@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '../../../../rules/businesses.js';
+import { keepIf } from '../index/filters.js';
 import { anchorsOf, houseSpans } from './anchors.js';
 import { closePoints, weigh } from './closePoints.js';
 import { findSpans, ofRarestWord, wholeWays } from './findSpans.js';
@@ -43,7 +44,7 @@ export default class TextMatcher {
     let rows = this.#full(query, spans, keep);
     if (byDistance && spans.some(({ hasTypo }) => hasTypo)) {
       // A list by distance cannot put typos behind, so they only stand in.
-      const exact = rows.filter((row) => isExact(scores[row]));
+      const exact = keepIf(rows, (row) => isExact(scores[row]));
       if (exact.length > 0) rows = exact;
     }
     if (rows.length >= ENOUGH_FULL_MATCHES || query.permit) {
