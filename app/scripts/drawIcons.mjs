@@ -54,6 +54,8 @@ const IOS = 'ios/LiquorSearch/Images.xcassets';
 
 const files = {
   [`${ANDROID}/drawable/emblem.xml`]: vectorDrawable,
+  // Not a color of the palette, which would change at night.
+  [`${ANDROID}/values/icon.xml`]: `<resources>\n    <color name="icon_ground">${TEAL}</color>\n</resources>\n`,
   // For Android 7, which has no adaptive icons.
   [`${ANDROID}/mipmap-xxxhdpi/ic_launcher.png`]: await raster(
     tile(14),

@@ -18,3 +18,13 @@ const palette = JSON.parse(read('src/palette.json'));
     );
   });
 });
+
+test("iOS's launch screen has the palette's bar", () => {
+  const { colors } = JSON.parse(
+    read('ios/LiquorSearch/Images.xcassets/bar.colorset/Contents.json'),
+  );
+  const found = colors.map(({ color: { components: c } }) =>
+    `#${c.red}${c.green}${c.blue}`.replaceAll('0x', ''),
+  );
+  assert.deepEqual(found, palette.bar);
+});

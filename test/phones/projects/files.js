@@ -8,9 +8,8 @@ export const readXml = (file) =>
   new XMLParser({
     attributeNamePrefix: '',
     ignoreAttributes: false,
-    isArray: (name) => ['exclude', 'style', 'uses-permission'].includes(name),
+    isArray: (name) => ['exclude', 'uses-permission'].includes(name),
     removeNSPrefix: true,
   }).parse(read(file), true);
 
 export const appPackage = JSON.parse(read('app/package.json'));
-export const appNames = JSON.parse(read('app/app.json'));

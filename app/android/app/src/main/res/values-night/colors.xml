@@ -1,4 +1,4 @@
-<!-- Made from src/palette.json by scripts/writeAndroidColors.mjs -->
+<!-- Made from src/palette.json by scripts/writeColors.mjs -->
 <resources>
     <color name="amber">#e3ad35</color>
     <color name="amberInk">#f1cb76</color>

@@ -1,4 +1,4 @@
-<!-- Made from src/palette.json by scripts/writeAndroidColors.mjs -->
+<!-- Made from src/palette.json by scripts/writeColors.mjs -->
 <resources>
     <color name="amber">#efb534</color>
     <color name="amberInk">#6b4a00</color>

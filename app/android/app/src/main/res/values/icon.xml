@@ -1,0 +1,3 @@
+<resources>
+    <color name="icon_ground">#1e717e</color>
+</resources>
