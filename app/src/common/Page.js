@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { REPAINTS_BY_ITSELF } from '../device/appearance.js';
 import { PALETTE } from '../theme.js';
 import TopBar from './TopBar.js';
 
@@ -11,8 +12,10 @@ const styles = StyleSheet.create({
 /** A screen's frame: the top bar, and a body clear of notches and the home bar. */
 export default function Page({ action, belowTitle, children, leading, title }) {
   const { bottom, left, right } = useSafeAreaInsets();
+  // A new key makes the views again, while the screen above keeps its state.
+  const scheme = useColorScheme();
   return (
-    <View style={styles.page}>
+    <View key={REPAINTS_BY_ITSELF ? null : scheme} style={styles.page}>
       <TopBar action={action} leading={leading} title={title}>
         {belowTitle}
       </TopBar>

@@ -1,6 +1,4 @@
 import { ErrorBoundary } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
-import { REPAINTS_BY_ITSELF } from '../device/appearance.js';
 import { t } from '../i18n.js';
 import ActionButton from './ActionButton.js';
 import Outcome from './Outcome.js';
@@ -26,13 +24,5 @@ function Broken({ resetErrorBoundary }) {
 
 /** Keeps a fault in one screen from taking down the app, and its queue with it. */
 export default function ScreenGuard({ children }) {
-  const scheme = useColorScheme();
-  return (
-    <ErrorBoundary
-      FallbackComponent={Broken}
-      key={REPAINTS_BY_ITSELF ? null : scheme}
-    >
-      {children}
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>;
 }
