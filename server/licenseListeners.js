@@ -2,6 +2,7 @@ import { dropSampleAliases } from './directory/aliases/queries.js';
 import { counted } from './directory/files/RowTally.js';
 import { applyLicenseChanges } from './people/permit-links/licenseChanges.js';
 import { followPermitHolders } from './reports/breach-reports/licenseChanges.js';
+import { dropSampleReports } from './sample/sampleReports.js';
 
 async function followLinks(trx, changes, settings) {
   const { closedAccounts, revokedLinks } = await applyLicenseChanges(
@@ -18,7 +19,7 @@ async function followLinks(trx, changes, settings) {
 }
 
 // Reports follow the links as they then stand.
-const LISTENERS = [dropSampleAliases, followLinks, followPermitHolders];
+const LISTENERS = [dropSampleAliases, followLinks, followPermitHolders, dropSampleReports];
 
 /**
  * What follows a license import, in its publishing transaction. Each listener

@@ -3,6 +3,7 @@ import { currentDataset } from '../directory/licenses/queries.js';
 import { createLogger } from '../platform/logger.js';
 import OperatorError from '../platform/OperatorError.js';
 import { loadSample } from '../sample/loadSample.js';
+import { loadSampleReports } from '../sample/sampleReports.js';
 import { announce } from './announce.js';
 import { withDatabase } from './withDatabase.js';
 
@@ -55,6 +56,7 @@ async function close(app) {
 export const start = withDatabase(async ({ db, settings }) => {
   if (!settings.licenseSource && !(await currentDataset(db))) {
     await loadSample(db);
+    await loadSampleReports(db);
   }
   const app = await buildApp({ db, logger: createLogger(), settings });
   try {
