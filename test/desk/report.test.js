@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { newFollowUpKey } from '../../rules/followUp.js';
+import { describeInChromium } from '../support/chromium.js';
+import { complaintForm } from '../support/complaints.js';
+import { call } from '../support/http.js';
+import { makePhoto } from '../support/photos.js';
+import { deskScene } from './deskScene.js';
+
+describeInChromium('a report on the desk', () => {
+  const scene = deskScene();
+  const reportWith = async (words) =>
+    (await scene.desk.admin(`reports?q=${words}`)).items[0];
+
+  test('keeps its reporter off the screen and the case file until asked, which is recorded', async () => {
+    const { admin, find, page, press, role, see, signIn } = scene.desk;
+    await signIn();
+    const { id, refCode } = await reportWith('poker');
+    const looks = async () =>
+      (await admin('audit?action=reporter_details_opened')).total;
+    await find(refCode);
+    await page.keyboard.type('p1');
+    await see('Priority from Normal to Urgent');
+    expect(await page.content()).not.toContain('Specimen');
+    expect(await looks()).toBe(0);
+
+    await press('Show reporter');
+    await see('Sam Specimen');
+    expect(await looks()).toBe(1);
+    await press('Print case file');
+    expect(await page.evaluate(() => globalThis.prints)).toBe(1);
+    await page.emulateMedia({ media: 'print' });
+    expect(await page.locator('body').innerText()).toMatch(
+      new RegExp(`^Case file ${refCode}.*poker.*Sam Specimen.*to Urgent`, 's'),
+    );
+    await page.emulateMedia({ media: 'screen' });
+
+    await role('link', 'In the audit record').click();
+    await see('1–2 of 2');
+    await role('button', `Open report ${id}`).first().click();
+    await role('button', 'Show reporter').waitFor();
+  });
+
+  test('asks the reporter, never sends them a note, and shows their answer and photos', async () => {
+    const { find, page, pane, press, see, signIn, type } = scene.desk;
+    const { url } = scene.world.server;
+    const followUpKey = newFollowUpKey();
+    const photos = [await makePhoto()];
+    const { refCode } = await scene.file({ followUpKey, photos });
+    const pair = { followUpKey, refCode };
+    await signIn();
+    await find(refCode);
+    await page.keyboard.type('nMay be a rival');
+    await page.keyboard.press('Escape');
+    await page.keyboard.type('mWhich night?');
+    await page.keyboard.press('Control+Enter');
+    await press('Add a note Unsent draft');
+    await type('Private note', 'May be a rival bar');
+    await press('Save note');
+    await see('May be a rival bar', pane.locator('.history'));
+    const thread = await call(`${url}/complaints/thread`, { json: pair });
+    expect(thread.body.messages.map(({ text }) => text)).toEqual([
+      'Which night?',
+    ]);
+
+    const text = '<b>Friday</b>';
+    await call(`${url}/complaints/messages`, {
+      body: complaintForm({ ...pair, id: randomUUID(), photos, text }),
+      method: 'POST',
+    });
+    await page.reload();
+    await see(text);
+    await pane.getByRole('img').nth(1).click();
+    const enlarged = scene.desk.dialog.getByRole('img');
+    expect(await enlarged.evaluate((image) => image.naturalWidth)).toBe(64);
+  });
+
+  test('stores a note once when its reply is lost', async () => {
+    const { admin, find, page, press, see, signIn } = scene.desk;
+    await signIn();
+    const { id, refCode } = await reportWith('poker');
+    await find(refCode);
+    const loseReply = async (route) => route.fetch().then(() => route.abort());
+    await page.route('**/notes', loseReply, { times: 1 });
+    await page.keyboard.type('nRang the sheriff');
+    await press('Save note');
+    await press('Try again');
+    await see('Rang the sheriff', page.locator('.history'));
+    expect((await admin(`complaints/${id}/history`)).items).toHaveLength(1);
+  });
+
+  test('does not close what has changed since it was read', async () => {
+    const { admin, answer, find, page, see, signIn } = scene.desk;
+    await signIn();
+    const { id, refCode } = await reportWith('saddles');
+    await find(refCode);
+    await admin(`complaints/${id}/notes`, { json: { text: 'Keep it open' } });
+    await page.keyboard.type('c6');
+    await see('Someone else changed this');
+    await see('Keep it open');
+    expect((await reportWith('saddles')).status).toBe('submitted');
+    await answer('Dismiss');
+    await page.keyboard.type('c6');
+    await see('Outcome: Spam');
+  });
+
+  test('is attached to a suggested business, or closed as a duplicate of the same night’s', async () => {
+    const { answer, find, press, see, signIn } = scene.desk;
+    await signIn();
+    await find((await reportWith('nephew')).refCode);
+    await press('Attach to a business');
+    await answer(/^Little Comet Cocktail Bar/);
+    await see('Attached to a business');
+    expect((await reportWith('nephew')).businessId).not.toBeNull();
+
+    const [copy, original] = await Promise.all(
+      ['scuffle', 'blows'].map(reportWith),
+    );
+    await find(copy.refCode);
+    await see('Fight not reported by the holder');
+    await press(`Close as a duplicate of ${original.refCode}`);
+    await answer('Close as duplicate');
+    expect(await reportWith('scuffle')).toMatchObject({
+      duplicateOf: original.id,
+      outcome: 'duplicate',
+    });
+  });
+});
