@@ -1,29 +1,17 @@
 import path from 'node:path';
-import axe from 'axe-core';
 import { LANGUAGES } from '../../rules/messages/languages.js';
+import { accessFaults } from '../support/accessFaults.js';
 import { describeInChromium } from '../support/chromium.js';
 import { eventually } from '../support/eventually.js';
 import { freshStart } from '../support/freshStart.js';
 import { takeTour, TOUR_NAMES } from '../support/tour.js';
 import { layoutFaults, setTextDoubled } from './layoutProbes.js';
 
-const WCAG_21_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 const SCREENS = [
   { height: 568, width: 320 },
   { height: 1024, width: 768 },
   { height: 844, width: 390 },
 ];
-
-async function accessFaults(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(
-    (runOnly) => globalThis.axe.run({ runOnly }),
-    WCAG_21_AA,
-  );
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-  );
-}
 
 /** A list lays itself out again a moment after a resize, so only lasting faults count. */
 async function lasting(findFaults) {
