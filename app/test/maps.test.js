@@ -57,6 +57,27 @@ test('a redraw leaves the view alone, and new results move it', () => {
   expect(marker('Bar D, D St')).toBeTruthy();
 });
 
+test('a pin counts for all that it stands for, and names their public cases', () => {
+  const group = { ...PINS[0], count: 40, violationCount: 3 };
+  show({
+    pins: [
+      group,
+      { ...PINS[3], bounds: [-106.6, 31.7, -106.4, 31.8], count: 1200 },
+    ],
+  });
+
+  expect(marker('40 businesses at one spot, 3 public cases')).toBeTruthy();
+  expect(marker('1,200 businesses, zoom in')).toBeTruthy();
+});
+
+test('the map shows where the user is', () => {
+  show({ here: EL_PASO });
+
+  if (Platform.OS === 'ios')
+    expect(platformMaps()[0].props.showsUserLocation).toBe(true);
+  else expect(screen.getByRole('img', { name: 'You are here' })).toBeTruthy();
+});
+
 test('a given center wins over the pins', () => {
   show({ center: EL_PASO });
 

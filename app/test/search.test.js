@@ -79,6 +79,19 @@ test('a search that was left asks nothing more', () => {
   expect(store.results.loading).toBe(false);
 });
 
+test('the map never shows the last search’s pins for a new one', async () => {
+  const store = await search('waco');
+  store.showMap(true);
+  await eventually(() => store.map.pins.length > 0);
+  store.text.type('el paso');
+  store.text.settle();
+  expect(store.map.pins).toEqual([]);
+  await eventually(() => store.map.pins.length > 0);
+  expect(new Set(store.map.pins.map(({ city }) => city))).toEqual(
+    new Set(['El Paso']),
+  );
+});
+
 test('a saved answer is gone after 24 hours', async () => {
   await search('waco');
   scene.world.network.set('refuse');

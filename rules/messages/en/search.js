@@ -49,8 +49,8 @@ export default {
   },
   saved: {
     earlier:
-      'This search needs a connection. Below is an earlier one, for {{search}}, saved {{when}}.',
-    last: 'Below is your last search, for {{search}}, saved {{when}}.',
+      'This search needs a connection. Below is an earlier one ({{search}}), saved {{when}}.',
+    last: 'Below is your last search ({{search}}), saved {{when}}.',
     these: 'These results were saved {{when}}.',
   },
   searching: 'Searching…',

@@ -50,8 +50,8 @@ export default {
   },
   saved: {
     earlier:
-      'Esta búsqueda necesita conexión. Abajo está una anterior, de {{search}}, guardada el {{when}}.',
-    last: 'Abajo está su última búsqueda, de {{search}}, guardada el {{when}}.',
+      'Esta búsqueda necesita conexión. Abajo está una anterior ({{search}}), guardada el {{when}}.',
+    last: 'Abajo está su última búsqueda ({{search}}), guardada el {{when}}.',
     these: 'Estos resultados se guardaron el {{when}}.',
   },
   searching: 'Buscando…',

@@ -47,6 +47,19 @@ test.each([
   expect(phone.openedLinks()).toEqual([links[Platform.OS]]);
 });
 
+test.each([
+  ['2000 N STEMMONS FWY INCLUDING 2050 AND 2100', '2000 N STEMMONS FWY'],
+  ["5100 BELT LINE ROAD '740'", '5100 BELT LINE ROAD'],
+  ['LOVE FIELD, 8008 HERB KELLEHER WAY STE C2546', '8008 HERB KELLEHER WAY'],
+  ['HWY 146 EAST SIDE 3 MI NORTH', 'HWY 146 EAST SIDE 3 MI NORTH'],
+])('%s is handed over as %s', async (address, street) => {
+  await openDirections({ ...BAR, address, locationPrecision: 'zip' });
+
+  expect(decodeURIComponent(phone.openedLinks()[0])).toContain(
+    `=${street}, Austin, TX`,
+  );
+});
+
 test('the link opens although canOpenURL says no', async () => {
   await openDirections(BAR);
 

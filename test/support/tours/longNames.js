@@ -7,6 +7,7 @@ const LONG =
   'THE EXTRAORDINARILY LONG-NAMED ROADHOUSE/STEAKHOUSE/DANCEHALL/ICEHOUSE/TAPROOM & BENEVOLENT PROTECTIVE ORDER OF IMAGINARY ARMADILLOS LODGE #123456';
 
 export default async function longNames({ app, world }, visit) {
+  const { t } = app;
   const file = path.join(world.server.dataDir, 'licenses.csv');
   writeFileSync(
     file,
@@ -15,18 +16,18 @@ export default async function longNames({ app, world }, visit) {
   await world.server.run('import', 'licenses', file);
   await world.server.restart();
   await searchFor(app, 'roadhouse');
-  await app.see(LONG);
+  await app.see(/^The Extraordinarily/);
   await visit('long-search');
-  await app.press(/^THE EXTRAORDINARILY/);
-  await app.see(/^Violation records are not loaded/);
+  await app.press(/^The Extraordinarily/);
+  await app.see(t('business.cases.notLoaded'));
   await visit('long-business');
-  await app.press('Report');
-  await app.press('Gambling');
-  await app.type('Description', WHAT_I_SAW);
+  await app.press(t('business.report'));
+  await app.press(t('terms.categories.gambling'));
+  await app.type(t('common.description'), WHAT_I_SAW);
   await visit('long-report');
-  await app.press('Submit report');
+  await app.press(t('common.submitReport'));
   await app.see(REF_CODE);
   await visit('long-receipt');
-  await app.press('Go to My Reports');
+  await app.press(t('myReports.goThere'));
   await visit('long-my-reports');
 }

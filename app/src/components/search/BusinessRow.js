@@ -16,6 +16,7 @@ import {
   streetAndCity,
   TYPE_ICONS,
 } from '../wording.js';
+import { areaOf } from './GroupHeading.js';
 
 const styles = StyleSheet.create({
   row: {
@@ -39,7 +40,9 @@ export default memo(function BusinessRow({ business, onPress }) {
     aliases.length > 0 &&
     t('search.alsoKnownAs', { names: joined(aliases.map(displayName)) });
   const place = streetAndCity(business) || t('search.noAddress');
-  const facts = [t(`terms.businessTypes.${type}`), formatDistance(business)];
+  // A group's heading has the distance of its area.
+  const distance = !areaOf(business) && formatDistance(business);
+  const facts = [t(`terms.businessTypes.${type}`), distance];
 
   return (
     <Tappable

@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce';
-import { action, observableRef, reaction } from 'mobx';
+import { observableRef, reaction } from 'mobx';
 import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
 import Pages from '../Pages.js';
@@ -20,10 +20,7 @@ export default class MapResults {
   #search;
   #directory;
   #whole;
-  #settleView = debounce(
-    action((view) => (this.view = view)),
-    SETTLE_MS,
-  );
+  #loadViewSoon = debounce(() => this.#inView.load(), SETTLE_MS);
 
   constructor(directory, search) {
     const pinsOf = async (query, signal, bbox) => ({
@@ -53,9 +50,9 @@ export default class MapResults {
       ),
       reaction(
         () => this.whole?.items.some(isSpread) && this.view,
-        (view) => view && this.#inView.load(),
+        (view) => (view ? this.#loadViewSoon() : this.#loadViewSoon.cancel()),
       ),
-      this.#settleView.cancel,
+      this.#loadViewSoon.cancel,
     ];
   }
 
@@ -94,7 +91,7 @@ export default class MapResults {
   }
 
   follow(view) {
-    this.#settleView(view);
+    this.view = view;
   }
 
   select(pins) {

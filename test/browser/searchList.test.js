@@ -1,0 +1,36 @@
+import { describeInChromium } from '../support/chromium.js';
+import { freshStart } from '../support/freshStart.js';
+import { searchFor } from '../support/steps.js';
+
+describeInChromium('the list of results', () => {
+  const scene = freshStart();
+
+  test('Back from a business returns to the same rows', async () => {
+    const { app } = scene;
+    const { mouse } = app.page;
+    const rowInTheMiddle = () =>
+      app.page.evaluate(
+        () =>
+          globalThis.document
+            .elementFromPoint(200, 500)
+            .closest('[role=button]')?.ariaLabel,
+      );
+    await searchFor(app, 'austin');
+    await app.see(/businesses in Austin$/);
+    const first = await app.until(rowInTheMiddle);
+    await mouse.move(200, 500);
+    await mouse.wheel(0, 1200);
+    // The list has settled once the same new row is there twice running.
+    let row;
+    await app.until(async () => {
+      const before = row;
+      row = await rowInTheMiddle();
+      return row && row !== first && row === before;
+    });
+
+    await mouse.click(200, 500);
+    await app.see('Public violations');
+    await app.press('Back');
+    await app.until(async () => (await rowInTheMiddle()) === row);
+  });
+});
