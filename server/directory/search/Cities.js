@@ -10,6 +10,8 @@ const ZIP = /(?:^|[\s,])(\d{5})(?:-\d{4})?$/;
 
 const typosIn = ({ length }) => (length < 4 ? 0 : length < 8 ? 1 : 2);
 
+const sortedLetters = (key) => [...key].sort().join('');
+
 /** How a city is written back, in a way that is read as the same city. */
 export const cityLabel = ({ name, state }) =>
   state === TEXAS || !state ? name : `${name}, ${state}`;
@@ -92,8 +94,16 @@ export default class Cities {
 
   /** The fewest typos first, and then the largest. */
   #like(key, typos) {
-    return [...this.#searchable.fuzzyGet(key, typos).values()]
-      .flatMap(([cities, count]) => cities.map((city) => [city, count]))
+    // The library counts two swapped letters as two typos.
+    const typosTo = (city, edits) =>
+      sortedLetters(city.key) === sortedLetters(key)
+        ? Math.min(edits, 1)
+        : edits;
+    return [...this.#searchable.fuzzyGet(key, typos && 2).values()]
+      .flatMap(([cities, edits]) =>
+        cities.map((city) => [city, typosTo(city, edits)]),
+      )
+      .filter(([, count]) => count <= typos)
       .sort(([a, inA], [b, inB]) => inA - inB || b.size - a.size)
       .map(([city]) => city);
   }

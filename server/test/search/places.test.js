@@ -85,6 +85,7 @@ describe('what people add to a search', async () => {
     assert.deepEqual(values('portland or'), ['Portland, OR']);
     assert.deepEqual(values('san ma'), ['San Marcos']);
     assert.deepEqual(values('Ft. W'), ['Fort Worth']);
+    assert.deepEqual(values('Asutin'), ['Austin']);
     assert.deepEqual(values('Austn'), ['Austin']);
     assert.deepEqual(values('787'), ['78701', '78704']);
     assert.deepEqual(values('?!'), []);
