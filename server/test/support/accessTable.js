@@ -1,58 +1,59 @@
+import { randomUUID } from 'node:crypto';
 import {
   complaintForm,
   newComplaint,
 } from '../../../test/support/complaints.js';
 import { newBreachReport } from '../../../test/support/permitHolders.js';
+import { everyone, only, signedIn } from './accessCallers.js';
+import { ADMIN_ACCESS } from './accessTableAdmin.js';
 import { newEmail } from './people.js';
 
 // Who may call what. Every route of the server has a row: `expect` is the status
 // for each kind of caller. `path`, `json` and `form` are made from the scene in
-// ../accounts/access.test.js, whose report was filed by the employee.
-
-export const CALLERS = [
-  'nobody',
-  'citizen',
-  'pending',
-  'employee',
-  'revoked',
-  'revokedHolder',
-  'otherHolder',
-  'holder',
-  'reviewer',
-];
-
-const everyone = (status) =>
-  Object.fromEntries(CALLERS.map((caller) => [caller, status]));
-const signedIn = (status) => ({ ...everyone(status), nobody: 401 });
-const only = (allowed) => ({ ...signedIn(403), ...allowed });
+// ./accessScene.js. A row that `recasts` changes who the callers are, and so gets
+// a scene of its own. `ready` runs before each call that should succeed.
 
 const open = (path) => ({ expect: everyone(200), path });
-const admin = (path, json) => ({ expect: only({ reviewer: 200 }), json, path });
-const onClaim = (action) =>
-  admin((s) => `/admin/permit-links/${s.claimId}/${action}`);
-const domainPath = (s) => `/admin/holders/${s.holderId}/domain`;
-const complaintPath = (s) => `/admin/complaints/${s.complaintId}`;
-const reportPath = (s) => `/admin/breach-reports/${s.reportId}`;
-const received = () => ({ status: 'received' });
+const thePermit = (s) => ({ permitNumber: s.permit });
+const reportPath = (rest) => (s) => `/breach-reports/${s.reportId}${rest}`;
+const claimPath = (action) => (s) => `/permit-links/${s.claimId}/${action}`;
+const filerOrHolder = (status) => only({ employee: status, holder: status });
 
 export const ACCESS = {
   'GET /health': open(),
   'GET /openapi.json': open(),
   'GET /docs': open(),
   'GET /docs/*': open(() => '/docs/json'),
+  'GET /privacy': open(),
+  // The page holds no report, and has no power of its own.
+  'GET /desk': open(),
+  'GET /b/:businessId': open((s) => `/b/${s.businessId}`),
   // The browser build's files. None of the server's own is among them.
   'GET /*': { expect: everyone(404), path: () => '/package.json' },
 
   'GET /businesses': open(() => '/businesses?q=heron'),
   'GET /businesses/pins': open(() => '/businesses/pins?q=heron'),
   'GET /businesses/:id': open((s) => `/businesses/${s.businessId}`),
+  'GET /cities': open(() => '/cities?q=aus'),
+
   'POST /complaints': {
     expect: everyone(201),
     form: () => complaintForm(newComplaint()),
   },
+  'POST /complaints/cancel': {
+    expect: everyone(200),
+    json: () => ({ id: randomUUID() }),
+  },
   'GET /complaints/status': open(
-    (s) => `/complaints/status?refCodes=${s.complaintCode}`,
+    (s) => `/complaints/status?refCodes=${s.pair.refCode}`,
   ),
+  'POST /complaints/thread': { expect: everyone(200), json: (s) => s.pair },
+  'POST /complaints/messages': {
+    expect: everyone(201),
+    form: (s) => complaintForm({ ...s.pair, text: 'It happened again.' }),
+    // An answer to a question is not held to the daily limit.
+    ready: (s) => s.askReporter('Has it happened again?'),
+  },
 
   'POST /auth/code': {
     expect: everyone(202),
@@ -62,8 +63,9 @@ export const ACCESS = {
     expect: everyone(401),
     json: () => ({ code: '000000', email: newEmail() }),
   },
-  'POST /auth/sign-out': { expect: signedIn(204) },
+  'POST /auth/sign-out': { expect: signedIn(204), recasts: true },
   'GET /account': { expect: signedIn(200) },
+  'PATCH /account': { expect: signedIn(200), json: () => ({ language: 'es' }) },
 
   'GET /permits/:permitNumber': {
     expect: signedIn(200),
@@ -72,46 +74,54 @@ export const ACCESS = {
   'GET /permit-links': { expect: signedIn(200) },
   'POST /permit-links': {
     expect: signedIn(200),
-    json: (s) => ({ permitNumber: s.permit, role: 'holder' }),
+    json: (s) => ({ ...thePermit(s), role: 'holder' }),
+    recasts: true,
   },
+  'POST /permit-links/all': { expect: only({ holder: 200 }), json: thePermit },
   'POST /permit-links/confirm': {
     expect: only({ pending: 200 }),
-    json: (s) => ({ code: s.letterCode, permitNumber: s.permit }),
+    json: (s) => ({ ...thePermit(s), code: s.letterCode }),
     makesHolder: 'pending',
+    recasts: true,
   },
   'POST /permit-links/regenerate': {
     expect: only({ holder: 200 }),
-    json: (s) => ({ permitNumber: s.permit }),
+    json: thePermit,
+    recasts: true,
+  },
+  'POST /permit-links/:id/approve': {
+    expect: only({ holder: 200 }),
+    path: claimPath('approve'),
+    recasts: true,
+  },
+  'POST /permit-links/:id/letter': {
+    expect: only({ pending: 200 }),
+    path: claimPath('letter'),
   },
   'DELETE /permit-links/:id': {
-    expect: only({ holder: 200 }),
-    path: (s) => `/permit-links/${s.employeeLinkId}`,
+    expect: only({ colleague: 200, holder: 200 }),
+    path: (s) => `/permit-links/${s.callers.colleague.link.id}`,
+    recasts: true,
   },
 
   'POST /breach-reports': {
-    expect: only({ employee: 201, holder: 201 }),
+    expect: only({ colleague: 201, employee: 201, holder: 201 }),
     json: (s) => newBreachReport(s.permit),
   },
   'GET /breach-reports': { expect: signedIn(200) },
+  'GET /breach-reports/:id': {
+    expect: filerOrHolder(200),
+    path: reportPath(''),
+  },
   'POST /breach-reports/:id/resend': {
-    expect: only({ employee: 200 }),
-    path: (s) => `/breach-reports/${s.reportId}/resend`,
+    expect: filerOrHolder(200),
+    path: reportPath('/resend'),
+  },
+  'POST /breach-reports/:id/addenda': {
+    expect: filerOrHolder(201),
+    json: () => ({ policeCaseNo: '27-0042' }),
+    path: reportPath('/addenda'),
   },
 
-  'GET /admin/complaints': admin(),
-  'GET /admin/complaints/:id': admin(complaintPath),
-  'PATCH /admin/complaints/:id': admin(complaintPath, received),
-  'GET /admin/photos/:photoId': admin((s) => `/admin/photos/${s.photoId}`),
-  'GET /admin/breach-reports': admin(),
-  'GET /admin/breach-reports/:id': admin(reportPath),
-  'PATCH /admin/breach-reports/:id': admin(reportPath, received),
-  'PUT /admin/holders/:permitHolderId/domain': admin(domainPath, () => ({
-    domain: 'new.example',
-  })),
-  'DELETE /admin/holders/:permitHolderId/domain': admin(domainPath),
-  'GET /admin/permit-links': admin(),
-  'POST /admin/permit-links/:id/letter': onClaim('letter'),
-  'POST /admin/permit-links/:id/approve': onClaim('approve'),
-  'POST /admin/permit-links/:id/revoke': onClaim('revoke'),
-  'GET /admin/audit': admin(),
+  ...ADMIN_ACCESS,
 };
