@@ -9,7 +9,8 @@ const styles = StyleSheet.create({
 export default function Spinner({ label = t('common.loading') }) {
   return (
     <ActivityIndicator
-      aria-label={label}
+      accessibilityLabel={label}
+      accessible
       color={PALETTE.teal}
       size="large"
       style={styles.spinner}

@@ -28,8 +28,9 @@ export default observer(function FormSwitch({ hint, label, name }) {
           <BodyText kind="label">{label}</BodyText>
         </Pressable>
         <Switch
+          // A phone ignores `aria-label` on a Switch.
+          accessibilityLabel={label}
           accessible
-          aria-label={label}
           onValueChange={turn}
           style={styles.switch}
           thumbColor={PALETTE.onBar}
