@@ -6,7 +6,7 @@ import {
 } from '../../../rules/permitLinks.js';
 import { permitNumber } from '../../../rules/permitNumbers.js';
 import { idParams } from '../../platform/http/listSchemas.js';
-import { valid } from '../../platform/problems.js';
+import { Problem, valid } from '../../platform/problems.js';
 import { actAs, requireSignIn } from '../accounts/guards.js';
 import { addHolderRoutes, config } from './holderRoutes.js';
 import { askForLetter } from './letters.js';
@@ -70,7 +70,8 @@ export default async function permitLinkRoutes(app) {
     },
     handler: ({ account, params }) =>
       actAs(db, account, async (trx, { userId }) => {
-        const claim = await requireLink(trx, { ...params, userId });
+        const claim = await requireLink(trx, params);
+        if (claim.userId !== userId) throw new Problem('link_required');
         await askForLetter(trx, claim);
         return ownView(trx, claim);
       }),

@@ -152,7 +152,7 @@ onEachDatabase('linking by letter', ({ newApp }) => {
     assert.equal((await claimant.linkTo(permit)).letter, 'expired');
     t.mock.timers.reset();
 
-    answered(await ask(await agency.signIn()), 404);
+    answered(await ask(await agency.signIn()), 403, 'link_required');
     assert.equal(answered(await ask(claimant), 200).letter, 'due');
     answered(await claimant.confirm(permit, letter.code), 200);
     answered(await ask(claimant), 409, 'link_state_conflict');
