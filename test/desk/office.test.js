@@ -27,6 +27,11 @@ describeInChromium('the desk’s other pages', () => {
     await type('E-mail domain', 'moonrise.example');
     await answer('Record domain');
     await see('Domain moonrise.example');
+    await press(/^Domain of Moonrise/);
+    await press('Withdraw a domain that was wrong');
+    await answer('Withdraw domain');
+    await answer('Cancel');
+    expect((await admin('permit-links')).items[0].holderDomain).toBeNull();
 
     await press('Print 2 waiting letters');
     await answer('Issue and print');

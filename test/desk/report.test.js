@@ -74,6 +74,38 @@ describeInChromium('a report on the desk', () => {
     expect(await enlarged.evaluate((image) => image.naturalWidth)).toBe(64);
   });
 
+  test('takes a status, an assignee, a case number and a hold, until the sign-in runs out', async () => {
+    const { answer, find, page, press, see, signIn, type } = scene.desk;
+    await signIn();
+    await find((await reportWith('poker')).refCode);
+    await page.keyboard.type('s2');
+    await scene.desk.dialog.waitFor({ state: 'hidden' });
+    await press(/^Assignee/);
+    await answer(/^Assign to me/);
+    await press(/^Hold/);
+    await answer('Put on hold');
+    await press(/^Case number/);
+    await type('Case number', ' A-17 ');
+    await answer('Save');
+    expect(await reportWith('poker')).toMatchObject({
+      assignee: 'reviewer@agency.example',
+      caseNumber: 'A-17',
+      hold: true,
+      status: 'under_review',
+    });
+    await press(/^Case number/);
+    await type('Case number', '');
+    await answer('Save');
+    await see('Case number removed');
+
+    await call(`${scene.world.server.url}/auth/sign-out`, {
+      json: {},
+      token: await scene.desk.token(),
+    });
+    await press('Show reporter');
+    await see('Your sign-in has run out.');
+  });
+
   test('stores a note once when its reply is lost', async () => {
     const { admin, find, page, press, see, signIn } = scene.desk;
     await signIn();
@@ -109,7 +141,7 @@ describeInChromium('a report on the desk', () => {
     await find((await reportWith('nephew')).refCode);
     await press('Attach to a business');
     await answer(/^Little Comet Cocktail Bar/);
-    await see('Attached to a business');
+    await see('Little Comet LLC');
     expect((await reportWith('nephew')).businessId).not.toBeNull();
 
     const [copy, original] = await Promise.all(

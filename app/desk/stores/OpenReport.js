@@ -10,6 +10,7 @@ const photoIdsOf = (record) =>
 /** One report and all that is shown with it, for as long as it is open. */
 export default class OpenReport {
   #desk;
+  #isOpen = true;
   #photos = new Map();
 
   /** `which` is `{ kind, id }`. */
@@ -22,13 +23,14 @@ export default class OpenReport {
         api.report(which),
         api.history(which),
       ]);
-      const { businessId, duplicateOf: id, kind } = record;
-      // The report can be read without either, and its original may be erased.
-      const [business, original] = await Promise.all([
-        businessId && api.business(businessId).catch(() => null),
-        id && api.report({ id, kind }).catch(() => null),
-      ]);
-      return { business, history: history.items, original, record };
+      const { duplicateOf: id, kind } = record;
+      // Its original may have been erased.
+      const original = id && (await api.report({ id, kind }).catch(() => null));
+      return { history: history.items, original, record };
+    });
+    this.business = new Loadable(async () => {
+      const { businessId } = this.record;
+      return businessId && api.business(businessId);
     });
     this.atPlace = new Loadable(async () => {
       const { businessId } = this.record;
@@ -45,6 +47,13 @@ export default class OpenReport {
     return this.file.value?.record;
   }
 
+  /** The record, and its business once that is loaded. */
+  get place() {
+    const { business, record } = this;
+    const isIts = business.value?.id === record.businessId;
+    return { business: isIts ? business.value : undefined, record };
+  }
+
   get isLoadingPhotos() {
     return photoIdsOf(this.record).some((id) => this.photo(id).loading);
   }
@@ -52,7 +61,10 @@ export default class OpenReport {
   /** A Loadable of the photo's address in memory. */
   photo(id) {
     if (!this.#photos.has(id)) {
-      const fetch = () => this.#desk.api.photo(id).then(URL.createObjectURL);
+      const fetch = async () => {
+        const blob = await this.#desk.api.photo(id);
+        return this.#isOpen ? URL.createObjectURL(blob) : undefined;
+      };
       this.#photos.set(id, new Loadable(fetch));
     }
     return this.#photos.get(id);
@@ -61,6 +73,7 @@ export default class OpenReport {
   load = async () => {
     await this.file.load();
     if (!this.record) return;
+    this.business.load();
     this.atPlace.load();
     for (const photo of photoIdsOf(this.record).map((id) => this.photo(id))) {
       if (!photo.value && !photo.loading) photo.load();
@@ -68,6 +81,7 @@ export default class OpenReport {
   };
 
   forget() {
+    this.#isOpen = false;
     this.file.replace(undefined);
     for (const { value } of this.#photos.values()) URL.revokeObjectURL(value);
   }

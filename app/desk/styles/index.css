@@ -2,6 +2,8 @@
 @import './base.css';
 @import './controls.css';
 @import './layout.css';
+@import './bar.css';
+@import './sections.css';
 @import './dialog.css';
 @import './tables.css';
 @import './queue.css';

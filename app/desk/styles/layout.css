@@ -12,61 +12,6 @@
   }
 }
 
-.bar {
-  align-items: center;
-  background: var(--bar);
-  color: var(--onBar);
-  display: flex;
-  flex-wrap: wrap;
-  gap: 0 8px;
-  min-height: 44px;
-  padding: 0 10px;
-
-  nav {
-    display: flex;
-    flex: 1 1 auto;
-    flex-wrap: wrap;
-  }
-
-  a {
-    align-items: center;
-    border-block: 3px solid transparent;
-    color: inherit;
-    display: flex;
-    gap: 6px;
-    min-height: 44px;
-    padding: 0 14px;
-    text-decoration: none;
-
-    &:hover {
-      border-bottom-color: currentColor;
-    }
-
-    &[aria-current] {
-      border-bottom-color: var(--amber);
-      font-weight: 600;
-    }
-  }
-
-  :focus-visible {
-    outline-color: var(--onBar);
-    outline-offset: -2px;
-  }
-}
-
-.brand {
-  align-items: center;
-  display: flex;
-  font-size: 16px;
-  font-weight: 700;
-  gap: 6px;
-  margin-right: 16px;
-
-  img {
-    width: 30px;
-  }
-}
-
 .sign-in > div {
   border: var(--rule);
   border-radius: 14px;
@@ -140,63 +85,6 @@
   display: grid;
   gap: 12px;
   grid-template-columns: repeat(auto-fit, minmax(min(440px, 100%), 1fr));
-}
-
-.line {
-  align-items: center;
-  display: flex;
-  gap: 6px 8px;
-
-  &.wraps {
-    flex-wrap: wrap;
-  }
-
-  &.spaced {
-    margin-top: 6px;
-  }
-
-  &:empty {
-    display: none;
-  }
-
-  > :is(h2, .grows) {
-    flex: 1;
-  }
-}
-
-.section {
-  display: grid;
-  gap: 8px;
-  grid-template-columns: minmax(0, 1fr);
-  padding: 12px 16px;
-
-  & + & {
-    border-top: var(--rule);
-  }
-
-  > header {
-    align-items: center;
-    display: flex;
-    flex-wrap: wrap;
-    font-size: 13px;
-    gap: 4px 14px;
-
-    > :first-child {
-      flex: 1;
-    }
-  }
-
-  h3 {
-    font-size: 14px;
-  }
-}
-
-.facts > div {
-  display: grid;
-  gap: 12px;
-  grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
-  overflow-wrap: anywhere;
-  padding: 2px 0;
 }
 
 /* A small or enlarged window gets one column, which scrolls as a whole. */

@@ -66,7 +66,7 @@ export default observer(function CaseFile({ report }) {
     <PrintSheet
       blocks={[
         { facts: caseFacts(report.file.value), title: 'Case' },
-        { facts: placeFacts(report.file.value), title: 'Place' },
+        { facts: placeFacts(report.place), title: 'Place' },
         { facts: incidentFacts(record), title: 'Incident' },
         { quotation: record.description, title: 'What was reported' },
         record.photoIds?.length > 0 && {

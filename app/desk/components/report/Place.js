@@ -1,11 +1,12 @@
+import { observer } from 'mobx-react';
 import Facts from '../../common/Facts.js';
 import Section from '../../common/Section.js';
 import { hrefOf } from '../../stores/Route.js';
 import ChangeButton from '../changes/ChangeButton.js';
 import { placeFacts } from './reportFacts.js';
 
-export default function Place({ file, report }) {
-  const { record } = file;
+export default observer(function Place({ report }) {
+  const { record } = report;
   const { businessId } = record;
   return (
     <Section
@@ -29,7 +30,7 @@ export default function Place({ file, report }) {
       }
       title={businessId ? 'Place' : 'Place, as typed'}
     >
-      <Facts facts={placeFacts(file)} />
+      <Facts facts={placeFacts(report.place)} />
     </Section>
   );
-}
+});

@@ -42,7 +42,7 @@ export default observer(function ReportBody({ report }) {
           </Writing>
         ))}
       </div>
-      <Place file={report.file.value} report={report} />
+      <Place report={report} />
       <Section title="Incident">
         <Facts facts={incidentFacts(record)} />
       </Section>
