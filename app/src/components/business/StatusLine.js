@@ -1,9 +1,14 @@
+import { StyleSheet } from 'react-native';
 import BodyText from '../../common/BodyText.js';
 import Tag from '../../common/Tag.js';
 import WrappingRow from '../../common/WrappingRow.js';
 import { joined } from '../../formats.js';
 import { permitTag } from '../statusTags.js';
 import { formatCases } from '../wording.js';
+
+const styles = StyleSheet.create({
+  facts: { flexShrink: 1 },
+});
 
 /** Nearly every permit is active, so only one that is not wears a tag, as public cases do. */
 export default function StatusLine({ cases, facts, status }) {
@@ -12,7 +17,7 @@ export default function StatusLine({ cases, facts, status }) {
   return (
     <WrappingRow>
       {!isActive && tag && <Tag {...tag} tone="bad" />}
-      <BodyText kind="caption">
+      <BodyText kind="caption" style={styles.facts}>
         {joined([isActive && tag.text, ...facts], ' · ')}
       </BodyText>
       {cases > 0 && (

@@ -11,7 +11,7 @@ import { SIZE } from '../../theme.js';
 import OfflineNotice from '../business/OfflineNotice.js';
 
 const styles = StyleSheet.create({
-  count: { paddingVertical: 14 },
+  count: { flexShrink: 1, paddingVertical: 14 },
   line: { paddingLeft: SIZE.gutter, paddingRight: 4, rowGap: 0 },
 });
 
