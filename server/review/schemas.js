@@ -63,7 +63,14 @@ const written = {
   photoIds: z.array(z.string()).optional(),
   policeCaseNo: z.string().nullish(),
 };
-const addition = z.object({ id: z.string(), at: z.string(), ...written });
+const addition = z.object({
+  id: z.string(),
+  at: z.string(),
+  ...written,
+  filerName: z.string().optional(),
+  filerRole: z.string().optional(),
+  filerEmail: z.string().optional(),
+});
 
 export function wholeReport(kind) {
   const { additions, reporterFields, schema } = KINDS[kind];

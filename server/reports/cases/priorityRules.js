@@ -33,9 +33,11 @@ export const PRIORITY_RULES = {
       'shoot(s|ing|ings)?(?! (pool|darts|dice|craps|tequila|whiskey|a video))',
       `(?<!\\b${BEFORE_A_DRINK} )shot(?! (of|after shot|glass\\w*|girls?|specials?|pool))`,
       'shots? (were |was )?fired|fired (\\S+ ){0,2}shots?|opened fire|shootout',
+      'heard (\\S+ ){0,2}shots?|(ar|ak) ?(15|47)s?|blades?|box ?cutters?',
     ],
     es: [
       '(?<!\\bse )armas?|armad[oa]s?|pistolas?|escopetas?|balas?|balazos?|balacera|tiroteo',
+      'tiros|un tiro|plomazos?',
       'dispar(o|os|a|an|ar|aron|ando)|disparar(le|me|nos|a)|balear(on)?|balead[oa]s?',
       'cuchill(o|os|ada|adas)|navaja(s|zos?)?|(a)?punal\\w*|acuchill\\w+',
     ],
@@ -47,6 +49,8 @@ export const PRIORITY_RULES = {
       'threat(s|en|ens|ened|ening)?|kill(s|ed|ing)?|murder\\w*|strangl\\w+',
       'rap(e|ed|es|ing)|sexual(ly)? assault\\w*|kidnap\\w*|abduct\\w*|hostages?',
       '(will|going to|gonna|would) (hurt|beat|burn)',
+      '(cut|slit|slash\\w*) (\\S+ ){1,2}throat',
+      'roofie\\w*|spik\\w+ (\\S+ ){0,2}drinks?|drinks? (\\S+ ){0,2}spiked',
     ],
     es: [
       'amenaz\\w+|mat(ar|a|o|aron|ara|aria|en)|matar(l[aoe]s?|me|nos|te)|asesin\\w+',
@@ -94,10 +98,11 @@ export const PRIORITY_RULES = {
     en: [
       `${UNDENIED}(injur(y|ies|ed)|hurt)`,
       'bleeding|blood|unconscious|knocked out|ambulance|hospital|overdos\\w+',
+      'assault\\w*|chok(ed|ing)|beat(en)? (\\S+ )?up|broken? (\\S+ )?(jaw|nose|arm|leg|ribs?)',
     ],
     es: [
       '(?<!(no hubo|sin|nadie (salio|resulto)) )(herid[oa]s?|lesionad[oa]s?)',
-      'sangr(e|ando|aba)|inconscientes?|ambulancia|sobredosis',
+      'sangr(e|ando|aba)|inconscientes?|ambulancia|sobredosis|golpiza|golpe(o|aron)',
     ],
   },
   ordinary: {

@@ -31,6 +31,7 @@ export const wholeComplaint = listedComplaint.extend({
   locationPrecision: z.enum(['device', ...LOCATION_PRECISIONS]),
   description: z.string(),
   photoIds: z.array(z.string()),
+  hasFollowUpKey: z.boolean().describe('Without one, no message can be read.'),
   reporterName: z.string().optional(),
   reporterEmail: z.string().nullish(),
   reporterPhone: z.string().nullish(),

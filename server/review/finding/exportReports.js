@@ -1,6 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { PRIORITIES, REPORT_KINDS } from '../../../rules/review.js';
+import { groupBy } from '../../directory/files/groupBy.js';
 import { audit } from '../../platform/audit.js';
+import { eventsOf } from '../../reports/history/queries.js';
 import { actorOf, requirePerson } from '../access.js';
 import { KINDS } from '../reportKinds.js';
 import { viewsOf } from '../views.js';
@@ -13,6 +15,7 @@ const COLUMNS = [
   ...['outcome', 'assignee', 'caseNumber', 'receivedAt', 'occurredAt'],
   ...['timeZone', 'closedAt', 'placeName', 'placeAddress', 'county'],
   ...['description', 'businessId', 'duplicateOf', 'hold', 'trial', 'id'],
+  'additions',
 ];
 
 const COLUMNS_OF = {
@@ -24,6 +27,27 @@ const COLUMNS_OF = {
   complaint: ['anonymous', 'lat', 'lon', 'locationPrecision'],
 };
 
+const additionText = ({ at, data: { policeCaseNo, text } }) =>
+  [`${at}:`, policeCaseNo && `Police case number ${policeCaseNo}.`, text]
+    .filter(Boolean)
+    .join(' ');
+
+/** Each report with what was added to it, which may correct its answers. */
+async function rowsOf(db, records, reporter) {
+  const added = [];
+  for (const [kind, own] of groupBy(records, (record) => record.kind)) {
+    const ids = own.map(({ id }) => id);
+    added.push(
+      ...(await eventsOf(db, kind, ids, [KINDS[kind].additions.type])),
+    );
+  }
+  const byReport = groupBy(added, ({ reportId }) => reportId);
+  return (await viewsOf(db, records, { reporter })).map((view) => ({
+    ...view,
+    additions: byReport.get(view.id)?.map(additionText).join('\n'),
+  }));
+}
+
 async function* byAge(db, filters, { reporter, sort }) {
   let after;
   do {
@@ -32,7 +56,7 @@ async function* byAge(db, filters, { reporter, sort }) {
       limit: BATCH,
       sort,
     });
-    yield await viewsOf(db, records, { reporter });
+    yield await rowsOf(db, records, reporter);
     after = records[BATCH - 1]?.key;
     // SQLite answers without ever giving way to other requests.
     await nextTurn();

@@ -12,7 +12,7 @@ export const requireReport = async (db, kind, id) =>
 
 /** The whole report. Showing its reporter is recorded first. */
 export async function openReport(db, account, record, { reporter = true }) {
-  const { additions, find } = KINDS[record.kind];
+  const { additions, find, reporterFields } = KINDS[record.kind];
   const filed = await find(db, record.id);
   if (!filed) throw new Problem('report_erased');
   const isShown = reporter && !account.isService && !record.anonymous;
@@ -20,9 +20,19 @@ export async function openReport(db, account, record, { reporter = true }) {
     await audit(db, actorOf(account), 'reporter_details_opened', record.id);
   }
   const added = await eventsOf(db, record.kind, [record.id], [additions.type]);
+  const shownOf = (data) =>
+    Object.fromEntries(
+      Object.entries(data).filter(
+        ([name]) => isShown || !reporterFields.includes(name),
+      ),
+    );
   return {
     ...viewOf(record, filed, { reporter: isShown }),
-    [additions.field]: added.map(({ at, data, id }) => ({ ...data, at, id })),
+    [additions.field]: added.map(({ at, data, id }) => ({
+      ...shownOf(data),
+      at,
+      id,
+    })),
   };
 }
 

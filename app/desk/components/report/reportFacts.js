@@ -52,7 +52,13 @@ export function placeFacts({ business, record }) {
 
 export const reporterFacts = (record) =>
   record.kind === 'breach'
-    ? breachFacts(record, [...SECTIONS.filer, 'witnesses'])
+    ? [
+        ...breachFacts(record, [...SECTIONS.filer, 'witnesses']),
+        ...record.addenda.map(({ filerEmail, filerName, filerRole }, i) => [
+          `Addendum ${i + 1} by`,
+          joined([filerName, filerRole, filerEmail]),
+        ]),
+      ]
     : known([
         ['Name', record.reporterName],
         ['E-mail', record.reporterEmail],
