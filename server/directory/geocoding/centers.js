@@ -49,6 +49,8 @@ for (const city of cities.values()) {
   city.lon = median(city.areas.map((area) => area.lon));
 }
 
+const areasOfCounty = groupBy([...zips.values()], (area) => area.county);
+
 /** `{city (its key), county, lat, lon, zip}` of a five-digit ZIP in Texas. */
 export const zipArea = (zip) => zips.get(zip);
 
@@ -84,6 +86,15 @@ function overrules(town, area, county) {
     town.county === county ||
     isSlip(town.areas[0].zip, area.zip)
   );
+}
+
+/** With no ZIP to go by, a county far from a small town means its namesake. */
+export function isNamesake({ city, county, zip }) {
+  const town = cities.get(city);
+  if (zips.has(zip) || town?.areas.length !== 1) return false;
+  return areasOfCounty
+    .get(county)
+    ?.every((area) => kmBetween(area, town) > MAX_ZIP_TO_CITY_KM);
 }
 
 /** The `zipArea` or the `postalCity` (given by its key) that an address is in. */

@@ -1,7 +1,12 @@
 import { inBatches } from '../files/batches.js';
 import { remembering } from '../files/cells.js';
 import { groupBy } from '../files/groupBy.js';
-import { approximatePosition, NOWHERE, postalCity } from './centers.js';
+import {
+  approximatePosition,
+  isNamesake,
+  NOWHERE,
+  postalCity,
+} from './centers.js';
 import { cityKey } from './cityNames.js';
 import { matchAddress } from './matchAddress.js';
 import { normalizeAddress } from './normalizeAddress.js';
@@ -44,15 +49,20 @@ async function placeOnStreets(db, editions, addresses) {
  * state, zip}`: from address points, else the ZIP's center, else the city's.
  */
 export async function place(db, spots, draft) {
-  const inTexas = (spot) => spot.state === 'TX';
+  const areaOf = ({ city, county, zip }) => ({
+    city: keyOf(city),
+    county,
+    zip,
+  });
+  const canPlace = (spot) => spot.state === 'TX' && !isNamesake(areaOf(spot));
   for (const spot of spots) {
-    const area = { city: keyOf(spot.city), county: spot.county, zip: spot.zip };
-    Object.assign(spot, inTexas(spot) ? approximatePosition(area) : NOWHERE);
+    const position = canPlace(spot) && approximatePosition(areaOf(spot));
+    Object.assign(spot, position || NOWHERE);
   }
   const editions = await streetEditions(db, draft);
   if (editions.length === 0) return;
   const addresses = spots
-    .filter(inTexas)
+    .filter(canPlace)
     .map(toAddress)
     .filter(({ number }) => number !== null);
   // Neighbors go together, so that each query brings few streets.

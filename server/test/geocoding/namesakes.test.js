@@ -46,6 +46,8 @@ onEachDatabase('a town and a ZIP that lie far apart', ({ newDatabase }) => {
       '100 Elm St, Pinehurst, TX 77630': 'Orange address',
       '100 Elm St, Pinehurst, Orange County, TX 77630': 'Orange address',
       '9 Oak St, Pinehurst 77630': 'Orange zip',
+      '9 Oak St, Pinehurst, Orange County, TX': 'Orange none',
+      '9 Oak St, Pinehurst, Montgomery County': 'Montgomery city',
       '9 Oak St, Circleville 76574': 'Williamson zip',
       '9 Oak St, El Paso 75201': 'El Paso city',
       '9 Oak St, Marfa 78943': 'Presidio city',
