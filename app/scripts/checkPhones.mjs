@@ -1,5 +1,5 @@
-// All of a phone build that needs no SDK: release bundles, Hermes bytecode
-// and autolinking, for both platforms.
+// All of a phone build that needs no SDK: autolinking, and release bundles that
+// compile to Hermes bytecode and file a report, for both platforms.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import {
@@ -32,9 +32,9 @@ const HARMLESS_GAPS = {
   uuid: ['crypto.randomUUID'],
 };
 
-const run = (command, args) =>
+const run = (command, args, cwd = app) =>
   execFileSync(command, args, {
-    cwd: app,
+    cwd,
     encoding: 'utf8',
     env: { ...process.env, API_URL },
     maxBuffer: Infinity,
@@ -61,7 +61,7 @@ function harmfulGaps(script, sourceMap) {
   });
 }
 
-function checkBundle(platform, folder) {
+function checkBundle(platform, language, folder) {
   const [bundle, map, bytecode] = ['js', 'map', 'hbc'].map((type) =>
     path.join(folder, `${platform}.${type}`),
   );
@@ -78,10 +78,13 @@ function checkBundle(platform, folder) {
   const script = readFileSync(bundle, 'utf8');
   assert(script.includes(API_URL), 'API_URL did not reach the bundle.');
 
-  const gaps = harmfulGaps(
-    script,
-    new SourceMap(JSON.parse(readFileSync(map, 'utf8'))),
+  const sourceMap = JSON.parse(readFileSync(map, 'utf8'));
+  const desk = sourceMap.sources.filter((file) =>
+    file.startsWith(path.join(app, 'desk')),
   );
+  assert(desk.length === 0, `The desk is in the bundle:\n${desk.join('\n')}`);
+
+  const gaps = harmfulGaps(script, new SourceMap(sourceMap));
   assert(gaps.length === 0, `Hermes lacks:\n${gaps.join('\n')}`);
 
   const hermesc = path.join(
@@ -90,8 +93,13 @@ function checkBundle(platform, folder) {
     HERMESC[process.platform],
   );
   run(hermesc, ['-w', '-O', '-emit-binary', '-out', bytecode, bundle]);
+  run(
+    process.execPath,
+    ['test/phones/bundles/fileReport.js', platform, bundle, API_URL, language],
+    path.dirname(app),
+  );
   console.log(
-    `${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`,
+    `${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode; filed a report in ${language}`,
   );
 }
 
@@ -115,8 +123,8 @@ function checkAutolinking() {
 const folder = mkdtempSync(path.join(tmpdir(), 'phone-bundles-'));
 try {
   checkAutolinking();
-  checkBundle('android', folder);
-  checkBundle('ios', folder);
+  checkBundle('android', 'es', folder);
+  checkBundle('ios', 'en', folder);
 } finally {
   rmSync(folder, { force: true, recursive: true });
 }

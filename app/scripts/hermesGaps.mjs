@@ -64,6 +64,21 @@ const ITERATOR_HELPERS = [
   'toArray',
 ];
 
+const deletions = (owner, names) =>
+  names.map((name) => `delete ${owner}?.${name};`);
+
+/** A script that takes all of these out of the context that runs it. */
+export const removeHermesGaps = [
+  ...deletions('globalThis', GLOBALS),
+  ...Object.entries(STATICS).flatMap(([owner, names]) =>
+    deletions(`globalThis.${owner}`, names),
+  ),
+  ...['Array', 'Intl.DateTimeFormat', 'Map', 'Uint8Array'].flatMap((type) =>
+    deletions(`${type}.prototype`, METHODS),
+  ),
+  ...deletions('[].values().__proto__.__proto__', ITERATOR_HELPERS),
+].join('\n');
+
 /** `map.values()` or `text.matchAll(pattern)`, but not `Object.values(map)`. */
 function isIterator({ arguments: args, callee }) {
   const name = callee?.property?.name;
