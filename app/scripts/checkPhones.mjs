@@ -28,6 +28,14 @@ const HERMESC = {
 // Read in each library's source: it checks first, or the app never gets there.
 const HARMLESS_GAPS = {
   axios: ['ReadableStream'],
+  i18next: [
+    'Intl.ListFormat',
+    'Intl.Locale',
+    // device/plurals.js supplies it.
+    'Intl.PluralRules',
+    'Intl.RelativeTimeFormat',
+  ],
+  'intl-pluralrules': ['Intl.PluralRules'],
   'mobx-react-lite': ['FinalizationRegistry'],
   uuid: ['crypto.randomUUID'],
 };
