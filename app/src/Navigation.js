@@ -53,6 +53,8 @@ export default observer(function Navigation({ launch }) {
       ref={navigation}
     >
       <Stack.Navigator
+        // In a browser, a list that is taken out of the layout loses its place.
+        detachInactiveScreens={Platform.OS !== 'web'}
         screenLayout={guarded}
         UNSTABLE_router={historyGuard}
         screenOptions={{ cardStyle: styles.card, headerShown: false }}
