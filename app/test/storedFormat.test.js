@@ -1,6 +1,8 @@
+import { eventually } from '../../test/support/eventually.js';
 import storage from '../src/device/storage.js';
 import AppStores from '../src/stores/AppStores.js';
-import { copiesOf, sharedWorld } from './complaintsOnAPhone.js';
+import { copiesOf } from './complaintsOnAPhone.js';
+import { installFirstRelease, upgradedWorld } from './storedFormatScene.js';
 
 // What version 0.1 keeps on a device. Every later release must open it whole:
 // add a migration and new records here, and never edit these.
@@ -76,7 +78,7 @@ const VERSION_1 = {
   },
 };
 
-const scene = sharedWorld();
+const scene = upgradedWorld();
 
 test('what the first release stored opens whole', async () => {
   for (const [key, value] of Object.entries(VERSION_1))
@@ -101,5 +103,92 @@ test('what the first release stored opens whole', async () => {
     form: { values: { description: 'Half a breach report', id: 'b1' } },
     link: { id: 'l1' },
     unconfirmed: true,
+  });
+});
+
+describe('on a device that the first release itself filled', () => {
+  const waits = { spacingMs: { max: 1, min: 0 } };
+  const storedAs = (word) =>
+    scene.world.sql(
+      `select ref_code, reporter_name, count(photos.id) as photos from complaints
+      left join photos on complaint_id = complaints.id
+      where description like ? group by complaints.id`,
+      `${word}:%`,
+    );
+  let before, stores;
+  beforeEach(async () => {
+    before = await installFirstRelease();
+    stores = await new AppStores(scene.world.network.url, { waits }).restore();
+  });
+  afterEach(() => stores.complaints.queue.sender.stop());
+
+  test('each unsent report and draft is filed once, with its photo', async () => {
+    const { complaints, myReports } = stores;
+    const { book, draft, queue } = complaints;
+    const [unheard] = storedAs('Unheard');
+    const [failed] = book.failed;
+    expect([book.entries.length, book.queued.length]).toEqual([5, 2]);
+
+    const mending = complaints.beginMending(failed.id);
+    expect(mending.form.errors).toEqual(
+      before[`complaint:${failed.id}`].errors,
+    );
+    await mending.form.submit();
+    complaints.endMending(failed.id);
+    await draft.form.submit();
+    await eventually(async () => {
+      await queue.flush();
+      return book.entries.every(({ refCode }) => refCode);
+    });
+    await myReports.updates.fetchAll();
+
+    expect(storedAs('Unheard')).toEqual([unheard]);
+    expect(storedAs('Queued')).toMatchObject([
+      { reporter_name: 'Ines Ibarra' },
+    ]);
+    const words = [
+      'Sent',
+      'Sent with a name',
+      'Unheard',
+      'Queued',
+      'Failed',
+      'Draft',
+    ];
+    const stored = words.flatMap(storedAs);
+    expect(stored.map(({ photos }) => photos)).toEqual(words.map(() => 1));
+    expect(
+      book.entries
+        .map(({ lost, refCode, status }) => [refCode, status, lost])
+        .sort(),
+    ).toEqual(
+      stored.map((row) => [row.ref_code, 'submitted', undefined]).sort(),
+    );
+  });
+
+  test('the account is still signed in and linked, and its draft can be filed', async () => {
+    const { breachDraft, breachReports } = stores.session.accountStores;
+    const [{ refCode }] = before['account:breachReports'].reports;
+    expect(breachReports.entries).toMatchObject([{ refCode }]);
+
+    breachDraft.form.set({ serious: false });
+    const receipt = await stores.quiet.ask(breachDraft.form.submit);
+    await stores.quiet.ask(breachReports.list.load);
+    expect(breachReports.entries).toMatchObject([
+      { place: 'Zephyr Lounge', refCode: receipt.refCode },
+      { place: 'Zephyr Lounge', refCode },
+    ]);
+  });
+
+  test('saved searches and businesses open offline, and can be cleared', async () => {
+    const { directory } = stores;
+    scene.world.network.set('refuse');
+    const page = await directory.search({ page: 1, q: 'zephyr' });
+    const detail = directory.detailOf('b700001');
+    await detail.load();
+    expect(page).toMatchObject({ savedAt: expect.any(Number), total: 2 });
+    expect(detail.value.violations).toHaveLength(2);
+
+    await directory.clearCache();
+    expect(await storage.entries('cache:')).toEqual([]);
   });
 });

@@ -1,0 +1,19 @@
+const isObject = (value) => typeof value === 'object' && value !== null;
+
+/** `now`, less the fields that `before` did not have: a release may add some. */
+export function within(before, now) {
+  if (!isObject(before) || !isObject(now)) return now;
+  if (Array.isArray(now)) return now.map((one, at) => within(before[at], one));
+  return Object.fromEntries(
+    Object.keys(before).map((name) => [name, within(before[name], now[name])]),
+  );
+}
+
+/** Every field that holds a value, as "items[].id: string". */
+export function fieldsOf(value, path = '') {
+  if (value === null) return [];
+  if (!isObject(value)) return [`${path}: ${typeof value}`];
+  return Object.entries(value).flatMap(([name, one]) =>
+    fieldsOf(one, Array.isArray(value) ? `${path}[]` : `${path}.${name}`),
+  );
+}
