@@ -24,7 +24,7 @@ const SOURCES = {
   'git URL': () => `git+${pathToFileURL('.')}`,
 };
 
-async function assertServesTheApp(url) {
+async function assertServesPage(url) {
   const page = await call(url);
   assert.equal(page.status, 200);
   const [, script] = /<script[^>]* src="([^"]+)"/.exec(page.body);
@@ -33,13 +33,24 @@ async function assertServesTheApp(url) {
   assert.match(headers.get('content-type'), /javascript/);
 }
 
+async function assertTakesAReport(server, businessId) {
+  const complaint = newComplaint({ businessId, photos: [await makePhoto()] });
+  assert.equal((await sendComplaint(server.url, complaint)).status, 201);
+  const { stdout } = await server.run('token', 'add', 'case-system');
+  const token = stdout.trim().split('\n').at(-1);
+  const url = `${server.url}/admin/complaints/${complaint.id}`;
+  assert.equal((await call(url, { token })).body.photoIds.length, 1);
+}
+
 for (const [name, findSource] of Object.entries(SOURCES)) {
   it(`runs when installed from the ${name}`, async (t) => {
     const folder = makeTempFolder();
     t.after(() => removeFolder(folder));
     const source = await findSource(folder);
     writeFileSync(path.join(folder, 'package.json'), '{}');
-    await npm(folder, 'install', '--no-audit', '--no-fund', source);
+    const flags = ['--no-audit', '--no-fund', '--loglevel=warn'];
+    const { stderr } = await npm(folder, 'install', ...flags, source);
+    assert.doesNotMatch(stderr, /EBADENGINE/);
 
     const modules = path.join(folder, 'node_modules');
     assert.deepEqual(
@@ -50,14 +61,15 @@ for (const [name, findSource] of Object.entries(SOURCES)) {
     const command = [path.join(modules, '.bin', 'liquor-search')];
     const server = await startServer({}, { command });
     try {
-      await assertServesTheApp(server.url);
-      assert.equal((await call(`${server.url}/docs`)).status, 200);
       const search = await call(`${server.url}/businesses?q=austin`);
-      const complaint = newComplaint({
-        businessId: search.body.items[0].id,
-        photos: [await makePhoto()],
-      });
-      assert.equal((await sendComplaint(server.url, complaint)).status, 201);
+      const businessId = search.body.items[0].id;
+      for (const page of ['/', `/b/${businessId}`, '/desk']) {
+        await assertServesPage(server.url + page);
+      }
+      for (const page of ['/docs', '/privacy', '/privacy?lang=es']) {
+        assert.equal((await call(server.url + page)).status, 200, page);
+      }
+      await assertTakesAReport(server, businessId);
     } finally {
       await server.stop();
     }
