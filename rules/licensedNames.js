@@ -42,11 +42,7 @@ function recased(word, before, after) {
   if (/[A-ZÀ-Þ\d]['’]$/.test(before) && /^(s|t|d|n|ll|em|re|all)$/.test(lower))
     return lower;
   if (/BUC-$/.test(before)) return lower;
-  if (
-    JOINING_WORDS.has(lower) &&
-    /[A-ZÀ-Þ\d] $/.test(before) &&
-    /^ /.test(after)
-  )
+  if (JOINING_WORDS.has(lower) && /[A-ZÀ-Þ] $/.test(before) && /^ /.test(after))
     return lower;
   if (SPELLINGS.has(word)) return SPELLINGS.get(word);
   if (isInitials(word)) return word;

@@ -14,6 +14,7 @@ test('capitals become what a person would write', () => {
     'Peña’s Café y Cantina',
     'The Inn of the Hills II, L.L.C.',
     "Buc-ee's #22",
+    '2100 The Strand',
     'VFW Post 8919',
     '7-Eleven #35362A',
     'ATX Ale House',

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useEffect, useMemo } from 'react';
 import ActionButton from '../common/ActionButton.js';
@@ -44,7 +45,7 @@ export default observer(function BusinessScreen({ navigation, route }) {
   useEffect(() => void detail.load(), [detail]);
   const { error, loading, value } = detail;
   const isStale = error ? !error.refused : Boolean(value?.savedAt);
-  useWhenReachable(isStale && !loading, detail.load);
+  useWhenReachable(useIsFocused() && isStale && !loading, detail.load);
   // What the tapped row or pin knew is shown at once, unless the server denies it.
   const business = error?.refused ? undefined : (value ?? known);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
 import Page from '../../common/Page.js';
@@ -22,8 +23,10 @@ export default observer(function BusinessFinder({
     server.check();
     return search.start(() => server.unreachable);
   }, [search, server]);
-  useWhenReachable(search.isStale, search.retry);
-  useWhenReachable(search.map.failed, search.map.retry);
+  // Under a report that is to leave no trace, a reload would fill the cache again.
+  const isFocused = useIsFocused();
+  useWhenReachable(isFocused && search.isStale, search.retry);
+  useWhenReachable(isFocused && search.map.failed, search.map.retry);
   const { showsMap } = search;
 
   return (
