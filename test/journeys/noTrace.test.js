@@ -17,12 +17,12 @@ describeJourney('leaving no trace', () => {
   async function write(category) {
     const { app } = scene;
     await openArmadillo(app);
+    expect(await allOnDevice(app)).toMatch(/armadillo/i);
     await app.press('Report');
     await app.press(category);
     await app.type('Description', WHAT_I_SAW);
     await app.addPhoto(await makePhoto());
     await app.seeImage('Photo 1');
-    expect(await allOnDevice(app)).toMatch(/armadillo/i);
   }
 
   async function expectNothingOf(...codes) {
@@ -40,6 +40,7 @@ describeJourney('leaving no trace', () => {
   test('once its code is shown nothing is stored, and the code and key lead back', async () => {
     const { app, world } = scene;
     await write('Human trafficking');
+    await expectNothingOf();
     await app.press('Submit report');
     const codes = [await app.see(REF_CODE), await app.see(FOLLOW_UP_KEY)];
     await expectNothingOf(...codes);
@@ -55,7 +56,10 @@ describeJourney('leaving no trace', () => {
     await app.press('Add details or photos');
     await app.type('What do you want to add?', 'The teenagers are back.');
     await expectNothingOf(...codes);
+    await app.press('Back');
+    await app.press('Stay');
     await app.press('Send');
+    await app.see(/^This report stays in My Reports/);
     // The device cannot tell that it is the same report, so it keeps the two apart.
     await app.press('Send now');
     await app.see('You added to this report.');

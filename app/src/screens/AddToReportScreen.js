@@ -6,6 +6,7 @@ import FormTextInput from '../common/form/FormTextInput.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
 import PhotoStep from '../components/complaint/PhotoStep.js';
+import UnsavedGuard from '../components/complaint/UnsavedGuard.js';
 import MessageBubble from '../components/followUp/MessageBubble.js';
 import MissingReport from '../components/followUp/MissingReport.js';
 import ExitButton from '../components/safety/ExitButton.js';
@@ -41,6 +42,7 @@ export default observer(function AddToReportScreen({ navigation, route }) {
           <PhotoStep picks={draft.picks} />
         </Panel>
       </FormBody>
+      <UnsavedGuard draft={draft} />
     </Page>
   );
 });

@@ -66,6 +66,8 @@ export default {
     text: 'Once you leave this screen, nothing of the report stays on this device.',
     title: 'This is shown only once',
   },
+  staysToSend:
+    'This report stays in My Reports, as “Private”, until your addition is sent and you open it again.',
   whyWriteBoth:
     'Write down the code and the key somewhere safe. With both, you can read the agency’s messages and answer from any device. Nobody can recover them for you.',
   whyWriteCode: 'Write down the code: it shows the status on any device.',

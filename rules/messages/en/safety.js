@@ -38,7 +38,7 @@ export default {
   leave: {
     no: 'Stay',
     text: '“Keep nothing on this phone” is on, so what you have entered is not saved.',
-    title: 'Leave and erase this report?',
+    title: 'Leave and erase what you wrote?',
     yes: 'Leave and erase',
   },
   noDialer: 'No phone app opened. Dial the number yourself.',

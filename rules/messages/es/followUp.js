@@ -68,6 +68,8 @@ export default {
     text: 'Al salir de esta pantalla, no queda nada del reporte en este dispositivo.',
     title: 'Esto se muestra una sola vez',
   },
+  staysToSend:
+    'Este reporte sigue en Mis reportes, como “Privado”, hasta que se envíe lo que agregó y usted lo vuelva a abrir.',
   whyWriteBoth:
     'Anote el código y la clave en un lugar seguro. Con los dos puede leer los mensajes de la agencia y responder desde cualquier dispositivo. Nadie puede recuperarlos por usted.',
   whyWriteCode: 'Anote el código: muestra el estado en cualquier dispositivo.',

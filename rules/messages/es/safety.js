@@ -39,7 +39,7 @@ export default {
   leave: {
     no: 'Quedarme',
     text: '“No guardar nada en este teléfono” está activado, así que lo que escribió no está guardado.',
-    title: '¿Salir y borrar este reporte?',
+    title: '¿Salir y borrar lo que escribió?',
     yes: 'Salir y borrar',
   },
   noDialer: 'No se abrió ninguna app de teléfono. Marque el número usted.',

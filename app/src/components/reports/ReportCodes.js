@@ -1,14 +1,17 @@
+import { observer } from 'mobx-react';
 import { useState } from 'react';
 import { formatFollowUpKey } from '../../../../rules/followUp.js';
 import ActionButton from '../../common/ActionButton.js';
 import BodyText from '../../common/BodyText.js';
 import Notice from '../../common/Notice.js';
 import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
 import ReferenceCode from '../ReferenceCode.js';
 
 /** The reference code, and the follow-up key on request or when this is its only showing. */
-export default function ReportCodes({ entry }) {
-  const { followUpKey, keepNothing, refCode } = entry;
+export default observer(function ReportCodes({ entry }) {
+  const { followUpKey, id, keepNothing, refCode } = entry;
+  const isAdding = useStores().complaints.book.additionsTo(id).length > 0;
   const [isAsked, setAsked] = useState(false);
   const showsKey = followUpKey && (isAsked || keepNothing);
 
@@ -17,8 +20,10 @@ export default function ReportCodes({ entry }) {
       {keepNothing && (
         <Notice
           icon="visibility-off"
-          text={t('followUp.shownOnce.text')}
-          title={t('followUp.shownOnce.title')}
+          text={t(
+            isAdding ? 'followUp.staysToSend' : 'followUp.shownOnce.text',
+          )}
+          title={isAdding ? undefined : t('followUp.shownOnce.title')}
           tone="warning"
         />
       )}
@@ -43,4 +48,4 @@ export default function ReportCodes({ entry }) {
       )}
     </>
   );
-}
+});

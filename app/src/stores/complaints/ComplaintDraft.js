@@ -106,10 +106,12 @@ export default class ComplaintDraft {
     runInAction(() => (this.reopenedNote = `photos.reopened.${outcome}`));
   }
 
-  #follow({ category, keepNothing, photos }) {
+  #follow({ business, category, keepNothing, photos }) {
     if (category === 'human_trafficking') {
       return this.form.set({ keepNothing: true });
     }
+    // At once, since a tab that is closed gives no later chance.
+    if (this.isUnsaved && (keepNothing || business)) this.#forgetLookups?.();
     if (keepNothing !== undefined || photos) this.#placePhotos();
     this.#keep();
   }

@@ -42,6 +42,19 @@ export default class AdditionDraft {
     });
   }
 
+  /** True if it is only in memory, and ends when its form is left. */
+  get isUnsaved() {
+    return this.#isOpen && !this.#isMending && this.#report.keepNothing;
+  }
+
+  get started() {
+    return this.form.isEntered;
+  }
+
+  discard() {
+    this.form.reset();
+  }
+
   /** For as long as its screen is shown. Returns its close. */
   open() {
     const { book, queue } = this.#needs;
