@@ -46,6 +46,17 @@ describeJourney('a breach of peace report that is not filed yet', () => {
     return searchParams.get('body');
   }
 
+  test('Home tells of one that failed after its form was left', async () => {
+    const { app, world } = scene;
+    await writeAsEmployee(scene);
+    world.network.set(({ method }) => method === 'POST' && 'refuse');
+    await app.press('Submit report');
+    await app.press('Back');
+    await app.see('Your breach of peace report has no reference code yet');
+    await app.press('Continue it');
+    await app.see('Not confirmed');
+  });
+
   test('whatever was entered is kept, and a form that was only opened leaves nothing', async () => {
     const { app } = scene;
     await staffedPermits(scene);

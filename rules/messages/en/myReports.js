@@ -26,6 +26,7 @@ export default {
   fix: 'Fix and resend',
   goThere: 'Go to My Reports',
   home: {
+    breach: 'Your breach of peace report has no reference code yet',
     continue: 'Continue it',
     draft: 'You have an unfinished report',
     failed_one: '{{count}} report could not be sent',

@@ -26,6 +26,8 @@ export default {
   fix: 'Corregir y reenviar',
   goThere: 'Ir a Mis reportes',
   home: {
+    breach:
+      'Su reporte de alteración del orden aún no tiene código de referencia',
     continue: 'Continuarlo',
     draft: 'Tiene un reporte sin terminar',
     failed_one: 'No se pudo enviar {{count}} reporte',

@@ -49,7 +49,13 @@ export default observer(function EmailRegulator({ premises }) {
 
   const email = () =>
     regulatorEmail(channel, {
-      account,
+      // The link form has the latest name, even before the server does.
+      account: account && {
+        ...account,
+        displayName:
+          accountStores.links.flow.linkForm.values.displayName ||
+          account.displayName,
+      },
       answers: draft?.started ? answersOf(draft.form.values) : {},
       premises: premises ?? (draft && likelyPremises(accountStores)),
     });

@@ -7,12 +7,13 @@ import { useStores } from '../../stores/context.js';
 const isOpen = ({ keepNothing }) => !keepNothing;
 
 /**
- * Says so wherever a complaint has not reached the server. Of a "Keep nothing"
+ * Says so wherever a report has not reached the server. Of a "Keep nothing"
  * report it says nothing, unless that will never go without its reporter.
  */
 export default observer(function UnsentNotices() {
   const navigation = useNavigation();
-  const { book, draft } = useStores().complaints;
+  const { complaints, session } = useStores();
+  const { book, draft } = complaints;
   const failed = book.failed.filter(isOpen).length;
   const queued = book.queued.filter(isOpen).length;
   const goTo = (screen, title) => [
@@ -21,6 +22,13 @@ export default observer(function UnsentNotices() {
 
   return (
     <>
+      {session.accountStores?.breachDraft.started && (
+        <Notice
+          actions={goTo('Breach', 'myReports.home.continue')}
+          title={t('myReports.home.breach')}
+          tone="warning"
+        />
+      )}
       {failed > 0 && (
         <Notice
           actions={goTo('MyReports', 'myReports.home.seeWhy')}
