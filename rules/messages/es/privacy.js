@@ -3,7 +3,7 @@ export default {
     accounts:
       'Una cuenta: su correo electrónico, nombre, idioma y permisos vinculados. No necesita una para buscar ni para reportar una infracción.',
     breachReports:
-      'Un reporte de alteración del orden: sus respuestas y adendas, y quién lo presentó.',
+      'Un reporte de alteración del orden: sus respuestas y anexos, y quién lo presentó.',
     complaints:
       'Un reporte de infracción: lo que escribe, sus fotos, una ubicación solo si decide enviarla y la hora en que llegó. Si no es anónimo, también su nombre, cómo contactarle, su idioma y la hora exacta.',
     searches:

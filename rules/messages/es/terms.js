@@ -11,7 +11,7 @@ export default {
     liquor_store: 'Licorería',
     other: 'Otro',
     restaurant: 'Restaurante',
-    sports_venue: 'Centro deportivo',
+    sports_venue: 'Estadio o arena',
     winery: 'Vinícola',
   },
   categories: {
