@@ -1,5 +1,4 @@
 import { describeJourney } from 'journey-driver';
-import { TRIAL_NOTICE } from '../../rules/regulator.js';
 import {
   DEMO_HOLDER_EMAIL,
   DEMO_PERMIT,
@@ -21,7 +20,6 @@ import {
   WHAT_HAPPENED,
   writeBreachReport,
 } from '../support/steps.js';
-import { translator } from '../../rules/messages/translator.js';
 
 describeJourney('reporting a breach of peace', () => {
   const scene = freshStart();
@@ -30,7 +28,7 @@ describeJourney('reporting a breach of peace', () => {
   test('acceptance check 9: breach confirmation', async () => {
     const { app, world } = scene;
     await writeAsEmployee(scene);
-    await app.see(translator()(TRIAL_NOTICE));
+    await app.see(app.t('home.trial'));
     await app.see(/^Due by \w{3} 11:59 PM C[SD]T/);
     await app.pressTwice('Submit report');
     await app.see(`Submitted, confirmation e-mailed to ${STAFF}`);

@@ -1,6 +1,4 @@
 import { describeJourney } from 'journey-driver';
-import { translator } from '../../rules/messages/translator.js';
-import { TRIAL_NOTICE } from '../../rules/regulator.js';
 import { freshStart } from '../support/freshStart.js';
 import { makePhoto } from '../support/photos.js';
 import {
@@ -18,11 +16,11 @@ describeJourney('reporting a violation', () => {
 
   test('from search to a reference code, with the trial notice all the way', async () => {
     const { app } = scene;
-    await app.see(translator()(TRIAL_NOTICE));
+    await app.see(app.t('home.trial'));
     await openArmadillo(app);
     await app.press('Report');
     await app.see('In an emergency, call 911');
-    await app.see(translator()(TRIAL_NOTICE));
+    await app.see(app.t('home.trial'));
     await app.press('Human trafficking');
     await app.see('Call 1-888-373-7888');
     await app.see('Text 233733');
@@ -31,7 +29,7 @@ describeJourney('reporting a violation', () => {
     await app.pressTwice('Submit report');
 
     const refCode = await app.see(REF_CODE);
-    await app.see(translator()(TRIAL_NOTICE));
+    await app.see(app.t('home.trial'));
     expect(stored()).toMatchObject([
       {
         business_id: 'b5551001',

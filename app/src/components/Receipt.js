@@ -3,6 +3,8 @@ import ActionButton from '../common/ActionButton.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
 import ScrollingColumn from '../common/ScrollingColumn.js';
+import Tag from '../common/Tag.js';
+import WrappingRow from '../common/WrappingRow.js';
 import { t } from '../i18n.js';
 import TrialNotice from './TrialNotice.js';
 
@@ -12,8 +14,13 @@ export default function Receipt({ action, children, title, trial }) {
   return (
     <Page action={action} title={title}>
       <ScrollingColumn>
-        <TrialNotice trial={trial} />
+        {trial && (
+          <WrappingRow>
+            <Tag text={t('myReports.trial')} tone="warning" />
+          </WrappingRow>
+        )}
         {children}
+        <TrialNotice trial={trial} />
         <Panel>
           <ActionButton
             onPress={() => navigation.popTo('MyReports')}

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { COMMISSION_PHONE, TRIAL_NOTICE } from '../../../rules/regulator.js';
+import { COMMISSION_PHONE } from '../../../rules/regulator.js';
 import Notice from '../common/Notice.js';
 import { useStores } from '../stores/context.js';
 import { t } from '../i18n.js';
@@ -14,11 +14,7 @@ export default observer(function TrialNotice({ trial }) {
   return (
     <Notice
       icon={isTrial ? undefined : 'cloud-off'}
-      text={
-        isTrial
-          ? t(TRIAL_NOTICE)
-          : t('home.unconfirmed', { phone: COMMISSION_PHONE })
-      }
+      text={t(isTrial ? 'home.trial' : 'home.unconfirmed')}
       tone="warning"
     >
       <PhoneLinks call={COMMISSION_PHONE} color={PALETTE.amberInk} />

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { emailAsTyped } from '../../../rules/emailAddress.js';
 import ActionButton from '../common/ActionButton.js';
+import BodyText from '../common/BodyText.js';
 import Outcome from '../common/Outcome.js';
 import useIsConfirmed from '../components/breach/useIsConfirmed.js';
 import Receipt from '../components/Receipt.js';
@@ -16,11 +17,11 @@ const Filed = observer(function Filed({ onOpen, report }) {
     <Receipt title={t('common.titles.breach')} trial={report.trial}>
       <Outcome
         icon="check"
-        text={t(`breach.receipt.${state}.text`)}
         title={t(`breach.receipt.${state}.title`, { email })}
         tone="good"
       >
         <ReferenceCode code={report.refCode} />
+        <BodyText kind="note">{t(`breach.receipt.${state}.text`)}</BodyText>
         <ActionButton
           look="text"
           onPress={onOpen}

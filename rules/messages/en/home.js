@@ -11,8 +11,10 @@ export default {
   promise: 'Look up who holds the license, and report what you see.',
   search: 'Any business licensed to sell, serve or make alcohol',
   title: 'Alcohol businesses in Texas',
+  trial:
+    'This is a trial: reports made here reach no regulator. To report for real, call the Texas Alcoholic Beverage Commission.',
   unconfirmed:
-    'The app has not reached its server yet, so it cannot confirm that reports reach a regulator. The Texas Alcoholic Beverage Commission is at {{phone}}.',
+    'The app has not reached its server yet, so it cannot confirm that reports reach a regulator. You can also call the Texas Alcoholic Beverage Commission.',
   unreadable:
     'The app could not read its storage on this device. Nothing was deleted.',
 };

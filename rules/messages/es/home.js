@@ -12,8 +12,10 @@ export default {
   search:
     'Cualquier negocio con licencia para vender, servir o producir alcohol',
   title: 'Negocios de alcohol en Texas',
+  trial:
+    'Esto es una prueba: los reportes hechos aquí no llegan a ninguna autoridad. Para reportar de verdad, llame a la Comisión de Bebidas Alcohólicas de Texas.',
   unconfirmed:
-    'La aplicación todavía no se conecta con su servidor, así que no puede confirmar que los reportes lleguen a una autoridad. El teléfono de la Comisión de Bebidas Alcohólicas de Texas es el {{phone}}.',
+    'La aplicación todavía no se conecta con su servidor, así que no puede confirmar que los reportes lleguen a una autoridad. También puede llamar a la Comisión de Bebidas Alcohólicas de Texas.',
   unreadable:
     'La aplicación no pudo leer lo que guarda en este dispositivo. No se borró nada.',
 };

@@ -28,10 +28,10 @@ export default observer(function BreachForm({ onFiled }) {
       submitTitle={t('common.submitReport')}
     >
       <BreachNotices draft={draft} />
-      <TrialNotice />
       <WhatToReport />
       <PremisesStep draft={draft} links={links.linked} />
       <IncidentStep draft={draft} />
+      <TrialNotice />
       <Panel title={t('breach.form.police')}>
         <FormChoice
           across

@@ -17,6 +17,14 @@ export default observer(function ReportCodes({ entry }) {
 
   return (
     <>
+      <ReferenceCode code={refCode} />
+      {showsKey && (
+        <ReferenceCode
+          code={formatFollowUpKey(followUpKey)}
+          kind="title"
+          label={t('followUp.key')}
+        />
+      )}
       {keepNothing && (
         <Notice
           icon="visibility-off"
@@ -25,14 +33,6 @@ export default observer(function ReportCodes({ entry }) {
           )}
           title={isAdding ? undefined : t('followUp.shownOnce.title')}
           tone="warning"
-        />
-      )}
-      <ReferenceCode code={refCode} />
-      {showsKey && (
-        <ReferenceCode
-          code={formatFollowUpKey(followUpKey)}
-          kind="title"
-          label={t('followUp.key')}
         />
       )}
       <BodyText kind="caption">
