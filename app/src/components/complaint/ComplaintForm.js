@@ -23,7 +23,7 @@ export default observer(function ComplaintForm({ children, draft, mendId }) {
     <FormBody
       blockedBy={photos.busy && t('complaint.addingPhoto')}
       form={form}
-      onDone={(id) => navigation.replace('ComplaintReceipt', { id })}
+      onDone={(id) => navigation.popTo('ComplaintReceipt', { id })}
       submitTitle={t('common.submitReport')}
     >
       <FailureNotice />

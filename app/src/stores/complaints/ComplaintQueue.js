@@ -84,7 +84,13 @@ export default class ComplaintQueue {
     const { errors = {}, refCode, unsent } = this.#book.byId.get(id) ?? {};
     if (!unsent || refCode) return undefined;
     this.sender.pause(id);
-    return { errors, form: unsent.form };
+    const isTooLarge = this.sender.troubleOf({ id }) === 'tooLarge';
+    return {
+      errors: isTooLarge
+        ? { photos: 'myReports.unsent.tooLarge.title' }
+        : errors,
+      form: unsent.form,
+    };
   }
 
   /** A changed entry is not sent until it is submitted again. */
