@@ -31,7 +31,10 @@ const NextStep = observer(function NextStep({ onFiled }) {
       </PermitsPage>
     );
   }
-  const reason = links.all.length > 0 && 'breach.notFiled.revoked';
+  const wasLinked = links.all.some((link) => link.revokedFor !== 'refused');
+  const reason =
+    links.all.length > 0 &&
+    (wasLinked ? 'breach.notFiled.revoked' : 'links.revokedFor.refused');
   return (
     <LinkSteps>
       {reason ? <NotFiledNotice reason={reason} /> : <OtherChannel />}

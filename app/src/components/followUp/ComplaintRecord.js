@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
 export default observer(function ComplaintRecord({ entry, onRemoved, update }) {
   const { followUpKey, keepNothing, lost, refCode, unsent } = entry;
   const isFiled = refCode && !lost;
+  const wasAsked = entry.messagesSent > 0;
   const codes = refCode && (
     <Panel>
       <ReportCodes entry={entry} />
@@ -37,10 +38,11 @@ export default observer(function ComplaintRecord({ entry, onRemoved, update }) {
         <ReportNotices entry={entry} />
       </Panel>
       {keepNothing && codes}
-      {isFiled && <Steps entry={entry} />}
+      {isFiled && !wasAsked && <Steps entry={entry} />}
       {isFiled && followUpKey && (
         <Conversation entry={entry} loading={update.loading} />
       )}
+      {isFiled && wasAsked && <Steps entry={entry} />}
       {isFiled && !followUpKey && <StatusOnly entry={entry} />}
       {!keepNothing && codes}
       <Panel>
