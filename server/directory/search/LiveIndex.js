@@ -5,10 +5,14 @@ import { aliasesVersion } from '../aliases/queries.js';
 import { currentDataset } from '../licenses/queries.js';
 import { violationsVersion } from '../violations/queries.js';
 import { collectGarbage } from './collectGarbage.js';
+import { readIndex } from './readIndex.js';
 import Searcher from './Searcher.js';
 
 const POLL_MS = 250;
 const RETRY_MS = 3000;
+
+// So few are indexed in far less time than a worker takes to start.
+const FEW_ROWS = 1000;
 
 // Enough for ten times the state's file. Under a limit V8 collects garbage sooner.
 const HEAP_LIMITS = {
@@ -66,10 +70,10 @@ export default class LiveIndex {
     };
     const isNew = versions.index !== this.#versions.index;
     if (!isNew && versions.violations === this.#versions.violations) return;
-    const { counts, index } = await this.#readInWorker({
-      expectedRows: dataset?.businesses,
-      withIndex: isNew,
-    });
+    const task = { expectedRows: dataset?.businesses ?? 0, withIndex: isNew };
+    const { counts, index } = await (task.expectedRows < FEW_ROWS
+      ? readIndex(this.db, task)
+      : this.#readInWorker(task));
     const searcher = isNew ? new Searcher(index) : this.searcher;
     searcher.setViolationCounts(counts);
     this.searcher = searcher;

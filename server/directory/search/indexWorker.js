@@ -1,10 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { openDatabase } from '../../platform/db/open.js';
-import { allAliases } from '../aliases/queries.js';
-import { aliasesAmong } from '../aliases/targets.js';
-import { listedBusinesses } from '../licenses/queries.js';
-import { violationCounts } from '../violations/queries.js';
-import { buildIndex } from './index/buildIndex.js';
+import { readIndex } from './readIndex.js';
 
 function buffersIn(value) {
   if (value instanceof ArrayBuffer) return [value];
@@ -14,25 +10,12 @@ function buffersIn(value) {
     : [];
 }
 
-// Closes the database, and frees its cache, before the costliest part of the build.
-async function* readBusinesses(db) {
-  const aliases = await allAliases(db);
-  for await (const batch of listedBusinesses(db)) {
-    for (const business of batch) {
-      business.aliases = aliasesAmong(aliases, business);
-    }
-    yield batch;
-  }
-  await db.destroy();
-}
-
-const { expectedRows, settings, withIndex } = workerData;
+const { settings, ...task } = workerData;
 const db = openDatabase(settings);
 try {
-  const counts = await violationCounts(db);
-  const index =
-    withIndex && (await buildIndex(readBusinesses(db), expectedRows));
-  parentPort.postMessage({ counts, index }, buffersIn(index));
+  // Closing the database frees its cache before the costliest part of the build.
+  const read = await readIndex(db, task, () => db.destroy());
+  parentPort.postMessage(read, buffersIn(read.index));
 } finally {
   await db.destroy();
 }

@@ -1,0 +1,24 @@
+import { allAliases } from '../aliases/queries.js';
+import { aliasesAmong } from '../aliases/targets.js';
+import { listedBusinesses } from '../licenses/queries.js';
+import { violationCounts } from '../violations/queries.js';
+import { buildIndex } from './index/buildIndex.js';
+
+async function* readBusinesses(db, onRead) {
+  const aliases = await allAliases(db);
+  for await (const batch of listedBusinesses(db)) {
+    for (const business of batch) {
+      business.aliases = aliasesAmong(aliases, business);
+    }
+    yield batch;
+  }
+  await onRead?.();
+}
+
+/** The `counts` of public cases and, `withIndex`, a new `index`. `onRead` follows the last query. */
+export async function readIndex(db, { expectedRows, withIndex }, onRead) {
+  const counts = await violationCounts(db);
+  const index =
+    withIndex && (await buildIndex(readBusinesses(db, onRead), expectedRows));
+  return { counts, index };
+}
