@@ -37,7 +37,7 @@ export async function findComplaint(db, id) {
   return {
     ...(row.anonymous ? nameless : record),
     anonymous: Boolean(row.anonymous),
-    hasFollowUpKey: Boolean(followUpKeyHash),
+    canBeAsked: Boolean(followUpKeyHash),
     photoIds: photos.map((photo) => photo.id),
     trial: Boolean(row.trial),
   };

@@ -31,7 +31,9 @@ export const wholeComplaint = listedComplaint.extend({
   locationPrecision: z.enum(['device', ...LOCATION_PRECISIONS]),
   description: z.string(),
   photoIds: z.array(z.string()),
-  hasFollowUpKey: z.boolean().describe('Without one, no message can be read.'),
+  canBeAsked: z
+    .boolean()
+    .describe('False if its reporter has no key to read a message with.'),
   reporterName: z.string().optional(),
   reporterEmail: z.string().nullish(),
   reporterPhone: z.string().nullish(),

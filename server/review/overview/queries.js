@@ -43,7 +43,8 @@ export const tallyBy = (db, filters, group) =>
       GROUPS[group].as(group),
       count.as('total'),
       sql`count(hours_to_close)`.as('closed'),
-      sql`avg(hours_to_close)`.as('meanHoursToClose'),
+      // Or the order of the rows would show in the last digits.
+      sql`round(avg(hours_to_close) * 1e6) / 1e6`.as('meanHoursToClose'),
     ])
     .groupBy(GROUPS[group])
     .execute();

@@ -25,7 +25,7 @@ const WRITINGS = {
 /** A note and a message have a draft each, so that neither is sent as the other. */
 export default observer(function Composer({ report: { forms, record } }) {
   const [open, setOpen] = useState(null);
-  const offered = record.hasFollowUpKey ? Object.keys(WRITINGS) : ['notes'];
+  const offered = record.canBeAsked ? Object.keys(WRITINGS) : ['notes'];
   return (
     <footer>
       {open ? (
@@ -53,7 +53,7 @@ export default observer(function Composer({ report: { forms, record } }) {
               </Button>
             );
           })}
-          {record.hasFollowUpKey === false && (
+          {record.canBeAsked === false && (
             <span className="muted">
               It has no follow-up key, so its reporter cannot be asked.
             </span>
