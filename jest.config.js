@@ -67,6 +67,8 @@ const browserProject = {
 
 export default {
   projects: [phoneProject('ios'), phoneProject('android'), browserProject],
+  // A journey mostly waits on its server or its browser.
+  maxWorkers: '125%',
   silent: true,
   testTimeout: 60_000,
 };

@@ -2,13 +2,21 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The shell has no windows to draw, so it is much the quickest.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const executablePath =
   process.env.CHROMIUM ??
-  process.env.PATH.split(path.delimiter)
-    .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
-    .find((file) => existsSync(file));
+  NAMES.flatMap((name) =>
+    process.env.PATH.split(path.delimiter).map((folder) =>
+      path.join(folder, name),
+    ),
+  ).find((file) => existsSync(file));
 
 /** Why suites that need Chromium are skipped, or false. CI never skips. */
 export const skipChromium =

@@ -21,7 +21,10 @@ onSqlite('backup', ({ newDatabase, newEnv }) => {
 
   it('is taken while reports arrive, and restores them', async (t) => {
     const mail = await startMailServer();
-    const server = await startServer({ SMTP_URL: mail.url });
+    const server = await startServer(
+      { SMTP_URL: mail.url },
+      { sampleReports: false },
+    );
     t.after(() => Promise.all([server.stop(), mail.stop()]));
     const token = await signIn(server.url, mail, DEMO_REVIEWER_EMAIL);
     const photos = [await makePhoto()];

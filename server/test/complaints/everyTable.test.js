@@ -3,7 +3,6 @@ import { it } from 'node:test';
 import { sql } from 'kysely';
 import { MINUTE_MS } from '../../../rules/time.js';
 import { makePhoto } from '../../../test/support/photos.js';
-import { isPostgres } from '../../platform/db/dialect.js';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
 import { everyRow, fileWithKey } from '../support/followUps.js';
@@ -11,7 +10,7 @@ import { answered, newEmail, signInByMail } from '../support/people.js';
 
 const FINE_TIME = /T\d\d:(?!00:00\.000)\d\d:\d\d|\b1\d{12}\b/;
 
-onEachDatabase('every table', ({ newApp }) => {
+onEachDatabase('every table', ({ name, newApp }) => {
   const agency = useAgency(newApp);
 
   it('is left with no time finer than the hour by a citizen who stays anonymous', async () => {
@@ -41,25 +40,26 @@ onEachDatabase('every table', ({ newApp }) => {
     assert.deepEqual(dated, []);
   });
 
-  it('of SQLite holds reports in another order than they came', async (t) => {
-    const { db } = agency;
-    if (isPostgres(db)) return t.skip('PostgreSQL numbers its transactions.');
-    const photos = [await makePhoto()];
-    const ids = [];
-    while (ids.length < 12)
-      ids.push((await fileWithKey(agency, { photos })).id);
+  // PostgreSQL numbers its transactions.
+  if (name === 'SQLite')
+    it('holds reports in another order than they came', async () => {
+      const { db } = agency;
+      const photos = [await makePhoto()];
+      const ids = [];
+      while (ids.length < 12)
+        ids.push((await fileWithKey(agency, { photos })).id);
 
-    const holders = [];
-    for (const { name } of await db.introspection.getTables()) {
-      const { rows } =
-        await sql`select * from ${sql.table(name)} not indexed`.execute(db);
-      const found = new Set(
-        JSON.stringify(rows).match(new RegExp(ids.join('|'), 'g')),
-      );
-      if (found.size === 0) continue;
-      holders.push(name);
-      assert.notDeepEqual([...found], ids, name);
-    }
-    assert.ok(holders.includes('complaints') && holders.includes('photos'));
-  });
+      const holders = [];
+      for (const { name } of await db.introspection.getTables()) {
+        const { rows } =
+          await sql`select * from ${sql.table(name)} not indexed`.execute(db);
+        const found = new Set(
+          JSON.stringify(rows).match(new RegExp(ids.join('|'), 'g')),
+        );
+        if (found.size === 0) continue;
+        holders.push(name);
+        assert.notDeepEqual([...found], ids, name);
+      }
+      assert.ok(holders.includes('complaints') && holders.includes('photos'));
+    });
 });

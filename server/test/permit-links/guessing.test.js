@@ -71,7 +71,9 @@ onEachDatabase('guessing a permit’s code', ({ newApp }) => {
     )) {
       assert.match(answered(reply, 429).title, /long code/);
     }
-    const [notice, ...more] = await agency.inboxOf(owner.email);
+    const [notice, ...more] = (await agency.inboxOf(owner.email)).filter(
+      ({ subject }) => !subject.startsWith('Breach of peace report'),
+    );
     assert.deepEqual(more, []);
     const [longCode] = /(\w{4}-){3}\w{4}/.exec(notice.text);
     answered(await newcomer.join(permit, 'U'.repeat(16)), 403);

@@ -77,7 +77,7 @@ onEachDatabase('handing reports over', ({ name, newApp }) => {
 
   it('says whether a reporter can read messages', async () => {
     const hasKey = async (changes) =>
-      (await read((await complain(changes)).path)).hasFollowUpKey;
+      (await read((await complain(changes)).path)).canBeAsked;
     assert.equal(await hasKey(), true);
     assert.equal(await hasKey({ followUpKey: '' }), false);
   });
@@ -112,10 +112,9 @@ onEachDatabase('handing reports over', ({ name, newApp }) => {
     answered(await agency.reviewer.get('/admin/changes?after=999999'), 400);
   });
 
-  it(
-    'feeds a change that commits after a later one',
-    { skip: name === 'SQLite' },
-    async () => {
+  // SQLite has one writer at a time.
+  if (name === 'PostgreSQL')
+    it('feeds a change that commits after a later one', async () => {
       const [slow, quick] = [await complain(), await complain()];
       const catchUp = await follower();
       await change(slow, { assignee: 'Waco' });
@@ -132,8 +131,7 @@ onEachDatabase('handing reports over', ({ name, newApp }) => {
         (await catchUp()).map(({ hold, id }) => [id, hold]),
         [[slow.id, true]],
       );
-    },
-  );
+    });
 
   it('misses nothing while many write and two follow', async () => {
     const followers = [await follower(), await follower()];

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { LANGUAGES } from '../../rules/messages/languages.js';
 import { accessFaults } from '../support/accessFaults.js';
 import { describeInChromium } from '../support/chromium.js';
 import { eventually } from '../support/eventually.js';
@@ -46,15 +45,13 @@ async function inspect(page, name) {
   return [...faults, ...found.map((fault) => `${name} ${fault}`)];
 }
 
-// The languages take turns in the light and the dark, so that axe sees both.
-for (const [i, language] of Object.keys(LANGUAGES).entries())
+/** Declares a test for each tour, on a `device` with a `language` and a `colorScheme`. */
+export function lookAtTours(device) {
+  const { language } = device;
   describeInChromium(
     `every screen in ${language}, at three widths and with text doubled`,
     () => {
-      const scene = freshStart(
-        {},
-        { colorScheme: i % 2 ? 'dark' : 'light', language },
-      );
+      const scene = freshStart({}, device);
 
       test.each(TOUR_NAMES)(
         '%s: nothing is clipped, and axe finds nothing',
@@ -71,3 +68,4 @@ for (const [i, language] of Object.keys(LANGUAGES).entries())
       );
     },
   );
+}

@@ -1,0 +1,80 @@
+import { execFile } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import pLimit from 'p-limit';
+import { skipPostgres, startPostgres } from '../test/support/postgres.js';
+
+// The slowest first.
+const FOLDERS = [
+  'test/system',
+  'test/release',
+  'server/test',
+  'test/phones/projects',
+  'rules',
+];
+const WORKERS = availableParallelism() + 1;
+const MOST_FILES_IN_A_BATCH = 6;
+
+/** Files share a process, since loading the server takes longer than most tests. */
+function inBatches(files) {
+  const size = Math.min(
+    Math.ceil(files.length / WORKERS),
+    MOST_FILES_IN_A_BATCH,
+  );
+  return Array.from({ length: Math.ceil(files.length / size) }, (_, i) =>
+    files.slice(i * size, (i + 1) * size),
+  );
+}
+
+const runBatch = (files, env) =>
+  new Promise((resolve) =>
+    execFile(
+      process.execPath,
+      ['--test-reporter=spec', 'test/support/runFiles.js', ...files],
+      { env: { ...process.env, ...env }, maxBuffer: Infinity },
+      (error, stdout, stderr) => {
+        const count = (what) =>
+          Number(new RegExp(`^ℹ ${what} (\\d+)`, 'm').exec(stdout)?.[1] ?? 0);
+        if (error) {
+          const failures = stdout.slice(
+            Math.max(stdout.indexOf('✖ failing tests'), 0),
+          );
+          console.log(`Among ${files.join(' ')}\n${failures}${stderr}`);
+        }
+        resolve({
+          failed: error ? Math.max(count('fail'), 1) : 0,
+          passed: count('pass'),
+          skipped: count('skipped'),
+        });
+      },
+    ),
+  );
+
+/** Runs the node:test files of some subjects, or all. Prints only failures and the count. */
+export async function testServer(subjects) {
+  const isWanted = (file) =>
+    subjects.length === 0 ||
+    subjects.some((one) => file.toLowerCase().includes(one.toLowerCase()));
+  const files = FOLDERS.flatMap((folder) =>
+    readdirSync(folder, { recursive: true })
+      .map((file) => path.join(folder, file))
+      .sort(),
+  ).filter((file) => file.endsWith('.test.js') && isWanted(file));
+  if (files.length === 0) return true;
+
+  if (skipPostgres) console.log(`Skipping its tests: ${skipPostgres}`);
+  const postgres = skipPostgres ? undefined : await startPostgres();
+  const env = { TEST_POSTGRES_URL: await postgres?.newDatabase() };
+  const limit = pLimit(WORKERS);
+  const results = await Promise.all(
+    inBatches(files).map((batch) => limit(runBatch, batch, env)),
+  );
+  await postgres?.stop();
+
+  const total = (what) => results.reduce((sum, one) => sum + one[what], 0);
+  console.log(
+    `${total('passed')} passed, ${total('failed')} failed, ${total('skipped')} skipped`,
+  );
+  return total('failed') === 0;
+}

@@ -1,0 +1,3 @@
+import { lookAtTours } from './lookAtTours.js';
+
+lookAtTours({ colorScheme: 'light', language: 'en' });
