@@ -1,13 +1,23 @@
-// Takes the README's pictures from the running app, on the sample.
+// Takes the README's pictures from the running app and desk, on the sample.
 import sharp from 'sharp';
+import { openDesk } from '../test/desk/openDesk.js';
+import { launchChromium } from '../test/support/chromium.js';
 import { openApp } from '../test/support/drivers/browser.js';
 import { takeTour } from '../test/support/tour.js';
 import { startWorld } from '../test/support/world.js';
 
 const SHOWN = ['home', 'search', 'business', 'report', 'breach'];
+// Long enough for a snack bar to go.
 const SETTLE_MS = 4500;
 
-for (const tour of ['searching', 'reporting', 'holding']) {
+async function save(page, name) {
+  await page.waitForTimeout(SETTLE_MS);
+  await sharp(await page.screenshot())
+    .png({ palette: true })
+    .toFile(`docs/screenshots/${name}.png`);
+}
+
+async function takeApp(tour) {
   const world = await startWorld();
   const app = await openApp(world.network.url, { deviceScaleFactor: 2 });
   try {
@@ -15,13 +25,26 @@ for (const tour of ['searching', 'reporting', 'holding']) {
       if (!SHOWN.includes(name)) return;
       await app.page.mouse.move(195, 400);
       await app.page.mouse.wheel(0, -5000);
-      await app.page.waitForTimeout(SETTLE_MS);
-      await sharp(await app.page.screenshot())
-        .png({ palette: true })
-        .toFile(`docs/screenshots/${name}.png`);
+      await save(app.page, name);
     });
   } finally {
-    await app.close();
-    await world.stop();
+    await Promise.all([app.close(), world.stop()]);
   }
 }
+
+async function takeDesk() {
+  const world = await startWorld({}, { sampleReports: true });
+  const browser = await launchChromium();
+  try {
+    const desk = await openDesk(browser, world, { deviceScaleFactor: 1.5 });
+    await desk.signIn();
+    await save(desk.page, 'desk');
+  } finally {
+    await Promise.all([browser.close(), world.stop()]);
+  }
+}
+
+await Promise.all([
+  ...['searching', 'writingComplaint', 'breach'].map(takeApp),
+  takeDesk(),
+]);
