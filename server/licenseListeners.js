@@ -19,7 +19,12 @@ async function followLinks(trx, changes, settings) {
 }
 
 // Reports follow the links as they then stand.
-const LISTENERS = [dropSampleAliases, followLinks, followPermitHolders, dropSampleReports];
+const LISTENERS = [
+  dropSampleAliases,
+  followLinks,
+  followPermitHolders,
+  dropSampleReports,
+];
 
 /**
  * What follows a license import, in its publishing transaction. Each listener

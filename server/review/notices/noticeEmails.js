@@ -22,7 +22,9 @@ function listOf(title, reports) {
   const rest = reports.length - facts.length;
   return [
     { facts, title },
-    ...(rest > 0 ? [{ paragraph: `And ${counted(rest, 'more report')}.` }] : []),
+    ...(rest > 0
+      ? [{ paragraph: `And ${counted(rest, 'more report')}.` }]
+      : []),
   ];
 }
 

@@ -29,7 +29,11 @@ async function storeAsBefore(db) {
       reviewer: Number(userId === 'reviewer'),
     });
     const lastUsedDay = texasDay(Date.now());
-    await insert('sessions', { lastUsedDay, tokenHash: hashOfToken(userId), userId });
+    await insert('sessions', {
+      lastUsedDay,
+      tokenHash: hashOfToken(userId),
+      userId,
+    });
   }
   for (const userId of ['owner', 'cook']) {
     await insert('permitLinks', {

@@ -38,10 +38,16 @@ onEachDatabase('the view over many reports', ({ newApp }) => {
       whole.items.map(({ id }) => id),
       filed.map(({ id }) => id),
     );
-    const [both, late, neither] = [[true, true], [false, true], [false, false]];
+    const [both, late, neither] = [
+      [true, true],
+      [false, true],
+      [false, false],
+    ];
     assert.deepEqual(flags(whole), [both, both, neither, neither, neither]);
     assert.deepEqual(
-      flags(await businessReports(agency.db, businessId, Date.now() + 9 * DAY_MS)),
+      flags(
+        await businessReports(agency.db, businessId, Date.now() + 9 * DAY_MS),
+      ),
       [both, both, late, neither, neither],
     );
     answered(await agency.reviewer.get('/admin/businesses/none/reports'), 404);
@@ -54,11 +60,18 @@ onEachDatabase('the view over many reports', ({ newApp }) => {
       hours.push((Date.parse(closedAt) - Date.parse(receivedAt)) / HOUR_MS);
     }
     const stats = await read('/stats');
-    const totals = (rows, name) => rows.map((row) => `${row[name]} ${row.total}`);
+    const totals = (rows, name) =>
+      rows.map((row) => `${row[name]} ${row.total}`);
     assert.deepEqual([stats.total, stats.open, stats.closed], [5, 2, 3]);
-    assert.deepEqual(totals(stats.byCategory, 'category'), ['fight 4', 'breach_of_peace 1']);
+    assert.deepEqual(totals(stats.byCategory, 'category'), [
+      'fight 4',
+      'breach_of_peace 1',
+    ]);
     assert.deepEqual(totals(stats.byCounty, 'county'), ['Travis 5']);
-    assert.deepEqual(totals(stats.byOutcome, 'outcome'), ['spam 2', 'referred 1']);
+    assert.deepEqual(totals(stats.byOutcome, 'outcome'), [
+      'spam 2',
+      'referred 1',
+    ]);
     assert.equal(stats.byMonth.at(-1).month, texasDay(Date.now()).slice(0, 7));
     assert.equal(stats.medianHoursToClose, hours.sort((a, b) => a - b)[1]);
 

@@ -81,22 +81,33 @@ onEachDatabase('purging', ({ name, newApp }) => {
       assert.doesNotMatch(text, RegExp(SECRETS.join('|')), table);
     }
     assert.deepEqual(await agency.rows('photos'), []);
-    assert.deepEqual((await tools.idsOf('/reports')).sort(), [held.id, open.id].sort());
+    assert.deepEqual(
+      (await tools.idsOf('/reports')).sort(),
+      [held.id, open.id].sort(),
+    );
   });
 
   it('still answers the code, keeps the counts and tells the feed', async () => {
     const { refCode } = closed;
-    const polled = await agency.nobody.get(`/complaints/status?refCodes=${refCode}`);
+    const polled = await agency.nobody.get(
+      `/complaints/status?refCodes=${refCode}`,
+    );
     assert.deepEqual(polled.body.items, [{ refCode, status: 'closed' }]);
     assert.deepEqual(await read('/stats'), stats);
     const { items } = await read(`/changes?after=${cursor}`);
-    assert.deepEqual(items.map(({ erased }) => erased), [true, true]);
+    assert.deepEqual(
+      items.map(({ erased }) => erased),
+      [true, true],
+    );
     answered(await agency.reviewer.get(`/admin${breach.path}`), 410);
     answered(await post(`${closed.path}/reopen`, { reason: 'Why not' }), 410);
   });
 
   it('does not file an erased report again when a phone repeats it', async () => {
-    const again = answered(await sendComplaint(agency.url, closed.complaint), 200);
+    const again = answered(
+      await sendComplaint(agency.url, closed.complaint),
+      200,
+    );
     assert.equal(again.refCode, closed.refCode);
     assert.equal((await read('/reports')).total, 2);
   });
@@ -105,6 +116,9 @@ onEachDatabase('purging', ({ name, newApp }) => {
     const { stdout } = await run('token', 'add', 'cases', '--write');
     const token = stdout.trim().split('\n').at(-1);
     assert.equal((await tools.download('/changes', { token })).status, 200);
-    assert.match((await run('token', 'list')).stdout, /^cases\treads and writes\t\S+\n$/);
+    assert.match(
+      (await run('token', 'list')).stdout,
+      /^cases\treads and writes\t\S+\n$/,
+    );
   });
 });

@@ -39,14 +39,21 @@ onEachDatabase('working on reports', ({ newApp }) => {
           outcome: { from: null, to: 'spam' },
           status: { from: 'submitted', to: 'closed' },
         },
-        { reason: 'It was true.', status: { from: 'closed', to: 'under_review' } },
+        {
+          reason: 'It was true.',
+          status: { from: 'closed', to: 'under_review' },
+        },
       ],
     );
   });
 
   it('refuses a change that says nothing, or something unknown', async () => {
     const { path } = await complain();
-    for (const body of [{}, { asignee: 'Waco' }, { outcome: 'spam', status: 'received' }]) {
+    for (const body of [
+      {},
+      { asignee: 'Waco' },
+      { outcome: 'spam', status: 'received' },
+    ]) {
       answered(await patch(path, body), 400);
     }
   });
@@ -60,7 +67,10 @@ onEachDatabase('working on reports', ({ newApp }) => {
 
     const outcomes = ['spam', 'referred', 'action_taken'];
     const [hold, ...closings] = await atOnce(4, (index) =>
-      patch(report.path, index ? { outcome: outcomes[index - 1] } : { hold: true }),
+      patch(
+        report.path,
+        index ? { outcome: outcomes[index - 1] } : { hold: true },
+      ),
     );
     answered(hold, 200);
     assert.deepEqual(tally(closings), { 200: 1, 409: 2 });
@@ -73,12 +83,19 @@ onEachDatabase('working on reports', ({ newApp }) => {
     const body = { duplicateOf: first.refCode, ids, outcome: 'duplicate' };
     const many = (more) => patch('/complaints', { ...body, ...more });
     answered(await many({ ids: [...ids, randomUUID()] }), 404);
-    answered(await many({ versions: { [ids[1]]: 7 } }), 409, 'changed_meanwhile');
+    answered(
+      await many({ versions: { [ids[1]]: 7 } }),
+      409,
+      'changed_meanwhile',
+    );
     answered(await many({ ids: [...ids, first.id] }), 400);
     assert.deepEqual(await historyOf(copies[0]), []);
 
     assert.deepEqual(
-      answered(await many(), 200).items.map((row) => [row.status, row.duplicateOf]),
+      answered(await many(), 200).items.map((row) => [
+        row.status,
+        row.duplicateOf,
+      ]),
       ids.map(() => ['closed', first.id]),
     );
     answered(await patch(first.path, { duplicateOf: ids[0] }), 400);
@@ -94,7 +111,11 @@ onEachDatabase('working on reports', ({ newApp }) => {
   });
 
   it('attaches a typed place to the business that search suggests', async () => {
-    const pelican = { address: '9 Dock Rd', city: 'Rockport', county: 'Aransas' };
+    const pelican = {
+      address: '9 Dock Rd',
+      city: 'Rockport',
+      county: 'Aransas',
+    };
     await agency.licenses.addHolder(
       { trade_name: 'Rusty Pelican' },
       { ...pelican, trade_name: 'The Rusty Pelican Cantina', zip: '78382' },
@@ -110,7 +131,9 @@ onEachDatabase('working on reports', ({ newApp }) => {
     const attached = await change(report, { businessId: best.id });
     assert.equal(attached.county, 'Aransas');
     assert.equal(attached.placeName, 'rusty pelican');
-    assert.deepEqual(await tools.idsOf(`/businesses/${best.id}/reports`), [report.id]);
+    assert.deepEqual(await tools.idsOf(`/businesses/${best.id}/reports`), [
+      report.id,
+    ]);
     answered(await patch(report.path, { businessId: 'none' }), 400);
   });
 
@@ -120,7 +143,9 @@ onEachDatabase('working on reports', ({ newApp }) => {
     answered(await post(`${report.path}/messages`, { text }), 201);
     assert.equal((await tools.threadOf(report)).body.messages[0].text, text);
     await change(report, { outcome: 'not_enough_information' });
-    await tools.addTo(report, 'La de atrás. Tiene una pistola.', [await makePhoto()]);
+    await tools.addTo(report, 'La de atrás. Tiene una pistola.', [
+      await makePhoto(),
+    ]);
 
     const [row] = (await read('/complaints?unread=true&q=pistola')).items;
     assert.deepEqual(
@@ -130,11 +155,17 @@ onEachDatabase('working on reports', ({ newApp }) => {
     const { actor, at, data } = (await historyOf(report)).at(-1);
     assert.equal(actor, 'reporter');
     assert.match(at, /:00:00\.000Z$/);
-    assert.equal((await tools.download(`/photos/${data.photoIds[0]}`)).status, 200);
+    assert.equal(
+      (await tools.download(`/photos/${data.photoIds[0]}`)).status,
+      200,
+    );
     const record = await read(report.path);
     assert.equal(record.additions[0].text, data.text);
     assert.doesNotMatch(JSON.stringify(record), /followUp|fingerprint/i);
-    assert.equal((await change(report, { status: 'under_review' })).unread, false);
+    assert.equal(
+      (await change(report, { status: 'under_review' })).unread,
+      false,
+    );
   });
 
   it('reads a report without opening its reporter', async () => {

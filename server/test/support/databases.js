@@ -1,6 +1,9 @@
 import { after, before, describe } from 'node:test';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
-import { sharedPostgres, skipPostgres } from '../../../test/support/postgres.js';
+import {
+  sharedPostgres,
+  skipPostgres,
+} from '../../../test/support/postgres.js';
 import { buildApp } from '../../app.js';
 import { connect } from '../../platform/db/connect.js';
 import { createLogger } from '../../platform/logger.js';

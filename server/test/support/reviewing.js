@@ -31,7 +31,10 @@ export function useReviewing(newApp, options) {
     idsOf: async (path) => (await read(path)).items.map(({ id }) => id),
 
     async complain(changes) {
-      const complaint = newComplaint({ followUpKey: FOLLOW_UP_KEY, ...changes });
+      const complaint = newComplaint({
+        followUpKey: FOLLOW_UP_KEY,
+        ...changes,
+      });
       const filed = answered(await sendComplaint(agency.url, complaint), 201);
       return { ...filed, complaint, path: `/complaints/${filed.id}` };
     },
