@@ -22,6 +22,7 @@ export const audit = (trx, actor, action, subjectId, detail) =>
 
 export async function listAudit(db, { page, sort, ...filters }) {
   const found = await pageOf(
+    db,
     db.selectFrom('auditRecord'),
     filters,
     page,

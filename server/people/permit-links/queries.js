@@ -43,7 +43,7 @@ export const linkedHolders = (db, permitNumber) =>
   findLinks(db, { ...LINKED_HOLDER, permitNumber });
 
 export const listLinks = (db, which, page) =>
-  pageOf(matching(db, which), {}, page, oldestFirst);
+  pageOf(db, matching(db, which), {}, page, oldestFirst);
 
 /** Each `{ permitNumber }` that has a link. */
 export const linkedPermits = (db) =>

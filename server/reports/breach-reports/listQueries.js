@@ -56,7 +56,13 @@ async function reportsAt(db, rows) {
 }
 
 export async function pageSeenBy(db, filters, page) {
-  const found = await pageOf(await seenBy(db, filters), {}, page, newestFirst);
+  const found = await pageOf(
+    db,
+    await seenBy(db, filters),
+    {},
+    page,
+    newestFirst,
+  );
   return { ...found, items: await reportsAt(db, found.items) };
 }
 

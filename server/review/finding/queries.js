@@ -61,7 +61,7 @@ const ordered = (query, filters, sort) =>
 
 /** Finds the page's keys first, which an index alone can do. */
 export async function pageOfCases(db, filters, { page, sort }) {
-  const found = await pageOf(reportsWhere(db, filters), {}, page, (query) =>
+  const found = await pageOf(db, reportsWhere(db, filters), {}, page, (query) =>
     ordered(query, filters, sort).select('key'),
   );
   const keys = found.items.map(({ key }) => key);
