@@ -1,4 +1,5 @@
 import '../src/withoutEval.js';
+import '../src/wholeCatalog.js';
 import { createRoot } from 'react-dom/client';
 import { API_URL } from '../src/config.js';
 import Root from './Root.js';

@@ -1,5 +1,6 @@
 // All that Home can be drawn without. A browser fetches it once Home shows.
 import './withoutEval.js';
+import './wholeCatalog.js';
 
 export { default as AppToast } from './components/AppToast.js';
 export { default as HomeNotices } from './components/home/HomeNotices.js';

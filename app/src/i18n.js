@@ -1,12 +1,13 @@
 import { observable, runInAction } from 'mobx';
 import { chooseLanguage } from '../../rules/messages/languages.js';
-import { translator } from '../../rules/messages/translator.js';
 import { declareLanguage, preferredLanguages } from './device/languages.js';
 import './device/plurals.js';
 import storage from './device/storage.js';
+import firstTranslator from './firstTranslator.js';
 
 const KEY = 'language';
 
+let translator = firstTranslator;
 const current = observable.box(translator(), { deep: false });
 
 function speak(language) {
@@ -15,6 +16,11 @@ function speak(language) {
 }
 
 export const currentLanguage = () => current.get().language;
+
+export function translateWith(another) {
+  translator = another;
+  speak(currentLanguage());
+}
 
 /** The device's language, unless the person has chosen another. */
 export async function restoreLanguage() {

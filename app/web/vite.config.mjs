@@ -68,7 +68,7 @@ const appearances = {
 const precompress = {
   name: 'precompress',
   writeBundle({ dir }, bundle) {
-    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 11 };
     for (const name of Object.keys(bundle)) {
       const file = path.join(dir, name);
       const bytes = readFileSync(file);

@@ -1,3 +1,4 @@
+import '../../../../app/src/wholeCatalog.js';
 import { createElement, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import BusinessMap from '../../../../app/src/components/map/BusinessMap.js';

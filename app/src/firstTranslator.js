@@ -1,0 +1,1 @@
+export { translator as default } from '../../rules/messages/translator.js';
