@@ -22,6 +22,8 @@ async function storeComplaint(trx, fields, { place, receivedAt }) {
     ...place,
     anonymous: !fields.reporterName,
     createdAt: iso(receivedAt),
+    // No key opens it, but a reviewer can try asking its reporter.
+    followUpKeyHash: 'sample',
   });
 }
 
