@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import preset from '@react-native/jest-preset';
 
@@ -68,7 +69,7 @@ const browserProject = {
 export default {
   projects: [phoneProject('ios'), phoneProject('android'), browserProject],
   // A journey mostly waits on its server or its browser.
-  maxWorkers: '125%',
+  maxWorkers: availableParallelism() + 1,
   silent: true,
   testTimeout: 60_000,
 };
