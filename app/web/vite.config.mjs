@@ -84,6 +84,7 @@ export default defineConfig({
     emptyOutDir: true,
     outDir: '../dist',
     rolldownOptions: {
+      checks: { pluginTimings: false },
       onLog(level, log, print) {
         if (!log.id?.includes('node_modules')) print(level, log);
       },
