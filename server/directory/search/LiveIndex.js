@@ -17,7 +17,7 @@ const FEW_ROWS = 1000;
 // Enough for ten times the state's file. Under a limit V8 collects garbage sooner.
 const HEAP_LIMITS = {
   maxOldGenerationSizeMb: 800,
-  maxYoungGenerationSizeMb: 12,
+  maxYoungGenerationSizeMb: 48,
 };
 
 /** Keeps `searcher` in step with the database. The old one answers while a new one is built. */

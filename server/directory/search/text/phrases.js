@@ -67,6 +67,8 @@ function addStreet(address, add) {
 }
 
 function addPermitNumber(number, add) {
+  // Most are their own key.
+  if (/^[1-9]\d*$/.test(number)) return add(number, FIELD.permit);
   const key = permitKey(number).toLowerCase();
   const digits = key.replace(/^\D+/, '');
   add(key, FIELD.permit);
