@@ -74,7 +74,7 @@ export default class Searcher {
     const { circle, keep, query } = scope;
     return query
       ? this.matcher.match(query, { byDistance: Boolean(circle), keep })
-      : { close: [], rows: scope.listed() };
+      : { close: [], isInOrder: true, rows: scope.listed() };
   }
 
   /** The `rows` in a window of the results, their `total`, and which are `close`. */
@@ -101,13 +101,11 @@ export default class Searcher {
         best.offer(rankOf(rows[i]), rows[i]);
       shown = best.take(skip);
       close.sort((a, b) => rankOf(a) - rankOf(b));
-    } else if (results.best) {
-      shown = results.best(rows, { count, skip });
-    } else {
+    } else if (results.isInOrder) {
       shown = [];
       const end = Math.min(skip + count, rows.length);
       for (let i = skip; i < end; i += 1) shown.push(rows[i]);
-    }
+    } else shown = this.matcher.best(rows, { count, skip });
 
     const closeFrom = Math.max(skip - rows.length, 0);
     shown.push(...close.slice(closeFrom, closeFrom + count - shown.length));

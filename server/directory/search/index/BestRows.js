@@ -17,10 +17,6 @@ export default class BestRows {
     return rank * ROW_RANGE < this.#worstKey;
   }
 
-  firstRowLeftOut(rank) {
-    return Math.max(Math.min(this.#worstKey - rank * ROW_RANGE, ROW_RANGE), 0);
-  }
-
   offer(rank, row) {
     const key = rank * ROW_RANGE + row;
     if (key < this.#worstKey) this.#keep(key);

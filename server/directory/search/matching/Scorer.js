@@ -2,7 +2,7 @@ import BestRows from '../index/BestRows.js';
 import { FIELD_BITS } from '../index/trie.js';
 
 // Every score is below this.
-export const TOP_SCORE = 2 ** 16;
+const TOP_SCORE = 2 ** 16;
 
 /** The points of a field in which a span does not count. */
 export const NEVER = -TOP_SCORE;
@@ -14,72 +14,61 @@ const FIELD_MASK = 2 ** FIELD_BITS - 1;
 // To check one row's phrases takes about as long as to pass this many postings.
 const POSTINGS_PER_ROW = 24;
 
-/** A bit for each FIELD in which `points` count. */
-const countedFields = (points) =>
-  points.reduce(
-    (bits, one, field) => (one > 0 ? bits | (1 << field) : bits),
-    0,
-  );
+const MOST_ROWS_CLEARED_SINGLY = 1500;
 
 function raise(i, points, before, after) {
   if (before[i] > 0) after[i] = Math.max(after[i], before[i] + points);
 }
 
 /**
- * Turns spans into rows, and rows into `scores`, which are by row. Both hold until
- * the next `gather`. `pointsOf(span)` says what a span is worth in each FIELD.
+ * Turns spans into rows with `scores`, which are by row. Both hold until the next
+ * `gather`. `pointsOf(span)` says what a span is worth in each FIELD.
  */
 export default class Scorer {
   #trie;
   #found;
+  #foundCount = 0;
 
-  // The rows at hand: a bit for each, their count, and each one's place among them.
+  // A copy of what was found, which callers may change.
+  #rows;
+
+  // The rows that `total` is at work on: a bit for each, and its place among them.
   // The bits are few enough to stay in the CPU's nearest cache.
   #isTaken;
-  #takenCount = 0;
   #slots;
 
   constructor(trie, rowCount) {
     this.#trie = trie;
     this.#found = new Int32Array(rowCount + 1);
+    this.#rows = new Int32Array(rowCount);
     this.#isTaken = new Int32Array((rowCount >> 5) + 1);
     this.#slots = new Int32Array(rowCount);
     this.scores = new Uint16Array(rowCount);
   }
 
-  /** The rows of the spans, in no order. Callers may drop some. */
+  /** The rows of the spans, in no order, each with its best points. */
   gather(spans, pointsOf) {
     const { postings } = this.#trie;
     const found = this.#found;
-    const isTaken = this.#isTaken.fill(0);
+    const { scores } = this;
+    if (this.#foundCount > MOST_ROWS_CLEARED_SINGLY) scores.fill(0);
+    else for (let i = 0; i < this.#foundCount; i += 1) scores[found[i]] = 0;
     let count = 0;
     for (const span of spans) {
-      const fields = countedFields(pointsOf(span));
+      const points = pointsOf(span);
       for (let i = span.start, { end } = span; i < end; i += 1) {
-        const posting = postings[i];
-        const row = posting >> ROW_SHIFT;
-        const taken = isTaken[row >> 5];
+        const row = postings[i] >> ROW_SHIFT;
+        const old = scores[row];
+        const gain = points[postings[i] & FIELD_MASK] - old;
         // Most of a search is spent here, so arithmetic stands in for branches.
-        const counts = (fields >> (posting & FIELD_MASK)) & 1;
-        isTaken[row >> 5] = taken | (counts << row);
+        scores[row] = old + (gain & ~(gain >> 31));
         found[count] = row;
-        count += counts & ~(taken >> row);
+        count += ((old - 1) & -gain) >>> 31;
       }
     }
-    this.#takenCount = count;
-    return found.subarray(0, count);
-  }
-
-  /** Leaves only the bits of these rows, which are some or all of those gathered. */
-  take(rows) {
-    const isTaken = this.#isTaken;
-    if (rows.length === this.#takenCount) return isTaken;
-    isTaken.fill(0);
-    for (let i = 0; i < rows.length; i += 1) {
-      isTaken[rows[i] >> 5] |= 1 << rows[i];
-    }
-    this.#takenCount = rows.length;
-    return isTaken;
+    this.#foundCount = count;
+    this.#rows.set(found.subarray(0, count));
+    return this.#rows.subarray(0, count);
   }
 
   /**
@@ -87,8 +76,11 @@ export default class Scorer {
    * that have one. With `maySkip`, a way can leave words out.
    */
   total(rows, spans, { maySkip = false, pointsOf, wordCount }) {
-    this.take(rows);
-    for (let i = 0; i < rows.length; i += 1) this.#slots[rows[i]] = i;
+    const isTaken = this.#isTaken.fill(0);
+    for (let i = 0; i < rows.length; i += 1) {
+      isTaken[rows[i] >> 5] |= 1 << rows[i];
+      this.#slots[rows[i]] = i;
+    }
     // At [n][i], the best score of rows[i] for the first n words, or 0.
     const upTo = [new Array(rows.length).fill(1)];
     for (let word = 1; word <= wordCount; word += 1) {

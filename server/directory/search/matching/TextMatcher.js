@@ -1,9 +1,9 @@
 import { PAGE_SIZE } from '../../../../rules/businesses.js';
+import { keepIf } from '../index/filters.js';
 import { anchorsOf, houseSpans } from './anchors.js';
-import { bestOfWord } from './bestOfWord.js';
 import { closePoints, weigh } from './closePoints.js';
 import { findSpans, ofRarestWord, wholeWays } from './findSpans.js';
-import { fullPoints, openingPoints } from './fullPoints.js';
+import { fullPoints, isExact, openingPoints } from './fullPoints.js';
 import Scorer from './Scorer.js';
 import { typosToTry } from './typos.js';
 
@@ -28,51 +28,47 @@ export default class TextMatcher {
     this.#trie = trie;
   }
 
+  /** A window of the last `match`'s `rows`, best first. */
+  best(rows, window) {
+    return this.#scorer.best(rows, window);
+  }
+
   /**
-   * The full matches as `rows`, and the `close` ones, best first. The rows are in
-   * that order too, unless `best(rows, window)` is given to pick from them.
+   * The full matches as `rows`, in no order unless `isInOrder`, and the `close`
+   * ones, best first.
    * `keep(rows)` leaves those that pass the search's other filters.
    */
   match(query, { byDistance, keep }) {
-    const exact = findSpans(this.#trie, query);
-    // A list by distance cannot put typos behind, so they only stand in.
-    let full = byDistance ? this.#full(query, exact, keep) : { rows: [] };
-    if (full.rows.length >= ENOUGH_FULL_MATCHES) return { ...full, close: [] };
-
-    const typos = query.permit ? [] : typosToTry(query.words, exact);
-    const spans = typos.some(Boolean)
-      ? findSpans(this.#trie, query, typos)
-      : exact;
-    if (full.rows.length === 0) full = this.#full(query, spans, keep);
-    const { length: count } = full.rows;
-    if (count >= ENOUGH_FULL_MATCHES || query.permit)
-      return { ...full, close: [] };
-
-    const rows = count > 0 ? full.best(full.rows, { count }) : [];
+    const spans = this.#spans(query);
+    const { scores } = this.#scorer;
+    let rows = this.#full(query, spans, keep);
+    if (byDistance && spans.some(({ hasTypo }) => hasTypo)) {
+      // A list by distance cannot put typos behind, so they only stand in.
+      const exact = keepIf(rows, (row) => isExact(scores[row]));
+      if (exact.length > 0) rows = exact;
+    }
+    if (rows.length >= ENOUGH_FULL_MATCHES || query.permit) {
+      return { close: [], rows };
+    }
+    const full = this.#scorer.best(rows, { count: rows.length });
     const share = CLOSE_SHARE[byDistance ? 'byDistance' : 'byScore'];
-    return {
-      close: this.#close(query, spans, { full: rows, keep, share }),
-      rows,
-    };
+    const close = this.#close(query, spans, { full, keep, share });
+    return { close, isInOrder: true, rows: full };
+  }
+
+  #spans(query) {
+    const exact = findSpans(this.#trie, query);
+    const typos = query.permit ? [] : typosToTry(query.words, exact);
+    return typos.some(Boolean) ? findSpans(this.#trie, query, typos) : exact;
   }
 
   #full({ words: { length: wordCount } }, allSpans, keep) {
-    const scorer = this.#scorer;
     const spans = wholeWays(allSpans, wordCount);
-    const rows = keep(
-      scorer.gather(ofRarestWord(spans, wordCount), openingPoints),
-    );
-    if (wordCount > 1 && rows.length > 0) {
-      return {
-        best: (some, window) => scorer.best(some, window),
-        rows: scorer.total(rows, spans, { pointsOf: fullPoints, wordCount }),
-      };
-    }
-    return {
-      best: (some, window) =>
-        bestOfWord(this.#trie, spans, scorer.take(some), window),
-      rows,
-    };
+    const rarest = ofRarestWord(spans, wordCount);
+    const rows = keep(this.#scorer.gather(rarest, openingPoints));
+    return wordCount === 1 || rows.length === 0
+      ? rows
+      : this.#scorer.total(rows, spans, { pointsOf: fullPoints, wordCount });
   }
 
   #candidates(anchors, keep) {
@@ -101,7 +97,7 @@ export default class TextMatcher {
       wordCount: words.length,
     });
     const { scores } = this.#scorer;
-    const best = this.#scorer.best(rows, { count: PAGE_SIZE });
+    const best = this.best(rows, { count: PAGE_SIZE });
     return best
       .filter((row) => scores[row] >= share * scores[best[0]])
       .filter((row) => !full.includes(row))

@@ -37,6 +37,8 @@ const TYPO_COST = 1000;
 // What a row starts with.
 const PERFECT = 20 * TYPO_COST;
 
+export const isExact = (score) => score > PERFECT - TYPO_COST;
+
 const pointsByField = (costs, fit, base) =>
   Object.keys(FIELD).map((field) => {
     const cost = costs[field]?.[fit];
