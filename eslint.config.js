@@ -21,6 +21,21 @@ const ROOF = [
   'sample',
 ];
 
+// The subjects of a floor, lowest first.
+const SUBJECTS = {
+  directory:
+    'files editions geocoding licenses violations aliases addresses search',
+  people: 'accounts permit-links',
+  reports: 'cases filing history breach-reports complaints',
+};
+
+const lowestFirst = (parent, folders, aboveAll = []) =>
+  folders.flatMap((folder, i) =>
+    [...folders.slice(i + 1), ...aboveAll].map((above) =>
+      mayNotImport(`${parent}/${folder}`, `${parent}/${above}`),
+    ),
+  );
+
 // Words for a person, as opposed to keys, names of screens and styles.
 const SENTENCE = '/[A-Za-z][a-z]+[,.:]? [a-z]{2}|^[A-Z][a-z]+ [A-Z][a-z]/';
 const SHOWN =
@@ -41,11 +56,9 @@ const zones = [
   mayNotImport('./rules', ['./app', './server']),
   mayNotImport('./app', './server'),
   mayNotImport('./server', './app'),
-  ...FLOORS.map((floor, i) =>
-    mayNotImport(
-      `./server/${floor}`,
-      [...FLOORS.slice(i + 1), ...ROOF].map((above) => `./server/${above}`),
-    ),
+  ...lowestFirst('./server', FLOORS, ROOF),
+  ...Object.entries(SUBJECTS).flatMap(([floor, subjects]) =>
+    lowestFirst(`./server/${floor}`, subjects.split(' ')),
   ),
   mayNotImport('./server/platform/db/*.js', './server/platform/!(db)/**'),
   // Within a subject: routes, then logic, then queries.
