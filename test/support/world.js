@@ -1,12 +1,14 @@
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import { eventually } from './eventually.js';
 import { startFaultyProxy } from './faultyProxy.js';
 import { startMailServer } from './mailServer.js';
 import { startServer } from './server.js';
 
 async function copyDatabase(from, to) {
   const db = new Database(from);
-  await db.backup(to);
+  // While the server is writing, a backup resolves without having copied a page.
+  await eventually(async () => (await db.backup(to)).totalPages > 0, 'a copy');
   db.close();
 }
 
