@@ -19,9 +19,10 @@ const COLUMNS = [
   'addenda',
 ];
 
-const addendumText = ({ at, filerName, policeCaseNo, text }) =>
+/** What was added to a report, on one line. Without `filerName`, it names nobody. */
+export const addendumText = ({ at, filerName, policeCaseNo, text }) =>
   [
-    `${at}, ${filerName}:`,
+    filerName ? `${at}, ${filerName}:` : `${at}:`,
     policeCaseNo && `Police case number ${policeCaseNo}.`,
     text,
   ]

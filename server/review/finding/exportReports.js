@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { PRIORITIES, REPORT_KINDS } from '../../../rules/review.js';
 import { groupBy } from '../../directory/files/groupBy.js';
 import { audit } from '../../platform/audit.js';
+import { addendumText } from '../../reports/breach-reports/spreadsheet.js';
 import { eventsOf } from '../../reports/history/queries.js';
 import { actorOf, requirePerson } from '../access.js';
 import { KINDS } from '../reportKinds.js';
@@ -28,9 +29,7 @@ const COLUMNS_OF = {
 };
 
 const additionText = ({ at, data: { policeCaseNo, text } }) =>
-  [`${at}:`, policeCaseNo && `Police case number ${policeCaseNo}.`, text]
-    .filter(Boolean)
-    .join(' ');
+  addendumText({ at, policeCaseNo, text });
 
 /** Each report with what was added to it, which may correct its answers. */
 async function rowsOf(db, records, reporter) {
