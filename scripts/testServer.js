@@ -15,6 +15,8 @@ const FOLDERS = [
 ];
 const WORKERS = availableParallelism() + 1;
 const MOST_FILES_IN_A_BATCH = 6;
+// A batch that hangs is ended, and what it printed shows how far it got.
+const LONGEST_BATCH_MS = 8 * 60_000;
 
 /** Files share a process, since loading the server takes longer than most tests. */
 function inBatches(files) {
@@ -32,7 +34,12 @@ const runBatch = (files, env) =>
     execFile(
       process.execPath,
       ['--test-reporter=spec', 'test/support/runFiles.js', ...files],
-      { env: { ...process.env, ...env }, maxBuffer: Infinity },
+      {
+        env: { ...process.env, ...env },
+        killSignal: 'SIGKILL',
+        maxBuffer: Infinity,
+        timeout: LONGEST_BATCH_MS,
+      },
       (error, stdout, stderr) => {
         const count = (what) =>
           Number(new RegExp(`^ℹ ${what} (\\d+)`, 'm').exec(stdout)?.[1] ?? 0);

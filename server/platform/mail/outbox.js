@@ -98,10 +98,14 @@ export const hold = (db, id) =>
     .returningAll()
     .executeTakeFirst();
 
-export const keepHolding = (db, id) =>
-  update(db, id, { heldUntil: inMs(HOLD_MS) })
+/** Only ever lengthens a hold, since renewals can arrive out of order. */
+export function keepHolding(db, id) {
+  const heldUntil = inMs(HOLD_MS);
+  return update(db, id, { heldUntil })
     .where('heldUntil', '!=', '')
+    .where('heldUntil', '<', heldUntil)
     .execute();
+}
 
 /** Records how a try ended and lets go of the message. Safe to repeat. */
 export const settle = (db, message, attempt) =>

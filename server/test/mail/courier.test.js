@@ -3,7 +3,13 @@ import { it } from 'node:test';
 import { sql } from 'kysely';
 import { eventually } from '../../../test/support/eventually.js';
 import Courier from '../../platform/mail/courier.js';
-import { enqueue, hold, HOLD_MS, requeue } from '../../platform/mail/outbox.js';
+import {
+  enqueue,
+  hold,
+  HOLD_MS,
+  keepHolding,
+  requeue,
+} from '../../platform/mail/outbox.js';
 import { onEachDatabase } from '../support/databases.js';
 
 const MESSAGE = {
@@ -26,7 +32,10 @@ onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
       trySending: () => new Promise((resolve) => sends.push(resolve)),
     });
     courier.wake();
-    t.after(() => courier.stop());
+    t.after(() => {
+      for (const finish of sends) finish();
+      return courier.stop();
+    });
     await eventually(() => sends.length > 0);
     const row = () => db.selectFrom('outbox').selectAll().executeTakeFirst();
     const untilSent = () =>
@@ -36,14 +45,21 @@ onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
 
   it('keeps other nodes off the message for as long as the send takes', async (t) => {
     t.mock.timers.enable({ apis: ['Date', 'setInterval'], now: Date.now() });
-    const { db, id, row, sends } = await startSending(t);
+    const { db, id, row } = await startSending(t);
     for (let step = 0; step < 6; step += 1) {
       const { heldUntil } = await row();
       t.mock.timers.tick(HOLD_MS / 2);
       await eventually(async () => (await row()).heldUntil > heldUntil);
       assert.equal(await hold(db, id), undefined);
     }
-    sends[0]();
+  });
+
+  it('keeps its hold whole when an earlier renewal arrives late', async (t) => {
+    const { db, id, row } = await startSending(t);
+    const { heldUntil } = await row();
+    t.mock.timers.enable({ apis: ['Date'], now: Date.now() - HOLD_MS / 2 });
+    await keepHolding(db, id);
+    assert.equal((await row()).heldUntil, heldUntil);
   });
 
   it('does not send again what it could not record at once', async (t) => {
