@@ -1,10 +1,8 @@
-import { Platform } from 'react-native';
 import ApiError from './ApiError.js';
 import multipart from './multipart.js';
+import watchUpload from './watchUpload.js';
 
-// A browser reports no progress for a request without cookies. A phone counts
-// bytes as sent once they are in the socket's buffer.
-const REPORTS_PROGRESS = Platform.OS !== 'web';
+// Bytes count as sent once they are in the socket's buffer.
 const SOCKET_BUFFER_BYTES = 256 * 1024;
 // What 64 kbit/s carries in one ordinary timeout.
 const BYTES_PER_TIMEOUT = 120_000;
@@ -22,22 +20,31 @@ export default function uploader(request, timeoutMs) {
     { fields, headers, onProgress, photos, signal, timeouts = 0 },
   ) => {
     const { body, contentType } = multipart(fields, photos);
-    const unseen = REPORTS_PROGRESS
-      ? Math.min(body.length, SOCKET_BUFFER_BYTES)
-      : body.length;
-    const silenceMs =
-      timeoutMs * (1 + (unseen / BYTES_PER_TIMEOUT) * 2 ** timeouts);
-
     const controller = new AbortController();
     const stop = () => controller.abort();
     if (signal.aborted) stop();
     signal.addEventListener('abort', stop);
-    let timer = setTimeout(stop, silenceMs);
-    function onUploadProgress({ loaded }) {
+
+    let timer;
+    let unseen = 0;
+    function allowFor(bytes) {
+      unseen = Math.max(unseen, bytes);
+      const slowness = (unseen / BYTES_PER_TIMEOUT) * 2 ** timeouts;
       clearTimeout(timer);
-      timer = setTimeout(stop, silenceMs);
-      if (loaded < body.length) onProgress();
+      timer = setTimeout(stop, timeoutMs * (1 + slowness));
     }
+    allowFor(Math.min(body.length, SOCKET_BUFFER_BYTES));
+
+    let sent = 0;
+    const watching = watchUpload({
+      onUnwatched: () => allowFor(body.length),
+      onUploadProgress({ loaded }) {
+        // A leap shows a larger buffer on the way, such as a VPN's.
+        allowFor(loaded - sent);
+        sent = loaded;
+        if (loaded < body.length) onProgress();
+      },
+    });
 
     try {
       return await request(shape, {
@@ -47,7 +54,7 @@ export default function uploader(request, timeoutMs) {
         signal: controller.signal,
         timeout: 0,
         url,
-        ...(REPORTS_PROGRESS && { onUploadProgress }),
+        ...(body.length > SOCKET_BUFFER_BYTES && watching),
       });
     } catch (error) {
       const timedOut = controller.signal.aborted && !signal.aborted;
