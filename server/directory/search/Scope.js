@@ -1,16 +1,7 @@
-import { NEAR_RADIUS_KM } from '../../../rules/businesses.js';
-import { keepIf, keepInside } from './index/filters.js';
+import Circle from './index/Circle.js';
+import { keepIf } from './index/filters.js';
 import { listedRows, TYPES } from './index/listings.js';
-import { chordOfKm, pointAt } from './index/sphere.js';
 import { parseQuery } from './text/parseQuery.js';
-
-const circleOf = ({ lat, lon, radiusKm = NEAR_RADIUS_KM }) => ({
-  lat,
-  lon,
-  point: pointAt(lat, lon),
-  radiusKm,
-  reach: chordOfKm(radiusKm),
-});
 
 /** What a request's filters ask of the index. */
 export default class Scope {
@@ -22,7 +13,7 @@ export default class Scope {
   constructor({ cities, index, violationCounts }, filters) {
     const { city: cityText, hasViolations, lat, q, type } = filters;
     this.#index = index;
-    this.circle = lat === undefined ? undefined : circleOf(filters);
+    this.circle = lat === undefined ? undefined : new Circle(index, filters);
     const query = q === undefined ? undefined : parseQuery(q, cities);
     this.list = this.#isListed(query?.list, filters) ? query.list : undefined;
     this.query = this.list ? undefined : query;
@@ -46,9 +37,9 @@ export default class Scope {
     if (!list || match === 'name' || (city && list.city)) return false;
     if (type && list.type && type !== list.type) return false;
     if (!this.circle || !list.city) return true;
-    const { listings, points } = this.#index;
+    const { listings } = this.#index;
     const rows = listedRows(listings, { city: list.city.number }).slice();
-    return keepInside(rows, points, this.circle).length > 0;
+    return this.circle.keep(rows).length > 0;
   }
 
   /** Leaves the rows that are in the scope, but for its text. */
@@ -69,7 +60,7 @@ export default class Scope {
   }
 
   #narrow(rows) {
-    if (this.circle) rows = keepInside(rows, this.#index.points, this.circle);
+    if (this.circle) rows = this.circle.keep(rows);
     return this.tests.reduce((kept, passes) => keepIf(kept, passes), rows);
   }
 }

@@ -1,10 +1,7 @@
 import { PAGE_SIZE } from '../../../rules/businesses.js';
 import Cities, { centerOf, cityLabel } from './Cities.js';
-import BestRows from './index/BestRows.js';
-import { collectNearby } from './index/cells.js';
 import { inBox } from './index/filters.js';
 import { pageJson } from './index/rowJson.js';
-import { chordTo, kmOfChord, rankOfChord } from './index/sphere.js';
 import TextMatcher from './matching/TextMatcher.js';
 import { boundsOf, pinsJson } from './pins.js';
 import Scope from './Scope.js';
@@ -37,8 +34,8 @@ export default class Searcher {
     const { close, rows, total } = this.#pageRows(scope, bbox, window);
     const extras = rows.map(
       (row) =>
-        `,"violationCount":${this.violationCounts[row]}` +
-        (scope.circle ? `,"distanceKm":${this.#km(row, scope.circle)}` : '') +
+        String(this.violationCounts[row]) +
+        (scope.circle ? `,"distanceKm":${scope.circle.kmTo(row)}` : '') +
         (close.includes(row) ? ',"closeMatch":true' : ''),
     );
     const rest = { page, total, ...readingOf(scope) };
@@ -65,11 +62,6 @@ export default class Searcher {
     );
   }
 
-  #km(row, { point }) {
-    const km = kmOfChord(chordTo(this.index.points, row, point));
-    return Math.round(km * 1000) / 1000;
-  }
-
   #results(scope) {
     const { circle, keep, query } = scope;
     return query
@@ -78,14 +70,24 @@ export default class Searcher {
   }
 
   /** The `rows` in a window of the results, their `total`, and which are `close`. */
-  #pageRows(scope, bbox, { count, skip }) {
-    const { circle, city, query, tests, type } = scope;
-    if (circle && !query && city === undefined && !bbox && !tests.length) {
-      const best = new BestRows(skip + count);
-      const total = collectNearby(this.index, circle, type, best);
-      return { close: [], rows: best.take(skip), total };
-    }
+  #pageRows(scope, bbox, window) {
+    const page = !bbox && this.#withoutListing(scope, window);
+    return page ? { close: [], ...page } : this.#ofResults(scope, bbox, window);
+  }
 
+  /** The broadest searches have a page without a list of all their results. */
+  #withoutListing({ circle, city, query, tests, type }, window) {
+    if (city !== undefined || tests.length > 0) return undefined;
+    if (circle) return !query && circle.nearestOfType(type, window);
+    const isFirstPage = window.skip === 0 && window.count === PAGE_SIZE;
+    const isOneWord = query?.words.length === 1 && type === undefined;
+    return (
+      isFirstPage && isOneWord && this.index.commonPages.get(query.words[0])
+    );
+  }
+
+  #ofResults(scope, bbox, { count, skip }) {
+    const { circle } = scope;
     const results = this.#results(scope);
     let { close, rows } = results;
     if (bbox) {
@@ -94,13 +96,8 @@ export default class Searcher {
     }
     let shown;
     if (circle) {
-      const { points } = this.index;
-      const rankOf = (row) => rankOfChord(chordTo(points, row, circle.point));
-      const best = new BestRows(skip + count);
-      for (let i = 0; i < rows.length; i += 1)
-        best.offer(rankOf(rows[i]), rows[i]);
-      shown = best.take(skip);
-      close.sort((a, b) => rankOf(a) - rankOf(b));
+      shown = circle.nearest(rows, { count, skip });
+      close.sort((a, b) => circle.rankOf(a) - circle.rankOf(b));
     } else if (results.isInOrder) {
       shown = [];
       const end = Math.min(skip + count, rows.length);

@@ -25,25 +25,12 @@ const COMPRESSION = {
   zlibOptions: { level: 1 },
 };
 
-/** Checks only the few parameters that were sent, until one is wrong. */
-function filtersOf(query) {
-  const filters = {};
-  let isValid = true;
-  for (const name in query) {
-    if (!Object.hasOwn(searchSchema.shape, name)) continue;
-    const { data, success } = searchSchema.shape[name].safeParse(query[name]);
-    filters[name] = data;
-    isValid &&= success;
-  }
-  return isValid && (filters.lat === undefined) === (filters.lon === undefined)
-    ? filters
-    : valid(validate(searchSchema, query, positionErrors(query)));
-}
+const filterSchema = z.compile(searchSchema, { strict: true });
 
 /** A route whose `answer(filters)` is the bytes of its JSON. */
 const searchRoute = (summary, querystring, shape, answer) => ({
   handler({ query }, reply) {
-    const filters = filtersOf(query);
+    const filters = valid(validate(filterSchema, query, positionErrors(query)));
     reply.type('application/json; charset=utf-8').send(answer(filters));
   },
   schema: { querystring, response: { 200: shape }, summary, tags },

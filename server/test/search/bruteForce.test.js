@@ -156,6 +156,30 @@ it('counts and orders the businesses near a position as a scan does', () =>
     8,
   ));
 
+it('finds a common word among many businesses as a scan does', () =>
+  holds(
+    fc.array(business(position(1000)), { maxLength: 400, minLength: 300 }),
+    filters(fc.stringMatching(/^[abc]{2}$/)),
+    3,
+  ));
+
+it('has the same first page for a common word as it would work out', async () => {
+  const { search, searcher } = await indexOf(
+    fc.sample(business(position(6)), { numRuns: 400, seed: 20270106 }),
+  );
+  const common = [...searcher.index.commonPages.keys()];
+  assert.ok(common.length > 5);
+  for (const q of common) {
+    for (const more of [{}, { page: 2 }, { type: 'bar' }, { city: 'Waco' }]) {
+      const { page = 1, ...rest } = more;
+      const { items, total } = search({ q, ...rest });
+      const found = search({ q, ...more }, 25);
+      assert.deepEqual(found.items, items.slice(25 * page - 25, 25 * page));
+      assert.equal(found.total, total);
+    }
+  }
+});
+
 it('finds a business by its own name, owner or address, with no typo', () =>
   fc.assert(
     fc.asyncProperty(business(position(1)), async (fields) => {

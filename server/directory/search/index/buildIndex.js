@@ -1,4 +1,5 @@
 import { cityKey } from '../../geocoding/cityNames.js';
+import { commonPages } from '../matching/commonPages.js';
 import { publicBusiness } from '../publicBusiness.js';
 import { plainText } from '../text/plainText.js';
 import { allocate } from './allocate.js';
@@ -33,7 +34,7 @@ function cityNumberer() {
 
 /**
  * Indexes batches of businesses, each with its `aliases`. But for the ids, the
- * cities and the holders' words, the result is made of typed arrays. `expectedRows` only
+ * cities, the holders' words and the common pages, the result is made of typed arrays. `expectedRows` only
  * saves memory and time.
  */
 export async function buildIndex(batches, expectedRows = 0) {
@@ -81,10 +82,13 @@ export async function buildIndex(batches, expectedRows = 0) {
   const points = allocate(Float64Array, 3 * order.length);
   lats.forEach((lat, row) => points.set(pointAt(lat, lons[row]), 3 * row));
 
+  const trie = phrases.toTrie(rowOf);
+
   return {
     cells: buildCells({ lats, lons, points, typeCount: TYPES.length, types }),
     cities: cities(),
     cityOf,
+    commonPages: commonPages({ trie, types }),
     holders: holders.wordCounts(),
     ids: order.map((place) => ids[place]),
     json: json.finish(order),
@@ -92,7 +96,7 @@ export async function buildIndex(batches, expectedRows = 0) {
     listings: buildListings(cityOf, cities().length, types),
     lons,
     points,
-    trie: phrases.toTrie(rowOf),
+    trie,
     types,
     zips,
   };

@@ -1,6 +1,6 @@
 import { allocate } from './allocate.js';
 import Column from './Column.js';
-import { END, LONGEST_LABEL } from './trie.js';
+import { END, HEAD_SIZE, LONGEST_LABEL } from './trie.js';
 
 /** How many more symbols the phrases from `start` to `end` have in common. */
 function sharedLength(text, unreadAt, start, end) {
@@ -41,7 +41,7 @@ function symbolSorter(text, unreadAt, postings) {
     }
     for (let kind = 0, place = start; kind < kinds; kind += 1) {
       const size = places[seen[kind]];
-      onGroup(seen[kind], place, place + size);
+      onGroup(place, place + size);
       places[seen[kind]] = place;
       place += size;
     }
@@ -64,26 +64,28 @@ function symbolSorter(text, unreadAt, postings) {
  */
 export function buildTrie(text, unreadAt, postings) {
   const column = (Type) => new Column(Type, postings.length);
-  const [firstSymbol, labelLength] = [Uint8Array, Uint8Array].map(column);
+  const heads = new Column(Uint8Array, postings.length * HEAD_SIZE);
   const [labelAt, firstChild, start, end] = Array(4)
     .fill(Uint32Array)
     .map(column);
   const sortBySymbol = symbolSorter(text, unreadAt, postings);
 
-  function addNode(symbol, from, to) {
-    firstSymbol.push(symbol);
+  function addNode(from, to) {
     start.push(from);
     end.push(to);
   }
 
-  addNode(END, 0, postings.length);
+  addNode(0, postings.length);
   for (let node = 0; node < start.length; node += 1) {
     const from = start.values[node];
     const to = end.values[node];
     const length = node === 0 ? 0 : sharedLength(text, unreadAt, from, to);
     const isLeaf = length > 0 && text[unreadAt[from] + length - 1] === END;
     labelAt.push(unreadAt[from]);
-    labelLength.push(length);
+    heads.push(length);
+    for (let i = 1; i < HEAD_SIZE; i += 1) {
+      heads.push(i <= length ? text[unreadAt[from] + i - 1] : END);
+    }
     firstChild.push(start.length);
     if (!isLeaf) sortBySymbol(from, to, length, addNode);
   }
@@ -92,9 +94,8 @@ export function buildTrie(text, unreadAt, postings) {
   return {
     end: end.toArray(),
     firstChild: firstChild.toArray(),
-    firstSymbol: firstSymbol.toArray(),
+    heads: heads.toArray(),
     labelAt: labelAt.toArray(),
-    labelLength: labelLength.toArray(),
     postings,
     start: start.toArray(),
     text,

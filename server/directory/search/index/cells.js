@@ -1,10 +1,10 @@
 import KDBush from 'kdbush';
+import { allocate } from './allocate.js';
 import { groupRows, rowsOf } from './groups.js';
 import {
   chordTo,
   KM_PER_DEGREE,
   pointAt,
-  rankOfChord,
   shrinkOfLongitude,
 } from './sphere.js';
 
@@ -14,7 +14,7 @@ const CELL_DEGREES = 0.04;
 
 const squareOf = (degrees) => Math.floor(degrees / CELL_DEGREES);
 
-/** A row with no position has NaN in `lats`, `lons` and `points`. */
+/** A row with no position has NaN in `lats`, `lons` and `points`, and is past the last cell. */
 export function buildCells({ lats, lons, points, typeCount, types }) {
   const cellBySquare = new Map();
   const cellOf = Int32Array.from(lats, (lat, row) => {
@@ -43,9 +43,17 @@ export function buildCells({ lats, lons, points, typeCount, types }) {
       typeCounts[cell * typeCount + types[row]] += 1;
     }
   }
+  // A cell's points stand together, where the CPU reads them soonest.
+  const pointsInOrder = allocate(Float64Array, 3 * groups.rows.length);
+  groups.rows.forEach((row, i) => {
+    pointsInOrder.set(points.subarray(3 * row, 3 * row + 3), 3 * i);
+  });
+  const CellNumbers = count < 2 ** 16 ? Uint16Array : Uint32Array;
   return {
+    cellOf: CellNumbers.from(cellOf, (cell) => (cell < 0 ? count : cell)),
     centers,
     groups,
+    pointsInOrder,
     radii,
     tree: tree.finish().data,
     typeCount,
@@ -53,54 +61,14 @@ export function buildCells({ lats, lons, points, typeCount, types }) {
   };
 }
 
-/** The cells that may reach into the circle, with the likeliest nearest first. */
-function cellsAround({ centers, tree }, { lat, lon, point, radiusKm }) {
+/** The cells that may reach into a circle. */
+export function cellsAround({ tree }, { lat, lon, radiusKm }) {
   const tall = radiusKm / KM_PER_DEGREE + CELL_DEGREES;
   const wide = tall / shrinkOfLongitude(Math.min(Math.abs(lat) + tall, 90));
-  const cells = KDBush.from(tree).range(
+  return KDBush.from(tree).range(
     lon - wide,
     lat - tall,
     lon + wide,
     lat + tall,
   );
-  let shortest = Infinity;
-  for (let i = 0; i < cells.length; i += 1) {
-    const chord = chordTo(centers, cells[i], point);
-    if (chord >= shortest) continue;
-    shortest = chord;
-    [cells[0], cells[i]] = [cells[i], cells[0]];
-  }
-  return cells;
-}
-
-/** Offers `best` the nearest rows of a type (or any) in a circle, and counts all in it. */
-export function collectNearby({ cells, points, types }, circle, type, best) {
-  const { centers, groups, radii, typeCount, typeCounts } = cells;
-  const { rows, starts } = groups;
-  const { point, reach } = circle;
-  let total = 0;
-  for (const cell of cellsAround(cells, circle)) {
-    const toCenter = chordTo(centers, cell, point);
-    const nearest = toCenter - radii[cell];
-    if (nearest > reach) continue;
-    if (
-      toCenter + radii[cell] <= reach &&
-      !best.couldKeep(rankOfChord(nearest))
-    ) {
-      total +=
-        type === undefined
-          ? starts[cell + 1] - starts[cell]
-          : typeCounts[cell * typeCount + type];
-      continue;
-    }
-    for (let i = starts[cell]; i < starts[cell + 1]; i += 1) {
-      const row = rows[i];
-      if (type !== undefined && types[row] !== type) continue;
-      const chord = chordTo(points, row, point);
-      if (chord > reach) continue;
-      total += 1;
-      best.offer(rankOfChord(chord), row);
-    }
-  }
-  return total;
 }

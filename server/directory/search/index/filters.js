@@ -9,21 +9,6 @@ export function keepIf(rows, passes) {
   return rows.subarray(0, kept);
 }
 
-/** With no branch, so that the CPU fetches many rows' points at once. */
-export function keepInside(rows, points, { point, reach }) {
-  const [x, y, z] = point;
-  let kept = 0;
-  for (let i = 0; i < rows.length; i += 1) {
-    const row = rows[i];
-    const dx = points[3 * row] - x;
-    const dy = points[3 * row + 1] - y;
-    const dz = points[3 * row + 2] - z;
-    rows[kept] = row;
-    kept += +(dx * dx + dy * dy + dz * dz <= reach * reach);
-  }
-  return rows.subarray(0, kept);
-}
-
 /** A test of whether a row is in a `bbox`, whose west is east of its east across 180°. */
 export const inBox =
   ({ lats, lons }, [west, south, east, north]) =>

@@ -1,8 +1,8 @@
 import { allocate } from './allocate.js';
 import Column from './Column.js';
 
-// Each business is serialized once, without its closing brace so that what
-// depends on the search can follow.
+// Each business is serialized once, up to the value of its `violationCount`, so that
+// what changes and what depends on the search can follow.
 const BLOCK_BYTES = 2 ** 26;
 const [BLOCK, START, END] = [0, 1, 2];
 const PLACE_SIZE = 3;
@@ -19,7 +19,7 @@ export class JsonWriter {
   }
 
   add(business) {
-    const json = JSON.stringify(business);
+    const json = `${JSON.stringify(business).slice(0, -1)},"violationCount":`;
     if (this.#used + 3 * json.length > this.#block.length) {
       this.#block = Buffer.alloc(Math.max(BLOCK_BYTES, 3 * json.length));
       this.#blocks.push(this.#block);
@@ -27,7 +27,7 @@ export class JsonWriter {
     }
     this.#places.push(this.#blocks.length - 1);
     this.#places.push(this.#used);
-    this.#used += this.#block.write(json, this.#used) - 1;
+    this.#used += this.#block.write(json, this.#used);
     this.#places.push(this.#used);
   }
 
@@ -51,9 +51,9 @@ function bytesOf({ blocks, places }, row) {
 }
 
 export const businessAt = (json, row) =>
-  JSON.parse(`${Buffer.from(bytesOf(json, row))}}`);
+  JSON.parse(`${Buffer.from(bytesOf(json, row))}0}`);
 
-/** `{"items": rows, ...rest}` as bytes. `extras` has more members for each item, in ASCII. */
+/** `{"items": rows, ...rest}` as bytes. `extras` ends each item, in ASCII. */
 export function pageJson(json, { extras, rows }, rest) {
   const head = '{"items":[';
   const tail = `],${JSON.stringify(rest).slice(1)}`;

@@ -15,6 +15,9 @@ export const NOWHERE = -1;
 /** A posting is a row, shifted by this, and the FIELD that its phrase is of. */
 export const FIELD_BITS = 4;
 
+/** A node's head is its label's length and first symbols. Most walks end within it. */
+export const HEAD_SIZE = 4;
+
 const LABEL_BITS = 5;
 export const LONGEST_LABEL = 2 ** LABEL_BITS - 1;
 
@@ -23,16 +26,21 @@ export const BRANCH_STRIDE = 2 ** LABEL_BITS;
 
 export const nodeAt = (cursor) => cursor >> LABEL_BITS;
 
+export const isLetter = (symbol) => symbol >= 97;
+
+export const phrasesBelow = (trie, cursor) =>
+  trie.end[nodeAt(cursor)] - trie.start[nodeAt(cursor)];
+
 const entering = (node) => (node << LABEL_BITS) | 1;
 
 const isInsideLabel = (trie, cursor) =>
-  (cursor & LONGEST_LABEL) < trie.labelLength[nodeAt(cursor)];
+  (cursor & LONGEST_LABEL) < trie.heads[nodeAt(cursor) * HEAD_SIZE];
 
 /** The symbol that was read to reach a cursor. */
 export function symbolAt(trie, cursor) {
   const read = cursor & LONGEST_LABEL;
-  return read === 1
-    ? trie.firstSymbol[nodeAt(cursor)]
+  return read < HEAD_SIZE
+    ? trie.heads[nodeAt(cursor) * HEAD_SIZE + read]
     : trie.text[trie.labelAt[nodeAt(cursor)] + read - 1];
 }
 
@@ -52,12 +60,11 @@ export function step(trie, cursor, symbol) {
   if (isInsideLabel(trie, cursor)) {
     return symbolAt(trie, cursor + 1) === symbol ? cursor + 1 : NOWHERE;
   }
-  const { firstChild, firstSymbol } = trie;
+  const { firstChild, heads } = trie;
   const end = firstChild[nodeAt(cursor) + 1];
   for (let child = firstChild[nodeAt(cursor)]; child < end; child += 1) {
-    if (firstSymbol[child] >= symbol) {
-      return firstSymbol[child] === symbol ? entering(child) : NOWHERE;
-    }
+    const first = heads[child * HEAD_SIZE + 1];
+    if (first >= symbol) return first === symbol ? entering(child) : NOWHERE;
   }
   return NOWHERE;
 }

@@ -58,12 +58,10 @@ export default class Scorer {
       const points = pointsOf(span);
       for (let i = span.start, { end } = span; i < end; i += 1) {
         const row = postings[i] >> ROW_SHIFT;
-        const old = scores[row];
-        const gain = points[postings[i] & FIELD_MASK] - old;
-        // Most of a search is spent here, so arithmetic stands in for branches.
-        scores[row] = old + (gain & ~(gain >> 31));
-        found[count] = row;
-        count += ((old - 1) & -gain) >>> 31;
+        const score = points[postings[i] & FIELD_MASK];
+        if (score <= scores[row]) continue;
+        if (scores[row] === 0) found[count++] = row;
+        scores[row] = score;
       }
     }
     this.#foundCount = count;

@@ -2,10 +2,9 @@ import { PAGE_SIZE } from '../../../../rules/businesses.js';
 import { keepIf } from '../index/filters.js';
 import { anchorsOf, houseSpans } from './anchors.js';
 import { closePoints, weigh } from './closePoints.js';
-import { findSpans, ofRarestWord, wholeWays } from './findSpans.js';
-import { fullPoints, isExact, openingPoints } from './fullPoints.js';
+import FullMatcher from './FullMatcher.js';
+import { isExact } from './fullPoints.js';
 import Scorer from './Scorer.js';
-import { typosToTry } from './typos.js';
 
 const ENOUGH_FULL_MATCHES = 5;
 
@@ -19,12 +18,14 @@ const CLOSE_SHARE = { byDistance: 0.75, byScore: 0.5 };
 /** Finds the rows that match a query, fully or closely. */
 export default class TextMatcher {
   #facts;
+  #full;
   #scorer;
   #trie;
 
   constructor({ holders, trie, types }, cities) {
     this.#facts = { cities, holders, rowCount: types.length };
     this.#scorer = new Scorer(trie, types.length);
+    this.#full = new FullMatcher(trie, this.#scorer);
     this.#trie = trie;
   }
 
@@ -39,9 +40,9 @@ export default class TextMatcher {
    * `keep(rows)` leaves those that pass the search's other filters.
    */
   match(query, { byDistance, keep }) {
-    const spans = this.#spans(query);
+    const spans = this.#full.spans(query);
     const { scores } = this.#scorer;
-    let rows = this.#full(query, spans, keep);
+    let rows = this.#full.rows(query, spans, keep);
     if (byDistance && spans.some(({ hasTypo }) => hasTypo)) {
       // A list by distance cannot put typos behind, so they only stand in.
       const exact = keepIf(rows, (row) => isExact(scores[row]));
@@ -54,21 +55,6 @@ export default class TextMatcher {
     const share = CLOSE_SHARE[byDistance ? 'byDistance' : 'byScore'];
     const close = this.#close(query, spans, { full, keep, share });
     return { close, isInOrder: true, rows: full };
-  }
-
-  #spans(query) {
-    const exact = findSpans(this.#trie, query);
-    const typos = query.permit ? [] : typosToTry(query.words, exact);
-    return typos.some(Boolean) ? findSpans(this.#trie, query, typos) : exact;
-  }
-
-  #full({ words: { length: wordCount } }, allSpans, keep) {
-    const spans = wholeWays(allSpans, wordCount);
-    const rarest = ofRarestWord(spans, wordCount);
-    const rows = keep(this.#scorer.gather(rarest, openingPoints));
-    return wordCount === 1 || rows.length === 0
-      ? rows
-      : this.#scorer.total(rows, spans, { pointsOf: fullPoints, wordCount });
   }
 
   #candidates(anchors, keep) {

@@ -3,7 +3,9 @@ import {
   BRANCH_STRIDE,
   END,
   firstBranch,
+  isLetter,
   lastBranch,
+  phrasesBelow,
   nodeAt,
   NOWHERE,
   ROOT,
@@ -24,8 +26,6 @@ export const FIT = {
 };
 
 const SHORTEST_EARLY_PREFIX = 5;
-
-const isLetter = (symbol) => symbol >= 97;
 
 /**
  * Reads words down the trie, over any spaces and through at most one typo.
@@ -147,7 +147,7 @@ export default class Walk {
       hasTypo: Boolean(typo),
       nextWord: lastWord + 1,
       start,
-      uses: trie.end[nodeAt(cursor)] - trie.start[nodeAt(cursor)],
+      uses: phrasesBelow(trie, cursor),
     });
   }
 }
