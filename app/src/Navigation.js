@@ -3,13 +3,13 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { observer } from 'mobx-react';
 import { useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import ScreenGuard from './common/ScreenGuard.js';
 import historyGuard from './historyGuard.js';
 import HomeScreen from './screens/HomeScreen.js';
+import Stack from './Stack.js';
 import { PALETTE } from './theme.js';
 
 const styles = StyleSheet.create({
@@ -25,8 +25,6 @@ const BROWSER_HISTORY = Platform.select({
     prefixes: [],
   },
 });
-
-const Stack = createStackNavigator();
 
 const guarded = ({ children }) => <ScreenGuard>{children}</ScreenGuard>;
 
@@ -53,8 +51,6 @@ export default observer(function Navigation({ launch }) {
       ref={navigation}
     >
       <Stack.Navigator
-        // In a browser, a list that is taken out of the layout loses its place.
-        detachInactiveScreens={Platform.OS !== 'web'}
         screenLayout={guarded}
         UNSTABLE_router={historyGuard}
         screenOptions={{ cardStyle: styles.card, headerShown: false }}
