@@ -37,6 +37,7 @@ export default function uploader(request, timeoutMs) {
 
     let sent = 0;
     const watching = watchUpload({
+      isLarge: body.length > SOCKET_BUFFER_BYTES,
       onUnwatched: () => allowFor(body.length),
       onUploadProgress({ loaded }) {
         // A leap shows a larger buffer on the way, such as a VPN's.
@@ -54,7 +55,7 @@ export default function uploader(request, timeoutMs) {
         signal: controller.signal,
         timeout: 0,
         url,
-        ...(body.length > SOCKET_BUFFER_BYTES && watching),
+        ...watching,
       });
     } catch (error) {
       const timedOut = controller.signal.aborted && !signal.aborted;

@@ -39,7 +39,12 @@ function sendFromFrame(config, onUploadProgress) {
  * A proxy's own refusal, such as a 413, is hidden from another origin. So an upload
  * with no reply to read goes once more from the page, after `onUnwatched()`.
  */
-export default function watchUpload({ onUnwatched, onUploadProgress }) {
+export default function watchUpload({
+  isLarge,
+  onUnwatched,
+  onUploadProgress,
+}) {
+  if (!isLarge) return {};
   return {
     async adapter(config) {
       const reply = await sendFromFrame(config, onUploadProgress);
