@@ -1,9 +1,7 @@
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import preset from '@react-native/jest-preset';
 
 const root = import.meta.dirname;
-const JOURNEYS = '<rootDir>/test/journeys/**/*.test.js';
 
 // Packages that ship JSX, Flow, TypeScript or ES modules.
 const UNTRANSPILED = [
@@ -18,6 +16,19 @@ const UNTRANSPILED = [
   'uuid',
 ];
 
+const testsIn = (folder) => `<rootDir>/${folder}/**/*.test.js`;
+
+/** In a whole run the journeys go in batches; see test/support/runBatch.js. */
+const withJourneys = (folders, otherFolders) => ({
+  globals: { JOURNEY_FOLDERS: folders },
+  testMatch: [
+    ...(process.env.IN_BATCHES
+      ? ['<rootDir>/test/batches/*.js']
+      : folders.map(testsIn)),
+    ...otherFolders.map(testsIn),
+  ],
+});
+
 const phoneProject = (platform) => ({
   displayName: platform,
   haste: { ...preset.haste, defaultPlatform: platform },
@@ -27,11 +38,10 @@ const phoneProject = (platform) => ({
   preset: '@react-native/jest-preset',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
-  testMatch: [
-    '<rootDir>/app/**/*.test.js',
-    '<rootDir>/test/phones/adapters/**/*.test.js',
-    JOURNEYS,
-  ],
+  ...withJourneys(
+    ['test/journeys', 'test/phones/journeys'],
+    ['app', 'test/phones/adapters'],
+  ),
   transform: {
     '\\.(js|mjs|ts|tsx)$': [
       'babel-jest',
@@ -49,10 +59,10 @@ const browserProject = {
     '^journey-driver$': '<rootDir>/test/support/drivers/browser.js',
   },
   testEnvironment: 'node',
-  testMatch: [
-    JOURNEYS,
-    '<rootDir>/test/{browser,desk,phones/browser}/**/*.test.js',
-  ],
+  ...withJourneys(
+    ['test/journeys', 'test/browser', 'test/desk'],
+    ['test/phones/browser'],
+  ),
   transform: {
     '\\.js$': [
       'babel-jest',
@@ -67,9 +77,9 @@ const browserProject = {
 };
 
 export default {
-  projects: [phoneProject('ios'), phoneProject('android'), browserProject],
-  // A journey mostly waits on its server or its browser.
-  maxWorkers: availableParallelism() + 1,
+  projects: [browserProject, phoneProject('ios'), phoneProject('android')],
+  reporters: [['summary', { summaryThreshold: 0 }]],
   silent: true,
+  testSequencer: './test/support/LongestFirst.js',
   testTimeout: 60_000,
 };

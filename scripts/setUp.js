@@ -1,7 +1,7 @@
-// Installs what a checkout lacks, and builds the browser app. It runs before
-// `npm start` and `npm test`, when no dependency may be there yet.
+// Installs what a checkout lacks, and builds the browser app if it has changed. It
+// runs before `npm start` and `npm test`, when no dependency may be there yet.
 import { spawnSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 
 const packagesIn = (file) =>
   existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')).packages : {};
@@ -13,6 +13,16 @@ const isInstalled = Object.entries(packagesIn('package-lock.json')).every(
     optional ||
     (folder in installed && installed[folder].version === version),
 );
+
+const SOURCES = ['app/desk', 'app/scripts', 'app/src', 'app/web', 'rules'];
+const changedAt = (file) =>
+  statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+const builtAt = changedAt('app/dist/desk/index.html');
+const isBuilt = SOURCES.flatMap((folder) =>
+  readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`),
+)
+  .concat('package-lock.json')
+  .every((file) => changedAt(file) < builtAt);
 
 function npm(...args) {
   const { status } = spawnSync(
@@ -26,9 +36,6 @@ function npm(...args) {
 if (!isInstalled) {
   console.log('Installing. The first time, this takes a few minutes.');
   npm('ci', '--include=dev');
-} else if (
-  process.argv.includes('--rebuild') ||
-  !existsSync('app/dist/index.html')
-) {
-  npm('run', 'prepare');
+} else if (!isBuilt) {
+  npm('run', '--silent', 'prepare');
 }

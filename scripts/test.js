@@ -1,8 +1,8 @@
 // Runs the tests: `node scripts/test.js [--server | --app] [SUBJECT...]`. A subject
 // is any part of a test file's path, such as "breach".
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+import { testApp } from './testApp.js';
 import { testServer } from './testServer.js';
 
 const { positionals: subjects, values: only } = parseArgs({
@@ -10,15 +10,11 @@ const { positionals: subjects, values: only } = parseArgs({
   options: { app: { type: 'boolean' }, server: { type: 'boolean' } },
 });
 
-async function testApp() {
-  const chosen = subjects.length > 0 ? ['--passWithNoTests', ...subjects] : [];
-  const jest = spawn(
-    process.execPath,
-    ['node_modules/jest/bin/jest.js', ...chosen],
-    { stdio: 'inherit' },
-  );
-  return (await once(jest, 'close'))[0] === 0;
-}
-
-if (!only.app && !(await testServer(subjects))) process.exitCode = 1;
-if (!only.server && !(await testApp())) process.exitCode = 1;
+// A test spends part of its time waiting on a server, a database or a browser.
+const cores = availableParallelism();
+const passes = await Promise.all([
+  only.app ||
+    testServer(subjects, only.server ? cores + 1 : Math.ceil(cores * 0.75)),
+  only.server || testApp(subjects, only.app ? cores + 1 : cores),
+]);
+if (passes.includes(false)) process.exitCode = 1;

@@ -1,6 +1,5 @@
 import { execFile } from 'node:child_process';
 import { readdirSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import pLimit from 'p-limit';
 import { skipPostgres, startPostgres } from '../test/support/postgres.js';
@@ -13,15 +12,20 @@ const FOLDERS = [
   'test/phones/projects',
   'rules',
 ];
-const WORKERS = availableParallelism() + 1;
 const MOST_FILES_IN_A_BATCH = 6;
+// These processes are short, so memory is cheaper than collecting it.
+const ROOMY_HEAP = [
+  '--min-semi-space-size=64',
+  '--max-semi-space-size=64',
+  '--initial-old-space-size=512',
+];
 // A batch that hangs is ended, and what it printed shows how far it got.
 const LONGEST_BATCH_MS = 8 * 60_000;
 
 /** Files share a process, since loading the server takes longer than most tests. */
-function inBatches(files) {
+function inBatches(files, workers) {
   const size = Math.min(
-    Math.ceil(files.length / WORKERS),
+    Math.ceil(files.length / workers),
     MOST_FILES_IN_A_BATCH,
   );
   return Array.from({ length: Math.ceil(files.length / size) }, (_, i) =>
@@ -33,7 +37,12 @@ const runBatch = (files, env) =>
   new Promise((resolve) =>
     execFile(
       process.execPath,
-      ['--test-reporter=spec', 'test/support/runFiles.js', ...files],
+      [
+        ...ROOMY_HEAP,
+        '--test-reporter=spec',
+        'test/support/runFiles.js',
+        ...files,
+      ],
       {
         env: { ...process.env, ...env },
         killSignal: 'SIGKILL',
@@ -59,7 +68,7 @@ const runBatch = (files, env) =>
   );
 
 /** Runs the node:test files of some subjects, or all. Prints only failures and the count. */
-export async function testServer(subjects) {
+export async function testServer(subjects, workers) {
   const isWanted = (file) =>
     subjects.length === 0 ||
     subjects.some((one) => file.toLowerCase().includes(one.toLowerCase()));
@@ -73,15 +82,15 @@ export async function testServer(subjects) {
   if (skipPostgres) console.log(`Skipping its tests: ${skipPostgres}`);
   const postgres = skipPostgres ? undefined : await startPostgres();
   const env = { TEST_POSTGRES_URL: await postgres?.newDatabase() };
-  const limit = pLimit(WORKERS);
+  const limit = pLimit(workers);
   const results = await Promise.all(
-    inBatches(files).map((batch) => limit(runBatch, batch, env)),
+    inBatches(files, workers).map((batch) => limit(runBatch, batch, env)),
   );
   await postgres?.stop();
 
   const total = (what) => results.reduce((sum, one) => sum + one[what], 0);
   console.log(
-    `${total('passed')} passed, ${total('failed')} failed, ${total('skipped')} skipped`,
+    `Server: ${total('passed')} passed, ${total('failed')} failed, ${total('skipped')} skipped`,
   );
   return total('failed') === 0;
 }

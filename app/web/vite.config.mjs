@@ -83,14 +83,18 @@ export default defineConfig({
     chunkSizeWarningLimit: 1500,
     emptyOutDir: true,
     outDir: '../dist',
+    reportCompressedSize: false,
     rolldownOptions: {
       checks: { pluginTimings: false },
+      // @rneui names every icon set in code that is left out. Their fonts would stay.
+      external: [/vector-icons/],
       onLog(level, log, print) {
         if (!log.id?.includes('node_modules')) print(level, log);
       },
     },
   },
   define: { __DEV__: 'false', global: 'globalThis' },
+  logLevel: 'warn',
   plugins: [webTwins, jsxInJs, appearances, precompress],
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

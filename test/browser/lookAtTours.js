@@ -51,7 +51,7 @@ export function lookAtTours(device) {
   describeInChromium(
     `every screen in ${language}, at three widths and with text doubled`,
     () => {
-      const scene = freshStart({}, device);
+      const scene = freshStart(device);
 
       test.each(TOUR_NAMES)(
         '%s: nothing is clipped, and axe finds nothing',

@@ -7,7 +7,7 @@ import { FOLLOW_UP_KEY } from '../support/steps/followUp.js';
 const viewport = { height: 568, width: 320 };
 
 describeInChromium('a receipt on a small phone, in Spanish', () => {
-  const scene = freshStart({}, { language: 'es', viewport });
+  const scene = freshStart({ language: 'es', viewport });
 
   async function expectInView(text) {
     const shown = scene.app.page.getByText(text).filter({ visible: true });

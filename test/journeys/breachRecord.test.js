@@ -9,7 +9,7 @@ import {
 } from '../support/steps.js';
 
 describeJourney('the record of a breach of peace, in Spanish', () => {
-  const scene = freshStart({}, { language: 'es' });
+  const scene = freshStart({ language: 'es' });
 
   test('is filed, opened, amended once through a lost reply, and resent', async () => {
     const { app, world } = scene;

@@ -104,7 +104,7 @@ describeJourney('reporting a violation', () => {
 });
 
 describeJourney('reporting a violation in Spanish', () => {
-  const scene = freshStart({}, { language: 'es' });
+  const scene = freshStart({ language: 'es' });
 
   test('from an empty form to a reference code', async () => {
     const { app } = scene;

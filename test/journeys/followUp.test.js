@@ -21,7 +21,7 @@ async function fileOne(app) {
 }
 
 describeJourney('coming back, in Spanish', () => {
-  const scene = freshStart({}, { language: 'es' });
+  const scene = freshStart({ language: 'es' });
 
   test('a question is marked, answered offline with a photo, and the outcome is told', async () => {
     const { app, world } = scene;

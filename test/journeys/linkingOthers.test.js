@@ -128,7 +128,7 @@ describeJourney('My permits', () => {
 });
 
 describeJourney('linking in Spanish', () => {
-  const scene = freshStart({}, { language: 'es' });
+  const scene = freshStart({ language: 'es' });
 
   test('a holder finds a permit by name, links the rest, and changes language', async () => {
     const { app } = scene;

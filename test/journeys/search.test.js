@@ -139,7 +139,7 @@ describeJourney('search and business detail', () => {
 });
 
 describeJourney('search in Spanish', () => {
-  const scene = freshStart({}, { language: 'es' });
+  const scene = freshStart({ language: 'es' });
 
   test('from a kind and a city to a business and its permit', async () => {
     const { app } = scene;

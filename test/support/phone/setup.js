@@ -67,6 +67,9 @@ Object.defineProperty(globalThis, 'XMLHttpRequest', {
 
 resetState();
 
+// In development React makes an Error for each element, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
 afterAll(() => {
   dropConnections();
   removeFolders();

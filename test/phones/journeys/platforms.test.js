@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { Platform } from 'react-native';
-import { freshStart } from '../../test/support/freshStart.js';
-import { phone } from '../../test/support/phone/index.js';
-import { makePhoto, metadataOf } from '../../test/support/photos.js';
+import { freshStart } from '../../support/freshStart.js';
+import { phone } from '../../support/phone/index.js';
+import { makePhoto, metadataOf } from '../../support/photos.js';
 import {
   openArmadillo,
   REF_CODE,
@@ -11,8 +11,8 @@ import {
   searchFor,
   WHAT_I_SAW,
   writeComplaint,
-} from '../../test/support/steps.js';
-import * as wording from '../src/components/wording.js';
+} from '../../support/steps.js';
+import * as wording from '../../../app/src/components/wording.js';
 
 // Journeys that turn on what only a phone does.
 
