@@ -131,6 +131,7 @@ export default {
   },
   otherChannel: {
     button: 'E-mail the regulator',
+    cannotFile: 'Cannot file here in time?',
     filedNothing: 'The app has filed nothing.',
     intro: 'I am reporting a breach of the peace under 16 TAC §35.1.',
     mustSend:

@@ -20,6 +20,11 @@ export default async function breach(scene, visit) {
   await app.press(t('breach.whatToReport.title'));
   await visit('breach-premises');
   await app.press(t('breach.whatToReport.title'));
+  await app.setOnline(false);
+  await app.see(t('breach.notFiled.noConnection'));
+  await visit('breach-offline');
+  await app.setOnline(true);
+  await app.gone(t('breach.notFiled.noConnection'));
   await app.press(new RegExp(DEMO_SUSPENDED_PERMIT));
   await writeBreachReport(app);
   await app.press(t('common.submitReport'));

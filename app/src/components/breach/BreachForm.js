@@ -10,8 +10,10 @@ import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import DiscardButton from '../DiscardButton.js';
 import TrialNotice from '../TrialNotice.js';
+import blockOf from './blockOf.js';
 import BreachNotices from './BreachNotices.js';
 import IncidentStep from './IncidentStep.js';
+import OtherChannel from './OtherChannel.js';
 import PremisesStep from './PremisesStep.js';
 import WhatToReport from './WhatToReport.js';
 
@@ -19,6 +21,7 @@ export default observer(function BreachForm({ onFiled }) {
   const { server, session } = useStores();
   const { breachDraft: draft, links } = session.accountStores;
   const email = emailAsTyped(session.account.email);
+  const block = blockOf(draft, server);
 
   return (
     <FormBody
@@ -27,9 +30,15 @@ export default observer(function BreachForm({ onFiled }) {
       onDone={onFiled}
       submitTitle={t('common.submitReport')}
     >
-      <BreachNotices draft={draft} />
+      <BreachNotices block={block} draft={draft} />
       <WhatToReport />
       <PremisesStep draft={draft} links={links.linked} />
+      {block && (
+        <OtherChannel
+          premises={draft.link}
+          title="breach.otherChannel.cannotFile"
+        />
+      )}
       <IncidentStep draft={draft} />
       <TrialNotice />
       <Panel title={t('breach.form.police')}>

@@ -3,15 +3,13 @@ import { observer } from 'mobx-react';
 import { useForm } from '../../common/form/formContext.js';
 import Notice from '../../common/Notice.js';
 import { t } from '../../i18n.js';
-import { useStores } from '../../stores/context.js';
 import NotFiledNotice from './NotFiledNotice.js';
 
 /** The one thing that the person at the form most needs to know, if there is any. */
-export default observer(function BreachNotices({ draft }) {
+export default observer(function BreachNotices({ block, draft }) {
   const navigation = useNavigation();
-  const { server } = useStores();
   const { form, submit } = useForm();
-  const { failure, link, unseenReceipt } = draft;
+  const { failure, unseenReceipt } = draft;
 
   const opening = (id) => ({
     onPress() {
@@ -20,18 +18,8 @@ export default observer(function BreachNotices({ draft }) {
     },
     title: t('breach.record.open'),
   });
-  const notFiled = (props) => <NotFiledNotice premises={link} {...props} />;
 
-  if (server.unreachable) {
-    const title = t('breach.form.checkAgain');
-    return notFiled({
-      actions: [{ busy: server.checking, onPress: server.check, title }],
-      icon: 'cloud-off',
-      reason: 'breach.notFiled.offline',
-      title: 'breach.notFiled.noConnection',
-      tone: 'bad',
-    });
-  }
+  if (block) return <NotFiledNotice brief {...block} />;
   if (failure?.code === 'id_reused') {
     const { refCode } = failure.problem;
     const fileToo = () => {
@@ -49,14 +37,6 @@ export default observer(function BreachNotices({ draft }) {
         tone="bad"
       />
     );
-  }
-  if (failure?.refused)
-    return notFiled({ title: failure.message, tone: 'bad' });
-  if (draft.unconfirmed && !form.submitting) {
-    return notFiled({ title: 'breach.notFiled.unconfirmed', tone: 'bad' });
-  }
-  if (link && !(link.takesReports ?? link.permitStatus === 'active')) {
-    return notFiled({ reason: 'breach.notFiled.inactive' });
   }
   if (!unseenReceipt) return null;
   return (

@@ -7,10 +7,11 @@ import EmailRegulator from './EmailRegulator.js';
 
 /**
  * For someone who is stuck: the plain truth, the deadline and the other way to
- * report. `reason` and `title` are messages.
+ * report. A `brief` one leaves those two to the form that it is on. `reason`
+ * and `title` are messages.
  */
 export default observer(function NotFiledNotice({
-  premises,
+  brief,
   reason,
   title,
   tone = 'warning',
@@ -28,7 +29,7 @@ export default observer(function NotFiledNotice({
       title={title && t(title)}
       tone={tone}
     >
-      <EmailRegulator premises={premises} />
+      {!brief && <EmailRegulator />}
     </Notice>
   );
 });

@@ -2,10 +2,13 @@ import Panel from '../../common/Panel.js';
 import { t } from '../../i18n.js';
 import EmailRegulator from './EmailRegulator.js';
 
-/** For the ordinary steps of signing in and linking, at which nobody is stuck yet. */
-export default function OtherChannel({ premises }) {
+/** The deadline and the other way to report, with no word of being stuck. */
+export default function OtherChannel({
+  premises,
+  title = 'breach.otherChannel.title',
+}) {
   return (
-    <Panel title={t('breach.otherChannel.title')}>
+    <Panel title={t(title)}>
       <EmailRegulator premises={premises} />
     </Panel>
   );
