@@ -16,16 +16,21 @@ const UNTRANSPILED = [
   'uuid',
 ];
 
-const testsIn = (folder) => `<rootDir>/${folder}/**/*.test.js`;
+const JOURNEYS = {
+  browser: ['test/journeys', 'test/browser', 'test/desk'],
+  phone: ['test/journeys', 'test/phones/journeys', 'app/test'],
+};
 
-/** In a whole run the journeys go in batches; see test/support/runBatch.js. */
-const withJourneys = (folders, otherFolders) => ({
-  globals: { JOURNEY_FOLDERS: folders },
+/** Every test once: the journeys in their batches (test/support/runBatch.js), and the rest. */
+export const WHOLE_RUN = `^(?!.*/(${Object.values(JOURNEYS).flat().join('|')})/[^/]+$)`;
+
+const testsIn = (journeyFolders, otherFolders) => ({
+  globals: { JOURNEY_FOLDERS: journeyFolders },
   testMatch: [
-    ...(process.env.IN_BATCHES
-      ? ['<rootDir>/test/batches/*.js']
-      : folders.map(testsIn)),
-    ...otherFolders.map(testsIn),
+    '<rootDir>/test/batches/*.js',
+    ...[...journeyFolders, ...otherFolders].map(
+      (folder) => `<rootDir>/${folder}/**/*.test.js`,
+    ),
   ],
 });
 
@@ -38,10 +43,7 @@ const phoneProject = (platform) => ({
   preset: '@react-native/jest-preset',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
-  ...withJourneys(
-    ['test/journeys', 'test/phones/journeys'],
-    ['app', 'test/phones/adapters'],
-  ),
+  ...testsIn(JOURNEYS.phone, ['app/src', 'test/phones/adapters']),
   transform: {
     '\\.(js|mjs|ts|tsx)$': [
       'babel-jest',
@@ -59,10 +61,7 @@ const browserProject = {
     '^journey-driver$': '<rootDir>/test/support/drivers/browser.js',
   },
   testEnvironment: 'node',
-  ...withJourneys(
-    ['test/journeys', 'test/browser', 'test/desk'],
-    ['test/phones/browser'],
-  ),
+  ...testsIn(JOURNEYS.browser, ['test/phones/browser']),
   transform: {
     '\\.js$': [
       'babel-jest',

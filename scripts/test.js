@@ -10,11 +10,13 @@ const { positionals: subjects, values: only } = parseArgs({
   options: { app: { type: 'boolean' }, server: { type: 'boolean' } },
 });
 
-// A test spends part of its time waiting on a server, a database or a browser.
+// A test spends part of its time waiting on a server, a database or a browser. In a
+// whole run, the two halves then take about as long as each other.
 const cores = availableParallelism();
+const isWhole = subjects.length === 0 && !only.app && !only.server;
 const passes = await Promise.all([
   only.app ||
-    testServer(subjects, only.server ? cores + 1 : Math.ceil(cores * 0.75)),
-  only.server || testApp(subjects, only.app ? cores + 1 : cores),
+    testServer(subjects, isWhole ? Math.ceil(cores * 0.75) : cores + 1),
+  only.server || testApp(subjects, isWhole ? cores : cores + 1),
 ]);
 if (passes.includes(false)) process.exitCode = 1;

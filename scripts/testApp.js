@@ -1,20 +1,21 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { WHOLE_RUN } from '../jest.config.js';
+import { ROOMY_HEAP } from './roomyHeap.js';
 
 /** Runs the Jest files of some subjects, or all. Prints only failures and the count. */
 export async function testApp(subjects, workers) {
-  const isWhole = subjects.length === 0;
   const jest = spawn(
     process.execPath,
     [
+      ...ROOMY_HEAP,
       'node_modules/jest/bin/jest.js',
       `--maxWorkers=${workers}`,
-      ...(isWhole ? [] : ['--passWithNoTests', ...subjects]),
+      ...(subjects.length === 0
+        ? [WHOLE_RUN]
+        : ['--passWithNoTests', ...subjects]),
     ],
-    {
-      env: { ...process.env, ...(isWhole && { IN_BATCHES: 'true' }) },
-      stdio: 'inherit',
-    },
+    { stdio: 'inherit' },
   );
   return (await once(jest, 'close'))[0] === 0;
 }

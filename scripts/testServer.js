@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import pLimit from 'p-limit';
 import { skipPostgres, startPostgres } from '../test/support/postgres.js';
+import { ROOMY_HEAP } from './roomyHeap.js';
 
 // The slowest first.
 const FOLDERS = [
@@ -13,12 +14,6 @@ const FOLDERS = [
   'rules',
 ];
 const MOST_FILES_IN_A_BATCH = 6;
-// These processes are short, so memory is cheaper than collecting it.
-const ROOMY_HEAP = [
-  '--min-semi-space-size=64',
-  '--max-semi-space-size=64',
-  '--initial-old-space-size=512',
-];
 // A batch that hangs is ended, and what it printed shows how far it got.
 const LONGEST_BATCH_MS = 8 * 60_000;
 

@@ -6,6 +6,8 @@ import ScreenGuard from '../src/common/ScreenGuard.js';
 
 const Stack = createStackNavigator();
 
+afterEach(() => jest.restoreAllMocks());
+
 test('a screen that throws says so, and can be tried again', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   let isBroken = true;

@@ -77,4 +77,5 @@ test('a business is shared by its name and its link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await shareBusiness({ id: 'b1', tradeName: 'EL SOL' });
   expect(share).toHaveBeenCalledWith({ message: `El Sol\n${API_URL}/b/b1` });
+  share.mockRestore();
 });

@@ -1,6 +1,6 @@
+import { freshWorld } from '../../test/support/freshWorld.js';
 import { phone } from '../../test/support/phone/index.js';
 import { setUplink } from '../../test/support/phone/networking.js';
-import { startWorld } from '../../test/support/world.js';
 import publicApi from '../src/api/publicApi.js';
 import * as photos from '../src/device/photos.js';
 import deviceStorage from '../src/device/storage.js';
@@ -10,17 +10,14 @@ import Complaints from '../src/stores/complaints/Complaints.js';
 import ReportUpdates from '../src/stores/followUp/ReportUpdates.js';
 import inOrder from '../src/stores/inOrder.js';
 
-/** One real server for the suite, as `scene.world`, and a new phone for each test. */
+/** A real server as it first started, as `scene.world`, and a new phone for each test. */
 export function sharedWorld() {
   const scene = {};
-  beforeAll(async () => (scene.world = await startWorld()));
-  afterAll(() => scene.world.stop());
-  beforeEach(() => {
+  beforeEach(async () => {
     phone.reset();
-    setUplink();
-    scene.world.network.set('pass');
-    scene.world.network.requests.length = 0;
+    scene.world = await freshWorld();
   });
+  afterEach(() => setUplink());
   return scene;
 }
 

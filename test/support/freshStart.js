@@ -1,9 +1,8 @@
 import { keepDriverOpen, openApp } from 'journey-driver';
-import { startWorld } from './world.js';
+import { freshWorld } from './freshWorld.js';
 
-// One server and one browser serve all the tests of a file, or of a batch of files.
-let closeDriver, world;
-afterAll(() => Promise.all([world?.stop(), closeDriver?.()]));
+let closeDriver;
+afterAll(() => closeDriver?.());
 
 /**
  * Gives each test a server as it first started, as `scene.world`, and a freshly
@@ -13,12 +12,8 @@ export function freshStart(device) {
   const scene = {};
   beforeEach(async () => {
     closeDriver ??= await keepDriverOpen();
-    if (!(await world?.reset())) {
-      await world?.stop();
-      world = await startWorld();
-    }
-    scene.world = world;
-    scene.app = await openApp(world.network.url, device);
+    scene.world = await freshWorld();
+    scene.app = await openApp(scene.world.network.url, device);
   });
   afterEach(() => scene.app.close());
   return scene;

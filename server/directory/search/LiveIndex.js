@@ -71,14 +71,15 @@ export default class LiveIndex {
     const isNew = versions.index !== this.#versions.index;
     if (!isNew && versions.violations === this.#versions.violations) return;
     const task = { expectedRows: dataset?.businesses ?? 0, withIndex: isNew };
-    const { counts, index } = await (task.expectedRows < FEW_ROWS
+    const isSmall = task.expectedRows < FEW_ROWS;
+    const { counts, index } = await (isSmall
       ? readIndex(this.db, task)
       : this.#readInWorker(task));
     const searcher = isNew ? new Searcher(index) : this.searcher;
     searcher.setViolationCounts(counts);
     this.searcher = searcher;
     this.#versions = versions;
-    if (isNew && this.#following) collectGarbage();
+    if (isNew && !isSmall && this.#following) collectGarbage();
   }
 
   async #readInWorker(task) {

@@ -6,6 +6,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { switchLanguage } from '../../../app/src/i18n.js';
 import Root from '../../../app/src/Root.js';
 import { translator } from '../../../rules/messages/translator.js';
 import { phone } from '../phone/index.js';
@@ -68,6 +69,7 @@ export async function openApp(url, { language = 'en' } = {}) {
     async close() {
       await cleanupAsync();
       phone.setOnline(false);
+      switchLanguage('en');
     },
     controlNames: (name) => controls(name).map(nameOf),
     denyLocation: phone.denyLocation,

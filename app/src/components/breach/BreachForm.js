@@ -36,7 +36,7 @@ export default observer(function BreachForm({ onFiled }) {
       {block && (
         <OtherChannel
           premises={draft.link}
-          title="breach.otherChannel.cannotFile"
+          title={t('breach.otherChannel.cannotFile')}
         />
       )}
       <IncidentStep draft={draft} />

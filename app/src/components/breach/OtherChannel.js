@@ -5,10 +5,10 @@ import EmailRegulator from './EmailRegulator.js';
 /** The deadline and the other way to report, with no word of being stuck. */
 export default function OtherChannel({
   premises,
-  title = 'breach.otherChannel.title',
+  title = t('breach.otherChannel.title'),
 }) {
   return (
-    <Panel title={t(title)}>
+    <Panel title={title}>
       <EmailRegulator premises={premises} />
     </Panel>
   );

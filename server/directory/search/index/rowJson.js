@@ -3,7 +3,8 @@ import Column from './Column.js';
 
 // Each business is serialized once, up to the value of its `violationCount`, so that
 // what changes and what depends on the search can follow.
-const BLOCK_BYTES = 2 ** 26;
+const LARGEST_BLOCK_BYTES = 2 ** 26;
+const ROOM_PER_ROW = 4096;
 const [BLOCK, START, END] = [0, 1, 2];
 const PLACE_SIZE = 3;
 const [COMMA, CLOSING_BRACE] = Buffer.from(',}');
@@ -11,17 +12,22 @@ const [COMMA, CLOSING_BRACE] = Buffer.from(',}');
 export class JsonWriter {
   #blocks = [];
   #block = Buffer.alloc(0);
+  #blockBytes;
   #used = 0;
   #places;
 
   constructor(expectedRows) {
+    this.#blockBytes = Math.min(
+      expectedRows * ROOM_PER_ROW,
+      LARGEST_BLOCK_BYTES,
+    );
     this.#places = new Column(Uint32Array, expectedRows * PLACE_SIZE);
   }
 
   add(business) {
     const json = `${JSON.stringify(business).slice(0, -1)},"violationCount":`;
     if (this.#used + 3 * json.length > this.#block.length) {
-      this.#block = Buffer.alloc(Math.max(BLOCK_BYTES, 3 * json.length));
+      this.#block = Buffer.alloc(Math.max(this.#blockBytes, 3 * json.length));
       this.#blocks.push(this.#block);
       this.#used = 0;
     }
