@@ -2,7 +2,7 @@ import { allAliases } from '../aliases/queries.js';
 import { aliasesAmong } from '../aliases/targets.js';
 import { listedBusinesses } from '../licenses/queries.js';
 import { violationCounts } from '../violations/queries.js';
-import { buildIndex } from './index/buildIndex.js';
+import { buildIndex } from './buildIndex.js';
 
 async function* readBusinesses(db, onRead) {
   const aliases = await allAliases(db);

@@ -1,4 +1,4 @@
-import { buildIndex } from '../../directory/search/index/buildIndex.js';
+import { buildIndex } from '../../directory/search/buildIndex.js';
 import Searcher from '../../directory/search/Searcher.js';
 
 function business(details, place) {

@@ -1,15 +1,15 @@
-import { cityKey } from '../../geocoding/cityNames.js';
-import { commonPages } from '../matching/commonPages.js';
-import { publicBusiness } from '../publicBusiness.js';
-import { plainText } from '../text/plainText.js';
-import { allocate } from './allocate.js';
-import { buildCells } from './cells.js';
-import Column from './Column.js';
-import HolderNames from './HolderNames.js';
-import { buildListings, TYPES } from './listings.js';
-import PhraseList from './PhraseList.js';
-import { JsonWriter } from './rowJson.js';
-import { pointAt } from './sphere.js';
+import { cityKey } from '../geocoding/cityNames.js';
+import { allocate } from './index/allocate.js';
+import { buildCells } from './index/cells.js';
+import Column from './index/Column.js';
+import HolderNames from './index/HolderNames.js';
+import { buildListings, TYPES } from './index/listings.js';
+import PhraseList from './index/PhraseList.js';
+import { JsonWriter } from './index/rowJson.js';
+import { pointAt } from './index/sphere.js';
+import { commonPages } from './matching/commonPages.js';
+import { publicBusiness } from './publicBusiness.js';
+import { plainText } from './text/plainText.js';
 
 /** Rows are numbered in this order, which settles every tie in a search. */
 const sortKey = ({ id, status }, name) =>
@@ -34,8 +34,8 @@ function cityNumberer() {
 
 /**
  * Indexes batches of businesses, each with its `aliases`. But for the ids, the
- * cities, the holders' words and the common pages, the result is made of typed arrays. `expectedRows` only
- * saves memory and time.
+ * cities, the holders' words and the common pages, the result is made of typed
+ * arrays. `expectedRows` only saves memory and time.
  */
 export async function buildIndex(batches, expectedRows = 0) {
   const phrases = new PhraseList(expectedRows);
