@@ -39,7 +39,7 @@ export default class Scorer {
 
   constructor(trie, rowCount) {
     this.#trie = trie;
-    this.#found = new Int32Array(rowCount + 1);
+    this.#found = new Int32Array(rowCount);
     this.#rows = new Int32Array(rowCount);
     this.#isTaken = new Int32Array((rowCount >> 5) + 1);
     this.#slots = new Int32Array(rowCount);
