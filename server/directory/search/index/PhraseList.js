@@ -2,10 +2,23 @@ import { addName, eachPhrase, FIELD } from '../text/phrases.js';
 import { allocate } from './allocate.js';
 import { buildTrie } from './buildTrie.js';
 import Column from './Column.js';
+import { buildGaps } from './gaps.js';
 import { groupRows } from './groups.js';
 import { END, FIELD_BITS, SPACE } from './trie.js';
 
 const FIELD_MASK = 2 ** FIELD_BITS - 1;
+
+/** Groups the postings by row. In each, its place among them stands for the row. */
+function phrasesByRow(postings, rowCount) {
+  const rows = allocate(Int32Array, postings.length);
+  for (let i = 0; i < rows.length; i += 1) rows[i] = postings[i] >> FIELD_BITS;
+  const groups = groupRows(rows, rowCount);
+  for (let i = 0; i < rows.length; i += 1) {
+    const place = groups.rows[i];
+    groups.rows[i] = (place << FIELD_BITS) | (postings[place] & FIELD_MASK);
+  }
+  return groups;
+}
 
 /**
  * Gathers the phrases of businesses, then makes their trie. A business's `place`
@@ -62,9 +75,10 @@ export default class PhraseList {
       this.starts.toArray(),
       postings,
     );
-    const rows = allocate(Int32Array, postings.length);
-    for (let i = 0; i < rows.length; i += 1)
-      rows[i] = postings[i] >> FIELD_BITS;
-    return { ...trie, places: groupRows(rows, rowOf.length) };
+    return {
+      ...trie,
+      gaps: buildGaps(trie),
+      phrasesByRow: phrasesByRow(postings, rowOf.length),
+    };
   }
 }

@@ -1,6 +1,9 @@
-import { findSpans, ofRarestWord, wholeWays } from './findSpans.js';
+import { byRarity, findSpans, wholeWays } from './findSpans.js';
 import { fullPoints, openingPoints } from './fullPoints.js';
 import { typosToTry } from './typos.js';
+
+// To score one row takes about as long as to pass this many postings.
+const POSTINGS_PER_ROW = 64;
 
 /** Finds the rows that have all of a query's words, and scores them in `scorer`. */
 export default class FullMatcher {
@@ -21,10 +24,16 @@ export default class FullMatcher {
   /** `keep(rows)` leaves those that pass the search's other filters. */
   rows({ words: { length: wordCount } }, allSpans, keep = (rows) => rows) {
     const spans = wholeWays(allSpans, wordCount);
-    const rarest = ofRarestWord(spans, wordCount);
-    const rows = keep(this.#scorer.gather(rarest, openingPoints));
-    return wordCount === 1 || rows.length === 0
-      ? rows
-      : this.#scorer.total(rows, spans, { pointsOf: fullPoints, wordCount });
+    const scorer = this.#scorer;
+    if (wordCount < 2) return keep(scorer.gather(spans, openingPoints));
+
+    const [rarest, ...others] = byRarity(spans, wordCount);
+    let rows = keep(scorer.gather(rarest.spans, openingPoints));
+    for (const word of others) {
+      if (word.postings >= rows.length * POSTINGS_PER_ROW) break;
+      rows = scorer.narrow(rows, word.spans);
+    }
+    if (rows.length === 0) return rows;
+    return scorer.total(rows, spans, { pointsOf: fullPoints, wordCount });
   }
 }

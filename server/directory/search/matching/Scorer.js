@@ -8,13 +8,17 @@ const TOP_SCORE = 2 ** 16;
 export const NEVER = -TOP_SCORE;
 
 // Local, because V8 folds only a module's own constants into a loop.
-const ROW_SHIFT = FIELD_BITS;
+const FIELD_SHIFT = FIELD_BITS;
 const FIELD_MASK = 2 ** FIELD_BITS - 1;
 
 // To check one row's phrases takes about as long as to pass this many postings.
 const POSTINGS_PER_ROW = 24;
 
-const MOST_ROWS_CLEARED_SINGLY = 1500;
+const has = (bits, row) => (bits[row >> 5] & (1 << row)) !== 0;
+
+function flip(bits, row) {
+  bits[row >> 5] ^= 1 << row;
+}
 
 function raise(i, points, before, after) {
   if (before[i] > 0) after[i] = Math.max(after[i], before[i] + points);
@@ -27,21 +31,16 @@ function raise(i, points, before, after) {
 export default class Scorer {
   #trie;
   #found;
-  #foundCount = 0;
 
-  // A copy of what was found, which callers may change.
-  #rows;
-
-  // The rows that `total` is at work on: a bit for each, and its place among them.
+  // The rows that a method is at work on: a bit for each, and its place among them.
   // The bits are few enough to stay in the CPU's nearest cache.
-  #isTaken;
+  #taken;
   #slots;
 
   constructor(trie, rowCount) {
     this.#trie = trie;
     this.#found = new Int32Array(rowCount);
-    this.#rows = new Int32Array(rowCount);
-    this.#isTaken = new Int32Array((rowCount >> 5) + 1);
+    this.#taken = new Int32Array((rowCount >> 5) + 1);
     this.#slots = new Int32Array(rowCount);
     this.scores = new Uint16Array(rowCount);
   }
@@ -50,23 +49,41 @@ export default class Scorer {
   gather(spans, pointsOf) {
     const { postings } = this.#trie;
     const found = this.#found;
+    const taken = this.#taken.fill(0);
     const { scores } = this;
-    if (this.#foundCount > MOST_ROWS_CLEARED_SINGLY) scores.fill(0);
-    else for (let i = 0; i < this.#foundCount; i += 1) scores[found[i]] = 0;
     let count = 0;
     for (const span of spans) {
       const points = pointsOf(span);
       for (let i = span.start, { end } = span; i < end; i += 1) {
-        const row = postings[i] >> ROW_SHIFT;
+        const row = postings[i] >> FIELD_SHIFT;
         const score = points[postings[i] & FIELD_MASK];
-        if (score <= scores[row]) continue;
-        if (scores[row] === 0) found[count++] = row;
-        scores[row] = score;
+        if (has(taken, row)) {
+          if (score > scores[row]) scores[row] = score;
+        } else if (score > 0) {
+          flip(taken, row);
+          found[count++] = row;
+          scores[row] = score;
+        }
       }
     }
-    this.#foundCount = count;
-    this.#rows.set(found.subarray(0, count));
-    return this.#rows.subarray(0, count);
+    return found.subarray(0, count);
+  }
+
+  /** As `keepIf`, for the rows that are in any of the spans. */
+  narrow(rows, spans) {
+    const { postings } = this.#trie;
+    const unseen = this.#take(rows);
+    for (const { end, start } of spans) {
+      for (let i = start; i < end; i += 1) {
+        const row = postings[i] >> FIELD_SHIFT;
+        if (has(unseen, row)) flip(unseen, row);
+      }
+    }
+    let count = 0;
+    for (let i = 0; i < rows.length; i += 1) {
+      if (!has(unseen, rows[i])) rows[count++] = rows[i];
+    }
+    return rows.subarray(0, count);
   }
 
   /**
@@ -74,11 +91,8 @@ export default class Scorer {
    * that have one. With `maySkip`, a way can leave words out.
    */
   total(rows, spans, { maySkip = false, pointsOf, wordCount }) {
-    const isTaken = this.#isTaken.fill(0);
-    for (let i = 0; i < rows.length; i += 1) {
-      isTaken[rows[i] >> 5] |= 1 << rows[i];
-      this.#slots[rows[i]] = i;
-    }
+    this.#take(rows);
+    for (let i = 0; i < rows.length; i += 1) this.#slots[rows[i]] = i;
     // At [n][i], the best score of rows[i] for the first n words, or 0.
     const upTo = [new Array(rows.length).fill(1)];
     for (let word = 1; word <= wordCount; word += 1) {
@@ -115,32 +129,35 @@ export default class Scorer {
     return best.take(skip);
   }
 
+  #take(rows) {
+    const taken = this.#taken.fill(0);
+    for (let i = 0; i < rows.length; i += 1) flip(taken, rows[i]);
+    return taken;
+  }
+
   /** Raises scores from `before` into `after`, by a pass over the span's postings. */
   #extendByPostings({ end, start }, points, before, after) {
     const { postings } = this.#trie;
-    const isTaken = this.#isTaken;
+    const taken = this.#taken;
     for (let place = start; place < end; place += 1) {
-      const row = postings[place] >> ROW_SHIFT;
-      if ((isTaken[row >> 5] & (1 << row)) === 0) continue;
-      raise(
-        this.#slots[row],
-        points[postings[place] & FIELD_MASK],
-        before,
-        after,
-      );
+      const row = postings[place] >> FIELD_SHIFT;
+      if (!has(taken, row)) continue;
+      const field = postings[place] & FIELD_MASK;
+      raise(this.#slots[row], points[field], before, after);
     }
   }
 
   /** The same, by a look at each row's phrases. */
   #extendByRows(rows, { end, start }, points, before, after) {
-    const { postings } = this.#trie;
-    const { rows: places, starts } = this.#trie.places;
+    const { rows: phrases, starts } = this.#trie.phrasesByRow;
     for (let i = 0; i < rows.length; i += 1) {
       if (before[i] === 0) continue;
       const last = starts[rows[i] + 1];
-      for (let at = starts[rows[i]]; at < last && places[at] < end; at += 1) {
-        if (places[at] < start) continue;
-        raise(i, points[postings[places[at]] & FIELD_MASK], before, after);
+      for (let at = starts[rows[i]]; at < last; at += 1) {
+        const place = phrases[at] >> FIELD_SHIFT;
+        if (place < start) continue;
+        if (place >= end) break;
+        raise(i, points[phrases[at] & FIELD_MASK], before, after);
       }
     }
   }

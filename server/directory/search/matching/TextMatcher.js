@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '../../../../rules/businesses.js';
 import { keepIf } from '../index/filters.js';
-import { anchorsOf, houseSpans } from './anchors.js';
+import { anchorsOf, withHouse } from './anchors.js';
 import { closePoints, weigh } from './closePoints.js';
 import FullMatcher from './FullMatcher.js';
 import { isExact } from './fullPoints.js';
@@ -73,7 +73,7 @@ export default class TextMatcher {
   #close(query, wordSpans, { full, keep, share }) {
     const { words } = query;
     weigh(wordSpans, query, this.#facts);
-    const spans = [...wordSpans, ...houseSpans(this.#trie, words)];
+    const spans = withHouse(this.#trie, words, wordSpans);
     const rows = this.#candidates(anchorsOf(spans, query, this.#facts), keep);
     if (rows.length === 0) return [];
 

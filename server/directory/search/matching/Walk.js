@@ -1,3 +1,4 @@
+import { ANY_LETTER, lettersInGap } from '../index/gaps.js';
 import { spellingsOf } from '../text/spellings.js';
 import {
   BRANCH_STRIDE,
@@ -96,6 +97,9 @@ export default class Walk {
         text.slice(0, at) + text[at + 1] + text[at] + text.slice(at + 2);
       this.read(cursor, word, swapped, at, letters, typo, hasGuessedSpace);
     }
+    const missing = this.lettersToTry(word, text, at, at);
+    const wrong =
+      symbol === END ? 0 : this.lettersToTry(word, text, at, at + 1);
     const last = lastBranch(trie, cursor);
     for (
       let next = firstBranch(trie, cursor);
@@ -104,10 +108,19 @@ export default class Walk {
     ) {
       const meant = symbolAt(trie, next);
       if (!isLetter(meant) || meant === symbol) continue;
-      this.read(next, word, text, at, after, typo, hasGuessedSpace);
-      if (symbol === END) continue;
-      this.read(next, word, text, at + 1, after, typo, hasGuessedSpace);
+      if (missing & (1 << meant)) {
+        this.read(next, word, text, at, after, typo, hasGuessedSpace);
+      }
+      if (wrong & (1 << meant)) {
+        this.read(next, word, text, at + 1, after, typo, hasGuessedSpace);
+      }
     }
+  }
+
+  lettersToTry(word, text, from, to) {
+    return word === this.firstWord
+      ? lettersInGap(this.trie.gaps, text, from, to)
+      : ANY_LETTER;
   }
 
   /** Below a cursor, phrases that end come first, then words that end, then the rest. */

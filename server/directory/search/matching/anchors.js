@@ -92,15 +92,16 @@ function anchorFields(span, { isDoubtful, telling, words }, facts) {
   return isName && (isTelling || !isDoubtful) ? AS_THE_NAME : undefined;
 }
 
-/** The span of a house number with its street, as a pasted address has them. */
-export function houseSpans(trie, words) {
-  const { before, house } = houseIn(words.join(' ')) ?? {};
-  if (!house) return [];
-  const firstWord = before === '' ? 0 : before.split(' ').length;
-  return termSpans(trie, TERM.house(house), {
-    firstWord,
-    nextWord: firstWord + 1,
-  }).map((span) => ({ ...span, fields: IN_THE_STREET, weight: HOUSE_WEIGHT }));
+/** Adds the span of a house number with its street, as a pasted address has them. */
+export function withHouse(trie, words, spans) {
+  const found = words.some(isNumber) && houseIn(words.join(' '));
+  if (!found) return spans;
+  const firstWord = found.before === '' ? 0 : found.before.split(' ').length;
+  const run = { firstWord, nextWord: firstWord + 1 };
+  return termSpans(trie, TERM.house(found.house), run)
+    .map((span) => ({ ...span, fields: IN_THE_STREET, weight: HOUSE_WEIGHT }))
+    .concat(spans)
+    .sort((a, b) => a.firstWord - b.firstWord);
 }
 
 /** The spans that are anchors, each with its `fields`, the weightiest first. */

@@ -69,14 +69,18 @@ export function weigh(spans, { labelFrom, words }, { holders, rowCount }) {
   }
 }
 
+function bonusIn(field, { firstWord, fit }) {
+  const [opens, isWhole] = [firstWord === 0, fit === FIT.whole];
+  if (field === FIELD.city) return isWhole && !opens ? BONUSES.city : 0;
+  if (field !== FIELD.name) return 0;
+  return (opens ? BONUSES.sameOpening : 0) + (isWhole ? BONUSES.wholeName : 0);
+}
+
 /** What a span with a `weight` adds to a close match's score, by FIELD. */
-export function closePoints({ firstWord, fit, hasTypo, weight }) {
-  const worth = SHARES.map((share) => share * weight);
-  const sure = hasTypo ? GUESS_SHARE : 1;
-  if (firstWord === 0) worth[FIELD.name] += BONUSES.sameOpening * sure;
-  if (fit === FIT.whole) {
-    worth[FIELD.name] += BONUSES.wholeName * sure;
-    if (firstWord > 0) worth[FIELD.city] += BONUSES.city * sure;
-  }
-  return worth.map((one) => Math.round(one * POINTS_PER_WEIGHT) | 0);
+export function closePoints(span) {
+  const sure = span.hasTypo ? GUESS_SHARE : 1;
+  return SHARES.map((share, field) => {
+    const worth = share * span.weight + bonusIn(field, span) * sure;
+    return Math.round(worth * POINTS_PER_WEIGHT) | 0;
+  });
 }

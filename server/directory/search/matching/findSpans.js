@@ -65,12 +65,12 @@ export const spansWith = (word, spans) =>
     ({ firstWord, nextWord }) => firstWord <= word && word < nextWord,
   );
 
-/** The spans of the word that has the fewest postings. A full match is in one. */
-export function ofRarestWord(spans, wordCount) {
-  let rarest = spans;
+/** For each word its `spans` and their count of `postings`, the rarest first. */
+export function byRarity(all, wordCount) {
+  const words = [];
   for (let word = 0; word < wordCount; word += 1) {
-    const own = spansWith(word, spans);
-    if (postingsIn(own) < postingsIn(rarest)) rarest = own;
+    const spans = spansWith(word, all);
+    words.push({ postings: postingsIn(spans), spans });
   }
-  return rarest;
+  return words.sort((a, b) => a.postings - b.postings);
 }
