@@ -1,7 +1,4 @@
-import path from 'node:path';
 import preset from '@react-native/jest-preset';
-
-const root = import.meta.dirname;
 
 // Packages that ship JSX, Flow, TypeScript or ES modules.
 const UNTRANSPILED = [
@@ -45,10 +42,7 @@ const phoneProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
   ...testsIn(JOURNEYS.phone, ['app/src', 'test/phones/adapters']),
   transform: {
-    '\\.(js|mjs|ts|tsx)$': [
-      'babel-jest',
-      { configFile: path.join(root, 'app/babel.config.js') },
-    ],
+    '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/phone/transformer.js',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')})/)`],

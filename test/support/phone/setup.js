@@ -70,6 +70,9 @@ resetState();
 // In development React makes an Error for each element, and Jest asks for 100 frames.
 Error.stackTraceLimit = 10;
 
+// The preset's clock is a mock, which would record each of React's many calls.
+performance.now = Date.now;
+
 afterAll(() => {
   dropConnections();
   removeFolders();

@@ -1,0 +1,24 @@
+// Babel makes the same of a file for iOS as for Android, but Jest would have it do so
+// for each project. So the two share what it makes.
+import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { createTransformer } from 'babel-jest';
+
+const babel = createTransformer({
+  configFile: path.resolve('app/babel.config.js'),
+});
+
+const getCacheKey = (text, file, options) =>
+  babel.getCacheKey(text, file, { ...options, configString: '' });
+
+function transform(text, file, options) {
+  const key = getCacheKey(text, file, options);
+  const shared = path.join(options.config.cacheDirectory, `phones-${key}`);
+  if (existsSync(shared)) return JSON.parse(readFileSync(shared, 'utf8'));
+  const made = babel.process(text, file, options);
+  writeFileSync(`${shared}.${process.pid}`, JSON.stringify(made));
+  renameSync(`${shared}.${process.pid}`, shared);
+  return made;
+}
+
+export default { canInstrument: true, getCacheKey, process: transform };
