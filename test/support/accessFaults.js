@@ -8,7 +8,7 @@ export async function accessFaults(page, rules = WCAG_21_AA) {
     await page.evaluate(axe.source);
   }
   const { violations } = await page.evaluate(
-    (runOnly) => globalThis.axe.run({ runOnly }),
+    (runOnly) => globalThis.axe.run({ resultTypes: ['violations'], runOnly }),
     rules,
   );
   return violations.flatMap(({ id, nodes }) =>
