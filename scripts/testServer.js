@@ -76,7 +76,10 @@ export async function testServer(subjects, workers) {
 
   if (skipPostgres) console.log(`Skipping its tests: ${skipPostgres}`);
   const postgres = skipPostgres ? undefined : await startPostgres();
-  const env = { TEST_POSTGRES_URL: await postgres?.newDatabase() };
+  const env = {
+    NODE_ENV: 'test',
+    TEST_POSTGRES_URL: await postgres?.newDatabase(),
+  };
   const limit = pLimit(workers);
   const results = await Promise.all(
     inBatches(files, workers).map((batch) => limit(runBatch, batch, env)),

@@ -1,5 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { describeInChromium } from '../support/chromium.js';
 import { freshStart } from '../support/freshStart.js';
 import {
@@ -115,12 +113,9 @@ describeInChromium('in a browser', () => {
     await app.relaunch();
     await app.see(/cannot confirm that reports reach a regulator/);
 
-    const file = path.join(world.server.dataDir, 'licenses.csv');
-    writeFileSync(
-      file,
-      'license_id,license_type,license_status,trade_name,owner,address,city\n1,MB,Active,A Bar,An Owner,1 Main St,Waco\n',
-    );
-    await world.server.run('import', 'licenses', file);
+    await world.importLicenses([
+      '1,MB,Active,A Bar,An Owner,1 Main St,Waco,TX,76701',
+    ]);
     await world.server.restart({ AGENCY_NAME: 'The Agency' });
     world.network.set('pass');
     await app.relaunch();

@@ -1,5 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { describeJourney } from 'journey-driver';
 import { freshStart } from '../support/freshStart.js';
 import { searchFor } from '../support/steps.js';
@@ -21,13 +19,7 @@ describeJourney('a search with very many results', () => {
       (place, n) =>
         `${n + 1},MB,Active,ROADHOUSE ${n},OWNER ${n},${n} ELM ST,${place}`,
     );
-    const file = path.join(world.server.dataDir, 'licenses.csv');
-    writeFileSync(
-      file,
-      `license_id,license_type,license_status,trade_name,owner,address,city,state,zip\n${rows.join('\n')}\n`,
-    );
-    await world.server.run('import', 'licenses', file);
-    await world.server.restart();
+    await world.importLicenses(rows);
 
     await searchFor(app, 'roadhouse');
     await app.see('600 businesses');

@@ -4,9 +4,14 @@ import path from 'node:path';
 import { eventually } from './eventually.js';
 import { makeTempFolder, removeFolder } from './folders.js';
 
-const CLI = [process.execPath, path.resolve('server/cli.js')];
-const CLI_ON_BARE_SAMPLE = [
+// A test's server, unlike a benchmark's, ends before V8's optimizer can pay its way.
+const NODE = [
   process.execPath,
+  ...(process.env.NODE_ENV === 'test' ? ['--no-opt'] : []),
+];
+const CLI = [...NODE, path.resolve('server/cli.js')];
+const CLI_ON_BARE_SAMPLE = [
+  ...NODE,
   path.resolve('test/support/withBareSample.js'),
 ];
 
@@ -40,7 +45,6 @@ export async function startServer(
   const env = { PORT: '0', RATE_LIMIT_PER_MINUTE: '0', ...settings };
   env.DATA_DIR ??= makeTempFolder();
   const runs = [];
-  let hasRunCommand = false;
 
   async function boot() {
     const run = launch(
@@ -68,8 +72,8 @@ export async function startServer(
 
   return {
     dataDir: env.DATA_DIR,
-    /** True while it runs as it started, and no command has changed its data. */
-    isUntouched: () => !hasRunCommand && !runs[0].hasEnded,
+    /** True until it is stopped or restarted. */
+    isFirstRun: () => !runs[0].hasEnded,
     /** Ends it with SIGKILL and keeps its data. */
     kill: () => end('SIGKILL'),
     /** All that it has printed, across restarts. */
@@ -82,10 +86,7 @@ export async function startServer(
       await boot();
     },
     /** Runs another command with the same settings. */
-    run(...args) {
-      hasRunCommand = true;
-      return launch(args, env, command).ended;
-    },
+    run: (...args) => launch(args, env, command).ended,
     /** Ends it with SIGTERM and deletes the temporary DATA_DIR. */
     async stop() {
       const result = await end('SIGTERM');

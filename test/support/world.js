@@ -1,9 +1,15 @@
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import { DEMO_PERMIT } from '../../server/sample/demo.js';
 import { eventually } from './eventually.js';
 import { startFaultyProxy } from './faultyProxy.js';
+import { call } from './http.js';
 import { startMailServer } from './mailServer.js';
 import { startServer } from './server.js';
+
+const LICENSE_COLUMNS =
+  'license_id,license_type,license_status,trade_name,owner,address,city,state,zip';
 
 async function copyDatabase(from, to) {
   const db = new Database(from);
@@ -22,18 +28,28 @@ export async function startWorld(settings, { sampleReports = false } = {}) {
   const file = path.join(server.dataDir, 'liquor-search.sqlite');
   const asStarted = `${file}.as-started`;
   await copyDatabase(file, asStarted);
+  const searchHasSample = async () =>
+    (await call(`${server.url}/businesses?q=${DEMO_PERMIT}`)).body.total > 0;
 
   const world = {
+    /** Imports rows of LICENSE_COLUMNS in the sample's place, and waits for search. */
+    async importLicenses(rows) {
+      const csv = path.join(server.dataDir, 'licenses.csv');
+      writeFileSync(csv, `${LICENSE_COLUMNS}\n${rows.join('\n')}\n`);
+      await server.run('import', 'licenses', csv);
+      await eventually(async () => !(await searchHasSample()), 'the import');
+    },
     mail,
     network: await startFaultyProxy(server.url),
     /**
      * Puts everything back as it started, which is far quicker than starting
-     * again. Resolves to false if a test stopped the server or ran a command.
+     * again. Resolves to false if a test stopped the server.
      */
     async reset() {
-      if (!server.isUntouched()) return false;
+      if (!server.isFirstRun()) return false;
       await world.network.stop();
       await copyDatabase(asStarted, file);
+      await eventually(searchHasSample, 'the sample');
       mail.accept();
       mail.messages.length = 0;
       world.network = await startFaultyProxy(server.url);

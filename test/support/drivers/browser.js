@@ -104,7 +104,13 @@ export async function openApp(
     },
     /** Kills the app, runs `meanwhile`, and opens it again. */
     async relaunch(meanwhile) {
-      await page.goto('about:blank');
+      // When the page itself leaves, Chromium need not start another process.
+      await Promise.all([
+        page.waitForURL('about:blank'),
+        page.evaluate(() =>
+          setTimeout(() => globalThis.location.assign('about:blank')),
+        ),
+      ]);
       await meanwhile?.();
       await launch();
     },

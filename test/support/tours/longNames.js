@@ -1,5 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { REF_CODE, searchFor, WHAT_I_SAW } from '../steps.js';
 
 // Longer than any name, owner, address or word seen in the state's file.
@@ -8,13 +6,9 @@ const LONG =
 
 export default async function longNames({ app, world }, visit) {
   const { t } = app;
-  const file = path.join(world.server.dataDir, 'licenses.csv');
-  writeFileSync(
-    file,
-    `license_id,license_type,license_status,trade_name,owner,address,city,state,zip\n1,BQ,Temporarily Surrendered,${LONG},${LONG} LLC,12345 ${LONG} PKWY,North Richland Hills,TX,76180\n`,
-  );
-  await world.server.run('import', 'licenses', file);
-  await world.server.restart();
+  await world.importLicenses([
+    `1,BQ,Temporarily Surrendered,${LONG},${LONG} LLC,12345 ${LONG} PKWY,North Richland Hills,TX,76180`,
+  ]);
   await searchFor(app, 'roadhouse');
   await app.see(/^The Extraordinarily/);
   await visit('long-search');
