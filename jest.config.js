@@ -13,19 +13,34 @@ const UNTRANSPILED = [
   'uuid',
 ];
 
+// A global is slow to look up in Jest's sandbox, so these are handed to each module.
+const BUSY_GLOBALS = [
+  'Array',
+  'JSON',
+  'Math',
+  'Object',
+  'String',
+  'Boolean',
+  'Number',
+  'RegExp',
+  'Error',
+];
+
 const JOURNEYS = {
   browser: ['test/journeys', 'test/browser', 'test/desk'],
   phone: ['test/journeys', 'test/phones/journeys', 'app/test'],
 };
+const BATCHES = { browser: 4, phone: 2 };
 
 /** Every test once: the journeys in their batches (test/support/runBatch.js), and the rest. */
 export const WHOLE_RUN = `^(?!.*/(${Object.values(JOURNEYS).flat().join('|')})/[^/]+$)`;
 
-const testsIn = (journeyFolders, otherFolders) => ({
-  globals: { JOURNEY_FOLDERS: journeyFolders },
+const testsIn = (device, otherFolders) => ({
+  globals: { BATCHES: BATCHES[device], JOURNEY_FOLDERS: JOURNEYS[device] },
+  sandboxInjectedGlobals: BUSY_GLOBALS,
   testMatch: [
-    '<rootDir>/test/batches/*.js',
-    ...[...journeyFolders, ...otherFolders].map(
+    `<rootDir>/test/batches/[1-${BATCHES[device]}].js`,
+    ...[...JOURNEYS[device], ...otherFolders].map(
       (folder) => `<rootDir>/${folder}/**/*.test.js`,
     ),
   ],
@@ -40,7 +55,7 @@ const phoneProject = (platform) => ({
   preset: '@react-native/jest-preset',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
-  ...testsIn(JOURNEYS.phone, ['app/src', 'test/phones/adapters']),
+  ...testsIn('phone', ['app/src', 'test/phones/adapters']),
   transform: {
     '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/phone/transformer.js',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
@@ -55,7 +70,7 @@ const browserProject = {
     '^journey-driver$': '<rootDir>/test/support/drivers/browser.js',
   },
   testEnvironment: 'node',
-  ...testsIn(JOURNEYS.browser, ['test/phones/browser']),
+  ...testsIn('browser', ['test/phones/browser']),
   transform: {
     '\\.js$': [
       'babel-jest',

@@ -15,8 +15,7 @@ const { positionals: subjects, values: only } = parseArgs({
 const cores = availableParallelism();
 const isWhole = subjects.length === 0 && !only.app && !only.server;
 const passes = await Promise.all([
-  only.app ||
-    testServer(subjects, isWhole ? Math.ceil(cores * 0.75) : cores + 1),
-  only.server || testApp(subjects, isWhole ? cores : cores + 1),
+  only.app || testServer(subjects, isWhole ? cores : cores + 1),
+  only.server || testApp(subjects, cores + 1),
 ]);
 if (passes.includes(false)) process.exitCode = 1;

@@ -2,14 +2,14 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import './freshStart.js';
 
-const BATCHES = readdirSync('test/batches').length;
+const { BATCHES, JOURNEY_FOLDERS } = globalThis;
 
 /**
  * Declares one share of the test files in the project's JOURNEY_FOLDERS. They then
  * load the app and start a server once between them.
  */
 export default function runBatch(number) {
-  globalThis.JOURNEY_FOLDERS.flatMap((folder) =>
+  JOURNEY_FOLDERS.flatMap((folder) =>
     readdirSync(folder).map((name) => path.join(folder, name)),
   )
     .filter((file) => file.endsWith('.test.js'))

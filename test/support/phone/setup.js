@@ -73,6 +73,10 @@ Error.stackTraceLimit = 10;
 // The preset's clock is a mock, which would record each of React's many calls.
 performance.now = Date.now;
 
+// NetInfo goes on probing after the app has closed, which must not keep Jest running.
+const { setTimeout: startTimer } = globalThis;
+globalThis.setTimeout = (...args) => startTimer(...args).unref();
+
 afterAll(() => {
   dropConnections();
   removeFolders();
