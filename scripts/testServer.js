@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import pLimit from 'p-limit';
 import { skipPostgres, startPostgres } from '../test/support/postgres.js';
 import { ROOMY_HEAP } from './roomyHeap.js';
 
@@ -13,20 +12,14 @@ const FOLDERS = [
   'test/phones/projects',
   'rules',
 ];
-const MOST_FILES_IN_A_BATCH = 6;
 // A batch that hangs is ended, and what it printed shows how far it got.
-const LONGEST_BATCH_MS = 8 * 60_000;
+const LONGEST_BATCH_MS = 20 * 60_000;
 
 /** Files share a process, since loading the server takes longer than most tests. */
-function inBatches(files, workers) {
-  const size = Math.min(
-    Math.ceil(files.length / workers),
-    MOST_FILES_IN_A_BATCH,
-  );
-  return Array.from({ length: Math.ceil(files.length / size) }, (_, i) =>
-    files.slice(i * size, (i + 1) * size),
-  );
-}
+const inBatches = (files, workers) =>
+  files
+    .slice(0, workers)
+    .map((_, batch) => files.filter((_, place) => place % workers === batch));
 
 const runBatch = (files, env) =>
   new Promise((resolve) =>
@@ -80,9 +73,8 @@ export async function testServer(subjects, workers) {
     NODE_ENV: 'test',
     TEST_POSTGRES_URL: await postgres?.newDatabase(),
   };
-  const limit = pLimit(workers);
   const results = await Promise.all(
-    inBatches(files, workers).map((batch) => limit(runBatch, batch, env)),
+    inBatches(files, workers).map((batch) => runBatch(batch, env)),
   );
   await postgres?.stop();
 
