@@ -10,12 +10,10 @@ const { positionals: subjects, values: only } = parseArgs({
   options: { app: { type: 'boolean' }, server: { type: 'boolean' } },
 });
 
-// A test spends part of its time waiting on a server, a database or a browser. In a
-// whole run, the two halves then take about as long as each other.
-const cores = availableParallelism();
-const isWhole = subjects.length === 0 && !only.app && !only.server;
+// A test spends part of its time waiting on a server, a database or a browser.
+const workers = availableParallelism() + 1;
 const passes = await Promise.all([
-  only.app || testServer(subjects, isWhole ? cores : cores + 1),
-  only.server || testApp(subjects, cores + 1),
+  only.app || testServer(subjects, workers),
+  only.server || testApp(subjects, workers),
 ]);
 if (passes.includes(false)) process.exitCode = 1;
