@@ -49,6 +49,15 @@ test('a failure that comes after a form was discarded is not shown on the next',
   expect(form).toMatchObject({ failure: null, submitting: false });
 });
 
+test('the server’s error beside a field stays while other fields are edited', () => {
+  const form = newForm();
+  form.refuse({ text: 'Unknown' });
+  form.set({ count: 2 });
+  expect(form.errors).toEqual({ text: 'Unknown' });
+  form.set({ text: 'Another' });
+  expect(form.errors).toEqual({});
+});
+
 test('a position that comes after the place changed is not added', async () => {
   const fix = pending();
   const draft = newDraft({ currentPosition: () => fix.promise });

@@ -49,15 +49,18 @@ export default class FormState {
     );
   }
 
+  /** An error that only the server can find stays until its own field changes. */
   set(changes) {
-    Object.assign(this.values, changes);
     const shown = Object.keys(this.errors);
-    if (shown.length > 0) {
-      const { fields = {} } = this.#options.check(this.values);
-      for (const name of shown) {
-        if (fields[name]) this.errors[name] = fields[name];
-        else delete this.errors[name];
-      }
+    const findFaults = () =>
+      (shown.length > 0 && this.#options.check(this.values).fields) || {};
+    const before = findFaults();
+    Object.assign(this.values, changes);
+    const now = findFaults();
+    for (const name of shown) {
+      const isUnchanged = name in this.values && !(name in changes);
+      if (now[name]) this.errors[name] = now[name];
+      else if (before[name] || !isUnchanged) delete this.errors[name];
     }
     this.#options.onChange?.(changes);
   }
