@@ -2,7 +2,7 @@
 // without a copy. Nodes are numbered breadth first. The phrases below a node are
 // `postings[start[node]]` up to `postings[end[node]]`.
 //
-// `places` groups the places in `postings` by their row,
+// `phrasesByRow` groups the phrases by their row,
 // so that a few rows can be checked without a look at all the others.
 //
 // A cursor is a node and the count of its label's symbols that have been read.
