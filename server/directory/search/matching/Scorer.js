@@ -150,10 +150,17 @@ export default class Scorer {
   /** The same, by a look at each row's phrases. */
   #extendByRows(rows, { end, start }, points, before, after) {
     const { rows: phrases, starts } = this.#trie.phrasesByRow;
+    // They are in order, so the middle one says whether the first half matters.
+    const from = new Array(rows.length);
+    for (let i = 0; i < rows.length; i += 1) {
+      const first = starts[rows[i]];
+      const middle = (first + starts[rows[i] + 1]) >> 1;
+      from[i] = phrases[middle] >> FIELD_SHIFT < start ? middle : first;
+    }
     for (let i = 0; i < rows.length; i += 1) {
       if (before[i] === 0) continue;
       const last = starts[rows[i] + 1];
-      for (let at = starts[rows[i]]; at < last; at += 1) {
+      for (let at = from[i]; at < last; at += 1) {
         const place = phrases[at] >> FIELD_SHIFT;
         if (place < start) continue;
         if (place >= end) break;

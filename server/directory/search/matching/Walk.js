@@ -155,12 +155,14 @@ export default class Walk {
     if (start === end) return;
     this.spans.push({
       end,
+      fields: undefined,
       firstWord,
       fit,
       hasTypo: Boolean(typo),
       nextWord: lastWord + 1,
       start,
       uses: phrasesBelow(trie, cursor),
+      weight: 0,
     });
   }
 }

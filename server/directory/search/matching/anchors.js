@@ -108,9 +108,8 @@ export function withHouse(trie, words, spans) {
 export function anchorsOf(spans, { labelFrom, words }, facts) {
   const isDoubtful = hasUnknownWord(words.slice(0, labelFrom), spans);
   const telling = tellingWords(words, facts.cities, isDoubtful);
-  for (const span of spans) {
-    span.fields ??= anchorFields(span, { isDoubtful, telling, words }, facts);
-  }
+  const query = { isDoubtful, telling, words };
+  for (const span of spans) span.fields ??= anchorFields(span, query, facts);
   return spans
     .filter(({ fields }) => fields)
     .sort((a, b) => b.weight - a.weight);

@@ -9,12 +9,14 @@ export function termSpans(trie, term, { firstWord, nextWord }) {
     ? [
         {
           end,
+          fields: undefined,
           firstWord,
           fit: FIT.whole,
           hasTypo: false,
           nextWord,
           start,
           uses: end - start,
+          weight: 0,
         },
       ]
     : [];
@@ -23,7 +25,8 @@ export function termSpans(trie, term, { firstWord, nextWord }) {
 /**
  * A span says that the query's words from `firstWord` up to `nextWord` begin the
  * phrases from `start` up to `end`. `uses` counts the phrases that begin so with any
- * `fit`. Spans come in the order of `firstWord`.
+ * `fit`. Spans come in the order of `firstWord`. A search for close matches fills in
+ * their `weight` and `fields`.
  */
 export function findSpans(trie, { kinds, permit, words }, typos = []) {
   const spans = [];
