@@ -12,12 +12,11 @@ const FIELD_MASK = 2 ** FIELD_BITS - 1;
 function phrasesByRow(postings, rowCount) {
   const rows = allocate(Int32Array, postings.length);
   for (let i = 0; i < rows.length; i += 1) rows[i] = postings[i] >> FIELD_BITS;
-  const groups = groupRows(rows, rowCount);
-  for (let i = 0; i < rows.length; i += 1) {
-    const place = groups.rows[i];
-    groups.rows[i] = (place << FIELD_BITS) | (postings[place] & FIELD_MASK);
-  }
-  return groups;
+  return groupRows(
+    rows,
+    rowCount,
+    (place) => (place << FIELD_BITS) | (postings[place] & FIELD_MASK),
+  );
 }
 
 /**
