@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { getPriority, setPriority } from 'node:os';
 import { WHOLE_RUN } from '../jest.config.js';
 import { ROOMY_HEAP } from './roomyHeap.js';
 
@@ -17,5 +18,7 @@ export async function testApp(subjects, workers) {
     ],
     { stdio: 'inherit' },
   );
+  // The server's tests wait on one process after another, so they go first.
+  setPriority(jest.pid, Math.min(getPriority() + 2, 19));
   return (await once(jest, 'close'))[0] === 0;
 }
