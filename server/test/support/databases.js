@@ -10,10 +10,6 @@ import { createLogger } from '../../platform/logger.js';
 import { loadSample } from '../../sample/loadSample.js';
 import { readSettings } from '../../platform/settings.js';
 
-// One PostgreSQL serves a whole test file.
-let postgres;
-after(async () => (await postgres)?.stop());
-
 function tools(name, newDatabaseUrl) {
   const cleanups = [];
   const cleanUp = async () => {
@@ -72,7 +68,9 @@ export function onSqlite(title, declare) {
 export function onEachDatabase(title, declare) {
   onSqlite(title, declare);
   describe(`${title} on PostgreSQL`, { skip: skipPostgres }, () => {
-    before(() => (postgres ??= sharedPostgres()));
-    declare(tools('PostgreSQL', async () => (await postgres).newDatabase()));
+    let postgres;
+    before(async () => (postgres = await sharedPostgres()));
+    declare(tools('PostgreSQL', () => postgres.newDatabase()));
+    after(() => postgres?.stop());
   });
 }
