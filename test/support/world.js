@@ -47,12 +47,11 @@ export async function startWorld(settings, { sampleReports = false } = {}) {
      */
     async reset() {
       if (!server.isFirstRun()) return false;
-      await world.network.stop();
+      world.network.reset();
       await copyDatabase(asStarted, file);
       await eventually(searchHasSample, 'the sample');
       mail.accept();
       mail.messages.length = 0;
-      world.network = await startFaultyProxy(server.url);
       return true;
     },
     /** The requests that the app sent to `url`, as sent. */

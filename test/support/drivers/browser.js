@@ -2,52 +2,34 @@ import assert from 'node:assert/strict';
 import { translator } from '../../../rules/messages/translator.js';
 import { describeInChromium, launchChromium } from '../chromium.js';
 import { eventually } from '../eventually.js';
+import { openTab } from './tab.js';
 
 // The journeys' hands and eyes in Chromium. phone.js has the same methods.
 
 export const describeJourney = describeInChromium;
 
 const ROLES = ['button', 'radio', 'switch'];
-const AUSTIN = { latitude: 30.2672, longitude: -97.7431 };
 
-/** Runs in the page. It stands in for the maps app, which takes the focus. */
-function recordOpenedLinks() {
-  globalThis.openedLinks = [];
-  globalThis.open = (link) => {
-    globalThis.openedLinks.push(link);
-    globalThis.dispatchEvent(new Event('blur'));
-  };
-}
-
-let sharedBrowser;
+let shared;
 
 /** Lets the apps that follow share one browser. Resolves to what closes it. */
 export async function keepDriverOpen() {
-  sharedBrowser = await launchChromium();
+  shared = { browser: await launchChromium(), spareTabs: new Map() };
   return async () => {
-    await sharedBrowser.close();
-    sharedBrowser = undefined;
+    await shared.browser.close();
+    shared = undefined;
   };
 }
 
-export async function openApp(
-  url,
-  { language = 'en', ...contextOptions } = {},
-) {
-  const browser = sharedBrowser ?? (await launchChromium());
-  const context = await browser.newContext({
-    geolocation: AUSTIN,
-    locale: `${language}-US`,
-    permissions: ['geolocation'],
-    timezoneId: 'America/Chicago',
-    viewport: { height: 844, width: 390 },
-    ...contextOptions,
-  });
-  await context.addInitScript(recordOpenedLinks);
-  const page = await context.newPage();
+export async function openApp(url, { language = 'en', ...changes } = {}) {
+  const browser = shared?.browser ?? (await launchChromium());
+  const device = { locale: `${language}-US`, ...changes };
+  const kind = JSON.stringify(device);
+  const tab = shared?.spareTabs.get(kind) ?? (await openTab(browser, device));
+  shared?.spareTabs.delete(kind);
+  const { context, page } = tab;
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error));
-  page.setDefaultTimeout(30_000);
   // A test may cut the network at once, so all of the app is fetched first.
   const launch = () =>
     Promise.all([
@@ -85,7 +67,8 @@ export async function openApp(
     },
     announcements: () => page.locator('#announcements p').allTextContents(),
     async close() {
-      await (sharedBrowser ? context : browser).close();
+      await (shared ? tab.wipe(url) : browser.close());
+      shared?.spareTabs.set(kind, tab);
       assert.deepEqual(crashes, []);
     },
     controlNames: (name) =>
@@ -104,13 +87,7 @@ export async function openApp(
     },
     /** Kills the app, runs `meanwhile`, and opens it again. */
     async relaunch(meanwhile) {
-      // When the page itself leaves, Chromium need not start another process.
-      await Promise.all([
-        page.waitForURL('about:blank'),
-        page.evaluate(() =>
-          setTimeout(() => globalThis.location.assign('about:blank')),
-        ),
-      ]);
+      await tab.leave();
       await meanwhile?.();
       await launch();
     },
