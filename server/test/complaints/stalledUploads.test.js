@@ -41,7 +41,8 @@ function stall(url, photos) {
 onSqlite('uploads that stall', ({ newApp }) => {
   it("take only their address's share of the memory", async (t) => {
     const env = { RATE_LIMIT_PER_MINUTE: '', TRUST_PROXY: 'loopback' };
-    const desk = await complaintDesk(await newApp({ env }));
+    const app = await newApp({ env });
+    const desk = await complaintDesk(app);
     const photos = Array(3).fill(Buffer.alloc(MAX_PHOTO_BYTES - 100));
     const refusals = [];
     for (let count = 0; count < 18; count += 1) {
@@ -49,6 +50,8 @@ onSqlite('uploads that stall', ({ newApp }) => {
       request.on('response', ({ statusCode }) => refusals.push(statusCode));
       t.after(() => request.destroy());
     }
+    // Their timers must be cleared before the next test mocks the clock.
+    t.after(() => app.close());
     await eventually(() => refusals.length >= 14);
     assert.deepEqual(new Set(refusals), new Set([503]));
     const stored = await desk.file(
