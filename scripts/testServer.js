@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { connect } from '../server/platform/db/connect.js';
 import { skipPostgres, startPostgres } from '../test/support/postgres.js';
 import { ROOMY_HEAP } from './roomyHeap.js';
 
@@ -55,6 +56,14 @@ const runBatch = (files, env) =>
     ),
   );
 
+/** Migrates the database of which new ones are copies. Resolves to another's URL. */
+async function prepare(postgres) {
+  const url = await postgres.newDatabase();
+  const db = await connect({ databaseUrl: new URL('template1', url).href });
+  await db.destroy();
+  return url;
+}
+
 /** Runs the node:test files of some subjects, or all. Prints only failures and the count. */
 export async function testServer(subjects, workers) {
   const isWanted = (file) =>
@@ -71,7 +80,7 @@ export async function testServer(subjects, workers) {
   const postgres = skipPostgres ? undefined : await startPostgres();
   const env = {
     NODE_ENV: 'test',
-    TEST_POSTGRES_URL: await postgres?.newDatabase(),
+    TEST_POSTGRES_URL: postgres && (await prepare(postgres)),
   };
   const results = await Promise.all(
     inBatches(files, workers).map((batch) => runBatch(batch, env)),

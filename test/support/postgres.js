@@ -97,10 +97,12 @@ export async function sharedPostgres() {
   await client.connect();
   const names = [];
   return {
-    async newDatabase() {
+    /** Without `empty`, it may already be migrated. */
+    async newDatabase({ empty }) {
       const name = `test${process.pid}_${names.length}`;
+      const template = empty ? 'template0' : 'template1';
       names.push(name);
-      await client.query(`create database ${name}`);
+      await client.query(`create database ${name} template ${template}`);
       return new URL(name, connectionString).href;
     },
     async stop() {

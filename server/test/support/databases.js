@@ -17,17 +17,17 @@ function tools(name, newDatabaseUrl) {
   };
   after(cleanUp);
 
-  /** The environment variables that name a new, empty database. */
-  async function newEnv() {
+  /** The environment variables that name a new database, by default without tables. */
+  async function newEnv({ empty = true } = {}) {
     const folder = makeTempFolder();
     cleanups.push(() => removeFolder(folder));
-    return { DATA_DIR: folder, DATABASE_URL: await newDatabaseUrl() };
+    return { DATA_DIR: folder, DATABASE_URL: await newDatabaseUrl({ empty }) };
   }
 
   /** A migrated, empty database: `{ db, settings }`. */
   async function newDatabase(env) {
     const settings = readSettings({
-      ...(await newEnv()),
+      ...(await newEnv({ empty: false })),
       RATE_LIMIT_PER_MINUTE: '0',
       ...env,
     });
@@ -70,7 +70,7 @@ export function onEachDatabase(title, declare) {
   describe(`${title} on PostgreSQL`, { skip: skipPostgres }, () => {
     let postgres;
     before(async () => (postgres = await sharedPostgres()));
-    declare(tools('PostgreSQL', () => postgres.newDatabase()));
+    declare(tools('PostgreSQL', (options) => postgres.newDatabase(options)));
     after(() => postgres?.stop());
   });
 }
