@@ -1,3 +1,4 @@
+import './lessOverhead.js';
 import { dropConnections } from './networking.js';
 import { removeFolders, resetState, state } from './state.js';
 
@@ -66,12 +67,6 @@ Object.defineProperty(globalThis, 'XMLHttpRequest', {
 });
 
 resetState();
-
-// In development React makes an Error for each element, and Jest asks for 100 frames.
-Error.stackTraceLimit = 10;
-
-// The preset's clock is a mock, which would record each of React's many calls.
-performance.now = Date.now;
 
 // NetInfo goes on probing after the app has closed, which must not keep Jest running.
 const { setTimeout: startTimer } = globalThis;
