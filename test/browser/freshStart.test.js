@@ -20,7 +20,7 @@ describeInChromium('a tab that an earlier test used', () => {
     });
     await earlier.setOnline(false);
     await earlier.close();
-    await world.reset();
+    await world.reset({ keepAddress: true });
 
     const app = (scene.app = await openApp(url));
     expect(app.page).toBe(earlier.page);

@@ -1,4 +1,4 @@
-import { keepDriverOpen, openApp } from 'journey-driver';
+import { keepAddress, keepDriverOpen, openApp } from 'journey-driver';
 import { freshWorld } from './freshWorld.js';
 
 let closeDriver;
@@ -12,7 +12,7 @@ export function freshStart(device) {
   const scene = {};
   beforeEach(async () => {
     closeDriver ??= await keepDriverOpen();
-    scene.world = await freshWorld();
+    scene.world = await freshWorld({ keepAddress });
     scene.app = await openApp(scene.world.network.url, device);
   });
   afterEach(() => scene.app.close());

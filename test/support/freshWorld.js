@@ -5,8 +5,8 @@ let world;
 afterAll(() => world?.stop());
 
 /** Resolves to a world as it first started. */
-export async function freshWorld() {
-  if (!(await world?.reset())) {
+export async function freshWorld(options) {
+  if (!(await world?.reset(options))) {
     await world?.stop();
     world = await startWorld();
   }

@@ -43,11 +43,17 @@ export async function startWorld(settings, { sampleReports = false } = {}) {
     network: await startFaultyProxy(server.url),
     /**
      * Puts everything back as it started, which is far quicker than starting
-     * again. Resolves to false if a test stopped the server.
+     * again. Resolves to false if a test stopped the server. The network moves to
+     * a new address, out of reach of timers that the last test left running.
      */
-    async reset() {
+    async reset({ keepAddress = false } = {}) {
       if (!server.isFirstRun()) return false;
-      world.network.reset();
+      if (keepAddress) {
+        world.network.reset();
+      } else {
+        await world.network.stop();
+        world.network = await startFaultyProxy(server.url);
+      }
       await copyDatabase(asStarted, file);
       await eventually(searchHasSample, 'the sample');
       mail.accept();

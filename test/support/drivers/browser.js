@@ -8,6 +8,9 @@ import { openTab } from './tab.js';
 
 export const describeJourney = describeInChromium;
 
+// V8 keeps compiled code by its address.
+export const keepAddress = true;
+
 const ROLES = ['button', 'radio', 'switch'];
 
 let shared;
