@@ -1,8 +1,4 @@
-import {
-  currentEdition,
-  currentIds,
-  endEditions,
-} from '../editions/queries.js';
+import { currentIds, endEditions } from '../editions/queries.js';
 import { groupBy } from '../files/groupBy.js';
 import { aliasesAmong, targetsOf } from './targets.js';
 
@@ -26,9 +22,6 @@ export async function aliasesOf(db, business) {
     .execute();
   return aliasesAmong(byTarget(rows), business);
 }
-
-export const aliasesVersion = async (db) =>
-  (await currentEdition(db, ALIASES))?.id;
 
 /** Listens to license imports: a name given to the sample is no real business's. */
 export async function dropSampleAliases(trx, { sampleRetired }) {

@@ -1,10 +1,9 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
-import { aliasesVersion } from '../aliases/queries.js';
 import { currentDataset } from '../licenses/queries.js';
-import { violationsVersion } from '../violations/queries.js';
 import { collectGarbage } from './collectGarbage.js';
+import { versionsReader } from './queries.js';
 import { readIndex } from './readIndex.js';
 import Searcher from './Searcher.js';
 
@@ -23,6 +22,7 @@ const HEAP_LIMITS = {
 /** Keeps `searcher` in step with the database. The old one answers while a new one is built. */
 export default class LiveIndex {
   searcher;
+  #readVersions;
   #versions = {};
   #worker;
   #following;
@@ -30,6 +30,7 @@ export default class LiveIndex {
 
   constructor({ db, log, settings }) {
     Object.assign(this, { db, log, settings });
+    this.#readVersions = versionsReader(db);
   }
 
   async start() {
@@ -63,13 +64,10 @@ export default class LiveIndex {
   }
 
   async #catchUp() {
-    const dataset = await currentDataset(this.db);
-    const versions = {
-      index: `${dataset?.version} ${await aliasesVersion(this.db)}`,
-      violations: await violationsVersion(this.db),
-    };
+    const versions = await this.#readVersions();
     const isNew = versions.index !== this.#versions.index;
     if (!isNew && versions.violations === this.#versions.violations) return;
+    const dataset = await currentDataset(this.db);
     const task = { expectedRows: dataset?.businesses ?? 0, withIndex: isNew };
     const isSmall = task.expectedRows < FEW_ROWS;
     const { counts, index } = await (isSmall

@@ -1,7 +1,7 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
 import { texasDay } from '../../../rules/time.js';
 import { VIOLATIONS } from '../editions/kinds.js';
-import { currentEdition, currentIds } from '../editions/queries.js';
+import { currentIds } from '../editions/queries.js';
 import { readEdition } from '../editions/readEdition.js';
 import { hadFormerHolder } from '../licenses/permitHistory.js';
 import { findStoredBusiness, permitsOfKeys } from '../licenses/queries.js';
@@ -60,16 +60,6 @@ export async function violationCounts(db) {
     if (id) counts.set(id, (counts.get(id) ?? 0) + count);
   }
   return counts;
-}
-
-/** A text that changes with each import and each withdrawal of cases. */
-export async function violationsVersion(db) {
-  const edition = await currentEdition(db, VIOLATIONS);
-  const { withdrawn } = await db
-    .selectFrom('withdrawnViolations')
-    .select((eb) => eb.fn.countAll().as('withdrawn'))
-    .executeTakeFirst();
-  return `${edition?.id ?? 0}.${withdrawn}`;
 }
 
 /** Also finds one that was withdrawn. */

@@ -3,12 +3,12 @@ import { it } from 'node:test';
 import fc from 'fast-check';
 import { texasDay } from '../../../rules/time.js';
 import { importLicenses } from '../../directory/licenses/importLicenses.js';
+import { versionsReader } from '../../directory/search/queries.js';
 import { importViolations } from '../../directory/violations/importViolations.js';
 import { mergeCases, wholeKey } from '../../directory/violations/mergeCases.js';
 import {
   violationCounts,
   violationsOf,
-  violationsVersion,
   withdrawCase,
 } from '../../directory/violations/queries.js';
 import { onEachDatabase } from '../support/databases.js';
@@ -83,9 +83,10 @@ onEachDatabase('correcting public cases', ({ newDatabase }) => {
       'MB501,,,3/9/2024,Sign,Pending,',
     ];
     await load(...rows);
-    const version = await violationsVersion(db);
+    const readVersions = versionsReader(db);
+    const { violations } = await readVersions();
     for (const { id } of await casesOf(1)) await withdrawCase(db, id);
-    assert.notEqual(await violationsVersion(db), version);
+    assert.notEqual((await readVersions()).violations, violations);
     await load(...rows);
     await load(...rows.map((row) => row.replace('Pending', 'Fine')));
     assert.deepEqual([await casesOf(1), await counts()], [[], {}]);
