@@ -1,6 +1,8 @@
-import { execFile } from 'node:child_process';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import { connect } from '../server/platform/db/connect.js';
 import { skipPostgres, startPostgres } from '../test/support/postgres.js';
 import { ROOMY_HEAP } from './roomyHeap.js';
@@ -16,45 +18,41 @@ const FOLDERS = [
 // A batch that hangs is ended, and what it printed shows how far it got.
 const LONGEST_BATCH_MS = 20 * 60_000;
 
-/** Files share a process, since loading the server takes longer than most tests. */
-const inBatches = (files, workers) =>
-  files
-    .slice(0, workers)
-    .map((_, batch) => files.filter((_, place) => place % workers === batch));
+/** Runs a process that takes files from `waiting` until there are none. */
+async function runBatch(waiting, env) {
+  const files = [];
+  const child = fork('test/support/runFiles.js', {
+    env: { ...process.env, ...env },
+    execArgv: [...ROOMY_HEAP, '--test-reporter=spec'],
+    killSignal: 'SIGKILL',
+    silent: true,
+    timeout: LONGEST_BATCH_MS,
+  });
+  child.on('message', () => {
+    const file = waiting.shift() ?? '';
+    files.push(file);
+    child.send(file);
+  });
+  const [stdout, stderr, [code]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
 
-const runBatch = (files, env) =>
-  new Promise((resolve) =>
-    execFile(
-      process.execPath,
-      [
-        ...ROOMY_HEAP,
-        '--test-reporter=spec',
-        'test/support/runFiles.js',
-        ...files,
-      ],
-      {
-        env: { ...process.env, ...env },
-        killSignal: 'SIGKILL',
-        maxBuffer: Infinity,
-        timeout: LONGEST_BATCH_MS,
-      },
-      (error, stdout, stderr) => {
-        const count = (what) =>
-          Number(new RegExp(`^ℹ ${what} (\\d+)`, 'm').exec(stdout)?.[1] ?? 0);
-        if (error) {
-          const failures = stdout.slice(
-            Math.max(stdout.indexOf('✖ failing tests'), 0),
-          );
-          console.log(`Among ${files.join(' ')}\n${failures}${stderr}`);
-        }
-        resolve({
-          failed: error ? Math.max(count('fail'), 1) : 0,
-          passed: count('pass'),
-          skipped: count('skipped'),
-        });
-      },
-    ),
-  );
+  const count = (what) =>
+    Number(new RegExp(`^ℹ ${what} (\\d+)`, 'm').exec(stdout)?.[1] ?? 0);
+  if (code !== 0) {
+    const failures = stdout.slice(
+      Math.max(stdout.indexOf('✖ failing tests'), 0),
+    );
+    console.log(`Among ${files.join(' ')}\n${failures}${stderr}`);
+  }
+  return {
+    failed: code === 0 ? 0 : Math.max(count('fail'), 1),
+    passed: count('pass'),
+    skipped: count('skipped'),
+  };
+}
 
 /** Migrates the database of which new ones are copies. Resolves to another's URL. */
 async function prepare(postgres) {
@@ -83,7 +81,7 @@ export async function testServer(subjects, workers) {
     TEST_POSTGRES_URL: postgres && (await prepare(postgres)),
   };
   const results = await Promise.all(
-    inBatches(files, workers).map((batch) => runBatch(batch, env)),
+    files.slice(0, workers).map(() => runBatch(files, env)),
   );
   await postgres?.stop();
 

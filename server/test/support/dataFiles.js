@@ -1,12 +1,11 @@
 // Small invented files for the importers' tests.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { after } from 'node:test';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
 import { listedBusinesses } from '../../directory/licenses/queries.js';
 
 const folder = makeTempFolder();
-after(() => removeFolder(folder));
+process.on('exit', () => removeFolder(folder));
 let written = 0;
 
 export function fileOf(content, extension = 'csv') {

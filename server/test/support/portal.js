@@ -1,12 +1,8 @@
 import http from 'node:http';
-import { after } from 'node:test';
 import { listen } from '../../../test/support/loopback.js';
 import { csvOf } from './dataFiles.js';
 
 const DEFAULT_LIMIT = 1000;
-
-const servers = [];
-after(() => servers.forEach((server) => server.close().closeAllConnections()));
 
 /**
  * The state's portal as its documentation describes it, on loopback: 1,000 rows
@@ -32,7 +28,7 @@ export async function startPortal(rows, { maxLimit = 50_000 } = {}) {
     if (fault) fault(response, csv);
     else response.end(csv);
   });
-  servers.push(server);
+  server.unref().on('connection', (socket) => socket.unref());
   portal.url = `http://127.0.0.1:${await listen(server)}/resource/abcd-1234.csv`;
   return portal;
 }
