@@ -26,25 +26,31 @@ const BUSY_GLOBALS = [
   'Error',
 ];
 
-const JOURNEYS = {
-  browser: ['test/journeys', 'test/browser', 'test/desk'],
-  phone: ['test/journeys', 'test/phones/journeys', 'app/test'],
+/** Each device's folders of tests, and how many files of test/batches are its own. */
+export const DEVICES = {
+  browser: {
+    alone: ['test/phones/browser'],
+    batched: ['test/journeys', 'test/browser', 'test/desk'],
+    sizes: { enough: 2, most: 4 },
+  },
+  phone: {
+    alone: ['app/src', 'test/phones/adapters'],
+    batched: ['test/journeys', 'test/phones/journeys', 'app/test'],
+    sizes: { enough: 4, most: 2 },
+  },
 };
-const BATCHES = { browser: 4, phone: 2 };
 
-/** Every test once: the journeys in their batches (test/support/runBatch.js), and the rest. */
-export const WHOLE_RUN = `^(?!.*/(${Object.values(JOURNEYS).flat().join('|')})/[^/]+$)`;
-
-const testsIn = (device, otherFolders) => ({
-  globals: { BATCHES: BATCHES[device], JOURNEY_FOLDERS: JOURNEYS[device] },
-  sandboxInjectedGlobals: BUSY_GLOBALS,
-  testMatch: [
-    `<rootDir>/test/batches/[1-${BATCHES[device]}].js`,
-    ...[...JOURNEYS[device], ...otherFolders].map(
-      (folder) => `<rootDir>/${folder}/**/*.test.js`,
-    ),
-  ],
-});
+const testsOn = (device) => {
+  const folders = [...DEVICES[device].alone, ...DEVICES[device].batched];
+  return {
+    roots: [...folders, 'test/batches'],
+    sandboxInjectedGlobals: BUSY_GLOBALS,
+    testMatch: [
+      '**/*.test.js',
+      ...(process.env.TEST_BATCHES ? [`**/batches/${device}?.js`] : []),
+    ],
+  };
+};
 
 const phoneProject = (platform) => ({
   displayName: platform,
@@ -55,7 +61,7 @@ const phoneProject = (platform) => ({
   preset: '@react-native/jest-preset',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
-  ...testsIn('phone', ['app/src', 'test/phones/adapters']),
+  ...testsOn('phone'),
   transform: {
     '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/phone/transformer.js',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
@@ -70,7 +76,7 @@ const browserProject = {
     '^journey-driver$': '<rootDir>/test/support/drivers/browser.js',
   },
   testEnvironment: 'node',
-  ...testsIn('browser', ['test/phones/browser']),
+  ...testsOn('browser'),
   transform: {
     '\\.js$': [
       'babel-jest',

@@ -11,7 +11,7 @@ const { positionals: subjects, values: only } = parseArgs({
 });
 
 // A test spends part of its time waiting on a server, a database or a browser.
-const workers = availableParallelism() + 1;
+const workers = availableParallelism() + 2;
 const passes = await Promise.all([
   only.app || testServer(subjects, workers),
   only.server || testApp(subjects, workers),

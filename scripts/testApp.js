@@ -1,24 +1,36 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { getPriority, setPriority } from 'node:os';
-import { WHOLE_RUN } from '../jest.config.js';
+import { DEVICES } from '../jest.config.js';
+import { inBatches } from './batches.js';
 import { ROOMY_HEAP } from './roomyHeap.js';
+import { testFiles } from './testFiles.js';
 
 /** Runs the Jest files of some subjects, or all. Prints only failures and the count. */
 export async function testApp(subjects, workers) {
+  const batches = {};
+  const files = [];
+  for (const [device, { alone, batched, sizes }] of Object.entries(DEVICES)) {
+    inBatches(testFiles(batched, subjects), sizes).forEach((batch, place) => {
+      const name = device + (place + 1);
+      batches[name] = batch;
+      files.push(`test/batches/${name}.js`);
+    });
+    files.push(...testFiles(alone, subjects));
+  }
+  if (files.length === 0) return true;
+
   const jest = spawn(
     process.execPath,
     [
       ...ROOMY_HEAP,
       'node_modules/jest/bin/jest.js',
       `--maxWorkers=${workers}`,
-      ...(subjects.length === 0
-        ? [WHOLE_RUN]
-        : ['--passWithNoTests', ...subjects]),
+      ...files,
     ],
-    { stdio: 'inherit' },
+    {
+      env: { ...process.env, TEST_BATCHES: JSON.stringify(batches) },
+      stdio: 'inherit',
+    },
   );
-  // The server's tests wait on one process after another, so they go first.
-  setPriority(jest.pid, Math.min(getPriority() + 2, 19));
   return (await once(jest, 'close'))[0] === 0;
 }

@@ -1,11 +1,11 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
+import { getPriority, setPriority } from 'node:os';
 import { text } from 'node:stream/consumers';
 import { connect } from '../server/platform/db/connect.js';
 import { skipPostgres, startPostgres } from '../test/support/postgres.js';
 import { ROOMY_HEAP } from './roomyHeap.js';
+import { testFiles } from './testFiles.js';
 
 // The slowest first.
 const FOLDERS = [
@@ -15,6 +15,7 @@ const FOLDERS = [
   'test/phones/projects',
   'rules',
 ];
+const FILES_WORTH_A_PROCESS = 3;
 // A batch that hangs is ended, and what it printed shows how far it got.
 const LONGEST_BATCH_MS = 20 * 60_000;
 
@@ -28,6 +29,8 @@ async function runBatch(waiting, env) {
     silent: true,
     timeout: LONGEST_BATCH_MS,
   });
+  // These fill the time in which the app's longer tests are waiting.
+  setPriority(child.pid, Math.min(getPriority() + 4, 19));
   child.on('message', () => {
     const file = waiting.shift() ?? '';
     files.push(file);
@@ -64,14 +67,7 @@ async function prepare(postgres) {
 
 /** Runs the node:test files of some subjects, or all. Prints only failures and the count. */
 export async function testServer(subjects, workers) {
-  const isWanted = (file) =>
-    subjects.length === 0 ||
-    subjects.some((one) => file.toLowerCase().includes(one.toLowerCase()));
-  const files = FOLDERS.flatMap((folder) =>
-    readdirSync(folder, { recursive: true })
-      .map((file) => path.join(folder, file))
-      .sort(),
-  ).filter((file) => file.endsWith('.test.js') && isWanted(file));
+  const files = testFiles(FOLDERS, subjects);
   if (files.length === 0) return true;
 
   if (skipPostgres) console.log(`Skipping its tests: ${skipPostgres}`);
@@ -80,8 +76,12 @@ export async function testServer(subjects, workers) {
     NODE_ENV: 'test',
     TEST_POSTGRES_URL: postgres && (await prepare(postgres)),
   };
+  const length = Math.min(
+    workers,
+    Math.ceil(files.length / FILES_WORTH_A_PROCESS),
+  );
   const results = await Promise.all(
-    files.slice(0, workers).map(() => runBatch(files, env)),
+    Array.from({ length }, () => runBatch(files, env)),
   );
   await postgres?.stop();
 

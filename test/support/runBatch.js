@@ -1,22 +1,14 @@
-import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import './freshStart.js';
 
-const { BATCHES, JOURNEY_FOLDERS } = globalThis;
-
 /**
- * Declares one share of the test files in the project's JOURNEY_FOLDERS. They then
- * load the app and start a server once between them.
+ * Declares the test files that scripts/batches.js gave to a batch. They then load
+ * the app and start a server once between them.
  */
-export default function runBatch(number) {
-  JOURNEY_FOLDERS.flatMap((folder) =>
-    readdirSync(folder).map((name) => path.join(folder, name)),
-  )
-    .filter((file) => file.endsWith('.test.js'))
-    .filter((file, place) => place % BATCHES === number - 1)
-    .forEach((file) =>
-      describe(file, () => {
-        jest.requireActual(path.resolve(file));
-      }),
-    );
+export default function runBatch(name) {
+  for (const file of JSON.parse(process.env.TEST_BATCHES)[name]) {
+    describe(file, () => {
+      jest.requireActual(path.resolve(file));
+    });
+  }
 }

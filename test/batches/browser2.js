@@ -1,3 +1,3 @@
 import runBatch from '../support/runBatch.js';
 
-runBatch(2);
+runBatch('browser2');

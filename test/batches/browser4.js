@@ -1,3 +1,3 @@
 import runBatch from '../support/runBatch.js';
 
-runBatch(1);
+runBatch('browser4');

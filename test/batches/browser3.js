@@ -1,0 +1,3 @@
+import runBatch from '../support/runBatch.js';
+
+runBatch('browser3');
