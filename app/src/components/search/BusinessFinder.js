@@ -27,6 +27,9 @@ export default observer(function BusinessFinder({
   const isFocused = useIsFocused();
   useWhenReachable(isFocused && search.isStale, search.retry);
   useWhenReachable(isFocused && search.map.failed, search.map.retry);
+  useEffect(() => {
+    if (isFocused && search.isStale) server.check();
+  }, [isFocused, search, server]);
   const { showsMap } = search;
 
   return (
