@@ -18,17 +18,10 @@ import problemReplies, {
   replyWithProblem,
 } from './platform/http/problemReplies.js';
 import reference from './platform/http/reference.js';
-import schemas from './platform/http/schemas.js';
+import { compilersFactory } from './platform/http/schemas.js';
 import reviewRoutes from './review/routes.js';
 
-const PLUGINS = [
-  problemReplies,
-  schemas,
-  everyRequest,
-  addressLimits,
-  reference,
-  mail,
-];
+const PLUGINS = [problemReplies, everyRequest, addressLimits, reference, mail];
 
 const ROUTES = [
   businessRoutes,
@@ -56,6 +49,7 @@ export async function buildApp({ db, logger, settings }) {
     // Three full photos take 16 minutes at 128 kbit/s. A stalled upload ends sooner.
     requestTimeout: 30 * MINUTE_MS,
     return503OnClosing: false,
+    schemaController: { compilersFactory },
     trustProxy: settings.trustProxy,
   });
   app.decorate('db', db);

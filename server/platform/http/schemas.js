@@ -1,4 +1,3 @@
-import fp from 'fastify-plugin';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { validate } from '../../../rules/validate.js';
 import { invalidInput } from '../problems.js';
@@ -16,7 +15,8 @@ const validatorCompiler =
  */
 export const checkedByHandler = () => (value) => ({ value });
 
-export default fp(async (app) => {
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
-});
+/** Given these from the start, Fastify does not load its own. */
+export const compilersFactory = {
+  buildSerializer: () => serializerCompiler,
+  buildValidator: () => validatorCompiler,
+};
