@@ -1,6 +1,12 @@
 // Babel makes the same of a file for iOS as for Android, but Jest would have it do so
 // for each project. So the two share what it makes.
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { createTransformer } from 'babel-jest';
 
@@ -11,9 +17,19 @@ const babel = createTransformer({
 const getCacheKey = (text, file, options) =>
   babel.getCacheKey(text, file, { ...options, configString: '' });
 
+/** Takes a file for this process, or gives the one that has it a while to finish. */
+function takeOrWaitFor(shared) {
+  if (mkdirSync(`${shared}.taken`, { recursive: true })) return;
+  const never = new Int32Array(new SharedArrayBuffer(4));
+  for (let tries = 0; tries < 100 && !existsSync(shared); tries += 1) {
+    Atomics.wait(never, 0, 0, 50);
+  }
+}
+
 function transform(text, file, options) {
   const key = getCacheKey(text, file, options);
   const shared = path.join(options.config.cacheDirectory, `phones-${key}`);
+  takeOrWaitFor(shared);
   if (existsSync(shared)) return JSON.parse(readFileSync(shared, 'utf8'));
   const made = babel.process(text, file, options);
   writeFileSync(`${shared}.${process.pid}`, JSON.stringify(made));
