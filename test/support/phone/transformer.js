@@ -1,5 +1,6 @@
 // Babel makes the same of a file for iOS as for Android, but Jest would have it do so
 // for each project. So the two share what it makes.
+import { createHash } from 'node:crypto';
 import {
   existsSync,
   mkdirSync,
@@ -10,12 +11,30 @@ import {
 import path from 'node:path';
 import { createTransformer } from 'babel-jest';
 
-const babel = createTransformer({
-  configFile: path.resolve('app/babel.config.js'),
+const configFile = path.resolve('app/babel.config.js');
+const eager = createTransformer({ configFile });
+
+// As under Metro, a library loads each of its files when it is first used.
+const LIBRARY = /node_modules\/(?!@?react-native\/)/;
+const lazy = createTransformer({
+  configFile,
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      { lazyImportExportTransform: () => true },
+    ],
+  ],
 });
 
-const getCacheKey = (text, file, options) =>
-  babel.getCacheKey(text, file, { ...options, configString: '' });
+const digest = (parts) =>
+  createHash('sha1').update(parts.join('\0')).digest('hex');
+const TOOLS = digest(
+  [configFile, import.meta.filename, 'package-lock.json'].map((file) =>
+    readFileSync(file),
+  ),
+);
+const getCacheKey = (text, file, { instrument }) =>
+  digest([TOOLS, file, instrument, text]);
 
 /** Takes a file for this process, or gives the one that has it a while to finish. */
 function takeOrWaitFor(shared) {
@@ -31,7 +50,7 @@ function transform(text, file, options) {
   const shared = path.join(options.config.cacheDirectory, `phones-${key}`);
   takeOrWaitFor(shared);
   if (existsSync(shared)) return JSON.parse(readFileSync(shared, 'utf8'));
-  const made = babel.process(text, file, options);
+  const made = (LIBRARY.test(file) ? lazy : eager).process(text, file, options);
   writeFileSync(`${shared}.${process.pid}`, JSON.stringify(made));
   renameSync(`${shared}.${process.pid}`, shared);
   return made;
