@@ -26,12 +26,12 @@ const BUSY_GLOBALS = [
   'Error',
 ];
 
-/** Each device's folders of tests, and how many files of test/batches are its own. */
+/** Each device's folders of tests. It has `most` files in test/batches. */
 export const DEVICES = {
   browser: {
     alone: ['test/phones/browser'],
     batched: ['test/journeys', 'test/browser', 'test/desk'],
-    sizes: { enough: 2, most: 4 },
+    sizes: { enough: 2.5, most: 4 },
   },
   phone: {
     alone: ['app/src', 'test/phones/adapters'],

@@ -1,7 +1,9 @@
-// These walk every screen, or wait for the app's own timers.
-const SLOW = /lookIn|searchOffline/;
+import path from 'node:path';
 
-const weightOf = (file) => (SLOW.test(file) ? 4 : 1);
+// These walk every screen, or wait for the app's own timers.
+const WEIGHTS = { lookInEnglish: 4, lookInSpanish: 4, searchOffline: 2 };
+
+const weightOf = (file) => WEIGHTS[path.basename(file, '.test.js')] ?? 1;
 const totalOf = (files) => files.reduce((sum, one) => sum + weightOf(one), 0);
 
 /** Shares test files evenly among `most` lists, or fewer if each then has about `enough`. */

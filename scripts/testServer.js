@@ -7,7 +7,6 @@ import { skipPostgres, startPostgres } from '../test/support/postgres.js';
 import { ROOMY_HEAP } from './roomyHeap.js';
 import { testFiles } from './testFiles.js';
 
-// The slowest first.
 const FOLDERS = [
   'test/system',
   'test/release',
@@ -15,6 +14,7 @@ const FOLDERS = [
   'test/phones/projects',
   'rules',
 ];
+const isSlow = (file) => /test\/system|licenses\/refresh/.test(file);
 const FILES_WORTH_A_PROCESS = 3;
 // A batch that hangs is ended, and what it printed shows how far it got.
 const LONGEST_BATCH_MS = 20 * 60_000;
@@ -67,7 +67,9 @@ async function prepare(postgres) {
 
 /** Runs the node:test files of some subjects, or all. Prints only failures and the count. */
 export async function testServer(subjects, workers) {
-  const files = testFiles(FOLDERS, subjects);
+  const files = testFiles(FOLDERS, subjects).sort(
+    (a, b) => isSlow(b) - isSlow(a),
+  );
   if (files.length === 0) return true;
 
   if (skipPostgres) console.log(`Skipping its tests: ${skipPostgres}`);
