@@ -13,7 +13,9 @@ const { positionals: subjects, values: only } = parseArgs({
 // A test spends part of its time waiting on a server, a database or a browser.
 const workers = availableParallelism() + 2;
 const passes = await Promise.all([
-  only.app || testServer(subjects, workers),
-  only.server || testApp(subjects, workers),
+  only.app ? undefined : testServer(subjects, workers),
+  only.server ? undefined : testApp(subjects, workers),
 ]);
-if (passes.includes(false)) process.exitCode = 1;
+const ranNothing = passes.every((passed) => passed === undefined);
+if (ranNothing) console.log(`No test's path holds ${subjects.join(' or ')}.`);
+if (ranNothing || passes.includes(false)) process.exitCode = 1;

@@ -17,7 +17,7 @@ export async function testApp(subjects, workers) {
     });
     files.push(...testFiles(alone, subjects));
   }
-  if (files.length === 0) return true;
+  if (files.length === 0) return undefined;
 
   const jest = spawn(
     process.execPath,

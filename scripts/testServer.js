@@ -70,7 +70,7 @@ export async function testServer(subjects, workers) {
   const files = testFiles(FOLDERS, subjects).sort(
     (a, b) => isSlow(b) - isSlow(a),
   );
-  if (files.length === 0) return true;
+  if (files.length === 0) return undefined;
 
   if (skipPostgres) console.log(`Skipping its tests: ${skipPostgres}`);
   const postgres = skipPostgres ? undefined : await startPostgres();
