@@ -126,6 +126,8 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
     await agency.licenses.drop(permit);
     t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 6 * DAY_MS });
     answered(await owner.file(permit), 201);
+    // Once the clock is put back, its confirmation would not be due for days.
+    assert.equal((await agency.inboxOf(owner.email)).length, 1);
     t.mock.timers.tick(2 * DAY_MS);
     answered(await owner.file(permit), 409, 'permit_not_active');
   });
