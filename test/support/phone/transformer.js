@@ -1,6 +1,5 @@
 // Babel makes the same of a file for iOS as for Android, but Jest would have it do so
 // for each project. So the two share what it makes.
-import { createHash } from 'node:crypto';
 import {
   existsSync,
   mkdirSync,
@@ -10,6 +9,7 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import { createTransformer } from 'babel-jest';
+import { digest } from '../../../server/platform/digest.js';
 
 const configFile = path.resolve('app/babel.config.js');
 const eager = createTransformer({ configFile });
@@ -26,15 +26,14 @@ const lazy = createTransformer({
   ],
 });
 
-const digest = (parts) =>
-  createHash('sha1').update(parts.join('\0')).digest('hex');
 const TOOLS = digest(
+  'phones',
   [configFile, import.meta.filename, 'package-lock.json'].map((file) =>
-    readFileSync(file),
+    readFileSync(file, 'utf8'),
   ),
 );
 const getCacheKey = (text, file, { instrument }) =>
-  digest([TOOLS, file, instrument, text]);
+  digest(TOOLS, file, instrument, text);
 
 /** Takes a file for this process, or gives the one that has it a while to finish. */
 function takeOrWaitFor(shared) {
