@@ -97,10 +97,9 @@ export async function sharedPostgres() {
   await client.connect();
   const names = [];
   return {
-    /** Without `empty`, it may already be migrated. */
-    async newDatabase({ empty }) {
+    async newDatabase({ mayHaveTables }) {
       const name = `test${process.pid}_${names.length}`;
-      const template = empty ? 'template0' : 'template1';
+      const template = mayHaveTables ? 'template1' : 'template0';
       names.push(name);
       await client.query(`create database ${name} template ${template}`);
       return new URL(name, connectionString).href;

@@ -18,16 +18,16 @@ function tools(name, newDatabaseUrl) {
   after(cleanUp);
 
   /** The environment variables that name a new database, by default without tables. */
-  async function newEnv({ empty = true } = {}) {
+  async function newEnv(options = {}) {
     const folder = makeTempFolder();
     cleanups.push(() => removeFolder(folder));
-    return { DATA_DIR: folder, DATABASE_URL: await newDatabaseUrl({ empty }) };
+    return { DATA_DIR: folder, DATABASE_URL: await newDatabaseUrl(options) };
   }
 
   /** A migrated, empty database: `{ db, settings }`. */
   async function newDatabase(env) {
     const settings = readSettings({
-      ...(await newEnv({ empty: false })),
+      ...(await newEnv({ mayHaveTables: true })),
       RATE_LIMIT_PER_MINUTE: '0',
       ...env,
     });
