@@ -29,7 +29,7 @@ export const BUSINESS_TYPES = [
 /** Best first: a business shows the status of its best permit. */
 export const PERMIT_STATUSES = ['active', 'suspended', 'expired', 'cancelled'];
 
-export const LOCATION_PRECISIONS = ['address', 'zip', 'city', 'none'];
+export const LOCATION_PRECISIONS = ['address', 'street', 'zip', 'city', 'none'];
 
 export const PAGE_SIZE = 25;
 export const MAX_PINS = 500;
