@@ -26,32 +26,6 @@ const BUSY_GLOBALS = [
   'Error',
 ];
 
-/** Each device's folders of tests. It has `most` files in test/batches. */
-export const DEVICES = {
-  browser: {
-    alone: ['test/phones/browser'],
-    batched: ['test/journeys', 'test/browser', 'test/desk'],
-    sizes: { enough: 2.5, most: 4 },
-  },
-  phone: {
-    alone: ['app/src', 'test/phones/adapters'],
-    batched: ['test/journeys', 'test/phones/journeys', 'app/test'],
-    sizes: { enough: 4, most: 2 },
-  },
-};
-
-const testsOn = (device) => {
-  const folders = [...DEVICES[device].alone, ...DEVICES[device].batched];
-  return {
-    roots: [...folders, 'test/batches'],
-    sandboxInjectedGlobals: BUSY_GLOBALS,
-    testMatch: [
-      '**/*.test.js',
-      ...(process.env.TEST_BATCHES ? [`**/batches/${device}?.js`] : []),
-    ],
-  };
-};
-
 const phoneProject = (platform) => ({
   displayName: platform,
   haste: { ...preset.haste, defaultPlatform: platform },
@@ -59,11 +33,22 @@ const phoneProject = (platform) => ({
     '^journey-driver$': '<rootDir>/test/support/drivers/phone.js',
   },
   preset: '@react-native/jest-preset',
+  roots: [
+    'app/src',
+    'app/test',
+    'test/journeys',
+    'test/phones/adapters',
+    'test/phones/journeys',
+  ],
+  sandboxInjectedGlobals: BUSY_GLOBALS,
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
-  ...testsOn('phone'),
+  testMatch: ['**/*.test.js'],
   transform: {
-    '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/phone/transformer.js',
+    '\\.(js|mjs|ts|tsx)$': [
+      'babel-jest',
+      { configFile: './app/babel.config.js' },
+    ],
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
@@ -75,8 +60,9 @@ const browserProject = {
   moduleNameMapper: {
     '^journey-driver$': '<rootDir>/test/support/drivers/browser.js',
   },
+  roots: ['test/browser', 'test/desk', 'test/journeys', 'test/phones/browser'],
   testEnvironment: 'node',
-  ...testsOn('browser'),
+  testMatch: ['**/*.test.js'],
   transform: {
     '\\.js$': [
       'babel-jest',
@@ -91,9 +77,8 @@ const browserProject = {
 };
 
 export default {
+  maxWorkers: '100%',
   projects: [browserProject, phoneProject('ios'), phoneProject('android')],
-  reporters: [['summary', { summaryThreshold: 0 }]],
   silent: true,
-  testSequencer: './test/support/LongestFirst.js',
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

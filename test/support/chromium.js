@@ -18,12 +18,6 @@ const executablePath =
     ),
   ).find((file) => existsSync(file));
 
-// A test's page, unlike a benchmark's, is gone before V8's optimizers can pay their way.
-const args =
-  process.env.NODE_ENV === 'test'
-    ? ['--js-flags=--no-maglev --no-turbofan --no-flush-bytecode']
-    : [];
-
 /** Why suites that need Chromium are skipped, or false. CI never skips. */
 export const skipChromium =
   !executablePath &&
@@ -38,5 +32,5 @@ export function describeInChromium(title, body) {
 
 export function launchChromium() {
   if (!executablePath) throw new Error('Chromium is not installed.');
-  return chromium.launch({ args, executablePath });
+  return chromium.launch({ executablePath });
 }

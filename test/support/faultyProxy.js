@@ -68,12 +68,6 @@ export async function startFaultyProxy(target) {
     deliverLate: async (sent) =>
       (await forward(target, sent)).answer.statusCode,
     requests,
-    /** Cuts every connection, and starts again at the same address. */
-    reset() {
-      server.closeAllConnections();
-      requests.length = 0;
-      chooseFault = () => 'pass';
-    },
     /** Takes a key of FAULTS, or a function that picks one for each request. */
     set(fault) {
       chooseFault = typeof fault === 'function' ? fault : () => fault;

@@ -1,12 +1,12 @@
 import { startWorld } from './world.js';
 
-// One server does for all the tests of a file, or of a batch of files.
+// One server does for all the tests of a file.
 let world;
 afterAll(() => world?.stop());
 
 /** Resolves to a world as it first started. */
-export async function freshWorld(options) {
-  if (!(await world?.reset(options))) {
+export async function freshWorld() {
+  if (!(await world?.reset())) {
     await world?.stop();
     world = await startWorld();
   }

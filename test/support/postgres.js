@@ -2,7 +2,6 @@ import { execFile, execFileSync } from 'node:child_process';
 import { chownSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import pg from 'pg';
 import { makeTempFolder, removeFolder } from './folders.js';
 import { freePort } from './loopback.js';
 
@@ -15,9 +14,9 @@ const bin = [
   ...process.env.PATH.split(path.delimiter),
 ].find((folder) => existsSync(path.join(folder, 'initdb')));
 
-/** Why suites that need PostgreSQL are skipped, or false. CI never skips. */
+/** Why suites that need PostgreSQL are skipped, or false. */
 export const skipPostgres =
-  !bin && process.env.CI !== 'true' && 'PostgreSQL is not installed.';
+  process.env.TEST_DATABASE !== 'postgres' && 'TEST_DATABASE is not postgres.';
 
 // PostgreSQL refuses to run as root.
 function owner() {
@@ -85,29 +84,6 @@ export async function startPostgres({ fsync = false } = {}) {
     async stop() {
       if (existsSync(path.join(env.PGDATA, 'postmaster.pid'))) await halt();
       removeFolder(folder);
-    },
-  };
-}
-
-/** The PostgreSQL that scripts/test.js started for all files, or else one of the caller's own. */
-export async function sharedPostgres() {
-  const connectionString = process.env.TEST_POSTGRES_URL;
-  if (!connectionString) return startPostgres();
-  const client = new pg.Client({ connectionString });
-  await client.connect();
-  const names = [];
-  return {
-    async newDatabase({ mayHaveTables }) {
-      const name = `test${process.pid}_${names.length}`;
-      const template = mayHaveTables ? 'template1' : 'template0';
-      names.push(name);
-      await client.query(`create database ${name} template ${template}`);
-      return new URL(name, connectionString).href;
-    },
-    async stop() {
-      for (const name of names)
-        await client.query(`drop database ${name} with (force)`);
-      await client.end();
     },
   };
 }

@@ -4,21 +4,9 @@ import path from 'node:path';
 import { eventually } from './eventually.js';
 import { makeTempFolder, removeFolder } from './folders.js';
 
-// A test's server, unlike a benchmark's, spends most of its life starting.
-const QUICK_START = [
-  '--initial-old-space-size=512',
-  '--min-semi-space-size=16',
-  '--no-opt',
-  '--preserve-symlinks',
-  '--single-threaded-gc',
-];
-const NODE = [
-  process.execPath,
-  ...(process.env.NODE_ENV === 'test' ? QUICK_START : []),
-];
-const CLI = [...NODE, path.resolve('server/cli.js')];
+const CLI = [process.execPath, path.resolve('server/cli.js')];
 const CLI_ON_BARE_SAMPLE = [
-  ...NODE,
+  process.execPath,
   path.resolve('test/support/withBareSample.js'),
 ];
 

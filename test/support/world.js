@@ -46,14 +46,10 @@ export async function startWorld(settings, { sampleReports = false } = {}) {
      * again. Resolves to false if a test stopped the server. The network moves to
      * a new address, out of reach of timers that the last test left running.
      */
-    async reset({ keepAddress = false } = {}) {
+    async reset() {
       if (!server.isFirstRun()) return false;
-      if (keepAddress) {
-        world.network.reset();
-      } else {
-        await world.network.stop();
-        world.network = await startFaultyProxy(server.url);
-      }
+      await world.network.stop();
+      world.network = await startFaultyProxy(server.url);
       await copyDatabase(asStarted, file);
       await eventually(searchHasSample, 'the sample');
       mail.accept();

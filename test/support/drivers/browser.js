@@ -2,35 +2,39 @@ import assert from 'node:assert/strict';
 import { translator } from '../../../rules/messages/translator.js';
 import { describeInChromium, launchChromium } from '../chromium.js';
 import { eventually } from '../eventually.js';
-import { openTab } from './tab.js';
 
 // The journeys' hands and eyes in Chromium. phone.js has the same methods.
 
 export const describeJourney = describeInChromium;
 
-// V8 keeps compiled code by its address.
-export const keepAddress = true;
-
 const ROLES = ['button', 'radio', 'switch'];
 
-let shared;
+const PHONE_IN_AUSTIN = {
+  colorScheme: 'light',
+  geolocation: { latitude: 30.2672, longitude: -97.7431 },
+  permissions: ['geolocation'],
+  timezoneId: 'America/Chicago',
+  viewport: { height: 844, width: 390 },
+};
 
-/** Lets the apps that follow share one browser. Resolves to what closes it. */
-export async function keepDriverOpen() {
-  shared = { browser: await launchChromium(), spareTabs: new Map() };
-  return async () => {
-    await shared.browser.close();
-    shared = undefined;
+/** Runs in the page. It stands in for the maps app, which takes the focus. */
+function recordOpenedLinks() {
+  globalThis.openedLinks = [];
+  globalThis.open = (link) => {
+    globalThis.openedLinks.push(link);
+    globalThis.dispatchEvent(new Event('blur'));
   };
 }
 
-export async function openApp(url, { language = 'en', ...changes } = {}) {
-  const browser = shared?.browser ?? (await launchChromium());
-  const device = { locale: `${language}-US`, ...changes };
-  const kind = JSON.stringify(device);
-  const tab = shared?.spareTabs.get(kind) ?? (await openTab(browser, device));
-  shared?.spareTabs.delete(kind);
-  const { context, page } = tab;
+export async function openApp(url, { language = 'en', ...device } = {}) {
+  const browser = await launchChromium();
+  const context = await browser.newContext({
+    ...PHONE_IN_AUSTIN,
+    locale: `${language}-US`,
+    ...device,
+  });
+  await context.addInitScript(recordOpenedLinks);
+  const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error));
   // A test may cut the network at once, so all of the app is fetched first.
@@ -70,8 +74,7 @@ export async function openApp(url, { language = 'en', ...changes } = {}) {
     },
     announcements: () => page.locator('#announcements p').allTextContents(),
     async close() {
-      await (shared ? tab.wipe(url) : browser.close());
-      shared?.spareTabs.set(kind, tab);
+      await browser.close();
       assert.deepEqual(crashes, []);
     },
     controlNames: (name) =>
@@ -90,7 +93,7 @@ export async function openApp(url, { language = 'en', ...changes } = {}) {
     },
     /** Kills the app, runs `meanwhile`, and opens it again. */
     async relaunch(meanwhile) {
-      await tab.leave();
+      await page.goto('about:blank');
       await meanwhile?.();
       await launch();
     },

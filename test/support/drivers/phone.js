@@ -17,11 +17,6 @@ import { state } from '../phone/state.js';
 
 export const describeJourney = describe;
 
-// NetInfo goes on probing after the app has closed.
-export const keepAddress = false;
-
-export const keepDriverOpen = async () => () => {};
-
 const PATIENCE = { interval: 25, timeout: 30_000 };
 const ROLES = /^(button|radio|switch)$/;
 

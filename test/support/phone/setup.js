@@ -1,4 +1,3 @@
-import './lessOverhead.js';
 import { dropConnections } from './networking.js';
 import { removeFolders, resetState, state } from './state.js';
 

@@ -1,3 +1,0 @@
-import runBatch from '../support/runBatch.js';
-
-runBatch('phone1');
