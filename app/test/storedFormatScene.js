@@ -43,7 +43,7 @@ export async function installFirstRelease() {
   const stored = readFixture('device', asOfToday);
   for (const [key, value] of stored) await storage.set(key, value);
   for (const name of JSON.stringify(stored).match(/[\w-]+\.jpg/g)) {
-    await photoFiles.write(name, facts.photo);
+    await photoFiles.write(name, facts.upload);
   }
   return Object.fromEntries(stored);
 }

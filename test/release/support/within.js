@@ -8,12 +8,3 @@ export function within(before, now) {
     Object.keys(before).map((name) => [name, within(before[name], now[name])]),
   );
 }
-
-/** Every field that holds a value, as "items[].id: string". */
-export function fieldsOf(value, path = '') {
-  if (value === null) return [];
-  if (!isObject(value)) return [`${path}: ${typeof value}`];
-  return Object.entries(value).flatMap(([name, one]) =>
-    fieldsOf(one, Array.isArray(value) ? `${path}[]` : `${path}.${name}`),
-  );
-}

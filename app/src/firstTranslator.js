@@ -1,1 +1,0 @@
-export { translator as default } from '../../rules/messages/translator.js';

@@ -1,4 +1,0 @@
-import { translator } from '../../rules/messages/translator.js';
-import { translateWith } from './i18n.js';
-
-translateWith(translator);
