@@ -9,8 +9,8 @@ const layer = (name) => `./app/src/${name}`;
 const mayNotImport = (target, from) => ({ target, from });
 
 // The server's folders, lowest first, and what spans them all.
-const FLOORS = ['platform', 'directory', 'people', 'reports', 'review'];
-const ROOF = [
+const LAYERS = ['platform', 'directory', 'people', 'reports', 'review'];
+const ABOVE_ALL = [
   'app.js',
   'commands',
   'health',
@@ -21,10 +21,10 @@ const ROOF = [
   'sample',
 ];
 
-// The subjects of a floor, lowest first.
+// The subjects of a layer, lowest first.
 const SUBJECTS = {
   directory:
-    'files editions geocoding licenses violations aliases addresses search',
+    'files editions geocoding licenses violations aliases addresses streets search',
   people: 'accounts permit-links',
   reports: 'cases filing history breach-reports complaints',
 };
@@ -56,17 +56,18 @@ const zones = [
   mayNotImport('./rules', ['./app', './server']),
   mayNotImport('./app', './server'),
   mayNotImport('./server', './app'),
-  ...lowestFirst('./server', FLOORS, ROOF),
-  ...Object.entries(SUBJECTS).flatMap(([floor, subjects]) =>
-    lowestFirst(`./server/${floor}`, subjects.split(' ')),
+  ...lowestFirst('./server', LAYERS, ABOVE_ALL),
+  ...Object.entries(SUBJECTS).flatMap(([folder, subjects]) =>
+    lowestFirst(`./server/${folder}`, subjects.split(' ')),
   ),
   mayNotImport('./server/platform/db/*.js', './server/platform/!(db)/**'),
   // Within a subject: routes, then logic, then queries.
   mayNotImport(
-    `./server/{${FLOORS}}/**/!(*[rR]oute|*[rR]outes).js`,
+    `./server/{${LAYERS}}/**/!(*[rR]oute|*[rR]outes).js`,
     './server/**/*[rR]oute?(s).js',
   ),
   mayNotImport('./app/src', './app/desk'),
+  { ...mayNotImport('./app/desk', './app/src'), except: ['./shared.js'] },
   mayNotImport(layer('components'), layer('screens')),
   mayNotImport(
     layer('common'),

@@ -1,9 +1,7 @@
 import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import LoadFailure from '../src/common/LoadFailure.js';
-import AppToast from '../src/components/AppToast.js';
-import { StoresContext } from '../src/stores/context.js';
+import { AppToast, LoadFailure, StoresContext } from '../src/shared.js';
 import useShortcuts from './common/useShortcuts.js';
 import DeskBar from './components/DeskBar.js';
 import IdleWarning from './components/IdleWarning.js';

@@ -1,7 +1,5 @@
-import '../src/withoutEval.js';
-import '../src/wholeCatalog.js';
 import { createRoot } from 'react-dom/client';
-import { API_URL } from '../src/config.js';
+import { API_URL } from '../src/shared.js';
 import Root from './Root.js';
 import Session from './stores/Session.js';
 

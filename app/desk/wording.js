@@ -4,8 +4,7 @@ import {
   STATUSES_OF,
 } from '../../rules/review.js';
 import { HOUR_MS } from '../../rules/time.js';
-import { formatNumber } from '../src/formats.js';
-import { t } from '../src/i18n.js';
+import { formatNumber, t } from '../src/shared.js';
 
 // The desk is only ever in English, so the catalog can be read once.
 const named = (values, nameOf) =>

@@ -3,14 +3,16 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import { observer } from 'mobx-react';
 import { useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import ScreenGuard from './common/ScreenGuard.js';
 import historyGuard from './historyGuard.js';
 import HomeScreen from './screens/HomeScreen.js';
-import Stack from './Stack.js';
 import { PALETTE } from './theme.js';
+
+const Stack = createStackNavigator();
 
 const styles = StyleSheet.create({
   card: { backgroundColor: PALETTE.clear, flex: 1 },

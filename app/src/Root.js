@@ -10,7 +10,7 @@ import TapShield from './common/TapShield.js';
 import { API_URL } from './config.js';
 import { sharedBusinessId } from './device/sharedLink.js';
 import { currentLanguage, restoreLanguage } from './i18n.js';
-import loadBeyondHome from './loadBeyondHome.js';
+import loadBeyondHome from './launch/loadBeyondHome.js';
 import Navigation from './Navigation.js';
 import { StoresContext } from './stores/context.js';
 import LaunchStore from './stores/LaunchStore.js';

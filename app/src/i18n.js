@@ -1,35 +1,29 @@
 import { observable, runInAction } from 'mobx';
 import { chooseLanguage } from '../../rules/messages/languages.js';
+import { translator } from '../../rules/messages/translator.js';
 import { declareLanguage, preferredLanguages } from './device/languages.js';
 import './device/plurals.js';
 import storage from './device/storage.js';
-import firstTranslator from './firstTranslator.js';
 
 const KEY = 'language';
 
-let translator = firstTranslator;
 const current = observable.box(translator(), { deep: false });
 
-function speak(language) {
+function applyLanguage(language) {
   runInAction(() => current.set(translator(language)));
   declareLanguage(language);
 }
 
 export const currentLanguage = () => current.get().language;
 
-export function translateWith(another) {
-  translator = another;
-  speak(currentLanguage());
-}
-
 /** The device's language, unless the person has chosen another. */
 export async function restoreLanguage() {
   const chosen = await storage.get(KEY).catch(() => null);
-  speak(chooseLanguage(chosen ? [chosen] : preferredLanguages()));
+  applyLanguage(chooseLanguage(chosen ? [chosen] : preferredLanguages()));
 }
 
 export function switchLanguage(language) {
-  speak(language);
+  applyLanguage(language);
   storage.set(KEY, language).catch(() => {});
 }
 

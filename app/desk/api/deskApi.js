@@ -1,9 +1,7 @@
 import * as z from 'zod';
 import { displayNames } from '../../../rules/licensedNames.js';
 import { PATH_OF } from '../../../rules/review.js';
-import directoryApi from '../../src/api/directoryApi.js';
-import * as replies from '../../src/api/replies.js';
-import signedInRequester from '../../src/api/signedInRequester.js';
+import { directoryApi, replies, signedInRequester } from '../../src/shared.js';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 

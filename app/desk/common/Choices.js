@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useForm } from '../../src/common/form/formContext.js';
+import { useForm } from '../../src/shared.js';
 import Button from './Button.js';
 
 /**

@@ -1,9 +1,11 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
-import FailureNotice from '../../src/common/form/FailureNotice.js';
-import { FormContext } from '../../src/common/form/formContext.js';
-import useFormContext from '../../src/common/form/useFormContext.js';
-import FormState from '../../src/stores/FormState.js';
+import {
+  FailureNotice,
+  FormContext,
+  FormState,
+  useFormContext,
+} from '../../src/shared.js';
 import Button from './Button.js';
 import Dialog from './Dialog.js';
 

@@ -1,4 +1,4 @@
-import Glyph from '../../src/common/Glyph.js';
+import { Glyph } from '../../src/shared.js';
 
 /** A Glyph in the color of the text around it. */
 export default function Icon({ name, size = 16 }) {

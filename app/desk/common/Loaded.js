@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react';
-import LoadFailure from '../../src/common/LoadFailure.js';
-import Placeholder from '../../src/common/Placeholder.js';
+import { LoadFailure, Placeholder } from '../../src/shared.js';
 
 /** Shows `children(value)` once a Loadable has one. `what` names it in a failure. */
 export default observer(function Loaded({

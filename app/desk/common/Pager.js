@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react';
 import { PAGE_SIZE } from '../../../rules/businesses.js';
-import { formatNumber } from '../../src/formats.js';
+import { formatNumber } from '../../src/shared.js';
 import Button from './Button.js';
 
 /** Which rows of a Listing are shown, and the way to the others. */

@@ -1,5 +1,4 @@
-import { formatMoment } from '../../src/formats.js';
-import { useStores } from '../../src/stores/context.js';
+import { formatMoment, useStores } from '../../src/shared.js';
 import Button from '../common/Button.js';
 import { inWords } from '../wording.js';
 

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react';
-import { formatNumber } from '../../src/formats.js';
-import { useStores } from '../../src/stores/context.js';
+import { formatNumber, useStores } from '../../src/shared.js';
 import Button from '../common/Button.js';
 import DialogButton from '../common/DialogButton.js';
 import { hrefOf } from '../stores/Route.js';

@@ -1,4 +1,4 @@
-import { useStores } from '../../src/stores/context.js';
+import { useStores } from '../../src/shared.js';
 import Button from '../common/Button.js';
 import Dialog from '../common/Dialog.js';
 import { IDLE_MINUTES } from '../stores/Session.js';

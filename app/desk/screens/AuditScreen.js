@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react';
 import { useEffect } from 'react';
-import Outcome from '../../src/common/Outcome.js';
-import { useStores } from '../../src/stores/context.js';
+import { Outcome, useStores } from '../../src/shared.js';
 import Filter from '../common/Filter.js';
 import Loaded from '../common/Loaded.js';
 import Pager from '../common/Pager.js';

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react';
-import { joined } from '../../src/formats.js';
-import { useStores } from '../../src/stores/context.js';
+import { joined, useStores } from '../../src/shared.js';
 import Filter from '../common/Filter.js';
 import Loaded from '../common/Loaded.js';
 import Pager from '../common/Pager.js';

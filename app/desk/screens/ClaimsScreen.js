@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react';
-import Outcome from '../../src/common/Outcome.js';
-import { useStores } from '../../src/stores/context.js';
+import { Outcome, useStores } from '../../src/shared.js';
 import Button from '../common/Button.js';
 import Filter from '../common/Filter.js';
 import Loaded from '../common/Loaded.js';

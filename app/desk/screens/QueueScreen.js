@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react';
-import Notice from '../../src/common/Notice.js';
-import { useStores } from '../../src/stores/context.js';
+import { Notice, useStores } from '../../src/shared.js';
 import Loaded from '../common/Loaded.js';
 import Pager from '../common/Pager.js';
 import useLoaded from '../common/useLoaded.js';

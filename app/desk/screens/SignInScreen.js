@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react';
 import { useEffect } from 'react';
-import Notice from '../../src/common/Notice.js';
-import SignInForm from '../../src/components/account/SignInForm.js';
+import { Notice, SignInForm } from '../../src/shared.js';
 import Brand from '../components/Brand.js';
 
 export default observer(function SignInScreen({ session: { flow, notice } }) {

@@ -1,4 +1,4 @@
-import { useStores } from '../../src/stores/context.js';
+import { useStores } from '../../src/shared.js';
 import Filter, { YES_OR_NO } from '../common/Filter.js';
 import Loaded from '../common/Loaded.js';
 import useLoaded from '../common/useLoaded.js';

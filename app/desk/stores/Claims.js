@@ -1,5 +1,5 @@
 import { observableRef, reaction, runInAction } from 'mobx';
-import makeStore from '../../src/stores/makeStore.js';
+import { makeStore } from '../../src/shared.js';
 import Listing from './Listing.js';
 
 /** Who asks to act for a permit, and who already does. */

@@ -1,8 +1,7 @@
 import { reaction } from 'mobx';
 import { REPORT_KINDS } from '../../../rules/review.js';
 import { MINUTE_MS } from '../../../rules/time.js';
-import Loadable from '../../src/stores/Loadable.js';
-import ToastStore from '../../src/stores/ToastStore.js';
+import { Loadable, ToastStore } from '../../src/shared.js';
 import Claims from './Claims.js';
 import Listing from './Listing.js';
 import Queue from './Queue.js';

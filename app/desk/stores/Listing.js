@@ -2,8 +2,7 @@ import debounce from 'lodash.debounce';
 import { observableRef } from 'mobx';
 import { PAGE_SIZE, QUERY_LENGTH } from '../../../rules/businesses.js';
 import { isBlank } from '../../../rules/fields.js';
-import Loadable from '../../src/stores/Loadable.js';
-import makeStore from '../../src/stores/makeStore.js';
+import { Loadable, makeStore } from '../../src/shared.js';
 
 const PAUSE_MS = 180;
 

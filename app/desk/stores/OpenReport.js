@@ -1,8 +1,6 @@
 import { noteSchema } from '../../../rules/review.js';
 import { validate } from '../../../rules/validate.js';
-import { newId } from '../../src/device/ids.js';
-import FormState from '../../src/stores/FormState.js';
-import Loadable from '../../src/stores/Loadable.js';
+import { FormState, Loadable, newId } from '../../src/shared.js';
 
 const photoIdsOf = (record) =>
   [record, ...(record.additions ?? [])].flatMap((one) => one.photoIds ?? []);

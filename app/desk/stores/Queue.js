@@ -1,8 +1,7 @@
 import { autorun, reaction } from 'mobx';
 import { REPORT_KINDS } from '../../../rules/review.js';
 import { texasDay } from '../../../rules/time.js';
-import { shareFile } from '../../src/device/sharing.js';
-import makeStore from '../../src/stores/makeStore.js';
+import { makeStore, shareFile } from '../../src/shared.js';
 import Listing, { withoutBlanks } from './Listing.js';
 import VIEWS from './queueViews.js';
 import { hrefOf, reportHref } from './Route.js';

@@ -1,5 +1,5 @@
 import { observableRef } from 'mobx';
-import makeStore from '../../src/stores/makeStore.js';
+import { makeStore } from '../../src/shared.js';
 
 export const hrefOf = (...parts) =>
   `#/${parts.map(encodeURIComponent).join('/')}`;

@@ -1,6 +1,5 @@
 import { observableShallow, runInAction } from 'mobx';
-import { t } from '../../src/i18n.js';
-import makeStore from '../../src/stores/makeStore.js';
+import { makeStore, t } from '../../src/shared.js';
 import { counted } from '../wording.js';
 
 /** The reports that are ticked, on any page, as they stood when ticked. */

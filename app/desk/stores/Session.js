@@ -1,7 +1,5 @@
 import { MINUTE_MS } from '../../../rules/time.js';
-import signInApi from '../../src/api/signInApi.js';
-import SignInFlow from '../../src/stores/account/SignInFlow.js';
-import makeStore from '../../src/stores/makeStore.js';
+import { makeStore, signInApi, SignInFlow } from '../../src/shared.js';
 import deskApi from '../api/deskApi.js';
 
 export const IDLE_MINUTES = 30;

@@ -1,8 +1,7 @@
 // All that Home can be drawn without. A browser fetches it once Home shows.
 import './withoutEval.js';
-import './wholeCatalog.js';
 
-export { default as AppToast } from './components/AppToast.js';
-export { default as HomeNotices } from './components/home/HomeNotices.js';
-export { default as routes } from './screens/routes.js';
-export { default as AppStores } from './stores/AppStores.js';
+export { default as AppToast } from '../components/AppToast.js';
+export { default as HomeNotices } from '../components/home/HomeNotices.js';
+export { default as routes } from '../screens/routes.js';
+export { default as AppStores } from '../stores/AppStores.js';

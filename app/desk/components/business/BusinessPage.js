@@ -1,11 +1,14 @@
 import { fullAddress } from '../../../../rules/businesses.js';
 import { permitClassName } from '../../../../rules/permitClasses.js';
-import Tag from '../../../src/common/Tag.js';
-import { permitTag } from '../../../src/components/statusTags.js';
-import { formatDay, joined } from '../../../src/formats.js';
-import { t } from '../../../src/i18n.js';
-import { useStores } from '../../../src/stores/context.js';
-import Loadable from '../../../src/stores/Loadable.js';
+import {
+  formatDay,
+  joined,
+  Loadable,
+  permitTag,
+  t,
+  Tag,
+  useStores,
+} from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import Facts from '../../common/Facts.js';
 import Loaded from '../../common/Loaded.js';

@@ -1,4 +1,4 @@
-import Tag from '../../../src/common/Tag.js';
+import { Tag } from '../../../src/shared.js';
 
 /** What a report shows when it is laid beside its business's others. */
 export default function FindingTags({ report }) {

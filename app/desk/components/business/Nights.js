@@ -1,6 +1,4 @@
-import { formatDay, joined } from '../../../src/formats.js';
-import { useStores } from '../../../src/stores/context.js';
-import Loadable from '../../../src/stores/Loadable.js';
+import { formatDay, joined, Loadable, useStores } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import Loaded from '../../common/Loaded.js';
 import Section from '../../common/Section.js';

@@ -1,5 +1,4 @@
-import { formatDay, joined } from '../../../src/formats.js';
-import { useStores } from '../../../src/stores/context.js';
+import { formatDay, joined, useStores } from '../../../src/shared.js';
 import AskingButton from '../../common/AskingButton.js';
 import Section from '../../common/Section.js';
 

@@ -1,4 +1,4 @@
-import { formatMoment } from '../../../src/formats.js';
+import { formatMoment } from '../../../src/shared.js';
 import { reportHref } from '../../stores/Route.js';
 import { CATEGORIES, OUTCOMES, STATUSES } from '../../wording.js';
 import FindingTags from './FindingTags.js';

@@ -1,5 +1,4 @@
-import FormTextInput from '../../../src/common/form/FormTextInput.js';
-import { useStores } from '../../../src/stores/context.js';
+import { FormTextInput, useStores } from '../../../src/shared.js';
 import Choices from '../../common/Choices.js';
 
 export default function AssigneeField({ name }) {

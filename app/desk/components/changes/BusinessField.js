@@ -1,8 +1,6 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
-import { joined } from '../../../src/formats.js';
-import { useStores } from '../../../src/stores/context.js';
-import Loadable from '../../../src/stores/Loadable.js';
+import { joined, Loadable, useStores } from '../../../src/shared.js';
 import Choices from '../../common/Choices.js';
 import Filter from '../../common/Filter.js';
 import Loaded from '../../common/Loaded.js';

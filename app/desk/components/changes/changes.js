@@ -1,5 +1,5 @@
 import { STATUSES_OF } from '../../../../rules/review.js';
-import FormTextInput from '../../../src/common/form/FormTextInput.js';
+import { FormTextInput } from '../../../src/shared.js';
 import Choices from '../../common/Choices.js';
 import { OUTCOMES, PRIORITIES, STATUSES } from '../../wording.js';
 import AssigneeField from './AssigneeField.js';

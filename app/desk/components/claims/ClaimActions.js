@@ -1,4 +1,4 @@
-import { useStores } from '../../../src/stores/context.js';
+import { useStores } from '../../../src/shared.js';
 import AskingButton from '../../common/AskingButton.js';
 import DomainButton from './DomainButton.js';
 

@@ -1,5 +1,5 @@
 import { displayNames } from '../../../../rules/licensedNames.js';
-import { formatDay, joined } from '../../../src/formats.js';
+import { formatDay, joined } from '../../../src/shared.js';
 import { hrefOf } from '../../stores/Route.js';
 import { inWords } from '../../wording.js';
 import ClaimActions from './ClaimActions.js';

@@ -1,6 +1,4 @@
-import { useForm } from '../../../src/common/form/formContext.js';
-import FormTextInput from '../../../src/common/form/FormTextInput.js';
-import { useStores } from '../../../src/stores/context.js';
+import { FormTextInput, useForm, useStores } from '../../../src/shared.js';
 import AskingButton from '../../common/AskingButton.js';
 
 function WithdrawButton({ holderId, name }) {

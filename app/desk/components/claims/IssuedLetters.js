@@ -1,10 +1,7 @@
 import { observer } from 'mobx-react';
 import { useEffect } from 'react';
 import { createPortal } from 'react-dom';
-import Notice from '../../../src/common/Notice.js';
-import { print } from '../../../src/device/printing.js';
-import { formatDay } from '../../../src/formats.js';
-import { useStores } from '../../../src/stores/context.js';
+import { formatDay, Notice, print, useStores } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import { counted } from '../../wording.js';
 

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useStores } from '../../../src/stores/context.js';
+import { useStores } from '../../../src/shared.js';
 import Choices from '../../common/Choices.js';
 import AskingButton from '../../common/AskingButton.js';
 import { counted } from '../../wording.js';

@@ -1,8 +1,7 @@
 import { observer } from 'mobx-react';
 import { useEffect, useRef } from 'react';
 import { displayName } from '../../../../rules/licensedNames.js';
-import { formatMoment } from '../../../src/formats.js';
-import { useStores } from '../../../src/stores/context.js';
+import { formatMoment, useStores } from '../../../src/shared.js';
 import { reportHref } from '../../stores/Route.js';
 import { ageOf, OUTCOMES, SHORT_CATEGORIES, STATUSES } from '../../wording.js';
 import PriorityMark from '../PriorityMark.js';

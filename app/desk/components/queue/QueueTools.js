@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
-import { useStores } from '../../../src/stores/context.js';
+import { useStores } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import Filter from '../../common/Filter.js';
 import ExportButton from './ExportButton.js';

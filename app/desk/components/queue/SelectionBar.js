@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useStores } from '../../../src/stores/context.js';
+import { useStores } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import { counted } from '../../wording.js';
 import ChangeButton from '../changes/ChangeButton.js';

@@ -1,7 +1,10 @@
 import { observer } from 'mobx-react';
-import { PrintSheet } from '../../../src/device/printing.js';
-import { formatMoment, joined } from '../../../src/formats.js';
-import { useStores } from '../../../src/stores/context.js';
+import {
+  formatMoment,
+  joined,
+  PrintSheet,
+  useStores,
+} from '../../../src/shared.js';
 import {
   CATEGORIES,
   KINDS,

@@ -1,6 +1,6 @@
 import { reopenSchema } from '../../../../rules/review.js';
 import { validate } from '../../../../rules/validate.js';
-import FormTextInput from '../../../src/common/form/FormTextInput.js';
+import { FormTextInput } from '../../../src/shared.js';
 import AskingButton from '../../common/AskingButton.js';
 
 export default function ReopenButton({ record, report }) {

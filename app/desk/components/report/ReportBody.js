@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react';
 import { useEffect, useRef } from 'react';
-import { moveFocus } from '../../../src/device/focus.js';
+import { moveFocus } from '../../../src/shared.js';
 import Facts from '../../common/Facts.js';
 import Section from '../../common/Section.js';
 import { FIELDS } from '../../common/useShortcuts.js';

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { print } from '../../../src/device/printing.js';
+import { print } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import { CATEGORIES, OUTCOMES, STATUSES } from '../../wording.js';
 import ChangeButton from '../changes/ChangeButton.js';

@@ -1,6 +1,6 @@
 import { reaction } from 'mobx';
 import { useEffect } from 'react';
-import { useStores } from '../../../src/stores/context.js';
+import { useStores } from '../../../src/shared.js';
 import Loaded from '../../common/Loaded.js';
 import useLoaded from '../../common/useLoaded.js';
 import OpenReport from '../../stores/OpenReport.js';

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import Tag from '../../../src/common/Tag.js';
+import { Tag } from '../../../src/shared.js';
 import { reportHref } from '../../stores/Route.js';
 import FindingTags from '../business/FindingTags.js';
 

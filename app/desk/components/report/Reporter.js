@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import ErrorText from '../../../src/common/ErrorText.js';
+import { ErrorText } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import Facts from '../../common/Facts.js';
 import Section from '../../common/Section.js';

@@ -1,4 +1,4 @@
-import { formatMoment, joined } from '../../../src/formats.js';
+import { formatMoment, joined } from '../../../src/shared.js';
 import { reviewerOf, summaryOf, textOf } from './eventWords.js';
 
 /** One event of a report's history, with anything that was written. */

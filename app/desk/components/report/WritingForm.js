@@ -1,9 +1,11 @@
 import { observer } from 'mobx-react';
 import { StyleSheet } from 'react-native';
-import FailureNotice from '../../../src/common/form/FailureNotice.js';
-import { FormContext } from '../../../src/common/form/formContext.js';
-import FormTextInput from '../../../src/common/form/FormTextInput.js';
-import useFormContext from '../../../src/common/form/useFormContext.js';
+import {
+  FailureNotice,
+  FormContext,
+  FormTextInput,
+  useFormContext,
+} from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 
 const styles = StyleSheet.create({

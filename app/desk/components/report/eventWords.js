@@ -1,4 +1,4 @@
-import { joined } from '../../../src/formats.js';
+import { joined } from '../../../src/shared.js';
 import { OUTCOMES, PRIORITIES, STATUSES } from '../../wording.js';
 
 const ACTS = {

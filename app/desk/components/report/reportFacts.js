@@ -2,7 +2,7 @@ import { answerOf, SECTIONS } from '../../../../rules/breachRecord.js';
 import { fullAddress } from '../../../../rules/businesses.js';
 import { displayName } from '../../../../rules/licensedNames.js';
 import { translator } from '../../../../rules/messages/translator.js';
-import { formatMoment, joined } from '../../../src/formats.js';
+import { formatMoment, joined } from '../../../src/shared.js';
 
 // Each gives `[label, value]` pairs, for the screen and for paper.
 

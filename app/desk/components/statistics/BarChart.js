@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatNumber } from '../../../src/formats.js';
+import { formatNumber } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import Section from '../../common/Section.js';
 import Table from '../../common/Table.js';

@@ -1,5 +1,4 @@
-import Outcome from '../../../src/common/Outcome.js';
-import { formatNumber } from '../../../src/formats.js';
+import { formatNumber, Outcome } from '../../../src/shared.js';
 import { CATEGORIES, formatHours, OUTCOMES } from '../../wording.js';
 import BarChart from './BarChart.js';
 import MonthChart from './MonthChart.js';

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { formatNumber } from '../../../src/formats.js';
+import { formatNumber } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import Section from '../../common/Section.js';
 import { BarTable } from './BarChart.js';

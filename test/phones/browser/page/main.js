@@ -1,4 +1,3 @@
-import '../../../../app/src/wholeCatalog.js';
 import { createElement, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import BusinessMap from '../../../../app/src/components/map/BusinessMap.js';

@@ -1,0 +1,34 @@
+// All that the app shares with the desk, which imports nothing else from here.
+import './launch/withoutEval.js';
+
+export { default as directoryApi } from './api/directoryApi.js';
+export * as replies from './api/replies.js';
+export { default as signInApi } from './api/signInApi.js';
+export { default as signedInRequester } from './api/signedInRequester.js';
+export { default as ErrorText } from './common/ErrorText.js';
+export { default as Glyph } from './common/Glyph.js';
+export { default as LoadFailure } from './common/LoadFailure.js';
+export { default as Notice } from './common/Notice.js';
+export { default as Outcome } from './common/Outcome.js';
+export { default as Placeholder } from './common/Placeholder.js';
+export { default as Tag } from './common/Tag.js';
+export { default as FailureNotice } from './common/form/FailureNotice.js';
+export { default as FormTextInput } from './common/form/FormTextInput.js';
+export { FormContext, useForm } from './common/form/formContext.js';
+export { default as useFormContext } from './common/form/useFormContext.js';
+export { default as AppToast } from './components/AppToast.js';
+export { default as SignInForm } from './components/account/SignInForm.js';
+export { permitTag } from './components/statusTags.js';
+export { API_URL } from './config.js';
+export { moveFocus } from './device/focus.js';
+export { newId } from './device/ids.js';
+export { PrintSheet, print } from './device/printing.js';
+export { shareFile } from './device/sharing.js';
+export { formatDay, formatMoment, formatNumber, joined } from './formats.js';
+export { t } from './i18n.js';
+export { default as FormState } from './stores/FormState.js';
+export { default as Loadable } from './stores/Loadable.js';
+export { default as ToastStore } from './stores/ToastStore.js';
+export { default as SignInFlow } from './stores/account/SignInFlow.js';
+export { StoresContext, useStores } from './stores/context.js';
+export { default as makeStore } from './stores/makeStore.js';
