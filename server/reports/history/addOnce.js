@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { reportId as eventId } from '../../../rules/incidents.js';
 import { PRIORITIES } from '../../../rules/review.js';
 import { Problem } from '../../platform/problems.js';
 import { reporterTime } from '../cases/openCase.js';
 import { findCase } from '../cases/queries.js';
 import { rank } from '../cases/ranking.js';
 import { lockCase, requireCase } from '../cases/requireCase.js';
-import { fingerprint } from '../filing/fingerprint.js';
+import { storeOnce } from '../filing/storeOnce.js';
 import { findEvent } from './queries.js';
 import { recordEvent, REOPENED, REPORTER } from './recordEvent.js';
 
@@ -15,7 +13,7 @@ async function findRepeat(db, record, identity) {
   if (event && event.fingerprint !== identity.fingerprint) {
     throw new Problem('id_reused');
   }
-  return event && { event, isRepeat: true };
+  return event && { event };
 }
 
 /** What a filer adds is unread, may raise the priority, and reopens the report. */
@@ -38,40 +36,31 @@ function recordAddition(trx, record, event) {
 }
 
 /**
- * Adds a note, a message or an addendum to a report's history once, however
- * often it is sent. With no `actor` it is the filer's own.
+ * Adds a note, a message or an addendum to a report's history by `storeOnce`.
+ * With no `actor` it is the filer's own.
  *
- * A repeat is recognized from `id` and `content` before any rule or limit.
- * Otherwise `prepare()` does the checks and the slow work, and then, with the
- * report locked, `store(trx, { id, at, record }, prepared)` writes what else
- * belongs to the event and resolves to its data. Resolves to `{ isRepeat, event }`.
+ * With the report locked, `store(trx, { id, at, record }, prepared)` writes what
+ * else belongs to the event and resolves to its data. Resolves to
+ * `{ isRepeat, event }`.
  */
 export async function addOnce(
   db,
   { actor = REPORTER, content, id, kind, prepare, reportId, store, type },
 ) {
-  const identity = {
-    fingerprint: fingerprint({ ...content, type }),
-    id: eventId.safeParse(id).data ?? randomUUID(),
-  };
   const found = requireCase(await findCase(db, kind, { id: reportId }));
-  const repeat = await findRepeat(db, found, identity);
-  if (repeat) return repeat;
-
-  const prepared = await prepare?.();
-  return db.transaction().execute(async (trx) => {
-    const record = await lockCase(trx, kind, reportId);
-    const overtaken = await findRepeat(trx, record, identity);
-    if (overtaken) return overtaken;
-
-    const isFilers = actor === REPORTER;
-    const at = isFilers ? reporterTime(record) : new Date().toISOString();
-    const data = await store(trx, { at, id: identity.id, record }, prepared);
-    const event = { ...identity, actor, at, data, type };
-    await (isFilers ? recordAddition : recordEvent)(trx, record, event);
-    return {
-      event: await findEvent(trx, record, identity.id),
-      isRepeat: false,
-    };
+  return storeOnce(db, {
+    content: { ...content, type },
+    find: (from, identity) => findRepeat(from, found, identity),
+    id,
+    lock: (trx) => lockCase(trx, kind, reportId),
+    prepare,
+    async store(trx, identity, prepared, record) {
+      const isFilers = actor === REPORTER;
+      const at = isFilers ? reporterTime(record) : new Date().toISOString();
+      const data = await store(trx, { at, id: identity.id, record }, prepared);
+      const event = { ...identity, actor, at, data, type };
+      await (isFilers ? recordAddition : recordEvent)(trx, record, event);
+      return { event: await findEvent(trx, record, identity.id) };
+    },
   });
 }
