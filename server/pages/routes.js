@@ -1,11 +1,9 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import helmet from '@fastify/helmet';
 import serveFiles from '@fastify/static';
 import swaggerUi from '@fastify/swagger-ui';
 import { chooseLanguage } from '../../rules/messages/languages.js';
-import { UPLOAD_FRAME_SCRIPT, UPLOAD_PATHS } from '../../rules/uploadFrame.js';
 import { languageOf } from '../platform/http/language.js';
 import { privacyNotice } from './privacyNotice.js';
 
@@ -14,26 +12,20 @@ const BROWSER_BUILD = path.join(import.meta.dirname, '../../app/dist');
 export const hasBrowserBuild = () =>
   existsSync(path.join(BROWSER_BUILD, 'index.html'));
 
-const byHash = (script) =>
-  `'sha256-${createHash('sha256').update(script).digest('base64')}'`;
-
-// In the upload frame Firefox takes 'self' for the frame, and a proxy may hide our host.
-const FROM_THE_FRAME = UPLOAD_PATHS.map((upload) => `*:*${upload}`);
-
 const HELMET = {
   contentSecurityPolicy: {
     // The defaults upgrade requests to https, which breaks a plain-http trial.
     useDefaults: false,
     directives: {
       baseUri: ["'none'"],
-      connectSrc: ["'self'", 'blob:', 'data:', ...FROM_THE_FRAME],
+      connectSrc: ["'self'", 'blob:', 'data:'],
       defaultSrc: ["'self'"],
       fontSrc: ["'self'", 'data:'],
       formAction: ["'self'"],
       frameAncestors: ["'none'"],
       imgSrc: ["'self'", 'blob:', 'data:'],
       objectSrc: ["'none'"],
-      scriptSrc: ["'self'", byHash(UPLOAD_FRAME_SCRIPT)],
+      scriptSrc: ["'self'"],
       // react-native-web writes its styles at run time.
       styleSrc: ["'self'", "'unsafe-inline'"],
     },

@@ -3,8 +3,6 @@ import makeStore from '../makeStore.js';
 import { photosOf } from './ComplaintBook.js';
 import { isUnanswered, nextSetback } from './setbacks.js';
 
-const STILL_MOVING_MS = 3000;
-
 /** Decides which of the book's entries is tried when. */
 export default class Sender {
   /** id -> the try that is on its way. */
@@ -68,10 +66,7 @@ export default class Sender {
 
   /** After a change of network, a try on the old one may hang for minutes. */
   async restart() {
-    const hanging = [...this.attempts.values()].filter(
-      ({ movedAt }) => Date.now() - movedAt > STILL_MOVING_MS,
-    );
-    await Promise.all(hanging.map(abort));
+    await Promise.all([...this.attempts.values()].map(abort));
     await this.flush();
   }
 
@@ -127,10 +122,9 @@ export default class Sender {
     const { deliver, onTry } = this.#needs;
     const { anonymous, id } = entry;
     const controller = new AbortController();
-    const attempt = { anonymous, controller, lane, movedAt: 0 };
+    const attempt = { anonymous, controller, lane };
     onTry?.();
     attempt.done = deliver(id, {
-      onProgress: () => (attempt.movedAt = Date.now()),
       signal: controller.signal,
       timeouts: this.setbacks.get(id)?.timeouts,
     })

@@ -13,7 +13,7 @@ const failed = (error) => ({
 /**
  * Returns `deliver(id, transfer)`: one try of whatever the entry waits for, with
  * its result written in the book. It rejects if the entry is to be tried again.
- * `transfer` is `{ onProgress, signal, timeouts }`.
+ * `transfer` is `{ signal, timeouts }`.
  */
 export default function delivery({
   api,
