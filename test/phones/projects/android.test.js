@@ -66,6 +66,12 @@ describe('the Android project', () => {
     );
   });
 
+  it('signs a release with the publisher’s key, and refuses the debug key', () => {
+    assert.doesNotMatch(gradle, /signingConfigs\.debug/);
+    assert.match(gradle, /release \{\s+signingConfig signingConfigs\.release/);
+    assert.match(gradle, /"preReleaseBuild"[^]+CN=Android Debug.+\s+throw new/);
+  });
+
   it("leaves cleartext to React Native's plugin, which allows it in debug only", () => {
     assert.equal(application.usesCleartextTraffic, '${usesCleartextTraffic}');
     assert.doesNotMatch(gradle, /usesCleartextTraffic/);
