@@ -1,5 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
-import Root from './src/Root.js';
+import createRoot from './src/Root.js';
+
+const Root = createRoot();
 
 AppRegistry.registerComponent(name, () => Root);

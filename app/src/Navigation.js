@@ -47,8 +47,10 @@ export default observer(function Navigation({ launch }) {
   return (
     <NavigationContainer
       documentTitle={{ enabled: false }}
+      initialState={launch.navigationState}
       linking={BROWSER_HISTORY}
       onReady={openWanted}
+      onStateChange={(state) => (launch.navigationState = state)}
       onUnhandledAction={({ payload }) => app || launch.want(payload)}
       ref={navigation}
     >

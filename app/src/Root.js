@@ -20,15 +20,7 @@ const styles = StyleSheet.create({
   root: { backgroundColor: PALETTE.bar, flex: 1 },
 });
 
-export default observer(function Root({ apiUrl = API_URL }) {
-  const [launch] = useState(
-    () =>
-      new LaunchStore({
-        apiUrl,
-        businessId: sharedBusinessId(),
-        loadBeyondHome,
-      }),
-  );
+const Root = observer(function Root({ launch }) {
   const [hasLanguage, setHasLanguage] = useState(false);
   const { AppToast, stores } = launch.app ?? {};
 
@@ -36,7 +28,7 @@ export default observer(function Root({ apiUrl = API_URL }) {
     restoreLanguage().then(() => setHasLanguage(true));
   }, []);
   useEffect(() => {
-    if (hasLanguage) launch.load();
+    if (hasLanguage && !launch.app) launch.load();
   }, [hasLanguage, launch]);
   useEffect(() => stores?.start(), [stores]);
 
@@ -55,3 +47,16 @@ export default observer(function Root({ apiUrl = API_URL }) {
     </GestureHandlerRootView>
   );
 });
+
+/**
+ * Returns the app's root component. Android may destroy its activity and mount the
+ * root again while JavaScript runs on, so the stores are made outside it.
+ */
+export default function createRoot(apiUrl = API_URL) {
+  const launch = new LaunchStore({
+    apiUrl,
+    businessId: sharedBusinessId(),
+    loadBeyondHome,
+  });
+  return () => <Root launch={launch} />;
+}

@@ -4,6 +4,8 @@ import makeStore from './makeStore.js';
 
 /** Loads the app beyond Home and opens its stores, while Home already shows. */
 export default class LaunchStore {
+  /** The open screens, for a root that is mounted again. */
+  navigationState = undefined;
   /** The `{ name, params }` of a screen to open as soon as it can be. */
   wanted = null;
   #loadable;
@@ -18,7 +20,7 @@ export default class LaunchStore {
       if (stores.complaints.interrupted) this.want({ name: 'Complaint' });
       return { ...views, stores };
     });
-    makeStore(this, { wanted: observableRef });
+    makeStore(this, { navigationState: false, wanted: observableRef });
   }
 
   /** `{ AppToast, HomeNotices, routes, stores }`, once it is ready. */

@@ -61,7 +61,9 @@ describe('on Android, killed behind the camera', () => {
     phone.loseCameraResult();
     phone.offerPhotos(bytes);
     await scene.app.press('Take photo');
-    await scene.app.until(() => phone.cacheFiles().length);
+    await scene.app.until(() =>
+      phone.cacheFiles().some((file) => file.endsWith('.jpg')),
+    );
     await scene.app.relaunch();
   }
 
@@ -96,6 +98,19 @@ describe('on Android, killed behind the camera', () => {
       expect([...phone.cacheFiles(), ...phone.documentFiles()]).toEqual([]);
     },
   );
+});
+
+test('a form that is only in memory outlives the activity, and is still sent', async () => {
+  const { app } = scene;
+  await writeComplaint(app);
+  await app.press('Keep nothing on this phone');
+  await app.addPhoto(await makePhoto());
+  await app.remount();
+
+  await app.seeImage('Photo 1');
+  expect(await app.valueOf('Description')).toBe(WHAT_I_SAW);
+  await app.press('Submit report');
+  await app.see(REF_CODE);
 });
 
 test('Submit does not drop a position that is still being found', async () => {

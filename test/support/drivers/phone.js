@@ -7,7 +7,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { switchLanguage } from '../../../app/src/i18n.js';
-import Root from '../../../app/src/Root.js';
+import createRoot from '../../../app/src/Root.js';
 import { translator } from '../../../rules/messages/translator.js';
 import { phone } from '../phone/index.js';
 import { state } from '../phone/state.js';
@@ -55,7 +55,11 @@ export async function openApp(url, { language = 'en' } = {}) {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   phone.reset();
   state.language = language;
-  const launch = () => render(<Root apiUrl={url} />);
+  let Root;
+  function launch() {
+    Root = createRoot(url);
+    render(<Root />);
+  }
   launch();
 
   return {
@@ -86,6 +90,12 @@ export async function openApp(url, { language = 'en' } = {}) {
       screen.unmount();
       await meanwhile?.();
       launch();
+    },
+    /** As Android does when it destroys the activity, but not the process. */
+    async remount(meanwhile) {
+      screen.unmount();
+      await meanwhile?.();
+      render(<Root />);
     },
     see: async (text) =>
       textOf(
