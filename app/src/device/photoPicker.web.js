@@ -23,7 +23,7 @@ export const openCamera = () => askForFiles({ capture: 'environment' });
 export const openLibrary = (limit) => askForFiles({ multiple: limit > 1 });
 
 /** The browser lends the user's own file and makes no copy. */
-export function discardOriginal() {}
+export function discardOriginals() {}
 
 export const abandonedOriginals = async () => [];
 

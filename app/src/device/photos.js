@@ -4,7 +4,7 @@ import { newId } from './ids.js';
 import { cleanPhoto } from './photoCleaning.js';
 import {
   abandonedOriginals,
-  discardOriginal,
+  discardOriginals,
   openCamera,
   openLibrary,
 } from './photoPicker.js';
@@ -44,20 +44,28 @@ async function holdAll(originals, limit) {
       leftOut.push(error instanceof DeviceError ? error.code : 'unusable');
     }
   }
-  await Promise.allSettled(originals.map(discardOriginal));
   return { leftOut, names };
+}
+
+/** However a pick ends, it leaves no original behind. */
+async function pick(open, limit) {
+  let originals = [];
+  try {
+    originals = await open(limit);
+    return await holdAll(originals, limit);
+  } finally {
+    await discardOriginals(originals);
+  }
 }
 
 /**
  * Resolves to the `names` of the new photos, which are not yet saved, and to why
  * each other one was `leftOut`. Rejects as "denied", "no_camera" or "unusable".
  */
-export const takePhoto = async () => holdAll(await openCamera(), 1);
+export const takePhoto = () => pick(openCamera, 1);
 
 /** Like `takePhoto`, for up to `limit` photos from the library. */
-export const choosePhotos = async (limit) =>
-  holdAll(await openLibrary(limit), limit);
+export const choosePhotos = (limit) => pick(openLibrary, limit);
 
-/** Like `choosePhotos`, from what the picker had when the app was last killed. */
-export const recoverPhotos = async (limit) =>
-  holdAll(await abandonedOriginals(), limit);
+/** Like `choosePhotos`, from what the camera took while the app was dead. */
+export const recoverPhotos = (limit) => pick(abandonedOriginals, limit);

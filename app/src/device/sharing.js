@@ -1,5 +1,6 @@
 import { Linking, Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { cachePath, deleteCachedFiles } from './cacheFolder.js';
 
 /** Resolves to "shared" or "dismissed"; in a browser, also to "copied". */
 export async function shareText(message) {
@@ -11,11 +12,11 @@ export async function shareText(message) {
 export const openMail = (link) => Linking.openURL(link);
 
 /**
- * Hands a file to another app. Android's share sheet takes only text from React
+ * Hands a CSV file to another app. Android's share sheet takes only text from React
  * Native, so there the file is opened in an app for its type, if there is one.
  */
 export async function shareFile({ name, text, type }) {
-  const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
+  const path = cachePath(name);
   await BlobUtil.fs.writeFile(path, text, 'utf8');
   if (Platform.OS === 'android') {
     // Given a chooser's title, the library leaves out a flag that Android requires.
@@ -25,3 +26,6 @@ export async function shareFile({ name, text, type }) {
     await BlobUtil.fs.unlink(path);
   }
 }
+
+/** Android's other app reads a shared file when it likes, so the file stays until this. */
+export const deleteSharedFiles = () => deleteCachedFiles(/\.csv$/);

@@ -23,3 +23,6 @@ export async function shareFile({ name, text, type }) {
   Object.assign(document.createElement('a'), { download: name, href }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 }
+
+/** A download is the person's own file. */
+export async function deleteSharedFiles() {}

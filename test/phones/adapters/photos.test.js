@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import {
   choosePhotos,
@@ -7,10 +7,12 @@ import {
   openAppSettings,
   photoUri,
   readPhoto,
+  recoverPhotos,
   savePhoto,
   takePhoto,
   unsavePhoto,
 } from '../../../app/src/device/photos.js';
+import { cachePath } from '../../../app/src/device/cacheFolder.js';
 import { MAX_PHOTO_BYTES } from '../../../rules/complaints.js';
 import { phone } from '../../support/phone/index.js';
 import {
@@ -107,6 +109,21 @@ test('no copy with GPS tags is left on the phone', async () => {
   expect(phone.documentFiles()).toHaveLength(1);
 });
 
+test('a photo from the library leaves no copy to be taken for the camera’s', async () => {
+  phone.offerPhotos(await makePhoto());
+  await choosePhotos(3);
+
+  expect(phone.cacheFiles()).toEqual([]);
+  expect(await recoverPhotos(3)).toEqual({ leftOut: [], names: [] });
+});
+
+test('a copy that was left while no camera was open is deleted unused', async () => {
+  writeFileSync(cachePath('rn_image_picker_lib_temp_1.jpg'), await makePhoto());
+
+  expect(await recoverPhotos(3)).toEqual({ leftOut: [], names: [] });
+  expect(phone.cacheFiles()).toEqual([]);
+});
+
 test('a deleted photo is gone, and deleting it again is harmless', async () => {
   const name = await keep(await makePhoto());
 
@@ -162,4 +179,5 @@ test('a denied camera and a missing one are told apart', async () => {
 
   phone.removeCamera();
   await expect(takePhoto()).rejects.toMatchObject({ code: 'no_camera' });
+  expect(phone.cacheFiles()).toEqual([]);
 });

@@ -22,8 +22,9 @@ async function toAsset(bytes) {
   return { fileName, height, type: 'image/jpg', uri, width };
 }
 
-async function pick() {
+async function pick({ copiesTwice } = {}) {
   const photos = state.photos.splice(0);
+  if (copiesTwice) await Promise.all(photos.map(toAsset));
   return photos.length > 0
     ? { assets: await Promise.all(photos.map(toAsset)) }
     : { didCancel: true };
@@ -37,8 +38,10 @@ export const ImagePicker = {
     const result = errorCode ? { errorCode } : await pick();
     if (state.camera !== 'kills') callback(result);
   },
-  // Android's older pickers ignore `selectionLimit`, and so does this.
-  launchImageLibrary: (options, callback) => pick().then(callback),
+  // Android's older pickers ignore `selectionLimit`, and so does this. Its library
+  // makes a second copy of each photo while it looks for the original's path.
+  launchImageLibrary: (options, callback) =>
+    pick({ copiesTwice: isAndroid() }).then(callback),
 };
 
 /** Both platforms choose the decoder by the bytes, and apply the orientation. */

@@ -1,4 +1,5 @@
 import { observableRef, reaction, runInAction } from 'mobx';
+import { deleteSharedFiles } from '../../device/sharing.js';
 import { currentLanguage } from '../../i18n.js';
 import BreachDraft from '../breach/BreachDraft.js';
 import BreachReports from '../breach/BreachReports.js';
@@ -56,6 +57,7 @@ export default class SessionStore {
   async restore() {
     const session = await this.#shared.storage.get(KEY);
     if (session) await this.#enter(session);
+    else await bestEffort(deleteSharedFiles());
   }
 
   /** Also gives the account the app's language. It reads first, to respect the quiet time. */
@@ -105,7 +107,11 @@ export default class SessionStore {
       this.#close = undefined;
       close();
       stopFollowing();
-      return Promise.all([breachReports.forget(), links.forget()]);
+      return Promise.all([
+        breachReports.forget(),
+        links.forget(),
+        bestEffort(deleteSharedFiles()),
+      ]);
     };
     const accountStores = { breachDraft, breachReports, links };
     await Promise.all(
