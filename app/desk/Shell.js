@@ -45,7 +45,7 @@ export default observer(function Shell({ session }) {
       <div className="desk">
         <DeskBar pages={PAGES} />
         <main>
-          <h1 className="unseen">{title}</h1>
+          <h1 className="visually-hidden">{title}</h1>
           <ErrorBoundary FallbackComponent={Broken} resetKeys={[parts]}>
             <Screen />
           </ErrorBoundary>

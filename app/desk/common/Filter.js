@@ -4,14 +4,14 @@ import { useId, useState } from 'react';
 export const YES_OR_NO = { true: 'Yes', false: 'No' };
 
 /**
- * One filter of a Listing: a text or a date, or one of `options`, which maps
+ * One filter of a ListStore: a text or a date, or one of `options`, which maps
  * values to their names. `any` names the empty choice, if there is to be one. A
  * `whole` text means nothing half typed, so it counts on Enter or on leaving it.
  */
 export default observer(function Filter({
   any = 'Any',
   label,
-  labelUnseen,
+  labelHidden,
   list,
   name,
   onChange = list.filter,
@@ -38,7 +38,10 @@ export default observer(function Filter({
   };
   return (
     <div className="filter">
-      <label className={labelUnseen ? 'unseen' : undefined} htmlFor={id}>
+      <label
+        className={labelHidden ? 'visually-hidden' : undefined}
+        htmlFor={id}
+      >
         {label}
       </label>
       {options ? (

@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '../../../rules/businesses.js';
 import { formatNumber } from '../../src/shared.js';
 import Button from './Button.js';
 
-/** Which rows of a Listing are shown, and the way to the others. */
+/** Which rows of a ListStore are shown, and the way to the others. */
 export default observer(function Pager({ list }) {
   const { items, lastPage, page, result, total, turnTo } = list;
   const before = ((result.value?.page ?? 1) - 1) * PAGE_SIZE;

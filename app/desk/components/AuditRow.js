@@ -1,6 +1,6 @@
 import { formatMoment, useStores } from '../../src/shared.js';
 import Button from '../common/Button.js';
-import { inWords } from '../wording.js';
+import { inWords } from '../labels.js';
 
 const ON_A_REPORT = [
   'reporter_details_opened',

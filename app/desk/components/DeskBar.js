@@ -2,7 +2,7 @@ import { observer } from 'mobx-react';
 import { formatNumber, useStores } from '../../src/shared.js';
 import Button from '../common/Button.js';
 import DialogButton from '../common/DialogButton.js';
-import { hrefOf } from '../stores/Route.js';
+import { hrefOf } from '../stores/RouteStore.js';
 import Brand from './Brand.js';
 import KeysDialog from './KeysDialog.js';
 

@@ -1,7 +1,7 @@
 import { useStores } from '../../src/shared.js';
 import Button from '../common/Button.js';
 import Dialog from '../common/Dialog.js';
-import { IDLE_MINUTES } from '../stores/Session.js';
+import { IDLE_MINUTES } from '../stores/SessionStore.js';
 
 export default function IdleWarning() {
   const { session } = useStores();

@@ -1,5 +1,5 @@
 import Icon from '../common/Icon.js';
-import { PRIORITIES } from '../wording.js';
+import { PRIORITIES } from '../labels.js';
 
 const ICONS = {
   high: 'keyboard-double-arrow-up',

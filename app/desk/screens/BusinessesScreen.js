@@ -5,7 +5,7 @@ import Loaded from '../common/Loaded.js';
 import Pager from '../common/Pager.js';
 import useLoaded from '../common/useLoaded.js';
 import BusinessPage from '../components/business/BusinessPage.js';
-import { hrefOf } from '../stores/Route.js';
+import { hrefOf } from '../stores/RouteStore.js';
 
 const Found = ({ items, openId }) => (
   <ul className="found">
@@ -39,7 +39,7 @@ export default observer(function BusinessesScreen() {
           <Filter
             aria-keyshortcuts="/"
             label="Search businesses"
-            labelUnseen
+            labelHidden
             list={list}
             name="q"
             placeholder="Name, owner, city or permit"

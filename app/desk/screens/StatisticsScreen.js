@@ -3,7 +3,7 @@ import Filter, { YES_OR_NO } from '../common/Filter.js';
 import Loaded from '../common/Loaded.js';
 import useLoaded from '../common/useLoaded.js';
 import Charts from '../components/statistics/Charts.js';
-import { KINDS } from '../wording.js';
+import { KINDS } from '../labels.js';
 
 export default function StatisticsScreen() {
   const list = useLoaded(useStores().statistics);

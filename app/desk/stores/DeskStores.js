@@ -2,11 +2,11 @@ import { reaction } from 'mobx';
 import { REPORT_KINDS } from '../../../rules/review.js';
 import { MINUTE_MS } from '../../../rules/time.js';
 import { Loadable, ToastStore } from '../../src/shared.js';
-import Claims from './Claims.js';
-import Listing from './Listing.js';
-import Queue from './Queue.js';
-import Route, { reportHref } from './Route.js';
-import Selection from './Selection.js';
+import ClaimsStore from './ClaimsStore.js';
+import ListStore from './ListStore.js';
+import QueueStore from './QueueStore.js';
+import RouteStore, { reportHref } from './RouteStore.js';
+import SelectionStore from './SelectionStore.js';
 
 /** The stores of one sign-in. */
 export default class DeskStores {
@@ -14,17 +14,17 @@ export default class DeskStores {
     const { api } = session;
     this.api = api;
     this.session = session;
-    this.route = new Route(pages);
+    this.route = new RouteStore(pages);
     this.toast = new ToastStore();
     this.counts = new Loadable(api.counts);
-    this.queue = new Queue(this);
-    this.selection = new Selection(this);
-    this.claims = new Claims(this);
-    this.audit = new Listing(api.audit, { sort: 'newest' });
-    this.statistics = new Listing(({ page, ...query }) =>
+    this.queue = new QueueStore(this);
+    this.selection = new SelectionStore(this);
+    this.claims = new ClaimsStore(this);
+    this.audit = new ListStore(api.audit, { sort: 'newest' });
+    this.statistics = new ListStore(({ page, ...query }) =>
       api.statistics(query),
     );
-    this.businesses = Listing.ofBusinesses(api);
+    this.businesses = ListStore.ofBusinesses(api);
   }
 
   refresh = () => Promise.all([this.counts.load(), this.queue.list.load()]);

@@ -76,7 +76,7 @@ kbd {
 }
 
 /* What a person typed, with their line breaks. */
-.words {
+.user-text {
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
@@ -128,7 +128,7 @@ kbd {
 }
 
 /* For screen readers only. */
-.unseen {
+.visually-hidden {
   clip-path: inset(50%);
   height: 1px;
   overflow: hidden;

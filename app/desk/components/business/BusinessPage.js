@@ -14,7 +14,7 @@ import Facts from '../../common/Facts.js';
 import Loaded from '../../common/Loaded.js';
 import Section from '../../common/Section.js';
 import useLoaded from '../../common/useLoaded.js';
-import { hrefOf } from '../../stores/Route.js';
+import { hrefOf } from '../../stores/RouteStore.js';
 import DomainButton from '../claims/DomainButton.js';
 import { known } from '../report/reportFacts.js';
 import Nights from './Nights.js';

@@ -3,7 +3,7 @@ import Button from '../../common/Button.js';
 import Loaded from '../../common/Loaded.js';
 import Section from '../../common/Section.js';
 import useLoaded from '../../common/useLoaded.js';
-import { counted } from '../../wording.js';
+import { counted } from '../../labels.js';
 import ReportLine from './ReportLine.js';
 
 function summaryOf({ items, total }) {

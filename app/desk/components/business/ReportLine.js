@@ -1,6 +1,6 @@
 import { formatMoment } from '../../../src/shared.js';
-import { reportHref } from '../../stores/Route.js';
-import { CATEGORIES, OUTCOMES, STATUSES } from '../../wording.js';
+import { reportHref } from '../../stores/RouteStore.js';
+import { CATEGORIES, OUTCOMES, STATUSES } from '../../labels.js';
 import FindingTags from './FindingTags.js';
 
 /** One of a business's reports, as an item of a list. */
@@ -17,7 +17,7 @@ export default function ReportLine({ children, report }) {
         </span>
         <small>{formatMoment(report.occurredAt, report.timeZone)}</small>
       </div>
-      <p className="words muted">{report.excerpt}</p>
+      <p className="user-text muted">{report.excerpt}</p>
       <div className="line wraps">
         <FindingTags report={report} />
         {children}

@@ -5,7 +5,7 @@ import Choices from '../../common/Choices.js';
 import Filter from '../../common/Filter.js';
 import Loaded from '../../common/Loaded.js';
 import useLoaded from '../../common/useLoaded.js';
-import Listing from '../../stores/Listing.js';
+import ListStore from '../../stores/ListStore.js';
 
 const SHOWN = 6;
 const NONE = { title: 'No business on record', value: '' };
@@ -20,7 +20,7 @@ const optionOf = ({ address, city, id, ownerName, tradeName }) => ({
 export default observer(function BusinessField({ name, reports }) {
   const { api } = useStores();
   const [first] = reports;
-  const [search] = useState(() => Listing.ofBusinesses(api));
+  const [search] = useState(() => ListStore.ofBusinesses(api));
   const suggested = useLoaded(
     () =>
       new Loadable(async () =>

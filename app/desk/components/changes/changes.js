@@ -1,7 +1,7 @@
 import { STATUSES_OF } from '../../../../rules/review.js';
 import { FormTextInput } from '../../../src/shared.js';
 import Choices from '../../common/Choices.js';
-import { OUTCOMES, PRIORITIES, STATUSES } from '../../wording.js';
+import { OUTCOMES, PRIORITIES, STATUSES } from '../../labels.js';
 import AssigneeField from './AssigneeField.js';
 import BusinessField from './BusinessField.js';
 

@@ -1,7 +1,7 @@
 import { displayNames } from '../../../../rules/licensedNames.js';
 import { formatDay, joined } from '../../../src/shared.js';
-import { hrefOf } from '../../stores/Route.js';
-import { inWords } from '../../wording.js';
+import { hrefOf } from '../../stores/RouteStore.js';
+import { inWords } from '../../labels.js';
 import ClaimActions from './ClaimActions.js';
 
 function standingOf({ letter, letterIssuedAt, proof, revokedFor, state }) {
@@ -54,7 +54,7 @@ export default function ClaimRow({ claim }) {
           )}
         </small>
       </td>
-      <td className="words">{claim.mailingAddress ?? 'None on file'}</td>
+      <td className="user-text">{claim.mailingAddress ?? 'None on file'}</td>
       <td>
         {standing}
         <small>{detail}</small>

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { createPortal } from 'react-dom';
 import { formatDay, Notice, print, useStores } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
-import { counted } from '../../wording.js';
+import { counted } from '../../labels.js';
 
 const Letter = ({ address, body, from, issuedAt, recipient }) => (
   <article className="letter">

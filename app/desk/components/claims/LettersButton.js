@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { useStores } from '../../../src/shared.js';
 import AskingButton from '../../common/AskingButton.js';
-import { counted } from '../../wording.js';
+import { counted } from '../../labels.js';
 
 export default observer(function LettersButton() {
   const { claims } = useStores();

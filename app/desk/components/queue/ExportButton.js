@@ -2,7 +2,7 @@ import { observer } from 'mobx-react';
 import { useStores } from '../../../src/shared.js';
 import Choices from '../../common/Choices.js';
 import AskingButton from '../../common/AskingButton.js';
-import { counted } from '../../wording.js';
+import { counted } from '../../labels.js';
 
 const OPTIONS = [
   { title: 'Without reporters', value: false },

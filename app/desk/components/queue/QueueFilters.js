@@ -8,7 +8,7 @@ import {
   OUTCOMES,
   PRIORITIES,
   STATUSES,
-} from '../../wording.js';
+} from '../../labels.js';
 
 const FILTERS = {
   kind: { label: 'Kind', options: KINDS },

@@ -2,8 +2,8 @@ import { observer } from 'mobx-react';
 import { useEffect, useRef } from 'react';
 import { displayName } from '../../../../rules/licensedNames.js';
 import { formatMoment, useStores } from '../../../src/shared.js';
-import { reportHref } from '../../stores/Route.js';
-import { ageOf, OUTCOMES, SHORT_CATEGORIES, STATUSES } from '../../wording.js';
+import { reportHref } from '../../stores/RouteStore.js';
+import { ageOf, OUTCOMES, SHORT_CATEGORIES, STATUSES } from '../../labels.js';
 import PriorityMark from '../PriorityMark.js';
 
 const marksOf = ({ hold, late, outcome, status, unread }) =>

@@ -29,7 +29,7 @@ export default observer(function QueueTools() {
         <Filter
           aria-keyshortcuts="/"
           label="Search reports"
-          labelUnseen
+          labelHidden
           list={list}
           name="q"
           onChange={queue.filter}
@@ -48,7 +48,7 @@ export default observer(function QueueTools() {
         <Filter
           any={null}
           label="Order"
-          labelUnseen
+          labelHidden
           list={list}
           name="sort"
           options={SORTS}

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { useStores } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
-import { counted } from '../../wording.js';
+import { counted } from '../../labels.js';
 import ChangeButton from '../changes/ChangeButton.js';
 
 const TITLES = {

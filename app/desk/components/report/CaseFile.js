@@ -11,7 +11,7 @@ import {
   OUTCOMES,
   PRIORITIES,
   STATUSES,
-} from '../../wording.js';
+} from '../../labels.js';
 import { reviewerOf, summaryOf, textOf } from './eventWords.js';
 import {
   incidentFacts,

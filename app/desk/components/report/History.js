@@ -1,5 +1,5 @@
 import Section from '../../common/Section.js';
-import { hrefOf } from '../../stores/Route.js';
+import { hrefOf } from '../../stores/RouteStore.js';
 import { receivedAt } from './reportFacts.js';
 import Writing from './Writing.js';
 

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react';
 import AskingButton from '../../common/AskingButton.js';
 import Loaded from '../../common/Loaded.js';
 import Section from '../../common/Section.js';
-import { hrefOf } from '../../stores/Route.js';
+import { hrefOf } from '../../stores/RouteStore.js';
 import ReportLine from '../business/ReportLine.js';
 
 const SHOWN = 5;

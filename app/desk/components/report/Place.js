@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import Facts from '../../common/Facts.js';
 import Section from '../../common/Section.js';
-import { hrefOf } from '../../stores/Route.js';
+import { hrefOf } from '../../stores/RouteStore.js';
 import ChangeButton from '../changes/ChangeButton.js';
 import { placeFacts } from './reportFacts.js';
 

@@ -34,7 +34,7 @@ export default observer(function ReportBody({ report }) {
     >
       <div className="section">
         <ReportTags report={report} />
-        <p className="words description">{record.description}</p>
+        <p className="user-text description">{record.description}</p>
         <Photos ids={record.photoIds} report={report} />
         {additions.map((event) => (
           <Writing event={event} key={event.id}>

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { print } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
-import { CATEGORIES, OUTCOMES, STATUSES } from '../../wording.js';
+import { CATEGORIES, OUTCOMES, STATUSES } from '../../labels.js';
 import ChangeButton from '../changes/ChangeButton.js';
 import PriorityMark from '../PriorityMark.js';
 import ReopenButton from './ReopenButton.js';

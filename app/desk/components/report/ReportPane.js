@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useStores } from '../../../src/shared.js';
 import Loaded from '../../common/Loaded.js';
 import useLoaded from '../../common/useLoaded.js';
-import OpenReport from '../../stores/OpenReport.js';
+import ReportStore from '../../stores/ReportStore.js';
 import CaseFile from './CaseFile.js';
 import Composer from './Composer.js';
 import ReportBody from './ReportBody.js';
@@ -11,7 +11,7 @@ import ReportHeader from './ReportHeader.js';
 
 export default function ReportPane({ which }) {
   const desk = useStores();
-  const report = useLoaded(() => new OpenReport(desk, which));
+  const report = useLoaded(() => new ReportStore(desk, which));
 
   useEffect(() => () => report.forget(), [report]);
   useEffect(

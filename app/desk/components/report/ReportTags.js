@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react';
 import { Tag } from '../../../src/shared.js';
-import { reportHref } from '../../stores/Route.js';
+import { reportHref } from '../../stores/RouteStore.js';
 import FindingTags from '../business/FindingTags.js';
 
 const TONES = { high: 'warning', urgent: 'urgent' };

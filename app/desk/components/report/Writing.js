@@ -10,7 +10,7 @@ export default function Writing({ children, event }) {
       <small>
         {joined([reviewerOf(event), formatMoment(event.at)], ' · ')}
       </small>
-      {text && <p className="words">{text}</p>}
+      {text && <p className="user-text">{text}</p>}
       {children}
     </div>
   );

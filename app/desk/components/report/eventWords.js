@@ -1,5 +1,5 @@
 import { joined } from '../../../src/shared.js';
-import { OUTCOMES, PRIORITIES, STATUSES } from '../../wording.js';
+import { OUTCOMES, PRIORITIES, STATUSES } from '../../labels.js';
 
 const ACTS = {
   addendum: 'Addendum from the premises',

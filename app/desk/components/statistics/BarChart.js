@@ -3,7 +3,7 @@ import { formatNumber } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import Section from '../../common/Section.js';
 import Table from '../../common/Table.js';
-import { formatHours } from '../../wording.js';
+import { formatHours } from '../../labels.js';
 
 const SHOWN = 10;
 

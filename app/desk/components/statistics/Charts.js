@@ -1,5 +1,5 @@
 import { formatNumber, Outcome } from '../../../src/shared.js';
-import { CATEGORIES, formatHours, OUTCOMES } from '../../wording.js';
+import { CATEGORIES, formatHours, OUTCOMES } from '../../labels.js';
 import BarChart from './BarChart.js';
 import MonthChart from './MonthChart.js';
 

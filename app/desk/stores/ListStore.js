@@ -12,7 +12,7 @@ export const withoutBlanks = (values) =>
   );
 
 /** What the server finds for some filters, one page at a time. */
-export default class Listing {
+export default class ListStore {
   filters;
   page = 1;
   /** The reply, with the `filters` and the `page` that it answers. */
@@ -20,7 +20,7 @@ export default class Listing {
   #loadSoon = debounce(() => this.load(), PAUSE_MS);
 
   static ofBusinesses = (api) =>
-    new Listing(async (query) =>
+    new ListStore(async (query) =>
       query.q?.trim().length >= QUERY_LENGTH.min ? api.search(query) : {},
     );
 

@@ -1,9 +1,9 @@
 import { observableRef, reaction, runInAction } from 'mobx';
 import { makeStore } from '../../src/shared.js';
-import Listing from './Listing.js';
+import ListStore from './ListStore.js';
 
 /** Who asks to act for a permit, and who already does. */
-export default class Claims {
+export default class ClaimsStore {
   /** Those issued and not yet put away. Their codes cannot be fetched again. */
   letters = [];
   list;
@@ -12,7 +12,7 @@ export default class Claims {
   constructor(desk) {
     const { api } = desk;
     this.#desk = desk;
-    this.list = new Listing(
+    this.list = new ListStore(
       async ({ ownerName, ...query }) => {
         const [page, due] = await Promise.all([
           api.links(query),

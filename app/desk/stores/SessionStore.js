@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../../rules/time.js';
 import { makeStore, signInApi, SignInFlow } from '../../src/shared.js';
 import deskApi from '../api/deskApi.js';
+import tabStorage from './tabStorage.js';
 
 export const IDLE_MINUTES = 30;
 const IDLE_MS = IDLE_MINUTES * MINUTE_MS;
@@ -8,11 +9,10 @@ const WARNING_MS = 2 * MINUTE_MS;
 const CHECK_MS = 5000;
 const ACTIVITY = ['click', 'keydown', 'pointermove', 'wheel'];
 
-// In the tab's own storage, so that a reload keeps the sign-in and closing ends it.
 const KEY = 'desk.session';
 
 /** A reviewer's sign-in, which is apart from any that the app has in this browser. */
-export default class Session {
+export default class SessionStore {
   api;
   email = null;
   flow;
@@ -37,7 +37,7 @@ export default class Session {
       onSignedIn: (reply) => this.admit(reply),
     });
     makeStore(this, { api: false });
-    const kept = JSON.parse(sessionStorage.getItem(KEY));
+    const kept = tabStorage.get(KEY);
     if (kept) this.begin(kept);
   }
 
@@ -66,7 +66,7 @@ export default class Session {
     const [activeAt, email, token] = [this.#activeAt, this.email, this.#token];
     const left = activeAt + IDLE_MS - Date.now();
     this.isAboutToEnd = left < WARNING_MS;
-    sessionStorage.setItem(KEY, JSON.stringify({ activeAt, email, token }));
+    tabStorage.set(KEY, { activeAt, email, token });
     if (left <= 0) {
       this.end(`You were signed out after ${IDLE_MINUTES} idle minutes.`);
     }
@@ -89,7 +89,7 @@ export default class Session {
   end(notice = null) {
     // If the server cannot be told, nobody has the token any more.
     this.api.signOut().catch(() => {});
-    sessionStorage.removeItem(KEY);
+    tabStorage.clear();
     this.#token = undefined;
     Object.assign(this, { email: null, notice });
   }

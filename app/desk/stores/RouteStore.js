@@ -7,7 +7,7 @@ export const hrefOf = (...parts) =>
 export const reportHref = ({ id, kind }) => hrefOf('queue', kind, id);
 
 /** Where the desk is. The browser's history keeps it, so it holds only ids. */
-export default class Route {
+export default class RouteStore {
   page;
   /** What follows the page's name. */
   parts;

@@ -6,7 +6,7 @@ const photoIdsOf = (record) =>
   [record, ...(record.additions ?? [])].flatMap((one) => one.photoIds ?? []);
 
 /** One report and all that is shown with it, for as long as it is open. */
-export default class OpenReport {
+export default class ReportStore {
   #desk;
   #isOpen = true;
   #photos = new Map();

@@ -2,21 +2,21 @@ import { autorun, reaction } from 'mobx';
 import { REPORT_KINDS } from '../../../rules/review.js';
 import { texasDay } from '../../../rules/time.js';
 import { makeStore, shareFile } from '../../src/shared.js';
-import Listing, { withoutBlanks } from './Listing.js';
+import ListStore, { withoutBlanks } from './ListStore.js';
 import VIEWS from './queueViews.js';
-import { hrefOf, reportHref } from './Route.js';
+import { hrefOf, reportHref } from './RouteStore.js';
 
 // Someone who asks by one of these means closed reports too.
 const LOOKUPS = ['businessId', 'caseNumber', 'outcome', 'q', 'status'];
 
 /** The list of reports, and which of them is open beside it. */
-export default class Queue {
+export default class QueueStore {
   list;
   #desk;
 
   constructor(desk) {
     this.#desk = desk;
-    this.list = new Listing(
+    this.list = new ListStore(
       ({ page }) => desk.api.reports({ ...this.query, page }),
       { sort: 'priority' },
     );

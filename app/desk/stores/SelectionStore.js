@@ -1,9 +1,9 @@
 import { observableShallow, runInAction } from 'mobx';
 import { makeStore, t } from '../../src/shared.js';
-import { counted } from '../wording.js';
+import { counted } from '../labels.js';
 
 /** The reports that are ticked, on any page, as they stood when ticked. */
-export default class Selection {
+export default class SelectionStore {
   /** Counts the changes made, so that an open report can load again. */
   changes = 0;
   /** Why the last change stopped. */
