@@ -28,7 +28,9 @@ const STATUSES = {
   too_many_requests: 429,
   internal_error: 500,
   mail_unavailable: 503,
+  newer_database: 503,
   unavailable: 503,
+  no_room_for_photos: 507,
 };
 
 /**

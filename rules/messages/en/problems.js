@@ -9,8 +9,12 @@ export default {
   link_required: 'Your account is not linked to this permit.',
   link_state_conflict: 'The link is not in a state that allows this.',
   mail_unavailable: 'The e-mail could not be sent. Try again shortly.',
+  newer_database:
+    'This server is older than its database, and must be upgraded. Try again shortly.',
   no_mailing_address:
     'The license file has no mailing address for this permit.',
+  no_room_for_photos:
+    'The server has no room for photos right now. Send this without them, and add them later.',
   not_found: 'Not found.',
   permit_not_active: 'Permit not active',
   permit_not_found: 'No permit has that number.',

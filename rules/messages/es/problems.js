@@ -10,8 +10,12 @@ export default {
   link_state_conflict: 'El estado del vínculo no permite hacer esto.',
   mail_unavailable:
     'No se pudo enviar el correo. Vuelva a intentarlo en un momento.',
+  newer_database:
+    'Este servidor es más antiguo que su base de datos y debe actualizarse. Intente de nuevo en un momento.',
   no_mailing_address:
     'El registro de licencias no tiene una dirección postal para este permiso.',
+  no_room_for_photos:
+    'El servidor no tiene espacio para fotos por ahora. Envíe esto sin ellas y agréguelas después.',
   not_found: 'No se encontró.',
   permit_not_active: 'Permiso no activo',
   permit_not_found: 'Ningún permiso tiene ese número.',

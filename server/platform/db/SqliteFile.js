@@ -15,7 +15,7 @@ async function whenUnlocked(attempt, deadline) {
       return await attempt();
     } catch (error) {
       const isLocked = error.code?.startsWith('SQLITE_BUSY');
-      if (!isLocked || Date.now() > deadline) throw error;
+      if (!isLocked || performance.now() > deadline) throw error;
       await sleep(LOCK_POLL_MS);
     }
   }
@@ -49,10 +49,10 @@ export default class SqliteFile {
           pragma journal_mode = wal;
           pragma journal_size_limit = ${WAL_SIZE_LIMIT};
           pragma synchronous = full;
-          pragma secure_delete = fast;
+          pragma secure_delete = on;
           pragma foreign_keys = on;
         `),
-      Date.now() + LOCK_WAIT_MS,
+      performance.now() + LOCK_WAIT_MS,
     );
     this.#inode = statSync(this.#path).ino;
     this.#writers = await driverOf(this.#writing);
@@ -77,7 +77,7 @@ export default class SqliteFile {
 
   /** Waits for the writer and runs a first query on it. Release it if this resolves. */
   async takeWriter(query) {
-    const deadline = Date.now() + LOCK_WAIT_MS;
+    const deadline = performance.now() + LOCK_WAIT_MS;
     const writer = await this.#writers.acquireConnection();
     try {
       const run = () => writer.executeQuery(query);

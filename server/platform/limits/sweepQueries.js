@@ -30,9 +30,7 @@ async function sweepPostgres(db, now) {
 
 async function sweepSqlite(db, now) {
   await db.transaction().execute(async (trx) => {
-    await sql`pragma secure_delete = on`.execute(trx);
     await rewrite(trx, now, sql`delete from counters`);
-    await sql`pragma secure_delete = fast`.execute(trx);
   });
   await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
