@@ -8,9 +8,11 @@ const UNTRANSPILED = [
   '@rneui',
   '@shopify',
   'mobx[^/]*',
+  'p-limit',
   'react-error-boundary',
   'react-native[^/]*',
   'uuid',
+  'yocto-queue',
 ];
 
 // A global is slow to look up in Jest's sandbox, so these are handed to each module.

@@ -24,6 +24,8 @@ export { moveFocus } from './device/focus.js';
 export { newId } from './device/ids.js';
 export { PrintSheet, print } from './device/printing.js';
 export { shareFile } from './device/sharing.js';
+export { isSiteDataBlocked } from './device/siteData.js';
+export { askBeforeUnload } from './device/tabs.js';
 export { formatDay, formatMoment, formatNumber, joined } from './formats.js';
 export { t } from './i18n.js';
 export { default as FormState } from './stores/FormState.js';

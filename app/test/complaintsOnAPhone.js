@@ -8,7 +8,7 @@ import ComplaintBook from '../src/stores/complaints/ComplaintBook.js';
 import ComplaintQueue from '../src/stores/complaints/ComplaintQueue.js';
 import Complaints from '../src/stores/complaints/Complaints.js';
 import ReportUpdates from '../src/stores/followUp/ReportUpdates.js';
-import inOrder from '../src/stores/inOrder.js';
+import StorageStore from '../src/stores/StorageStore.js';
 
 /** A real server as it first started, as `scene.world`, and a new phone for each test. */
 export function sharedWorld() {
@@ -29,7 +29,7 @@ export async function launch(
   const parts = {
     api: wrap(publicApi(world.network.url, { timeoutMs })),
     photos: wrap(photos),
-    storage: inOrder(wrap(deviceStorage)),
+    storage: new StorageStore(wrap(deviceStorage)),
   };
   const book = new ComplaintBook(parts);
   const queue = new ComplaintQueue({ ...parts, book, waits });

@@ -1,7 +1,7 @@
 import { phone } from '../../test/support/phone/index.js';
 import directoryApi from '../src/api/directoryApi.js';
 import storage from '../src/device/storage.js';
-import inOrder from '../src/stores/inOrder.js';
+import StorageStore from '../src/stores/StorageStore.js';
 import Directory from '../src/stores/search/Directory.js';
 import { sharedWorld } from './complaintsOnAPhone.js';
 
@@ -11,7 +11,7 @@ const scene = sharedWorld();
 
 function launch() {
   const api = directoryApi(scene.world.network.url);
-  const directory = new Directory({ api, storage: inOrder(storage) });
+  const directory = new Directory({ api, storage: new StorageStore(storage) });
   directory.restore();
   return directory;
 }

@@ -171,8 +171,8 @@ describe('on a device that the first release itself filled', () => {
     expect(breachReports.entries).toMatchObject([{ refCode }]);
 
     breachDraft.form.set({ serious: false });
-    const receipt = await stores.quiet.ask(breachDraft.form.submit);
-    await stores.quiet.ask(breachReports.list.load);
+    const receipt = await breachDraft.form.submit();
+    await breachReports.list.load();
     expect(breachReports.entries).toMatchObject([
       { place: 'Zephyr Lounge', refCode: receipt.refCode },
       { place: 'Zephyr Lounge', refCode },

@@ -5,9 +5,6 @@ import { directoryApi, replies, signedInRequester } from '../../src/shared.js';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 
-// No complaint is ever sent from here, so there is none to keep requests apart from.
-const NEVER_QUIET = { isOn: false, lift() {} };
-
 const { listReply, pageReply } = replies;
 const having = (name, schema) => z.looseObject({ [name]: schema });
 const counted = having('total', z.number());
@@ -26,10 +23,7 @@ const on = ({ id, kind }, ...more) => at(PATH_OF[kind], id, ...more);
 
 /** `session` is `{ currentToken, onExpired }`. */
 export default function deskApi(baseUrl, session) {
-  const { get, post, send } = signedInRequester(baseUrl, {
-    ...session,
-    quiet: NEVER_QUIET,
-  });
+  const { get, post, send } = signedInRequester(baseUrl, session);
   const directory = directoryApi(baseUrl);
   const counts = () => get(having('open', z.number()), at('queue'));
 

@@ -38,11 +38,6 @@ export default class ApiError extends Error {
     );
   }
 
-  /** It was not sent, because of the quiet time around a complaint. */
-  get held() {
-    return this.code === 'quiet';
-  }
-
   /** The server read the request and said no, so nothing was stored. */
   get refused() {
     return this.problem?.status < 500;

@@ -32,7 +32,7 @@ const Empty = observer(function Empty({ children, failureTitle, pages }) {
   );
 });
 
-/** The rows of a `Pages` store, with its loading, empty and error states. */
+/** The rows of a `PagedList` store, with its loading, empty and error states. */
 export default observer(function PagedRows({
   empty,
   failureTitle,

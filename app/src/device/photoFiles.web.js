@@ -1,7 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { isSiteDataBlocked, memoryStorage } from './siteData.js';
 
 // Data URLs by name, in IndexedDB.
-const photos = createAsyncStorage('photos');
+const photos = isSiteDataBlocked
+  ? memoryStorage()
+  : createAsyncStorage('photos');
 
 export const write = (name, base64) =>
   photos.setItem(name, `data:image/jpeg;base64,${base64}`);
@@ -9,6 +12,6 @@ export const write = (name, base64) =>
 export const read = async (name) =>
   (await photos.getItem(name))?.split(',')[1] ?? null;
 
-export const remove = (name) => photos.removeItem(name);
+export const remove = (name) => photos.removeMany([name]);
 
 export const list = () => photos.getAllKeys();

@@ -1,24 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isSiteDataBlocked, memoryStorage } from './siteData.js';
 
 /** JSON values by key. Keep each small: Android cannot read back 2 MB. */
-export default {
+export const jsonIn = (texts) => ({
   /** `[key, value]` pairs, in the order of their keys. */
   async entries(prefix) {
-    const allKeys = await AsyncStorage.getAllKeys();
+    const allKeys = await texts.getAllKeys();
     const keys = allKeys.filter((key) => key.startsWith(prefix)).sort();
     if (keys.length === 0) return [];
-    const texts = await AsyncStorage.getMany(keys);
+    const found = await texts.getMany(keys);
     return keys
-      .filter((key) => texts[key] != null)
-      .map((key) => [key, JSON.parse(texts[key])]);
+      .filter((key) => found[key] != null)
+      .map((key) => [key, JSON.parse(found[key])]);
   },
 
   /** Null when there is none. */
-  get: async (key) => JSON.parse(await AsyncStorage.getItem(key)),
+  get: async (key) => JSON.parse(await texts.getItem(key)),
 
   async remove(...keys) {
-    if (keys.length > 0) await AsyncStorage.removeMany(keys);
+    if (keys.length > 0) await texts.removeMany(keys);
   },
 
-  set: (key, value) => AsyncStorage.setItem(key, JSON.stringify(value ?? null)),
-};
+  set: (key, value) => texts.setItem(key, JSON.stringify(value ?? null)),
+});
+
+export default jsonIn(isSiteDataBlocked ? memoryStorage() : AsyncStorage);

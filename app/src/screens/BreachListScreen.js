@@ -7,7 +7,6 @@ import SignedIn from '../components/account/SignedIn.js';
 import useFreshLinks from '../components/account/useFreshLinks.js';
 import BreachRow from '../components/breach/BreachRow.js';
 import PremisesFilter from '../components/breach/PremisesFilter.js';
-import QuietNotice from '../components/reports/QuietNotice.js';
 import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
 
@@ -21,8 +20,6 @@ const Reports = observer(function Reports() {
     byPremises.show(undefined);
   }, [byPremises]);
 
-  const { error, load } = byPremises.pages;
-  if (error?.held) return <QuietNotice error={error} onRefresh={load} />;
   return (
     <PagedRows
       empty={

@@ -6,26 +6,23 @@ import Page from '../common/Page.js';
 import Placeholder from '../common/Placeholder.js';
 import SignedIn from '../components/account/SignedIn.js';
 import BreachRecord from '../components/breach/BreachRecord.js';
-import QuietNotice from '../components/reports/QuietNotice.js';
 import useWhenReachable from '../components/useWhenReachable.js';
 import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
 
 const Record = observer(function Record({ id }) {
-  const { quiet, session } = useStores();
+  const { session } = useStores();
   const record = session.accountStores.breachReports.recordOf(id);
   const { error, value } = record;
-  const isUnanswered = Boolean(error) && !error.held && !error.refused;
+  const isUnanswered = Boolean(error) && !error.refused;
   useEffect(() => {
     record.load();
   }, [record]);
   useWhenReachable(isUnanswered, record.load);
 
-  const held = <QuietNotice error={error} onRefresh={record.load} />;
   if (value && !error?.refused) {
     return (
       <BreachRecord report={value}>
-        {held}
         {isUnanswered && (
           <Notice icon="cloud-off" text={t(error.message)} tone="warning" />
         )}
@@ -33,11 +30,10 @@ const Record = observer(function Record({ id }) {
     );
   }
   if (!error) return <Placeholder rows={4} />;
-  if (error.held) return held;
   return (
     <LoadFailure
       error={error}
-      onRetry={() => quiet.ask(record.load)}
+      onRetry={record.load}
       title={t('breach.record.failed')}
     />
   );

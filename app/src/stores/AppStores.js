@@ -6,15 +6,13 @@ import signedInRequester from '../api/signedInRequester.js';
 import signInApi from '../api/signInApi.js';
 import { currentPosition } from '../device/location.js';
 import * as photos from '../device/photos.js';
-import deviceStorage from '../device/storage.js';
 import SessionStore from './account/SessionStore.js';
 import ComplaintBook from './complaints/ComplaintBook.js';
 import ComplaintQueue from './complaints/ComplaintQueue.js';
 import Complaints from './complaints/Complaints.js';
-import inOrder, { bestEffort } from './inOrder.js';
-import keepInTouch from './keepInTouch.js';
+import StorageStore, { bestEffort } from './StorageStore.js';
+import startSync from './startSync.js';
 import MyReportsStore from './MyReportsStore.js';
-import QuietTime from './QuietTime.js';
 import Directory from './search/Directory.js';
 import ServerStore from './ServerStore.js';
 import ToastStore from './ToastStore.js';
@@ -23,27 +21,23 @@ configure({ enforceActions: 'observed' });
 
 /** Builds the stores on the real device and server. `waits` are ComplaintQueue's. */
 export default class AppStores {
-  #apiUrl;
-
   constructor(apiUrl, { waits } = {}) {
     const api = publicApi(apiUrl);
     const lookups = directoryApi(apiUrl);
-    const storage = inOrder(deviceStorage);
+    const storage = new StorageStore();
     const tell = (message) => this.toast.show(message);
     const book = new ComplaintBook({ photos, storage });
-    const quiet = new QuietTime(() => queue.isRecentlyActive());
     const queue = new ComplaintQueue({
       api,
       book,
       isOffline: () => this.server.seemsOffline,
-      onTry: () => quiet.resume(),
       photos,
       storage,
       tell,
       waits,
     });
-    this.#apiUrl = apiUrl;
-    this.quiet = quiet;
+    this.apiUrl = apiUrl;
+    this.storage = storage;
     this.complaints = new Complaints({
       book,
       device: { currentPosition, photos },
@@ -60,9 +54,7 @@ export default class AppStores {
     this.server = new ServerStore({ api, storage });
     this.session = new SessionStore({
       directoryApi: lookups,
-      makeAccountApi: (auth) =>
-        accountApi(signedInRequester(apiUrl, { ...auth, quiet })),
-      quiet,
+      makeAccountApi: (auth) => accountApi(signedInRequester(apiUrl, auth)),
       server: this.server,
       signInApi: signInApi(apiUrl),
       storage,
@@ -90,6 +82,6 @@ export default class AppStores {
 
   /** Returns its stop. */
   start() {
-    return keepInTouch(this, this.#apiUrl);
+    return startSync(this);
   }
 }

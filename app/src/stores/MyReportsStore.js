@@ -1,7 +1,7 @@
 import AdditionDraft from './followUp/AdditionDraft.js';
 import codeForm from './followUp/codeForm.js';
 import ReportUpdates from './followUp/ReportUpdates.js';
-import { bestEffort } from './inOrder.js';
+import { bestEffort } from './StorageStore.js';
 import Loadable from './Loadable.js';
 import makeStore from './makeStore.js';
 
@@ -11,7 +11,7 @@ export default class MyReportsStore {
   #needs;
   #poll;
 
-  /** `needs` is `{ api, book, directory, photos, queue, quiet, session }`. */
+  /** `needs` is `{ api, book, directory, photos, queue, session }`. */
   constructor(needs) {
     this.#needs = needs;
     this.updates = new ReportUpdates(needs);
@@ -39,7 +39,7 @@ export default class MyReportsStore {
 
   /** Why the list may be behind the server. */
   get error() {
-    return [this.#poll.error, this.breachList?.error].find((e) => e && !e.held);
+    return this.#poll.error ?? this.breachList?.error;
   }
 
   load() {
@@ -47,9 +47,8 @@ export default class MyReportsStore {
   }
 
   refresh() {
-    const { queue, quiet } = this.#needs;
-    queue.flush();
-    return quiet.ask(this.load);
+    this.#needs.queue.flush();
+    return this.load();
   }
 
   /** Also drops what the cache holds of its business, which would give it away. */

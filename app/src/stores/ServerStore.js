@@ -1,6 +1,6 @@
 import { runInAction } from 'mobx';
 import { DEFAULT_BREACH_CHANNEL } from '../../../rules/regulator.js';
-import { bestEffort } from './inOrder.js';
+import { bestEffort } from './StorageStore.js';
 import Loadable from './Loadable.js';
 import makeStore from './makeStore.js';
 

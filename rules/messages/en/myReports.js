@@ -56,8 +56,6 @@ export default {
   private: 'Private',
   privateWaiting:
     'Until it is sent, it shows only as “Private” in My Reports. Open it there later to see its code, and it is erased.',
-  quiet:
-    'For your privacy, your account’s details update only when you refresh.',
   remove: {
     code: 'Remove {{refCode}}',
     place: 'Remove the report about {{place}}',

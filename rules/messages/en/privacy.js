@@ -10,6 +10,7 @@ export default {
       'Nothing about your searches, your position in “Near me”, or your network address.',
     title: 'What the server keeps',
   },
+  link: 'Privacy notice',
   runBy:
     'This service is run by {{agencyName}}. Ask them about anything on this page.',
   title: 'Liquor Search privacy notice',

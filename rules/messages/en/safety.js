@@ -51,4 +51,14 @@ export default {
   },
   text: 'Text {{number}}',
   textsShow: 'Calls and texts show in the phone’s history.',
+  unsaved: {
+    blocked: {
+      text: 'It blocks site data, so drafts, waiting reports and codes last only until this page is closed or reloaded.',
+      title: 'This browser will keep nothing',
+    },
+    full: {
+      text: 'It will be lost if the app closes. Free some storage on this device.',
+      title: 'Your draft is not saved',
+    },
+  },
 };

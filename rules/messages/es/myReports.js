@@ -57,8 +57,6 @@ export default {
   private: 'Privado',
   privateWaiting:
     'Hasta que se envíe, solo aparece como “Privado” en Mis reportes. Ábralo ahí más tarde para ver su código, y se borrará.',
-  quiet:
-    'Por su privacidad, los datos de su cuenta solo se actualizan cuando usted lo pide.',
   remove: {
     code: 'Quitar {{refCode}}',
     place: 'Quitar el reporte sobre {{place}}',

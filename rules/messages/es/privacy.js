@@ -10,6 +10,7 @@ export default {
       'Nada sobre sus búsquedas, su ubicación en “Cerca de mí” ni su dirección de red.',
     title: 'Lo que guarda el servidor',
   },
+  link: 'Aviso de privacidad',
   runBy:
     'Este servicio lo opera {{agencyName}}. Diríjase a esa agencia con cualquier pregunta sobre esta página.',
   title: 'Aviso de privacidad de Liquor Search',

@@ -52,4 +52,14 @@ export default {
   },
   text: 'Mandar texto al {{number}}',
   textsShow: 'Las llamadas y los textos quedan en el historial del teléfono.',
+  unsaved: {
+    blocked: {
+      text: 'Bloquea los datos de sitios, así que los borradores, los reportes en espera y los códigos solo duran hasta que cierre o recargue esta página.',
+      title: 'Este navegador no guardará nada',
+    },
+    full: {
+      text: 'Se perderá si se cierra la app. Libere espacio en este dispositivo.',
+      title: 'Su borrador no está guardado',
+    },
+  },
 };

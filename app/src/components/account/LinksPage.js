@@ -4,26 +4,21 @@ import Page from '../../common/Page.js';
 import Placeholder from '../../common/Placeholder.js';
 import ScrollingColumn from '../../common/ScrollingColumn.js';
 import { t } from '../../i18n.js';
-import { useStores } from '../../stores/context.js';
-import QuietNotice from '../reports/QuietNotice.js';
 
 /** A page of what the list of links holds, which says when that may be out of date. */
 export default observer(function LinksPage({ children, list, note, title }) {
-  const { quiet } = useStores();
   const { error, load, value } = list;
-  const refresh = () => quiet.ask(load);
 
   return (
     <Page
-      action={{ icon: 'refresh', label: t('common.refresh'), onPress: refresh }}
+      action={{ icon: 'refresh', label: t('common.refresh'), onPress: load }}
       title={title}
     >
       <ScrollingColumn>
         {note}
-        <QuietNotice error={error} onRefresh={load} />
-        {error && !error.held && (
+        {error && (
           <Notice
-            actions={[{ onPress: refresh, title: t('common.tryAgain') }]}
+            actions={[{ onPress: load, title: t('common.tryAgain') }]}
             text={t(error.message)}
             title={t('links.notUpdated')}
             tone="bad"

@@ -20,6 +20,6 @@ export default function useFreshLinks() {
         session.refreshAccount();
     }, [load, session]),
   );
-  useWhenReachable(Boolean(error) && !error.held && !error.refused, load);
+  useWhenReachable(Boolean(error) && !error.refused, load);
   return links;
 }

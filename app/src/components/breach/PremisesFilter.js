@@ -8,13 +8,11 @@ import TaskButton from '../../common/TaskButton.js';
 import { shareFile } from '../../device/sharing.js';
 import { joined } from '../../formats.js';
 import { t } from '../../i18n.js';
-import { useStores } from '../../stores/context.js';
 import PermitHeading from '../account/PermitHeading.js';
 import PermitRows from '../account/PermitRows.js';
 
 /** Says which reports are listed, changes that, and exports them. */
 export default observer(function PremisesFilter({ links, reports }) {
-  const { quiet } = useStores();
   const [isChoosing, setChoosing] = useState(false);
   const { pages, permitNumber } = reports;
   const link = links.find((one) => one.permitNumber === permitNumber);
@@ -22,13 +20,13 @@ export default observer(function PremisesFilter({ links, reports }) {
 
   function show(chosen) {
     setChoosing(false);
-    quiet.ask(() => reports.show(chosen?.permitNumber));
+    reports.show(chosen?.permitNumber);
   }
 
   async function exportCsv() {
     await shareFile({
       name: `${joined(['breach-reports', permitNumber], '-')}.csv`,
-      text: await quiet.ask(reports.csv),
+      text: await reports.csv(),
       type: 'text/csv',
     }).catch(() => {
       throw new Error('breach.list.notOpened');

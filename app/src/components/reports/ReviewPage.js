@@ -45,19 +45,21 @@ const renderItem = ({ item }) => (
 );
 
 export default observer(function ReviewPage() {
-  const { quiet, session } = useStores();
+  const { session } = useStores();
   const [list] = useState(() => new ReviewList(session.api));
   const { error } = list.pages;
-  const refresh = () => quiet.ask(list.pages.load);
-  // Nobody opens this screen but to ask for it.
   useEffect(() => {
-    quiet.ask(list.pages.load);
-  }, [list, quiet]);
+    list.pages.load();
+  }, [list]);
   useWhenReachable(Boolean(error) && !error.code, list.pages.load);
 
   return (
     <Page
-      action={{ icon: 'refresh', label: t('common.refresh'), onPress: refresh }}
+      action={{
+        icon: 'refresh',
+        label: t('common.refresh'),
+        onPress: list.pages.load,
+      }}
       title={t('common.titles.review')}
     >
       <PillStrip>

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { whenInFront } from '../../device/foreground.js';
 import { useStores } from '../../stores/context.js';
-import { bestEffort } from '../../stores/inOrder.js';
+import { bestEffort } from '../../stores/StorageStore.js';
 
 /**
  * For an observer that shows a complaint's code. A "Keep nothing" report leaves

@@ -21,7 +21,7 @@ export default class LinkFlow {
   permit = null;
   search;
 
-  constructor({ account, api, directoryApi, onLink, quiet }) {
+  constructor({ account, api, directoryApi, onLink }) {
     this.search = new PermitSearch(directoryApi);
     let knownName = account.displayName ?? '';
     this.numberForm = new FormState({
@@ -35,7 +35,7 @@ export default class LinkFlow {
       },
       initial: () => ({ permitNumber: '' }),
       send: async ({ permitNumber }) =>
-        this.choose(await quiet.ask(() => api.permit(permitNumber))),
+        this.choose(await api.permit(permitNumber)),
     });
     this.linkForm = new FormState({
       check: ({ authCode, ...values }) =>

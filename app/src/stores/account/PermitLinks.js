@@ -2,7 +2,7 @@ import { observableRef, runInAction } from 'mobx';
 import { letterCodeSchema } from '../../../../rules/permitLinks.js';
 import { validate } from '../../../../rules/validate.js';
 import FormState from '../FormState.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
 import LinkChanges from './LinkChanges.js';

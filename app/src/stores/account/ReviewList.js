@@ -1,5 +1,5 @@
 import makeStore from '../makeStore.js';
-import Pages from '../Pages.js';
+import PagedList from '../PagedList.js';
 
 /** A reviewer's read-only list of one kind of report. */
 export default class ReviewList {
@@ -9,7 +9,7 @@ export default class ReviewList {
   status = undefined;
 
   constructor(api) {
-    this.pages = new Pages((page) =>
+    this.pages = new PagedList((page) =>
       api.reviewList(this.kind, { page, status: this.status }),
     );
     makeStore(this);

@@ -3,7 +3,7 @@ import { deleteSharedFiles } from '../../device/sharing.js';
 import { currentLanguage } from '../../i18n.js';
 import BreachDraft from '../breach/BreachDraft.js';
 import BreachReports from '../breach/BreachReports.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import makeStore from '../makeStore.js';
 import closable from './closable.js';
 import PermitLinks from './PermitLinks.js';
@@ -60,7 +60,7 @@ export default class SessionStore {
     else await bestEffort(deleteSharedFiles());
   }
 
-  /** Also gives the account the app's language. It reads first, to respect the quiet time. */
+  /** Also gives the account the app's language. */
   async refreshAccount() {
     const { api, token } = this;
     let account = token && (await bestEffort(api.account()));

@@ -1,7 +1,7 @@
 import { checkAddendum } from '../../../../rules/breachReports.js';
 import { newId } from '../../device/ids.js';
 import FormState from '../FormState.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 
 /** The addenda being written, one for a report. Each is kept until the server has it. */
 export default class AddendumDrafts {

@@ -2,7 +2,7 @@ import { observableRef, runInAction } from 'mobx';
 import { zoneOfCounty } from '../../../../rules/time.js';
 import { newId } from '../../device/ids.js';
 import FormState from '../FormState.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import makeStore from '../makeStore.js';
 import { checkValues, emptyValues } from './reportValues.js';
 

@@ -1,8 +1,8 @@
 import { observableRef, runInAction } from 'mobx';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
-import Pages from '../Pages.js';
+import PagedList from '../PagedList.js';
 import AddendumDrafts from './AddendumDrafts.js';
 import ReportsByPremises from './ReportsByPremises.js';
 import summaryOf from './summaryOf.js';
@@ -29,7 +29,7 @@ export default class BreachReports {
     this.#storage = storage;
     this.addenda = new AddendumDrafts({ account, api, reports: this, storage });
     this.byPremises = new ReportsByPremises({ api });
-    this.list = new Pages(async (page, signal) => {
+    this.list = new PagedList(async (page, signal) => {
       const reply = await api.breachReports({ page });
       if (!signal.aborted) this.#takePage(page, reply.items.map(summaryOf));
       return reply;

@@ -1,5 +1,5 @@
 import makeStore from '../makeStore.js';
-import Pages from '../Pages.js';
+import PagedList from '../PagedList.js';
 import summaryOf from './summaryOf.js';
 
 /** The account's reports for one permit, or for all. */
@@ -10,7 +10,7 @@ export default class ReportsByPremises {
 
   constructor({ api }) {
     this.#api = api;
-    this.pages = new Pages(async (page) => {
+    this.pages = new PagedList(async (page) => {
       const { permitNumber } = this;
       const reply = await api.breachReports({ page, permitNumber });
       return { ...reply, items: reply.items.map(summaryOf) };

@@ -1,5 +1,5 @@
 import { observableShallow, runInAction } from 'mobx';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import makeStore from '../makeStore.js';
 
 const PREFIX = 'complaint:';

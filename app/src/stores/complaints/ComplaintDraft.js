@@ -2,7 +2,7 @@ import { runInAction, toJS } from 'mobx';
 import { withoutReporterIfAnonymous } from '../../../../rules/complaints.js';
 import { displayName } from '../../../../rules/licensedNames.js';
 import FormState from '../FormState.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import makeStore from '../makeStore.js';
 import { check, emptyValues, MODES, placeValues } from './formValues.js';
 import PhotoPicks from './PhotoPicks.js';

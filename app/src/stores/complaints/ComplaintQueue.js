@@ -1,6 +1,6 @@
 import { newFollowUpKey } from '../../../../rules/followUp.js';
 import { newId } from '../../device/ids.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import delivery from './delivery.js';
 import Sender from './Sender.js';
 import Spacing from './Spacing.js';
@@ -34,11 +34,6 @@ export default class ComplaintQueue {
       onTry,
       spacing,
     });
-  }
-
-  /** True while a signed-in request could be matched to a complaint by its timing. */
-  isRecentlyActive() {
-    return this.#book.queued.length > 0 || this.spacing.isActive;
   }
 
   flush() {

@@ -1,4 +1,4 @@
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import ComplaintDraft from './ComplaintDraft.js';
 
 const DRAFT_KEY = 'draft:complaint';

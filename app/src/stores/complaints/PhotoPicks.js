@@ -1,6 +1,6 @@
 import { observableRef, runInAction } from 'mobx';
 import { MAX_PHOTOS } from '../../../../rules/complaints.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import makeStore from '../makeStore.js';
 
 /** The photos of a form, whose `values.photos` holds their names. */

@@ -1,6 +1,6 @@
 import { observableRef, runInAction } from 'mobx';
 import { MINUTE_MS } from '../../../../rules/time.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import makeStore from '../makeStore.js';
 
 const KEY = 'spacing';

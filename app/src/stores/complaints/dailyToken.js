@@ -1,6 +1,6 @@
 import { texasDay } from '../../../../rules/time.js';
 import { newId } from '../../device/ids.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 
 const KEY = 'deviceToken';
 

@@ -1,5 +1,5 @@
 import { newId } from '../../device/ids.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import { photosOf } from './ComplaintBook.js';
 import dailyToken from './dailyToken.js';
 

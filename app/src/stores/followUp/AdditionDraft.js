@@ -3,7 +3,7 @@ import { checkAddition } from '../../../../rules/followUp.js';
 import { newId } from '../../device/ids.js';
 import PhotoPicks from '../complaints/PhotoPicks.js';
 import FormState from '../FormState.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 
 /**
  * Words and photos being added to a filed complaint: a new addition, the draft

@@ -1,6 +1,6 @@
 import { observableShallow, runInAction } from 'mobx';
 import { MAX_REF_CODES_PER_POLL } from '../../../../rules/complaints.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 import makeStore from '../makeStore.js';
 
 export const hasNewMessage = ({ messagesRead = 0, messagesSent = 0 }) =>

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../../rules/time.js';
-import { bestEffort } from '../inOrder.js';
+import { bestEffort } from '../StorageStore.js';
 
 /**
  * Answers kept for 24 hours, as `{ answer, question, savedAt }`. There is room

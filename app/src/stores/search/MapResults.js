@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce';
 import { observableRef, reaction } from 'mobx';
 import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
-import Pages from '../Pages.js';
+import PagedList from '../PagedList.js';
 import { boxOf, countOf, isSpread, placesToFrame } from './pins.js';
 
 const SETTLE_MS = 200;
@@ -98,7 +98,7 @@ export default class MapResults {
     const query = { ...this.#search.query, bbox: boxOf(pins).join() };
     const rows =
       countOf(pins) > pins.length
-        ? new Pages((page, signal) =>
+        ? new PagedList((page, signal) =>
             this.#directory.search({ ...query, page }, signal),
           )
         : undefined;

@@ -1,6 +1,6 @@
 import { computedStruct, reaction } from 'mobx';
 import makeStore from '../makeStore.js';
-import Pages from '../Pages.js';
+import PagedList from '../PagedList.js';
 import MapResults from './MapResults.js';
 import NearMe from './NearMe.js';
 import TypedText from './TypedText.js';
@@ -24,7 +24,9 @@ export default class SearchStore {
     this.#directory = directory;
     this.map = new MapResults(directory, this);
     this.nearMe = new NearMe(directory, currentPosition);
-    this.results = new Pages((page, signal) => this.#fetchPage(page, signal));
+    this.results = new PagedList((page, signal) =>
+      this.#fetchPage(page, signal),
+    );
     makeStore(this, { query: computedStruct });
   }
 

@@ -2,7 +2,7 @@ import Loadable from './Loadable.js';
 import makeStore from './makeStore.js';
 
 /** A list that the server gives a page at a time. */
-export default class Pages {
+export default class PagedList {
   #first;
   #more;
 

@@ -1,6 +1,6 @@
 import { reaction, runInAction } from 'mobx';
 import { watchConnection, watchForeground } from '../device/connection.js';
-import { bestEffort } from './inOrder.js';
+import { bestEffort } from './StorageStore.js';
 
 const QUEUE_TICK_MS = 1000;
 const HEALTH_TICK_MS = 5000;
@@ -11,8 +11,8 @@ function every(ms, task) {
 }
 
 /** Makes the stores follow the network, the clock and each other. Returns its stop. */
-export default function keepInTouch(stores, apiUrl) {
-  const { complaints, directory, quiet, server, session } = stores;
+export default function startSync(stores) {
+  const { apiUrl, complaints, directory, server } = stores;
   const { book, queue } = complaints;
   const { sender } = queue;
 
@@ -42,10 +42,6 @@ export default function keepInTouch(stores, apiUrl) {
     reaction(
       () => server.unreachable,
       (isUnreachable) => isUnreachable || sender.flush(),
-    ),
-    reaction(
-      () => session.token,
-      (token) => token && quiet.lift(),
     ),
     // When a report that is to leave no trace is submitted, and again when it has gone.
     reaction(
