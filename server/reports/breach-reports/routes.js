@@ -7,7 +7,7 @@ import {
   listQuery,
   pageReply,
 } from '../../platform/http/listSchemas.js';
-import { sendCsv } from '../sendCsv.js';
+import { sendCsv } from '../../platform/http/sendCsv.js';
 import { resendConfirmation } from './confirmations.js';
 import filingRoutes from './filingRoutes.js';
 import { pageSeenBy } from './listQueries.js';

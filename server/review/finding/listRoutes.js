@@ -1,6 +1,6 @@
 import { PATH_OF, REPORT_KINDS } from '../../../rules/review.js';
 import { pageReply } from '../../platform/http/listSchemas.js';
-import { sendCsv } from '../../reports/sendCsv.js';
+import { sendCsv } from '../../platform/http/sendCsv.js';
 import { KINDS } from '../reportKinds.js';
 import { reportRow } from '../schemas.js';
 import { exportReports } from './exportReports.js';
