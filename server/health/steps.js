@@ -1,6 +1,9 @@
 import { addressesAsOf } from '../directory/geocoding/queries.js';
 import { currentDataset } from '../directory/licenses/queries.js';
-import { dataWarnings } from '../directory/licenses/warnings.js';
+import {
+  dataWarnings,
+  partialFileWarning,
+} from '../directory/licenses/warnings.js';
 import { listReviewers } from '../people/accounts/queries.js';
 import { NO_REVIEWER } from '../people/accounts/reviewers.js';
 import { hasRealSender } from '../platform/mail/transports.js';
@@ -19,10 +22,11 @@ async function dataSteps(db, settings) {
   return [
     {
       name: 'The real license file',
-      faults: unless(
-        isReal,
-        'The license file is not loaded. Set LICENSE_SOURCE, or run: liquor-search import licenses FILE|URL',
-      ),
+      faults: [
+        isReal
+          ? partialFileWarning(dataset.permits)
+          : 'The license file is not loaded. Set LICENSE_SOURCE, or run: liquor-search import licenses FILE|URL',
+      ].filter(Boolean),
     },
     {
       name: 'No stale data or failed refresh',

@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import { line } from '../../rules/fields.js';
-import { findCase, withdrawCase } from '../directory/violations/queries.js';
+import {
+  findViolation,
+  withdrawViolation,
+} from '../directory/violations/queries.js';
 import { actAsReviewer } from '../people/accounts/guards.js';
 import { audit } from '../platform/audit.js';
 import { Problem } from '../platform/problems.js';
@@ -23,10 +26,10 @@ export function addViolationRoutes(app) {
     },
     handler: ({ account, params }) =>
       actAsReviewer(app.db, account, async (trx, reviewer) => {
-        const found = await findCase(trx, params.id);
+        const found = await findViolation(trx, params.id);
         if (!found) throw new Problem('not_found');
         const { id, ...facts } = found;
-        if (await withdrawCase(trx, id)) {
+        if (await withdrawViolation(trx, id)) {
           await audit(trx, reviewer.email, 'violation_withdrawn', id, facts);
         }
         return found;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
+import { openDatabase } from '../../server/platform/db/open.js';
 import { onSqlite } from '../../server/test/support/databases.js';
 import { freePort } from '../support/loopback.js';
 import { startMailServer } from '../support/mailServer.js';
@@ -55,6 +56,14 @@ onSqlite('check', ({ newEnv }) => {
       const { code, stderr } = await runCommand(args, env);
       assert.equal(code, 0, stderr);
     }
+
+    const partial = await runCommand(['check'], env);
+    assert.deepEqual(toDo(partial), ['The real license file']);
+    assert.match(partial.stdout, /only a part of the state's license file/);
+    // A file of the state's size takes too long to import here.
+    const db = openDatabase({ dataDir: env.DATA_DIR });
+    await db.updateTable('editions').set({ permits: 126_161 }).execute();
+    await db.destroy();
 
     const mailTo = ['check', '--mail-to', 'pat@agency.example'];
     const passed = await runCommand(mailTo, env);

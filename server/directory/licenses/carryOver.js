@@ -5,10 +5,10 @@ import { recordHistory } from './permitHistory.js';
 import { everyPermit } from './records.js';
 import { asDeparted } from './statuses.js';
 
-/** permit number -> the stored business that has or had it. */
-export function businessesByPermit(stored) {
+/** permit number -> the business that has or had it. */
+export function businessesByPermit(businesses) {
   const byPermit = new Map();
-  for (const business of stored) {
+  for (const business of businesses) {
     for (const { number } of everyPermit(business))
       byPermit.set(number, business);
   }
@@ -51,45 +51,58 @@ const isUnchanged = (business, before) =>
     sameValues(permit, before.permits[at]),
   );
 
+function mergedIdsIn(all) {
+  const byPermit = businessesByPermit(all);
+  return new Map(
+    all
+      .filter(({ movedPermit }) => movedPermit)
+      .map(({ id, movedPermit }) => [id, byPermit.get(movedPermit).id]),
+  );
+}
+
 /**
  * Gives the file's businesses their ids and `updatedAt`. Returns `all` of them,
- * with the stored ones that have left the file, and the changes of `holders`.
+ * with the stored ones that have left the file, the changes of `holders`, and
+ * `mergedIds`: the id of each that has joined another -> that one's id.
  */
 export function carryOver(businesses, stored, byPermit, now) {
   const pairs = pairWithStored(businesses, stored, byPermit);
   const usedIds = new Set(stored.map(({ id }) => id));
-  const inFile = new Set();
-  for (const business of businesses) {
-    for (const { number } of business.permits) inFile.add(number);
-  }
-  const departed = (before) =>
+  const inFile = businessesByPermit(businesses);
+  const departed = (before, businessId) =>
     everyPermit(before)
       .filter(({ number }) => !inFile.has(number))
-      .map(asDeparted);
+      .map((permit) => ({ ...asDeparted(permit), businessId }));
 
   for (const business of businesses) {
     const before = pairs.get(business);
     business.id = before?.id ?? newId(business, usedIds);
     for (const permit of business.permits) permit.businessId = business.id;
     business.updatedAt = before?.updatedAt;
-    if (before) business.formerPermits = departed(before);
+    if (before) business.formerPermits = departed(before, business.id);
     if (!before || !isUnchanged(business, before)) {
       business.updatedAt = now;
     }
   }
-  const continued = new Set(pairs.values());
-  const unlisted = stored
-    .filter((before) => !continued.has(before))
-    .map((before) => ({
+
+  function unlist(before) {
+    const moved = everyPermit(before).find(({ number }) => inFile.has(number));
+    const heir = inFile.get(moved?.number);
+    heir?.formerPermits.push(...departed(before, heir.id));
+    return {
       ...before,
       formerPermits: [],
       listed: false,
       mailingAddresses: [],
-      permits: departed(before),
+      movedPermit: moved?.number ?? before.movedPermit,
+      permits: heir ? [] : departed(before, before.id),
       updatedAt: before.listed ? now : before.updatedAt,
-    }));
+    };
+  }
+  const continued = new Set(pairs.values());
+  const unlisted = stored.filter((one) => !continued.has(one)).map(unlist);
   const all = businesses.concat(unlisted);
   const holders = holderChanges(all, byPermit);
   recordHistory(all, byPermit, { ...holders, inFile, now });
-  return { all, holders };
+  return { all, holders, mergedIds: mergedIdsIn(all) };
 }

@@ -15,6 +15,49 @@ export function premisesKey({ address, city, tradeName }) {
   return `${trade}|${number}|${direction}|${name}|${suffix}|${unit}|${city}`;
 }
 
+const OPENING_LETTERS = 4;
+
+const openingOf = ({ tradeName }) =>
+  wordsOf(tradeName.replace(/^(?:the|el|la|los|las) /i, ''))
+    .join('')
+    .slice(0, OPENING_LETTERS);
+
+/** One may leave out a direction, a suffix or a suite that the other has. */
+function isSameAddress(a, b) {
+  const [ours, theirs] = [a, b].map(({ address }) => normalizeAddress(address));
+  return ['direction', 'suffix', 'unit'].every(
+    (part) => !ours[part] || !theirs[part] || ours[part] === theirs[part],
+  );
+}
+
+const isSameShop = (ours, theirs) =>
+  ours.every((a) =>
+    theirs.every(
+      (b) => a.permit.class !== b.permit.class && isSameAddress(a, b),
+    ),
+  );
+
+/**
+ * The file cuts and varies long names, so groups at one address whose names begin
+ * alike are one shop. Two with a class in common, as in an airport, are not.
+ */
+function joinShops(groups) {
+  const keyOf = (group) => {
+    const [{ address, city }] = group;
+    const { name, number } = normalizeAddress(address);
+    return address ? `${openingOf(group[0])}|${number}|${name}|${city}` : group;
+  };
+  return [...groupBy(groups, keyOf).values()].flatMap((alike) => {
+    const shops = [];
+    for (const group of alike) {
+      const shop = shops.find((other) => isSameShop(other, group));
+      if (shop) shop.push(...group);
+      else shops.push(group);
+    }
+    return shops.map((shop) => shop.sort(bestFirst));
+  });
+}
+
 /** A maker of several kinds is one business per kind; other permits join the first. */
 function splitByKind(licenses) {
   if (licenses.length === 1) return [licenses];
@@ -24,10 +67,14 @@ function splitByKind(licenses) {
 
 function toBusiness(licenses) {
   const [best] = licenses;
+  const otherNames = new Set(licenses.map(({ tradeName }) => tradeName));
+  otherNames.delete(best.tradeName);
   return {
     id: null,
     permitHolderId: best.holder.id,
     tradeName: best.tradeName,
+    // Only to be found by.
+    ...(otherNames.size > 0 && { otherNames: [...otherNames] }),
     ownerName: best.holder.name,
     type: businessType(licenses),
     address: best.address,
@@ -64,7 +111,7 @@ export function groupLicenses(licenses, byPermit, edition) {
     .flatMap((ofOne) =>
       ofOne.length === 1
         ? [ofOne]
-        : [...groupBy(ofOne.sort(bestFirst), keyOf).values()],
+        : joinShops([...groupBy(ofOne.sort(bestFirst), keyOf).values()]),
     )
     .flatMap(splitByKind)
     .map(toBusiness);

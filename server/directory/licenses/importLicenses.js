@@ -79,13 +79,18 @@ export async function importLicenses(db, source, options = {}) {
       base.exactPins ? keepExactPins(businesses, byPermit) : businesses,
     );
     const now = new Date().toISOString();
-    const { all, holders } = carryOver(businesses, stored, byPermit, now);
+    const { all, holders, mergedIds } = carryOver(
+      businesses,
+      stored,
+      byPermit,
+      now,
+    );
     const counts = await saveBusinesses(draft, inIdOrder(all), onProgress);
     const effects = await writeBriefly(db, async (trx) => {
       await draft.publish(trx, { ...factsOf(file), ...counts });
       // No invented case may show on a real business.
       if (sampleRetired) await endEditions(trx, VIOLATIONS);
-      return announce(trx, listeners, { ...holders, sampleRetired });
+      return announce(trx, listeners, { ...holders, mergedIds, sampleRetired });
     });
     return { businesses, changes, effects, sampleRetired };
   });

@@ -61,6 +61,7 @@ const currentKeys = (db) => currentRows(db, 'permitKeys');
 
 const asFound = (stored) => ({ ...publicPart(stored), listed: stored.listed });
 
+/** The id of one that has joined another finds that one. */
 export async function findStoredBusiness(db, id) {
   // PostgreSQL refuses to compare text that holds a zero byte.
   if (id.includes('\0')) return undefined;
@@ -68,10 +69,12 @@ export async function findStoredBusiness(db, id) {
     .select(RECORD)
     .where('id', '=', id)
     .executeTakeFirst();
-  return row && fromRow(row);
+  const stored = row && fromRow(row);
+  const moved = stored?.movedPermit;
+  return moved ? (await businessesOfPermits(db, [moved])).get(moved) : stored;
 }
 
-/** Also finds a business that has left the file, with `listed: false`. */
+/** Also finds a business that has left the file, with `listed: false`. Use the `id` that it gives. */
 export async function findBusiness(db, id) {
   const stored = await findStoredBusiness(db, id);
   return stored && asFound(stored);
@@ -107,6 +110,16 @@ const selectPermits = (db) =>
 
 const permitsByKeys = async (db, keys) =>
   (await selectPermits(db).where('key', 'in', keys).execute()).map(toPermit);
+
+/** permit number -> its business, with the private parts */
+export async function businessesOfPermits(db, numbers) {
+  const found = new Map();
+  for (const keys of inBatches([...numbers].map(permitKey))) {
+    const rows = await selectPermits(db).where('key', 'in', keys).execute();
+    for (const row of rows) found.set(row.number, fromRow(row));
+  }
+  return found;
+}
 
 /** permit number -> what `findPermit` gives for it */
 export async function findPermits(db, numbers) {

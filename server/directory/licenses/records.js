@@ -5,44 +5,34 @@ export const publicPart = ({
   formerPermits,
   listed,
   mailingAddresses,
+  movedPermit,
   permitHistory,
   ...business
 }) => business;
 
-export function toRow(business) {
-  const { formerPermits, id, listed, mailingAddresses, permitHistory } =
-    business;
-  return {
-    id,
-    listed: Number(listed),
-    privateRecord: JSON.stringify({
-      formerPermits,
-      mailingAddresses,
-      permitHistory,
-    }),
-    publicRecord: JSON.stringify(publicPart(business)),
-  };
-}
+export const toRow = (business) => ({
+  id: business.id,
+  listed: Number(business.listed),
+  privateRecord: JSON.stringify({
+    formerPermits: business.formerPermits,
+    mailingAddresses: business.mailingAddresses,
+    movedPermit: business.movedPermit,
+    permitHistory: business.permitHistory,
+  }),
+  publicRecord: JSON.stringify(publicPart(business)),
+});
 
 /**
  * A Business with `listed`, `formerPermits` (those that left the file while it
- * stayed), `mailingAddresses` (in the order of `permits`) and `permitHistory`.
+ * stayed), `mailingAddresses` (in the order of `permits`) and `permitHistory`. One
+ * that has joined another has no permits, and the number of a `movedPermit`.
  */
-export function fromRow(row) {
-  const business = JSON.parse(row.publicRecord);
-  const {
-    formerPermits,
-    mailingAddresses,
-    permitHistory = {},
-  } = JSON.parse(row.privateRecord);
-  const listed = row.listed === 1;
-  return Object.assign(business, {
-    formerPermits,
-    listed,
-    mailingAddresses,
-    permitHistory,
-  });
-}
+export const fromRow = (row) =>
+  Object.assign(
+    JSON.parse(row.publicRecord),
+    { listed: row.listed === 1, permitHistory: {} },
+    JSON.parse(row.privateRecord),
+  );
 
 export const everyPermit = (business) => [
   ...business.permits,

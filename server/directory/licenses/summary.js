@@ -1,4 +1,5 @@
 import { counted, formatCount } from '../files/RowTally.js';
+import { partialFileWarning } from './warnings.js';
 
 // What the portal returns when it is not asked for more.
 const PORTAL_DEFAULT_ROWS = 1000;
@@ -29,6 +30,7 @@ export const licenseSummary = ({
     sampleRetired &&
       'Retired the fictional sample. Reports made in the trial are kept, and marked as such.',
     ...effects,
+    partialFileWarning(tally.used),
     tally.rows === PORTAL_DEFAULT_ROWS &&
       "The state's portal stops at 1,000 rows unless asked for more. If this file came from there, import the portal's URL instead.",
   ]

@@ -1,8 +1,17 @@
 import { DAY_MS, formatMoment } from '../../../rules/time.js';
+import { counted, formatCount } from '../files/RowTally.js';
 import { currentDataset } from './queries.js';
 import { lastRefreshFailure } from './refreshQueries.js';
 
 const STALE_AFTER_MS = 2 * DAY_MS;
+
+// The state's file had 126,161 rows in August 2026, and keeps even expired permits.
+const FEWEST_PERMITS = 100_000;
+
+/** A file that is cut between two rows shows it only by its size. */
+export const partialFileWarning = (permits) =>
+  permits < FEWEST_PERMITS &&
+  `This is only a part of the state's license file: it has ${counted(permits, 'permit')}, and the whole has well over ${formatCount(FEWEST_PERMITS)}. It may be cut short or filtered. Download it again, and run: liquor-search import licenses FILE|URL`;
 
 const inTexas = (moment) => formatMoment(moment, 'America/Chicago');
 

@@ -53,9 +53,10 @@ export async function buildIndex(batches, expectedRows = 0) {
   const sortKeys = [];
 
   for await (const batch of batches) {
-    for (const business of batch.map(publicBusiness)) {
+    for (const record of batch) {
+      const business = publicBusiness(record);
       const name = plainText(business.tradeName);
-      phrases.add(ids.length, business);
+      phrases.add(ids.length, { ...business, otherNames: record.otherNames });
       holders.add(ids.length, business, name);
       json.add(business);
       ids.push(business.id);

@@ -37,7 +37,7 @@ export async function violationsOf(db, businessId) {
   return rows
     .map(({ category, date, id, outcome, permitNumber }) => ({
       id,
-      businessId,
+      businessId: business.id,
       date,
       category,
       outcome,
@@ -63,7 +63,7 @@ export async function violationCounts(db) {
 }
 
 /** Also finds one that was withdrawn. */
-export const findCase = (db, id) =>
+export const findViolation = (db, id) =>
   db
     .selectFrom('violations')
     .select(['id', 'permitNumber', 'date', 'category', 'outcome'])
@@ -72,7 +72,7 @@ export const findCase = (db, id) =>
     .executeTakeFirst();
 
 /** False if it was withdrawn already. */
-export async function withdrawCase(trx, id) {
+export async function withdrawViolation(trx, id) {
   const { numInsertedOrUpdatedRows } = await trx
     .insertInto('withdrawnViolations')
     .values({ id })

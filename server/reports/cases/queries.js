@@ -1,3 +1,4 @@
+import { inBatches } from '../../directory/files/batches.js';
 import { isPostgres } from '../../platform/db/dialect.js';
 import { newKey } from './keys.js';
 
@@ -46,6 +47,25 @@ export const updateCase = (trx, { key }, columns) =>
     .where('key', '=', key)
     .returningAll()
     .executeTakeFirstOrThrow();
+
+/** Listens to license imports: when businesses become one, so do their reports. */
+export async function followMergedBusinesses(trx, { mergedIds }) {
+  for (const ids of inBatches(mergedIds.keys())) {
+    const reported = await trx
+      .selectFrom('cases')
+      .select('businessId')
+      .distinct()
+      .where('businessId', 'in', ids)
+      .execute();
+    for (const { businessId } of reported) {
+      await trx
+        .updateTable('cases')
+        .set({ businessId: mergedIds.get(businessId), toFeed: 1 })
+        .where('businessId', '=', businessId)
+        .execute();
+    }
+  }
+}
 
 /** `[{ refCode, status }]`, of erased reports too. */
 export const statusesOf = (db, kind, refCodes) =>

@@ -22,11 +22,11 @@ function isUnreportedFight(report, sameNight, now) {
 }
 
 /** A business's reports of both kinds, and what they show when laid together. */
-export async function businessReports(db, businessId, now = Date.now()) {
+export async function businessReports(db, id, now = Date.now()) {
+  const business = await findBusiness(db, id);
+  const businessId = business?.id ?? id;
   const total = await countAt(db, businessId);
-  if (total === 0 && !(await findBusiness(db, businessId))) {
-    throw new Problem('not_found');
-  }
+  if (total === 0 && !business) throw new Problem('not_found');
   const records = await casesAt(db, businessId, MAX_BUSINESS_REPORTS);
   const reports = await viewsOf(db, records);
   const nights = new Map();

@@ -106,7 +106,12 @@ onEachDatabase("the next day's license file", ({ newDatabase }) => {
       assert.deepEqual(permits.map(({ number }) => number).sort(), today);
       for (const { id } of listed) ids.add(id);
       for (const number of today) numbers.add(number);
-      for (const id of ids) assert.equal((await findBusiness(db, id)).id, id);
+      for (const { id } of listed) {
+        assert.equal((await findBusiness(db, id)).id, id);
+      }
+      for (const id of ids) {
+        assert.ok((await findBusiness(db, id)).permits.length > 0, id);
+      }
       for (const number of numbers) {
         const { status } = await findPermit(db, number);
         assert.equal(status === 'active', today.includes(number));

@@ -4,7 +4,7 @@ import { eventually } from '../../../test/support/eventually.js';
 import { importAliases } from '../../directory/aliases/importAliases.js';
 import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import { importViolations } from '../../directory/violations/importViolations.js';
-import { withdrawCase } from '../../directory/violations/queries.js';
+import { withdrawViolation } from '../../directory/violations/queries.js';
 import { onEachDatabase } from '../support/databases.js';
 import { fileOf, licenseFile, licenses } from '../support/dataFiles.js';
 
@@ -92,7 +92,7 @@ onEachDatabase('What is imported beside the licenses', ({ newApp }) => {
     assert.deepEqual(items.map(countOf), [2, 1]);
 
     const { violations } = await get(`/businesses/${items[1].id}`);
-    await withdrawCase(app.db, violations[0].id);
+    await withdrawViolation(app.db, violations[0].id);
     await shows('q=tavern&hasViolations=true', 'TAVERN 1');
   });
 });

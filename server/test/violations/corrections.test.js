@@ -9,7 +9,7 @@ import { mergeCases, wholeKey } from '../../directory/violations/mergeCases.js';
 import {
   violationCounts,
   violationsOf,
-  withdrawCase,
+  withdrawViolation,
 } from '../../directory/violations/queries.js';
 import { onEachDatabase } from '../support/databases.js';
 import {
@@ -85,7 +85,7 @@ onEachDatabase('correcting public cases', ({ newDatabase }) => {
     await load(...rows);
     const readVersions = versionsReader(db);
     const { violations } = await readVersions();
-    for (const { id } of await casesOf(1)) await withdrawCase(db, id);
+    for (const { id } of await casesOf(1)) await withdrawViolation(db, id);
     assert.notEqual((await readVersions()).violations, violations);
     await load(...rows);
     await load(...rows.map((row) => row.replace('Pending', 'Fine')));

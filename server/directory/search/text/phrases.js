@@ -81,8 +81,8 @@ function addPermitNumber(number, add) {
  * at its first word and, given `insideField`, one of that at each later word.
  */
 export function eachPhrase(business, add) {
-  const { aliases, ownerName, permits, tradeName } = business;
-  for (const name of [tradeName, ...aliases]) {
+  const { aliases, otherNames = [], ownerName, permits, tradeName } = business;
+  for (const name of [tradeName, ...otherNames, ...aliases]) {
     addName(name, FIELD.name, FIELD.insideName, add);
   }
   if (ownerName && ownerName !== tradeName) {
