@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { optional, paragraphs, typedCode } from './fields.js';
+import { optional, paragraphs } from './fields.js';
 import { DESCRIPTION_LENGTH, reportId } from './incidents.js';
 import { OUTCOMES } from './review.js';
+import { tidyCode } from './typedText.js';
 import { validate } from './validate.js';
 
 // How a reporter comes back to a violation report: its reference code gives
@@ -29,16 +30,31 @@ export const newFollowUpKey = () => randomCode(FOLLOW_UP_KEY_LENGTH);
 /** In groups of four, to be written down. */
 export const formatFollowUpKey = (key) => key.match(/.{1,4}/g).join('-');
 
-/** Reads a code in either case, with the letters that look like 0 and 1. */
+/** Reads a code in either case, with the letters that look like 0, 1 and V. */
 export const readCode = (typed) =>
   typed
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '')
     .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
+    .replace(/[IL]/g, '1')
+    .replace(/U/g, 'V');
+
+const LOOK_ALIKES = { 0: '[0O]', 1: '[1IL]', V: '[VU]' };
+
+/** A reporter may paste their key into their own words, where a reviewer would see it. */
+export function withoutKey(text, key) {
+  if (!key) return text;
+  const spelled = [...key]
+    .map((char) => LOOK_ALIKES[char] ?? char)
+    .join('[^A-Z0-9]{0,3}');
+  return text.replace(new RegExp(spelled, 'gi'), '[follow-up key]');
+}
 
 const codeOf = (length, wrong) =>
-  typedCode(new RegExp(`^[0-9A-TV-Z]{${length}}$`), wrong).overwrite(readCode);
+  z
+    .string(wrong)
+    .overwrite((typed) => readCode(tidyCode(typed)))
+    .length(length, wrong);
 
 export const refCode = codeOf(REF_CODE_LENGTH, 'requests.refCode');
 export const followUpKey = codeOf(FOLLOW_UP_KEY_LENGTH, 'requests.followUpKey');

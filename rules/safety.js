@@ -10,6 +10,6 @@ const section = (name, points) => ({
 /** The answer to "Is this safe?", as messages, for the app and the privacy page. */
 export const SAFETY_SECTIONS = [
   section('hides', ['identity', 'publicity', 'photos', 'keepNothing', 'exit']),
-  section('cannotHide', ['content', 'device', 'network', 'watching']),
+  section('cannotHide', ['content', 'device', 'network', 'timing', 'watching']),
   section('safer', ['device', 'window']),
 ];

@@ -1,7 +1,7 @@
 import escape from 'escape-html';
 import { LANGUAGES } from '../../rules/messages/languages.js';
 import { translator } from '../../rules/messages/translator.js';
-import { TRIAL_NOTICE } from '../../rules/regulator.js';
+import { COMMISSION_PHONE, TRIAL_NOTICE } from '../../rules/regulator.js';
 import { SAFETY_SECTIONS } from '../../rules/safety.js';
 
 const section = (name, points) => ({
@@ -10,8 +10,14 @@ const section = (name, points) => ({
 });
 
 const SECTIONS = [
-  section('kept', ['searches', 'complaints', 'accounts', 'breachReports']),
-  section('use', ['readers', 'nobodyElse', 'maps', 'erasing']),
+  section('kept', [
+    'searches',
+    'complaints',
+    'accounts',
+    'breachReports',
+    'encrypted',
+  ]),
+  section('use', ['readers', 'nobodyElse', 'maps', 'erasing', 'deleting']),
   ...SAFETY_SECTIONS,
 ];
 
@@ -19,9 +25,10 @@ const STYLE =
   'body{max-width:42rem;margin:auto;padding:1rem;font:1rem/1.5 system-ui,sans-serif}li{margin:.5rem 0}';
 
 /** The notice for the public and the app stores: a page with no script. */
-export function privacyNotice({ agencyName, language, trial }) {
+export function privacyNotice({ agencyName, contact, language, trial }) {
   const t = translator(language);
   const say = (message, params) => escape(t(message, params));
+  const fallback = trial ? t('privacy.trialContact') : COMMISSION_PHONE;
   const others = Object.entries(LANGUAGES)
     .filter(([other]) => other !== language)
     .map(
@@ -43,6 +50,7 @@ export function privacyNotice({ agencyName, language, trial }) {
 <p>${others.join(' ')}</p>
 <h1>${say('privacy.title')}</h1>
 <p>${trial ? say(TRIAL_NOTICE) : say('privacy.runBy', { agencyName })}</p>
+<p>${say('privacy.contact', { contact: contact ?? fallback })}</p>
 ${sections.join('\n')}
 </main>
 </html>`;

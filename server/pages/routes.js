@@ -69,6 +69,7 @@ export default async function pageRoutes(app) {
     reply.type('text/html; charset=utf-8').send(
       privacyNotice({
         agencyName: app.settings.agencyName,
+        contact: app.settings.privacyContact,
         language: chooseLanguage([
           String(request.query.lang),
           languageOf(request),

@@ -2,6 +2,8 @@ export default {
   characters: '{{length, number}} of {{max, number}} characters',
   charactersShort:
     '{{length, number}} of {{max, number}} characters ({{min}} or more)',
+  clockWrong:
+    'This device’s clock is wrong. Set its date and time, then choose when it happened again.',
   datePart: '{{label}}: date',
   email: 'Enter an e-mail address, like name@example.com.',
   emailAccents: 'Before the @, use plain letters, without accents or ñ.',

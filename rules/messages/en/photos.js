@@ -12,7 +12,7 @@ export default {
     unusable: 'The file could not be read as a photo. Try another.',
   },
   choose: 'Choose photo',
-  damaged: 'A photo is damaged or cut short.',
+  damaged: 'Photo {{number}} is damaged or cut short. Take it out.',
   deletedAtLaunch:
     'The phone closed the app while the camera was open, so that photo was deleted.',
   hint: 'Up to {{max}}. Location and camera details are removed from each.',

@@ -1,4 +1,5 @@
 export default {
+  contact: 'Questions about your data or this notice: {{contact}}',
   kept: {
     accounts:
       'An account: your e-mail address, name, language and linked permits. You need none to search or to report a violation.',
@@ -6,17 +7,21 @@ export default {
       'A breach of peace report: its answers and addenda, and who filed it.',
     complaints:
       'A violation report: what you write, your photos, a position only if you choose to send it, and the hour it arrived. With anonymous off, also your name, how to reach you, your language and the exact time.',
+    encrypted:
+      'What you write, who you are and your photos are stored encrypted, so a copy of the database does not show them. Whoever controls the running server can read them.',
     searches:
       'Nothing about your searches, your position in “Near me”, or your network address.',
     title: 'What the server keeps',
   },
   link: 'Privacy notice',
-  runBy:
-    'This service is run by {{agencyName}}. Ask them about anything on this page.',
+  runBy: 'This service is run by {{agencyName}}.',
   title: 'Liquor Search privacy notice',
+  trialContact: 'ask whoever runs this trial.',
   use: {
+    deleting:
+      'An account is kept until you delete it, in Settings. The breach of peace reports that you filed are the agency’s records, and stay.',
     erasing:
-      'Reports are kept until the agency erases them, which it can do once they are closed. Accounts do not expire.',
+      'Reports are kept until the agency erases them, which it can do once they are closed. An erased report leaves its code, category, county, dates and outcome.',
     maps: 'On a phone, Apple or Google draws the map, and learns which area is on screen.',
     nobodyElse: 'The app has no advertising, analytics or tracking.',
     readers:

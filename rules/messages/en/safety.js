@@ -9,6 +9,8 @@ export default {
       'The app on this phone, the site in its browser history, your calls and texts, and the photos in your gallery.',
     network:
       'That you used this service, from whoever runs the Wi-Fi or pays the phone bill.',
+    timing:
+      'When you send it, from a reviewer on duty, who can see a report arrive. Afterward, an anonymous report shows only the hour.',
     title: 'What it cannot hide',
     watching: 'Anything at all, from someone who has put spyware on the phone.',
   },

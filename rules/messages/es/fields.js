@@ -2,6 +2,8 @@ export default {
   characters: '{{length, number}} de {{max, number}} caracteres',
   charactersShort:
     '{{length, number}} de {{max, number}} caracteres ({{min}} o más)',
+  clockWrong:
+    'El reloj de este dispositivo está mal. Corrija su fecha y hora, y vuelva a elegir cuándo pasó.',
   datePart: '{{label}}: fecha',
   email: 'Escriba un correo electrónico, como nombre@example.com.',
   emailAccents: 'Antes de la @, use letras sin acentos y sin ñ.',

@@ -13,7 +13,7 @@ export default {
     unusable: 'El archivo no se pudo leer como foto. Pruebe con otro.',
   },
   choose: 'Elegir foto',
-  damaged: 'Una foto está dañada o incompleta.',
+  damaged: 'La foto {{number}} está dañada o incompleta. Quítela.',
   deletedAtLaunch:
     'El teléfono cerró la app mientras la cámara estaba abierta, así que esa foto se borró.',
   hint: 'Hasta {{max}}. A cada una se le quitan la ubicación y los datos de la cámara.',

@@ -9,6 +9,8 @@ export default {
       'La app en este teléfono, el sitio en el historial del navegador, sus llamadas y mensajes, y las fotos de su galería.',
     network:
       'Que usó este servicio. Lo puede ver quien maneja el Wi-Fi o paga el teléfono.',
+    timing:
+      'El momento en que lo envía: un revisor de turno puede ver llegar un reporte. Después, un reporte anónimo solo muestra la hora, sin minutos.',
     title: 'Lo que no puede ocultar',
     watching:
       'Lo que haga en el teléfono, si alguien le instaló un programa espía.',

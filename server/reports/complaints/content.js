@@ -18,7 +18,10 @@ const inUtc = (time) =>
     ? new Date(time).toISOString()
     : time;
 
-export function complaintContent({ followUpKey, id, ...fields }, photos) {
+export function complaintContent(
+  { followUpKey, id, sendMail, ...fields },
+  photos,
+) {
   const anonymous = isAnonymous(fields);
   return {
     ...withoutReporterIfAnonymous(fields),

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { checkComplaint } from '../../../rules/complaints.js';
-import { optional } from '../../../rules/fields.js';
-import { followUpKey } from '../../../rules/followUp.js';
-import { reporterNow } from '../../../rules/incidents.js';
+import { optional, yesOrNo } from '../../../rules/fields.js';
+import { followUpKey, withoutKey } from '../../../rules/followUp.js';
+import { reporterNow, timeWindowErrors } from '../../../rules/incidents.js';
 import { validate } from '../../../rules/validate.js';
 import { valid } from '../../platform/problems.js';
 import { reporterTime } from '../cases/openCase.js';
@@ -15,7 +15,28 @@ import { placeOf } from './place.js';
 import { insertComplaint, insertPhotos } from './queries.js';
 import { tellReporter } from './tellReporter.js';
 
-export const keyField = z.object({ followUpKey: optional(followUpKey) });
+export const followUpFields = z.object({
+  followUpKey: optional(followUpKey),
+  sendMail: optional(yesOrNo).describe(
+    'False sends a named reporter no e-mail about this report.',
+  ),
+});
+
+/** A time that is right by the sender's own clock, and refused, shows that the clock is days out. */
+function check(fields, clientTime) {
+  const checked = checkComplaint(fields, reporterNow(clientTime, Date.now()));
+  const isRefusedAt = (now) => timeWindowErrors(fields, now).occurredAt;
+  const phoneNow = Date.parse(clientTime);
+  if (
+    checked.fields?.occurredAt &&
+    isRefusedAt(Date.now()) &&
+    phoneNow &&
+    !isRefusedAt(phoneNow)
+  ) {
+    checked.fields.occurredAt = 'fields.clockWrong';
+  }
+  return checked;
+}
 
 /**
  * Stores a complaint and its photos once. Of the sender it is given only the
@@ -27,15 +48,18 @@ export function fileComplaint(
   { clientTime, deviceToken, fields, language, photos },
 ) {
   async function prepare() {
-    const now = reporterNow(clientTime, Date.now());
-    const checked = checkComplaint(fields, now);
-    const key = valid(validate(keyField, fields, checked.fields)).followUpKey;
+    const checked = check(fields, clientTime);
+    const { followUpKey: key, sendMail } = valid(
+      validate(followUpFields, fields, checked.fields),
+    );
     const { id, ...form } = checked.value;
     const complaint = {
       ...form,
       ...(await placeOf(db, form)),
+      description: withoutKey(form.description, key),
       language: form.anonymous ? null : language,
       occurredAt: new Date(form.occurredAt).toISOString(),
+      sendMail: form.anonymous || sendMail,
       trial: await isTrial(),
     };
     return { complaint, jpegs: await photoCleaner.clean(photos), key };

@@ -7,11 +7,11 @@ import { CLIENT_TIME_HEADER, reportId } from '../../../rules/incidents.js';
 import { languageOf } from '../../platform/http/language.js';
 import { checkedByHandler } from '../../platform/http/schemas.js';
 import { cancelComplaint } from './cancel.js';
-import { fileComplaint, keyField } from './fileComplaint.js';
+import { fileComplaint, followUpFields } from './fileComplaint.js';
 import { photosField, receipt } from './schemas.js';
 
 const config = { rateLimit: { max: 600 } };
-const form = complaintSchema.extend(keyField.shape);
+const form = complaintSchema.extend(followUpFields.shape);
 
 const filing = {
   summary: 'File a violation report',

@@ -1,12 +1,18 @@
 import { digest } from '../../platform/digest.js';
-import { findByCodeAndKey } from './queries.js';
+import { findCase } from '../cases/queries.js';
+import { findKeyHash } from './queries.js';
 
 // With the code in it, two reports under one key do not show as one person's.
 export const hashKey = (secret, refCode, followUpKey) =>
   digest(secret, 'follow-up key', refCode, followUpKey);
 
-/** The id of the complaint that this code and key open, if there is one. */
+/**
+ * The case that this code and key open, if there is one. Where a purge left no
+ * key to compare with, it gives no more than the code alone does.
+ */
 export async function openedBy({ db, secret }, { followUpKey, refCode }) {
-  const hash = hashKey(secret, refCode, followUpKey);
-  return (await findByCodeAndKey(db, refCode, hash))?.id;
+  const record = await findCase(db, 'complaint', { refCode });
+  const hash = await findKeyHash(db, refCode);
+  if (hash === hashKey(secret, refCode, followUpKey)) return record;
+  return record?.erased && !hash ? { ...record, outcome: null } : undefined;
 }

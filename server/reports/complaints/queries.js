@@ -9,12 +9,22 @@ export const insertComplaint = (trx, complaint) =>
       ...complaint,
       ...inNoOrder(trx),
       anonymous: Number(complaint.anonymous),
+      sendMail: Number(complaint.sendMail ?? true),
       trial: Number(complaint.trial),
     })
     .execute();
 
-export const deleteComplaints = (trx, ids) =>
-  trx.deleteFrom('complaints').where('id', 'in', ids).execute();
+/** Keeps the hashes of their keys, with which a reporter still learns the outcome. */
+export async function deleteComplaints(trx, ids) {
+  const keys = await trx
+    .deleteFrom('complaints')
+    .where('id', 'in', ids)
+    .returning(['refCode', 'followUpKeyHash'])
+    .execute();
+  const kept = keys.filter(({ followUpKeyHash }) => followUpKeyHash);
+  if (kept.length > 0)
+    await trx.insertInto('erasedComplaints').values(kept).execute();
+}
 
 /** The whole record, with a named reporter's details and the first `photoIds`. */
 export async function findComplaint(db, id) {
@@ -43,13 +53,18 @@ export async function findComplaint(db, id) {
   };
 }
 
-export const findByCodeAndKey = (db, refCode, followUpKeyHash) =>
-  db
-    .selectFrom('complaints')
-    .select('id')
-    .where('refCode', '=', refCode)
-    .where('followUpKeyHash', '=', followUpKeyHash)
+/** Of a complaint that is on file, or of one that was erased. */
+export async function findKeyHash(db, refCode) {
+  const hashIn = (table) =>
+    db
+      .selectFrom(table)
+      .select('followUpKeyHash')
+      .where('refCode', '=', refCode);
+  const row = await hashIn('complaints')
+    .unionAll(hashIn('erasedComplaints'))
     .executeTakeFirst();
+  return row?.followUpKeyHash;
+}
 
 /** `owner` is `{ complaintId, additionId? }`. Resolves to the photos' ids. */
 export async function insertPhotos(trx, owner, jpegs) {

@@ -56,14 +56,26 @@ export const photosField = z
   .optional()
   .describe('JPEG or HEIC.');
 
-export const thread = z.object({
-  status,
-  outcome: z.enum(REPORTER_OUTCOMES).nullable(),
-  messages: z.array(
-    z.object({
-      from: z.enum(['agency', 'reporter']),
-      at: z.string(),
-      text: z.string().optional(),
-    }),
-  ),
+export const thread = listedComplaint
+  .pick({ anonymous: true, createdAt: true, trial: true })
+  .extend({
+    status,
+    statuses: z
+      .array(status)
+      .describe('Those that it has had, up to the present one.'),
+    outcome: z.enum(REPORTER_OUTCOMES).nullable(),
+    additionIds: z
+      .array(z.string())
+      .describe("The ids of the reporter's additions."),
+    messages: z.array(
+      z.object({
+        from: z.enum(['agency', 'reporter']),
+        at: z.string(),
+        text: z.string().optional(),
+      }),
+    ),
+  });
+
+export const threadList = z.object({
+  items: z.array(thread.extend({ refCode: z.string(), erased: z.boolean() })),
 });

@@ -29,12 +29,12 @@ function emailOf(news, { language, refCode }) {
 }
 
 /**
- * Queues an e-mail to a named reporter who gave an address. `news` is receipt,
- * message or closed. It holds the code, and nothing of the report.
+ * Queues an e-mail to a named reporter who gave an address and wants mail. `news`
+ * is receipt, message or closed. It holds the code, and nothing of the report.
  */
 export async function tellReporter(trx, settings, complaintId, news) {
   const complaint = await findComplaint(trx, complaintId);
-  const to = complaint?.reporterEmail;
+  const to = complaint?.sendMail && complaint.reporterEmail;
   const limit = news === 'receipt' ? RECEIPTS : NOTICES;
   if (!to || !(await tryToSpend(trx, limit, inboxOf(to)))) return;
   const sender = await senderOf(trx, settings);

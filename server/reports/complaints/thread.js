@@ -1,15 +1,16 @@
+import { COMPLAINT_STATUSES } from '../../../rules/complaints.js';
 import {
   ADDITIONS_PER_REPORT_PER_DAY,
   checkAddition,
   MAX_ADDITIONS_PER_REPORT,
   REPORTER_OUTCOMES,
+  withoutKey,
 } from '../../../rules/followUp.js';
 import { message } from '../../../rules/messages/message.js';
 import { DAY_MS } from '../../../rules/time.js';
 import { spend } from '../../platform/limits/counters.js';
 import { untilTexasMidnight } from '../../platform/limits/windows.js';
 import { Problem, valid } from '../../platform/problems.js';
-import { findCase } from '../cases/queries.js';
 import { addOnce } from '../history/addOnce.js';
 import { eventsOf } from '../history/queries.js';
 import { additionContent } from './content.js';
@@ -25,21 +26,41 @@ const PER_DAY = {
   window: untilTexasMidnight,
 };
 
-/** What a reporter may read. It never holds their own words, and it writes nothing. */
-export async function readThread(db, id) {
-  const { outcome, status } = await findCase(db, 'complaint', { id });
-  const events = await eventsOf(db, 'complaint', [id], [ADDITION, QUESTION]);
+function statusesOf({ status }, events) {
+  const had = events.flatMap(({ data }) => [
+    data.status?.from,
+    data.status?.to,
+  ]);
+  return COMPLAINT_STATUSES.slice(
+    0,
+    COMPLAINT_STATUSES.indexOf(status) + 1,
+  ).filter((each) => ['submitted', status, ...had].includes(each));
+}
+
+/** What a reporter may read of a case. It never holds their own words, and it writes nothing. */
+export async function readThread(db, record) {
+  const { id, outcome, refCode, status } = record;
+  const events = await eventsOf(db, 'complaint', [id]);
+  const ofType = (...types) =>
+    events.filter(({ type }) => types.includes(type));
   return {
-    status,
-    outcome:
-      status === 'closed' && REPORTER_OUTCOMES.includes(outcome)
-        ? outcome
-        : null,
-    messages: events.map(({ at, data, type }) =>
+    additionIds: ofType(ADDITION).map((event) => event.id),
+    anonymous: Boolean(record.anonymous),
+    createdAt: record.receivedAt,
+    erased: Boolean(record.erased),
+    messages: ofType(ADDITION, QUESTION).map(({ at, data, type }) =>
       type === QUESTION
         ? { at, from: 'agency', text: data.text }
         : { at, from: 'reporter' },
     ),
+    outcome:
+      status === 'closed' && REPORTER_OUTCOMES.includes(outcome)
+        ? outcome
+        : null,
+    refCode,
+    status,
+    statuses: statusesOf(record, events),
+    trial: Boolean(record.trial),
   };
 }
 
@@ -60,10 +81,15 @@ async function countAddition(trx, id) {
 
 /** Adds a reporter's words and photos once. Resolves to `{ isRepeat, event }`. */
 export function addToComplaint({ db, photoCleaner }, id, { fields, photos }) {
-  const prepare = async () => ({
-    text: valid(checkAddition(fields, photos.length)).text ?? '',
-    jpegs: await photoCleaner.clean(photos),
-  });
+  async function prepare() {
+    const { followUpKey, text = '' } = valid(
+      checkAddition(fields, photos.length),
+    );
+    return {
+      jpegs: await photoCleaner.clean(photos),
+      text: withoutKey(text, followUpKey),
+    };
+  }
 
   async function store(trx, addition, { jpegs, text }) {
     await countAddition(trx, id);

@@ -109,7 +109,7 @@ onEachDatabase("a complaint's photos", ({ newApp }) => {
       [[await as('avif')], /JPEG or HEIC/],
       [['<svg xmlns="http://www.w3.org/2000/svg"/>'], /JPEG or HEIC/],
       [[''], /JPEG or HEIC/],
-      [[good.subarray(0, good.length / 2)], /damaged/],
+      [[good.subarray(0, good.length / 2)], /Photo 2 is damaged/],
       [[HEIC.subarray(0, 100)], /damaged/],
       [[Buffer.from(HEIC).fill(0, HEIC.indexOf('mdat') + 4)], /damaged/],
       [[await makePixelBomb(10_001)], /100 megapixels/],

@@ -45,6 +45,17 @@ onEachDatabase('mail to a named reporter', ({ newApp }) => {
     assert.deepEqual(await agency.inboxOf(email), []);
   });
 
+  it('is never sent for a report that was filed with sendMail=false', async () => {
+    const email = newEmail();
+    const report = await fileWithKey(agency, {
+      ...from(email),
+      sendMail: false,
+    });
+    await report.ask('Which bartender?');
+    await report.close('referred');
+    assert.deepEqual(await agency.inboxOf(email), []);
+  });
+
   it('cannot flood one inbox, however its address is spelled', async () => {
     const spellings = ['vic.tim', 'victim', 'victim+a', 'VICTIM+b'];
     const reports = await atOnce(12, (index) =>

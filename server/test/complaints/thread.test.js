@@ -8,8 +8,10 @@ import {
   MAX_ADDITIONS_PER_REPORT,
   newFollowUpKey,
 } from '../../../rules/followUp.js';
+import { DAY_MS, texasDay } from '../../../rules/time.js';
 import { makePhoto } from '../../../test/support/photos.js';
 import { newRefCode } from '../../platform/randomCodes.js';
+import { purgeReports } from '../../review/purge/purge.js';
 import { findComplaint } from '../../reports/complaints/queries.js';
 import { useAgency } from '../support/agency.js';
 import { assertInvalid } from '../support/complaints.js';
@@ -105,6 +107,76 @@ onEachDatabase('coming back to a complaint', ({ newApp }) => {
     assert.match(answered(await add(), 429).title, /File a new report/);
     await report.ask('Who was there?');
     assert.deepEqual(tally(await atOnce(2, add)), { 201: 1, 429: 1 });
+  });
+
+  it('tells only the statuses that a report has had', async () => {
+    const [direct, worked] = await atOnce(2, () => fileWithKey(agency));
+    await agency.reviewer.request('PATCH', `/admin/complaints/${worked.id}`, {
+      status: 'under_review',
+    });
+    const statuses = [];
+    for (const report of [direct, worked]) {
+      await report.close('referred');
+      statuses.push(answered(await report.read(), 200).statuses);
+    }
+    assert.deepEqual(statuses, [
+      ['submitted', 'closed'],
+      ['submitted', 'under_review', 'closed'],
+    ]);
+  });
+
+  it('opens to a key that was copied by hand, and shows it to no reviewer', async () => {
+    const followUpKey = 'V0V1ABCDEFGHJKMN';
+    const byHand = 'uOuI-abcd efgh\u2013jkmn.';
+    const report = await fileWithKey(agency, {
+      description: `They served two teenagers. My key: ${followUpKey}`,
+      followUpKey,
+    });
+    answered(
+      await report.add({ followUpKey: byHand, text: `Key ${byHand} Hi` }),
+      201,
+    );
+    const path = `/admin/complaints/${report.id}`;
+    const seen = await Promise.all(
+      [path, `${path}/history`].map((url) => agency.reviewer.get(url)),
+    );
+    const text = JSON.stringify(seen.map(({ body }) => body));
+    assert.doesNotMatch(text, /abcd|jkmn/i);
+    assert.match(text, /My key: \[follow-up key\].*Key \[follow-up key\]\. Hi/);
+  });
+
+  it('reads several reports at once, and leaves wrong pairs out', async () => {
+    const [asked, other] = await atOnce(2, () =>
+      fileWithKey(agency, { followUpKey: 'A'.repeat(16) }),
+    );
+    await asked.ask('Which night was it?');
+    const reports = [
+      { followUpKey: newFollowUpKey(), refCode: other.refCode },
+      { followUpKey: 'A'.repeat(16), refCode: asked.refCode },
+    ];
+    const { items } = answered(
+      await agency.nobody.post('/complaints/threads', { reports }),
+      200,
+    );
+    assert.deepEqual(
+      items.map(({ messages, refCode }) => [refCode, messages[0].text]),
+      [[asked.refCode, 'Which night was it?']],
+    );
+  });
+
+  it('says that a purged report was erased, and tells its outcome only to its key', async () => {
+    const [report, older] = await atOnce(2, () => fileWithKey(agency));
+    for (const { close } of [report, older]) await close('action_taken');
+    await purgeReports(agency.app, texasDay(Date.now() + DAY_MS));
+    assert.equal(answered(await report.read(), 410).outcome, 'action_taken');
+    answered(await report.add({ text: 'It happened again.' }), 410);
+    answered(await report.read({ followUpKey: newFollowUpKey() }), 404);
+
+    await agency.db
+      .deleteFrom('erasedComplaints')
+      .where('refCode', '=', older.refCode)
+      .execute();
+    assert.equal(answered(await older.read(), 410).outcome, null);
   });
 
   it('answers every wrong pair alike, and stops a guesser', async () => {

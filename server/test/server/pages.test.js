@@ -63,7 +63,7 @@ onSqlite('the pages', ({ newApp }) => {
         .body;
     assert.match(
       await notice('/privacy'),
-      /What the server keeps[^]*What it cannot hide/,
+      /Questions about your data[^]*What the server keeps[^]*What it cannot hide[^]*can see a report arrive/,
     );
     assert.match(
       await notice('/privacy', 'vi, es-MX;q=0.8'),

@@ -13,7 +13,8 @@ sharp.cache(false);
 
 const refusal = (cause) => invalidInput({ photos: cause });
 const wrongType = () => refusal('photos.wrongType');
-const damaged = () => refusal('photos.damaged');
+const damaged = (index) =>
+  refusal(message('photos.damaged', { number: index + 1 }));
 
 // Read here so that no decoder of another format ever sees the bytes.
 const hasKnownSignature = (bytes) =>
@@ -21,21 +22,21 @@ const hasKnownSignature = (bytes) =>
   bytes.toString('latin1', 4, 8) === 'ftyp';
 
 /** Judges a photo by its header, without decoding it. */
-async function inspect(bytes) {
+async function inspect(bytes, index) {
   if (!hasKnownSignature(bytes)) throw wrongType();
   const { compression, format, height, icc, width } = await sharp(bytes, {
     failOn: 'error',
     limitInputPixels: false,
   })
     .metadata()
-    .catch(() => Promise.reject(damaged()));
+    .catch(() => Promise.reject(damaged(index)));
   const isHeic = compression === 'hevc';
   if (format !== 'jpeg' && !isHeic) throw wrongType();
   const megapixels = (width * height) / 1e6;
   if (megapixels > MAX_MEGAPIXELS) {
     throw refusal(message('photos.tooManyPixels', { max: MAX_MEGAPIXELS }));
   }
-  return { bytes, icc, isHeic, megapixels, size: { height, width } };
+  return { bytes, icc, index, isHeic, megapixels, size: { height, width } };
 }
 
 function shrink(image, size) {
@@ -85,7 +86,7 @@ export default class PhotoCleaner {
         : shrink(sharp(photo.bytes, { failOn: 'error' }), photo.size);
       return await encode(image);
     } catch {
-      throw damaged();
+      throw damaged(photo.index);
     }
   }
 
