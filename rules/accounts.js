@@ -14,6 +14,10 @@ export const signInSchema = z.object({
   code: typedCode(/^(\d{6}|\d{15})$/, 'account.noCode'),
 });
 
+export const secondFactorSchema = z.object({
+  code: typedCode(/^\d{6}$/, 'account.secondFactor.noCode'),
+});
+
 export const preferencesSchema = z.object({
   language: oneOf(Object.keys(LANGUAGES)),
 });

@@ -52,6 +52,10 @@ reviewer
   .description('take the role away')
   .action(run('reviewers', 'remove'));
 reviewer
+  .command('reset <email>')
+  .description('forget a second factor, as after a lost phone')
+  .action(run('reviewers', 'reset'));
+reviewer
   .command('list')
   .description('list the reviewers')
   .action(run('reviewers', 'list'));

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../rules/time.js';
-import { deleteExpired } from './people/accounts/expiryJob.js';
+import { deleteExpired } from './people/accounts/sessions.js';
 import { sweepCounters } from './platform/limits/sweepQueries.js';
 import { scheduledJob } from './platform/scheduledJob.js';
 import Refresher from './refresh/Refresher.js';

@@ -1,5 +1,4 @@
 import { NavigationContext } from '@react-navigation/native';
-import { observer } from 'mobx-react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import SignInScreen from './screens/SignInScreen.js';
 import Shell from './Shell.js';
@@ -7,16 +6,14 @@ import Shell from './Shell.js';
 // The form kit asks whether its screen is in front. The desk stacks none.
 const IN_FRONT = { isFocused: () => true };
 
-export default observer(function Root({ session }) {
+export default function Root({ session }) {
   return (
     <SafeAreaProvider>
       <NavigationContext value={IN_FRONT}>
-        {session.email ? (
+        <SignInScreen session={session}>
           <Shell session={session} />
-        ) : (
-          <SignInScreen session={session} />
-        )}
+        </SignInScreen>
       </NavigationContext>
     </SafeAreaProvider>
   );
-});
+}

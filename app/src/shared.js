@@ -3,6 +3,7 @@ import './launch/withoutEval.js';
 
 export { default as directoryApi } from './api/directoryApi.js';
 export * as replies from './api/replies.js';
+export { default as secondFactorApi } from './api/secondFactorApi.js';
 export { default as signInApi } from './api/signInApi.js';
 export { default as signedInRequester } from './api/signedInRequester.js';
 export { default as ErrorText } from './common/ErrorText.js';
@@ -17,6 +18,7 @@ export { default as FormTextInput } from './common/form/FormTextInput.js';
 export { FormContext, useForm } from './common/form/formContext.js';
 export { default as useFormContext } from './common/form/useFormContext.js';
 export { default as AppToast } from './components/AppToast.js';
+export { default as SecondFactor } from './components/account/SecondFactor.js';
 export { default as SignInForm } from './components/account/SignInForm.js';
 export { permitTag } from './components/statusTags.js';
 export { API_URL } from './config.js';

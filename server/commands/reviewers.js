@@ -3,17 +3,27 @@ import {
   addReviewer,
   NO_REVIEWER,
   removeReviewer,
+  resetSecondFactor,
 } from '../people/accounts/reviewers.js';
 import { withDatabase } from './withDatabase.js';
 
 export const add = withDatabase(async ({ db }, email) => {
   await addReviewer(db, email);
-  console.log(`${email} is a reviewer, and signs in like anyone.`);
+  console.log(
+    `${email} is a reviewer, and sets up an authenticator app at the first sign-in.`,
+  );
 });
 
 export const remove = withDatabase(async ({ db }, email) => {
   await removeReviewer(db, email);
   console.log(`${email} is no longer a reviewer.`);
+});
+
+export const reset = withDatabase(async ({ db }, email) => {
+  await resetSecondFactor(db, email);
+  console.log(
+    `${email} is signed out, and sets up an authenticator app at the next sign-in.`,
+  );
 });
 
 export const list = withDatabase(async ({ db }) => {

@@ -31,6 +31,22 @@ export async function openDesk(browser, world, options) {
     JSON.parse(await page.evaluate(() => sessionStorage['desk.session'])).token;
   const opened = (refCode) => role('group', `Report ${refCode}`).waitFor();
 
+  async function giveMailedCode(email) {
+    if (page.url() === 'about:blank') {
+      await page.goto(`${world.network.url}/desk`);
+    }
+    const earlier = new Set(world.mail.messages);
+    await page.getByRole('textbox').fill(email);
+    await page.keyboard.press('Enter');
+    const { subject } = await world.mail.waitFor(
+      email,
+      (message) => !earlier.has(message) && /\d{6}/.test(message.subject),
+    );
+    await see('Check your e-mail');
+    await page.getByRole('textbox').fill(/\d{6}/.exec(subject)[0]);
+    await page.keyboard.press('Enter');
+  }
+
   return {
     /** Calls /admin with this window's sign-in. Resolves to the reply's body. */
     async admin(path, request) {
@@ -55,6 +71,7 @@ export async function openDesk(browser, world, options) {
       await opened(refCode);
       await page.keyboard.press('Enter');
     },
+    giveMailedCode,
     go: (name) => page.getByRole('navigation').getByText(name).click(),
     opened,
     page,
@@ -64,19 +81,7 @@ export async function openDesk(browser, world, options) {
     rows,
     see,
     async signIn(email = DEMO_REVIEWER_EMAIL) {
-      if (page.url() === 'about:blank') {
-        await page.goto(`${world.network.url}/desk`);
-      }
-      const earlier = new Set(world.mail.messages);
-      await page.getByRole('textbox').fill(email);
-      await page.keyboard.press('Enter');
-      const { subject } = await world.mail.waitFor(
-        email,
-        (message) => !earlier.has(message) && /\d{6}/.test(message.subject),
-      );
-      await see('Check your e-mail');
-      await page.getByRole('textbox').fill(/\d{6}/.exec(subject)[0]);
-      await page.keyboard.press('Enter');
+      await giveMailedCode(email);
       await page.getByText(email).or(pane).first().waitFor();
       await page.getByText('Check your e-mail').waitFor({ state: 'hidden' });
     },

@@ -1,8 +1,14 @@
 import { describeJourney } from 'journey-driver';
 import { DEMO_REVIEWER_EMAIL } from '../../server/sample/demo.js';
 import { signInByMail } from '../../server/test/support/people.js';
+import { codeFrom } from '../support/authenticator.js';
 import { freshStart } from '../support/freshStart.js';
-import { REF_CODE, signIn, writeComplaint } from '../support/steps.js';
+import {
+  REF_CODE,
+  signIn,
+  signInFromSettings,
+  writeComplaint,
+} from '../support/steps.js';
 
 describeJourney('review and settings', () => {
   const scene = freshStart();
@@ -46,5 +52,22 @@ describeJourney('review and settings', () => {
     await app.see('Offline');
     await app.see(refCode);
     await app.see('Under review');
+  });
+
+  test('a reviewer sets up an authenticator before the status screen opens', async () => {
+    const { app, world } = scene;
+    await world.server.run('reviewer', 'add', 'pat@commission.example');
+    await signInFromSettings(scene, 'pat@commission.example');
+    await app.press(/^Report status/);
+    await app.seeImage('QR code for an authenticator app');
+    const key = await app.see(/^(\w{4} ){7}\w{4}$/);
+    const uri = `otpauth://totp/app?secret=${key.replaceAll(' ', '')}`;
+    await app.type('Code from the authenticator app', codeFrom(uri));
+    await app.press('Continue');
+    await app.see('No such reports');
+
+    await app.press('Back');
+    await app.press(/^Report status/);
+    await app.see('No such reports');
   });
 });

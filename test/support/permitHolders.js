@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '../../rules/time.js';
+import { giveSecondFactor } from './authenticator.js';
 import { call } from './http.js';
 
 async function post(url, json, token) {
@@ -18,7 +19,12 @@ export async function signIn(origin, mail, email) {
     (message) => !earlier.has(message) && /\b\d{6}\b/.test(message.subject),
   );
   const [code] = /\b\d{6}\b/.exec(subject);
-  return (await post(`${origin}/auth/verify`, { code, email })).token;
+  const { account, token } = await post(`${origin}/auth/verify`, {
+    code,
+    email,
+  });
+  if (account.reviewer) await giveSecondFactor(origin, token);
+  return token;
 }
 
 /** Claims a permit as its holder. Resolves to the link. */

@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import { displayNames } from '../../../rules/licensedNames.js';
 import { PATH_OF } from '../../../rules/review.js';
-import { directoryApi, replies, signedInRequester } from '../../src/shared.js';
+import {
+  directoryApi,
+  replies,
+  secondFactorApi,
+  signedInRequester,
+} from '../../src/shared.js';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 
@@ -40,6 +45,7 @@ export default function deskApi(baseUrl, session) {
     send(method, withId, url, { data, params: { reporter: false } });
 
   return {
+    ...secondFactorApi({ get, post }),
     business: (id) => directory.business(id).then(displayNames),
     search: (query) => directory.search(query).then(withDisplayNames),
     counts,

@@ -1,11 +1,13 @@
 import breachApi from './breachApi.js';
 import * as replies from './replies.js';
+import secondFactorApi from './secondFactorApi.js';
 
 /** Everything that needs an account, over a `signedInRequester`. */
 export default function accountApi(signedIn) {
   const { get, post, send } = signedIn;
   return {
     ...breachApi(signedIn),
+    ...secondFactorApi(signedIn),
 
     account: () => get(replies.accountReply, '/account'),
 

@@ -1,10 +1,22 @@
+import { observer } from 'mobx-react';
+import Page from '../common/Page.js';
+import SecondFactor from '../components/account/SecondFactor.js';
 import SignedIn from '../components/account/SignedIn.js';
 import ReviewPage from '../components/reports/ReviewPage.js';
+import { t } from '../i18n.js';
+import { useStores } from '../stores/context.js';
 
-export default function ReviewScreen() {
+const frame = (content) => (
+  <Page title={t('common.titles.review')}>{content}</Page>
+);
+
+export default observer(function ReviewScreen() {
+  const { api } = useStores().session;
   return (
     <SignedIn>
-      <ReviewPage />
+      <SecondFactor api={api} frame={frame}>
+        <ReviewPage />
+      </SecondFactor>
     </SignedIn>
   );
-}
+});

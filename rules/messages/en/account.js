@@ -38,6 +38,29 @@ export default {
   },
   reviewingEnded:
     'A reviewer’s sign-in lasts {{hours}} hours. Sign in again to continue.',
+  secondFactor: {
+    code: 'Code from the authenticator app',
+    codeText: 'Enter the 6-digit code that your authenticator app shows now.',
+    codeTitle: 'Open your authenticator app',
+    failed: 'Could not check your sign-in',
+    key: 'Or type this key into the app',
+    lost: 'Lost your phone? Ask the server’s operator to reset your second factor.',
+    mail: {
+      done: 'An authenticator app was set up for your reviewer’s account. You will be asked for its code at each sign-in.',
+      heading: 'Your authenticator app is set up',
+      notYou:
+        'If this was not you, someone else can read your e-mail and the reports. Tell the server’s operator at once.',
+    },
+    noCode: 'Enter the 6-digit code from your authenticator app.',
+    notSetUp: 'Set up an authenticator app first.',
+    qrCode: 'QR code for an authenticator app',
+    setupText:
+      'Reviewers need one to open reports. Scan this QR code with it, then enter the code that it shows.',
+    setupTitle: 'Set up an authenticator app',
+    submit: 'Continue',
+    tooMany:
+      'Too many wrong codes were tried today. Try again after midnight, or ask the server’s operator to reset your second factor.',
+  },
   sendCode: 'Send me a code',
   signIn: 'Sign in',
   trialHint:

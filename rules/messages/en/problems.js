@@ -22,6 +22,10 @@ export default {
   report_erased: 'This report was closed and has been erased.',
   report_state_conflict: 'The report is not in a state that allows this.',
   reviewer_required: 'Only a reviewer can do this.',
+  second_factor_exists:
+    'An authenticator app is already set up for this account.',
+  second_factor_required:
+    'Enter the code from your authenticator app to continue.',
   sign_in_required: 'Sign in to continue.',
   status_moves_forward: 'A status can only move forward.',
   too_many_additions: 'No more can be added to this report for now.',
@@ -33,5 +37,7 @@ export default {
   wrong_auth_code:
     'That code is not right. Ask the permit holder for the current one.',
   wrong_letter_code: '$t(problems.wrong_sign_in_code)',
+  wrong_second_factor:
+    'That code is wrong, or was already used. Enter the next one that the app shows.',
   wrong_sign_in_code: 'That code is wrong or has expired.',
 };

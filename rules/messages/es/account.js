@@ -39,6 +39,30 @@ export default {
   },
   reviewingEnded:
     'La sesión de un revisor dura {{hours}} horas. Inicie sesión de nuevo para continuar.',
+  secondFactor: {
+    code: 'Código de la aplicación de autenticación',
+    codeText:
+      'Escriba el código de 6 dígitos que muestra ahora su aplicación de autenticación.',
+    codeTitle: 'Abra su aplicación de autenticación',
+    failed: 'No se pudo comprobar su sesión',
+    key: 'O escriba esta clave en la aplicación',
+    lost: '¿Perdió su teléfono? Pida a quien administra el servidor que restablezca su segundo factor.',
+    mail: {
+      done: 'Se configuró una aplicación de autenticación para su cuenta de revisor. Se le pedirá su código cada vez que inicie sesión.',
+      heading: 'Su aplicación de autenticación quedó configurada',
+      notYou:
+        'Si no fue usted, otra persona puede leer su correo y los reportes. Avise de inmediato a quien administra el servidor.',
+    },
+    noCode: 'Escriba el código de 6 dígitos de su aplicación de autenticación.',
+    notSetUp: 'Primero configure una aplicación de autenticación.',
+    qrCode: 'Código QR para una aplicación de autenticación',
+    setupText:
+      'Los revisores la necesitan para abrir reportes. Escanee con ella este código QR y escriba el código que muestre.',
+    setupTitle: 'Configure una aplicación de autenticación',
+    submit: 'Continuar',
+    tooMany:
+      'Hoy se probaron demasiados códigos incorrectos. Inténtelo después de la medianoche o pida a quien administra el servidor que restablezca su segundo factor.',
+  },
   sendCode: 'Enviarme un código',
   signIn: 'Iniciar sesión',
   trialHint:

@@ -23,6 +23,9 @@ export default {
   report_erased: 'Este reporte se cerró y ya se borró.',
   report_state_conflict: 'El estado del reporte no permite hacer esto.',
   reviewer_required: 'Solo un revisor puede hacer esto.',
+  second_factor_exists: 'Esta cuenta ya tiene una aplicación de autenticación.',
+  second_factor_required:
+    'Escriba el código de su aplicación de autenticación para continuar.',
   sign_in_required: 'Inicie sesión para continuar.',
   status_moves_forward: 'Un estado solo puede avanzar.',
   too_many_additions: 'Por ahora no se puede agregar más a este reporte.',
@@ -35,5 +38,7 @@ export default {
   wrong_auth_code:
     'Ese código no es correcto. Pídale el código actual al titular del permiso.',
   wrong_letter_code: '$t(problems.wrong_sign_in_code)',
+  wrong_second_factor:
+    'Ese código es incorrecto o ya se usó. Escriba el siguiente que muestre la aplicación.',
   wrong_sign_in_code: 'Ese código es incorrecto o ya venció.',
 };

@@ -21,14 +21,21 @@ function mustBeReviewer(account) {
 const sessionOf = async (db, token) =>
   mustExist(token && (await resumeSession(db, token)));
 
-/** The reviewer whom a token lets in, or the 401 or 403. */
-export async function reviewerOf(db, token) {
-  const { account, mayReview } = await sessionOf(db, token);
-  mustBeReviewer(account);
-  if (mayReview) return account;
+/** The session of a reviewer who has signed in lately, or the 401 or 403. */
+export async function reviewerSessionOf(db, token) {
+  const session = await sessionOf(db, token);
+  mustBeReviewer(session.account);
+  if (session.mayReview) return session;
   throw new Problem('sign_in_required', {
     title: message('account.reviewingEnded', { hours: REVIEW_HOURS }),
   });
+}
+
+/** The reviewer whom a token lets in, with both factors, or the 401 or 403. */
+export async function reviewerOf(db, token) {
+  const { account, hasSecondFactor } = await reviewerSessionOf(db, token);
+  if (!hasSecondFactor) throw new Problem('second_factor_required');
+  return account;
 }
 
 // Many clients name a content type on a POST that has no body.
@@ -56,7 +63,6 @@ export const guard = (identify) => (app, tag) => {
 export const requireSignIn = guard(
   async (db, token) => (await sessionOf(db, token)).account,
 );
-export const requireReviewer = guard(reviewerOf);
 
 // An account may be closed or demoted while its request is still arriving, so a
 // change reads it again.

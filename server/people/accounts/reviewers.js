@@ -3,6 +3,7 @@ import { audit, OPERATOR } from '../../platform/audit.js';
 import OperatorError from '../../platform/OperatorError.js';
 import { takeAccessLock } from './guards.js';
 import { findAccountOf, upsertAccount } from './queries.js';
+import { deleteSecondFactor, deleteSessionsOf } from './signInQueries.js';
 import { endReviewing, startReviewing } from './sessions.js';
 
 /** Runs `change(trx, email, isReviewer)`, and records it as `action`. */
@@ -28,6 +29,15 @@ export const removeReviewer = (db, typed) =>
     if (!was) throw new OperatorError(`${email} is not a reviewer.`);
     const { userId } = await upsertAccount(trx, email, { reviewer: 0 });
     await endReviewing(trx, userId);
+  });
+
+/** For a lost phone, which may also hold a sign-in. */
+export const resetSecondFactor = (db, typed) =>
+  changeReviewer(db, typed, 'second_factor_reset', async (trx, email, was) => {
+    if (!was) throw new OperatorError(`${email} is not a reviewer.`);
+    const { userId } = await findAccountOf(trx, email);
+    await deleteSecondFactor(trx, userId);
+    await deleteSessionsOf(trx, userId);
   });
 
 export const NO_REVIEWER =

@@ -2,11 +2,17 @@ import * as z from 'zod';
 import {
   codeRequestSchema,
   preferencesSchema,
+  secondFactorSchema,
   signInSchema,
 } from '../../../rules/accounts.js';
 import { languageOf } from '../../platform/http/language.js';
 import { requireSignIn, tokenOf } from './guards.js';
 import { updateAccount } from './queries.js';
+import {
+  passSecondFactor,
+  secondFactorStep,
+  setUpSecondFactor,
+} from './secondFactor.js';
 import { endSession } from './sessions.js';
 import { sendSignInCode, signIn } from './signIn.js';
 
@@ -18,6 +24,12 @@ const account = z.object({
   displayName: z.string(),
   language: z.string().describe('The language of its e-mails.'),
   reviewer: z.boolean(),
+  secondFactor: z
+    .enum(['setup', 'code', 'done'])
+    .optional()
+    .describe(
+      'For a reviewer: what this token still needs before it opens /admin.',
+    ),
   createdAt: z.string().describe('Only the day is kept.'),
 });
 
@@ -26,13 +38,22 @@ const withLanguage = (request) => ({
   language: languageOf(request),
 });
 
+const accountReply = async (db, account, token) => ({
+  ...account,
+  secondFactor: account.reviewer
+    ? await secondFactorStep(db, token)
+    : undefined,
+});
+
 async function signedInRoutes(app) {
   requireSignIn(app, TAG);
+  const replyTo = (request) =>
+    accountReply(app.db, request.account, tokenOf(request));
 
   app.get('/account', {
     config: { rateLimit: false },
     schema: { summary: 'The signed-in account', response: { 200: account } },
-    handler: (request) => request.account,
+    handler: replyTo,
   });
 
   app.patch('/account', {
@@ -43,7 +64,39 @@ async function signedInRoutes(app) {
     },
     async handler(request) {
       await updateAccount(app.db, request.account.userId, request.body);
-      return { ...request.account, ...request.body };
+      return { ...(await replyTo(request)), ...request.body };
+    },
+  });
+
+  app.post('/auth/second-factor/setup', {
+    schema: {
+      summary: 'Make a reviewer’s key for an authenticator app',
+      description:
+        'Each call replaces the key, until a code has confirmed one. After that it is a 409, until the operator runs `reviewer reset`.',
+      response: {
+        200: z.object({
+          uri: z
+            .string()
+            .describe('`otpauth://`, with SHA-1, 6 digits and 30 seconds.'),
+        }),
+      },
+    },
+    handler: async (request) => ({
+      uri: await setUpSecondFactor(app, tokenOf(request)),
+    }),
+  });
+
+  app.post('/auth/second-factor', {
+    schema: {
+      summary: 'Give a reviewer’s code from the authenticator app',
+      description:
+        'The token then opens /admin, until 12 hours after its sign-in. A code works once. After 10 wrong ones in a day, the reply is 429.',
+      body: secondFactorSchema,
+      response: { 204: z.undefined() },
+    },
+    async handler(request, reply) {
+      await passSecondFactor(app, tokenOf(request), request.body.code);
+      return reply.code(204).send();
     },
   });
 
@@ -79,7 +132,10 @@ export default async function accountRoutes(app) {
       body: signInSchema,
       response: { 200: z.object({ token: z.string(), account }) },
     },
-    handler: (request) => signIn(app, withLanguage(request)),
+    async handler(request) {
+      const { account, token } = await signIn(app, withLanguage(request));
+      return { account: await accountReply(app.db, account, token), token };
+    },
   });
 
   app.register(signedInRoutes);

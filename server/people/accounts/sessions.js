@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { REVIEW_HOURS } from '../../../rules/accounts.js';
 import { DAY_MS, HOUR_MS, texasDay } from '../../../rules/time.js';
+import { isRunning } from '../../platform/clock.js';
 import { toAccount } from './queries.js';
-import * as sessions from './sessionQueries.js';
+import * as queries from './signInQueries.js';
 
 // Only the day of a token's last use is kept. Its time could be laid beside the
 // time of an anonymous complaint. A reviewer's token alone has a time: the end
@@ -21,7 +22,7 @@ export const newToken = () => randomBytes(32).toString('base64url');
 /** Resolves to the new token. */
 export async function startSession(db, { reviewer, userId }) {
   const token = newToken();
-  await sessions.insertSession(db, {
+  await queries.insertSession(db, {
     lastUsedDay: today(),
     reviewUntil: reviewer ? endOfReviewing() : null,
     tokenHash: hashOfToken(token),
@@ -30,31 +31,53 @@ export async function startSession(db, { reviewer, userId }) {
   return token;
 }
 
-/** `{ account, mayReview }`, or undefined. Using a token keeps it alive. */
+/**
+ * `{ account, hasSecondFactor, mayReview }`, or undefined. Using a token keeps it
+ * alive. The sample's reviewer needs no second factor.
+ */
 export async function resumeSession(db, token) {
   const tokenHash = hashOfToken(token);
-  const row = await sessions.findSession(db, tokenHash, oldestLiveDay());
+  const row = await queries.findSession(db, tokenHash, oldestLiveDay());
   if (!row) return undefined;
-  if (row.lastUsedDay < today()) {
-    await sessions.updateSessions(db, { tokenHash }, { lastUsedDay: today() });
+  if (row.lastUsedDay !== today()) {
+    await queries.updateSessions(db, { tokenHash }, { lastUsedDay: today() });
   }
-  const mayReview = Date.parse(row.reviewUntil) > Date.now();
-  return { account: toAccount(row), mayReview };
+  return {
+    account: toAccount(row),
+    hasSecondFactor: Boolean(row.secondFactor || row.demo),
+    mayReview: isRunning(row.reviewUntil, REVIEW_HOURS * HOUR_MS),
+  };
 }
+
+export const recordSecondFactor = (db, token) =>
+  queries.updateSessions(
+    db,
+    { tokenHash: hashOfToken(token) },
+    { secondFactor: 1 },
+  );
 
 /** A new reviewer who is at work today need not sign in again first. */
 export const startReviewing = (db, userId) =>
-  sessions.updateSessions(
+  queries.updateSessions(
     db,
     { lastUsedDay: today(), userId },
     { reviewUntil: endOfReviewing() },
   );
 
-export const endReviewing = (db, userId) =>
-  sessions.updateSessions(db, { userId }, { reviewUntil: null });
+export async function endReviewing(db, userId) {
+  await queries.updateSessions(
+    db,
+    { userId },
+    { reviewUntil: null, secondFactor: 0 },
+  );
+  await queries.deleteSecondFactor(db, userId);
+}
 
 export const endSession = (db, token) =>
-  sessions.deleteSession(db, hashOfToken(token));
+  queries.deleteSession(db, hashOfToken(token));
 
-export const deleteExpiredSessions = (db) =>
-  sessions.deleteSessionsBefore(db, oldestLiveDay());
+/** Deletes the codes and tokens that no longer work. */
+export async function deleteExpired(db) {
+  await queries.deleteExpiredCodes(db);
+  await queries.deleteSessionsBefore(db, oldestLiveDay());
+}

@@ -1,16 +1,17 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { SIGN_IN_CODE_MINUTES } from '../../../rules/accounts.js';
+import { translator } from '../../../rules/messages/translator.js';
 import { MINUTE_MS } from '../../../rules/time.js';
+import { audit } from '../../platform/audit.js';
 import { takeLock } from '../../platform/db/dialect.js';
 import { refund, spend } from '../../platform/limits/counters.js';
 import { untilTexasMidnight } from '../../platform/limits/windows.js';
 import { compose, senderOf } from '../../platform/mail/compose.js';
 import { Problem } from '../../platform/problems.js';
-import * as codes from './codeQueries.js';
 import { digest } from '../../platform/digest.js';
 import { upsertAccount } from './queries.js';
+import * as queries from './signInQueries.js';
 import { startSession } from './sessions.js';
-import { signInEmail } from './signInEmail.js';
 
 // Anyone can ask for codes for an address and guess at them, so no limit here
 // may lock its owner out. A new code cancels no older one; asking is refused
@@ -40,7 +41,7 @@ function withCodes({ db, secret }, email, work) {
   const hashOf = (code) => digest(secret, 'sign-in code', email, code);
   return db.transaction().execute(async (trx) => {
     await takeLock(trx, `sign-in ${emailHash}`);
-    const live = await codes.liveCodes(trx, emailHash);
+    const live = await queries.liveCodes(trx, emailHash);
     return work(trx, { emailHash, hashOf, live });
   });
 }
@@ -54,6 +55,22 @@ const inboxIsFull = ([oldest]) =>
     title: 'account.useNewestCode',
   });
 
+function signInEmail(language, code, longCode) {
+  const t = translator(language);
+  const grouped = longCode.match(/.{5}/g).join('-');
+  return {
+    language,
+    subject: t('account.mail.subject', { code }),
+    heading: t('account.mail.heading'),
+    blocks: [
+      { code, label: t('account.mail.enter') },
+      { paragraph: t('account.mail.once', { minutes: SIGN_IN_CODE_MINUTES }) },
+      { paragraph: t('account.mail.longCode', { code: grouped }) },
+      { paragraph: t('account.mail.ignore') },
+    ],
+  };
+}
+
 export async function sendSignInCode(app, { email, language }) {
   const id = randomUUID();
   const code = randomDigits(SHORT_DIGITS);
@@ -62,7 +79,7 @@ export async function sendSignInCode(app, { email, language }) {
   await withCodes(app, email, (trx, { emailHash, hashOf, live }) => {
     if (live.length >= MAX_LIVE_CODES) throw inboxIsFull(live);
     const expiresAt = Date.now() + SIGN_IN_CODE_MINUTES * MINUTE_MS;
-    return codes.insertCode(trx, {
+    return queries.insertCode(trx, {
       codeHash: hashOf(code),
       emailHash,
       expiresAt: new Date(expiresAt).toISOString(),
@@ -74,7 +91,7 @@ export async function sendSignInCode(app, { email, language }) {
 
   const message = compose(sender, email, signInEmail(language, code, longCode));
   if (!(await app.mail.send({ ...message, sendingId: id }))) {
-    await codes.deleteCode(app.db, id);
+    await queries.deleteCode(app.db, id);
     throw new Problem('mail_unavailable');
   }
 }
@@ -89,7 +106,7 @@ async function isRightCode(trx, code, { emailHash, hashOf, live }) {
     throw new Problem('wrong_sign_in_code', { title: 'account.useLongCode' });
   }
   await spend(trx, WRONG_CODES, emailHash);
-  await codes.useOneTry(trx, emailHash);
+  await queries.useOneTry(trx, emailHash);
   const isRight = open.some(({ codeHash }) => codeHash === hash);
   if (isRight) await refund(trx, WRONG_CODES, emailHash);
   return isRight;
@@ -100,8 +117,9 @@ export async function signIn(app, { code, email, language }) {
   const session = await withCodes(app, email, async (trx, held) => {
     // Throwing here would undo the count of the wrong try.
     if (!(await isRightCode(trx, code, held))) return undefined;
-    await codes.deleteCodesOf(trx, held.emailHash);
+    await queries.deleteCodesOf(trx, held.emailHash);
     const account = await upsertAccount(trx, email, { language });
+    if (account.reviewer) await audit(trx, email, 'reviewer_signed_in', email);
     return { account, token: await startSession(trx, account) };
   });
   if (!session) throw new Problem('wrong_sign_in_code');

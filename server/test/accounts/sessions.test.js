@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY_MS } from '../../../rules/time.js';
-import { deleteExpired } from '../../people/accounts/expiryJob.js';
+import { deleteExpired } from '../../people/accounts/sessions.js';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
 import { answered, mailedCodes, newEmail } from '../support/people.js';

@@ -81,6 +81,15 @@ onEachDatabase('signing in', ({ newApp }) => {
     answered(await verify(theirs, longCode), 401, 'wrong_sign_in_code');
   });
 
+  it('drops the codes that were made while the clock ran ahead', async (t) => {
+    const email = newEmail();
+    const ahead = Date.now() + 30 * 24 * 60 * MINUTE_MS;
+    t.mock.timers.enable({ apis: ['Date'], now: ahead });
+    const { code } = await mailedCodes(agency.url, agency.mail, email);
+    t.mock.timers.reset();
+    answered(await agency.nobody.post('/auth/verify', { code, email }), 401);
+  });
+
   it('takes a code for 10 minutes', async (t) => {
     const [early, late] = [newEmail(), newEmail()];
     const askedAt = Date.now();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { Migrator } from 'kysely';
 import { texasDay } from '../../../rules/time.js';
+import { giveSecondFactor } from '../../../test/support/authenticator.js';
 import { hashOfToken } from '../../people/accounts/sessions.js';
 import { openDatabase } from '../../platform/db/open.js';
 import { readSettings } from '../../platform/settings.js';
@@ -61,7 +62,10 @@ onEachDatabase('accounts from before the upgrade', ({ newApp, newEnv }) => {
 
     const { createdAt, language } = answered(await owner.get('/account'), 200);
     assert.deepEqual([createdAt, language], ['2027-01-05T00:00:00.000Z', 'en']);
-    answered(await person(url, { token: 'reviewer' }).get('/admin/audit'), 200);
+    const reviewer = person(url, { token: 'reviewer' });
+    answered(await reviewer.get('/admin/audit'), 401, 'second_factor_required');
+    await giveSecondFactor(url, 'reviewer');
+    answered(await reviewer.get('/admin/audit'), 200);
     answered(await owner.claimAll(demo.DEMO_PERMIT), 200);
     const [cook] = (await owner.linkTo(demo.DEMO_PERMIT)).holders;
     assert.deepEqual(answered(await owner.remove(cook), 200).holders, []);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { HOUR_MS } from '../../../rules/time.js';
 import OperatorError from '../../platform/OperatorError.js';
+import { giveSecondFactor } from '../../../test/support/authenticator.js';
 import { listReviewers } from '../../people/accounts/queries.js';
 import {
   addReviewer,
@@ -32,6 +33,9 @@ onEachDatabase('reviewers', ({ newApp, newDatabase }) => {
     answered(await reviewer.get('/admin/complaints'), 403, 'reviewer_required');
     assert.deepEqual(await trailOf(email), [
       ['operator', 'reviewer_added'],
+      [email, 'reviewer_signed_in'],
+      [email, 'second_factor_set_up'],
+      [email, 'second_factor_passed'],
       ['operator', 'reviewer_removed'],
     ]);
   });
@@ -55,6 +59,7 @@ onEachDatabase('reviewers', ({ newApp, newDatabase }) => {
     t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 168 * HOUR_MS });
     const today = await agency.signIn(lastWeek.email);
     await addReviewer(agency.db, today.email);
+    await giveSecondFactor(agency.url, today.token);
     answered(await today.get('/admin/audit'), 200);
     answered(await lastWeek.get('/admin/audit'), 401);
   });

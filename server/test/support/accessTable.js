@@ -63,6 +63,12 @@ export const ACCESS = {
     expect: everyone(401),
     json: () => ({ code: '000000', email: newEmail() }),
   },
+  // The scene's reviewers have passed this step without a key.
+  'POST /auth/second-factor': {
+    expect: only({ reviewer: 401 }),
+    json: () => ({ code: '000000' }),
+  },
+  'POST /auth/second-factor/setup': { expect: only({ reviewer: 200 }) },
   'POST /auth/sign-out': { expect: signedIn(204), recasts: true },
   'GET /account': { expect: signedIn(200) },
   'PATCH /account': { expect: signedIn(200), json: () => ({ language: 'es' }) },

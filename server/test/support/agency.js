@@ -3,7 +3,10 @@ import { after, before } from 'node:test';
 import { eventually } from '../../../test/support/eventually.js';
 import { startMailServer } from '../../../test/support/mailServer.js';
 import { upsertAccount } from '../../people/accounts/queries.js';
-import { startSession } from '../../people/accounts/sessions.js';
+import {
+  recordSecondFactor,
+  startSession,
+} from '../../people/accounts/sessions.js';
 import { addReviewer } from '../../people/accounts/reviewers.js';
 import { answered, newEmail, person } from './people.js';
 import { permitFile } from './permitFile.js';
@@ -81,7 +84,7 @@ function storiesOf(agency) {
 /**
  * Gives a suite one listening server with a real SMTP server, a reviewer and a
  * license file that starts empty (or the sample, with `load: undefined`).
- * `agency.signIn` skips the e-mail, which tests of its own cover.
+ * `agency.signIn` skips the e-mail and the second factor, which have tests of their own.
  */
 export function useAgency(newApp, { env, ...options } = {}) {
   const agency = {};
@@ -97,7 +100,9 @@ export function useAgency(newApp, { env, ...options } = {}) {
     const url = await app.listen({ host: '127.0.0.1', port: 0 });
     async function signIn(email = newEmail(), columns = {}) {
       const account = await upsertAccount(db, email, columns);
-      return person(url, { email, token: await startSession(db, account) });
+      const token = await startSession(db, account);
+      if (account.reviewer) await recordSecondFactor(db, token);
+      return person(url, { email, token });
     }
     await addReviewer(db, 'inspector@commission.example');
     Object.assign(agency, {

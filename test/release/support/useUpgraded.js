@@ -1,4 +1,5 @@
 import { after, before, mock } from 'node:test';
+import { recordSecondFactor } from '../../../server/people/accounts/sessions.js';
 import { person } from '../../../server/test/support/people.js';
 import { startMailServer } from '../../support/mailServer.js';
 import { facts } from './fixtures.js';
@@ -22,6 +23,7 @@ export function useUpgraded({ newApp, newEnv }) {
     await restoreDatabase(env);
     const app = await newApp({ env, load: () => {} });
     const url = await app.listen({ host: '127.0.0.1', port: 0 });
+    await recordSecondFactor(app.db, facts.tokens.reviewer);
     const people = Object.fromEntries(
       Object.entries({ ...facts.tokens, nobody: undefined }).map(
         ([name, token]) => [name, person(url, { token })],

@@ -1,8 +1,10 @@
 import { observer } from 'mobx-react';
 import Notice from '../../common/Notice.js';
 import Page from '../../common/Page.js';
+import Panel from '../../common/Panel.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
+import PrivacyLink from '../PrivacyLink.js';
 import SignInForm from './SignInForm.js';
 
 /** The sign-in page. Children go below its fields. */
@@ -23,6 +25,9 @@ export default observer(function SignInSteps({ children }) {
         title={t('account.forWhom')}
       >
         {children}
+        <Panel flush>
+          <PrivacyLink />
+        </Panel>
       </SignInForm>
     </Page>
   );
