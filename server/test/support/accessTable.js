@@ -48,6 +48,10 @@ export const ACCESS = {
     (s) => `/complaints/status?refCodes=${s.pair.refCode}`,
   ),
   'POST /complaints/thread': { expect: everyone(200), json: (s) => s.pair },
+  'POST /complaints/threads': {
+    expect: everyone(200),
+    json: (s) => ({ reports: [s.pair] }),
+  },
   'POST /complaints/messages': {
     expect: everyone(201),
     form: (s) => complaintForm({ ...s.pair, text: 'It happened again.' }),
