@@ -1,4 +1,5 @@
 import { DEFAULT_LANGUAGE, LANGUAGES } from './messages/languages.js';
+import { withoutCountry } from './typedText.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -11,13 +12,14 @@ const MOUNTAIN_COUNTIES = ['el paso', 'hudspeth'];
 // The ZIP codes and towns of those two counties.
 const MOUNTAIN_ZIP = /^(799|885|798(21|3[5-9]|4[79]|5[13]))/;
 const MOUNTAIN_TOWN =
-  /\b(el ?paso|anthony|canutillo|clint|dell city|fabens|f(or)?t\.? (bliss|hancock)|horizon city|san elizario|sierra blanca|socorro|tornillo|vinton)\W*(tx|texas)?\W*$/i;
+  /\b(el ?paso|anthony|canutillo|clint|dell city|fabens|f(or)?t\.? (bliss|hancock)|horizon city|san elizario|sierra blanca|socorro|tornillo|vinton)\W*(tx|te[xj]as)?\W*$/i;
 
 export const zoneOfCounty = (county) =>
   MOUNTAIN_COUNTIES.includes(county?.toLowerCase()) ? MOUNTAIN : CENTRAL;
 
 /** The zone of a typed address, or undefined if the way it ends does not tell. */
-export function zoneOfAddress(address) {
+export function zoneOfAddress(typed) {
+  const address = withoutCountry(typed);
   const [, zip] = /\b(\d{5})(-\d{4})?\s*$/.exec(address) ?? [];
   if (zip) return MOUNTAIN_ZIP.test(zip) ? MOUNTAIN : CENTRAL;
   return MOUNTAIN_TOWN.test(address) ? MOUNTAIN : undefined;

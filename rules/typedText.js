@@ -39,3 +39,9 @@ export const tidyCode = (text) =>
     .replace(APOSTROPHE, "'")
     .normalize('NFKC')
     .replace(DASH, '-');
+
+// As maps end an address, in English and in Spanish.
+const COUNTRY =
+  /[,\s]+(?:u\.? ?s\.? ?a?|united states(?: of america)?|estados unidos(?: de am[eé]rica)?|ee\.?\s?uu|e\.?u\.?a)[,.\s]*$/i;
+
+export const withoutCountry = (address) => address.replace(COUNTRY, '');

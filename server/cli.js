@@ -38,6 +38,12 @@ imports
   .description('import address points, and place the businesses again')
   .action(run('imports', 'addresses'));
 imports
+  .command('streets <path...>')
+  .description(
+    "import the Census Bureau's ADDRFEAT and ROADS zips, or folders of them, and place the businesses again",
+  )
+  .action(run('imports', 'streets'));
+imports
   .command('aliases <file>')
   .description('import other names: Name, with Permit Number or Holder ID')
   .action(run('aliases', 'aliases'));

@@ -1,5 +1,6 @@
 import { importAddresses } from '../directory/addresses/importAddresses.js';
 import { importLicenses } from '../directory/licenses/importLicenses.js';
+import { importStreets } from '../directory/streets/importStreets.js';
 import { importViolations } from '../directory/violations/importViolations.js';
 import { licenseListeners } from '../licenseListeners.js';
 import { withProgress } from './progress.js';
@@ -20,4 +21,5 @@ const command = (importer) =>
 
 export const addresses = command(importAddresses);
 export const licenses = command(importLicenses);
+export const streets = command(importStreets);
 export const violations = command(importViolations);

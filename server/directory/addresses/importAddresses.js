@@ -1,18 +1,18 @@
 import { readZip, remembering } from '../files/cells.js';
 import { readText } from '../files/readText.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';
-import { STREETS } from '../editions/kinds.js';
+import { ADDRESSES } from '../editions/kinds.js';
 import { writeEdition } from '../editions/writeEdition.js';
 import { cityKey } from '../geocoding/cityNames.js';
 import {
   normalizeAddress,
   normalizeStreet,
 } from '../geocoding/normalizeAddress.js';
-import { dropRepeatedStreets } from '../geocoding/queries.js';
-import StreetPacker from '../geocoding/StreetPacker.js';
-import { isRough } from '../geocoding/streets.js';
+import { dropRepeatedPoints } from '../geocoding/queries.js';
+import { isRough } from '../geocoding/addressPoints.js';
 import { readAddressRows, streetIn } from './addressFile.js';
 import { placeAgain } from './placeAgain.js';
+import PointPacker from './PointPacker.js';
 
 const ROWS_LISTED = 10;
 const STREETS_REMEMBERED = 20_000;
@@ -55,7 +55,7 @@ function pointReader(tally) {
 
 async function storePoints(file, draft, tally) {
   const toPoint = pointReader(tally);
-  const packer = new StreetPacker();
+  const packer = new PointPacker();
   for await (const { problem, row, values } of await readAddressRows(
     readText(file),
   )) {
@@ -63,19 +63,19 @@ async function storePoints(file, draft, tally) {
     const point = problem ?? toPoint(values, row);
     if (typeof point === 'string') tally.skip(row, point);
     else packer.add(point);
-    if (packer.isFull) await draft.add('streets', packer.drain());
+    if (packer.isFull) await draft.add('addressPoints', packer.drain());
   }
   tally.requireRows();
-  await draft.add('streets', packer.drain());
+  await draft.add('addressPoints', packer.drain());
 }
 
 /** Adds address points, and places the businesses again: all or nothing. */
 export function importAddresses(db, file, { onProgress } = {}) {
-  return writeEdition(db, STREETS, async (draft) => {
+  return writeEdition(db, ADDRESSES, async (draft) => {
     const tally = new RowTally({ listed: ROWS_LISTED, onProgress });
     await storePoints(file, draft, tally);
     const placement = await placeAgain(db, draft, onProgress);
-    await dropRepeatedStreets(db, draft);
+    await dropRepeatedPoints(db, draft);
     return {
       points: tally.used,
       report: [

@@ -35,11 +35,11 @@ async function readSpots(batches) {
 }
 
 /**
- * Publishes a draft of `streets` together with the businesses as it places them,
+ * Publishes a draft of address points or streets together with the businesses as it places them,
  * which are read twice so that only their spots are in memory. Resolves to a
  * sentence for the summary.
  */
-export const placeAgain = (db, streets, onProgress) =>
+export const placeAgain = (db, source, onProgress) =>
   writeEdition(db, BUSINESSES, async (draft) => {
     onProgress?.('Placing the businesses');
     const { base } = draft;
@@ -47,14 +47,14 @@ export const placeAgain = (db, streets, onProgress) =>
     // The sample's streets are invented, so its pins stay as they are.
     const isReal = base.sample === 0;
     const spots = isReal ? await readSpots(read()) : [];
-    await place(db, spots, streets);
+    await place(db, spots, source);
     const placed = isReal ? withPositions(read(), spots) : read();
     const counts = await saveBusinesses(draft, placed, onProgress);
     await writeBriefly(db, async (trx) => {
       await draft.publish(trx, { ...base, ...counts, id: draft.id });
-      await streets.publish(trx);
+      await source.publish(trx);
     });
     return isReal
       ? placementLine(spots.filter(({ listed }) => listed))
-      : 'The points will place the businesses of the next license import.';
+      : 'They will place the businesses of the next license import.';
   });

@@ -5,10 +5,16 @@ export const BUSINESSES = {
   tables: { businesses: 'id', permitKeys: 'key' },
 };
 
+export const ADDRESSES = {
+  cumulative: true,
+  name: 'addresses',
+  tables: { addressPoints: 'name' },
+};
+
 export const STREETS = {
   cumulative: true,
   name: 'streets',
-  tables: { streets: 'name' },
+  tables: { addressRanges: 'zip', streetTiles: 'tile', streetFiles: 'file' },
 };
 
 export const VIOLATIONS = { name: 'violations', tables: { violations: 'id' } };

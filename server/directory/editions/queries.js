@@ -80,20 +80,20 @@ export const insertRows = (trx, table, edition, rows) =>
     .execute();
 
 /**
- * Deletes about `count` of an edition's rows, as a range of `column`: a range
+ * Deletes about `count` of the rows that match, as a range of `column`: a range
  * needs the index however stale the planner's statistics are. Resolves to
  * whether more may be left.
  */
-export async function deleteSomeRows(trx, { column, count, edition, table }) {
+export async function deleteSomeRows(trx, { column, count, table, where }) {
   const bound = await trx
     .selectFrom(table)
     .select(column)
-    .where('edition', '=', edition)
+    .where((eb) => eb.and(where))
     .orderBy(column)
     .limit(1)
     .offset(count)
     .executeTakeFirst();
-  const all = trx.deleteFrom(table).where('edition', '=', edition);
+  const all = trx.deleteFrom(table).where((eb) => eb.and(where));
   await (bound ? all.where(column, '<=', bound[column]) : all).execute();
   return Boolean(bound);
 }

@@ -30,8 +30,8 @@ class Draft {
     Object.assign(this, { base, db, id, kind });
   }
 
-  async add(table, rows) {
-    for (const batch of inBatches(rows)) {
+  async add(table, rows, rowsPerWrite) {
+    for (const batch of inBatches(rows, rowsPerWrite)) {
       await writeBriefly(this.db, async (trx) => {
         await this.#update(trx, {});
         await insertRows(trx, table, this.id, batch);
@@ -53,15 +53,20 @@ class Draft {
   }
 }
 
+/** Deletes a kind's rows that have the values in `where`, a few at a time. */
+export async function deleteRows(db, kind, where) {
+  for (const [table, column] of Object.entries(kind.tables)) {
+    const rows = { column, count: ROWS_PER_DELETE, table, where };
+    while (await writeBriefly(db, (trx) => deleteSomeRows(trx, rows)));
+  }
+}
+
 /** Deletes the rows of obsolete editions, and of drafts whose process died. */
 async function sweep(db, kind) {
   const longAgo = new Date(Date.now() - ABANDONED_AFTER_MS).toISOString();
   await discardDraftsBefore(db, kind, longAgo);
   for (const edition of await idsInStates(db, kind, ['obsolete'])) {
-    for (const [table, column] of Object.entries(kind.tables)) {
-      const rows = { column, count: ROWS_PER_DELETE, edition, table };
-      while (await writeBriefly(db, (trx) => deleteSomeRows(trx, rows)));
-    }
+    await deleteRows(db, kind, { edition });
     await markSwept(db, kind, edition);
   }
 }

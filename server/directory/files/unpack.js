@@ -8,7 +8,7 @@ import { inBatches } from './batches.js';
 
 const MAX_WORKBOOK_MB = 400;
 // Folders, and what macOS and Windows slip into an archive.
-const CLUTTER = /\/$|(?:^|\/)(?:__MACOSX\/|\.|Thumbs\.db$)/;
+export const CLUTTER = /\/$|(?:^|\/)(?:__MACOSX\/|\.|Thumbs\.db$)/;
 const TABLE = /\.(?:csv|tsv|geojson[ls]?|jsonl?|ndjson|xlsx|gz)$/i;
 
 const asText = (cell) =>
@@ -77,7 +77,7 @@ async function* unzip(source) {
 }
 
 // yauzl checks sizes, but not checksums.
-async function* verified(bytes, entry) {
+export async function* verified(bytes, entry) {
   let sum = 0;
   for await (const chunk of bytes) {
     sum = crc32(chunk, sum);

@@ -1,12 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { remembering } from '../files/cells.js';
 import { groupBy } from '../files/groupBy.js';
 import { cityKey, spellCity } from './cityNames.js';
 
 const KM_PER_DEGREE = 111.2;
 // A ZIP this far from the city that is written beside it disagrees with it.
 const MAX_ZIP_TO_CITY_KM = 80;
+// ZIPs whose centers are this close are taken to be neighbors.
+const NEIGHBOR_KM = 12;
 
 export const NOWHERE = { lat: null, lon: null, locationPrecision: 'none' };
 
@@ -52,6 +55,18 @@ const areasOfCounty = groupBy([...zips.values()], (area) => area.county);
 
 /** `{city (its key), county, lat, lon, zip}` of a five-digit ZIP in Texas. */
 export const zipArea = (zip) => zips.get(zip);
+
+/** The `zipArea`s around a position, the nearest first. */
+export const areasAround = (position) =>
+  [...zips.values()]
+    .filter((area) => kmBetween(position, area) < NEIGHBOR_KM)
+    .sort((a, b) => kmBetween(position, a) - kmBetween(position, b));
+
+export const zipsAround = remembering(
+  (zip) =>
+    zips.has(zip) ? areasAround(zips.get(zip)).map((area) => area.zip) : [],
+  zips.size,
+);
 
 /** `{name, county, lat, lon, areas}` of a Texas city that has a ZIP in its name. */
 export const postalCity = (key) => cities.get(key);

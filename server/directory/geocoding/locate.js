@@ -1,17 +1,20 @@
+import { withoutCountry } from '../../../rules/typedText.js';
 import { countyName, likelyArea, NOWHERE, postalCity } from './centers.js';
 import { cityKey } from './cityNames.js';
 import { place } from './place.js';
 import { DIRECTIONS, SUFFIXES, UNIT_WORDS } from './streetWords.js';
 import { wordsOf } from './capitalWords.js';
 
-const COUNTRY = /[, ]+(?:usa?|u\.s\.a?\.?|united states)$/i;
 const ZIP = /(?<!\b(?:ste|suite|unit|box|#))(?:^|[, ]+)(\d{5})(?:-?\d{4})?$/i;
 const TEXAS_ZIP = /^(?:7[5-9]|733|885)/;
-const TEXAS = /[, ]+(?:tx|tex|texas)\.?$/i;
+const TEXAS = /[, ]+(?:tx|tex|te[xj]as)\.?$/i;
 // Two letters after a city, or a state that borders Texas.
 const ANOTHER_STATE =
   /,[^,]+, ?(?!tx)[a-z]{2}$|[, ](?:ok|la|ar|nm|oklahoma|louisiana|arkansas|new mexico)$/i;
-const COUNTY = /, ?([^,\d]+) county(?=,|$)/i;
+const COUNTY = /, ?(?:([^,\d]+) county|condado de ([^,\d]+))(?=,|$)/i;
+// What follows one of these is a street, though a town has its name too.
+const BEFORE_A_STREET =
+  /(?:[&/@+]|\b(?:and|at|between|off|on|corner of|y|con|entre|calle|avenida))[ .]*(?:\b(?:[nsew]|north|south|east|west|old)\b[ .]*)*$/i;
 const LONGEST_CITY_WORDS = 4;
 
 /** Splits "12 Elm St Fort Worth", which has no comma, before a known city. */
@@ -22,6 +25,8 @@ function splitAtCity(text) {
     const city = words.slice(start).join(' ');
     // "100 Houston" and "100 Main St West" name no city.
     const isStreet =
+      /^\W/.test(city) ||
+      BEFORE_A_STREET.test(words.slice(0, start).join(' ')) ||
       (start === 1 && /^\d/.test(text)) ||
       (start === 2 &&
         /^\d/.test(text) &&
@@ -37,11 +42,9 @@ function splitAtCity(text) {
 }
 
 function readTypedAddress(typed) {
-  const whole = typed
-    .replace(/\s*[\r\n]+\s*/g, ', ')
-    .replace(/\s+/g, ' ')
-    .replace(/^[, ]+|[,. ]+$/g, '')
-    .replace(COUNTRY, '');
+  const whole = withoutCountry(
+    typed.replace(/\s*[\r\n]+\s*/g, ', ').replace(/\s+/g, ' '),
+  ).replace(/^[, ]+|[,. ]+$/g, '');
   const zip = ZIP.exec(whole)?.[1] ?? '';
   const beforeZip = whole.replace(ZIP, '');
   const elsewhere = zip
@@ -49,7 +52,7 @@ function readTypedAddress(typed) {
     : ANOTHER_STATE.test(beforeZip);
   if (elsewhere) return undefined;
   const local = beforeZip.replace(TEXAS, '');
-  const county = countyName(COUNTY.exec(local)?.[1] ?? '');
+  const county = countyName(COUNTY.exec(local)?.slice(1).join('') ?? '');
   const parts = (county ? local.replace(COUNTY, '') : local).split(/ ?, ?/);
   const last = parts.pop();
   const isCity =

@@ -1,10 +1,10 @@
-// The one address normalizer: for the license file, address points and what
-// reporters type.
+// The one address normalizer: for the license file, address points, the Census
+// Bureau's streets and what reporters type.
 import { asNamedStreet, asRoute } from './streetForms.js';
 import {
   DIRECTIONS,
   NAME_WORDS,
-  NICKNAMES,
+  SHORT_FORMS,
   SUFFIXES,
   UNIT_WORDS,
 } from './streetWords.js';
@@ -33,10 +33,12 @@ function standardWords(text) {
         NAME_WORDS.get(word) ??
         word.replace(/^0*(\d+)(?:ST|ND|RD|TH)$/, '$1'),
     );
-  return NICKNAMES.reduce(
-    (line, [pattern, name]) => line.replace(pattern, name),
+  return SHORT_FORMS.reduce(
+    (line, [pattern, form]) => line.replace(pattern, form),
     words.join(' '),
-  ).split(' ');
+  )
+    .trim()
+    .split(' ');
 }
 
 // In "Golden Gate Dr" and "W RM 620" the word is part of the street's name.

@@ -1,3 +1,4 @@
+import { ADDRESSES, STREETS } from '../editions/kinds.js';
 import { inBatches } from '../files/batches.js';
 import { remembering } from '../files/cells.js';
 import { groupBy } from '../files/groupBy.js';
@@ -6,11 +7,14 @@ import {
   isNamesake,
   NOWHERE,
   postalCity,
+  zipsAround,
 } from './centers.js';
 import { cityKey } from './cityNames.js';
-import { matchAddress } from './matchAddress.js';
+import { matchPoint } from './matchPoint.js';
+import { matchRange } from './matchRange.js';
 import { normalizeAddress } from './normalizeAddress.js';
-import { findStreets, streetEditions } from './queries.js';
+import { underOtherNames } from './otherNames.js';
+import { editionsInUse, findPoints, findRanges } from './queries.js';
 
 const ADDRESSES_PER_QUERY = 100;
 
@@ -23,30 +27,59 @@ function toAddress(spot) {
   return { city, direction, name, number, spot, suffix, zip: spot.zip };
 }
 
-/** The addresses are all in one city. */
-async function placeOnStreets(db, editions, addresses) {
+const byName = (streets) => groupBy(streets, ({ name }) => name);
+
+const pin = ({ spot }, { lat, lon }, locationPrecision) =>
+  Object.assign(spot, { lat, locationPrecision, lon });
+
+/** The addresses are all in one city. Resolves to those that no range has. */
+async function placeByName(db, editions, addresses) {
   const [{ city }] = addresses;
   const places = [...addresses, ...(postalCity(city)?.areas ?? [])];
-  const streets = await findStreets(db, editions, {
+  const wanted = {
     city,
     names: distinct(addresses.map(({ name }) => name)),
-    zips: distinct(places.map(({ zip }) => zip)),
-  });
-  const byName = groupBy(streets, ({ name }) => name);
+    zips: distinct([
+      ...places.map(({ zip }) => zip),
+      ...addresses.flatMap(({ zip }) => zipsAround(zip)),
+    ]),
+  };
+  const read = async (find, ids) =>
+    byName(ids.length > 0 ? await find(db, ids, wanted) : []);
+  const points = await read(findPoints, editions.points);
+  const ranges = await read(findRanges, editions.ranges);
+  const unknown = [];
   for (const address of addresses) {
-    const point = matchAddress(address, byName.get(address.name) ?? []);
-    if (!point) continue;
-    const { lat, lon } = point;
-    // A neighbor's door beats the ZIP's center, but is still only approximate.
-    const locationPrecision =
-      point.number === address.number ? 'address' : 'zip';
-    Object.assign(address.spot, { lat, lon, locationPrecision });
+    const point = matchPoint(address, points.get(address.name) ?? []);
+    if (point?.number === address.number) {
+      pin(address, point, 'address');
+      continue;
+    }
+    const position = matchRange(address, ranges.get(address.name) ?? []);
+    // Failing a range, a neighbor's door is on the same block.
+    if (position ?? point) pin(address, position ?? point, 'street');
+    else if (position === undefined) unknown.push(address);
+  }
+  return unknown;
+}
+
+/** The addresses are all in one ZIP, and other names are believed only there. */
+async function placeByOtherName(db, editions, addresses) {
+  const zips = [addresses[0].zip];
+  const ranges = byName(await findRanges(db, editions.ranges, { zips }));
+  const names = [...ranges.keys()];
+  for (const address of addresses) {
+    const position = underOtherNames(address, names)
+      .map((other) => matchRange(other, ranges.get(other.name) ?? []))
+      .find((found) => found !== undefined);
+    if (position) pin(address, position, 'street');
   }
 }
 
 /**
  * Sets `lat`, `lon` and `locationPrecision` on each `{address, city, county,
- * state, zip}`: from address points, else the ZIP's center, else the city's.
+ * state, zip}`: from address points, else along a street's ranges, else the
+ * ZIP's center, else the city's. An import's `draft` counts as published.
  */
 export async function place(db, spots, draft) {
   const areaOf = ({ city, county, zip }) => ({
@@ -59,17 +92,25 @@ export async function place(db, spots, draft) {
     const position = canPlace(spot) && approximatePosition(areaOf(spot));
     Object.assign(spot, position || NOWHERE);
   }
-  const editions = await streetEditions(db, draft);
-  if (editions.length === 0) return;
+  const editions = {
+    points: await editionsInUse(db, ADDRESSES, draft),
+    ranges: await editionsInUse(db, STREETS, draft),
+  };
+  if (editions.points.length + editions.ranges.length === 0) return;
   const addresses = spots
     .filter(canPlace)
     .map(toAddress)
     .filter(({ number }) => number !== null);
+  const unknown = [];
   // Neighbors go together, so that each query brings few streets.
   for (const town of groupBy(addresses, ({ city }) => city).values()) {
     town.sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
     for (const batch of inBatches(town, ADDRESSES_PER_QUERY)) {
-      await placeOnStreets(db, editions, batch);
+      unknown.push(...(await placeByName(db, editions, batch)));
     }
+  }
+  if (editions.ranges.length === 0) return;
+  for (const inZip of groupBy(unknown, ({ zip }) => zip).values()) {
+    await placeByOtherName(db, editions, inZip);
   }
 }

@@ -18,7 +18,9 @@ const joinDirections = (words) => [...new Set(words)].sort().join('');
 export function asRoute(words) {
   const at = words.findIndex((word) => ROUTE_NUMBER.test(word));
   if (at < 1) return undefined;
-  for (const start of isDirection(words[0]) ? [1, 0] : [0]) {
+  // "W SW Loop 323" has two directions, and the S of "S H 6" is none.
+  const directed = words.findIndex((word) => !isDirection(word));
+  for (let start = directed; start >= 0; start -= 1) {
     const lead = words.slice(start, at);
     const kind = lead.filter((word) => !OTHER_ALIGNMENTS.includes(word));
     const text = kind.length === 0 && lead.length > 0 ? 'HWY' : kind.join(' ');
@@ -68,6 +70,10 @@ export function asNamedStreet(all) {
   }
   const suffix =
     words.length > 1 && SUFFIXES.has(words.at(-1)) ? words.pop() : '';
+  // "Camp Bowie West Blvd"
+  if (suffix && words.length > 2 && isDirection(words.at(-1))) {
+    directions.push(words.pop());
+  }
   if (words.length > 1 && isDirection(words[0])) directions.push(words.shift());
   // "K Ave" is "Avenue K".
   const isLetter =
@@ -79,3 +85,11 @@ export function asNamedStreet(all) {
     suffix: isLetter ? '' : suffix,
   };
 }
+
+export const spelledAlike = (a, b) =>
+  a.direction === b.direction && a.suffix === b.suffix;
+
+// "Main" may be "N Main St", but "S Main St" and "Main Ave" are other streets.
+export const couldBeSame = (a, b) =>
+  (a.direction.includes(b.direction) || b.direction.includes(a.direction)) &&
+  (a.suffix === b.suffix || !a.suffix || !b.suffix);

@@ -3,10 +3,11 @@ import { spellings } from './capitalWords.js';
 
 export const DIRECTIONS = spellings(`
   N NORTH, S SOUTH SO, E EAST, W WEST,
-  NE NORTHEAST, NW NORTHWEST, SE SOUTHEAST, SW SOUTHWEST`);
+  NE NORTHEAST NNE ENE, NW NORTHWEST NNW WNW, SE SOUTHEAST SSE ESE,
+  SW SOUTHWEST SSW WSW`);
 
 export const SUFFIXES = spellings(`
-  ST STREET STR, AVE AVENUE AV AVEN, RD ROAD, DR DRIVE DRV, LN LANE,
+  ST STREET STR, AVE AVENUE AV AVEN AVENIDA, RD ROAD, DR DRIVE DRV, LN LANE,
   BLVD BOULEVARD BLV BOUL BL, PKWY PARKWAY PKY PKW PWY PRKWY, HWY HIGHWAY HIWAY HW,
   FWY FREEWAY FRWY, EXPY EXPRESSWAY EXPWY EXWY EXPRWY EXP, TPKE TURNPIKE,
   TLWY TOLLWAY, CT COURT, CIR CIRCLE CRCL, PL PLACE, PLZ PLAZA, SQ SQUARE,
@@ -19,6 +20,8 @@ export const NAME_WORDS = spellings(`
   VLG VILLAGE, VLY VALLEY, RDG RIDGE, HL HILL, HLS HILLS, MDW MEADOW, GRV GROVE,
   STA STATION, VW VIEW, RNCH RANCH, CYN CANYON, HOLW HOLLOW, LNDG LANDING,
   BRG BRIDGE, FRST FOREST, GDN GARDEN, GDNS GARDENS, INTL INTERNATIONAL,
+  MILLS MLS, VISTA VIS, CREST CRST, ESTATES ESTS, CALLE CLL, CAMINO CAM,
+  EXT EXTENSION EXTENDED EXN EXD, SPUR SPR, PVT PRIVATE PRVT,
   JR JUNIOR, DR DOCTOR, PRES PRESIDENT, BUS BUSINESS, 1 FIRST, 2 SECOND, 3 THIRD,
   4 FOURTH, 5 FIFTH, 6 SIXTH, 7 SEVENTH, 8 EIGHTH, 9 NINTH, 10 TENTH,
   11 ELEVENTH, 12 TWELFTH, 13 THIRTEENTH, 14 FOURTEENTH, 15 FIFTEENTH,
@@ -28,14 +31,33 @@ export const UNIT_WORDS = spellings(`
   UNIT STE STES SUITE SUITES SUIT APT APARTMENT BLDG BLDGS BLD BUILDING SPC SPACE
   UNITS FL FLR FLOOR LEVEL BSMT RM ROOM TRLR STALL LOT GATE TERMINAL KIOSK INCLUDING EXCLUDING`);
 
-/** Streets that go by their initials: [pattern, name]. */
-export const NICKNAMES = [
+/** Phrases that have a shorter form: [pattern, form]. */
+export const SHORT_FORMS = [
+  // A frontage road has the numbers of its freeway, but "N Access Rd" has none.
+  [
+    /(?<=(?:\d[NSEW]?|\w{3}) (?:[NSEW] )?)(?:(?:SVC|SRV|FRONTAGE)(?: RD| DR)?|(?:SERVICE|ACCESS|FEEDER) RD)\b ?/,
+    '',
+  ],
+  // The letter of "12 B N Elm St" belongs to the house number.
+  [/^[A-D] (?=[NSEW] \w{3}|HWY |FM |IH )/, ''],
+  // Some counties put their initials or a quarter on their roads: "VZ CR 12".
+  [
+    /^(?:[A-Z]+ (?:COUNTY RD|CO RD|CR)|[A-Z]{1,2}CR|(?:COUNTY RD|CO RD|CR) [NS][EW]) (?=\d)/,
+    (kind) =>
+      [...kind.split(' ').filter((word) => DIRECTIONS.has(word)), 'CR '].join(
+        ' ',
+      ),
+  ],
   [
     /\b(?:DR )?(?:MARTIN L(?:UTHER)? KING|M L KING|ML KING|M L K|MLK)(?: JR)?\b/,
     'MLK',
   ],
   [/\b(?:LYNDON (?:B |BAINES )?JOHNSON|L B J)\b/, 'LBJ'],
   [/\b(?:JOHN F KENNEDY|J F K)\b/, 'JFK'],
+  [
+    /\b(?:PRES )?GEORGE (?:H W )?BUSH (?:HWY|FWY|TPKE|TLWY)\b/,
+    'GEORGE BUSH HWY',
+  ],
 ];
 
 /**
@@ -46,14 +68,17 @@ export const NICKNAMES = [
 export const ROUTE_SYSTEMS = [
   [/^(?:I|IH|I H|INTERSTATE|INTERSTATE H|INT)(?: HWY)?$/, 'IH'],
   [/^(?:US|U S|USH|UNITED STATES)(?: HWY| ROUTE| RTE)?$/, 'US'],
-  [/^(?:SH|S H|TX|TEXAS|STATE|ST|STHWY)(?: HWY| ROUTE| RTE)?$/, 'SH'],
+  [
+    /^(?:SH|S H|TX|TEXAS|STATE|ST|STHWY)(?: HWY| ROUTE| RTE)?$|^STATE RD$/,
+    'SH',
+  ],
   [
     /^(?:FM|F M|RM|R M|RR|(?:FARM|RNCH)(?:(?: TO)? (?:MARKET|MKT))?)(?: RD| HWY)?$/,
     'FM',
   ],
   [/^(?:CR|C R|CO|CTY|COUNTY)(?: RD)?$/, 'CR'],
   [/^(?:SL|(?:STATE |TX |STATE HWY |IH )?LOOP)$/, 'LOOP'],
-  [/^(?:PR|(?:PARK|PRIVATE) RD)$/, 'PR'],
+  [/^(?:PR|P R|PVR|PVT|(?:STATE )?PARK)(?: RD)?$/, 'PR'],
   [/^(?:STATE |TX )?SPUR$/, 'SPUR'],
   [/^(?:HWY|ROUTE|RTE|EXPY|BYP|BLVD)$/, ''],
 ];

@@ -21,6 +21,8 @@ export async function currentDataset(db) {
       'businesses',
       'permits',
       'exactPins',
+      'activeInTexas',
+      'activeOnStreet',
     ])
     .select(
       selectCurrent(db, VIOLATIONS).select('touchedAt').as('violationsAsOf'),

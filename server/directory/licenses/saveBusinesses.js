@@ -7,9 +7,18 @@ import { toRow } from './records.js';
 export const inIdOrder = (businesses) =>
   inBatches(businesses.toSorted((a, b) => (a.id < b.id ? -1 : 1)));
 
-/** Fills a draft. Resolves to how many businesses, permits and exact pins are listed. */
+const isActiveInTexas = ({ permits, state }) =>
+  state === 'TX' && permits.some(({ status }) => status === 'active');
+
+/** Fills a draft. Resolves to the counts of what is listed, as columns of `editions`. */
 export async function saveBusinesses(draft, batches, onProgress) {
-  const counts = { businesses: 0, exactPins: 0, permits: 0 };
+  const counts = {
+    activeInTexas: 0,
+    activeOnStreet: 0,
+    businesses: 0,
+    exactPins: 0,
+    permits: 0,
+  };
   const keys = new PermitKeys();
   for await (const batch of batches) {
     for (const business of batch) {
@@ -18,6 +27,10 @@ export async function saveBusinesses(draft, batches, onProgress) {
       counts.businesses += 1;
       if (business.locationPrecision === 'address') counts.exactPins += 1;
       counts.permits += business.permits.length;
+      if (!isActiveInTexas(business)) continue;
+      counts.activeInTexas += 1;
+      if (['address', 'street'].includes(business.locationPrecision))
+        counts.activeOnStreet += 1;
     }
     await draft.add('businesses', batch.map(toRow));
     onProgress?.(`Saved ${formatCount(counts.businesses)} businesses`);

@@ -5,11 +5,11 @@ import { partialFileWarning } from './warnings.js';
 const PORTAL_DEFAULT_ROWS = 1000;
 
 export function placementLine(businesses) {
-  const counts = { address: 0, city: 0, none: 0, zip: 0 };
+  const counts = { address: 0, city: 0, none: 0, street: 0, zip: 0 };
   for (const { locationPrecision } of businesses) {
     counts[locationPrecision] += 1;
   }
-  return `Pins: ${formatCount(counts.address)} at the address, ${formatCount(counts.zip)} at the ZIP's center or a neighboring number, ${formatCount(counts.city)} at the city's center; ${formatCount(counts.none)} outside Texas or with no known place have none.`;
+  return `Pins: ${formatCount(counts.address)} at the address, ${formatCount(counts.street)} on the street, ${formatCount(counts.zip)} at the ZIP's center, ${formatCount(counts.city)} at the city's center; ${formatCount(counts.none)} outside Texas or with no known place have none.`;
 }
 
 const changesLine = ({ added, deactivated, dropped, newHolder }) =>

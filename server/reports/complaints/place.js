@@ -1,4 +1,5 @@
 import { fullAddress } from '../../../rules/businesses.js';
+import { countyAt } from '../../directory/geocoding/counties.js';
 import { locatePlace } from '../../directory/geocoding/locate.js';
 import { findBusiness } from '../../directory/licenses/queries.js';
 import { invalidInput } from '../../platform/problems.js';
@@ -22,18 +23,15 @@ async function licensedPlace(db, businessId) {
 }
 
 async function typedPlace(db, { placeAddress, placeName, ...sent }) {
-  const { county, lat, locationPrecision, lon } = await locatePlace(
-    db,
-    placeAddress,
-  );
+  const typed = await locatePlace(db, placeAddress);
+  const area =
+    sent.lat === undefined ? typed : { county: countyAt(sent), lon: sent.lon };
   return {
-    county: county || null,
-    lat,
-    locationPrecision,
-    lon,
+    ...typed,
+    county: area.county ?? typed.county,
     placeAddress,
     placeName,
-    timeZone: zoneOfPlace(sent.lon === undefined ? { county, lon } : sent),
+    timeZone: zoneOfPlace(area),
   };
 }
 

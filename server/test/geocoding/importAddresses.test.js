@@ -32,7 +32,7 @@ onEachDatabase('importing address points', ({ newDatabase }) => {
     return db;
   }
   const storedStreets = async (db) =>
-    (await db.selectFrom('streets').select('name').execute()).length;
+    (await db.selectFrom('addressPoints').select('name').execute()).length;
 
   it('places the businesses again, and accounts for every row', async () => {
     const db = await withTwoBars();
@@ -47,9 +47,10 @@ onEachDatabase('importing address points', ({ newDatabase }) => {
       report,
       /no usable position: row 3.*\n.*no house number: row 4/,
     );
-    assert.match(report, /1 at the address, 1 at the ZIP/);
+    assert.match(report, /1 at the address, 0 on the street, 1 at the ZIP/);
     assert.deepEqual(await currentDataset(db), {
       ...before,
+      activeOnStreet: 1,
       exactPins: 1,
       version: before.version + 1,
     });

@@ -71,7 +71,7 @@ onEachDatabase('locating a typed address', ({ newDatabase }) => {
 
   it('borrows from a neighbor on the same side, as approximate', async () => {
     const found = await locatePlace(db, '114 Elm St, Austin');
-    assert.deepEqual([found.lat, found.locationPrecision], [30.263, 'zip']);
+    assert.deepEqual([found.lat, found.locationPrecision], [30.263, 'street']);
   });
 
   it('stays approximate when in doubt', async () => {

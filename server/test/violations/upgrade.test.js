@@ -4,6 +4,7 @@ import { locatePlace } from '../../directory/geocoding/locate.js';
 import { storedCases } from '../../directory/violations/queries.js';
 import { up as createFirstTables } from '../../platform/db/migrations/001-business-data.js';
 import { up as joinEditions } from '../../platform/db/migrations/005-editions.js';
+import { up as addStreets } from '../../platform/db/migrations/012-streets.js';
 import { openDatabase } from '../../platform/db/open.js';
 import { readSettings } from '../../platform/settings.js';
 import { onEachDatabase } from '../support/databases.js';
@@ -57,6 +58,7 @@ onEachDatabase('the cases and points that 0.1.0 stored', ({ newEnv }) => {
     });
 
     await joinEditions(db);
+    await addStreets(db);
     const cases = await storedCases(db, 3);
     assert.deepEqual(cases.map(({ outcome }) => outcome).sort(), [
       'Fine',

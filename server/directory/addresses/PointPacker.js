@@ -1,11 +1,11 @@
-import { UNITS_PER_DEGREE } from './streets.js';
+import { UNITS_PER_DEGREE } from '../geocoding/addressPoints.js';
 
 // These two bound the memory of an import, whatever the file's size and order.
 const MAX_POINTS = 2_000_000;
 const MAX_STREETS = 300_000;
 
-/** Gathers address points, and gives them back as rows of `streets`. */
-export default class StreetPacker {
+/** Gathers address points, and gives them back as rows of `addressPoints`. */
+export default class PointPacker {
   // Four integers a point: the one before it on its street, number, lat, lon.
   #points = new Int32Array(4 * (MAX_POINTS + 1));
   #count = 0;

@@ -1,19 +1,12 @@
 import { kmBetween, zipArea } from './centers.js';
-import { pointsNear } from './streets.js';
+import { pointsNear } from './addressPoints.js';
+import { couldBeSame, spelledAlike } from './streetForms.js';
 
 // A block has 100 numbers and is 100 to 200 m long.
 const NEIGHBOR_REACH = 40;
 const OTHER_SIDE_PENALTY = 10;
 // Points of one address that lie further apart than this are different places.
 const SAME_PLACE_KM = 0.3;
-
-const spelledAlike = (a, b) =>
-  a.direction === b.direction && a.suffix === b.suffix;
-
-// "Main" may be "N Main St", but "S Main St" and "Main Ave" are other streets.
-const couldBeSame = (a, b) =>
-  (a.direction.includes(b.direction) || b.direction.includes(a.direction)) &&
-  (a.suffix === b.suffix || !a.suffix || !b.suffix);
 
 const inCity = (street, { city }) =>
   city !== '' && (street.city === city || zipArea(street.zip)?.city === city);
@@ -88,7 +81,7 @@ function matchIn(streets, address, { maxKm, reach }) {
  * address also has a `city` key, a `zip`, and its approximate position as
  * `spot`. A doubtful match gives null.
  */
-export function matchAddress(address, streets) {
+export function matchPoint(address, streets) {
   for (const area of AREAS) {
     const there = streets.filter(
       (street) => area.has(street, address) && couldBeSame(street, address),
