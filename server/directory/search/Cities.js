@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { cityCenter, postalCity, zipArea } from '../geocoding/centers.js';
 import { cityKey } from '../geocoding/cityNames.js';
-import { listedRows } from './index/listings.js';
+import { listedRows } from './index/rowLists.js';
 import { plainText } from './text/plainText.js';
 import { endingState, TEXAS } from './text/states.js';
 

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { currentDataset } from '../licenses/queries.js';
-import { collectGarbage } from './collectGarbage.js';
 import { versionsReader } from './queries.js';
 import { readIndex } from './readIndex.js';
 import Searcher from './Searcher.js';
@@ -77,7 +76,6 @@ export default class LiveIndex {
     searcher.setViolationCounts(counts);
     this.searcher = searcher;
     this.#versions = versions;
-    if (isNew && !isSmall && this.#following) collectGarbage();
   }
 
   async #readInWorker(task) {

@@ -1,10 +1,10 @@
 import { PAGE_SIZE } from '../../../rules/businesses.js';
 import Cities, { centerOf, cityLabel } from './Cities.js';
-import { inBox } from './index/filters.js';
+import { inBox } from './index/rowLists.js';
 import { pageJson } from './index/rowJson.js';
 import TextMatcher from './matching/TextMatcher.js';
 import { boundsOf, pinsJson } from './pins.js';
-import Scope from './Scope.js';
+import SearchFilter from './SearchFilter.js';
 
 const readingOf = ({ list }) => ({
   matchedCity: list?.city ? cityLabel(list.city) : null,
@@ -29,23 +29,23 @@ export default class Searcher {
 
   page(filters, count = PAGE_SIZE) {
     const { bbox, page = 1 } = filters;
-    const scope = new Scope(this, filters);
+    const filter = new SearchFilter(this, filters);
     const window = { count, skip: (page - 1) * count };
-    const { close, rows, total } = this.#pageRows(scope, bbox, window);
+    const { close, rows, total } = this.#pageRows(filter, bbox, window);
     const extras = rows.map(
       (row) =>
         String(this.violationCounts[row]) +
-        (scope.circle ? `,"distanceKm":${scope.circle.kmTo(row)}` : '') +
+        (filter.circle ? `,"distanceKm":${filter.circle.kmTo(row)}` : '') +
         (close.includes(row) ? ',"closeMatch":true' : ''),
     );
-    const rest = { page, total, ...readingOf(scope) };
+    const rest = { page, total, ...readingOf(filter) };
     return pageJson(this.index.json, { extras, rows }, rest);
   }
 
   pins(filters) {
     const { bbox } = filters;
-    const scope = new Scope(this, filters);
-    const { close, rows } = this.#results(scope);
+    const filter = new SearchFilter(this, filters);
+    const { close, rows } = this.#results(filter);
     const all = [...rows, ...close];
     const mappable = all.filter((row) => !Number.isNaN(this.index.lats[row]));
     const inView = bbox ? mappable.filter(inBox(this.index, bbox)) : mappable;
@@ -56,27 +56,29 @@ export default class Searcher {
         mappable: mappable.length,
         inView: inView.length,
         bounds: boundsOf(this.index, mappable),
-        center: centerOf(scope.place),
-        ...readingOf(scope),
+        center: centerOf(filter.place),
+        ...readingOf(filter),
       },
     );
   }
 
-  #results(scope) {
-    const { circle, keep, query } = scope;
+  #results(filter) {
+    const { circle, keep, query } = filter;
     return query
       ? this.matcher.match(query, { byDistance: Boolean(circle), keep })
-      : { close: [], isInOrder: true, rows: scope.listed() };
+      : { close: [], isInOrder: true, rows: filter.listed() };
   }
 
   /** The `rows` in a window of the results, their `total`, and which are `close`. */
-  #pageRows(scope, bbox, window) {
-    const page = !bbox && this.#withoutListing(scope, window);
-    return page ? { close: [], ...page } : this.#ofResults(scope, bbox, window);
+  #pageRows(filter, bbox, window) {
+    const page = !bbox && this.#shortcutPage(filter, window);
+    return page
+      ? { close: [], ...page }
+      : this.#pageOfResults(filter, bbox, window);
   }
 
   /** The broadest searches have a page without a list of all their results. */
-  #withoutListing({ circle, city, query, tests, type }, window) {
+  #shortcutPage({ circle, city, query, tests, type }, window) {
     if (city !== undefined || tests.length > 0) return undefined;
     if (circle) return !query && circle.nearestOfType(type, window);
     const isFirstPage = window.skip === 0 && window.count === PAGE_SIZE;
@@ -86,9 +88,9 @@ export default class Searcher {
     );
   }
 
-  #ofResults(scope, bbox, { count, skip }) {
-    const { circle } = scope;
-    const results = this.#results(scope);
+  #pageOfResults(filter, bbox, { count, skip }) {
+    const { circle } = filter;
+    const results = this.#results(filter);
     let { close, rows } = results;
     if (bbox) {
       const isInView = inBox(this.index, bbox);

@@ -1,9 +1,8 @@
 import { cityKey } from '../geocoding/cityNames.js';
-import { allocate } from './index/allocate.js';
 import { buildCells } from './index/cells.js';
-import Column from './index/Column.js';
+import GrowableArray from './index/GrowableArray.js';
 import HolderNames from './index/HolderNames.js';
-import { buildListings, TYPES } from './index/listings.js';
+import { buildListings, TYPES } from './index/rowLists.js';
 import PhraseList from './index/PhraseList.js';
 import { JsonWriter } from './index/rowJson.js';
 import { pointAt } from './index/sphere.js';
@@ -43,11 +42,11 @@ export async function buildIndex(batches, expectedRows = 0) {
   const holders = new HolderNames();
   const { cities, numberOf } = cityNumberer();
   const added = {
-    cityOf: new Column(Uint32Array, expectedRows),
-    lats: new Column(Float64Array, expectedRows),
-    lons: new Column(Float64Array, expectedRows),
-    types: new Column(Uint8Array, expectedRows),
-    zips: new Column(Uint32Array, expectedRows),
+    cityOf: new GrowableArray(Uint32Array, expectedRows),
+    lats: new GrowableArray(Float64Array, expectedRows),
+    lons: new GrowableArray(Float64Array, expectedRows),
+    types: new GrowableArray(Uint8Array, expectedRows),
+    zips: new GrowableArray(Uint32Array, expectedRows),
   };
   const ids = [];
   const sortKeys = [];
@@ -80,7 +79,7 @@ export async function buildIndex(batches, expectedRows = 0) {
   const [cityOf, lats, lons, types, zips] = Object.values(added).map((column) =>
     column.toArray().map((_, row) => column.values[order[row]]),
   );
-  const points = allocate(Float64Array, 3 * order.length);
+  const points = new Float64Array(3 * order.length);
   lats.forEach((lat, row) => points.set(pointAt(lat, lons[row]), 3 * row));
 
   const trie = phrases.toTrie(rowOf);

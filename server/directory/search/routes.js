@@ -6,7 +6,7 @@ import { line, positionErrors } from '../../../rules/fields.js';
 import { validate } from '../../../rules/validate.js';
 import { checkedByHandler } from '../../platform/http/schemas.js';
 import { valid } from '../../platform/problems.js';
-import { readBusinessDetail } from './businessDetail.js';
+import { readBusinessDetail } from './publicBusiness.js';
 import LiveIndex from './LiveIndex.js';
 import {
   businessDetail,

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
-import { findSpans } from '../../directory/search/matching/findSpans.js';
-import { typosToTry } from '../../directory/search/matching/typos.js';
+import {
+  findSpans,
+  typosToTry,
+} from '../../directory/search/matching/findSpans.js';
 import { parseQuery } from '../../directory/search/text/parseQuery.js';
 import { haversineKm, scanForText } from '../support/bruteForceSearch.js';
 import { indexOf } from '../support/searchIndex.js';

@@ -1,5 +1,5 @@
 import { NEAR_RADIUS_KM } from '../../../../rules/businesses.js';
-import BestRows from './BestRows.js';
+import TopRows from './TopRows.js';
 import { cellsAround } from './cells.js';
 import {
   chordOfKm,
@@ -75,7 +75,7 @@ export default class Circle {
   /** A window of some rows that are in range, the nearest first. */
   nearest(rows, { count, skip }) {
     const { cellOf } = this.#index.cells;
-    const best = new BestRows(skip + count);
+    const best = new TopRows(skip + count);
     for (let i = 0; i < rows.length; i += 1) {
       if (best.couldKeep(this.#leastRanks[cellOf[rows[i]]])) {
         best.offer(this.rankOf(rows[i]), rows[i]);
@@ -89,7 +89,7 @@ export default class Circle {
     const { cells, types } = this.#index;
     const { groups, pointsInOrder, typeCount, typeCounts } = cells;
     const { rows, starts } = groups;
-    const best = new BestRows(skip + count);
+    const best = new TopRows(skip + count);
     let total = 0;
     for (const cell of this.#cells) {
       if (

@@ -1,16 +1,14 @@
 import { addName, eachPhrase, FIELD } from '../text/phrases.js';
-import { allocate } from './allocate.js';
 import { buildTrie } from './buildTrie.js';
-import Column from './Column.js';
-import { buildGaps } from './gaps.js';
-import { groupRows } from './groups.js';
+import GrowableArray from './GrowableArray.js';
+import { groupRows } from './rowLists.js';
 import { END, FIELD_BITS, SPACE } from './trie.js';
 
 const FIELD_MASK = 2 ** FIELD_BITS - 1;
 
 /** Groups the postings by row. In each, its place among them stands for the row. */
 function phrasesByRow(postings, rowCount) {
-  const rows = allocate(Int32Array, postings.length);
+  const rows = new Int32Array(postings.length);
   for (let i = 0; i < rows.length; i += 1) rows[i] = postings[i] >> FIELD_BITS;
   return groupRows(
     rows,
@@ -27,9 +25,9 @@ export default class PhraseList {
   #place;
 
   constructor(expectedBusinesses) {
-    this.text = new Column(Uint8Array, expectedBusinesses * 220);
-    this.starts = new Column(Uint32Array, expectedBusinesses * 28);
-    this.postings = new Column(Int32Array, expectedBusinesses * 28);
+    this.text = new GrowableArray(Uint8Array, expectedBusinesses * 220);
+    this.starts = new GrowableArray(Uint32Array, expectedBusinesses * 28);
+    this.postings = new GrowableArray(Int32Array, expectedBusinesses * 28);
   }
 
   add(place, business) {
@@ -76,7 +74,6 @@ export default class PhraseList {
     );
     return {
       ...trie,
-      gaps: buildGaps(trie),
       phrasesByRow: phrasesByRow(postings, rowOf.length),
     };
   }

@@ -1,5 +1,4 @@
-import { allocate } from './allocate.js';
-import Column from './Column.js';
+import GrowableArray from './GrowableArray.js';
 import { END, HEAD_SIZE, LONGEST_LABEL } from './trie.js';
 
 /** How many more symbols the phrases from `start` to `end` have in common. */
@@ -22,9 +21,9 @@ function sharedLength(text, unreadAt, start, end) {
 function symbolSorter(text, unreadAt, postings) {
   const places = new Uint32Array(256);
   const seen = new Uint8Array(256);
-  const symbols = allocate(Uint8Array, postings.length);
-  const sortedAt = allocate(Uint32Array, postings.length);
-  const sortedPostings = allocate(Int32Array, postings.length);
+  const symbols = new Uint8Array(postings.length);
+  const sortedAt = new Uint32Array(postings.length);
+  const sortedPostings = new Int32Array(postings.length);
 
   return (start, end, labelLength, onGroup) => {
     // A loop of its own, so that the CPU fetches many symbols at once.
@@ -63,8 +62,8 @@ function symbolSorter(text, unreadAt, postings) {
  * `unreadAt` in `text` to the next END. Both lists are reordered in place.
  */
 export function buildTrie(text, unreadAt, postings) {
-  const column = (Type) => new Column(Type, postings.length);
-  const heads = new Column(Uint8Array, postings.length * HEAD_SIZE);
+  const column = (Type) => new GrowableArray(Type, postings.length);
+  const heads = new GrowableArray(Uint8Array, postings.length * HEAD_SIZE);
   const [labelAt, firstChild, start, end] = Array(4)
     .fill(Uint32Array)
     .map(column);

@@ -1,6 +1,5 @@
 import KDBush from 'kdbush';
-import { allocate } from './allocate.js';
-import { groupRows, rowsOf } from './groups.js';
+import { groupRows, rowsOf } from './rowLists.js';
 import {
   chordTo,
   KM_PER_DEGREE,
@@ -44,7 +43,7 @@ export function buildCells({ lats, lons, points, typeCount, types }) {
     }
   }
   // A cell's points stand together, where the CPU reads them soonest.
-  const pointsInOrder = allocate(Float64Array, 3 * groups.rows.length);
+  const pointsInOrder = new Float64Array(3 * groups.rows.length);
   groups.rows.forEach((row, i) => {
     pointsInOrder.set(points.subarray(3 * row, 3 * row + 3), 3 * i);
   });

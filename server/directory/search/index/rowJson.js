@@ -1,5 +1,4 @@
-import { allocate } from './allocate.js';
-import Column from './Column.js';
+import GrowableArray from './GrowableArray.js';
 
 // Each business is serialized once, up to the value of its `violationCount`, so that
 // what changes and what depends on the search can follow.
@@ -21,7 +20,7 @@ export class JsonWriter {
       expectedRows * ROOM_PER_ROW,
       LARGEST_BLOCK_BYTES,
     );
-    this.#places = new Column(Uint32Array, expectedRows * PLACE_SIZE);
+    this.#places = new GrowableArray(Uint32Array, expectedRows * PLACE_SIZE);
   }
 
   add(business) {
@@ -40,7 +39,7 @@ export class JsonWriter {
   /** `order` lists the businesses by row, as numbered by the order they were added in. */
   finish(order) {
     const added = this.#places.values;
-    const places = allocate(Uint32Array, order.length * PLACE_SIZE);
+    const places = new Uint32Array(order.length * PLACE_SIZE);
     order.forEach((place, row) => {
       const at = place * PLACE_SIZE;
       places.set(added.subarray(at, at + PLACE_SIZE), row * PLACE_SIZE);

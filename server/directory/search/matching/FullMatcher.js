@@ -1,6 +1,10 @@
-import { byRarity, findSpans, wholeWays } from './findSpans.js';
+import {
+  byRarity,
+  findSpans,
+  spansCoveringQuery,
+  typosToTry,
+} from './findSpans.js';
 import { fullPoints, openingPoints } from './fullPoints.js';
-import { typosToTry } from './typos.js';
 
 // To score one row takes about as long as to pass this many postings.
 const POSTINGS_PER_ROW = 64;
@@ -23,7 +27,7 @@ export default class FullMatcher {
 
   /** `keep(rows)` leaves those that pass the search's other filters. */
   rows({ words: { length: wordCount } }, allSpans, keep = (rows) => rows) {
-    const spans = wholeWays(allSpans, wordCount);
+    const spans = spansCoveringQuery(allSpans, wordCount);
     const scorer = this.#scorer;
     if (wordCount < 2) return keep(scorer.gather(spans, openingPoints));
 

@@ -1,4 +1,4 @@
-import BestRows from '../index/BestRows.js';
+import TopRows from '../index/TopRows.js';
 import { FIELD_BITS } from '../index/trie.js';
 
 // Every score is below this.
@@ -122,7 +122,7 @@ export default class Scorer {
   /** Up to `count` of the rows, the best first, after the first `skip`. */
   best(rows, { count, skip = 0 }) {
     const { scores } = this;
-    const best = new BestRows(skip + count);
+    const best = new TopRows(skip + count);
     for (let i = 0; i < rows.length; i += 1) {
       best.offer(TOP_SCORE - scores[rows[i]], rows[i]);
     }

@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '../../../../rules/businesses.js';
-import { keepIf } from '../index/filters.js';
+import { keepIf } from '../index/rowLists.js';
 import { anchorsOf, withHouse } from './anchors.js';
 import { closePoints, weigh } from './closePoints.js';
 import FullMatcher from './FullMatcher.js';

@@ -2,11 +2,11 @@
 // words alone are none, so nonsense finds nothing even beside them.
 import { FIELD, TERM } from '../text/phrases.js';
 import { houseIn } from '../text/roads.js';
-import { TRADE_WORDS } from '../text/tradeWords.js';
+import { TRADE_WORDS } from '../text/typeWords.js';
 import { isGuess } from './closePoints.js';
 import { termSpans } from './findSpans.js';
 import { NEVER } from './Scorer.js';
-import { FIT } from './Walk.js';
+import { FIT } from './TrieWalk.js';
 
 // A word is common if more than this share of holders, and more than a handful,
 // have it in a name.

@@ -1,8 +1,8 @@
 // A close match earns points for each of the query's words that it has: more for a
 // rare word, an early word, and one that is in its name.
 import { FIELD } from '../text/phrases.js';
-import { TRADE_WORDS } from '../text/tradeWords.js';
-import { FIT } from './Walk.js';
+import { TRADE_WORDS } from '../text/typeWords.js';
+import { FIT } from './TrieWalk.js';
 
 // A word's weight is the logarithm of how few holders have it in a name.
 const TRADE_WORD_WEIGHT = 2;

@@ -10,7 +10,7 @@ import {
   ROOT,
   symbolAt,
 } from '../index/trie.js';
-import { kindsIn } from '../text/kinds.js';
+import { kindsIn } from '../text/typeWords.js';
 import FullMatcher from './FullMatcher.js';
 import Scorer from './Scorer.js';
 

@@ -1,6 +1,6 @@
 import { findPhrase } from '../index/trie.js';
 import { TERM } from '../text/phrases.js';
-import Walk, { FIT } from './Walk.js';
+import TrieWalk, { FIT } from './TrieWalk.js';
 
 /** The span, if any, of a TERM that stands for some of a query's words. */
 export function termSpans(trie, term, { firstWord, nextWord }) {
@@ -31,10 +31,10 @@ export function termSpans(trie, term, { firstWord, nextWord }) {
 export function findSpans(trie, { kinds, permit, words }, typos = []) {
   const spans = [];
   if (permit) {
-    new Walk(trie, [permit], [], spans).walkFrom(0);
+    new TrieWalk(trie, [permit], [], spans).walkFrom(0);
     for (const span of spans) span.nextWord = words.length;
   }
-  const walk = new Walk(trie, words, typos, spans);
+  const walk = new TrieWalk(trie, words, typos, spans);
   for (let word = 0; word < words.length; word += 1) {
     walk.walkFrom(word);
     const kind = kinds.find(({ firstWord }) => firstWord === word);
@@ -44,7 +44,7 @@ export function findSpans(trie, { kinds, permit, words }, typos = []) {
 }
 
 /** The spans that are on some way from the first word to the last. */
-export function wholeWays(all, wordCount) {
+export function spansCoveringQuery(all, wordCount) {
   const spans = all.filter(({ fit }) => fit !== FIT.earlyPrefix);
   let reached = 1;
   for (const { firstWord, nextWord } of spans) {
@@ -76,4 +76,32 @@ export function byRarity(all, wordCount) {
     words.push({ postings: postingsIn(spans), spans });
   }
   return words.sort((a, b) => a.postings - b.postings);
+}
+
+/**
+ * Which typos count. `shortest` is the fewest letters that the typed text or the
+ * one it is taken for must have; `shortestPrefix` is the same for an unfinished word.
+ */
+export const TYPOS = {
+  likely: { inFirstLetter: false, shortest: 5, shortestPrefix: Infinity },
+  any: { inFirstLetter: true, shortest: 4, shortestPrefix: 6 },
+};
+
+// A word that is in this many phrases is meant as it was typed.
+const COMMON_POSTINGS = 100;
+
+/**
+ * By word, the TYPOS to look for, given the spans without any. The less a word
+ * finds, the likelier it has one. A number has none.
+ */
+export function typosToTry(words, exactSpans) {
+  const mostLetters = words.join('').length + 1;
+  return words.map((word, at) => {
+    const spans = spansWith(at, exactSpans);
+    const whole = spans.filter(({ fit }) => fit <= FIT.word);
+    if (word < 'a' || postingsIn(whole) >= COMMON_POSTINGS) return undefined;
+    const isKnown = spans.some(({ fit }) => fit !== FIT.earlyPrefix);
+    const typos = isKnown ? TYPOS.likely : TYPOS.any;
+    return mostLetters >= typos.shortest ? typos : undefined;
+  });
 }

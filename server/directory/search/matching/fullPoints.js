@@ -3,7 +3,7 @@
 // beats the owner and the street.
 import { FIELD } from '../text/phrases.js';
 import { NEVER } from './Scorer.js';
-import { FIT } from './Walk.js';
+import { FIT } from './TrieWalk.js';
 
 // By FIT, for the run that opens the query.
 const OPENING_COSTS = {

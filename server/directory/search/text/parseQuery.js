@@ -1,5 +1,5 @@
 import { permitKey } from '../../../../rules/permitNumbers.js';
-import { kindsIn } from './kinds.js';
+import { kindsIn } from './typeWords.js';
 import { plainText, withoutFillers } from './plainText.js';
 import { withUsualRoads } from './roads.js';
 import { endingState, TEXAS } from './states.js';

@@ -1,10 +1,9 @@
 import Circle from './index/Circle.js';
-import { keepIf } from './index/filters.js';
-import { listedRows, TYPES } from './index/listings.js';
+import { keepIf, listedRows, TYPES } from './index/rowLists.js';
 import { parseQuery } from './text/parseQuery.js';
 
 /** What a request's filters ask of the index. */
-export default class Scope {
+export default class SearchFilter {
   #index;
 
   /** The tests that a row must pass besides its city, type and distance. */
@@ -42,7 +41,7 @@ export default class Scope {
     return this.circle.keep(rows).length > 0;
   }
 
-  /** Leaves the rows that are in the scope, but for its text. */
+  /** Leaves the rows that pass the filter, but for its text. */
   keep = (rows) => {
     const { cityOf, types } = this.#index;
     const { city, type } = this;
@@ -51,7 +50,7 @@ export default class Scope {
     return this.#narrow(rows);
   };
 
-  /** The rows of a scope without text, in order. They are not the caller's to change. */
+  /** The rows of a filter without text, in order. They are not the caller's to change. */
   listed() {
     const rows = listedRows(this.#index.listings, this);
     return this.circle || this.tests.length > 0

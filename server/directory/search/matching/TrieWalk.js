@@ -1,4 +1,3 @@
-import { ANY_LETTER, lettersInGap } from '../index/gaps.js';
 import { spellingsOf } from '../text/spellings.js';
 import {
   BRANCH_STRIDE,
@@ -33,7 +32,7 @@ const SHORTEST_EARLY_PREFIX = 5;
  * `typos` has, by word, the TYPOS that count in it, if any. Once a typo is
  * made, its TYPOS go along as `typo`.
  */
-export default class Walk {
+export default class TrieWalk {
   firstWord = 0;
 
   constructor(trie, words, typos, spans) {
@@ -97,9 +96,6 @@ export default class Walk {
         text.slice(0, at) + text[at + 1] + text[at] + text.slice(at + 2);
       this.read(cursor, word, swapped, at, letters, typo, hasGuessedSpace);
     }
-    const missing = this.lettersToTry(word, text, at, at);
-    const wrong =
-      symbol === END ? 0 : this.lettersToTry(word, text, at, at + 1);
     const last = lastBranch(trie, cursor);
     for (
       let next = firstBranch(trie, cursor);
@@ -108,19 +104,11 @@ export default class Walk {
     ) {
       const meant = symbolAt(trie, next);
       if (!isLetter(meant) || meant === symbol) continue;
-      if (missing & (1 << meant)) {
-        this.read(next, word, text, at, after, typo, hasGuessedSpace);
-      }
-      if (wrong & (1 << meant)) {
+      this.read(next, word, text, at, after, typo, hasGuessedSpace);
+      if (symbol !== END) {
         this.read(next, word, text, at + 1, after, typo, hasGuessedSpace);
       }
     }
-  }
-
-  lettersToTry(word, text, from, to) {
-    return word === this.firstWord
-      ? lettersInGap(this.trie.gaps, text, from, to)
-      : ANY_LETTER;
   }
 
   /** Below a cursor, phrases that end come first, then words that end, then the rest. */

@@ -4,7 +4,7 @@ const ROW_RANGE = 2 ** 24;
  * Keeps the `size` rows of lowest rank, a whole number below 2 ** 29. Of two rows
  * with one rank, the earlier is the better.
  */
-export default class BestRows {
+export default class TopRows {
   #heap = [];
   #size;
   #worstKey = Infinity;
