@@ -31,6 +31,10 @@ export const PERMIT_STATUSES = ['active', 'suspended', 'expired', 'cancelled'];
 
 export const LOCATION_PRECISIONS = ['address', 'street', 'zip', 'city', 'none'];
 
+/** Whether its pin is only the center of its ZIP code or its city. */
+export const isRoughlyPlaced = ({ locationPrecision }) =>
+  locationPrecision === 'zip' || locationPrecision === 'city';
+
 export const PAGE_SIZE = 25;
 export const MAX_PINS = 500;
 export const NEAR_RADIUS_KM = 40;
@@ -40,6 +44,11 @@ export const bestPermitStatus = (permits) =>
   PERMIT_STATUSES.find((status) =>
     permits.some((permit) => permit.status === status),
   );
+
+const NEAR_ME = /(?:^|[\s,]+)(?:near me|nearby|cerca de m[ií])[\s.!?]*$/i;
+
+/** "bars near me" -> "bars" */
+export const withoutNearMe = (text) => text.replace(NEAR_ME, '');
 
 const SHORT_QUERY = message('requests.shortQuery', { min: QUERY_LENGTH.min });
 
@@ -66,8 +75,14 @@ export const searchSchema = z.object({
   lat: optional(latitude),
   lon: optional(longitude),
   radiusKm: optional(numberBetween(0, NEAR_RADIUS_KM)),
-  match: optional(oneOf(['name'])),
+  match: optional(oneOf(['name'])).describe(
+    'Reads q as words, even if it names a city or a type.',
+  ),
+  status: optional(oneOf(['active'])),
   hasViolations: optional(yesOrNo),
+  sort: optional(oneOf(['newestCase'])).describe(
+    'By the date of the latest public case, in place of distance or best match.',
+  ),
   bbox: optional(bbox),
   page: optional(pageNumber),
 });

@@ -69,11 +69,11 @@ export default class LiveIndex {
     const dataset = await currentDataset(this.db);
     const task = { expectedRows: dataset?.businesses ?? 0, withIndex: isNew };
     const isSmall = task.expectedRows < FEW_ROWS;
-    const { counts, index } = await (isSmall
+    const { index, summaries } = await (isSmall
       ? readIndex(this.db, task)
       : this.#readInWorker(task));
     const searcher = isNew ? new Searcher(index) : this.searcher;
-    searcher.setViolationCounts(counts);
+    searcher.setCases(summaries, dataset?.violationsAsOf);
     this.searcher = searcher;
     this.#versions = versions;
   }

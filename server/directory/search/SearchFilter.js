@@ -9,9 +9,18 @@ export default class SearchFilter {
   /** The tests that a row must pass besides its city, type and distance. */
   tests = [];
 
-  constructor({ cities, index, violationCounts }, filters) {
-    const { city: cityText, hasViolations, lat, q, type } = filters;
+  constructor({ cases, cities, index }, filters) {
+    const {
+      city: cityText,
+      hasViolations,
+      lat,
+      q,
+      sort,
+      status,
+      type,
+    } = filters;
     this.#index = index;
+    this.byNewestCase = sort === 'newestCase';
     this.circle = lat === undefined ? undefined : new Circle(index, filters);
     const query = q === undefined ? undefined : parseQuery(q, cities);
     this.list = this.#isListed(query?.list, filters) ? query.list : undefined;
@@ -24,7 +33,8 @@ export default class SearchFilter {
     this.type = typeName && TYPES.indexOf(typeName);
     if (zip) this.tests.push((row) => index.zips[row] === Number(zip));
     else if (cityText && !city) this.tests.push(() => false);
-    if (hasViolations) this.tests.push((row) => violationCounts[row] > 0);
+    if (hasViolations) this.tests.push((row) => cases.counts[row] > 0);
+    if (status) this.tests.push((row) => row < index.activeCount);
     if (this.query?.state) {
       const { cities: all, cityOf } = index;
       this.tests.push((row) => all[cityOf[row]].state === query.state);

@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '../../../rules/businesses.js';
 import Cities, { centerOf, cityLabel } from './Cities.js';
 import { inBox } from './index/rowLists.js';
+import PublicCases from './index/PublicCases.js';
 import { pageJson } from './index/rowJson.js';
 import TextMatcher from './matching/TextMatcher.js';
 import { boundsOf, pinsJson } from './pins.js';
@@ -17,14 +18,11 @@ export default class Searcher {
     this.index = index;
     this.cities = new Cities(index);
     this.matcher = new TextMatcher(index, this.cities);
-    this.violationCounts = new Uint32Array(index.types.length);
+    this.cases = new PublicCases(index.ids);
   }
 
-  /** Takes a map from business id to count. Cases change without a new index. */
-  setViolationCounts(counts) {
-    this.index.ids.forEach((id, row) => {
-      this.violationCounts[row] = counts.get(id) ?? 0;
-    });
+  setCases(summaries, asOf) {
+    this.cases = new PublicCases(this.index.ids, summaries, asOf);
   }
 
   page(filters, count = PAGE_SIZE) {
@@ -34,11 +32,12 @@ export default class Searcher {
     const { close, rows, total } = this.#pageRows(filter, bbox, window);
     const extras = rows.map(
       (row) =>
-        String(this.violationCounts[row]) +
+        this.cases.jsonOf(row) +
         (filter.circle ? `,"distanceKm":${filter.circle.kmTo(row)}` : '') +
         (close.includes(row) ? ',"closeMatch":true' : ''),
     );
     const rest = { page, total, ...readingOf(filter) };
+    if (filters.hasViolations) rest.violationsAsOf = this.cases.asOf;
     return pageJson(this.index.json, { extras, rows }, rest);
   }
 
@@ -63,15 +62,17 @@ export default class Searcher {
   }
 
   #results(filter) {
-    const { circle, keep, query } = filter;
+    const { byNewestCase, circle, keep, query } = filter;
+    const byScore = !circle && !byNewestCase;
     return query
-      ? this.matcher.match(query, { byDistance: Boolean(circle), keep })
+      ? this.matcher.match(query, { byScore, keep })
       : { close: [], isInOrder: true, rows: filter.listed() };
   }
 
   /** The `rows` in a window of the results, their `total`, and which are `close`. */
   #pageRows(filter, bbox, window) {
-    const page = !bbox && this.#shortcutPage(filter, window);
+    const page =
+      !bbox && !filter.byNewestCase && this.#shortcutPage(filter, window);
     return page
       ? { close: [], ...page }
       : this.#pageOfResults(filter, bbox, window);
@@ -97,7 +98,10 @@ export default class Searcher {
       [close, rows] = [close.filter(isInView), rows.filter(isInView)];
     }
     let shown;
-    if (circle) {
+    if (filter.byNewestCase) {
+      shown = this.cases.newest(rows, { count, skip });
+      close.sort((a, b) => this.cases.rankOf(a) - this.cases.rankOf(b));
+    } else if (circle) {
       shown = circle.nearest(rows, { count, skip });
       close.sort((a, b) => circle.rankOf(a) - circle.rankOf(b));
     } else if (results.isInOrder) {

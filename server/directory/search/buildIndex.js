@@ -1,3 +1,4 @@
+import { isRoughlyPlaced } from '../../../rules/businesses.js';
 import { cityKey } from '../geocoding/cityNames.js';
 import { buildCells } from './index/cells.js';
 import GrowableArray from './index/GrowableArray.js';
@@ -43,6 +44,7 @@ export async function buildIndex(batches, expectedRows = 0) {
   const { cities, numberOf } = cityNumberer();
   const added = {
     cityOf: new GrowableArray(Uint32Array, expectedRows),
+    isRough: new GrowableArray(Uint8Array, expectedRows),
     lats: new GrowableArray(Float64Array, expectedRows),
     lons: new GrowableArray(Float64Array, expectedRows),
     types: new GrowableArray(Uint8Array, expectedRows),
@@ -50,6 +52,7 @@ export async function buildIndex(batches, expectedRows = 0) {
   };
   const ids = [];
   const sortKeys = [];
+  let activeCount = 0;
 
   for await (const batch of batches) {
     for (const record of batch) {
@@ -61,6 +64,8 @@ export async function buildIndex(batches, expectedRows = 0) {
       ids.push(business.id);
       sortKeys.push(sortKey(business, name));
       added.cityOf.push(numberOf(business));
+      added.isRough.push(Number(isRoughlyPlaced(business)));
+      activeCount += Number(business.status === 'active');
       added.lats.push(business.lat ?? NaN);
       added.lons.push(business.lon ?? NaN);
       added.types.push(TYPES.indexOf(business.type));
@@ -76,8 +81,8 @@ export async function buildIndex(batches, expectedRows = 0) {
   );
   const rowOf = new Uint32Array(order.length);
   order.forEach((place, row) => (rowOf[place] = row));
-  const [cityOf, lats, lons, types, zips] = Object.values(added).map((column) =>
-    column.toArray().map((_, row) => column.values[order[row]]),
+  const [cityOf, isRough, lats, lons, types, zips] = Object.values(added).map(
+    (column) => column.toArray().map((_, row) => column.values[order[row]]),
   );
   const points = new Float64Array(3 * order.length);
   lats.forEach((lat, row) => points.set(pointAt(lat, lons[row]), 3 * row));
@@ -85,12 +90,14 @@ export async function buildIndex(batches, expectedRows = 0) {
   const trie = phrases.toTrie(rowOf);
 
   return {
+    activeCount,
     cells: buildCells({ lats, lons, points, typeCount: TYPES.length, types }),
     cities: cities(),
     cityOf,
     commonPages: commonPages({ trie, types }),
     holders: holders.wordCounts(),
     ids: order.map((place) => ids[place]),
+    isRough,
     json: json.finish(order),
     lats,
     listings: buildListings(cityOf, cities().length, types),

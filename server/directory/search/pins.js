@@ -44,7 +44,7 @@ function* groupings(index, rows) {
 }
 
 /** A group's pin is its first business's, so that a client may take it for just that. */
-function pinOf({ close, index, violationCounts }, group) {
+function pinOf({ cases, close, index }, group) {
   const first = group.reduce((a, b) => Math.min(a, b));
   const business = businessAt(index.json, first);
   return {
@@ -58,7 +58,8 @@ function pinOf({ close, index, violationCounts }, group) {
     lon: business.lon,
     locationPrecision: business.locationPrecision,
     status: business.status,
-    violationCount: group.reduce((sum, row) => sum + violationCounts[row], 0),
+    violationCount: group.reduce((sum, row) => sum + cases.counts[row], 0),
+    latestCase: group.length === 1 ? cases.latest.get(first) : undefined,
     count: group.length,
     bounds: group.length > 1 ? boundsOf(index, group) : undefined,
     closeMatch: close.includes(first) || undefined,

@@ -2,9 +2,9 @@ import { bestPermitStatus } from '../../../rules/businesses.js';
 import { Problem } from '../../platform/problems.js';
 import { aliasesOf } from '../aliases/queries.js';
 import { currentDataset, findBusiness } from '../licenses/queries.js';
-import { violationsOf } from '../violations/queries.js';
+import { summaryOf, violationsOf } from '../violations/queries.js';
 
-/** A business as the API gives it, less its count of public cases. */
+/** A business as the API gives it, less its public cases. */
 export const publicBusiness = (business) => ({
   id: business.id,
   tradeName: business.tradeName,
@@ -38,7 +38,7 @@ export async function readBusinessDetail(db, id) {
   return {
     ...publicBusiness({ ...business, aliases }),
     listed: business.listed !== false,
-    violationCount: violations.length,
+    ...summaryOf(violations),
     violations,
     violationsAsOf: dataset?.violationsAsOf ?? null,
   };

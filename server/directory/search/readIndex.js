@@ -1,7 +1,7 @@
 import { allAliases } from '../aliases/queries.js';
 import { aliasesAmong } from '../aliases/targets.js';
 import { listedBusinesses } from '../licenses/queries.js';
-import { violationCounts } from '../violations/queries.js';
+import { violationSummaries } from '../violations/queries.js';
 import { buildIndex } from './buildIndex.js';
 
 async function* readBusinesses(db, onRead) {
@@ -15,10 +15,10 @@ async function* readBusinesses(db, onRead) {
   await onRead?.();
 }
 
-/** The `counts` of public cases and, `withIndex`, a new `index`. `onRead` follows the last query. */
+/** The `summaries` of public cases and, `withIndex`, a new `index`. `onRead` follows the last query. */
 export async function readIndex(db, { expectedRows, withIndex }, onRead) {
-  const counts = await violationCounts(db);
+  const summaries = await violationSummaries(db);
   const index =
     withIndex && (await buildIndex(readBusinesses(db, onRead), expectedRows));
-  return { counts, index };
+  return { index, summaries };
 }

@@ -31,6 +31,16 @@ const place = z.object({
   locationPrecision: z.enum(LOCATION_PRECISIONS),
   status: status.describe("The best of its permits' statuses."),
   violationCount: z.int().describe('How many public cases it has.'),
+  latestCase: z
+    .object({
+      date: z.string().describe('YYYY-MM-DD'),
+      category: z.string(),
+      formerHolder: z
+        .literal(true)
+        .optional()
+        .describe('From before the permit changed hands.'),
+    })
+    .optional(),
 });
 
 const business = place.extend({
@@ -67,6 +77,11 @@ export const businessPage = z.object({
   page: z.int(),
   total: z.int(),
   ...reading,
+  violationsAsOf: text
+    .optional()
+    .describe(
+      'With hasViolations. Null if violation records were never loaded.',
+    ),
 });
 
 export const businessPins = z.object({

@@ -1,10 +1,14 @@
-import { permitKey } from '../../../rules/permitNumbers.js';
 import { texasDay } from '../../../rules/time.js';
 import { VIOLATIONS } from '../editions/kinds.js';
 import { currentIds } from '../editions/queries.js';
 import { readEdition } from '../editions/readEdition.js';
+import { inBatches } from '../files/batches.js';
+import { groupBy } from '../files/groupBy.js';
 import { hadFormerHolder } from '../licenses/permitHistory.js';
-import { findStoredBusiness, permitsOfKeys } from '../licenses/queries.js';
+import {
+  businessesOfPermits,
+  findStoredBusiness,
+} from '../licenses/queries.js';
 import { everyPermit } from '../licenses/records.js';
 
 const COLUMNS = ['permitNumber', 'caseKey', 'date', 'category', 'outcome'];
@@ -25,16 +29,8 @@ export async function storedCases(db, edition) {
   return cases;
 }
 
-/** Newest first. Cases belong to permits, so they follow them between files. */
-export async function violationsOf(db, businessId) {
-  const business = await findStoredBusiness(db, businessId);
-  const numbers = business ? everyPermit(business).map((p) => p.number) : [];
-  if (numbers.length === 0) return [];
-  const rows = await shownCases(db)
-    .select(['id', ...COLUMNS])
-    .where('permitNumber', 'in', numbers)
-    .execute();
-  return rows
+const publicCases = (business, rows) =>
+  rows
     .map(({ category, date, id, outcome, permitNumber }) => ({
       id,
       businessId: business.id,
@@ -44,22 +40,45 @@ export async function violationsOf(db, businessId) {
       formerHolder: hadFormerHolder(business, permitNumber, date),
     }))
     .sort((a, b) => b.date.localeCompare(a.date) || a.id.localeCompare(b.id));
+
+/** Newest first. Cases belong to permits, so they follow them between files. */
+export async function violationsOf(db, businessId) {
+  const business = await findStoredBusiness(db, businessId);
+  const numbers = business ? everyPermit(business).map((p) => p.number) : [];
+  if (numbers.length === 0) return [];
+  const rows = await shownCases(db)
+    .select(['id', ...COLUMNS])
+    .where('permitNumber', 'in', numbers)
+    .execute();
+  return publicCases(business, rows);
 }
 
-/** business id -> how many cases `violationsOf` gives, for those with any. */
-export async function violationCounts(db) {
+/** What a row says of the cases that `violationsOf` gives. */
+export function summaryOf(violations) {
+  if (violations.length === 0) return { violationCount: 0 };
+  const [{ category, date, formerHolder }] = violations;
+  return {
+    violationCount: violations.length,
+    latestCase: { date, category, ...(formerHolder && { formerHolder }) },
+  };
+}
+
+/** business id -> `summaryOf` its cases, for those with any. */
+export async function violationSummaries(db) {
   const rows = await shownCases(db)
-    .select((eb) => ['permitNumber', eb.fn.countAll().as('count')])
-    .groupBy('permitNumber')
+    .select(['id', 'permitNumber', 'date', 'category'])
     .execute();
-  const keys = rows.map(({ permitNumber }) => permitKey(permitNumber));
-  const permits = await permitsOfKeys(db, keys);
-  const counts = new Map();
-  for (const [at, { count }] of rows.entries()) {
-    const id = permits.get(keys[at])?.businessId;
-    if (id) counts.set(id, (counts.get(id) ?? 0) + count);
+  const byPermit = groupBy(rows, ({ permitNumber }) => permitNumber);
+  const summaries = new Map();
+  for (const numbers of inBatches(byPermit.keys())) {
+    for (const business of (await businessesOfPermits(db, numbers)).values()) {
+      const own = everyPermit(business).flatMap(
+        ({ number }) => byPermit.get(number) ?? [],
+      );
+      summaries.set(business.id, summaryOf(publicCases(business, own)));
+    }
   }
-  return counts;
+  return summaries;
 }
 
 /** Also finds one that was withdrawn. */

@@ -55,6 +55,67 @@ it('keeps typos out of a list by distance, unless they are all there is', async 
   assert.deepEqual(names('kroger', { lat: 32, lon: -97 }), ['Kruger North']);
 });
 
+it('ranks what is known only to its ZIP as if a kilometer away', async () => {
+  const at = (meters, locationPrecision, tradeName, status) => ({
+    lat: 30 + meters / 111_195,
+    locationPrecision,
+    lon: -97,
+    status,
+    tradeName,
+  });
+  const { names, search } = await indexOf([
+    at(1500, 'address', 'Pub Far'),
+    at(600, 'zip', 'Pub A'),
+    at(0, 'zip', 'Pub Z'),
+    at(900, 'street', 'Pub Street'),
+    at(50, 'address', 'Pub Closed', 'expired'),
+  ]);
+  const here = { lat: 30, lon: -97 };
+  const active = ['Pub Street', 'Pub Z', 'Pub A', 'Pub Far'];
+  for (const q of [undefined, 'pub']) {
+    assert.deepEqual(names(q, here), ['Pub Closed', ...active]);
+    assert.deepEqual(names(q, { ...here, status: 'active' }), active);
+  }
+  assert.equal(search({ ...here, q: 'pub z' }).items[0].distanceKm, 0);
+});
+
+it('orders by the latest public case: near a position, in a city or statewide', async () => {
+  const { businesses, names, pins, search, searcher } = await indexOf([
+    { city: 'Waco', lat: 30, lon: -97, tradeName: 'Pub Old' },
+    { city: 'Waco', lat: 30.1, lon: -97, tradeName: 'Pub Newer' },
+    { tradeName: 'Pub Newest' },
+    { tradeName: 'Pub Clean' },
+  ]);
+  const newest = { hasViolations: true, sort: 'newestCase' };
+  assert.deepEqual(search(newest).violationsAsOf, null);
+
+  const cases = ['1969-01-05', '2025-08-16', '2026-01-02'].map((date) => ({
+    date,
+    category: 'Venta a un “menor” en el año',
+  }));
+  searcher.setCases(
+    new Map(
+      cases.map((latestCase, at) => [
+        businesses[at].id,
+        { latestCase, violationCount: 2 },
+      ]),
+    ),
+    '2026-02-01',
+  );
+  const { items, violationsAsOf } = search(newest);
+  assert.equal(violationsAsOf, '2026-02-01');
+  assert.deepEqual(
+    items.map(({ latestCase }) => latestCase),
+    cases.toReversed(),
+  );
+  assert.deepEqual(search({ ...newest, page: 2 }, 2).items, items.slice(2));
+  const inWaco = ['Pub Newer', 'Pub Old'];
+  assert.deepEqual(names('waco', newest), inWaco);
+  assert.deepEqual(names(undefined, { ...newest, lat: 30, lon: -97 }), inWaco);
+  assert.equal(names('pub', { sort: 'newestCase' }).at(-1), 'Pub Clean');
+  assert.deepEqual(pins({ q: 'pub old' }).items[0].latestCase, cases[0]);
+});
+
 it('lists a city by any spelling of its name, unless names are asked for', async () => {
   const { names, search } = await indexOf([
     { city: 'Fort Worth', tradeName: 'Inside' },

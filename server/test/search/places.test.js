@@ -43,6 +43,19 @@ describe('what people add to a search', async () => {
     assert.equal(names('austin bars', { match: 'name' })[0], 'Austin Bars');
   });
 
+  it('a word that joins a name to its city', () => {
+    finds(['Float'], 'float in san marcos', 'Float en San Marcos, TX');
+    finds(['Stockyard'], 'stockyard near ft worth', 'near fort worth');
+    finds(['Cork'], 'cork cerca de austin', 'cork in 78704');
+    finds(['Rain Taps'], 'taps in portland oregon');
+    finds([], 'float in deep water');
+  });
+
+  it('“near me”, which the position answers', () => {
+    assert.equal(names('Near me', AUSTIN).length, 4);
+    assert.deepEqual(names('bares cerca de mí', AUSTIN), ['Ace']);
+  });
+
   it('a road’s other names', () => {
     finds(['Ace'], 'RM 1431', 'Ranch Road 1431', 'farm to market rd 1431');
     finds(['Bale'], 'I-35', 'IH35', '40 N Interstate 35 Frontage Rd');

@@ -7,7 +7,7 @@ import { versionsReader } from '../../directory/search/queries.js';
 import { importViolations } from '../../directory/violations/importViolations.js';
 import { mergeCases, wholeKey } from '../../directory/violations/mergeCases.js';
 import {
-  violationCounts,
+  violationSummaries,
   violationsOf,
   withdrawViolation,
 } from '../../directory/violations/queries.js';
@@ -28,7 +28,12 @@ onEachDatabase('correcting public cases', ({ newDatabase }) => {
     await importLicenses(db, licenseFile(licenses(2)));
     return {
       casesOf: (n) => violationsOf(db, `b10000${n}`),
-      counts: async () => Object.fromEntries(await violationCounts(db)),
+      counts: async () =>
+        Object.fromEntries(
+          [...(await violationSummaries(db))].map(
+            ([id, { violationCount }]) => [id, violationCount],
+          ),
+        ),
       db,
       load: (...lines) =>
         importViolations(db, fileOf([HEADER, ...lines, ''].join('\n'))),

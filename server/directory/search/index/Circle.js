@@ -12,6 +12,9 @@ import {
 // A cell that lies across the circle's edge, or wholly inside it. The rest are 0.
 const [ACROSS, INSIDE] = [1, 2];
 
+// A row that is placed only by its ZIP or city must not crowd out the ones next door.
+const ROUGH_RANK = rankOfChord(chordOfKm(1));
+
 /**
  * The range of "Near me". A row's cell mostly settles whether it is in range and
  * whether it may be among the nearest, so few rows' own positions are read.
@@ -52,7 +55,7 @@ export default class Circle {
   }
 
   rankOf(row) {
-    return rankOfChord(this.#chordTo(row));
+    return this.#rankAt(row, this.#chordTo(row));
   }
 
   /** As `keepIf`, for the rows in range. */
@@ -107,10 +110,18 @@ export default class Circle {
         const chord = chordTo(pointsInOrder, i, this.#point);
         if (chord > this.#reach) continue;
         total += 1;
-        best.offer(rankOfChord(chord), rows[i]);
+        best.offer(this.#rankAt(rows[i], chord), rows[i]);
       }
     }
     return { rows: best.take(skip), total };
+  }
+
+  #rankAt(row, chord) {
+    const rank = rankOfChord(chord);
+    // A thousandth of the true rank keeps the rows of each ZIP together.
+    return rank < ROUGH_RANK && this.#index.isRough[row]
+      ? ROUGH_RANK + (rank >> 10)
+      : rank;
   }
 
   #chordTo(row) {

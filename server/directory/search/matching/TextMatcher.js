@@ -11,9 +11,9 @@ const ENOUGH_FULL_MATCHES = 5;
 // Lighter anchors are passed over once this many postings are in hand.
 const ENOUGH_CANDIDATES = 200;
 
-// A close match has this share of the best score. A list by distance cannot put
+// A close match has this share of the best score. A list in another order cannot put
 // the doubtful ones behind, so it asks for more.
-const CLOSE_SHARE = { byDistance: 0.75, byScore: 0.5 };
+const CLOSE_SHARE = { byScore: 0.5, otherwise: 0.75 };
 
 /** Finds the rows that match a query, fully or closely. */
 export default class TextMatcher {
@@ -39,12 +39,12 @@ export default class TextMatcher {
    * ones, best first.
    * `keep(rows)` leaves those that pass the search's other filters.
    */
-  match(query, { byDistance, keep }) {
+  match(query, { byScore, keep }) {
     const spans = this.#full.spans(query);
     const { scores } = this.#scorer;
     let rows = this.#full.rows(query, spans, keep);
-    if (byDistance && spans.some(({ hasTypo }) => hasTypo)) {
-      // A list by distance cannot put typos behind, so they only stand in.
+    if (!byScore && spans.some(({ hasTypo }) => hasTypo)) {
+      // A list by distance or date cannot put typos behind, so they only stand in.
       const exact = keepIf(rows, (row) => isExact(scores[row]));
       if (exact.length > 0) rows = exact;
     }
@@ -52,7 +52,7 @@ export default class TextMatcher {
       return { close: [], rows };
     }
     const full = this.#scorer.best(rows, { count: rows.length });
-    const share = CLOSE_SHARE[byDistance ? 'byDistance' : 'byScore'];
+    const share = CLOSE_SHARE[byScore ? 'byScore' : 'otherwise'];
     const close = this.#close(query, spans, { full, keep, share });
     return { close, isInOrder: true, rows: full };
   }

@@ -1,3 +1,4 @@
+import { withoutNearMe } from '../../../../rules/businesses.js';
 import { permitKey } from '../../../../rules/permitNumbers.js';
 import { kindsIn } from './typeWords.js';
 import { plainText, withoutFillers } from './plainText.js';
@@ -9,7 +10,7 @@ const COUNTRY =
   /(?:,|(?<=\d{4}))\s*(?:u\.?s\.?a?|united states|estados unidos|ee\.? ?uu)\.?$/i;
 const ZIP_SUFFIX = /(?<=\b\d{5})-\d{4}$/;
 const ZIP = /^\d{5}$/;
-const NEAR_ME = / (?:near me|nearby|cerca de mi)$/;
+const JOINING_WORDS = new Set(['in', 'near', 'en', 'cerca']);
 // "Torchy's - Heights", "Hopdoddy (The Domain)"
 const BEFORE_LABEL = /^.{4,}?(?= [-–—|(@]|[-–—,] | at )/i;
 const THE = /^the\b/i;
@@ -33,7 +34,7 @@ function joinInitials(words) {
 
 function typedWords(text) {
   const plain = plainText(text.replace(COUNTRY, '').replace(ZIP_SUFFIX, ''));
-  const usual = withUsualRoads(withoutFillers(plain)).replace(NEAR_ME, '');
+  const usual = withUsualRoads(withoutFillers(plain));
   return usual === '' ? [] : joinInitials(usual.split(' '));
 }
 
@@ -61,8 +62,29 @@ function takeState(words, cities) {
   return isState ? { state, words: [...before, ...zip] } : { words };
 }
 
+function opensWithPlace(words, state, cities) {
+  for (let count = 1; count <= LONGEST_CITY_WORDS; count += 1) {
+    if (cities.named(words.slice(0, count).join(' '), state)) return true;
+  }
+  return ZIP.test(words[0]);
+}
+
+/** "heb in waco" is "heb waco". */
+function withoutJoiningWords(words, state, cities) {
+  for (let at = words.length - 2; at >= 0; at -= 1) {
+    if (!JOINING_WORDS.has(words[at])) continue;
+    const count = words[at] === 'cerca' && words[at + 1] === 'de' ? 2 : 1;
+    if (opensWithPlace(words.slice(at + count), state, cities)) {
+      return words.toSpliced(at, count);
+    }
+  }
+  return words;
+}
+
 /** "Austin", "bars", "austin bars" and "bares en Austin" ask for a list. */
 function askedList(text, { kinds, state, words }, cities) {
+  // All that was typed is "near me".
+  if (text === '') return {};
   const kind = kinds.find((one) => one.isPlural);
   const rest = kind
     ? words.toSpliced(kind.firstWord, kind.nextWord - kind.firstWord)
@@ -81,9 +103,10 @@ function askedList(text, { kinds, state, words }, cities) {
  * may be, and the `list` of a city or a type that it may ask for. The words from
  * `labelFrom` on were set apart, as a branch's label is.
  */
-export function parseQuery(text, cities) {
+export function parseQuery(typed, cities) {
+  const text = withoutNearMe(typed);
   const { state, words: all } = takeState(typedWords(text), cities);
-  const words = all.slice(0, MOST_WORDS);
+  const words = withoutJoiningWords(all.slice(0, MOST_WORDS), state, cities);
   const kinds = kindsIn(words);
   const name = BEFORE_LABEL.exec(text)?.[0];
   return {
