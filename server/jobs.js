@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../rules/time.js';
+import { encryptOldData } from './encryptOldData.js';
 import { deleteExpired } from './people/accounts/sessions.js';
 import { sweepCounters } from './platform/limits/sweepQueries.js';
 import { scheduledJob } from './platform/scheduledJob.js';
@@ -45,7 +46,22 @@ const notifyReviewers = (app) => ({
   run: () => tellReviewers(app),
 });
 
+function encryptBacklog({ db }) {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  return {
+    everyMs: 1000,
+    failure: 'Encrypting the old data failed, and will go on.',
+    run: () =>
+      encryptOldData(db, { signal }).catch((error) => {
+        if (!signal.aborted) throw error;
+      }),
+    stop: () => stopping.abort(),
+  };
+}
+
 const JOBS = [
+  encryptBacklog,
   sendMail,
   refreshLicenses,
   sweepLimits,

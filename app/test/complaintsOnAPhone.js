@@ -83,4 +83,7 @@ export async function file(complaints, changes) {
 }
 
 export const copiesOf = (world, description) =>
-  world.sql('select * from complaints where description = ?', description);
+  world.sql(
+    'select * from complaints where decrypted(description) = ?',
+    description,
+  );

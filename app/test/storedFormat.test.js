@@ -112,7 +112,7 @@ describe('on a device that the first release itself filled', () => {
     scene.world.sql(
       `select ref_code, reporter_name, count(photos.id) as photos from complaints
       left join photos on complaint_id = complaints.id
-      where description like ? group by complaints.id`,
+      where decrypted(description) like ? group by complaints.id`,
       `${word}:%`,
     );
   let before, stores;

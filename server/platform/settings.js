@@ -52,6 +52,7 @@ const VARIABLES = {
     (value) => net.isIP(value) || /^[\w.-]+$/.test(value),
     'must be an IP address or a host name with no port, like 0.0.0.0.',
   ),
+  KEY_FILE: text,
   LICENSE_APP_TOKEN: text.regex(/^[!-~]+$/, 'must be one word of plain text.'),
   LICENSE_SOURCE: text.refine(
     (value) =>
@@ -99,12 +100,17 @@ export function readSettings(env) {
       error.issues.map((issue) => `${issue.path} ${issue.message}`).join('\n'),
     );
   }
+  const dataDir = path.resolve(data.DATA_DIR ?? 'data');
+  const ownKey = data.DATABASE_URL
+    ? undefined
+    : path.join(dataDir, 'liquor-search.key');
   return {
     agencyName: data.AGENCY_NAME,
     breachChannel: data.BREACH_CHANNEL ?? DEFAULT_BREACH_CHANNEL,
     databaseUrl: data.DATABASE_URL,
-    dataDir: path.resolve(data.DATA_DIR ?? 'data'),
+    dataDir,
     host: data.HOST ?? '127.0.0.1',
+    keyFile: data.KEY_FILE ? path.resolve(data.KEY_FILE) : ownKey,
     licenseAppToken: data.LICENSE_APP_TOKEN,
     licenseSource: data.LICENSE_SOURCE,
     mailFrom: data.MAIL_FROM,

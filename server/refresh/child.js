@@ -1,7 +1,7 @@
 // The process that runs one refresh, so that the server spends neither its time
 // nor its memory on it. It is sent the settings, and answers with the outcome.
 import { once } from 'node:events';
-import { openDatabase } from '../platform/db/open.js';
+import { connect } from '../platform/db/connect.js';
 import OperatorError from '../platform/OperatorError.js';
 import { importLicenses } from '../directory/licenses/importLicenses.js';
 import { licenseListeners } from '../licenseListeners.js';
@@ -10,7 +10,7 @@ import { licenseListeners } from '../licenseListeners.js';
 process.on('disconnect', () => process.exit());
 
 const [settings] = await once(process, 'message');
-const db = openDatabase(settings);
+const db = await connect(settings);
 try {
   const { report } = await importLicenses(db, settings.licenseSource, {
     appToken: settings.licenseAppToken,

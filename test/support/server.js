@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { eventually } from './eventually.js';
 import { makeTempFolder, removeFolder } from './folders.js';
+import { withSharedKey } from './keys.js';
 
 const CLI = [process.execPath, path.resolve('server/cli.js')];
 const CLI_ON_BARE_SAMPLE = [
@@ -12,7 +13,7 @@ const CLI_ON_BARE_SAMPLE = [
 
 function launch(args, env, [program, ...prefix] = CLI) {
   const child = spawn(program, [...prefix, ...args], {
-    env: { PATH: process.env.PATH, ...env },
+    env: { PATH: process.env.PATH, ...withSharedKey(env) },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const run = { child, stderr: '', stdout: '' };

@@ -5,6 +5,7 @@ import { DEMO_PERMIT } from '../../server/sample/demo.js';
 import { eventually } from './eventually.js';
 import { startFaultyProxy } from './faultyProxy.js';
 import { call } from './http.js';
+import { decrypterOf } from './keys.js';
 import { startMailServer } from './mailServer.js';
 import { startServer } from './server.js';
 
@@ -28,6 +29,11 @@ export async function startWorld(settings, { sampleReports = false } = {}) {
   const file = path.join(server.dataDir, 'liquor-search.sqlite');
   const asStarted = `${file}.as-started`;
   await copyDatabase(file, asStarted);
+  const decrypt = decrypterOf(server.dataDir);
+  const decryptRow = (row) =>
+    Object.fromEntries(
+      Object.entries(row).map(([name, value]) => [name, decrypt(value, name)]),
+    );
   const searchHasSample = async () =>
     (await call(`${server.url}/businesses?q=${DEMO_PERMIT}`)).body.total > 0;
 
@@ -62,13 +68,17 @@ export async function startWorld(settings, { sampleReports = false } = {}) {
         (r) => r.method === 'POST' && r.url === url,
       ),
     server,
-    /** Runs a statement on the server's database, through another process's eyes. */
+    /**
+     * Runs a statement on the server's database, through another process's eyes.
+     * Rows come decrypted, and a condition can ask for `decrypted(column)`.
+     */
     sql(text, ...values) {
       const db = new Database(file);
+      db.function('decrypted', (value) => decrypt(value));
       try {
         const statement = db.prepare(text);
         return statement.reader
-          ? statement.all(...values)
+          ? statement.all(...values).map(decryptRow)
           : statement.run(...values);
       } finally {
         db.close();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { domainOf } from '../../platform/emailAddresses.js';
 
 export const toAccount = (row) =>
   row && {
@@ -26,13 +27,9 @@ export const findAccount = findBy('id');
 export const findAccountOf = findBy('email');
 
 export const listReviewers = async (db) =>
-  (
-    await openAccounts(db)
-      .selectAll()
-      .where('reviewer', '=', 1)
-      .orderBy('email')
-      .execute()
-  ).map(toAccount);
+  (await openAccounts(db).selectAll().where('reviewer', '=', 1).execute())
+    .map(toAccount)
+    .sort((one, other) => one.email.localeCompare(other.email));
 
 /** Finds or makes the account of `email`, and sets `columns` on it. */
 export const upsertAccount = async (db, email, columns) =>
@@ -62,16 +59,11 @@ export const updateAccount = (db, userId, columns) =>
  * to their number. Signing in with such an address again makes a new account.
  */
 export async function closeDemoAccounts(trx, domains) {
-  const closed = await trx
-    .updateTable('accounts')
-    .set({ demo: 0, email: null, reviewer: 0 })
-    .where((where) =>
-      where.or([
-        where('demo', '=', 1),
-        ...domains.map((domain) => where('email', 'like', `%@${domain}`)),
-      ]),
-    )
-    .returning('id')
-    .execute();
+  const closed = (await openAccounts(trx).selectAll().execute()).filter(
+    ({ demo, email }) => demo || domains.includes(domainOf(email)),
+  );
+  for (const { id } of closed) {
+    await updateAccount(trx, id, { demo: 0, email: null, reviewer: 0 });
+  }
   return closed.length;
 }

@@ -1,15 +1,18 @@
 import OperatorError from '../OperatorError.js';
+import { requireSharedKey, unlock } from './encryption/unlock.js';
 import { migrate } from './migrate.js';
 import { openDatabase, sqliteFile } from './open.js';
 
-/** Opens the database and brings its tables up to date. */
+/** Opens the database, brings its tables up to date, and puts encryption under its queries. */
 export async function connect(settings) {
+  await requireSharedKey(settings);
   const db = openDatabase(settings);
   try {
     await migrate(db);
-    return db;
+    return await unlock(db, settings);
   } catch (error) {
     await db.destroy();
+    if (error instanceof OperatorError) throw error;
     const name = settings.databaseUrl
       ? 'that DATABASE_URL names'
       : `in DATA_DIR (${sqliteFile(settings)})`;

@@ -50,6 +50,7 @@ function postgresDialect({ databaseUrl }) {
 /**
  * Columns are snake_case in SQL and camelCase in code. So that one set of
  * queries serves both databases, times are ISO text and booleans are 0 or 1.
+ * This alone encrypts nothing: whatever touches people's data uses `connect`.
  */
 export const openDatabase = (settings) =>
   new Kysely({

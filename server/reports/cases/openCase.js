@@ -18,14 +18,22 @@ export const reporterTime = ({ anonymous }, moment = Date.now()) =>
 const findPlace = (db, { businessId, placeAddress }) =>
   businessId ? findBusiness(db, businessId) : locatePlace(db, placeAddress);
 
-/** What a case takes from each kind's row. `labels` are searched, not ranked. */
+const SEARCHED = [
+  ...['description', 'placeName', 'placeAddress', 'tradeName', 'address'],
+  ...['permitNumber', 'locationOnPremises', 'policeCaseNo'],
+];
+
+/** What word search knows of a report's row, of either kind. */
+export const searchedText = (row) =>
+  SEARCHED.map((name) => row[name]).join('\n');
+
+/** What a case takes from each kind's row. */
 const FACTS_OF = {
   complaint: async (db, row) => ({
     anonymous: row.anonymous,
     businessId: row.businessId,
     category: row.category,
     county: row.county ?? (await findPlace(db, row))?.county,
-    labels: [row.placeName, row.placeAddress],
     receivedAt: reporterTime(row, Date.parse(row.createdAt)),
   }),
   breach: async (db, row) => ({
@@ -33,20 +41,13 @@ const FACTS_OF = {
     businessId: (await findPermit(db, row.permitNumber))?.business.id,
     category: BREACH_CATEGORY,
     county: row.county,
-    labels: [
-      row.tradeName,
-      row.address,
-      row.permitNumber,
-      row.locationOnPremises,
-      row.policeCaseNo,
-    ],
     late: row.late ?? 0,
     receivedAt: row.submittedAt,
   }),
 };
 
 async function describe(db, kind, row) {
-  const { labels, ...facts } = await FACTS_OF[kind](db, row);
+  const facts = await FACTS_OF[kind](db, row);
   return {
     columns: {
       ...facts,
@@ -55,7 +56,7 @@ async function describe(db, kind, row) {
       occurredAt: row.occurredAt,
       receivedDay: texasDay(Date.parse(facts.receivedAt)),
     },
-    text: [row.refCode, row.description, ...labels].join(' '),
+    text: searchedText(row),
   };
 }
 

@@ -9,6 +9,10 @@ export const REPORTER = 'reporter';
 /** What reopening does to a case. Its history keeps how it had ended. */
 export const REOPENED = { closedAt: null, hoursToClose: null, outcome: null };
 
+/** What word search knows of an event. */
+export const searchedTextOfEvent = ({ data }) =>
+  [data.text, data.policeCaseNo, data.caseNumber?.to].join('\n').trim();
+
 /**
  * The one way that a locked case changes: `event` (`{ type, actor, data }`)
  * joins its history, and it takes `columns`. Resolves to the case.
@@ -22,8 +26,7 @@ export async function recordEvent(trx, record, event, columns) {
     caseKey: record.key,
     position: version,
   });
-  const { caseNumber, policeCaseNo, text } = event.data;
-  const words = [text, policeCaseNo, caseNumber?.to].join(' ').trim();
+  const words = searchedTextOfEvent(event);
   if (words) await addWords(trx, record, words);
   return updateCase(trx, record, { unread: 0, ...columns, version });
 }

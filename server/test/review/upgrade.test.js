@@ -3,7 +3,7 @@ import { it } from 'node:test';
 import { Migrator } from 'kysely';
 import { newComplaint } from '../../../test/support/complaints.js';
 import { listAudit } from '../../platform/audit.js';
-import { migrate } from '../../platform/db/migrate.js';
+import { connect } from '../../platform/db/connect.js';
 import { openDatabase } from '../../platform/db/open.js';
 import { readSettings } from '../../platform/settings.js';
 import { listReports } from '../../review/finding/listReports.js';
@@ -52,12 +52,13 @@ async function storeAsBefore(db, refCode, status, description) {
 onEachDatabase('the reports of 0.1.0', ({ newEnv }) => {
   it('gain a rank, a county and a history, and can be found and purged', async (t) => {
     const settings = readSettings(await newEnv());
-    const db = openDatabase(settings);
+    let db = openDatabase(settings);
     t.after(() => db.destroy());
     await migrateAsBefore(db);
     const id = await storeAsBefore(db, 'AAAA0001', 'received', 'He has a gun.');
     await storeAsBefore(db, 'AAAA0002', 'closed', 'Beer sold to a teenager.');
-    await migrate(db);
+    await db.destroy();
+    db = await connect(settings);
     assert.equal(await purgeReports({ db, settings }, '2025-03-06'), 1);
 
     const [found] = (await listReports(db, { q: 'guns' }, {})).items;

@@ -1,5 +1,6 @@
 import { after, before, describe } from 'node:test';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
+import { withSharedKey } from '../../../test/support/keys.js';
 import { skipPostgres, startPostgres } from '../../../test/support/postgres.js';
 import { buildApp } from '../../app.js';
 import { connect } from '../../platform/db/connect.js';
@@ -18,7 +19,10 @@ function tools(name, newDatabaseUrl) {
   async function newEnv() {
     const folder = makeTempFolder();
     cleanups.push(() => removeFolder(folder));
-    return { DATA_DIR: folder, DATABASE_URL: await newDatabaseUrl() };
+    return withSharedKey({
+      DATA_DIR: folder,
+      DATABASE_URL: await newDatabaseUrl(),
+    });
   }
 
   /** A migrated, empty database: `{ db, settings }`. */

@@ -1,0 +1,30 @@
+import { groupBy } from '../../directory/files/groupBy.js';
+import { searchedText } from '../cases/openCase.js';
+import { filedRows } from '../cases/queries.js';
+import {
+  deleteWords,
+  indexedCases,
+  insertWords,
+} from '../cases/wordQueries.js';
+import { eventsOf } from './queries.js';
+import { searchedTextOfEvent } from './recordEvent.js';
+
+/** Makes the word index of these locked cases anew, from their reports and histories. */
+export async function indexAgain(trx, keys) {
+  const cases = await indexedCases(trx, keys);
+  for (const [kind, own] of groupBy(cases, (record) => record.kind)) {
+    const keyOf = new Map(own.map(({ id, key }) => [id, key]));
+    const ids = [...keyOf.keys()];
+    const events = await eventsOf(trx, kind, ids);
+    const histories = groupBy(events, ({ reportId }) => reportId);
+    const entries = (await filedRows(trx, kind, ids)).map((row) => ({
+      key: keyOf.get(row.id),
+      text: [
+        searchedText(row),
+        ...(histories.get(row.id) ?? []).map(searchedTextOfEvent),
+      ].join('\n'),
+    }));
+    await deleteWords(trx, [...keyOf.values()]);
+    await insertWords(trx, entries);
+  }
+}
