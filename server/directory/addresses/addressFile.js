@@ -1,6 +1,6 @@
 import { remembering } from '../files/cells.js';
 import { nameKey } from '../files/findHeader.js';
-import { CUT_SHORT, peek } from '../files/readText.js';
+import { CUT_SHORT, peek, readText } from '../files/readText.js';
 import { readTable, tidy } from '../files/readTable.js';
 import OperatorError from '../../platform/OperatorError.js';
 
@@ -103,7 +103,8 @@ async function* geoJsonRows(chunks) {
 }
 
 /** The rows of CSV or line-delimited GeoJSON, as readTable's. */
-export async function readAddressRows(text) {
+export async function readAddressRows(file) {
+  const text = readText(file, ADDRESS_FILE);
   const { chunks, opening } = await peek(text);
   const isJson = /^\s*\{/.test(opening.replace(RECORD_SEPARATOR, ''));
   if (isJson && opening.includes('"FeatureCollection"')) {

@@ -1,5 +1,4 @@
 import { readZip, remembering } from '../files/cells.js';
-import { readText } from '../files/readText.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';
 import { ADDRESSES } from '../editions/kinds.js';
 import { writeEdition } from '../editions/writeEdition.js';
@@ -56,9 +55,7 @@ function pointReader(tally) {
 async function storePoints(file, draft, tally) {
   const toPoint = pointReader(tally);
   const packer = new PointPacker();
-  for await (const { problem, row, values } of await readAddressRows(
-    readText(file),
-  )) {
+  for await (const { problem, row, values } of await readAddressRows(file)) {
     tally.count();
     const point = problem ?? toPoint(values, row);
     if (typeof point === 'string') tally.skip(row, point);

@@ -1,14 +1,13 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
 import OperatorError from '../../platform/OperatorError.js';
 import { readId } from '../files/cells.js';
-import { readTable } from '../files/readTable.js';
-import { readText } from '../files/readText.js';
+import { openTable } from '../files/readTable.js';
 import {
   findPermit,
   permitsOfHolders,
   permitsOfKeys,
 } from '../licenses/queries.js';
-import { holderTarget, permitTarget } from './targets.js';
+import { holderTarget, permitTarget } from './queries.js';
 
 const ALIAS_FILE = {
   title: 'an aliases file',
@@ -21,7 +20,7 @@ const ALIAS_FILE = {
 };
 
 async function readRows(file, tally) {
-  const { fields, rows } = await readTable(readText(file), ALIAS_FILE);
+  const { fields, rows } = await openTable(file, ALIAS_FILE);
   const read = [];
   for await (const { problem, row, values } of rows) {
     tally.count();

@@ -1,6 +1,24 @@
 import { currentIds, endEditions } from '../editions/queries.js';
 import { groupBy } from '../files/groupBy.js';
-import { aliasesAmong, targetsOf } from './targets.js';
+
+// An alias's target is a permit or a holder, and so outlasts a business's renaming.
+
+export const permitTarget = (number) => `permit ${number}`;
+export const holderTarget = (id) => `holder ${id}`;
+
+const targetsOf = ({ permitHolderId, permits }) => [
+  ...permits.map(({ number }) => permitTarget(number)),
+  holderTarget(permitHolderId),
+];
+
+/** A business's aliases, out of a map from target to `{ name }`s. */
+export function aliasesAmong(byTarget, business) {
+  if (byTarget.size === 0) return [];
+  const names = targetsOf(business)
+    .flatMap((target) => byTarget.get(target) ?? [])
+    .map(({ name }) => name);
+  return [...new Set(names)].sort();
+}
 
 export const ALIASES = { name: 'aliases', tables: { aliases: 'target' } };
 

@@ -45,11 +45,8 @@ function explainNoHeader(opening, { columns, required, title }, best) {
   return `The file is not ${title}: it has no column named ${missing.join(' or ')}.`;
 }
 
-/**
- * Finds the header among a text's first lines, and with it the separator.
- * A layout is `{title, columns: {field: [names]}, required: [fields]}`.
- */
-export function findHeader(opening, layout) {
+/** Of a text's first lines, the one in which most of a layout's columns are `found`. */
+export function bestHeader(opening, layout) {
   const lines = [...opening.matchAll(/(.*)(?:\r\n|\r|\n|$)/g)];
   let best;
   for (const [at, line] of lines.slice(0, LINES_SEARCHED).entries()) {
@@ -61,6 +58,15 @@ export function findHeader(opening, layout) {
       }
     }
   }
+  return best;
+}
+
+/**
+ * Finds the header among a text's first lines, and with it the separator.
+ * A layout is `{title, columns: {field: [names]}, required: [fields]}`.
+ */
+export function findHeader(opening, layout) {
+  const best = bestHeader(opening, layout);
   if (!layout.required.every((field) => best?.found.has(field))) {
     throw new OperatorError(explainNoHeader(opening, layout, best));
   }

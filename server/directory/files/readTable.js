@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
 import OperatorError from '../../platform/OperatorError.js';
 import { findHeader } from './findHeader.js';
-import { CUT_SHORT, peek } from './readText.js';
+import { CUT_SHORT, peek, readText } from './readText.js';
 
 const MAX_ROW_BYTES = 100_000;
 const FEWEST_COLUMNS = 4;
@@ -101,3 +101,7 @@ export async function readTable(text, layout) {
     throw error;
   }
 }
+
+/** `readTable` of a path or a stream of bytes, which may be packed. */
+export const openTable = (file, layout) =>
+  readTable(readText(file, layout), layout);

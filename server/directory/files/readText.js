@@ -34,13 +34,13 @@ export async function* decodeText(bytes) {
   decode(undefined, `${CUT_SHORT}, or is not UTF-8: it ends inside a letter.`);
 }
 
-/** The text of a table, in chunks, from a path or a stream of bytes. */
-export async function* readText(file) {
+/** The text of a table, in chunks, from a path or a stream of bytes. `layout` is the table's. */
+export async function* readText(file, layout) {
   try {
     yield* decodeText(
       typeof file === 'string'
-        ? unpack(createReadStream(file), file)
-        : unpack(file),
+        ? unpack(createReadStream(file), layout, file)
+        : unpack(file, layout),
     );
   } catch (error) {
     throw CAUSES[error.code]

@@ -1,48 +1,49 @@
-import { pipeline } from 'node:stream';
+import { readFile } from 'node:fs/promises';
+import { pipeline, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 import { crc32, createGunzip } from 'node:zlib';
-import { stringify } from 'csv-stringify/sync';
 import yauzl from 'yauzl';
 import OperatorError from '../../platform/OperatorError.js';
-import { inBatches } from './batches.js';
+import { workbookAsCsv } from './workbook.js';
 
 const MAX_WORKBOOK_MB = 400;
 // Folders, and what macOS and Windows slip into an archive.
 export const CLUTTER = /\/$|(?:^|\/)(?:__MACOSX\/|\.|Thumbs\.db$)/;
-const TABLE = /\.(?:csv|tsv|geojson[ls]?|jsonl?|ndjson|xlsx|gz)$/i;
+const TABLE = /\.(?:csv|tsv|geojson[ls]?|jsonl?|ndjson|xlsx?|ods|gz)$/i;
+// Of an .xlsx and of an .ods.
+const WORKBOOK_PART = /^(?:\[Content_Types\]\.xml|META-INF\/manifest\.xml)$/;
 
-const asText = (cell) =>
-  cell instanceof Date ? cell.toISOString() : String(cell ?? '');
-
-function onlyOne(names, holder, what) {
-  if (names.length === 1) return;
-  const listed = names.length > 0 ? ` (${names.slice(0, 5).join(', ')})` : '';
+function onlyTable(entries) {
+  const files = entries.filter(({ fileName }) => !CLUTTER.test(fileName));
+  const named = files.filter(({ fileName }) => TABLE.test(fileName));
+  const tables = named.length > 0 ? named : files;
+  if (tables.length === 1) return tables[0];
+  const names = tables.slice(0, 5).map(({ fileName }) => fileName);
+  const listed = names.length > 0 ? ` (${names.join(', ')})` : '';
   throw new OperatorError(
-    `The ${holder} must hold one table, but has ${names.length} ${what}${listed}.`,
+    `The zip must hold one table, but has ${tables.length} files${listed}.`,
   );
 }
 
-async function* workbookAsCsv(source, entries) {
+const bytesOf = async (zip, entry) =>
+  verified(await zip.openReadStreamPromise(entry), entry);
+
+/** The library that reads it unpacks it whole, and checks neither size nor sum. */
+async function checkWorkbook(zip, entries) {
   const bytes = entries.reduce((sum, one) => sum + one.uncompressedSize, 0);
   if (bytes > MAX_WORKBOOK_MB * 1e6) {
     throw new OperatorError(
       `The workbook unpacks to over ${MAX_WORKBOOK_MB} MB, which is the limit. Save it as "CSV UTF-8".`,
     );
   }
-  const { default: readWorkbook } = await import('read-excel-file/node');
-  const sheets = (await readWorkbook(source)).filter(({ data }) => data.length);
-  onlyOne(
-    sheets.map(({ sheet }) => sheet),
-    'workbook',
-    'sheets with data',
-  );
-  for (const rows of inBatches(sheets[0].data)) {
-    yield Buffer.from(stringify(rows.map((row) => row.map(asText))));
+  for (const entry of entries) {
+    await finished(Readable.from(await bytesOf(zip, entry)).resume());
   }
 }
 
 /** `source` is a path or the bytes. An .xlsx is a zip too. */
-async function* unzip(source) {
+async function* unzip(source, layout) {
   const open = Buffer.isBuffer(source)
     ? yauzl.fromBufferPromise
     : yauzl.openPromise;
@@ -51,21 +52,11 @@ async function* unzip(source) {
     zip = await open(source, { autoClose: false });
     const entries = [];
     for await (const entry of zip.eachEntry()) entries.push(entry);
-    if (entries.some(({ fileName }) => fileName === 'xl/workbook.xml')) {
-      yield* workbookAsCsv(source, entries);
-      return;
-    }
-    const files = entries.filter(({ fileName }) => !CLUTTER.test(fileName));
-    const named = files.filter(({ fileName }) => TABLE.test(fileName));
-    const tables = named.length > 0 ? named : files;
-    onlyOne(
-      tables.map(({ fileName }) => fileName),
-      'zip',
-      'files',
-    );
-    yield* unpack(
-      verified(await zip.openReadStreamPromise(tables[0]), tables[0]),
-    );
+    if (entries.some(({ fileName }) => WORKBOOK_PART.test(fileName))) {
+      await checkWorkbook(zip, entries);
+      const bytes = Buffer.isBuffer(source) ? source : await readFile(source);
+      yield* workbookAsCsv(bytes, layout);
+    } else yield* unpack(await bytesOf(zip, onlyTable(entries)), layout);
   } catch (error) {
     if (error instanceof OperatorError) throw error;
     throw new OperatorError(
@@ -87,10 +78,11 @@ export async function* verified(bytes, entry) {
 }
 
 /**
- * Yields the bytes of the table in a gzip, zip or .xlsx, and any other bytes as
- * they are. With their `path`, a zip need not be held in memory.
+ * Yields the bytes of the table in a gzip, a zip or a workbook, and any other bytes
+ * as they are. `layout` chooses a workbook's sheet. With their `path`, a zip need
+ * not be held in memory.
  */
-export async function* unpack(bytes, path) {
+export async function* unpack(bytes, layout, path) {
   const rest = bytes[Symbol.asyncIterator]();
   const { done, value: first } = await rest.next();
   if (done) return;
@@ -100,10 +92,14 @@ export async function* unpack(bytes, path) {
   }
   const signature = Buffer.from(first.subarray(0, 4)).toString('hex');
   try {
-    if (signature === '504b0304') yield* unzip(path ?? (await buffer(all())));
-    else if (signature.startsWith('1f8b'))
+    if (signature === '504b0304') {
+      yield* unzip(path ?? (await buffer(all())), layout);
+    } else if (signature === 'd0cf11e0') {
+      // An .xls, or any workbook that has a password.
+      yield* workbookAsCsv(await buffer(all()), layout);
+    } else if (signature.startsWith('1f8b')) {
       yield* pipeline(all, createGunzip(), () => {});
-    else yield* all();
+    } else yield* all();
   } finally {
     await rest.return();
   }

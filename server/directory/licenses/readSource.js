@@ -1,13 +1,12 @@
 import { stat } from 'node:fs/promises';
-import { readTable } from '../files/readTable.js';
-import { readText } from '../files/readText.js';
+import { openTable } from '../files/readTable.js';
 import { downloadTables, isUrl } from './download.js';
 import { LICENSE_FILE, readLicenses } from './licenseFile.js';
 import { byStatus } from './statuses.js';
 import { tidyPlaces } from './tidyPlaces.js';
 
 async function* fileTables(file) {
-  const table = await readTable(readText(file), LICENSE_FILE);
+  const table = await openTable(file, LICENSE_FILE);
   yield { ...table, modifiedAt: (await stat(file)).mtime.getTime() };
 }
 

@@ -1,5 +1,4 @@
-import { allAliases } from '../aliases/queries.js';
-import { aliasesAmong } from '../aliases/targets.js';
+import { aliasesAmong, allAliases } from '../aliases/queries.js';
 import { listedBusinesses } from '../licenses/queries.js';
 import { violationSummaries } from '../violations/queries.js';
 import { buildIndex } from './buildIndex.js';

@@ -3,7 +3,6 @@ import { VIOLATIONS } from '../editions/kinds.js';
 import { writeEdition } from '../editions/writeEdition.js';
 import { writeBriefly } from '../files/batches.js';
 import { readId } from '../files/cells.js';
-import { readText } from '../files/readText.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';
 import {
   currentDataset,
@@ -42,7 +41,7 @@ export async function importViolations(db, file, { onProgress } = {}) {
   }
   const tally = new RowTally({ onProgress });
   const read = [];
-  for await (const one of readCases(readText(file), tally)) read.push(one);
+  for await (const one of readCases(file, tally)) read.push(one);
   onProgress?.('Matching cases to permits');
   const cases = await matchPermits(db, read, tally);
   tally.requireRows();

@@ -1,7 +1,7 @@
 import { texasDay } from '../../../rules/time.js';
 import { readAmount, readId } from '../files/cells.js';
 import { readDate } from '../files/dates.js';
-import { readTable } from '../files/readTable.js';
+import { openTable } from '../files/readTable.js';
 
 // Our columns, each followed by its name in the regulator's export.
 const VIOLATION_FILE = {
@@ -46,8 +46,8 @@ function caseKeyOf({ caseNumber = '', category, code }, row) {
 }
 
 /** Yields `{row, permit (as written), caseKey, date, category, outcome}`. */
-export async function* readCases(text, tally) {
-  const { rows } = await readTable(text, VIOLATION_FILE);
+export async function* readCases(file, tally) {
+  const { rows } = await openTable(file, VIOLATION_FILE);
   const today = texasDay(Date.now());
   for await (const { problem, row, values } of rows) {
     tally.count();

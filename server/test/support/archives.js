@@ -67,10 +67,13 @@ function cellXml(value, place) {
 const rowXml = (cells, at) =>
   `<row r="${at + 1}">${cells.map((cell, column) => cellXml(cell, String.fromCharCode(65 + column) + (at + 1))).join('')}</row>`;
 
-/** Each sheet is rows of texts, numbers and dates. */
-export function workbookOf(...sheets) {
+const TYPES = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
+
+/** The parts of a workbook, by name. Each sheet is rows of texts, numbers and dates. */
+export function workbookParts(...sheets) {
   const each = (xml) => sheets.map((_, at) => xml(at + 1)).join('');
-  return zipOf({
+  return {
+    '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Override PartName="/xl/workbook.xml" ContentType="${TYPES}.sheet.main+xml"/><Override PartName="/xl/styles.xml" ContentType="${TYPES}.styles+xml"/>${each((n) => `<Override PartName="/xl/worksheets/sheet${n}.xml" ContentType="${TYPES}.worksheet+xml"/>`)}</Types>`,
     'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${each((n) => `<sheet name="Sheet${n}" sheetId="${n}" r:id="s${n}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((n) => `<Relationship Id="s${n}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${n}.xml"/>`)}<Relationship Id="styles" Type="${RELATIONS}/styles" Target="styles.xml"/></Relationships>`,
     'xl/styles.xml': `<styleSheet ${MAIN}><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`,
@@ -80,5 +83,7 @@ export function workbookOf(...sheets) {
         `<worksheet ${MAIN}><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`,
       ]),
     ),
-  });
+  };
 }
+
+export const workbookOf = (...sheets) => zipOf(workbookParts(...sheets));
