@@ -1,10 +1,13 @@
 import { buildApp } from '../app.js';
 import { currentDataset } from '../directory/licenses/queries.js';
+import { hasBrowserBuild } from '../pages/routes.js';
+import { forgetUntrustedProxy, hasUntrustedProxy } from '../platform/http/everyRequest.js';
 import { createLogger } from '../platform/logger.js';
+import { hasRealSender, mailFolder } from '../platform/mail/transports.js';
 import OperatorError from '../platform/OperatorError.js';
+import { trialLacks } from '../platform/trial.js';
 import { loadSample } from '../sample/loadSample.js';
 import { loadSampleReports } from '../sample/sampleReports.js';
-import { announce } from './announce.js';
 import { withDatabase } from './withDatabase.js';
 
 const GRACE_MS = 8000;
@@ -27,6 +30,29 @@ async function listen(app, { host, port }) {
     const cause = LISTEN_FAILURES[error.code] ?? error.message;
     throw new OperatorError(`Cannot listen on ${host}:${port}: ${cause}.`);
   }
+}
+
+/** Tells the operator where the server is, and what keeps it a trial. */
+async function announce({ db, listeningOrigin, settings }) {
+  const dataset = await currentDataset(db);
+  const lacking = await trialLacks(db, settings);
+
+  const lines = [
+    `Liquor Search is running at ${listeningOrigin}`,
+    `The reviewers' desk is at ${listeningOrigin}/desk`,
+    `The API's reference is at ${listeningOrigin}/docs`,
+    !hasBrowserBuild() &&
+      'The browser build is missing, so only the API is served. "npm ci" makes it.',
+    dataset?.sample && 'The businesses are a fictional sample.',
+    lacking.length > 0 &&
+      `This is a trial, and reports reach no regulator. It lacks ${new Intl.ListFormat('en').format(lacking)}. "liquor-search check" lists every step to service.`,
+    settings.smtpUrl &&
+      !hasRealSender(settings) &&
+      'MAIL_FROM is not set. Most mail servers refuse the default sender.',
+    !settings.smtpUrl &&
+      `E-mail is printed here and saved for a week in ${mailFolder(settings)}.`,
+  ];
+  console.log(lines.filter(Boolean).join('\n'));
 }
 
 // The listeners stay, since under `npm start` one Ctrl-C arrives twice.
@@ -58,6 +84,7 @@ export const start = withDatabase(async ({ db, settings }) => {
     await loadSample(db);
     await loadSampleReports(db);
   }
+  if (await hasUntrustedProxy(db)) await forgetUntrustedProxy(db);
   const app = await buildApp({ db, logger: createLogger(), settings });
   try {
     await listen(app, settings);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { currentDataset } from '../directory/licenses/queries.js';
-import { mailWarnings } from '../platform/mail/warnings.js';
+import { mailWarnings } from '../platform/mail/outbox.js';
 import { version } from '../platform/version.js';
 import { serviceSteps } from './steps.js';
 
@@ -45,7 +45,6 @@ export default async function healthRoutes(app) {
       warnings: [
         ...steps.flatMap(({ faults, watched }) => (watched ? faults : [])),
         ...ofMail,
-        ...app.proxyWarnings(),
       ],
       sample: Boolean(dataset?.sample),
       agencyName: settings.agencyName ?? null,

@@ -11,7 +11,7 @@ export function scheduledJob(
   let timer;
   const tick = () =>
     (running ??= Promise.resolve()
-      .then(run)
+      .then(() => app.databaseVersion.isNewer || run())
       .catch((err) => app.log.error({ err }, failure))
       .finally(() => (running = undefined)));
 

@@ -7,6 +7,7 @@ import {
   lastRefreshFailure,
   releaseRefresh,
 } from '../directory/licenses/refreshQueries.js';
+import { isRecent } from '../platform/clock.js';
 
 const RETRY_MS = { withData: HOUR_MS, withoutData: 5 * MINUTE_MS };
 
@@ -27,7 +28,8 @@ function startImport(settings) {
 /** Imports LICENSE_SOURCE when the data is a day old, on one node at a time. */
 export default class Refresher {
   #node = randomUUID();
-  #startedAt = Date.now();
+  // The failure that was on record when this node started.
+  #earlierFailure;
   #running;
   #stopped = false;
 
@@ -65,11 +67,12 @@ export default class Refresher {
   async #isDue(now) {
     const dataset = await currentDataset(this.db);
     const hasData = dataset && !dataset.sample;
-    if (hasData && now - Date.parse(dataset.importedAt) < DAY_MS) return false;
+    if (hasData && isRecent(dataset.importedAt, DAY_MS, now)) return false;
     // A restart tries again at once: the operator may have mended the cause.
-    const failedAt = Date.parse((await lastRefreshFailure(this.db)).failedAt);
+    const { failedAt } = await lastRefreshFailure(this.db);
+    this.#earlierFailure ??= failedAt ?? '';
     const wait = hasData ? RETRY_MS.withData : RETRY_MS.withoutData;
-    return !(failedAt >= this.#startedAt && now - failedAt < wait);
+    return failedAt === this.#earlierFailure || !isRecent(failedAt, wait, now);
   }
 
   async #refresh() {

@@ -25,10 +25,17 @@ const anyText = fc.oneof(
   fc.string({ unit: 'binary' }),
 );
 
+// What code that expects a string may call on it, and a list that holds one.
+const NOT_TEXT = [
+  { length: 9, normalize: 1, replace: 1, toLowerCase: 1, toString: 1, trim: 1 },
+  { trim: 1 },
+  ['text'],
+];
+
 const anything = fc.oneof(
   anyText,
   fc.jsonValue({ maxDepth: 2 }),
-  fc.constantFrom(2 ** 31, 2 ** 63, -0.5, { toString: 1 }, []),
+  fc.constantFrom(2 ** 31, 2 ** 63, -0.5, [], ...NOT_TEXT),
 );
 
 /** Values that a JSON Schema allows, as far as its keywords say. */
@@ -132,4 +139,15 @@ export function requestsFor({ method, operation, template }, known) {
         encodeURIComponent(asText(parts.path[name] ?? '')),
       )}?${new URLSearchParams(pairsOf(parts.query))}`,
     }));
+}
+
+/** The request once for each field of its JSON body and each object that can stand there. */
+export function withObjectsForFields({ options, path }, { operation }) {
+  const { schema } = operation.requestBody?.content['application/json'] ?? {};
+  return Object.keys(schema?.properties ?? {}).flatMap((name) =>
+    NOT_TEXT.map((value) => ({
+      options: { ...options, json: { ...options.json, [name]: value } },
+      path,
+    })),
+  );
 }

@@ -5,7 +5,7 @@ import { newFollowUpKey } from '../../rules/followUp.js';
 import * as demo from '../../server/sample/demo.js';
 import { onEachDatabase } from '../../server/test/support/databases.js';
 import { newComplaint } from '../support/complaints.js';
-import { requestsFor } from '../support/generatedRequests.js';
+import { requestsFor, withObjectsForFields } from '../support/generatedRequests.js';
 import { call, sendComplaint } from '../support/http.js';
 import { startMailServer } from '../support/mailServer.js';
 import {
@@ -94,17 +94,25 @@ onEachDatabase('requests made from the OpenAPI description', ({ newEnv }) => {
       const tokens = fc.constantFrom(usual, usual, usual, claimant, undefined);
       const values = name.includes('{id}') ? { ...known, id: ids } : known;
       const statuses = new Set();
+      let furthest;
 
       async function isAnswered({ options, path }, token) {
         const reply = await call(server.url + path, { ...options, token });
         statuses.add(reply.status);
-        assert.ok(reply.status < 500, `${name}\n${server.log().slice(-2000)}`);
+        if (!(furthest?.status <= reply.status)) {
+          furthest = { request: { options, path }, status: reply.status, token };
+        }
+        assert.ok(reply.status < 500, `${name} ${JSON.stringify(options.json)}\n${server.log().slice(-2000)}`);
         if (reply.status >= 400) assert.equal(reply.body.status, reply.status);
       }
       await fc.assert(
         fc.asyncProperty(requestsFor(route, values), tokens, isAnswered),
         { numRuns: RUNS, seed: SEED },
       );
+      const { request, token } = furthest;
+      for (const one of withObjectsForFields(request, route)) {
+        await isAnswered(one, token);
+      }
       if (statuses.size === 1 && statuses.has(400)) unreached.push(name);
     }
     assert.deepEqual(unreached, []);

@@ -1,5 +1,6 @@
 import fp from 'fastify-plugin';
 import { isOutage } from '../db/outages.js';
+import { watchVersion } from '../db/watchVersion.js';
 import { invalidInput, Problem } from '../problems.js';
 import { languageOf } from './language.js';
 
@@ -49,7 +50,14 @@ export function replyWithProblem(error, request, reply) {
 }
 
 export default fp(async (app) => {
-  app.setErrorHandler(replyWithProblem);
+  app.decorate('databaseVersion', watchVersion(app.db, app.log));
+  app.setErrorHandler(async (error, request, reply) => {
+    const isUnexplained = toProblem(error).code === 'internal_error';
+    const isOutdated = isUnexplained && (await app.databaseVersion.check());
+    const cause = isOutdated ? new Problem('newer_database') : error;
+    replyWithProblem(cause, request, reply);
+    return reply;
+  });
   app.setNotFoundHandler((request, reply) =>
     replyWithProblem(new Problem('not_found'), request, reply),
   );

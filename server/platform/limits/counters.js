@@ -1,29 +1,37 @@
 import { createHash } from 'node:crypto';
+import { isRunning } from '../clock.js';
 import { Problem } from '../problems.js';
-import { countDown, countUp, findCounter } from './counterQueries.js';
+import { countDown, countUp, findCounter } from './queries.js';
 
 // A limit is `{ name, max, window, problem, title? }`: `max` uses for each
 // subject within a window from windows.js, then the 429 whose code is `problem`.
+// One whose subjects anyone can make up, and that is never counted along with a
+// violation report, is `plain`: its rows may be many, and no sweep rewrites them.
 
-const keyOf = (limit, subject) =>
-  createHash('sha256').update(`${limit.name}\n${subject}`).digest('hex');
+const rowOf = (limit, subject) => ({
+  key: createHash('sha256').update(`${limit.name}\n${subject}`).digest('hex'),
+  table: limit.plain ? 'plainCounters' : 'counters',
+});
+
+// Another node's clock may be in the next window already.
+const longestOf = ({ window }, now) => window(window(now)) - now;
 
 /**
  * Counts one use if there is one left, and resolves to whether there was. It is
  * exact across nodes; inside a transaction it is undone with the rest.
  */
 export const tryToSpend = (db, limit, subject, now = Date.now()) =>
-  countUp(db, {
+  countUp(db, rowOf(limit, subject), {
     expiresAt: new Date(limit.window(now)).toISOString(),
-    key: keyOf(limit, subject),
+    longestMs: longestOf(limit, now),
     max: limit.max,
-    now: new Date(now).toISOString(),
+    now,
   });
 
 /** Counts one use, or throws the limit's 429. */
 export async function spend(db, limit, subject, now = Date.now()) {
   if (await tryToSpend(db, limit, subject, now)) return;
-  const counter = await findCounter(db, keyOf(limit, subject));
+  const counter = await findCounter(db, rowOf(limit, subject));
   const waitMs = counter ? Date.parse(counter.expiresAt) - now : 0;
   throw new Problem(limit.problem, {
     retryAfter: Math.max(1, Math.ceil(waitMs / 1000)),
@@ -32,12 +40,13 @@ export async function spend(db, limit, subject, now = Date.now()) {
 }
 
 export async function isUsedUp(db, limit, subject) {
-  const counter = await findCounter(db, keyOf(limit, subject));
+  const counter = await findCounter(db, rowOf(limit, subject));
   return (
-    counter?.count >= limit.max && Date.parse(counter.expiresAt) > Date.now()
+    counter?.count >= limit.max &&
+    isRunning(counter.expiresAt, longestOf(limit, Date.now()))
   );
 }
 
 /** Gives one use back, such as for a guess that turned out right. */
 export const refund = (db, limit, subject) =>
-  countDown(db, keyOf(limit, subject));
+  countDown(db, rowOf(limit, subject));

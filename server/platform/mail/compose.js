@@ -3,8 +3,7 @@ import { translator } from '../../../rules/messages/translator.js';
 import { TRIAL_NOTICE } from '../../../rules/regulator.js';
 import { tidyLine, tidyText } from '../../../rules/typedText.js';
 import { isTrial } from '../trial.js';
-import { renderHtml } from './html.js';
-import { renderText } from './text.js';
+import { renderHtml, renderText } from './render.js';
 
 export const senderName = ({ agencyName }) => agencyName ?? 'Liquor Search';
 

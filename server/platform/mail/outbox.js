@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { NEVER, outcomeOf } from './retries.js';
+import { hasEnded } from '../clock.js';
+import { LONGEST_WAIT_MS, NEVER, outcomeOf } from './retries.js';
 
 /** How long a node's hold on a message outlives the node. */
 export const HOLD_MS = 10_000;
@@ -13,8 +14,9 @@ const update = (db, id, columns) =>
 const isReady = (where) =>
   where.and([
     where('state', 'in', ['pending', 'failed']),
-    where('dueAt', '<=', inMs(0)),
-    where('heldUntil', '<=', inMs(0)),
+    where('dueAt', '<', NEVER),
+    hasEnded('dueAt', LONGEST_WAIT_MS)(where),
+    hasEnded('heldUntil', HOLD_MS)(where),
   ]);
 
 /**
@@ -45,7 +47,7 @@ export async function enqueue(trx, message, { keep = false, reportId } = {}) {
  * asks for one more copy, rather than hurrying one that was still owed.
  */
 export async function requeue(db, id) {
-  const due = { dueAt: inMs(0), failures: 0, state: 'pending' };
+  const due = { dueAt: inMs(0), failures: 0, refusedSince: null, state: 'pending' };
   // A mailbox would drop a wanted second copy that had the first one's id.
   const another = await update(db, id, { ...due, sendingId: randomUUID() })
     .where('state', '=', 'sent')
@@ -80,13 +82,13 @@ export const readyMessages = (db, limit) =>
     .limit(limit)
     .execute();
 
-export const countUndelivered = async (db) =>
+const countUndelivered = async (db) =>
   (
     await db
       .selectFrom('outbox')
       .select(db.fn.countAll().as('count'))
       .where('state', 'in', ['pending', 'failed'])
-      .where('dueAt', '!=', NEVER)
+      .where('dueAt', '<', NEVER)
       .where('failures', '>', 0)
       .executeTakeFirst()
   ).count;
@@ -124,3 +126,29 @@ export const settle = (db, message, attempt) =>
       .where('dueAt', '=', NEVER)
       .execute();
   });
+
+export const noteFailure = (db, reason) =>
+  db
+    .insertInto('lastMailFailure')
+    .values({ id: 1, reason })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ reason }))
+    .execute();
+
+const lastFailure = (db) =>
+  db.selectFrom('lastMailFailure').select('reason').executeTakeFirst();
+
+export async function noteSuccess(db) {
+  if (await lastFailure(db)) await db.deleteFrom('lastMailFailure').execute();
+}
+
+/** Sentences for /health. */
+export async function mailWarnings(db) {
+  const failure = await lastFailure(db);
+  const count = await countUndelivered(db);
+  return [
+    failure &&
+      `Mail is failing: the last e-mail could not be sent (${failure.reason}).`,
+    count > 0 &&
+      `The mail server has not accepted ${count} ${count === 1 ? 'e-mail' : 'e-mails'} yet. They go out by themselves once it does.`,
+  ].filter(Boolean);
+}

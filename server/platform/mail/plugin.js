@@ -1,7 +1,7 @@
 import fp from 'fastify-plugin';
-import Courier from './courier.js';
-import { noteFailure, noteSuccess } from './failureQueries.js';
-import { failureOf } from './failures.js';
+import { noteFailure, noteSuccess } from './outbox.js';
+import OutboxWorker from './OutboxWorker.js';
+import { failureOf } from './retries.js';
 import { createTransport } from './transports.js';
 
 /**
@@ -17,17 +17,17 @@ export default fp(async (app) => {
     const reason = failure?.reason;
     if (failure) log.warn({ reason }, 'An e-mail could not be sent.');
     // Someone's mistyped address says nothing about the mail server.
-    if (failure?.isBadAddress) return failure;
+    if (failure?.cause === 'mailbox') return failure;
     await (failure ? noteFailure(db, reason) : noteSuccess(db)).catch((err) =>
       log.error({ err }, 'The state of the mail could not be recorded.'),
     );
     return failure;
   }
 
-  const courier = new Courier({ db, log, trySending });
+  const worker = new OutboxWorker({ db, log, trySending });
   app.decorate('mail', {
     send: async (message) => !(await trySending(message)),
-    stop: () => courier.stop(),
-    wake: () => courier.wake(),
+    stop: () => worker.stop(),
+    wake: () => worker.wake(),
   });
 });

@@ -1,11 +1,15 @@
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import nodemailer from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
+import { DAY_MS } from '../../../rules/time.js';
+import { isRecent } from '../clock.js';
 import { domainOf } from '../emailAddresses.js';
 import { senderName } from './compose.js';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+const SAVED_FOR_MS = 7 * DAY_MS;
 
 export function smtpOptions(smtpUrl) {
   const { hostname, username } = new URL(smtpUrl);
@@ -28,9 +32,28 @@ function overSmtp({ smtpUrl }) {
   return (mail) => transport.sendMail(mail);
 }
 
+export const mailFolder = ({ dataDir }) => path.join(dataDir, 'mail');
+
+/** The paths of the e-mails that a trial has saved. */
+export async function savedMail(settings) {
+  const folder = mailFolder(settings);
+  const names = existsSync(folder) ? await readdir(folder) : [];
+  return names
+    .filter((name) => /\.(eml|part)$/.test(name))
+    .map((name) => path.join(folder, name));
+}
+
+/** They hold sign-in codes and whole breach of peace reports, unencrypted. */
+export async function deleteOldSavedMail(settings) {
+  for (const file of await savedMail(settings)) {
+    const { mtimeMs } = await stat(file).catch(() => ({}));
+    if (!isRecent(mtimeMs, SAVED_FOR_MS)) await rm(file, { force: true });
+  }
+}
+
 /** With no mail server, e-mails go to the console and to DATA_DIR/mail. */
-function toConsoleAndFiles({ dataDir }) {
-  const folder = path.join(dataDir, 'mail');
+function toConsoleAndFiles(settings) {
+  const folder = mailFolder(settings);
   const transport = nodemailer.createTransport({
     buffer: true,
     newline: 'windows',

@@ -10,6 +10,7 @@ import { findCase } from '../cases/queries.js';
 const CANCELLED = {
   max: 1,
   name: 'cancelled complaints',
+  plain: true,
   window: (now) => untilTexasMidnight(now + DAY_MS / 4),
 };
 

@@ -9,14 +9,19 @@ import { checkedByHandler } from '../../platform/http/schemas.js';
 import { cancelComplaint } from './cancel.js';
 import { fileComplaint, followUpFields } from './fileComplaint.js';
 import { photosField, receipt } from './schemas.js';
+import { PER_ADDRESS } from './uploads/plugin.js';
 
+<<<<<<< HEAD
 const config = { rateLimit: { max: 600 } };
 const form = complaintSchema.extend(followUpFields.shape);
+=======
+const form = complaintSchema.extend(keyField.shape);
+>>>>>>> 5c242a0 (wip)
 
 const filing = {
   summary: 'File a violation report',
   description:
-    'Give businessId, or placeName and placeAddress. A report is anonymous unless anonymous is false, which takes reporterName and an e-mail address or a phone number. A sign-in token is never read. followUpKey, 16 random Crockford characters, later opens /complaints/thread. Sending the same id again gives the first answer with status 200, or 422 if the content differs.',
+    'Give businessId, or placeName and placeAddress. A report is anonymous unless anonymous is false, which takes reporterName and an e-mail address or a phone number. A sign-in token is never read. followUpKey, 16 random Crockford characters, later opens /complaints/thread. Sending the same id again gives the first answer with status 200, or 422 if the content differs. A 507 means that there is no room for photos: nothing was stored, and the same id can be sent without them.',
   tags: ['Complaints'],
   consumes: ['multipart/form-data'],
   headers: z.object({
@@ -52,7 +57,7 @@ const receiptOf = ({ id, refCode, trial }) => ({
 export default async function filingRoutes(app) {
   app.post(
     '/complaints',
-    { config, schema: filing, validatorCompiler: checkedByHandler },
+    { config: { rateLimit: { max: 600 } }, schema: filing, validatorCompiler: checkedByHandler },
     async (request, reply) => {
       const { isRepeat, row } = await app.withUpload(request, form, (upload) =>
         fileComplaint(app, {
@@ -69,7 +74,7 @@ export default async function filingRoutes(app) {
 
   app.post(
     '/complaints/cancel',
-    { config, schema: cancelling },
+    { config: { rateLimit: PER_ADDRESS }, schema: cancelling },
     async (request) => {
       const filed = await cancelComplaint(app.db, request.body.id);
       return { filed: Boolean(filed), ...(filed && receiptOf(filed)) };

@@ -1,11 +1,15 @@
+import { readFile, rm } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { REPORT_KINDS } from '../../../rules/review.js';
 import { texasDay } from '../../../rules/time.js';
 import { audit, OPERATOR } from '../../platform/audit.js';
+import { emptyLog } from '../../platform/db/disk.js';
+import { savedMail } from '../../platform/mail/transports.js';
 import OperatorError from '../../platform/OperatorError.js';
 import {
   countClosed,
   emptyCases,
+  isAnyErased,
   lockErasable,
 } from '../../reports/cases/eraseQueries.js';
 import {
@@ -13,14 +17,19 @@ import {
   dropDeletedWords,
 } from '../../reports/cases/wordQueries.js';
 import { describeOlderReports } from '../../reports/cases/openCase.js';
+import { deleteSomePhotos } from '../../reports/complaints/photos/queries.js';
 import { deleteEvents } from '../../reports/history/queries.js';
 import { day, endOf, startOf } from '../days.js';
 import { KINDS } from '../reportKinds.js';
-import { rewriteFile } from './queries.js';
-import { eraseSavedMail } from './savedMail.js';
 
-const BATCH = 200;
-const PAUSE_MS = 5;
+// SQLite writes zeros over all that is deleted, through its log. So a transaction
+// is small: it holds up no server, and fits on a disk that is down to its reserve.
+const REPORTS_AT_ONCE = 25;
+const PHOTOS_AT_ONCE = 2;
+const PAUSE_MS = 8;
+
+const CODE = /\b[0-9A-Z]{8}\b/g;
+const SOFT_LINE_BREAK = /=\r\n/g;
 
 function cutOff(before) {
   if (!day.safeParse(before).success) {
@@ -56,6 +65,28 @@ async function erase(trx, records, before) {
   }
 }
 
+/** One transaction's work. Resolves to the cases that it erased, or to undefined at the end. */
+async function eraseNext(trx, { after, before, closedBefore }) {
+  const next = await lockErasable(trx, closedBefore, { after, limit: REPORTS_AT_ONCE });
+  if (next.length === 0) return undefined;
+  const ids = next.flatMap(({ id, kind }) => (kind === 'complaint' ? id : []));
+  const photos = ids.length && (await deleteSomePhotos(trx, ids, PHOTOS_AT_ONCE));
+  if (photos === PHOTOS_AT_ONCE) return [];
+  await erase(trx, next, before);
+  return next;
+}
+
+/** Deletes the e-mails that a trial saved as files, if they name an erased report. */
+async function eraseSavedMail(db, settings) {
+  for (const file of await savedMail(settings)) {
+    const saved = await readFile(file, 'latin1').catch(() => '');
+    const codes = [...new Set(saved.replace(SOFT_LINE_BREAK, '').match(CODE))];
+    if (codes.length > 0 && (await isAnyErased(db, codes))) {
+      await rm(file, { force: true });
+    }
+  }
+}
+
 /**
  * Erases the reports that were closed before that day and are not on hold, and
  * resolves to their number. A run that was cut short is finished by the next.
@@ -67,16 +98,9 @@ export async function purgeReports({ db, settings }, before, onProgress) {
   let after = 0;
   let erased = 0;
   for (;;) {
-    const records = await db.transaction().execute(async (trx) => {
-      const next = await lockErasable(trx, closedBefore, {
-        after,
-        limit: BATCH,
-      });
-      if (next.length > 0) await erase(trx, next, before);
-      return next;
-    });
-    if (records.length === 0) break;
-    after = records.at(-1).key;
+    const records = await db.transaction().execute((trx) => eraseNext(trx, { after, before, closedBefore }));
+    if (!records) break;
+    after = records.at(-1)?.key ?? after;
     erased += records.length;
     onProgress?.(erased);
     // A running server gets its turn to write.
@@ -84,6 +108,10 @@ export async function purgeReports({ db, settings }, before, onProgress) {
   }
   await eraseSavedMail(db, settings);
   await dropDeletedWords(db);
-  await rewriteFile(db);
+  if (!(await emptyLog(db))) {
+    throw new OperatorError(
+      'The reports are erased, but a long reader, such as a backup, keeps their bytes in the database’s files. Run purge again when it has ended.',
+    );
+  }
   return erased;
 }

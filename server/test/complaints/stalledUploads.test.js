@@ -12,7 +12,7 @@ import { createUploadBudget } from '../../reports/complaints/uploads/uploadBudge
 import {
   STALL_MS,
   watchUpload,
-} from '../../reports/complaints/uploads/watchUpload.js';
+} from '../../reports/complaints/uploads/readUpload.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onSqlite } from '../support/databases.js';
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
-import { HOUR_MS, texasDay } from '../../../rules/time.js';
+import { DAY_MS, HOUR_MS, texasDay } from '../../../rules/time.js';
 import { refund, spend } from '../../platform/limits/counters.js';
+import { sweepCounters } from '../../platform/limits/queries.js';
 import { lasting, untilTexasMidnight } from '../../platform/limits/windows.js';
 import { onEachDatabase } from '../support/databases.js';
 
@@ -34,6 +35,21 @@ onEachDatabase('a counter', ({ newDatabase }) => {
       await spend(db, LIMIT, 'a', now);
     await assert.rejects(spend(db, LIMIT, 'a', 63_000), { retryAfter: 57 });
   });
+
+  for (const limit of [LIMIT, { ...LIMIT, plain: true }]) {
+    const table = limit.plain ? 'plainCounters' : 'counters';
+    it(`in ${table} ends, and is swept, if a clock that ran ahead began it`, async () => {
+      const { db } = await newDatabase();
+      for (const subject of 'aaab') await spend(db, limit, subject, 30 * DAY_MS);
+      for (const now of [0, 1000, 2000]) await spend(db, limit, 'a', now);
+      await assert.rejects(spend(db, limit, 'a', 15_000), { retryAfter: 45 });
+      const counts = () => db.selectFrom(table).select('count').execute();
+      await sweepCounters(db, 15_000);
+      assert.deepEqual(await counts(), [{ count: 3 }]);
+      await sweepCounters(db, 60_000);
+      assert.deepEqual(await counts(), []);
+    });
+  }
 
   it('keeps no time of a use, and nothing of one that was refunded', async () => {
     const { db } = await newDatabase();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { DAY_MS } from '../../../rules/time.js';
 import { startMailServer } from '../../../test/support/mailServer.js';
 import { onEachDatabase } from '../support/databases.js';
 
@@ -71,8 +72,24 @@ onEachDatabase('the limit per network address', ({ newApp }) => {
     assert.deepEqual([nonsense[0], nonsense.at(-1)], [400, 429]);
   });
 
-  it('ignores forwarded headers by default, and warns of them', async () => {
+  it('believes a proxy on loopback by default', async () => {
     const app = await limitedApp();
+    const clients = [1, 2, 3].map((n) => forwardedFor(`203.0.113.${n}`));
+    assert.deepEqual(await statuses(app, clients), [200, 200, 200]);
+    assert.equal(await warnsOfProxy(app), false);
+  });
+
+  it('ends a window that began while the clock ran ahead', async (t) => {
+    const app = await limitedApp();
+    const now = Date.now();
+    t.mock.timers.enable({ apis: ['Date'], now: now + 30 * DAY_MS });
+    assert.deepEqual(await statuses(app, [{}, {}, {}]), [200, 200, 429]);
+    t.mock.timers.setTime(now);
+    assert.deepEqual(await statuses(app, [{}, {}, {}]), [200, 200, 429]);
+  });
+
+  it('ignores forwarded headers when HOST is not loopback, and warns of them', async () => {
+    const app = await limitedApp({ HOST: '0.0.0.0' });
     assert.equal(await warnsOfProxy(app), false);
     const claims = [1, 2, 3].map((n) => forwardedFor(`203.0.113.${n}`));
     assert.deepEqual(await statuses(app, claims), [200, 200, 429]);

@@ -8,6 +8,8 @@ import { profileOfHeic, withProfile } from './colorProfile.js';
 
 const ORDINARY_MEGAPIXELS = 25;
 const STORED_PIXELS = 14e6;
+export const STORED_BYTES = 1.5e6;
+const AT_ONCE_PER_ADDRESS = 2;
 
 sharp.cache(false);
 
@@ -39,8 +41,8 @@ async function inspect(bytes, index) {
   return { bytes, icc, index, isHeic, megapixels, size: { height, width } };
 }
 
-function shrink(image, size) {
-  const side = longestSideWithin(size, STORED_PIXELS);
+function shrink(image, size, pixels = STORED_PIXELS) {
+  const side = longestSideWithin(size, pixels);
   return image.autoOrient().resize(side, side, { fit: 'inside' });
 }
 
@@ -49,12 +51,26 @@ function shrink(image, size) {
 const encode = (image) =>
   image.jpeg({ optimizeCoding: false, quality: 85 }).toBuffer();
 
+/** Gives up quality first and pixels only then, which keeps small print legible. */
+async function compress(original, size) {
+  let jpeg = original;
+  let pixels = Math.min(size.width * size.height, STORED_PIXELS);
+  while (jpeg.length > STORED_BYTES) {
+    const smaller = shrink(sharp(original), size, pixels);
+    jpeg = await smaller.jpeg({ quality: 65 }).toBuffer();
+    pixels *= (0.95 * STORED_BYTES) / jpeg.length;
+  }
+  return jpeg;
+}
+
 /** Turns uploads into upright JPEGs with no metadata, off the main thread. */
 export default class PhotoCleaner {
   // sharp works on libuv's four threads, which files and DNS need too.
   #anyTurn = pLimit(3);
   // A HEIC or a huge JPEG takes hundreds of megabytes to decode.
   #heavyTurn = pLimit(1);
+  // Each address queues on its own first, so those two take the addresses in turn.
+  #addressTurns = new Map();
   #heicWorkers = new Piscina({
     filename: new URL('./heicWorker.js', import.meta.url).href,
     idleTimeout: 5000,
@@ -63,13 +79,13 @@ export default class PhotoCleaner {
   });
 
   /** Resolves to the JPEGs in order, or throws the 400 for `photos`. */
-  async clean(uploads) {
+  async clean(uploads, address) {
     const photos = await Promise.all(uploads.map(inspect));
     return Promise.all(
       photos.map((photo) => {
         const convert = () => this.#anyTurn(() => this.#convert(photo));
         const isHeavy = photo.isHeic || photo.megapixels > ORDINARY_MEGAPIXELS;
-        return isHeavy ? this.#heavyTurn(convert) : convert();
+        return this.#inTurn(address, () => isHeavy ? this.#heavyTurn(convert) : convert());
       }),
     );
   }
@@ -78,13 +94,26 @@ export default class PhotoCleaner {
     return this.#heicWorkers.destroy();
   }
 
+  async #inTurn(address, work) {
+    const turns = this.#addressTurns;
+    const queue = turns.get(address) ?? { length: 0, turn: pLimit(AT_ONCE_PER_ADDRESS) };
+    turns.set(address, queue);
+    queue.length += 1;
+    try {
+      return await queue.turn(work);
+    } finally {
+      queue.length -= 1;
+      if (queue.length === 0) turns.delete(address);
+    }
+  }
+
   async #convert(photo) {
     try {
       // Cameras write JPEGs that draw warnings from a decoder and look fine.
       const image = photo.isHeic
         ? await this.#openHeic(photo)
         : shrink(sharp(photo.bytes, { failOn: 'error' }), photo.size);
-      return await encode(image);
+      return await compress(await encode(image), photo.size);
     } catch {
       throw damaged(photo.index);
     }

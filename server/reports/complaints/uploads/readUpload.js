@@ -2,12 +2,16 @@ import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '../../../../rules/complaints.js';
 import { isBlank } from '../../../../rules/fields.js';
 import { message } from '../../../../rules/messages/message.js';
 import { invalidInput, Problem } from '../../../platform/problems.js';
-import { watchUpload } from './watchUpload.js';
 
 const MAX_PARTS = 40;
 const MAX_FIELD_BYTES = 32 * 1024;
 const MAX_UPLOAD_BYTES =
   MAX_PHOTOS * MAX_PHOTO_BYTES + MAX_PARTS * MAX_FIELD_BYTES;
+
+export const STALL_MS = 30_000;
+
+// A byte now and then is no progress.
+const PROGRESS_BYTES = 1024;
 
 export const UPLOAD_LIMITS = {
   fieldSize: MAX_FIELD_BYTES,
@@ -71,6 +75,37 @@ async function readParts(request, schema, hold) {
     });
   }
   return upload;
+}
+
+/**
+ * Resolves as `reading` does, unless the request's `stream` first stalls or
+ * passes `maxBytes`. The parser would read an overlong field to its end.
+ */
+export async function watchUpload(stream, reading, maxBytes) {
+  let length = 0;
+  let lengthAtProgress = 0;
+  let refuse;
+  const refused = new Promise((resolve, reject) => (refuse = reject));
+  const startWaiting = () =>
+    setTimeout(() => refuse(new Problem('upload_stalled')), STALL_MS);
+  let waiting = startWaiting();
+
+  function count(chunk) {
+    length += chunk.length;
+    if (length > maxBytes) refuse(invalidInput({ body: 'requests.tooLarge' }));
+    if (length - lengthAtProgress < PROGRESS_BYTES) return;
+    lengthAtProgress = length;
+    clearTimeout(waiting);
+    waiting = startWaiting();
+  }
+
+  stream.on('data', count);
+  try {
+    return await Promise.race([reading, refused]);
+  } finally {
+    stream.off('data', count);
+    clearTimeout(waiting);
+  }
 }
 
 /**

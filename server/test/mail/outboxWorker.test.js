@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { sql } from 'kysely';
 import { eventually } from '../../../test/support/eventually.js';
-import Courier from '../../platform/mail/courier.js';
+import OutboxWorker from '../../platform/mail/OutboxWorker.js';
 import {
   enqueue,
   hold,
@@ -19,28 +19,28 @@ const MESSAGE = {
   text: '',
 };
 
-onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
+onEachDatabase('a worker in the middle of a send', ({ newDatabase }) => {
   /** Each send waits until the test calls its entry in `sends` with a failure or none. */
   async function startSending(t, columns) {
     const { db } = await newDatabase();
     const id = await enqueue(db, MESSAGE, { keep: true });
     if (columns) await db.updateTable('outbox').set(columns).execute();
     const [errors, sends] = [[], []];
-    const courier = new Courier({
+    const worker = new OutboxWorker({
       db,
       log: { error: ({ err }) => errors.push(err) },
       trySending: () => new Promise((resolve) => sends.push(resolve)),
     });
-    courier.wake();
+    worker.wake();
     t.after(() => {
       for (const finish of sends) finish();
-      return courier.stop();
+      return worker.stop();
     });
     await eventually(() => sends.length > 0);
     const row = () => db.selectFrom('outbox').selectAll().executeTakeFirst();
     const untilSent = () =>
       eventually(async () => (await row()).state === 'sent');
-    return { courier, db, errors, id, row, sends, untilSent };
+    return { worker, db, errors, id, row, sends, untilSent };
   }
 
   it('keeps other nodes off the message for as long as the send takes', async (t) => {
@@ -63,10 +63,10 @@ onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
   });
 
   it('does not send again what it could not record at once', async (t) => {
-    const { courier, db, errors, sends, untilSent } = await startSending(t);
+    const { worker, db, errors, sends, untilSent } = await startSending(t);
     await sql`alter table outbox rename to away`.execute(db);
     sends[0]();
-    courier.wake();
+    worker.wake();
     await eventually(() => errors.length > 0);
     await sql`alter table away rename to outbox`.execute(db);
     await untilSent();
@@ -82,8 +82,8 @@ onEachDatabase('a courier in the middle of a send', ({ newDatabase }) => {
   });
 
   it('records the send before it stops', async (t) => {
-    const { courier, row, sends } = await startSending(t);
-    const stopped = courier.stop();
+    const { worker, row, sends } = await startSending(t);
+    const stopped = worker.stop();
     sends[0]();
     await stopped;
     assert.equal((await row()).state, 'sent');

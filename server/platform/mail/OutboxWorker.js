@@ -7,7 +7,7 @@ const MAX_AT_ONCE = 10;
  * Works through the outbox. Every node runs one: a message goes to whichever
  * takes hold of it, and comes free again if that node dies.
  */
-export default class Courier {
+export default class OutboxWorker {
   #deliveries = new Map();
   #isFailing = false;
   #isRoundWanted = false;

@@ -29,7 +29,7 @@ const renderFact = ([label, value]) =>
   `<tr><th scope="row" style="${STYLES.labelCell};${STYLES.label}">${escape(label)}</th>
 <td style="${STYLES.valueCell}">${escape(value)}</td></tr>`;
 
-function renderBlock(block) {
+function blockAsHtml(block) {
   if (block.code) {
     return `<div style="${STYLES.codeBox}"><div style="${STYLES.label}">${escape(block.label)}</div>
 <div style="${STYLES.code}">${escape(block.code)}</div></div>`;
@@ -44,12 +44,12 @@ function renderBlock(block) {
     : `${title}\n<blockquote style="${STYLES.quotation}">${escape(block.quotation).replaceAll('\n', '<br>\n')}</blockquote>`;
 }
 
-const renderPart = (from, { blocks, heading, language }) =>
+const partAsHtml = (from, { blocks, heading, language }) =>
   `<div lang="${language}">
 <div style="${STYLES.header}"><div style="${STYLES.sender}">${escape(from)}</div>
 <h1 style="${STYLES.heading}">${escape(heading)}</h1></div>
 <div style="${STYLES.content}">
-${blocks.map(renderBlock).join('\n')}
+${blocks.map(blockAsHtml).join('\n')}
 </div>
 </div>`;
 
@@ -63,8 +63,23 @@ export const renderHtml = ({ from, parts, subject }) =>
 </head>
 <body style="${STYLES.body}">
 <div role="main" style="${STYLES.page}">
-${parts.map((part) => renderPart(from, part)).join('\n')}
+${parts.map((part) => partAsHtml(from, part)).join('\n')}
 </div>
 </body>
 </html>
 `;
+
+function blockAsText(block) {
+  if (block.code) return `${block.label}: ${block.code}`;
+  if (!block.title) return block.warning ?? block.paragraph;
+  const lines = block.facts
+    ? block.facts.map(([label, value]) => `${label}: ${value}`)
+    : block.quotation.split('\n').map((line) => `> ${line}`);
+  return [block.title.toUpperCase(), ...lines].join('\n');
+}
+
+const partAsText = (from, { blocks, heading }) =>
+  [`${from}\n${heading}`, ...blocks.map(blockAsText)].join('\n\n');
+
+export const renderText = ({ from, parts }) =>
+  `${parts.map((part) => partAsText(from, part)).join('\n\n----------\n\n')}\n`;
