@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '../rules/time.js';
 import { encryptOldData } from './encryptOldData.js';
 import { deleteExpired } from './people/accounts/sessions.js';
-import { sweepCounters } from './platform/limits/sweepQueries.js';
+import { sweepCounters } from './platform/limits/queries.js';
+import { deleteOldSavedMail } from './platform/mail/transports.js';
 import { scheduledJob } from './platform/scheduledJob.js';
 import Refresher from './refresh/Refresher.js';
 import { tellReviewers } from './review/notices/tellReviewers.js';
@@ -60,7 +61,22 @@ function encryptBacklog({ db }) {
   };
 }
 
+const expireSavedMail = ({ settings }) => ({
+  everyMs: MINUTE_MS,
+  failure: "A trial's old e-mails could not be deleted.",
+  run: () => deleteOldSavedMail(settings),
+  runsOnStart: true,
+});
+
+const watchDatabaseVersion = ({ databaseVersion }) => ({
+  everyMs: 2000,
+  failure: "The database's version could not be read.",
+  run: databaseVersion.check,
+});
+
 const JOBS = [
+  watchDatabaseVersion,
+  expireSavedMail,
   encryptBacklog,
   sendMail,
   refreshLicenses,

@@ -1,7 +1,10 @@
 import { buildApp } from '../app.js';
 import { currentDataset } from '../directory/licenses/queries.js';
 import { hasBrowserBuild } from '../pages/routes.js';
-import { forgetUntrustedProxy, hasUntrustedProxy } from '../platform/http/everyRequest.js';
+import {
+  forgetUntrustedProxy,
+  hasUntrustedProxy,
+} from '../platform/http/everyRequest.js';
 import { createLogger } from '../platform/logger.js';
 import { hasRealSender, mailFolder } from '../platform/mail/transports.js';
 import OperatorError from '../platform/OperatorError.js';

@@ -1,3 +1,4 @@
+import { MAX_PHOTOS } from '../../rules/complaints.js';
 import { addressesAsOf } from '../directory/geocoding/queries.js';
 import { currentDataset } from '../directory/licenses/queries.js';
 import {
@@ -6,13 +7,18 @@ import {
 } from '../directory/licenses/warnings.js';
 import { listReviewers } from '../people/accounts/queries.js';
 import { NO_REVIEWER } from '../people/accounts/reviewers.js';
+import { roomForPhotos } from '../platform/db/disk.js';
+import { hasUntrustedProxy } from '../platform/http/everyRequest.js';
 import { hasRealSender } from '../platform/mail/transports.js';
+import { STORED_BYTES } from '../reports/complaints/photos/PhotoCleaner.js';
 import { DEMO_REVIEWER_EMAIL } from '../sample/demo.js';
-import { diskWarnings } from './disk.js';
 
 // A step from trial to service is `{ name, faults }`: sentences that each say
 // what is wrong and what to do. /health repeats those of the steps that are
 // `watched`. One that is `optional` keeps no server from service.
+
+// Enough for the photos of one report.
+const PHOTO_ROOM_BYTES = MAX_PHOTOS * STORED_BYTES;
 
 const unless = (isPassed, fault) => (isPassed ? [] : [fault]);
 
@@ -97,14 +103,13 @@ const agencySteps = async (db, settings) => [
   },
 ];
 
-const machineSteps = (settings) => [
+const machineSteps = async (db, settings) => [
   {
     name: 'A public address',
     faults: unless(
       settings.publicUrl?.startsWith('https:'),
       'Set PUBLIC_URL to the https address that people open. Mail to reviewers links to it.',
     ),
-    optional: true,
   },
   {
     name: 'A trusted proxy',
@@ -114,11 +119,26 @@ const machineSteps = (settings) => [
     ),
     optional: true,
   },
-  { name: 'Room on the disk', faults: diskWarnings(settings), watched: true },
+  {
+    name: 'No proxy that is not trusted',
+    faults: unless(
+      !(await hasUntrustedProxy(db)),
+      'Requests carry forwarded headers from a proxy that TRUST_PROXY does not name, so all who are behind it share one rate limit. Name it, and restart.',
+    ),
+    watched: true,
+  },
+  {
+    name: 'Room on the disk',
+    faults: unless(
+      (await roomForPhotos(db)) > PHOTO_ROOM_BYTES,
+      'The disk that holds DATA_DIR is nearly full, so photos are refused. Free some room on it, or run purge.',
+    ),
+    watched: true,
+  },
 ];
 
 export const serviceSteps = async (db, settings) => [
   ...(await dataSteps(db, settings)),
   ...(await agencySteps(db, settings)),
-  ...machineSteps(settings),
+  ...(await machineSteps(db, settings)),
 ];

@@ -22,6 +22,9 @@ const url = (protocols, message) =>
     message,
   );
 
+export const isLoopback = (host) =>
+  /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(host);
+
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
 function isProxyAddress(entry) {
@@ -65,6 +68,7 @@ const VARIABLES = {
     'must be an e-mail address, like reports@agency.example or Agency <reports@agency.example>.',
   ),
   PORT: wholeNumber(65_535, 'must be a whole number from 0 to 65535.'),
+  PRIVACY_CONTACT: text,
   PUBLIC_URL: url(
     ['http:', 'https:'],
     'must be the address that people open, like https://reports.agency.example.',
@@ -104,20 +108,22 @@ export function readSettings(env) {
   const ownKey = data.DATABASE_URL
     ? undefined
     : path.join(dataDir, 'liquor-search.key');
+  const host = data.HOST ?? '127.0.0.1';
   return {
     agencyName: data.AGENCY_NAME,
     breachChannel: data.BREACH_CHANNEL ?? DEFAULT_BREACH_CHANNEL,
     databaseUrl: data.DATABASE_URL,
     dataDir,
-    host: data.HOST ?? '127.0.0.1',
+    host,
     keyFile: data.KEY_FILE ? path.resolve(data.KEY_FILE) : ownKey,
     licenseAppToken: data.LICENSE_APP_TOKEN,
     licenseSource: data.LICENSE_SOURCE,
     mailFrom: data.MAIL_FROM,
     port: data.PORT ?? 3000,
+    privacyContact: data.PRIVACY_CONTACT,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE ?? 6000,
     smtpUrl: data.SMTP_URL,
-    trustProxy: data.TRUST_PROXY ?? false,
+    trustProxy: data.TRUST_PROXY ?? (isLoopback(host) && ['loopback']),
   };
 }

@@ -4,9 +4,10 @@ import path from 'node:path';
 import { it } from 'node:test';
 import { openDatabase } from '../../server/platform/db/open.js';
 import { onSqlite } from '../../server/test/support/databases.js';
+import { call } from '../support/http.js';
 import { freePort } from '../support/loopback.js';
 import { startMailServer } from '../support/mailServer.js';
-import { runCommand } from '../support/server.js';
+import { runCommand, startServer } from '../support/server.js';
 import { smallLicenseFile } from '../support/smallLicenseFile.js';
 
 const POINTS =
@@ -41,6 +42,7 @@ onSqlite('check', ({ newEnv }) => {
       ...(await newEnv()),
       AGENCY_NAME: 'The Agency',
       MAIL_FROM: 'reports@agency.example',
+      PUBLIC_URL: 'https://reports.agency.example',
       SMTP_URL: mail.url,
     };
     function file(name, text) {
@@ -69,6 +71,21 @@ onSqlite('check', ({ newEnv }) => {
     const passed = await runCommand(mailTo, env);
     assert.deepEqual([passed.code, toDo(passed)], [0, []]);
     assert.match(mail.messages[0].subject, /^A test e-mail/);
+
+    const PUBLIC_URL = 'http://reports.agency.example';
+    const plain = await runCommand(['check'], { ...env, PUBLIC_URL });
+    assert.deepEqual([plain.code, toDo(plain)], [1, ['A public address']]);
+
+    const server = await startServer({ ...env, TRUST_PROXY: 'off' });
+    t.after(server.stop);
+    const headers = { 'x-forwarded-for': '203.0.113.7' };
+    await call(`${server.url}/health`, { headers });
+    assert.deepEqual(toDo(await server.run('check')), [
+      'No proxy that is not trusted',
+    ]);
+    await server.restart({ TRUST_PROXY: '' });
+    await call(`${server.url}/health`, { headers });
+    assert.deepEqual(toDo(await server.run('check')), []);
 
     mail.refuse();
     const refused = await runCommand(mailTo, env);

@@ -5,7 +5,10 @@ import { newFollowUpKey } from '../../rules/followUp.js';
 import * as demo from '../../server/sample/demo.js';
 import { onEachDatabase } from '../../server/test/support/databases.js';
 import { newComplaint } from '../support/complaints.js';
-import { requestsFor, withObjectsForFields } from '../support/generatedRequests.js';
+import {
+  requestsFor,
+  withObjectsForFields,
+} from '../support/generatedRequests.js';
 import { call, sendComplaint } from '../support/http.js';
 import { startMailServer } from '../support/mailServer.js';
 import {
@@ -100,9 +103,16 @@ onEachDatabase('requests made from the OpenAPI description', ({ newEnv }) => {
         const reply = await call(server.url + path, { ...options, token });
         statuses.add(reply.status);
         if (!(furthest?.status <= reply.status)) {
-          furthest = { request: { options, path }, status: reply.status, token };
+          furthest = {
+            request: { options, path },
+            status: reply.status,
+            token,
+          };
         }
-        assert.ok(reply.status < 500, `${name} ${JSON.stringify(options.json)}\n${server.log().slice(-2000)}`);
+        assert.ok(
+          reply.status < 500,
+          `${name} ${JSON.stringify(options.json)}\n${server.log().slice(-2000)}`,
+        );
         if (reply.status >= 400) assert.equal(reply.body.status, reply.status);
       }
       await fc.assert(

@@ -3,6 +3,7 @@
 // This one keeps its table.
 import { readdirSync } from 'node:fs';
 import { Worker } from 'node:worker_threads';
+import { sql } from 'kysely';
 import OperatorError from '../OperatorError.js';
 import { isPostgres, takeLock } from './dialect.js';
 import { diskUse } from './disk.js';
@@ -70,6 +71,8 @@ const applyPending = (db, onStep) =>
       onStep?.(`step ${index + 1} of ${pending.length} (${name})`);
       await apply(trx, name);
     }
+    // 008 leaves the connection at `fast`, which does not erase whole pages.
+    if (!isPostgres(trx)) await sql`pragma secure_delete = on`.execute(trx);
   });
 
 function requireRoom({ free, size }, pending) {

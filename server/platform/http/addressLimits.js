@@ -16,7 +16,11 @@ const NO_COUNT_HEADERS = {
  * the window, and would stretch a window by as much as the clock had run ahead.
  */
 class AddressCounts {
-  #counts = new LRUCache({ maxSize: 50_000, sizeCalculation: () => 1, ttlAutopurge: true });
+  #counts = new LRUCache({
+    maxSize: 50_000,
+    sizeCalculation: () => 1,
+    ttlAutopurge: true,
+  });
 
   child() {
     return new AddressCounts();
@@ -45,7 +49,10 @@ class AddressCounts {
 
   #add(uses, address, done, windowMs) {
     const now = Date.now();
-    const count = this.#running(address, windowMs) ?? { current: 0, endsAt: now };
+    const count = this.#running(address, windowMs) ?? {
+      current: 0,
+      endsAt: now,
+    };
     count.current = Math.max(0, count.current + uses);
     done(null, { current: count.current, ttl: count.endsAt - now });
   }

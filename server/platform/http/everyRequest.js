@@ -32,7 +32,10 @@ export default fp(async (app) => {
     reply.header('x-content-type-options', 'nosniff');
     if (app.databaseVersion.isNewer) {
       done(new Problem('newer_database', { retryAfter: 30 }));
-    } else if (isFromUntrustedProxy(request) && !isRecent(proxyNotedAt, MINUTE_MS)) {
+    } else if (
+      isFromUntrustedProxy(request) &&
+      !isRecent(proxyNotedAt, MINUTE_MS)
+    ) {
       proxyNotedAt = Date.now();
       const goOn = () => done();
       tryToSpend(app.db, UNTRUSTED_PROXY, '').then(goOn, goOn);

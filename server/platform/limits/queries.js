@@ -15,7 +15,9 @@ export const findCounter = (db, { key, table }) =>
 export async function countUp(db, { key, table }, use) {
   const { expiresAt, longestMs, max, now } = use;
   const isOver = hasEnded(`${table}.expiresAt`, longestMs, now);
-  const [count, end] = [`${table}.count`, `${table}.expiresAt`].map((name) => sql.ref(name));
+  const [count, end] = [`${table}.count`, `${table}.expiresAt`].map((name) =>
+    sql.ref(name),
+  );
   const counted = await db
     .insertInto(table)
     .values({ count: 1, expiresAt, key })
@@ -86,7 +88,9 @@ async function rewriteOnPostgres(db) {
 }
 
 async function rewriteOnSqlite(db) {
-  await db.transaction().execute((trx) => rewrite(trx, sql`delete from counters`));
+  await db
+    .transaction()
+    .execute((trx) => rewrite(trx, sql`delete from counters`));
   await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
 

@@ -47,7 +47,12 @@ export async function enqueue(trx, message, { keep = false, reportId } = {}) {
  * asks for one more copy, rather than hurrying one that was still owed.
  */
 export async function requeue(db, id) {
-  const due = { dueAt: inMs(0), failures: 0, refusedSince: null, state: 'pending' };
+  const due = {
+    dueAt: inMs(0),
+    failures: 0,
+    refusedSince: null,
+    state: 'pending',
+  };
   // A mailbox would drop a wanted second copy that had the first one's id.
   const another = await update(db, id, { ...due, sendingId: randomUUID() })
     .where('state', '=', 'sent')

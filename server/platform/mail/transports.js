@@ -6,14 +6,14 @@ import addressparser from 'nodemailer/lib/addressparser';
 import { DAY_MS } from '../../../rules/time.js';
 import { isRecent } from '../clock.js';
 import { domainOf } from '../emailAddresses.js';
+import { isLoopback } from '../settings.js';
 import { senderName } from './compose.js';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 const SAVED_FOR_MS = 7 * DAY_MS;
 
 export function smtpOptions(smtpUrl) {
   const { hostname, username } = new URL(smtpUrl);
-  const isLocal = LOOPBACK.test(hostname);
+  const isLocal = isLoopback(hostname);
   return {
     // Short enough that a silent server still leaves time for every retry.
     connectionTimeout: 9000,

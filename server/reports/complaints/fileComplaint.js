@@ -44,8 +44,8 @@ function check(fields, clientTime) {
  * them with an anonymous complaint. Resolves to `{ isRepeat, row }`.
  */
 export function fileComplaint(
-  { db, isTrial, photoCleaner, secret, settings },
-  { clientTime, deviceToken, fields, language, photos },
+  { db, isTrial, secret, settings },
+  { accept, clientTime, deviceToken, fields, language, photos },
 ) {
   async function prepare() {
     const checked = check(fields, clientTime);
@@ -62,7 +62,7 @@ export function fileComplaint(
       sendMail: form.anonymous || sendMail,
       trial: await isTrial(),
     };
-    return { complaint, jpegs: await photoCleaner.clean(photos), key };
+    return { complaint, jpegs: await accept(), key };
   }
 
   async function store(trx, identity, { complaint, jpegs, key }) {

@@ -11,12 +11,7 @@ import { fileComplaint, followUpFields } from './fileComplaint.js';
 import { photosField, receipt } from './schemas.js';
 import { PER_ADDRESS } from './uploads/plugin.js';
 
-<<<<<<< HEAD
-const config = { rateLimit: { max: 600 } };
 const form = complaintSchema.extend(followUpFields.shape);
-=======
-const form = complaintSchema.extend(keyField.shape);
->>>>>>> 5c242a0 (wip)
 
 const filing = {
   summary: 'File a violation report',
@@ -57,7 +52,11 @@ const receiptOf = ({ id, refCode, trial }) => ({
 export default async function filingRoutes(app) {
   app.post(
     '/complaints',
-    { config: { rateLimit: { max: 600 } }, schema: filing, validatorCompiler: checkedByHandler },
+    {
+      config: { rateLimit: { max: 600 } },
+      schema: filing,
+      validatorCompiler: checkedByHandler,
+    },
     async (request, reply) => {
       const { isRepeat, row } = await app.withUpload(request, form, (upload) =>
         fileComplaint(app, {

@@ -80,13 +80,13 @@ async function countAddition(trx, id) {
 }
 
 /** Adds a reporter's words and photos once. Resolves to `{ isRepeat, event }`. */
-export function addToComplaint({ db, photoCleaner }, id, { fields, photos }) {
+export function addToComplaint({ db }, id, { accept, fields, photos }) {
   async function prepare() {
     const { followUpKey, text = '' } = valid(
       checkAddition(fields, photos.length),
     );
     return {
-      jpegs: await photoCleaner.clean(photos),
+      jpegs: await accept(),
       text: withoutKey(text, followUpKey),
     };
   }

@@ -67,10 +67,14 @@ async function erase(trx, records, before) {
 
 /** One transaction's work. Resolves to the cases that it erased, or to undefined at the end. */
 async function eraseNext(trx, { after, before, closedBefore }) {
-  const next = await lockErasable(trx, closedBefore, { after, limit: REPORTS_AT_ONCE });
+  const next = await lockErasable(trx, closedBefore, {
+    after,
+    limit: REPORTS_AT_ONCE,
+  });
   if (next.length === 0) return undefined;
   const ids = next.flatMap(({ id, kind }) => (kind === 'complaint' ? id : []));
-  const photos = ids.length && (await deleteSomePhotos(trx, ids, PHOTOS_AT_ONCE));
+  const photos =
+    ids.length && (await deleteSomePhotos(trx, ids, PHOTOS_AT_ONCE));
   if (photos === PHOTOS_AT_ONCE) return [];
   await erase(trx, next, before);
   return next;
@@ -98,7 +102,9 @@ export async function purgeReports({ db, settings }, before, onProgress) {
   let after = 0;
   let erased = 0;
   for (;;) {
-    const records = await db.transaction().execute((trx) => eraseNext(trx, { after, before, closedBefore }));
+    const records = await db
+      .transaction()
+      .execute((trx) => eraseNext(trx, { after, before, closedBefore }));
     if (!records) break;
     after = records.at(-1)?.key ?? after;
     erased += records.length;

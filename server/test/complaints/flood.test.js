@@ -26,14 +26,21 @@ onEachDatabase('one sender', ({ newApp }) => {
   it('files 120 reports and additions an hour, not counting repeats and refusals', async (t) => {
     const desk = await complaintDesk(await newApp(LIMITED));
     const send = (complaint, headers) =>
-      desk.send(complaint, { headers: { 'x-device-token': randomUUID(), ...headers } });
+      desk.send(complaint, {
+        headers: { 'x-device-token': randomUUID(), ...headers },
+      });
     const first = newComplaint({ followUpKey: KEY, id: randomUUID() });
     const { body: filed } = await send(first);
     assert.equal((await add(desk, filed)).status, 201);
     assert.equal((await send(first)).status, 200);
-    assert.equal((await send(newComplaint({ photos: ['no photo'] }))).status, 400);
+    assert.equal(
+      (await send(newComplaint({ photos: ['no photo'] }))).status,
+      400,
+    );
 
-    const replies = await Promise.all(Array.from({ length: 125 }, () => send(newComplaint())));
+    const replies = await Promise.all(
+      Array.from({ length: 125 }, () => send(newComplaint())),
+    );
     assert.equal(replies.filter(({ status }) => status === 201).length, 118);
     const { body, headers, status } = await add(desk, filed);
     assert.deepEqual([status, body.code], [429, 'too_many_requests']);
@@ -48,7 +55,8 @@ onEachDatabase('one sender', ({ newApp }) => {
 
   it('cancels 120 an hour, and leaves the sweep nothing to rewrite', async () => {
     const desk = await complaintDesk(await newApp(LIMITED));
-    const cancel = () => desk.get('/complaints/cancel', { json: { id: randomUUID() } });
+    const cancel = () =>
+      desk.get('/complaints/cancel', { json: { id: randomUUID() } });
     const replies = await Promise.all(Array.from({ length: 125 }, cancel));
     assert.equal(replies.filter(({ status }) => status === 200).length, 120);
     assert.deepEqual(await desk.rows('counters'), []);
@@ -61,9 +69,14 @@ onSqlite('a disk that is down to its reserve', ({ newApp }) => {
     const photo = await makePhoto();
     const earlier = newComplaint({ id: randomUUID(), photos: [photo] });
     await desk.file(earlier);
-    const warnings = async () => (await desk.get('/health')).body.warnings.join();
+    const warnings = async () =>
+      (await desk.get('/health')).body.warnings.join();
 
-    const statfs = t.mock.method(fs, 'statfsSync', () => ({ bavail: 400, blocks: 20_000, bsize: 1e6 }));
+    const statfs = t.mock.method(fs, 'statfsSync', () => ({
+      bavail: 400,
+      blocks: 20_000,
+      bsize: 1e6,
+    }));
     syncBuiltinESMExports();
     const complaint = newComplaint({ followUpKey: KEY, id: randomUUID() });
     const { body, status } = await desk.send({ ...complaint, photos: [photo] });
@@ -85,7 +98,8 @@ it("a flood of photos does not go ahead of another address's", async (t) => {
   t.after(() => cleaner.close());
   const photo = await makePhoto({ height: 1500, width: 2000 });
   const done = [];
-  const clean = (address) => cleaner.clean([photo], address).then(() => done.push(address));
+  const clean = (address) =>
+    cleaner.clean([photo], address).then(() => done.push(address));
   await Promise.all([...Array(30).fill('flood'), 'other'].map(clean));
   assert.ok(done.indexOf('other') < 15, done.join());
 });
@@ -100,7 +114,9 @@ it('a photo is stored in 1.5 MB, at its full size if it can be', async (t) => {
   const jpegs = await cleaner.clean(photos, 'a');
   assert.ok([...photos].every(({ length }) => length > 1.5e6));
   assert.ok(jpegs.every(({ length }) => length <= 1.5e6));
-  const [grainy, noise] = await Promise.all(jpegs.map((jpeg) => sharp(jpeg).metadata()));
+  const [grainy, noise] = await Promise.all(
+    jpegs.map((jpeg) => sharp(jpeg).metadata()),
+  );
   assert.equal(grainy.width, 4000);
   assert.ok(noise.width > 1600, String(noise.width));
 });

@@ -38,7 +38,9 @@ onEachDatabase('migrating', ({ newApp, newDatabase }) => {
   it('names each step once, with two at it, whatever the clock was before', async (t) => {
     const { db, settings } = await newDatabase();
     await undoOne(db);
-    await sql`update kysely_migration set timestamp = '2999-01-01' where name like '001-%'`.execute(db);
+    await sql`update kysely_migration set timestamp = '2999-01-01' where name like '001-%'`.execute(
+      db,
+    );
     const { mock } = t.mock.method(console, 'error', () => {});
     await Promise.all([1, 2].map(() => migrate(openAgain(t, settings))));
     assert.deepEqual(
@@ -56,8 +58,13 @@ onEachDatabase('migrating', ({ newApp, newDatabase }) => {
   it('stops a running node from serving a newer database', async () => {
     const app = await newApp();
     await addNewerMigration(app.db);
-    await eventually(async () => (await app.inject('/health')).statusCode === 503);
-    assert.equal((await app.inject('/businesses?q=bar')).json().code, 'newer_database');
+    await eventually(
+      async () => (await app.inject('/health')).statusCode === 503,
+    );
+    assert.equal(
+      (await app.inject('/businesses?q=bar')).json().code,
+      'newer_database',
+    );
     assert.match(app.logText(), /newer release/);
   });
 
@@ -73,7 +80,11 @@ onSqlite('an upgrade', ({ newDatabase }) => {
   it('does not start without room', async (t) => {
     const { db } = await newDatabase();
     await undoOne(db);
-    const { mock } = t.mock.method(fs, 'statfsSync', () => ({ bavail: 0, blocks: 1, bsize: 1 }));
+    const { mock } = t.mock.method(fs, 'statfsSync', () => ({
+      bavail: 0,
+      blocks: 1,
+      bsize: 1,
+    }));
     syncBuiltinESMExports();
     await assert.rejects(migrate(db), /needs 1 MB free .* Nothing was changed/);
     mock.restore();

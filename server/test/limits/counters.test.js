@@ -40,7 +40,8 @@ onEachDatabase('a counter', ({ newDatabase }) => {
     const table = limit.plain ? 'plainCounters' : 'counters';
     it(`in ${table} ends, and is swept, if a clock that ran ahead began it`, async () => {
       const { db } = await newDatabase();
-      for (const subject of 'aaab') await spend(db, limit, subject, 30 * DAY_MS);
+      for (const subject of 'aaab')
+        await spend(db, limit, subject, 30 * DAY_MS);
       for (const now of [0, 1000, 2000]) await spend(db, limit, 'a', now);
       await assert.rejects(spend(db, limit, 'a', 15_000), { retryAfter: 45 });
       const counts = () => db.selectFrom(table).select('count').execute();

@@ -58,7 +58,11 @@ onEachDatabase('mail that fails', ({ newApp }) => {
     await fail(t, [id], 1);
     // As a node leaves it that dies in the middle of a try.
     const heldUntil = new Date().toISOString();
-    await agency.db.updateTable('outbox').set({ heldUntil }).where('id', '=', id).execute();
+    await agency.db
+      .updateTable('outbox')
+      .set({ heldUntil })
+      .where('id', '=', id)
+      .execute();
     agency.mail.accept();
     t.mock.timers.setTime(now);
     await eventually(async () => (await rowOf(id)).state === 'sent');

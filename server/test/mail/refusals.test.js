@@ -7,13 +7,22 @@ import { DAY_MS } from '../../../rules/time.js';
 import { makeTempFolder, removeFolder } from '../../../test/support/folders.js';
 import { listen } from '../../../test/support/loopback.js';
 import { failureOf, NEVER, outcomeOf } from '../../platform/mail/retries.js';
-import { createTransport, deleteOldSavedMail, mailFolder, savedMail } from '../../platform/mail/transports.js';
+import {
+  createTransport,
+  deleteOldSavedMail,
+  mailFolder,
+  savedMail,
+} from '../../platform/mail/transports.js';
 
 const AT_ONCE = 0;
 
 // The step, the server's reply, and after how many days the message is given up.
 const REFUSALS = [
-  ['RCPT', '550 5.1.1 <a@b.example>: User unknown in relay recipient table', AT_ONCE],
+  [
+    'RCPT',
+    '550 5.1.1 <a@b.example>: User unknown in relay recipient table',
+    AT_ONCE,
+  ],
   ['RCPT', '550 5.1.10 RESOLVER.ADR.RecipientNotFound', AT_ONCE],
   ['RCPT', '553 5.1.2 Bad destination system', AT_ONCE],
   ['RCPT', '556 Domain does not accept mail', AT_ONCE],
@@ -29,7 +38,11 @@ const REFUSALS = [
   ['RCPT', '550 relay not permitted', Infinity],
   ['RCPT', '530 5.7.0 Must issue a command first', Infinity],
   ['RCPT', '550 SMTP AUTH is required for message submission', Infinity],
-  ['RCPT', "553 sorry, that domain isn't in my list of allowed rcpthosts", Infinity],
+  [
+    'RCPT',
+    "553 sorry, that domain isn't in my list of allowed rcpthosts",
+    Infinity,
+  ],
   ['RCPT', '550 5.1.0 Sender address rejected: User unknown', Infinity],
   ['RCPT', '553 5.1.8 Domain does not exist', Infinity],
   ['MAIL', '550 5.1.1 No such user', Infinity],
@@ -40,7 +53,7 @@ function daysUntilGivenUp(failure, first = {}) {
   let row = { failures: 0, ...first };
   for (let at = 0; at < 8 * DAY_MS; at = Date.parse(row.dueAt)) {
     row = { ...row, ...outcomeOf(row, { failure, startedAt: at }) };
-    if (row.dueAt === NEVER) return at && Math.round(at / DAY_MS * 100) / 100;
+    if (row.dueAt === NEVER) return at && Math.round((at / DAY_MS) * 100) / 100;
   }
   return Infinity;
 }
@@ -58,19 +71,25 @@ describe("a mail server's refusal", () => {
     authOptional: true,
     closeTimeout: 100,
     disableReverseLookup: true,
-    onData: (stream, session, done) => stream.resume().on('end', () => answer('DATA', done)),
+    onData: (stream, session, done) =>
+      stream.resume().on('end', () => answer('DATA', done)),
     onMailFrom: (from, session, done) => answer('MAIL', done),
     onRcptTo: (to, session, done) => answer('RCPT', done),
   });
   before(async () => {
-    deliver = createTransport({ smtpUrl: `smtp://127.0.0.1:${await listen(smtp.server)}` });
+    deliver = createTransport({
+      smtpUrl: `smtp://127.0.0.1:${await listen(smtp.server)}`,
+    });
   });
   after(() => new Promise((resolve) => smtp.close(resolve)));
 
   for (const [step, reply, days] of REFUSALS) {
     it(`“${reply}” at ${step} ends the tries after ${days} days`, async () => {
       refusal = { reply, step };
-      const failure = await deliver({ recipient: 'a@b.example', text: 'Hi' }).catch(failureOf);
+      const failure = await deliver({
+        recipient: 'a@b.example',
+        text: 'Hi',
+      }).catch(failureOf);
       assert.equal(daysUntilGivenUp(failure), days);
     });
   }

@@ -20,7 +20,7 @@ it('by default listens on loopback and connects to nothing', () => {
   const settings = readSettings({ PORT: '', SMTP_URL: ' ' });
   assert.deepEqual(
     [settings.host, settings.port, settings.dataDir, settings.trustProxy],
-    ['127.0.0.1', 3000, path.resolve('data'), false],
+    ['127.0.0.1', 3000, path.resolve('data'), ['loopback']],
   );
   for (const name of ['databaseUrl', 'licenseSource', 'smtpUrl']) {
     assert.equal(settings[name], undefined);

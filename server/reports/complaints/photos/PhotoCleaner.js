@@ -85,7 +85,9 @@ export default class PhotoCleaner {
       photos.map((photo) => {
         const convert = () => this.#anyTurn(() => this.#convert(photo));
         const isHeavy = photo.isHeic || photo.megapixels > ORDINARY_MEGAPIXELS;
-        return this.#inTurn(address, () => isHeavy ? this.#heavyTurn(convert) : convert());
+        return this.#inTurn(address, () =>
+          isHeavy ? this.#heavyTurn(convert) : convert(),
+        );
       }),
     );
   }
@@ -96,7 +98,10 @@ export default class PhotoCleaner {
 
   async #inTurn(address, work) {
     const turns = this.#addressTurns;
-    const queue = turns.get(address) ?? { length: 0, turn: pLimit(AT_ONCE_PER_ADDRESS) };
+    const queue = turns.get(address) ?? {
+      length: 0,
+      turn: pLimit(AT_ONCE_PER_ADDRESS),
+    };
     turns.set(address, queue);
     queue.length += 1;
     try {

@@ -48,7 +48,11 @@ export default fp(async (app) => {
     withinBudget(addressOf(request), async (hold) => {
       const { fields, photos } = await readUpload(request, schema, hold);
       try {
-        return await work({ accept: () => accept(request, photos), fields, photos });
+        return await work({
+          accept: () => accept(request, photos),
+          fields,
+          photos,
+        });
       } catch (error) {
         await hourly.refund(request);
         throw error;
