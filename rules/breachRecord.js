@@ -55,6 +55,8 @@ const sectionBlock = (report, section, t) => ({
   title: t(`breach.sections.${section}`),
 });
 
+export const premisesBlock = (report, t) => sectionBlock(report, 'premises', t);
+
 export const reportBlocks = (report, t) => [
   ...Object.keys(SECTIONS).map((section) => sectionBlock(report, section, t)),
   ...factsOf(report, LONG_ANSWERS, t).map(([title, quotation]) => ({
@@ -82,3 +84,8 @@ export const recordBlocks = (report, t) => [
   ...reportBlocks(report, t),
   ...report.addenda.flatMap((addendum) => addendumBlocks(report, addendum, t)),
 ];
+
+/** The police case number as the newest addendum that has one gives it. */
+export const latestCaseNumber = ({ addenda, policeCaseNo }) =>
+  addenda.findLast((addendum) => addendum.policeCaseNo)?.policeCaseNo ??
+  policeCaseNo;

@@ -3,17 +3,16 @@ import { email, line, oneOf } from '../../rules/fields.js';
 import { LETTER_STATES, LINK_STATES } from '../../rules/permitLinks.js';
 import { permitNumber } from '../../rules/permitNumbers.js';
 import { actAsReviewer } from '../people/accounts/guards.js';
-import { requirePending } from '../people/permit-links/claims.js';
-import { proveHolder } from '../people/permit-links/holders.js';
-import { issueLetter } from '../people/permit-links/letters.js';
-import { requireLink, requirePermit } from '../people/permit-links/permits.js';
+import { requireLink, requirePermit } from '../people/permit-links/access.js';
+import { approveClaim } from '../people/permit-links/holders.js';
+import { issueLetter, markPrinted } from '../people/permit-links/letters.js';
+import { refuseClaim, revokePerson } from '../people/permit-links/removal.js';
+import { letter, reviewedLink } from '../people/permit-links/schemas.js';
 import {
   claimsByLetter,
+  freshView,
   listForReviewers,
-} from '../people/permit-links/reviewersLists.js';
-import { revokeAsReviewer } from '../people/permit-links/revocation.js';
-import { letter, reviewedLink } from '../people/permit-links/schemas.js';
-import { freshView } from '../people/permit-links/views.js';
+} from '../people/permit-links/views.js';
 import {
   idParams,
   listQuery,
@@ -23,11 +22,12 @@ import {
 const LETTERS_AT_ONCE = 500;
 
 function addLetters(app) {
-  const ids = z.array(idParams.shape.id).max(LETTERS_AT_ONCE).optional();
+  const ids = z.array(idParams.shape.id).max(LETTERS_AT_ONCE);
   app.post('/admin/permit-links/letters', {
     schema: {
       summary: 'Issue every letter that is due, or new ones for these claims',
-      body: z.object({ ids }).nullish(),
+      description: 'They stay due until they are marked as printed.',
+      body: z.object({ ids: ids.optional() }).nullish(),
       response: { 200: z.object({ items: z.array(letter) }) },
     },
     handler: ({ account, body }) =>
@@ -40,6 +40,18 @@ function addLetters(app) {
         }
         return { items };
       }),
+  });
+
+  app.post('/admin/permit-links/letters/printed', {
+    schema: {
+      summary: 'Mark the letters of these claims as printed',
+      body: z.object({ ids }),
+      response: { 200: z.object({ ids }) },
+    },
+    async handler({ account, body }) {
+      await actAsReviewer(app.db, account, (trx) => markPrinted(trx, body.ids));
+      return body;
+    },
   });
 }
 
@@ -82,26 +94,33 @@ export function addLinkRoutes(app) {
     'letter',
     'Issue a letter with a code, for the mailing address in the license file',
     letter,
-    (trx, reviewer, link) => issueLetter(trx, app, reviewer, link),
-  );
-
-  addAction(
-    'approve',
-    'Link a pending holder without a letter',
-    reviewedLink,
     async (trx, reviewer, link) => {
-      if (link.state === 'linked') return;
-      requirePending(link);
-      const proof = { actor: reviewer.email, proof: 'reviewer' };
-      await proveHolder(trx, settings, link, proof);
+      const issued = await issueLetter(trx, app, reviewer, link);
+      await markPrinted(trx, [link.id]);
+      return issued;
     },
   );
 
   addAction(
-    'revoke',
-    'Revoke a link or refuse a claim, with all that rests on it',
+    'approve',
+    'Link a pending claim without a letter',
     reviewedLink,
-    (trx, reviewer, link) => revokeAsReviewer(trx, settings, reviewer, link),
+    (trx, { email: actor }, link) =>
+      approveClaim(trx, settings, actor, link, { proof: 'reviewer' }),
+  );
+
+  addAction(
+    'refuse',
+    'Refuse a pending claim, and the account’s others on that holder',
+    reviewedLink,
+    (trx, reviewer, link) => refuseClaim(trx, settings, reviewer.email, link),
+  );
+
+  addAction(
+    'revoke',
+    'Unlink a linked person from the holder; with a holder go all who linked later, unless a letter or a reviewer proved them',
+    reviewedLink,
+    (trx, reviewer, link) => revokePerson(trx, settings, reviewer, link),
   );
 
   addLetters(app);

@@ -1,5 +1,9 @@
-import { eraseReports } from '../reports/breach-reports/erase.js';
-import { findReport, findReports } from '../reports/breach-reports/queries.js';
+import { tellFiler } from '../reports/breach-reports/notices.js';
+import {
+  eraseReports,
+  findReport,
+  findReports,
+} from '../reports/breach-reports/queries.js';
 import { storedReport } from '../reports/breach-reports/schemas.js';
 import { filedRows } from '../reports/cases/queries.js';
 import { eraseComplaints } from '../reports/complaints/erase.js';
@@ -37,5 +41,6 @@ export const KINDS = {
       'witnesses',
     ],
     schema: storedReport,
+    tell: tellFiler,
   },
 };

@@ -23,7 +23,15 @@ function blurred({ path, reply }) {
   return step ? { ...reply, createdAt: cutTo(step, reply.createdAt) } : reply;
 }
 
-const holdersCanResend = (name, value) => name === 'canResend' || value;
+/** Holders can resend now, and their further permits date from the first. */
+function asToday(name, value) {
+  if (name === 'canResend') return true;
+  if (value?.role !== 'holder') return value;
+  const { linkedAt, proof, ...link } = value;
+  return proof === undefined || proof === 'other_permit'
+    ? link
+    : { ...link, proof };
+}
 
 onEachDatabase('the database that 0.1.0 made', (tools) => {
   const scene = useUpgraded(tools);
@@ -31,7 +39,7 @@ onEachDatabase('the database that 0.1.0 made', (tools) => {
   it('answers all that it answered before', async () => {
     const [now, before] = [{}, {}];
     // The audit record comes last, and is read first, since reading adds to it.
-    for (const shown of readFixture('shown', holdersCanResend).reverse()) {
+    for (const shown of readFixture('shown', asToday).reverse()) {
       const { as, path } = shown;
       const reply = answered(await scene.people[as].get(path), 200);
       now[`${as} ${path}`] = within(shown.reply, reply);

@@ -29,6 +29,9 @@ export default function accountApi(signedIn) {
     approveClaim: (linkId) =>
       post(replies.linkReply, `/permit-links/${linkId}/approve`),
 
+    refuseClaim: (linkId) =>
+      post(replies.linkReply, `/permit-links/${linkId}/refuse`),
+
     askForLetter: (linkId) =>
       post(replies.linkReply, `/permit-links/${linkId}/letter`),
 

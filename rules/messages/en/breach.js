@@ -140,6 +140,13 @@ export default {
     text: 'If you cannot file here in time, report to {{channel}}.',
     title: 'Cannot link in time?',
   },
+  outcomes: {
+    action_taken: 'The agency took action.',
+    duplicate: 'This incident had already been reported.',
+    no_violation_found: 'The agency found no violation.',
+    not_enough_information: 'The report did not have enough information.',
+    referred: 'It was passed on to another agency.',
+  },
   receipt: {
     pending: {
       text: 'The report is filed. The e-mail has not gone out yet, and the server keeps trying until it does.',

@@ -4,6 +4,14 @@ export default {
     heading: 'Your request was approved',
     text: 'You are now linked as a permit holder. You can file breach of peace reports in the app, and find the code for your employees under My permits.',
   },
+  codeReplaced: {
+    heading: 'The code for employees has changed',
+    text: 'The old code no longer works: someone who knew it was unlinked, or another holder replaced it. The new one is under My permits in the app.',
+  },
+  employeeLinked: {
+    heading: 'An employee has joined',
+    text: 'The account below entered your code, and can now file breach of peace reports. If they do not work for you, remove them under My permits in the app.',
+  },
   guessing: {
     heading: 'Someone is guessing your employee code',
     keep: 'It works until the 6-character code is replaced, so keep this e-mail.',
@@ -21,12 +29,13 @@ export default {
     text: 'The account below can now file breach of peace reports, read them, and let employees in.',
   },
   letter: {
+    appAddress: 'The app also opens in a browser, at {{appAddress}}',
     asked:
       'Someone has asked to act as the holder of permit {{number}} ({{business}}). They would be able to file and read its breach of peace reports, to let employees file them, and to do the same for your other permits.',
     ifNot:
       'If you do not know the address, give this code to nobody and tell {{breachChannel}}. Without the code they get no access.',
     ifYours:
-      'If that e-mail address is yours, or belongs to someone who acts for you, enter this code under “My permits” in the app, or give it to them:',
+      'If that e-mail address is yours, or belongs to someone who acts for you, enter this code in the Liquor Search app, under Settings, “My permits”, or give it to them:',
     until: 'It works only for that account, until {{time}}.',
   },
   more_one: 'And one more. See My permits in the app.',
@@ -37,6 +46,10 @@ export default {
   permits_one: 'Permit',
   permits_other: 'Permits',
   refused: 'Your request was refused',
+  suspended: {
+    heading: 'Permit suspended',
+    text: 'The state’s license file now shows a suspension for each permit below. The app takes no breach of peace report for a permit until it is active again.',
+  },
   typedName: 'Name, as they typed it',
   unlinked: 'You are no longer linked',
 };

@@ -101,7 +101,6 @@ export default {
   noLetterYet:
     'That code is wrong: no letter has been issued for this request yet.',
   noRole: 'Choose permit holder or employee.',
-  notPending: 'This request has already been decided.',
   notUpdated: 'Could not update your permits',
   oneByOne:
     'This link holds for its own permit only. Ask for each of the others by itself.',
@@ -145,7 +144,7 @@ export default {
     new_code:
       'The permit holder replaced the code, which unlinks all employees. Ask for the new code, and link again.',
     proof_revoked:
-      'This link rested on another one, which a reviewer has revoked.',
+      'You linked after a holder whom a reviewer has since revoked, so you need to link again.',
     refused:
       'Your request to be linked as a permit holder was refused. If you work there, ask the holder for the employees’ code.',
     removed: 'A permit holder removed you.',

@@ -142,6 +142,13 @@ export default {
     text: 'Si no puede presentarlo aquí a tiempo, reporte a {{channel}}.',
     title: '¿No puede vincularse a tiempo?',
   },
+  outcomes: {
+    action_taken: 'La autoridad tomó medidas.',
+    duplicate: 'Este incidente ya se había reportado.',
+    no_violation_found: 'La autoridad no encontró ninguna infracción.',
+    not_enough_information: 'El reporte no tenía suficiente información.',
+    referred: 'Se turnó a otra dependencia.',
+  },
   receipt: {
     pending: {
       text: 'El reporte está presentado. El correo aún no sale, y el servidor seguirá intentando hasta enviarlo.',

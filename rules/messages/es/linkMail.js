@@ -4,6 +4,14 @@ export default {
     heading: 'Se aprobó su solicitud',
     text: 'Su cuenta ya está vinculada como titular. Puede presentar reportes de alteración del orden en la aplicación y ver el código para sus empleados en Mis permisos.',
   },
+  codeReplaced: {
+    heading: 'Cambió el código para empleados',
+    text: 'El código anterior ya no sirve: se desvinculó a alguien que lo conocía, u otro titular lo cambió. El nuevo está en Mis permisos, en la aplicación.',
+  },
+  employeeLinked: {
+    heading: 'Se vinculó un empleado',
+    text: 'Esta cuenta escribió su código y ya puede presentar reportes de alteración del orden. Si no trabaja para usted, quítela en Mis permisos, en la aplicación.',
+  },
   guessing: {
     heading: 'Alguien intenta adivinar su código para empleados',
     keep: 'Sirve hasta que se cambie el código de 6 caracteres, así que guarde este correo.',
@@ -21,12 +29,14 @@ export default {
     text: 'Esta cuenta ya puede presentar y leer reportes de alteración del orden, y dar acceso a empleados.',
   },
   letter: {
+    appAddress:
+      'La aplicación también se abre en un navegador, en {{appAddress}}',
     asked:
       'Alguien pidió actuar como titular del permiso {{number}} ({{business}}). Podría presentar y leer sus reportes de alteración del orden, permitir que los empleados los presenten y hacer lo mismo con sus otros permisos.',
     ifNot:
       'Si no conoce ese correo, no le dé el código a nadie y avise a {{breachChannel}}. Sin el código no tendrá acceso.',
     ifYours:
-      'Si ese correo electrónico es suyo o de alguien que actúa en su nombre, escriba este código en “Mis permisos”, en la aplicación, o déselo a esa persona:',
+      'Si ese correo electrónico es suyo o de alguien que actúa en su nombre, escriba este código en la aplicación Liquor Search, en Configuración, “Mis permisos”, o déselo a esa persona:',
     until: 'Solo sirve para esa cuenta, hasta el {{time}}.',
   },
   more_one: 'Y uno más. Vea Mis permisos en la aplicación.',
@@ -37,6 +47,10 @@ export default {
   permits_one: 'Permiso',
   permits_other: 'Permisos',
   refused: 'Se rechazó su solicitud',
+  suspended: {
+    heading: 'Permiso suspendido',
+    text: 'El registro estatal de licencias indica ahora la suspensión de cada permiso de abajo. La aplicación no acepta reportes de alteración del orden de un permiso hasta que vuelva a estar activo.',
+  },
   typedName: 'Nombre, tal como lo escribió',
   unlinked: 'Su cuenta ya no está vinculada',
 };

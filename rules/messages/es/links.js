@@ -106,7 +106,6 @@ export default {
   noLetterYet:
     'Ese código es incorrecto: todavía no se ha enviado una carta para esta solicitud.',
   noRole: 'Elija titular del permiso o empleado.',
-  notPending: 'Esta solicitud ya se resolvió.',
   notUpdated: 'No se pudieron actualizar sus permisos',
   oneByOne:
     'Este vínculo solo vale para su propio permiso. Pida cada uno de los demás por separado.',
@@ -150,7 +149,8 @@ export default {
       'Usted entró con un código que conocía alguien que ya no está vinculado como titular. Pídale el código nuevo al titular y vincúlese de nuevo.',
     new_code:
       'El titular cambió el código, lo que desvincula a todos los empleados. Pida el código nuevo y vincúlese otra vez.',
-    proof_revoked: 'Este vínculo dependía de otro que un revisor revocó.',
+    proof_revoked:
+      'Usted se vinculó después de un titular al que un revisor revocó, así que debe vincularse de nuevo.',
     refused:
       'Se rechazó su solicitud para vincularse como titular. Si trabaja ahí, pídale al titular el código para empleados.',
     removed: 'Un titular del permiso quitó su cuenta.',

@@ -39,7 +39,7 @@ export function isSameOwner(a, b) {
 }
 
 /** A blank `holderId` is an unknown one. With a blank name, only the ids can tell. */
-function hasChangedHands(before, holderId, ownerName) {
+export function hasChangedHands(before, holderId, ownerName) {
   if (holderId === before.permitHolderId) return false;
   return before.ownerName && ownerName
     ? !isSameOwner(before.ownerName, ownerName)
@@ -67,18 +67,32 @@ export function holderOf({ holderId, ownerName, permit }, before, edition) {
   };
 }
 
+const statusOf = (business, wanted) =>
+  everyPermit(business).find(({ number }) => number === wanted).status;
+
 /**
  * The permits whose holder id is new, as two maps of permit number -> `{from,
  * to}` (holder ids): `changedHands`, and `newHolderIds` where the owner is the
- * same. An import announces these, with `sampleRetired`.
+ * same. `newOwnerNames` and `suspended` are sets of permit numbers. An import
+ * announces these, with `sampleRetired`.
  */
 export function holderChanges(businesses, byPermit) {
-  const changes = { changedHands: new Map(), newHolderIds: new Map() };
+  const changes = {
+    changedHands: new Map(),
+    newHolderIds: new Map(),
+    newOwnerNames: new Set(),
+    suspended: new Set(),
+  };
   for (const business of businesses) {
-    for (const { number } of everyPermit(business)) {
+    for (const { number, status } of everyPermit(business)) {
       const before = byPermit.get(number);
-      const [from, to] = [before?.permitHolderId, business.permitHolderId];
-      if (!before || from === to) continue;
+      if (!before) continue;
+      if (before.ownerName !== business.ownerName)
+        changes.newOwnerNames.add(number);
+      if (status === 'suspended' && statusOf(before, number) !== status)
+        changes.suspended.add(number);
+      const [from, to] = [before.permitHolderId, business.permitHolderId];
+      if (from === to) continue;
       const sold = hasChangedHands(before, to, business.ownerName);
       changes[sold ? 'changedHands' : 'newHolderIds'].set(number, { from, to });
     }

@@ -1,21 +1,19 @@
+// A permit has one code for its employees, for as long as it has a linked holder.
 import { readCode } from '../../../rules/followUp.js';
 import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
-import { mailboxOf } from '../../platform/emailAddresses.js';
+import { audit } from '../../platform/audit.js';
 import { digest } from '../../platform/digest.js';
+import { mailboxOf } from '../../platform/emailAddresses.js';
 import { refund, spend } from '../../platform/limits/counters.js';
 import { lasting } from '../../platform/limits/windows.js';
 import { Problem } from '../../platform/problems.js';
-import { audit } from '../../platform/audit.js';
-import { findAuthCodes, noteLongCodeMailed } from './authCodeQueries.js';
-import * as authCodes from './authCodes.js';
-import { codeGuessedAt } from './notices.js';
-import { notify } from './notify.js';
-import {
-  findLink,
-  LINKED_EMPLOYEE,
-  linkedHolders,
-  saveLinks,
-} from './queries.js';
+import { newRefCode } from '../../platform/randomCodes.js';
+import { bySeniority, permitsOf } from './access.js';
+import * as notices from './notices.js';
+import * as queries from './queries.js';
+
+const CODE_LENGTH = 6;
+const LONG_CODE_LENGTH = 16;
 
 const GUESSES_BY_ACCOUNT = {
   max: 5,
@@ -34,24 +32,48 @@ const GUESSES_AT_PERMIT = {
   window: lasting(DAY_MS),
 };
 
+/** A permit that has a code keeps it. */
+export const ensureAuthCodes = (trx, permitNumbers) =>
+  queries.addAuthCodes(
+    trx,
+    permitNumbers.map((permitNumber) => ({
+      code: newRefCode().slice(0, CODE_LENGTH),
+      permitNumber,
+    })),
+  );
+
+/** Tells the permits' holders, since they may have handed the old codes out. */
+export async function replaceAuthCodes(trx, settings, actor, permitNumbers) {
+  await queries.deleteAuthCodes(trx, permitNumbers);
+  const holders = await queries.linkedHolders(trx, permitNumbers);
+  await ensureAuthCodes(trx, permitsOf(holders));
+  const told = holders.filter(({ email }) => email !== actor);
+  await notices.notify(trx, settings, told, notices.codeReplaced);
+}
+
+/** Too long to guess, and replaced along with the code that it stands for. */
+const longAuthCode = (secret, { code, permitNumber }) =>
+  digest(secret, 'long authorization code', permitNumber, code)
+    .slice(0, LONG_CODE_LENGTH)
+    .toUpperCase();
+
 async function mailLongCodeOnce(trx, { secret, settings }, current) {
   if (current.longCodeMailed) return;
   const { permitNumber } = current;
-  const links = await linkedHolders(trx, permitNumber);
-  const write = codeGuessedAt(authCodes.longAuthCode(secret, current));
-  await notify(trx, settings, links, write);
-  await noteLongCodeMailed(trx, permitNumber);
+  const links = await queries.linkedHolders(trx, permitNumber);
+  const write = notices.codeGuessedAt(longAuthCode(secret, current));
+  await notices.notify(trx, settings, links, write);
+  await queries.noteLongCodeMailed(trx, permitNumber);
 }
 
-/** Resolves to the problem with a typed code, if it has one. */
-async function judge(trx, app, permitNumber, typed) {
+async function problemWithCode(trx, app, permitNumber, typed) {
   const wrong = new Problem('wrong_auth_code');
-  const [current] = await findAuthCodes(trx, [permitNumber]);
+  const [current] = await queries.findAuthCodes(trx, [permitNumber]);
   if (!current) return wrong;
   // Comparing digests takes the same time however many characters are right.
   const is = (code) => digest(app.secret, code) === digest(app.secret, typed);
-  if (typed.length === authCodes.LONG_LENGTH) {
-    return is(authCodes.longAuthCode(app.secret, current)) ? undefined : wrong;
+  if (typed.length === LONG_CODE_LENGTH) {
+    return is(longAuthCode(app.secret, current)) ? undefined : wrong;
   }
 
   const subject = digest(app.secret, permitNumber, current.code);
@@ -73,7 +95,12 @@ async function judge(trx, app, permitNumber, typed) {
 export async function tryAuthCode(trx, app, { email }, permit, typed) {
   const guesser = digest(app.secret, mailboxOf(email));
   await spend(trx, GUESSES_BY_ACCOUNT, guesser);
-  const problem = await judge(trx, app, permit.number, readCode(typed));
+  const problem = await problemWithCode(
+    trx,
+    app,
+    permit.number,
+    readCode(typed),
+  );
   if (problem?.code !== 'wrong_auth_code') {
     await refund(trx, GUESSES_BY_ACCOUNT, guesser);
   }
@@ -81,19 +108,24 @@ export async function tryAuthCode(trx, app, { email }, permit, typed) {
 }
 
 /** A holder stays a holder, and a pending claim to be one stays pending. */
-export async function linkEmployee(trx, account, permit) {
-  const earlier = await findLink(trx, {
-    permitNumber: permit.number,
-    state: 'linked',
-    userId: account.userId,
-  });
+export async function linkEmployee(trx, settings, account, permit) {
+  const { email, userId } = account;
+  const permitNumber = permit.number;
+  const linked = { permitNumber, state: 'linked', userId };
+  const earlier = await queries.findLink(trx, linked);
   if (earlier) return earlier;
-  const [link] = await saveLinks(trx, account, [permit], {
-    ...LINKED_EMPLOYEE,
-    linkedAt: new Date().toISOString(),
+
+  const holders = await queries.linkedHolders(trx, permitNumber);
+  const [{ provedFor, provedOwner }] = holders.sort(bySeniority);
+  const [link] = await queries.saveLinks(trx, account, [permit], {
+    ...queries.LINKED_EMPLOYEE,
+    linkedAt: await queries.nextLinkedAt(trx, provedFor),
     proof: 'auth_code',
+    provedFor,
+    provedOwner,
   });
-  const detail = { email: account.email, permitNumber: permit.number };
-  await audit(trx, account.email, 'employee_linked', link.id, detail);
+  await queries.addMailbox(trx, queries.EMPLOYED, link);
+  await audit(trx, email, 'employee_linked', link.id, { email, permitNumber });
+  await notices.notify(trx, settings, holders, notices.employeeLinked(link));
   return link;
 }

@@ -1,29 +1,33 @@
+import { fullAddress } from '../../../rules/businesses.js';
 import { readCode } from '../../../rules/followUp.js';
+import { DEFAULT_LANGUAGE } from '../../../rules/messages/languages.js';
+import { translator } from '../../../rules/messages/translator.js';
 import { LETTER_CODE_DAYS } from '../../../rules/permitLinks.js';
-import { DAY_MS } from '../../../rules/time.js';
+import { TRIAL_NOTICE } from '../../../rules/regulator.js';
+import { DAY_MS, formatMoment, zoneOfCounty } from '../../../rules/time.js';
+import { tidyLine } from '../../../rules/typedText.js';
 import { findPermit } from '../../directory/licenses/queries.js';
 import { audit } from '../../platform/audit.js';
+import { isRecent } from '../../platform/clock.js';
 import { digest } from '../../platform/digest.js';
 import { spend } from '../../platform/limits/counters.js';
 import { senderOf } from '../../platform/mail/compose.js';
 import { Problem } from '../../platform/problems.js';
 import { newRefCode } from '../../platform/randomCodes.js';
-import { REQUESTS, requirePending } from './claims.js';
-import { proveHolder } from './holders.js';
-import { writeLetter } from './letterText.js';
+import { requireState } from './access.js';
+import { approveClaim, REQUESTS } from './holders.js';
 import { updateLinks } from './queries.js';
 
 // A letter's code and its tries belong to one account's claim. Nobody else can
 // use the code, or use up the tries.
 const TRIES = 5;
+const LASTS_MS = LETTER_CODE_DAYS * DAY_MS;
 
 const hashOf = (secret, link, code) =>
   digest(secret, 'letter code', link.id, code);
 
-const expiryOf = (issuedAt) => Date.parse(issuedAt) + LETTER_CODE_DAYS * DAY_MS;
-
 const hasLiveLetter = ({ letterIssuedAt, letterTriesLeft }) =>
-  letterTriesLeft > 0 && Date.now() < expiryOf(letterIssuedAt);
+  letterTriesLeft > 0 && isRecent(letterIssuedAt, LASTS_MS);
 
 /** Where a pending claim's letter stands: one of `LETTER_STATES`. */
 export function letterStateOf(link, { mailingAddress }) {
@@ -32,14 +36,55 @@ export function letterStateOf(link, { mailingAddress }) {
   return link.letterIssuedAt && !link.letterAskedAt ? 'expired' : 'due';
 }
 
+const when = (moment, language) =>
+  formatMoment(moment, zoneOfCounty(), language);
+
+function paragraphsIn(language, sender, facts) {
+  const { appAddress, code, expiresAt, link, permit } = facts;
+  const t = translator(language);
+  const { business, number } = permit;
+  const name = tidyLine(link.displayName);
+  return [
+    sender.trial && t(TRIAL_NOTICE),
+    t('linkMail.letter.asked', {
+      business: `${business.tradeName}, ${fullAddress(business)}`,
+      number,
+    }),
+    `    ${t('common.email')}: ${link.email}\n    ${t('linkMail.typedName')}: ${name ? `“${name}”` : t('linkMail.noName')}`,
+    t('linkMail.letter.ifYours'),
+    `    ${code}`,
+    appAddress && t('linkMail.letter.appAddress', { appAddress }),
+    t('linkMail.letter.until', { time: when(expiresAt, language) }),
+    t('linkMail.letter.ifNot', sender),
+  ].filter(Boolean);
+}
+
+/**
+ * The letter that asks the holder on file whether a claimant acts for them. Its
+ * reader need not be the claimant, so it always has the English too.
+ */
+function writeLetter(sender, facts) {
+  const { code, issuedAt, link, permit } = facts;
+  const body = [...new Set([link.language, DEFAULT_LANGUAGE])]
+    .flatMap((language) => paragraphsIn(language, sender, facts))
+    .join('\n\n');
+  const [from, address] = [sender.name, permit.mailingAddress];
+  const recipient = permit.business.ownerName ?? permit.business.tradeName;
+  const text = `${from}\n${when(issuedAt)}\n\n${recipient}\n${address}\n\n${body}`;
+  return { address, body, code, from, id: link.id, issuedAt, recipient, text };
+}
+
 async function permitToWriteTo(trx, link) {
-  requirePending(link);
+  requireState(link, 'pending');
   const permit = await findPermit(trx, link.permitNumber);
   if (!permit.mailingAddress) throw new Problem('no_mailing_address');
   return permit;
 }
 
-/** Replaces any earlier letter, and resolves to the new one. */
+/**
+ * Replaces any earlier letter, and resolves to the new one. Its code works at
+ * once, and it stays due until `markPrinted`.
+ */
 export async function issueLetter(trx, { secret, settings }, reviewer, link) {
   const permit = await permitToWriteTo(trx, link);
   const code = newRefCode();
@@ -48,7 +93,7 @@ export async function issueLetter(trx, { secret, settings }, reviewer, link) {
     trx,
     { id: link.id },
     {
-      letterAskedAt: null,
+      letterAskedAt: issuedAt,
       letterCodeHash: hashOf(secret, link, code),
       letterIssuedAt: issuedAt,
       letterTriesLeft: TRIES,
@@ -59,10 +104,18 @@ export async function issueLetter(trx, { secret, settings }, reviewer, link) {
     email: link.email,
     permitNumber: permit.number,
   });
-  const expiresAt = expiryOf(issuedAt);
-  const facts = { code, expiresAt, issuedAt, link, permit };
-  return writeLetter(await senderOf(trx, settings), facts);
+  return writeLetter(await senderOf(trx, settings), {
+    appAddress: settings.publicUrl,
+    code,
+    expiresAt: Date.parse(issuedAt) + LASTS_MS,
+    issuedAt,
+    link,
+    permit,
+  });
 }
+
+export const markPrinted = (trx, ids) =>
+  updateLinks(trx, { id: ids }, { letterAskedAt: null });
 
 /** The earlier letter's code works on until a reviewer issues the new one. */
 export async function askForLetter(trx, link) {
@@ -84,7 +137,8 @@ export async function tryLetterCode(trx, { secret, settings }, link, code) {
   }
   const letterTriesLeft = link.letterTriesLeft - 1;
   await updateLinks(trx, { id: link.id }, { letterTriesLeft });
-  const cause = { actor: link.email, proof: 'letter' };
-  if (isRight) await proveHolder(trx, settings, link, cause);
+  if (isRight) {
+    await approveClaim(trx, settings, link.email, link, { proof: 'letter' });
+  }
   return isRight;
 }

@@ -1,56 +1,72 @@
-import { isOwnHolder } from '../../directory/licenses/holders.js';
+import {
+  hasChangedHands,
+  isOwnHolder,
+} from '../../directory/licenses/holders.js';
+import { findPermits } from '../../directory/licenses/queries.js';
 import { audit, LICENSE_IMPORT } from '../../platform/audit.js';
 import { takeAccessLock } from '../accounts/guards.js';
 import { closeDemoAccounts } from '../accounts/queries.js';
-import { deleteAuthCodes } from './authCodeQueries.js';
-import { permitsOf } from './authCodes.js';
-import { carryDistrust, forgetDistrust } from './distrustQueries.js';
-import { deleteDomain, listDomains } from './domainQueries.js';
-import * as links from './queries.js';
-import { because, endLinks, handOnProof } from './revocation.js';
+import { notify, permitSuspended } from './notices.js';
+import * as queries from './queries.js';
+import { revokeSold } from './removal.js';
 
-const LIVE = { state: ['pending', 'linked'] };
+const { LIVE } = queries;
+
+/** Whether a permit's owner is another than when a link to it was proved. */
+export const isSoldSince = ({ provedFor, provedOwner }, permit) =>
+  hasChangedHands(
+    { ownerName: provedOwner, permitHolderId: provedFor },
+    permit.holderId,
+    permit.business.ownerName,
+  );
+
+/** Whether an import gave a permit another holder id or owner's name. */
+export const isChanged = (changes) => (number) =>
+  changes.changedHands.has(number) ||
+  changes.newHolderIds.has(number) ||
+  changes.newOwnerNames.has(number);
 
 // A domain that was recorded for one permit with no holder id neither passes to
 // its buyer nor spreads to a named holder's other permits.
 async function dropOwnDomains(trx, { changedHands, newHolderIds }) {
   const moves = [...changedHands.values(), ...newHolderIds.values()];
   const left = new Set(moves.map(({ from }) => from).filter(isOwnHolder));
-  for (const { holderId } of await listDomains(trx)) {
-    if (left.has(holderId)) await deleteDomain(trx, holderId);
+  for (const { holderId } of await queries.listDomains(trx)) {
+    if (left.has(holderId)) await queries.deleteDomain(trx, holderId);
   }
 }
 
 async function followHolders(trx, changes, settings) {
-  const { changedHands, newHolderIds } = changes;
-  const numbers = permitsOf(await links.linkedPermits(trx));
-  for (const permitNumber of numbers.filter((one) => newHolderIds.has(one))) {
-    const { from, to } = newHolderIds.get(permitNumber);
-    await links.updateLinks(trx, { ...LIVE, permitNumber }, { holderId: to });
-    await carryDistrust(trx, from, to);
+  const linked = await queries.linkedPermits(trx);
+  const permits = await findPermits(trx, linked.filter(isChanged(changes)));
+  const sold = [];
+  for (const [permitNumber, permit] of permits) {
+    const links = await queries.findLinks(trx, { ...LIVE, permitNumber });
+    sold.push(...links.filter((link) => isSoldSince(link, permit)));
+    const { holderId } = permit;
+    await queries.updateLinks(trx, { ...LIVE, permitNumber }, { holderId });
+    const move = changes.newHolderIds.get(permitNumber);
+    if (move) await queries.copyMailboxes(trx, move);
   }
+  await revokeSold(trx, settings, LICENSE_IMPORT, sold);
   await dropOwnDomains(trx, changes);
 
-  const permitNumber = numbers.filter((one) => changedHands.has(one));
-  const sold = await links.findLinks(trx, { ...LIVE, permitNumber });
-  await endLinks(trx, settings, LICENSE_IMPORT, because('changed_hands', sold));
-  for (const link of sold) await handOnProof(trx, link);
+  const suspended = linked.filter((number) => changes.suspended.has(number));
+  const holders = await queries.linkedHolders(trx, suspended);
+  await notify(trx, settings, holders, permitSuspended);
   return { closedAccounts: 0, revokedLinks: sold.length };
 }
 
 // Every link and domain so far was made on the sample, whose reviewer anyone
 // could be. None may carry over to a real permit or holder of the same number.
 async function retireSample(trx) {
-  const live = await links.findLinks(trx, LIVE);
+  const live = await queries.findLinks(trx, LIVE);
   for (const { email, id, permitNumber } of live) {
     const detail = { email, permitNumber, reason: 'sample_retired' };
     await audit(trx, LICENSE_IMPORT, 'link_revoked', id, detail);
   }
-  await deleteAuthCodes(trx, permitsOf(live));
-  await links.deleteLinks(trx, {});
-  await forgetDistrust(trx);
-  const domains = await listDomains(trx);
-  for (const { holderId } of domains) await deleteDomain(trx, holderId);
+  const domains = await queries.listDomains(trx);
+  await queries.forgetEverything(trx);
   const closedAccounts = await closeDemoAccounts(
     trx,
     domains.filter(({ demo }) => demo).map(({ domain }) => domain),

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { inBatches } from '../../directory/files/batches.js';
+import { mailboxOf } from '../../platform/emailAddresses.js';
 import { pageOf } from '../../platform/paging.js';
 
 export const LINKED_HOLDER = { role: 'holder', state: 'linked' };
 export const LINKED_EMPLOYEE = { role: 'employee', state: 'linked' };
+export const LIVE = { state: ['pending', 'linked'] };
 
-// `which` picks links by their columns' values; a list stands for any in it.
+// `which` picks rows by their columns' values; a list stands for any in it.
 const picking = (which) => (where) =>
   where.and(
     Object.entries(which)
@@ -16,6 +18,25 @@ const picking = (which) => (where) =>
         return value.length > 0 ? where(column, 'in', value) : where.or([]);
       }),
   );
+
+const selectRows = (db, table, which) =>
+  db.selectFrom(table).selectAll().where(picking(which)).execute();
+
+const deleteRows = (db, table, which) =>
+  db.deleteFrom(table).where(picking(which)).execute();
+
+/** A row that is there already stays as it is. */
+async function addRows(db, table, rows) {
+  for (const batch of inBatches(rows)) {
+    await db
+      .insertInto(table)
+      .values(batch)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+// Links
 
 const matching = (db, which) =>
   db
@@ -36,8 +57,16 @@ export const findLinks = (db, which) =>
 export const findLink = (db, which) =>
   oldestFirst(matching(db, which)).limit(1).executeTakeFirst();
 
-export const findOthersLinks = (db, userId, which) =>
-  oldestFirst(matching(db, which).where('userId', '!=', userId)).execute();
+/** Those among `which` that are under one of these holder ids, or were proved so. */
+export const findLinksUnder = (db, ids, which) =>
+  oldestFirst(
+    matching(db, which).where((where) =>
+      where.or([
+        picking({ holderId: ids })(where),
+        picking({ provedFor: ids })(where),
+      ]),
+    ),
+  ).execute();
 
 export const linkedHolders = (db, permitNumber) =>
   findLinks(db, { ...LINKED_HOLDER, permitNumber });
@@ -45,53 +74,129 @@ export const linkedHolders = (db, permitNumber) =>
 export const listLinks = (db, which, page) =>
   pageOf(db, matching(db, which), {}, page, oldestFirst);
 
-/** Each `{ permitNumber }` that has a link. */
-export const linkedPermits = (db) =>
-  db.selectFrom('permitLinks').select('permitNumber').distinct().execute();
+export async function linkedPermits(db) {
+  const rows = await db
+    .selectFrom('permitLinks')
+    .select('permitNumber')
+    .distinct()
+    .execute();
+  return rows.map(({ permitNumber }) => permitNumber);
+}
+
+/** Now, or else just after the holder's newest link: a clock can be put back. */
+export async function nextLinkedAt(db, provedFor) {
+  const { newest } = await db
+    .selectFrom('permitLinks')
+    .select(({ fn }) => fn.max('linkedAt').as('newest'))
+    .where('provedFor', '=', provedFor)
+    .executeTakeFirst();
+  const after = newest ? Date.parse(newest) + 1 : 0;
+  return new Date(Math.max(Date.now(), after)).toISOString();
+}
 
 export const updateLinks = (db, which, columns) =>
   db.updateTable('permitLinks').set(columns).where(picking(which)).execute();
 
-export const deleteLinks = (db, which) =>
-  db.deleteFrom('permitLinks').where(picking(which)).execute();
-
-const NO_LETTER = {
-  letterAskedAt: null,
-  letterCodeHash: null,
-  letterIssuedAt: null,
-  letterTriesLeft: 0,
-};
-
-export const markRevoked = (db, id, revokedFor) =>
-  updateLinks(db, { id }, { ...NO_LETTER, revokedFor, state: 'revoked' });
+export const deleteLinks = (db, which) => deleteRows(db, 'permitLinks', which);
 
 /**
  * Gives the account a link with these columns to each permit, and resolves to
- * those links. A pending one keeps its id; a revoked one gives way to a new one.
+ * those links. A pending one keeps its id. A revoked one gives way to a new one,
+ * which remembers when the account was last unlinked.
  */
 export async function saveLinks(trx, { userId }, permits, columns) {
   const permitNumber = permits.map(({ number }) => number);
   const places = { permitNumber, role: columns.role, userId };
-  await deleteLinks(trx, { ...places, state: 'revoked' });
+  const replaced = await trx
+    .deleteFrom('permitLinks')
+    .where(picking({ ...places, state: 'revoked' }))
+    .returning(['permitNumber', 'unlinkedAt'])
+    .execute();
   const rows = permits.map(({ holderId, number }) => ({
     holderId,
     id: randomUUID(),
     permitNumber: number,
-    provedFor: holderId,
     requestedAt: new Date().toISOString(),
+    unlinkedAt:
+      replaced.find((row) => row.permitNumber === number)?.unlinkedAt ?? null,
     userId,
     ...columns,
   }));
-  for (const batch of inBatches(rows)) {
-    await trx
-      .insertInto('permitLinks')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['userId', 'permitNumber', 'role'])
-          .doUpdateSet(columns),
-      )
-      .execute();
-  }
+  await updateLinks(trx, places, columns);
+  await addRows(trx, 'permitLinks', rows);
   return findLinks(trx, places);
+}
+
+// Authorization codes
+
+export const findAuthCodes = (db, permitNumber) =>
+  selectRows(db, 'authCodes', { permitNumber });
+
+export const addAuthCodes = (trx, codes) => addRows(trx, 'authCodes', codes);
+
+export const deleteAuthCodes = (trx, permitNumber) =>
+  deleteRows(trx, 'authCodes', { permitNumber });
+
+export const noteLongCodeMailed = (trx, permitNumber) =>
+  trx
+    .updateTable('authCodes')
+    .set({ longCodeMailed: 1 })
+    .where('permitNumber', '=', permitNumber)
+    .execute();
+
+// Domains
+
+export const findDomain = async (db, holderId) =>
+  (await selectRows(db, 'holderDomains', { holderId }))[0];
+
+export const listDomains = (db) => selectRows(db, 'holderDomains', {});
+
+export const addDomain = (trx, row) => addRows(trx, 'holderDomains', [row]);
+
+export const updateDomain = (trx, holderId, columns) =>
+  trx
+    .updateTable('holderDomains')
+    .set(columns)
+    .where('holderId', '=', holderId)
+    .execute();
+
+export const deleteDomain = (trx, holderId) =>
+  deleteRows(trx, 'holderDomains', { holderId });
+
+// A holder's past. It goes by mailbox, so that neither a +tag nor a new account
+// sheds it.
+
+/** Those who were removed, refused or revoked by name. */
+export const DISTRUSTED = 'distrustedMailboxes';
+/** Those who are or were employees. */
+export const EMPLOYED = 'employeeMailboxes';
+
+export const addMailbox = (trx, table, { email, holderId, provedFor }) =>
+  addRows(
+    trx,
+    table,
+    [...new Set([holderId, provedFor])].map((id) => ({
+      holderId: id,
+      mailbox: mailboxOf(email),
+    })),
+  );
+
+export const hasMailbox = async (db, table, { email, holderId }) =>
+  (await selectRows(db, table, { holderId, mailbox: mailboxOf(email) }))
+    .length > 0;
+
+/** The license file has given a holder another id. */
+export async function copyMailboxes(trx, { from, to }) {
+  for (const table of [DISTRUSTED, EMPLOYED]) {
+    const rows = await selectRows(trx, table, { holderId: from });
+    const copies = rows.map(({ mailbox }) => ({ holderId: to, mailbox }));
+    await addRows(trx, table, copies);
+  }
+}
+
+export async function forgetEverything(trx) {
+  const tables = ['permitLinks', 'authCodes', 'holderDomains'];
+  for (const table of [...tables, DISTRUSTED, EMPLOYED]) {
+    await deleteRows(trx, table, {});
+  }
 }

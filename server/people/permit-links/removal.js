@@ -1,59 +1,153 @@
+// Every way in which a link ends. The reasons are the keys of `links.revokedFor`.
+import { audit } from '../../platform/audit.js';
 import { Problem } from '../../platform/problems.js';
-import { distrust } from './distrustQueries.js';
-import { deleteLinks, findLinks } from './queries.js';
-import { because, endLinks, handOnProof } from './revocation.js';
-import Standing from './Standing.js';
-import { ownView } from './views.js';
+import {
+  bySeniority,
+  isLinkedHolder,
+  linksOfSameHolder,
+  manages,
+  permitsOf,
+  requireManager,
+  requireState,
+} from './access.js';
+import { replaceAuthCodes } from './employees.js';
+import { linkEnded, notify } from './notices.js';
+import * as queries from './queries.js';
 
-/**
- * Withdraws the account's own claim or link, or dismisses a revoked one. It
- * leaves the account's list; this resolves to the last view of it.
- */
-export async function withdrawOwnLink(trx, settings, link) {
-  await endLinks(trx, settings, link.email, because('withdrawn', [link]));
-  await handOnProof(trx, link);
-  const view = await ownView(trx, link);
-  const { holderId, id, role, state, userId } = link;
-  // A holder's links are revoked together, and so are dismissed together.
-  const isOneOfMany = role === 'holder' && state === 'revoked';
-  await deleteLinks(
-    trx,
-    isOneOfMany ? { holderId, role, state, userId } : { id },
-  );
-  return view;
+const NO_LETTER = {
+  letterAskedAt: null,
+  letterCodeHash: null,
+  letterIssuedAt: null,
+  letterTriesLeft: 0,
+};
+
+const because = (reason, links) => links.map((link) => ({ ...link, reason }));
+
+/** Revokes links, each for its `reason`, and tells each account but the actor's. */
+async function revokeLinks(trx, settings, actor, links) {
+  const live = links.filter(({ state }) => state !== 'revoked');
+  for (const { email, id, permitNumber, reason, state } of live) {
+    const columns = { ...NO_LETTER, revokedFor: reason, state: 'revoked' };
+    if (state === 'linked') columns.unlinkedAt = new Date().toISOString();
+    await queries.updateLinks(trx, { id }, columns);
+    const detail = { email, permitNumber, reason };
+    await audit(trx, actor, 'link_revoked', id, detail);
+  }
+  const told = live.filter(({ email }) => email !== actor);
+  await notify(trx, settings, told, linkEnded);
 }
 
-// An employee belongs to one permit. A holder, or a claim to be one, stands for
-// all of that holder's permits, and so leaves them all.
-async function linksToEnd(trx, standing, userId, link) {
-  if (link.role === 'employee') return because('removed', [link]);
-  if (link.state === 'revoked') return [];
-  const { holderId, state } = link;
-  const alike = { holderId, role: 'holder', state, userId: link.userId };
-  const links = await findLinks(trx, alike);
-  if (state === 'pending') {
-    const decided = links.filter((one) => standing.sayOf(userId, one));
-    return because('refused', decided);
-  }
-  if (!standing.outranks(userId, link)) {
+// An employee who leaves by choice takes a working code along.
+const knowsCode = ({ revokedFor, role, state }) =>
+  state === 'linked' || (role === 'employee' && revokedFor === 'withdrawn');
+
+/** Revokes links, and replaces the codes with which their accounts could return. */
+async function lockOut(trx, settings, actor, links) {
+  await revokeLinks(trx, settings, actor, links);
+  const known = permitsOf(links.filter(knowsCode));
+  await replaceAuthCodes(trx, settings, actor, known);
+}
+
+export const revokeSold = (trx, settings, actor, links) =>
+  lockOut(trx, settings, actor, because('changed_hands', links));
+
+/** All that this link's account has with its holder, in any role and state. */
+const accountsLinks = (trx, link) =>
+  linksOfSameHolder(trx, link, { userId: link.userId });
+
+const managedBy = (held) => (link) => held.some((own) => manages(own, link));
+
+async function leave(trx, settings, email, links) {
+  await revokeLinks(trx, settings, email, because('withdrawn', links));
+  const held = permitsOf(links.filter(isLinkedHolder));
+  await replaceAuthCodes(trx, settings, email, held);
+}
+
+/** Withdraws the account's own claim or link, or dismisses a revoked one. */
+export async function withdrawOwnLink(trx, settings, link) {
+  await leave(trx, settings, link.email, [link]);
+  // Links that were revoked together are dismissed together.
+  const { holderId, id, role, state, userId } = link;
+  const which =
+    state === 'revoked' ? { holderId, role, state, userId } : { id };
+  await queries.updateLinks(trx, which, { dismissed: 1 });
+}
+
+/**
+ * Ends and forgets the links of an account that is being deleted, within `actAs`.
+ * Its holders still know the address of someone whom they removed or employed.
+ */
+export async function endAccountLinks(trx, settings, { email, userId }) {
+  await leave(trx, settings, email, await queries.findLinks(trx, { userId }));
+  await queries.deleteLinks(trx, { userId });
+}
+
+/**
+ * Refuses a claim, and with it the account's others on that holder. A holder, with
+ * their links as `held`, refuses only those that they manage.
+ */
+export async function refuseClaim(trx, settings, actor, claim, held) {
+  requireState(claim, 'pending');
+  const claims = (await accountsLinks(trx, claim)).filter(
+    (link) => link.state === 'pending' && (!held || managedBy(held)(link)),
+  );
+  await queries.addMailbox(trx, queries.DISTRUSTED, claim);
+  await revokeLinks(trx, settings, actor, because('refused', claims));
+}
+
+/**
+ * A holder removes a person from all of the holder's permits, in every role.
+ * Resolves to the holder's own link.
+ */
+export async function removePerson(trx, settings, account, link) {
+  const { held, own } = await requireManager(trx, account, link);
+  requireState(link, 'linked');
+  const theirs = (await accountsLinks(trx, link)).filter(managedBy(held));
+  if (theirs.some((one) => isLinkedHolder(one) && bySeniority(one, own) < 0)) {
     throw new Problem('holder_required', { title: 'links.linkedBeforeYou' });
   }
-  return because(
-    'removed',
-    links.filter((one) => standing.outranks(userId, one)),
+  await queries.addMailbox(trx, queries.DISTRUSTED, link);
+  await lockOut(trx, settings, account.email, because('removed', theirs));
+  return held.find((one) => one.permitNumber === link.permitNumber) ?? own;
+}
+
+/** Everyone whom a false holder, with these links, could have let in. */
+async function linkedAfter(trx, held) {
+  if (held.length === 0) return [];
+  const [first] = held.toSorted(bySeniority);
+  const others = (
+    await linksOfSameHolder(trx, first, { state: 'linked' })
+  ).filter((link) => link.userId !== first.userId && managedBy(held)(link));
+  const proved = new Set(
+    others
+      .filter(({ proof }) => proof === 'letter' || proof === 'reviewer')
+      .map(({ userId }) => userId),
+  );
+  return others.filter(
+    (link) => !proved.has(link.userId) && bySeniority(first, link) < 0,
   );
 }
 
-/**
- * A holder removes an employee or a later holder, or refuses a claim. Resolves
- * to the link that gave the account its say.
- */
-export async function removeAsHolder(trx, settings, { email, userId }, link) {
-  const standing = await Standing.load(trx, link.holderId);
-  const say = standing.sayOf(userId, link);
-  if (!say) throw new Problem('holder_required');
-  const marked = await linksToEnd(trx, standing, userId, link);
-  await distrust(trx, link);
-  await endLinks(trx, settings, email, marked);
-  return say;
+/** For a reviewer: ends a person's links to a holder, and what they may have caused. */
+export async function endAccess(trx, settings, actor, link) {
+  const theirs = await accountsLinks(trx, link);
+  const later = await linkedAfter(trx, theirs.filter(isLinkedHolder));
+  await lockOut(trx, settings, actor, [
+    ...because('reviewer', theirs),
+    ...because('proof_revoked', later),
+  ]);
+}
+
+export async function revokePerson(trx, settings, reviewer, link) {
+  requireState(link, 'linked');
+  await queries.addMailbox(trx, queries.DISTRUSTED, link);
+  await endAccess(trx, settings, reviewer.email, link);
+}
+
+export async function regenerateAuthCode(trx, settings, holder) {
+  const { email, permitNumber } = holder;
+  const staff = { ...queries.LINKED_EMPLOYEE, permitNumber };
+  const employees = await queries.findLinks(trx, staff);
+  await revokeLinks(trx, settings, email, because('new_code', employees));
+  await replaceAuthCodes(trx, settings, email, [permitNumber]);
 }

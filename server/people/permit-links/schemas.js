@@ -58,6 +58,10 @@ export const ownLink = link.extend({
   holders: forHolders(z.array(fellow.extend({ removable: z.boolean() }))),
   claims: forHolders(z.array(fellow.extend({ revokedBefore: z.boolean() }))),
   unlinkedPermits: forHolders(z.int()),
+  lastHolder: z
+    .boolean()
+    .optional()
+    .describe('For a linked holder: whether the permit has no other.'),
 });
 
 export const ownLinks = z.object({ items: z.array(ownLink) });
@@ -77,7 +81,8 @@ export const reviewedLink = link.extend({
       'other_permit',
       'auth_code',
     ])
-    .nullable(),
+    .nullable()
+    .describe('A holder’s further permits have the proof of the first.'),
   revokedBefore: z.boolean(),
   letterTriesLeft: z.int(),
   requestedAt: z.string(),

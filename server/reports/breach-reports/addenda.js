@@ -9,7 +9,7 @@ import { Problem, valid } from '../../platform/problems.js';
 import { addOnce } from '../history/addOnce.js';
 import { aboutAddendum } from './confirmationEmail.js';
 import { confirm, otherHolders } from './confirmations.js';
-import { openReport, signatureOf, toAddendum } from './record.js';
+import { readReport, signatureOf, toAddendum } from './record.js';
 
 const DAILY_LIMIT = {
   max: ADDENDA_PER_REPORT_PER_DAY,
@@ -19,7 +19,7 @@ const DAILY_LIMIT = {
 };
 
 async function store(trx, { account, settings }, { at, record }, fields) {
-  const report = await openReport(trx, account, record.id);
+  const report = await readReport(trx, account, record.id);
   if (!report.canAdd) throw new Problem('link_required');
   await spend(trx, DAILY_LIMIT, report.id);
   const data = {
@@ -43,7 +43,7 @@ async function store(trx, { account, settings }, { at, record }, fields) {
 export async function addAddendum({ db, settings }, request) {
   const { account, body, reportId } = request;
   const { id, policeCaseNo, text } = body;
-  await openReport(db, account, reportId);
+  await readReport(db, account, reportId);
   const { event, isRepeat } = await addOnce(db, {
     content: { policeCaseNo, text, userId: account.userId },
     id,

@@ -1,4 +1,8 @@
-import { addendumBlocks, reportBlocks } from '../../../rules/breachRecord.js';
+import {
+  addendumBlocks,
+  premisesBlock,
+  reportBlocks,
+} from '../../../rules/breachRecord.js';
 import { DEFAULT_LANGUAGE } from '../../../rules/messages/languages.js';
 import { translator } from '../../../rules/messages/translator.js';
 import { formatMoment } from '../../../rules/time.js';
@@ -17,7 +21,10 @@ export const aboutReport = (report) => ({
 });
 
 export const aboutAddendum = (report, addendum) => ({
-  blocks: (t) => addendumBlocks(report, addendum, t),
+  blocks: (t) => [
+    ...addendumBlocks(report, addendum, t),
+    premisesBlock(report, t),
+  ],
   filed: addendum,
   heading: 'breachMail.addendumHeading',
   receivedAt: addendum.at,

@@ -4,10 +4,11 @@ import { spend } from '../../platform/limits/counters.js';
 import { lasting } from '../../platform/limits/windows.js';
 import { senderOf } from '../../platform/mail/compose.js';
 import { enqueue, requeue } from '../../platform/mail/outbox.js';
+import { Problem } from '../../platform/problems.js';
 import { lockCase } from '../cases/requireCase.js';
 import { aboutReport, confirmationEmail } from './confirmationEmail.js';
-import { findCopy, insertCopy } from './copyQueries.js';
-import { openReport } from './record.js';
+import { findCopy, insertCopy } from './queries.js';
+import { readReport } from './record.js';
 
 const RESENDS = {
   max: 3,
@@ -55,7 +56,8 @@ export async function confirmReport(trx, sender, report, filer) {
 export const resendConfirmation = ({ db, settings }, account, id) =>
   db.transaction().execute(async (trx) => {
     await lockCase(trx, 'breach', id);
-    const report = await openReport(trx, account, id);
+    const report = await readReport(trx, account, id);
+    if (!report.canResend) throw new Problem('report_state_conflict');
     const messageId =
       report.userId === account.userId
         ? report.confirmationId
@@ -66,5 +68,5 @@ export const resendConfirmation = ({ db, settings }, account, id) =>
     } else if (await requeue(trx, messageId)) {
       await spend(trx, RESENDS, messageId);
     }
-    return openReport(trx, account, id);
+    return readReport(trx, account, id);
   });

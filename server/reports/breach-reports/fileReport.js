@@ -14,8 +14,7 @@ import { Problem, valid } from '../../platform/problems.js';
 import { fileOnce } from '../filing/fileOnce.js';
 import { zoneOfPlace } from '../filing/premises.js';
 import { confirmReport } from './confirmations.js';
-import { holdLink } from './holderQueries.js';
-import { findReport, insertReport } from './queries.js';
+import { findReport, holdLink, insertReport } from './queries.js';
 import { signatureOf } from './record.js';
 
 const dailyLimit = ({ breachChannel }) => ({
@@ -29,7 +28,7 @@ const dailyLimit = ({ breachChannel }) => ({
   window: untilTexasMidnight,
 });
 
-async function requireStanding(trx, { userId }, typedNumber) {
+async function requireLinkedPermit(trx, { userId }, typedNumber) {
   const permit = await findPermit(trx, typedNumber);
   const link =
     permit &&
@@ -43,43 +42,54 @@ async function requireStanding(trx, { userId }, typedNumber) {
   return { link, permit };
 }
 
-/** The premises, kept as they stand at this moment. */
-const premisesOf = ({ business, ...permit }) => ({
-  address: fullAddress(business),
-  county: business.county,
-  holderId: permit.holderId,
-  legacyNumber: permit.legacyNumber,
-  ofCurrentHolder: 1,
-  ownerName: business.ownerName,
-  permitClass: permit.class,
-  permitNumber: permit.number,
-  timeZone: zoneOfPlace(business),
-  tradeName: business.tradeName,
-});
+/**
+ * A report's row, but for its id, refCode and fingerprint. It keeps the premises
+ * as they stand. `filer` is a signature, or only `{ filerName }` with no account.
+ */
+export function reportRow({ fields, filer, permit, receivedAt, trial }) {
+  const { business } = permit;
+  const received = new Date(receivedAt).getTime();
+  // The few minutes allowed to a fast clock put no incident after its receipt.
+  const incident = Math.min(Date.parse(fields.occurredAt), received);
+  const row = {
+    ...fields,
+    ...filer,
+    address: fullAddress(business),
+    county: business.county,
+    holderId: permit.holderId,
+    legacyNumber: permit.legacyNumber,
+    occurredAt: new Date(incident).toISOString(),
+    ofCurrentHolder: 1,
+    ownerName: business.ownerName,
+    permitClass: permit.class,
+    permitNumber: permit.number,
+    submittedAt: new Date(received).toISOString(),
+    timeZone: zoneOfPlace(business),
+    tradeName: business.tradeName,
+    trial,
+  };
+  return { ...row, ...breachDeadline(row, received) };
+}
 
 async function store(trx, { account, settings }, identity, fields) {
   // The link is read last: an import that lands between these reads has revoked
   // it, so a report for the sample or an old holder never passes as another.
   const sender = await senderOf(trx, settings);
-  const { link, permit } = await requireStanding(
+  const { link, permit } = await requireLinkedPermit(
     trx,
     account,
     fields.permitNumber,
   );
   await spend(trx, dailyLimit(settings), permit.number);
-  const now = Date.now();
-  // The few minutes allowed to a fast clock put no incident after its receipt.
-  const incident = Math.min(Date.parse(fields.occurredAt), now);
+  const filer = signatureOf(link);
+  const { trial } = sender;
   const report = {
-    ...fields,
-    ...premisesOf(permit),
-    ...signatureOf(link),
+    ...reportRow({ fields, filer, permit, receivedAt: Date.now(), trial }),
     ...identity,
-    occurredAt: new Date(incident).toISOString(),
-    submittedAt: new Date(now).toISOString(),
-    trial: sender.trial,
+    // Halfway through a sale, the file names the buyer's id or the buyer.
+    holderId: link.provedFor,
+    provedOwner: link.provedOwner,
   };
-  Object.assign(report, breachDeadline(report, now));
   const confirmationId = await confirmReport(trx, sender, report, link);
   await insertReport(trx, { ...report, confirmationId });
 }

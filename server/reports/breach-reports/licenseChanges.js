@@ -1,9 +1,20 @@
+import { isSameOwner } from '../../directory/licenses/holders.js';
 import { findPermits } from '../../directory/licenses/queries.js';
 import {
-  forgetHolders,
-  handOver,
-  permitsWithReports,
-} from './holderQueries.js';
+  isChanged,
+  isSoldSince,
+} from '../../people/permit-links/licenseChanges.js';
+import * as queries from './queries.js';
+
+/** Once a permit is sold, one day's stale id or name does not undo that. */
+function isOfHolder(report, permit) {
+  const provedFor = report.holderId;
+  const provedOwner = report.provedOwner ?? report.ownerName;
+  return report.ofCurrentHolder
+    ? !isSoldSince({ provedFor, provedOwner }, permit)
+    : provedFor === permit.holderId &&
+        isSameOwner(provedOwner ?? '', permit.business.ownerName ?? '');
+}
 
 /**
  * Keeps an earlier holder's reports from a permit's new one, and the sample's
@@ -13,13 +24,17 @@ import {
  */
 export async function followPermitHolders(trx, changes) {
   if (changes.sampleRetired) {
-    await forgetHolders(trx);
+    await queries.forgetHolders(trx);
     return;
   }
-  const sold = (await permitsWithReports(trx)).filter((number) =>
-    changes.changedHands.has(number),
-  );
-  for (const permit of (await findPermits(trx, sold)).values()) {
-    await handOver(trx, permit);
+  const numbers = await queries.permitsWithReports(trx);
+  const changed = await findPermits(trx, numbers.filter(isChanged(changes)));
+  for (const permit of changed.values()) {
+    for (const report of await queries.filingHolders(trx, permit.number)) {
+      const isCurrent = isOfHolder(report, permit);
+      if (isCurrent !== Boolean(report.ofCurrentHolder)) {
+        await queries.setOfCurrentHolder(trx, report, isCurrent);
+      }
+    }
   }
 }

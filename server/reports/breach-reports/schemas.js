@@ -3,18 +3,19 @@ import {
   BREACH_STATUSES,
   CONFIRMATION_STATES,
 } from '../../../rules/breachReports.js';
+import { REPORTER_OUTCOMES } from '../../../rules/followUp.js';
 import { LINK_ROLES } from '../../../rules/permitLinks.js';
 
 const signature = {
   filerName: z.string(),
-  filerRole: z.enum(LINK_ROLES),
-  filerEmail: z.string(),
+  filerRole: z.enum(LINK_ROLES).nullable(),
+  filerEmail: z.string().nullable(),
 };
 
 export const storedReport = z.object({
   id: z.string(),
   refCode: z.string(),
-  userId: z.string(),
+  userId: z.string().nullable().describe('Null if a reviewer entered it.'),
   permitNumber: z.string(),
   occurredAt: z.string(),
   serious: z.boolean().nullable(),
@@ -28,7 +29,7 @@ export const storedReport = z.object({
   witnesses: z.string().nullable(),
   contact: z.string().nullable(),
   status: z.enum(BREACH_STATUSES),
-  confirmationEmailState: z.enum(CONFIRMATION_STATES),
+  confirmationEmailState: z.enum(CONFIRMATION_STATES).nullable(),
   submittedAt: z.string(),
   dueAt: z.string().nullable(),
   late: z.boolean().nullable(),
@@ -52,13 +53,20 @@ export const addendum = z.object({
   ...signature,
 });
 
-export const wholeReport = storedReport.extend({ addenda: z.array(addendum) });
-
-export const listedReport = storedReport.extend({ canResend: z.boolean() });
-
-export const openedReport = wholeReport.extend({
-  canAdd: z.boolean(),
+export const listedReport = storedReport.extend({
+  outcome: z.enum(REPORTER_OUTCOMES).nullable(),
+  awaitsAnswer: z
+    .boolean()
+    .describe('The agency has written, and no addendum has followed.'),
   canResend: z.boolean(),
+});
+
+export const openedReport = listedReport.extend({
+  addenda: z.array(addendum),
+  messages: z.array(
+    z.object({ from: z.literal('agency'), at: z.string(), text: z.string() }),
+  ),
+  canAdd: z.boolean(),
 });
 
 export const receipt = storedReport.omit({ status: true });

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import { batchesSeenBy } from './listQueries.js';
-import { withAddenda } from './record.js';
+import { latestCaseNumber } from '../../../rules/breachRecord.js';
+import { batchesSeenBy } from './queries.js';
+import { asSeenBy } from './record.js';
 import { storedReport } from './schemas.js';
 
 const COLUMNS = [
@@ -17,6 +18,7 @@ const COLUMNS = [
     }).shape,
   ),
   'addenda',
+  'outcome',
 ];
 
 /** What was added to a report, on one line. Without `filerName`, it names nobody. */
@@ -45,11 +47,12 @@ const toRow = (report) => ({
   ...report,
   addenda: report.addenda.map(addendumText).join('\n'),
   occurredAtLocal: localTime(report),
+  policeCaseNo: latestCaseNumber(report),
 });
 
 async function* rowBatches(db, filters) {
   for await (const reports of batchesSeenBy(db, filters)) {
-    yield (await withAddenda(db, reports)).map(toRow);
+    yield (await asSeenBy(db, filters, reports)).map(toRow);
     // SQLite answers at once, and would leave other requests no turn.
     await setImmediate();
   }

@@ -41,7 +41,9 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
     assert.deepEqual(stored, {
       ...sent,
       address: '5 Oak St, Austin, TX 78701',
+      awaitsAnswer: false,
       canResend: true,
+      outcome: null,
       confirmationEmailState: 'sent',
       county: 'Travis',
       dueAt: new Date(Date.parse(sent.occurredAt) + DAY_MS).toISOString(),
@@ -149,9 +151,10 @@ onEachDatabase('filing a breach of peace report', ({ newApp }) => {
       );
       assert.equal(problem.title, 'Permit not active');
     }
+    const inbox = await agency.inboxOf(owner.email);
     assert.deepEqual(
-      [await owner.reports(), await agency.inboxOf(owner.email)],
-      [[], []],
+      [await owner.reports(), inbox.map(({ subject }) => subject)],
+      [[], ['Permit suspended: Blue Heron Bar']],
     );
     await agency.licenses.change(permit, { license_status: 'Active' });
     answered(await owner.file(permit), 201);

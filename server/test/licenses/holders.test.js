@@ -38,7 +38,8 @@ onEachDatabase('a permit from file to file', ({ newDatabase }) => {
     ];
     for (const [id, owner, expected] of days) {
       const heard = [];
-      async function listen(trx, { sampleRetired, ...changes }) {
+      async function listen(trx, { changedHands, newHolderIds }) {
+        const changes = { changedHands, newHolderIds };
         for (const [kind, permits] of Object.entries(changes)) {
           for (const [number, { from, to }] of permits) {
             const { holderId } = await findPermit(trx, number);

@@ -25,6 +25,7 @@ onEachDatabase('linking by e-mail domain', ({ newApp }) => {
       claims: [],
       employees: [],
       holders: [],
+      lastHolder: true,
       letter: null,
       letterIssuedAt: null,
       permitClass: 'MB',
@@ -171,6 +172,21 @@ onEachDatabase('linking by e-mail domain', ({ newApp }) => {
       claims.map(({ email }) => email),
       [employee.email],
     );
+  });
+
+  it('links nobody more once its holder has left, and never a former employee', async () => {
+    const holder = await agency.linkedHolder();
+    const { domain, id, link, owner, permit } = holder;
+    const employee = await agency.hire(holder, `cook@${domain}`);
+    await owner.post('/permit-links/regenerate', { permitNumber: permit });
+    answered(await owner.remove(link), 200);
+    assert.equal(await stateOf(`waiter@${domain}`, permit), 'pending');
+
+    answered(await agency.recordDomain(id, domain), 200);
+    await employee.remove(employee.link);
+    assert.equal(await stateOf(`cook@${domain}`, permit), 'pending');
+    assert.equal(await stateOf(`cook+1@${domain}`, permit), 'pending');
+    assert.equal(await stateOf(owner.email, permit), 'linked');
   });
 
   it('takes a domain with accents, however it and the address are spelled', async () => {

@@ -106,12 +106,42 @@ onEachDatabase('linking employees', ({ newApp }) => {
     answered(await fired.file(permit), 403);
     answered(await kept.file(permit), 201);
 
-    const again = await owner.request(
-      'DELETE',
-      `/permit-links/${fired.link.id}`,
-    );
-    assert.equal(answered(again, 200).authCode, link.authCode);
+    answered(await owner.remove(fired.link), 409, 'link_state_conflict');
+    assert.equal((await owner.linkTo(permit)).authCode, link.authCode);
     answered(await kept.remove(link), 403, 'holder_required');
+  });
+
+  it('keeps the code when an employee leaves, until they are removed elsewhere', async () => {
+    const holder = await agency.linkedHolder({}, {});
+    const { authCode, owner, permit, permits } = holder;
+    const sister = answered(await owner.claim(permits[1]), 200);
+    const employee = await agency.hire(holder);
+    const other = answered(
+      await employee.join(permits[1], sister.authCode),
+      200,
+    );
+    answered(await employee.remove(employee.link), 200);
+    assert.equal((await owner.linkTo(permit)).authCode, authCode);
+
+    answered(await owner.remove(other), 200);
+    answered(await employee.join(permit, authCode), 403);
+  });
+
+  it('gives a holder the codes as a spreadsheet, and an employee none', async () => {
+    const holder = await agency.linkedHolder({}, {});
+    const { items } = answered(await holder.owner.claimAll(holder.permit), 200);
+    const linesFor = async ({ token }) => {
+      const reply = await fetch(`${agency.url}/permit-links?format=csv`, {
+        headers: { authorization: `Bearer ${token}` },
+      });
+      return (await reply.text()).trim().split('\r\n').slice(1);
+    };
+    const lines = await linesFor(holder.owner);
+    assert.equal(lines.length, 2);
+    for (const [index, { authCode, permitNumber }] of items.entries()) {
+      assert.match(lines[index], RegExp(`^${permitNumber},.*,${authCode},`));
+    }
+    assert.deepEqual(await linesFor(await agency.hire(holder)), []);
   });
 
   it('lets an employee go on filing while a claim as holder is pending', async () => {

@@ -34,6 +34,7 @@ onEachDatabase('guessing a permit’s code', ({ newApp }) => {
 
     t.mock.timers.enable({ apis: ['Date'], now: Date.now() + HOUR_MS });
     answered(await guessers[0].join(permit, authCode), 200);
+    await agency.inboxOf(owner.email);
   });
 
   it('gives a permit twenty wrong tries a day, over all accounts', async () => {
@@ -72,7 +73,7 @@ onEachDatabase('guessing a permit’s code', ({ newApp }) => {
       assert.match(answered(reply, 429).title, /long code/);
     }
     const [notice, ...more] = (await agency.inboxOf(owner.email)).filter(
-      ({ subject }) => !subject.startsWith('Breach of peace report'),
+      ({ subject }) => subject.startsWith('Someone is guessing'),
     );
     assert.deepEqual(more, []);
     const [longCode] = /(\w{4}-){3}\w{4}/.exec(notice.text);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
-import { answered, atOnce } from '../support/people.js';
+import { answered, atOnce, tally } from '../support/people.js';
 
 const emailsOf = (people) => people.map(({ email }) => email);
 
@@ -21,10 +21,12 @@ onEachDatabase('several holders of one business', ({ newApp }) => {
       answered(await who.approve(claimant.link), 403, 'holder_required');
     }
 
-    for (const reply of await atOnce(2, () => owner.approve(claims[0]))) {
-      const { authCode, state } = answered(reply, 200);
-      assert.deepEqual([state, authCode], ['linked', undefined]);
-    }
+    const replies = await atOnce(2, () => owner.approve(claims[0]));
+    assert.deepEqual(tally(replies), { 200: 1, 409: 1 });
+    const { authCode, state } = replies.find(
+      ({ status }) => status === 200,
+    ).body;
+    assert.deepEqual([state, authCode], ['linked', undefined]);
     answered(await claimant.file(permits[1]), 201);
     const { holders } = await claimant.linkTo(permits[1]);
     assert.deepEqual(emailsOf(holders), [owner.email]);
@@ -33,7 +35,8 @@ onEachDatabase('several holders of one business', ({ newApp }) => {
   it('refuse a claim, which then cannot be approved', async () => {
     const { authCode, owner, permit } = await agency.linkedHolder();
     const claimant = await agency.claimant(permit);
-    const after = answered(await owner.remove(claimant.link), 200);
+    answered(await owner.refuse(claimant.link), 200);
+    const after = await owner.linkTo(permit);
     assert.deepEqual([after.claims, after.authCode], [[], authCode]);
     assert.equal((await claimant.linkTo(permit)).revokedFor, 'refused');
     answered(await owner.approve(claimant.link), 409);
@@ -61,6 +64,39 @@ onEachDatabase('several holders of one business', ({ newApp }) => {
     answered(await manager.join(permits[1], authCode), 403);
     assert.equal((await manager.claim(permit)).body.state, 'pending');
     answered(await employee.file(permit), 201);
+  });
+
+  it('remove a person in every role, and are told when the codes change', async () => {
+    const holder = await agency.linkedHolder({}, {});
+    const { owner, permit, permits } = holder;
+    const sister = answered(await owner.claim(permits[1]), 200);
+    assert.equal(sister.lastHolder, true);
+    const [partner, manager] = [
+      await agency.coHolder(holder),
+      await agency.coHolder(holder),
+    ];
+    answered(await manager.join(permits[1], sister.authCode), 200);
+    assert.equal((await owner.linkTo(permit)).lastHolder, false);
+
+    answered(await owner.remove(manager.link), 200);
+    for (const number of permits) answered(await manager.file(number), 403);
+    const { subject } = (await agency.inboxOf(partner.email)).at(-1);
+    assert.match(subject, /^The code for employees has changed/);
+  });
+
+  it('change nothing from a list that has gone stale', async () => {
+    const holder = await agency.linkedHolder();
+    const { owner, permit } = holder;
+    const employee = await agency.hire(holder);
+    const claim = answered(await employee.claim(permit), 200);
+    answered(await owner.remove(claim), 409, 'link_state_conflict');
+    answered(await agency.revoke(claim), 409, 'link_state_conflict');
+
+    answered(await agency.approve(claim), 200);
+    answered(await owner.refuse(claim), 409);
+    answered(await agency.refuse(claim), 409);
+    answered(await owner.remove(employee.link), 409);
+    assert.deepEqual(await statesOf(employee), ['linked']);
   });
 
   it('withdraw their own claim or link, and dismiss a revoked one', async () => {

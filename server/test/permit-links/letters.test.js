@@ -6,7 +6,9 @@ import { onEachDatabase } from '../support/databases.js';
 import { answered, atOnce, tally } from '../support/people.js';
 
 onEachDatabase('linking by letter', ({ newApp }) => {
-  const agency = useAgency(newApp);
+  const agency = useAgency(newApp, {
+    env: { PUBLIC_URL: 'https://reports.example' },
+  });
 
   async function claimWithLetter(...rows) {
     const holder = await agency.licenses.addHolder(...rows);
@@ -100,7 +102,7 @@ onEachDatabase('linking by letter', ({ newApp }) => {
 
   it('voids the letter of a claim that is turned down', async () => {
     const { claimant, letter, permit } = await claimWithLetter();
-    await agency.revoke(claimant.link);
+    await agency.refuse(claimant.link);
     answered(await claimant.confirm(permit, letter.code), 403);
     answered(
       await agency.issueLetter(claimant.link),
@@ -164,7 +166,11 @@ onEachDatabase('linking by letter', ({ newApp }) => {
         await agency.reviewer.post('/admin/permit-links/letters', body),
         200,
       ).items;
-    await issue();
+    const print = (letters) =>
+      agency.reviewer.post('/admin/permit-links/letters/printed', {
+        ids: letters.map(({ id }) => id),
+      });
+    await print(await issue());
     const { permit } = await claimWithLetter();
     const [english, spanish] = [
       await agency.signIn(),
@@ -174,10 +180,13 @@ onEachDatabase('linking by letter', ({ newApp }) => {
     const due = await agency.reviewer.get('/admin/permit-links?letter=due');
     assert.equal(answered(due, 200).total, 2);
 
+    assert.equal((await issue()).length, 2);
     const [first, second, ...more] = await issue();
+    answered(await print([first, second]), 200);
     assert.deepEqual([more, await issue()], [[], []]);
     assert.equal(first.recipient, 'Blue Heron LLC');
     assert.doesNotMatch(first.body, /Alguien/);
+    assert.match(first.body, /Liquor Search app.*https:\/\/reports.example/s);
     assert.match(second.body, /^Alguien pidió.*Someone has asked/s);
     answered(await spanish.confirm(permit, second.code), 200);
 

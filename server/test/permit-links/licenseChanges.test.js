@@ -43,6 +43,41 @@ onEachDatabase('links and the daily license file', ({ newApp }) => {
     answered(await employee.join(permit, authCode), 403);
   });
 
+  for (const first of ['master_file_id', 'owner']) {
+    it(`sees a sale in two steps, of which the first changes the ${first}`, async () => {
+      const seller = await agency.linkedHolder();
+      const { owner, permit } = seller;
+      const sale = soldTo(`9${permit}`);
+      await agency.licenses.change(permit, { [first]: sale[first] });
+      const staff = [await agency.hire(seller), await agency.coHolder(seller)];
+      answered(await owner.file(permit), 201);
+
+      await agency.licenses.change(permit, sale);
+      for (const who of [owner, ...staff])
+        answered(await who.file(permit), 403);
+      const buyer = await approvedHolder(permit);
+      const { refCode } = answered(await buyer.file(permit), 201);
+      assert.deepEqual(await refCodesSeenBy(buyer), [refCode]);
+      const inbox = await agency.inboxOf(owner.email);
+      assert.ok(!inbox.some(({ subject }) => subject.includes(refCode)));
+    });
+  }
+
+  it('tells a holder once of all the permits that a file suspends', async () => {
+    const { owner, permit, permits } = await agency.linkedHolder({}, {}, {});
+    await owner.claimAll(permit);
+    const suspended = { license_status: 'Suspended' };
+    await agency.licenses.change(permits.slice(0, 2), suspended);
+    await agency.licenses.change(permit, { trade_name: 'Gray Heron' });
+    const [notice, ...more] = await agency.inboxOf(owner.email);
+    assert.deepEqual(more, []);
+    assert.match(notice.subject, /^Permit suspended/);
+    assert.deepEqual(
+      permits.map((number) => notice.text.includes(number)),
+      [true, true, false],
+    );
+  });
+
   it('leaves no link of the old holder that was made while the import ran', async () => {
     const { authCode, permit } = await agency.linkedHolder();
     let isImporting = true;
@@ -90,7 +125,7 @@ onEachDatabase('links and the daily license file', ({ newApp }) => {
     const employee = await agency.hire({ owner, permit });
     const { refCode } = answered(await employee.file(permit), 201);
     const impostor = await agency.claimant(permit, newEmail('named.example'));
-    await agency.revoke(impostor.link);
+    await agency.refuse(impostor.link);
 
     await agency.licenses.change(permit, { master_file_id: '43' });
     assert.deepEqual(await refCodesSeenBy(owner), [refCode]);

@@ -12,6 +12,7 @@ onEachDatabase('e-mail about links', ({ newApp }) => {
   it('tells the linked holders once, and nobody else, when another asks or links', async () => {
     const holder = await agency.linkedHolder({}, {}, {});
     const employee = await agency.hire(holder);
+    await agency.inboxOf(holder.owner.email);
     const newcomer = await agency.claimant(holder.permits[1]);
     await newcomer.claim(holder.permits[1]);
     await newcomer.claim(holder.permits[2]);
@@ -19,10 +20,13 @@ onEachDatabase('e-mail about links', ({ newApp }) => {
     await newcomer.confirm(holder.permits[1], code);
 
     assert.deepEqual((await headingsFor(holder.owner)).sort(), [
+      'An employee has joined',
       'Another permit holder has linked',
       'Someone asks to be a permit holder',
     ]);
-    for (const { text } of await agency.inboxOf(holder.owner.email)) {
+    const [joined, ...others] = await agency.inboxOf(holder.owner.email);
+    assert.ok(joined.text.includes(employee.email));
+    for (const { text } of others) {
       assert.ok(
         text.includes(newcomer.email) && text.includes(holder.permits[1]),
       );
@@ -37,17 +41,17 @@ onEachDatabase('e-mail about links', ({ newApp }) => {
       const who = await agency.signIn(undefined, { language: 'es' });
       return { ...who, link: answered(await who.claim(permit), 200) };
     };
-    for (const [approve, refuse] of [
-      [agency.approve, agency.revoke],
-      [owner.approve, owner.remove],
+    for (const [approve, refuse, remove] of [
+      [agency.approve, agency.refuse, agency.revoke],
+      [owner.approve, owner.refuse, owner.remove],
     ]) {
       const [approved, refused] = [await claim(), await claim()];
       await approve(approved.link);
       await refuse(refused.link);
       assert.deepEqual(await headingsFor(refused), ['Se rechazó su solicitud']);
       assert.deepEqual(await headingsFor(approved), ['Se aprobó su solicitud']);
-      await refuse(approved.link);
-      await refuse(approved.link);
+      await remove(approved.link);
+      await remove(approved.link);
       assert.deepEqual((await headingsFor(approved)).slice(1), [
         'Su cuenta ya no está vinculada',
       ]);

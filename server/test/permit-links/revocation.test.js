@@ -10,7 +10,7 @@ onEachDatabase('a link that a reviewer revokes', ({ newApp }) => {
     answered(await who.claim(permit), 200).state;
 
   it('never comes back by domain, by another permit or under a +tag', async () => {
-    const { domain, link, owner, permits } = await agency.linkedHolder(
+    const { domain, id, link, owner, permits } = await agency.linkedHolder(
       {},
       {},
       {},
@@ -20,6 +20,7 @@ onEachDatabase('a link that a reviewer revokes', ({ newApp }) => {
     const revoked = await owner.linkTo(permits[0]);
     assert.deepEqual([revoked.state, revoked.authCode], ['revoked', undefined]);
 
+    await agency.recordDomain(id, domain);
     assert.equal(await stateOnClaim(owner, permits[0]), 'pending');
     assert.equal(await stateOnClaim(owner, permits[2]), 'pending');
     const alias = await agency.signIn(`owner+2@${domain}`);
@@ -104,6 +105,20 @@ onEachDatabase('a link that a reviewer revokes', ({ newApp }) => {
       answered(await who.file(permits[2]), 403);
   });
 
+  it('takes with it every later holder but those of a letter or a reviewer', async () => {
+    const holder = await agency.linkedHolder({}, {});
+    const { link, permit, permits } = holder;
+    const proved = await agency.claimant(permit);
+    await agency.approve(proved.link);
+    await proved.claimAll(permit);
+    await proved.remove(proved.link);
+    const approved = await agency.coHolder({ owner: proved, permit });
+
+    await agency.revoke(link);
+    answered(await proved.file(permits[1]), 201);
+    answered(await approved.file(permit), 403);
+  });
+
   it('replaces the code that a revoked employee knew', async () => {
     const holder = await agency.linkedHolder();
     const [revoked, kept] = [
@@ -119,7 +134,7 @@ onEachDatabase('a link that a reviewer revokes', ({ newApp }) => {
     const holder = await agency.linkedHolder();
     await agency.hire(holder);
     const before = await holder.owner.links();
-    await agency.revoke((await agency.claimant(holder.permit)).link);
+    await agency.refuse((await agency.claimant(holder.permit)).link);
     assert.deepEqual(await holder.owner.links(), before);
   });
 });

@@ -104,6 +104,11 @@ export const ACCESS = {
     path: claimPath('approve'),
     recasts: true,
   },
+  'POST /permit-links/:id/refuse': {
+    expect: only({ holder: 200 }),
+    path: claimPath('refuse'),
+    recasts: true,
+  },
   'POST /permit-links/:id/letter': {
     expect: only({ pending: 200 }),
     path: claimPath('letter'),

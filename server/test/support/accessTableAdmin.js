@@ -80,7 +80,15 @@ export const ADMIN_ACCESS = {
   'POST /admin/permit-links/letters': reviewers(undefined, (s) => ({
     ids: [s.claimId],
   })),
+  'POST /admin/permit-links/letters/printed': reviewers(undefined, (s) => ({
+    ids: [s.claimId],
+  })),
   'POST /admin/permit-links/:id/letter': onClaim('letter'),
   'POST /admin/permit-links/:id/approve': onClaim('approve'),
-  'POST /admin/permit-links/:id/revoke': onClaim('revoke'),
+  'POST /admin/permit-links/:id/refuse': onClaim('refuse'),
+  'POST /admin/permit-links/:id/revoke': recasting(
+    reviewers(
+      (s) => `/admin/permit-links/${s.callers.colleague.link.id}/revoke`,
+    ),
+  ),
 };

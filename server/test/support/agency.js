@@ -21,6 +21,7 @@ function storiesOf(agency) {
   return {
     approve: onLink('approve'),
     issueLetter: onLink('letter'),
+    refuse: onLink('refuse'),
     revoke: onLink('revoke'),
 
     recordDomain: (holderId, domain) =>

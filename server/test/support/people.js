@@ -59,6 +59,7 @@ export function person(url, { email, token } = {}) {
       ),
     links: () => items('/permit-links'),
     post,
+    refuse: ({ id }) => post(`/permit-links/${id}/refuse`),
     remove: ({ id }) => request('DELETE', `/permit-links/${id}`),
     reports: () => items('/breach-reports'),
     request,

@@ -69,8 +69,9 @@ export function permitFile(db, settings = readSettings({})) {
       await publish();
       return { domain: `heron-${id}.example`, id, permit: permits[0], permits };
     },
-    change(number, columns) {
-      Object.assign(rows.get(number), columns);
+    /** Takes one permit's number, or several. */
+    change(numbers, columns) {
+      for (const one of [numbers].flat()) Object.assign(rows.get(one), columns);
       return publish();
     },
     drop(number) {

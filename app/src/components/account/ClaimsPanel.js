@@ -40,7 +40,7 @@ function Claim({ changes, claim }) {
       <ButtonRow>
         <TaskButton
           label={t('links.claims.refuseWhom', { email })}
-          task={decide(changes.remove, 'links.claims.refused')}
+          task={decide(changes.refuse, 'links.claims.refused')}
           title={t('links.claims.refuse')}
         />
         <TaskButton

@@ -50,7 +50,11 @@ export default class LinkChanges {
     );
   }
 
-  /** Removes another's link or claim, or the account's own. */
+  refuse({ id }) {
+    return this.#change(this.#api.refuseClaim(id), (all) => !listed(all, id));
+  }
+
+  /** Removes another's link, or the account's own. */
   remove({ id }) {
     return this.#change(this.#api.removeLink(id), (all) => !listed(all, id));
   }
