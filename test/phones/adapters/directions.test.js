@@ -51,6 +51,14 @@ test.each([
   ['2000 N STEMMONS FWY INCLUDING 2050 AND 2100', '2000 N STEMMONS FWY'],
   ["5100 BELT LINE ROAD '740'", '5100 BELT LINE ROAD'],
   ['LOVE FIELD, 8008 HERB KELLEHER WAY STE C2546', '8008 HERB KELLEHER WAY'],
+  ['11510 SPACE CENTER BLVD #G', '11510 SPACE CENTER BLVD #G'],
+  ['9 W Old Space Center Blvd Space 4', '9 W Old Space Center Blvd'],
+  ['3426 W, Kingsley Rd.', '3426 W Kingsley Rd.'],
+  ['305 W, FM1382 suite 114', '305 W FM1382'],
+  ['ONE ALLEN CENTER, 6TH FLOOR, 340 WEST DALLAS', '340 WEST DALLAS'],
+  ['THE TERMINAL BUILDING 8008 CEDAR WAY', '8008 CEDAR WAY'],
+  ['105 MILES WAY STE 105', '105 MILES WAY'],
+  ['HWY 80 E', 'HWY 80 E'],
   ['HWY 146 EAST SIDE 3 MI NORTH', 'HWY 146 EAST SIDE 3 MI NORTH'],
 ])('%s is handed over as %s', async (address, street) => {
   await openDirections({ ...BAR, address, locationPrecision: 'zip' });
