@@ -26,6 +26,8 @@ const POINTS = `LON,LAT,NUMBER,STREET,CITY,POSTCODE
 -96.802345,32.782345,200,Elm St,Dallas,75201
 `;
 
+const ALIASES = 'Name,Permit Number\nThe Windmill,700001\n';
+
 /** Imports the first day's files, and gives the import of the next day's. */
 export async function importFiles(run, folder) {
   function load(kind, text, ...flags) {
@@ -36,5 +38,6 @@ export async function importFiles(run, folder) {
   await load('licenses', LICENSES);
   await load('violations', CASES);
   await load('addresses', POINTS);
+  await load('aliases', ALIASES);
   return () => load('licenses', NEXT_DAY, '--force');
 }
