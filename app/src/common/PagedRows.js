@@ -42,8 +42,9 @@ export default observer(function PagedRows({
 }) {
   const list = useRef(null);
   useEffect(() => {
+    if (pages.loading) return;
     list.current?.scrollToOffset({ animated: false, offset: 0 });
-  }, [pages.head]);
+  }, [pages.loading]);
 
   return (
     <RowList

@@ -1,8 +1,12 @@
+import { isRoughlyPlaced } from '../../../rules/businesses.js';
 import { displayName } from '../../../rules/licensedNames.js';
 import { formatNumber, joined } from '../formats.js';
 import { t } from '../i18n.js';
 
 const MILES_PER_KM = 0.621371;
+const FEET_PER_MILE = 5280;
+// Neither a pin nor a phone's position is surer than this.
+const FEET_STEP = 50;
 
 export const TYPE_ICONS = {
   bar: 'local-bar',
@@ -23,10 +27,19 @@ export const streetAndCity = ({ address, city, state = 'TX' }) =>
 
 export const formatCases = (count) => count > 0 && t('search.cases', { count });
 
-export function formatDistance({ distanceKm, locationPrecision }) {
+export function formatDistance(business) {
+  const { distanceKm, locationPrecision } = business;
   if (distanceKm == null) return undefined;
   const miles = distanceKm * MILES_PER_KM;
-  return locationPrecision === 'address'
-    ? t('search.miles', { miles: formatNumber(Math.round(miles * 10) / 10) })
-    : t('search.aboutMiles', { miles: Math.max(1, Math.round(miles)) });
+  if (isRoughlyPlaced(business)) {
+    return t('search.aboutMiles', { miles: Math.max(1, Math.round(miles)) });
+  }
+  if (miles < 0.1) {
+    const steps = Math.round((miles * FEET_PER_MILE) / FEET_STEP);
+    return t('search.aboutFeet', { feet: Math.max(1, steps) * FEET_STEP });
+  }
+  return t(
+    locationPrecision === 'address' ? 'search.miles' : 'search.aboutMiles',
+    { miles: formatNumber(Math.round(miles * 10) / 10) },
+  );
 }

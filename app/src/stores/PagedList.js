@@ -1,28 +1,37 @@
+import { runInAction } from 'mobx';
 import Loadable from './Loadable.js';
 import makeStore from './makeStore.js';
 
+const hasMore = (tail) => !tail.ended && tail.items.length < tail.total;
+
 /** A list that the server gives a page at a time. */
 export default class PagedList {
+  #fetchPage;
   #first;
   #more;
+  #refresh;
 
-  /** `fetchPage(page, signal)` resolves to `{ items, total }` and anything else. */
+  /**
+   * `fetchPage(page, signal, { head, isRefresh })` resolves to `{ items, total }` and
+   * anything else. `head` is the first page's reply, for the pages after it.
+   */
   constructor(fetchPage) {
-    this.#first = new Loadable(async (signal) => ({
-      ...(await fetchPage(1, signal)),
-      page: 1,
-    }));
-    this.#more = new Loadable(async (signal) => {
-      const { items, page } = this.tail;
-      const next = await fetchPage(page + 1, signal);
-      // The data can change between two pages.
-      const shown = new Set(items.map(({ id }) => id));
-      return {
-        ...next,
-        ended: next.items.length === 0,
-        items: [...items, ...next.items.filter(({ id }) => !shown.has(id))],
-        page: page + 1,
-      };
+    this.#fetchPage = fetchPage;
+    this.#first = new Loadable((signal) => this.#fetchHead(signal));
+    this.#more = new Loadable((signal) =>
+      this.#fetchAfter(this.tail, signal, { head: this.head }),
+    );
+    this.#refresh = new Loadable(async (signal) => {
+      const head = await this.#fetchHead(signal, true);
+      let tail = head;
+      while (!signal.aborted && tail.page < this.tail.page && hasMore(tail)) {
+        tail = await this.#fetchAfter(tail, signal, { head, isRefresh: true });
+      }
+      if (signal.aborted) return;
+      runInAction(() => {
+        this.#first.replace(head);
+        this.#more.replace(tail);
+      });
     });
     makeStore(this);
   }
@@ -57,14 +66,19 @@ export default class PagedList {
     return this.#more.error;
   }
 
-  get hasMore() {
-    const { tail } = this;
-    return Boolean(tail) && !tail.ended && tail.items.length < tail.total;
+  get refreshing() {
+    return this.#refresh.loading;
   }
 
+  get hasMore() {
+    return Boolean(this.tail) && hasMore(this.tail);
+  }
+
+  /** From the first page. */
   load() {
     if (this.error) this.#first.replace(undefined);
     this.#more.replace(undefined);
+    this.#refresh.replace(undefined);
     return this.#first.load();
   }
 
@@ -74,8 +88,30 @@ export default class PagedList {
     }
   }
 
+  /** Loads all the pages on show again. Their rows stay until then, and if it fails. */
+  refresh() {
+    return this.head && !this.loading ? this.#refresh.load() : this.load();
+  }
+
   clear() {
-    this.#first.replace(undefined);
-    this.#more.replace(undefined);
+    for (const part of [this.#first, this.#more, this.#refresh]) {
+      part.replace(undefined);
+    }
+  }
+
+  async #fetchHead(signal, isRefresh) {
+    return { ...(await this.#fetchPage(1, signal, { isRefresh })), page: 1 };
+  }
+
+  async #fetchAfter({ items, page }, signal, context) {
+    const next = await this.#fetchPage(page + 1, signal, context);
+    // The data can change between two pages.
+    const shown = new Set(items.map(({ id }) => id));
+    return {
+      ...next,
+      ended: next.items.length === 0,
+      items: [...items, ...next.items.filter(({ id }) => !shown.has(id))],
+      page: page + 1,
+    };
   }
 }

@@ -2,6 +2,7 @@ export default {
   aliases: 'Also known as',
   approximate: {
     city: 'Approximate: the map shows the center of the city.',
+    street: 'Approximate: the pin is on the block, not at the door.',
     zip: 'Approximate: the map shows the area, not the door.',
   },
   cases: {

@@ -1,4 +1,5 @@
 export default {
+  aboutFeet: 'about {{feet}} ft',
   aboutMiles: 'about {{miles}} mi',
   alsoKnownAs: 'Also known as {{names}}',
   area: {

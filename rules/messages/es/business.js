@@ -2,6 +2,7 @@ export default {
   aliases: 'También se conoce como',
   approximate: {
     city: 'Aproximado: el mapa muestra el centro de la ciudad.',
+    street: 'Aproximado: el marcador está en la cuadra, no en la puerta.',
     zip: 'Aproximado: el mapa muestra la zona, no la puerta.',
   },
   cases: {

@@ -1,4 +1,5 @@
 export default {
+  aboutFeet: 'aprox. {{feet}} pies',
   aboutMiles: 'aprox. {{miles}} mi',
   alsoKnownAs: 'También se conoce como {{names}}',
   area: {

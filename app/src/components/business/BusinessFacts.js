@@ -21,7 +21,7 @@ export default function BusinessFacts({ business }) {
     <View style={[useCorners(), { backgroundColor: PALETTE.surface }]}>
       <MiniMap business={business} />
       <Panel>
-        {['city', 'zip'].includes(locationPrecision) && (
+        {['city', 'street', 'zip'].includes(locationPrecision) && (
           <BodyText kind="caption">
             {t(`business.approximate.${locationPrecision}`)}
           </BodyText>
