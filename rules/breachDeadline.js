@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from './time.js';
 
-const CALENDAR_DAYS = 5;
+export const CALENDAR_DAYS = 5;
 const calendars = {};
 
 /** The date in the zone, as a count of days. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { BREACH_STATUSES } from './breachReports.js';
 import { COMPLAINT_CATEGORIES, COMPLAINT_STATUSES } from './complaints.js';
-import { line, oneOf, optional, paragraphs } from './fields.js';
+import { isBlank, line, oneOf, optional, paragraphs } from './fields.js';
 import { reportId } from './incidents.js';
 
 export const REPORT_KINDS = ['complaint', 'breach'];
@@ -34,7 +34,9 @@ export const OUTCOMES = [
 export const SORTS = ['oldest', 'newest', 'priority'];
 
 export const EVENT_TYPES = [
+  'entered',
   'changed',
+  'undone',
   'reopened',
   'note',
   'agency_message',
@@ -42,6 +44,8 @@ export const EVENT_TYPES = [
   'addendum',
 ];
 
+/** More reports than this about one business are shown and mailed as one. */
+export const CROWD_SIZE = 20;
 export const MAX_REPORTS_PER_CHANGE = 500;
 export const MAX_NOTE_LENGTH = 5000;
 
@@ -49,30 +53,50 @@ export const MAX_NOTE_LENGTH = 5000;
 const clearable = (schema) =>
   z
     .preprocess(
-      (value) => (value?.trim?.() === '' ? null : value),
+      (value) => (typeof value === 'string' && isBlank(value) ? null : value),
       schema.nullable(),
     )
     .optional();
 
 /** What a reviewer can set on a report of this kind. */
 export const changeFields = (kind) => ({
-  status: oneOf(STATUSES_OF[kind]).optional(),
-  outcome: oneOf(OUTCOMES).optional(),
+  status: oneOf(STATUSES_OF[kind])
+    .optional()
+    .describe('It may skip ahead, and never moves back. The reporter sees it.'),
+  outcome: oneOf(OUTCOMES)
+    .optional()
+    .describe(
+      'Closes the report. To replace one, reopen it first. The reporter sees spam only as closed.',
+    ),
   priority: oneOf(PRIORITIES).optional(),
-  assignee: clearable(line('review.assignee', 254)),
+  assignee: clearable(line('review.assignee', 254)).describe(
+    'The address of a reviewer, who is e-mailed, or the name of an office.',
+  ),
   caseNumber: clearable(line('review.caseNumber', 100)),
-  businessId: clearable(line('review.businessId', 64)),
-  duplicateOf: clearable(line('review.duplicateOf', 64)),
-  hold: z.boolean('fields.trueOrFalse').optional(),
+  businessId: clearable(line('review.businessId', 64)).describe(
+    'Attaches a violation report to this business, and gives it that county.',
+  ),
+  duplicateOf: clearable(line('review.duplicateOf', 64)).describe(
+    'Closes it as a duplicate of the open report of the same kind that has this id or code.',
+  ),
+  hold: z
+    .boolean('fields.trueOrFalse')
+    .optional()
+    .describe('Keeps it from a purge.'),
 });
 
-/** The report's `version` as its reader last saw it. */
-export const version = z.int('review.version').min(0, 'review.version');
+export const version = z
+  .int('review.version')
+  .min(0, 'review.version')
+  .describe(
+    'The report’s version as it was last read. With an old one, a change is a 409, and a note or a message leaves the report unread.',
+  );
 
 /** A private note, or a message to the reporter. */
 export const noteSchema = z.object({
   id: optional(reportId),
   text: paragraphs('review.text', MAX_NOTE_LENGTH),
+  version: version.optional(),
 });
 
 export const reopenSchema = z.object({

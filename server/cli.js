@@ -51,7 +51,12 @@ imports
 const reviewer = program.command('reviewer').description('manage reviewers');
 reviewer
   .command('add <email>')
-  .description('let this account review reports and permit links')
+  .description('add a reviewer, or set the role and counties of one')
+  .option(
+    '--supervisor',
+    'sees all, decides claims, and reads the audit record',
+  )
+  .option('--counties <names>', 'sees only these, as in Travis,Hays')
   .action(run('reviewers', 'add'));
 reviewer
   .command('remove <email>')

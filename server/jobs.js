@@ -5,7 +5,7 @@ import { sweepCounters } from './platform/limits/queries.js';
 import { deleteOldSavedMail } from './platform/mail/transports.js';
 import { scheduledJob } from './platform/scheduledJob.js';
 import Refresher from './refresh/Refresher.js';
-import { tellReviewers } from './review/notices/tellReviewers.js';
+import { notifyReviewers } from './review/notices/notifyReviewers.js';
 
 // Every node runs every job, so each is safe to run on several at once.
 
@@ -41,10 +41,10 @@ const expireSignIns = ({ db }) => ({
   run: () => deleteExpired(db),
 });
 
-const notifyReviewers = (app) => ({
+const sendNotices = (app) => ({
   everyMs: 5000,
   failure: 'The reviewers could not be told.',
-  run: () => tellReviewers(app),
+  run: () => notifyReviewers(app),
 });
 
 function encryptBacklog({ db }) {
@@ -82,7 +82,7 @@ const JOBS = [
   refreshLicenses,
   sweepLimits,
   expireSignIns,
-  notifyReviewers,
+  sendNotices,
 ];
 
 export default async function jobs(app) {

@@ -7,10 +7,15 @@ import {
 } from '../people/accounts/reviewers.js';
 import { withDatabase } from './withDatabase.js';
 
-export const add = withDatabase(async ({ db }, email) => {
-  await addReviewer(db, email);
+const roleOf = ({ counties, supervisor }) =>
+  supervisor
+    ? 'supervisor'
+    : `reviewer for ${counties.join(', ') || 'all counties'}`;
+
+export const add = withDatabase(async ({ db }, email, options) => {
+  const role = await addReviewer(db, email, options);
   console.log(
-    `${email} is a reviewer, and sets up an authenticator app at the first sign-in.`,
+    `${email} is a ${roleOf(role)}, and sets up an authenticator app at the first sign-in.`,
   );
 });
 
@@ -28,6 +33,6 @@ export const reset = withDatabase(async ({ db }, email) => {
 
 export const list = withDatabase(async ({ db }) => {
   const reviewers = await listReviewers(db);
-  for (const { email } of reviewers) console.log(email);
+  for (const one of reviewers) console.log(`${one.email}\t${roleOf(one)}`);
   if (reviewers.length === 0) console.error(NO_REVIEWER);
 });

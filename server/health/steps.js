@@ -6,7 +6,7 @@ import {
   partialFileWarning,
 } from '../directory/licenses/warnings.js';
 import { listReviewers } from '../people/accounts/queries.js';
-import { NO_REVIEWER } from '../people/accounts/reviewers.js';
+import { NO_REVIEWER, NO_SUPERVISOR } from '../people/accounts/reviewers.js';
 import { roomForPhotos } from '../platform/db/disk.js';
 import { hasUntrustedProxy } from '../platform/http/everyRequest.js';
 import { hasRealSender } from '../platform/mail/transports.js';
@@ -69,10 +69,13 @@ async function dataSteps(db, settings) {
 /** The sample's reviewer will do for a trial, and is closed with the sample. */
 async function reviewerStep(db) {
   const reviewers = await listReviewers(db);
-  const hasOwn = reviewers.some(({ email }) => email !== DEMO_REVIEWER_EMAIL);
+  const own = reviewers.filter(({ email }) => email !== DEMO_REVIEWER_EMAIL);
   return {
-    name: 'A reviewer of your own',
-    faults: unless(hasOwn, NO_REVIEWER),
+    name: 'A supervisor of your own',
+    faults: unless(
+      own.some(({ supervisor }) => supervisor),
+      own.length > 0 ? NO_SUPERVISOR : NO_REVIEWER,
+    ),
     watched: reviewers.length === 0,
   };
 }

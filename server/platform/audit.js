@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { pageOf } from './paging.js';
 
 /** Actors who have no account. Any other is named by e-mail address. */
@@ -5,33 +6,62 @@ export const OPERATOR = 'operator';
 export const LICENSE_IMPORT = 'license import';
 
 /**
- * Records who did what, in the transaction that does it. `detail` is an object.
- * The record outlives a purge, so nothing of a report's text belongs in it.
+ * Records who did what to each subject, in the transaction that does it. `detail`
+ * is an object. The record outlives a purge, so nothing of a report's text belongs in it.
  */
-export const audit = (trx, actor, action, subjectId, detail) =>
-  trx
+export async function auditEach(trx, actor, action, subjectIds, detail) {
+  if (subjectIds.length === 0) return;
+  const entry = {
+    action,
+    actor,
+    at: new Date().toISOString(),
+    detail: detail ? JSON.stringify(detail) : null,
+  };
+  await trx
     .insertInto('auditRecord')
-    .values({
-      action,
-      actor,
-      at: new Date().toISOString(),
-      detail: detail ? JSON.stringify(detail) : null,
-      subjectId,
-    })
+    .values(subjectIds.map((subjectId) => ({ ...entry, subjectId })))
     .execute();
-
-export async function listAudit(db, { page, sort, ...filters }) {
-  const found = await pageOf(
-    db,
-    db.selectFrom('auditRecord'),
-    filters,
-    page,
-    (query) =>
-      query.selectAll().orderBy('seq', sort === 'newest' ? 'desc' : 'asc'),
-  );
-  const items = found.items.map((entry) => ({
-    ...entry,
-    detail: JSON.parse(entry.detail),
-  }));
-  return { ...found, items };
 }
+
+export const audit = (trx, actor, action, subjectId, detail) =>
+  auditEach(trx, actor, action, [subjectId], detail);
+
+const CONDITIONS = {
+  action: (value) => ['action', '=', value],
+  actor: (value) => ['actor', '=', value],
+  before: (time) => ['at', '<', time],
+  since: (time) => ['at', '>=', time],
+  subjectId: (id) => ['subjectId', '=', id],
+  subjectIds: (ids) => (ids[0] ? ['subjectId', 'in', ids] : [sql`1 = 0`]),
+};
+
+const entriesWhere = (db, filters) =>
+  Object.entries(filters)
+    .filter(([, value]) => value !== undefined)
+    .reduce(
+      (query, [name, value]) => query.where(...CONDITIONS[name](value)),
+      db.selectFrom('auditRecord'),
+    );
+
+const inOrder = (query, sort) =>
+  query.selectAll().orderBy('seq', sort === 'newest' ? 'desc' : 'asc');
+
+const toEntry = (row) => ({ ...row, detail: JSON.parse(row.detail) });
+
+export async function pageOfEntries(db, filters, { page, sort } = {}) {
+  const found = await pageOf(db, entriesWhere(db, filters), {}, page, (query) =>
+    inOrder(query, sort),
+  );
+  return { ...found, items: found.items.map(toEntry) };
+}
+
+/** The next `limit` entries past the `seq` that is `after`. */
+export const entriesAfter = async (db, filters, { after, limit, sort }) =>
+  (
+    await inOrder(entriesWhere(db, filters), sort)
+      .$if(after !== undefined, (query) =>
+        query.where('seq', sort === 'newest' ? '<' : '>', after),
+      )
+      .limit(limit)
+      .execute()
+  ).map(toEntry);

@@ -10,6 +10,8 @@ const STATUSES = {
   link_required: 403,
   holder_required: 403,
   reviewer_required: 403,
+  supervisor_required: 403,
+  outside_counties: 403,
   read_only_token: 403,
   wrong_auth_code: 403,
   wrong_letter_code: 403,

@@ -1,4 +1,5 @@
-import { guard, reviewerOf, stillReviewer } from '../people/accounts/guards.js';
+import { sql } from 'kysely';
+import { guard, reviewerOf, tokenOf } from '../people/accounts/guards.js';
 import { Problem } from '../platform/problems.js';
 import { isServiceToken, serviceOf } from './tokens/serviceTokens.js';
 
@@ -17,18 +18,36 @@ async function identify(db, token, { method }) {
 /** Lets in reviewers and the agency's service tokens. */
 export const requireAgency = guard(identify);
 
+/** The caller with the rights that they have by now, or the 401 or 403. */
+export const currentAccount = (request) =>
+  identify(request.server.db, tokenOf(request), request);
+
+/** A right may have been taken away while the request's body was arriving. */
+export async function confirmWriter(request) {
+  if (READS.includes(request.method)) return;
+  request.account = await currentAccount(request);
+}
+
 /** The 403 for what a service token may never do. */
 export function requirePerson(account) {
   if (account.isService) throw new Problem('reviewer_required');
 }
 
+export function requireSupervisor(account) {
+  requirePerson(account);
+  if (!account.supervisor) throw new Problem('supervisor_required');
+}
+
+/**
+ * Which reports an account may see, as a condition on `cases`. Whatever reads or
+ * changes a report for an account goes through this. Supervisors and service
+ * tokens have no counties, and so see all.
+ */
+export const visibleTo = ({ counties, email }) =>
+  counties.length === 0
+    ? sql`1 = 1`
+    : sql`(cases.county in (${sql.join(counties)}) or cases.county is null or cases.assignee = ${email})`;
+
 /** Who the history and the audit record say it was. */
 export const actorOf = (account) =>
   account.isService ? `token:${account.name}` : account.email;
-
-/** A right may have been taken away while the request's body was arriving. */
-export async function confirmWriter({ account, method, server }) {
-  if (READS.includes(method)) return;
-  if (!account.isService) await stillReviewer(server.db, account);
-  else await identify(server.db, account.token, { method });
-}

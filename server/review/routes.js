@@ -1,6 +1,6 @@
-import { REPORT_KINDS } from '../../rules/review.js';
 import { describeOlderReports } from '../reports/cases/openCase.js';
-import { confirmWriter, requireAgency, requirePerson } from './access.js';
+import { KINDS } from '../reports/kinds.js';
+import { confirmWriter, requireAgency, requireSupervisor } from './access.js';
 import { addAuditRoute } from './auditRoute.js';
 import { addDomainRoutes } from './domainRoutes.js';
 import { addFeedRoute } from './finding/feedRoute.js';
@@ -8,25 +8,24 @@ import { addListRoutes } from './finding/listRoutes.js';
 import { addLinkRoutes } from './linkRoutes.js';
 import { addOverviewRoutes } from './overview/routes.js';
 import { addViolationRoutes } from './violationRoutes.js';
-import { addEvidenceRoutes } from './working/evidenceRoutes.js';
-import { addHistoryRoutes } from './working/historyRoutes.js';
+import { addChangeRoutes } from './working/changeRoutes.js';
 import { addRecordRoutes } from './working/recordRoutes.js';
 
+/** For reviewers and service tokens, each with the reports that they may see. */
 async function reportRoutes(app) {
-  app.addHook('preHandler', confirmWriter);
   addListRoutes(app);
-  for (const kind of REPORT_KINDS) {
-    addRecordRoutes(app, kind);
-    addHistoryRoutes(app, kind);
-  }
-  addEvidenceRoutes(app);
+  addRecordRoutes(app);
+  addChangeRoutes(app);
   addOverviewRoutes(app);
   addFeedRoute(app);
 }
 
-/** These name people or decide who may act, so no service token opens them. */
-async function reviewersOwnRoutes(app) {
-  app.addHook('preParsing', async ({ account }) => requirePerson(account));
+/** These name people, decide who may act, or change what the public sees. */
+async function supervisorRoutes(app) {
+  // Before the body is read, and again once it has arrived.
+  for (const hook of ['preParsing', 'preHandler']) {
+    app.addHook(hook, async ({ account }) => requireSupervisor(account));
+  }
   addLinkRoutes(app);
   addDomainRoutes(app);
   addViolationRoutes(app);
@@ -35,7 +34,8 @@ async function reviewersOwnRoutes(app) {
 
 export default async function reviewRoutes(app) {
   requireAgency(app, 'Review');
-  app.addHook('onReady', () => describeOlderReports(app.db));
+  app.addHook('preHandler', confirmWriter);
+  app.addHook('onReady', () => describeOlderReports(app.db, KINDS));
   app.register(reportRoutes);
-  app.register(reviewersOwnRoutes);
+  app.register(supervisorRoutes);
 }

@@ -1,9 +1,16 @@
-import { PRIORITIES, REPORT_KINDS } from '../../rules/review.js';
+import { fullAddress } from '../../rules/businesses.js';
+import { PRIORITIES } from '../../rules/review.js';
+import { zoneOfCounty } from '../../rules/time.js';
+import { groupBy } from '../directory/files/groupBy.js';
+import { findBusiness } from '../directory/licenses/queries.js';
 import { priorityReason } from '../reports/cases/ranking.js';
-import { KINDS } from './reportKinds.js';
+import { eventsOf } from '../reports/history/queries.js';
+import { KINDS } from '../reports/kinds.js';
+import { masker } from './masking.js';
 
 const EXCERPT = /^.{0,200}/su;
 
+/** A report's working state, with nothing that anyone wrote in it. */
 export const viewOfCase = (record) => ({
   anonymous: Boolean(record.anonymous),
   assignee: record.assignee,
@@ -18,7 +25,7 @@ export const viewOfCase = (record) => ({
   kind: record.kind,
   outcome: record.outcome,
   priority: PRIORITIES[record.urgency],
-  priorityReason: priorityReason(record),
+  priorityReason: priorityReason(record.priorityRule),
   receivedAt: record.receivedAt,
   refCode: record.refCode,
   status: record.status,
@@ -27,28 +34,82 @@ export const viewOfCase = (record) => ({
   version: record.version,
 });
 
+/** The business that a reviewer attached it to, in place of the one it named. */
+async function movedTo(db, { businessId, kind }, filed) {
+  if (kind === 'breach' || !businessId || businessId === filed.businessId) {
+    return null;
+  }
+  const named = filed.businessId && (await findBusiness(db, filed.businessId));
+  const business = await findBusiness(db, businessId);
+  if (!business || business.id === named?.id) return null;
+  return { address: fullAddress(business), name: business.tradeName };
+}
+
+/** Masks the reporter of `filed`, and whoever signed one of its `events`. */
+export const reporterMask = (kind, filed, events) =>
+  masker(
+    [filed, ...events.map(({ data }) => data)].flatMap(KINDS[kind].reporterOf),
+  );
+
+/** Takes the reporter out of a view that has its additions. */
+function hideReporter(view, { fields, mask }) {
+  const { additions, reporterFields } = KINDS[view.kind];
+  const added = view[additions.field];
+  for (const name of fields) view[name] = mask(view[name]);
+  for (const addition of added) addition.text = mask(addition.text);
+  for (const part of [view, ...added]) {
+    for (const name of reporterFields) part[name] = undefined;
+  }
+}
+
 /** Makes `filed`, a report as it was filed, show how it now stands too. */
-export function viewOf(record, filed, { reporter } = {}) {
-  const { reporterFields } = KINDS[record.kind];
+async function viewOf(db, record, filed, events, { reporter }) {
+  const { additions, typedFields } = KINDS[record.kind];
+  const moved = await movedTo(db, record, filed);
+  const hiding = !reporter && {
+    fields: [...typedFields(filed), 'priorityWords'],
+    mask: reporterMask(record.kind, filed, events),
+  };
   // Spreading so many fields would be a tenth of an export's time.
-  const view = Object.assign(filed, viewOfCase(record));
+  const view = Object.assign(filed, viewOfCase(record), {
+    [additions.field]: events.map(({ at, data, id }) => ({ ...data, at, id })),
+    duplicateOfCode: record.duplicateOfCode,
+    groupSize: record.groupSize,
+    movedTo: moved,
+    night: record.night,
+    priorityWords: record.priorityWords,
+    unreportedFight: Boolean(record.unreportedFight),
+  });
+  if (hiding) hideReporter(view, hiding);
+  if (moved) view.timeZone = zoneOfCounty(record.county);
+  if (view.priorityWords) view.priorityReason += `: “${view.priorityWords}”`;
   view.placeName ??= filed.tradeName;
   view.placeAddress ??= filed.address;
-  view.excerpt = EXCERPT.exec(filed.description)[0].replace(/\s+/g, ' ');
-  if (!reporter) for (const name of reporterFields) view[name] = undefined;
+  view.excerpt = EXCERPT.exec(view.description)[0].replace(/\s+/g, ' ');
   return view;
 }
 
-/** The views of these cases, in their order, less any that were just erased. */
-export async function viewsOf(db, records, options) {
-  const filed = {};
-  for (const kind of REPORT_KINDS) {
-    const ids = records.filter((one) => one.kind === kind).map(({ id }) => id);
-    const rows = ids.length > 0 ? await KINDS[kind].findMany(db, ids) : [];
-    filed[kind] = new Map(rows.map((row) => [row.id, row]));
+/**
+ * The views of these cases, in their order, less any that were just erased. They
+ * have the reporter only if `reporter` is set, and all that a row lacks if `whole` is.
+ */
+export async function viewsOf(db, records, { reporter, whole } = {}) {
+  const views = new Map();
+  for (const [kind, own] of groupBy(records, (record) => record.kind)) {
+    const { additions, find, findMany } = KINDS[kind];
+    const ids = own.map(({ id }) => id);
+    const rows = whole
+      ? await Promise.all(ids.map((id) => find(db, id)))
+      : await findMany(db, ids);
+    const filed = new Map(rows.map((row) => [row?.id, row]));
+    const events = groupBy(
+      await eventsOf(db, kind, ids, [additions.type]),
+      ({ reportId }) => reportId,
+    );
+    for (const record of own.filter(({ id }) => filed.has(id))) {
+      const [row, added] = [filed.get(record.id), events.get(record.id) ?? []];
+      views.set(record, await viewOf(db, record, row, added, { reporter }));
+    }
   }
-  return records.flatMap((record) => {
-    const row = filed[record.kind].get(record.id);
-    return row ? [viewOf(record, row, options)] : [];
-  });
+  return records.flatMap((record) => views.get(record) ?? []);
 }

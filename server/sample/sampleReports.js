@@ -2,13 +2,17 @@ import { HOUR_MS } from '../../rules/time.js';
 import { currentDataset, findPermit } from '../directory/licenses/queries.js';
 import { takeLock } from '../platform/db/dialect.js';
 import { settle } from '../platform/mail/outbox.js';
-import { deleteCases } from '../reports/cases/eraseQueries.js';
-import { findCase, lockCases, updateCase } from '../reports/cases/queries.js';
+import {
+  deleteCases,
+  findCase,
+  lockCases,
+  updateCase,
+} from '../reports/cases/queries.js';
 import { deleteWords } from '../reports/cases/wordQueries.js';
 import { deleteEvents } from '../reports/history/queries.js';
 import { recordEvent, REPORTER } from '../reports/history/recordEvent.js';
-import { KINDS } from '../review/reportKinds.js';
-import { movesOf } from '../review/working/planChange.js';
+import { KINDS } from '../reports/kinds.js';
+import { changesOf } from '../review/working/planChange.js';
 import { DEMO_PERMIT, DEMO_REVIEWER_EMAIL } from './demo.js';
 import { FEATURED } from './featured.js';
 import { fileStory } from './sampleReports/fileStory.js';
@@ -47,7 +51,7 @@ function stepOf(record, { answer, ask, note, ...wanted }, moment) {
   }
   const hoursToClose = (moment - Date.parse(record.receivedAt)) / HOUR_MS;
   return [
-    by('changed', movesOf(record, wanted)),
+    by('changed', changesOf(record, wanted)),
     {
       ...wanted,
       hold: Number(wanted.hold ?? record.hold),

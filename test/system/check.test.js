@@ -53,7 +53,7 @@ onSqlite('check', ({ newEnv }) => {
       ['import', 'licenses', smallLicenseFile(env.DATA_DIR)],
       ['import', 'addresses', file('points.csv', POINTS)],
       ['import', 'violations', file('cases.csv', CASES)],
-      ['reviewer', 'add', 'pat@agency.example'],
+      ['reviewer', 'add', 'pat@agency.example', '--supervisor'],
     ]) {
       const { code, stderr } = await runCommand(args, env);
       assert.equal(code, 0, stderr);

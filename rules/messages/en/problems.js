@@ -18,6 +18,9 @@ export default {
   not_found: 'Not found.',
   permit_not_active: 'Permit not active',
   permit_not_found: 'No permit has that number.',
+  supervisor_required: 'Only a supervisor can do this.',
+  outside_counties:
+    'This report is not in your counties, and is not assigned to you.',
   read_only_token: 'This token can only read.',
   report_erased: 'This report was closed and has been erased.',
   report_state_conflict: 'The report is not in a state that allows this.',

@@ -19,6 +19,9 @@ export default {
   not_found: 'No se encontró.',
   permit_not_active: 'Permiso no activo',
   permit_not_found: 'Ningún permiso tiene ese número.',
+  supervisor_required: 'Solo un supervisor puede hacer esto.',
+  outside_counties:
+    'Este reporte no es de sus condados ni está asignado a usted.',
   read_only_token: 'Este token solo permite leer.',
   report_erased: 'Este reporte se cerró y ya se borró.',
   report_state_conflict: 'El estado del reporte no permite hacer esto.',

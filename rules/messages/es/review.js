@@ -1,16 +1,22 @@
 export default {
   assignee: 'Indique una persona o una oficina.',
+  breachStays:
+    'Un reporte de alteración del orden se queda con el negocio de su permiso.',
   businessId: 'Indique el id de un negocio registrado.',
   caseNumber: 'Escriba el número de caso.',
   cursor: 'Este servidor no ha dado ese cursor. Empiece de nuevo sin cursor.',
   day: 'Indique un día como AAAA-MM-DD.',
   duplicateOf:
-    'Indique el id o el código de referencia de otro reporte de este tipo que no sea un duplicado.',
+    'Indique el id o el código de referencia de otro reporte de este tipo que siga abierto.',
+  duplicateOutcome:
+    'Un reporte que tiene un original se cierra como duplicado.',
   hasOutcome:
     'Este reporte se cerró con otro resultado. Primero vuelva a abrirlo.',
-  ids: 'Indique los id de 1 a 500 reportes.',
+  ids: 'Elija de 1 a 500 reportes, o todos los que coincidan con los filtros.',
   noChange: 'Diga qué hay que cambiar.',
+  noReviewer: 'Ningún revisor tiene esta dirección.',
   notClosed: 'Este reporte no está cerrado.',
+  otherTotal: 'Ahora coincide otra cantidad de reportes. No se cambió nada.',
   outcomeCloses: 'Solo un reporte cerrado tiene resultado.',
   reason: 'Diga por qué se vuelve a abrir el reporte.',
   text: 'Escriba el texto.',

@@ -74,6 +74,8 @@ export const postalCity = (key) => cities.get(key);
 export const countyName = (name) =>
   counties.get(cityKey(name.replace(/ county$/i, '')));
 
+export const countyNames = () => [...counties.values()].filter(Boolean).sort();
+
 export function cityCenter(name) {
   const city = cities.get(cityKey(name));
   return city && { lat: city.lat, lon: city.lon };

@@ -3,11 +3,13 @@ import { domainOf } from '../../platform/emailAddresses.js';
 
 export const toAccount = (row) =>
   row && {
+    counties: row.counties?.split(',') ?? [],
     createdAt: row.createdAt,
     displayName: row.displayName,
     email: row.email,
     language: row.language,
     reviewer: Boolean(row.reviewer),
+    supervisor: Boolean(row.supervisor),
     userId: row.id,
   };
 
@@ -63,7 +65,12 @@ export async function closeDemoAccounts(trx, domains) {
     ({ demo, email }) => demo || domains.includes(domainOf(email)),
   );
   for (const { id } of closed) {
-    await updateAccount(trx, id, { demo: 0, email: null, reviewer: 0 });
+    await updateAccount(trx, id, {
+      demo: 0,
+      email: null,
+      reviewer: 0,
+      supervisor: 0,
+    });
   }
   return closed.length;
 }

@@ -16,14 +16,3 @@ export const listQuery = (filters) =>
 
 export const pageReply = (item) =>
   z.object({ items: z.array(item), page: z.int(), total: z.int() });
-
-export const auditEntry = z.object({
-  at: z.string(),
-  actor: z.string(),
-  action: z.string(),
-  subjectId: z.string(),
-  detail: z
-    .union([z.record(z.string(), z.unknown()), z.string()])
-    .nullable()
-    .describe('An object. Entries made before 0.2.0 have a sentence.'),
-});

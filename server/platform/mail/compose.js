@@ -37,7 +37,8 @@ function partOf(sender, { blocks, heading, language }) {
 /**
  * Lays out one e-mail as `{ recipient, subject, text, html }`. Its content is
  * `{ language, subject, heading, blocks }`, all plain text, and a block is one of
- * `{ paragraph }`, `{ label, code }`, `{ title, facts: [[label, value]] }` and
+ * `{ paragraph }`, `{ label, code }`, `{ title, facts: [[label, value]] }`,
+ * `{ title, links: [{ label, text, url }] }` and
  * `{ title, quotation }`. A `translation`, `{ language, heading, blocks }`,
  * follows it in the same e-mail.
  */

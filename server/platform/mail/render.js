@@ -29,6 +29,9 @@ const renderFact = ([label, value]) =>
   `<tr><th scope="row" style="${STYLES.labelCell};${STYLES.label}">${escape(label)}</th>
 <td style="${STYLES.valueCell}">${escape(value)}</td></tr>`;
 
+const renderLink = ({ label, text, url }) =>
+  `<li><a href="${escape(url)}">${escape(label)}</a> ${escape(text)}</li>`;
+
 function blockAsHtml(block) {
   if (block.code) {
     return `<div style="${STYLES.codeBox}"><div style="${STYLES.label}">${escape(block.label)}</div>
@@ -39,6 +42,9 @@ function blockAsHtml(block) {
     return `<p style="${style}">${escape(block.warning ?? block.paragraph)}</p>`;
   }
   const title = `<h2 style="${STYLES.title}">${escape(block.title)}</h2>`;
+  if (block.links) {
+    return `${title}\n<ul>\n${block.links.map(renderLink).join('\n')}\n</ul>`;
+  }
   return block.facts
     ? `${title}\n<table style="${STYLES.table}">\n${block.facts.map(renderFact).join('\n')}\n</table>`
     : `${title}\n<blockquote style="${STYLES.quotation}">${escape(block.quotation).replaceAll('\n', '<br>\n')}</blockquote>`;
@@ -72,9 +78,10 @@ ${parts.map((part) => partAsHtml(from, part)).join('\n')}
 function blockAsText(block) {
   if (block.code) return `${block.label}: ${block.code}`;
   if (!block.title) return block.warning ?? block.paragraph;
-  const lines = block.facts
-    ? block.facts.map(([label, value]) => `${label}: ${value}`)
-    : block.quotation.split('\n').map((line) => `> ${line}`);
+  const lines =
+    block.facts?.map(([label, value]) => `${label}: ${value}`) ??
+    block.links?.map(({ label, text, url }) => `${label} ${text}\n  ${url}`) ??
+    block.quotation.split('\n').map((line) => `> ${line}`);
   return [block.title.toUpperCase(), ...lines].join('\n');
 }
 

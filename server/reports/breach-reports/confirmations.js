@@ -5,7 +5,7 @@ import { lasting } from '../../platform/limits/windows.js';
 import { senderOf } from '../../platform/mail/compose.js';
 import { enqueue, requeue } from '../../platform/mail/outbox.js';
 import { Problem } from '../../platform/problems.js';
-import { lockCase } from '../cases/requireCase.js';
+import { lockCase } from '../cases/queries.js';
 import { aboutReport, confirmationEmail } from './confirmationEmail.js';
 import { findCopy, insertCopy } from './queries.js';
 import { readReport } from './record.js';

@@ -14,6 +14,7 @@ import { Problem, valid } from '../../platform/problems.js';
 import { fileOnce } from '../filing/fileOnce.js';
 import { zoneOfPlace } from '../filing/premises.js';
 import { confirmReport } from './confirmations.js';
+import { BREACH } from './kind.js';
 import { findReport, holdLink, insertReport } from './queries.js';
 import { signatureOf } from './record.js';
 
@@ -113,7 +114,7 @@ export async function fileReport({ db, settings }, { account, body }) {
     const filed = await fileOnce(db, {
       content: { ...fields, userId: account.userId },
       id,
-      kind: 'breach',
+      kind: BREACH,
       prepare: () => check(body),
       store: (trx, identity, checked) =>
         store(trx, { account, settings }, identity, checked),

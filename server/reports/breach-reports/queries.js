@@ -22,7 +22,7 @@ const wholeReports = (db) =>
   db
     .selectFrom('breachReports')
     .selectAll()
-    .select(statusColumn('breach'))
+    .select(statusColumn('breach', 'breachReports'))
     .select((from) =>
       deliveryState(from, 'confirmationId').as('confirmationEmailState'),
     );

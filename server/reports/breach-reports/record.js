@@ -1,8 +1,7 @@
 import { REPORTER_OUTCOMES } from '../../../rules/followUp.js';
 import { findLinks } from '../../people/permit-links/queries.js';
 import { Problem } from '../../platform/problems.js';
-import { findCase } from '../cases/queries.js';
-import { requireCase } from '../cases/requireCase.js';
+import { findCase, requireCase } from '../cases/queries.js';
 import { eventsOf } from '../history/queries.js';
 import { findReport } from './queries.js';
 

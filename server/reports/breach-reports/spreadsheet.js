@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { latestCaseNumber } from '../../../rules/breachRecord.js';
+import { localTime } from '../../platform/localTime.js';
 import { batchesSeenBy } from './queries.js';
 import { asSeenBy } from './record.js';
 import { storedReport } from './schemas.js';
@@ -31,22 +32,10 @@ export const addendumText = ({ at, filerName, policeCaseNo, text }) =>
     .filter(Boolean)
     .join(' ');
 
-const clocks = {};
-
-/** "2027-01-05 21:30", which is how Swedish writes it, and a spreadsheet reads it. */
-function localTime({ occurredAt, timeZone }) {
-  clocks[timeZone] ??= new Intl.DateTimeFormat('sv', {
-    dateStyle: 'short',
-    timeStyle: 'short',
-    timeZone,
-  });
-  return clocks[timeZone].format(Date.parse(occurredAt));
-}
-
 const toRow = (report) => ({
   ...report,
   addenda: report.addenda.map(addendumText).join('\n'),
-  occurredAtLocal: localTime(report),
+  occurredAtLocal: localTime(report.occurredAt, report.timeZone),
   policeCaseNo: latestCaseNumber(report),
 });
 

@@ -1,7 +1,5 @@
-import { BREACH_CATEGORY } from '../../../rules/review.js';
-import { HOUR_MS, texasDay } from '../../../rules/time.js';
-import { locatePlace } from '../../directory/geocoding/locate.js';
-import { findBusiness, findPermit } from '../../directory/licenses/queries.js';
+import { HOUR_MS, texasDay, zoneOfCounty } from '../../../rules/time.js';
+import { localTime } from '../../platform/localTime.js';
 import {
   findFiled,
   insertCase,
@@ -15,8 +13,14 @@ import { insertWords } from './wordQueries.js';
 export const reporterTime = ({ anonymous }, moment = Date.now()) =>
   new Date(anonymous ? moment - (moment % HOUR_MS) : moment).toISOString();
 
-const findPlace = (db, { businessId, placeAddress }) =>
-  businessId ? findBusiness(db, businessId) : locatePlace(db, placeAddress);
+const NIGHT_ENDS_MS = 6 * HOUR_MS;
+
+/** The day on which an incident's night began. It ends at six by the county's clock. */
+export function nightOf(occurredAt, county) {
+  const clock = localTime(occurredAt, zoneOfCounty(county)).replace(' ', 'T');
+  const evening = Date.parse(`${clock}Z`) - NIGHT_ENDS_MS;
+  return new Date(evening).toISOString().slice(0, 10);
+}
 
 const SEARCHED = [
   ...['description', 'placeName', 'placeAddress', 'tradeName', 'address'],
@@ -27,32 +31,14 @@ const SEARCHED = [
 export const searchedText = (row) =>
   SEARCHED.map((name) => row[name]).join('\n');
 
-/** What a case takes from each kind's row. */
-const FACTS_OF = {
-  complaint: async (db, row) => ({
-    anonymous: row.anonymous,
-    businessId: row.businessId,
-    category: row.category,
-    county: row.county ?? (await findPlace(db, row))?.county,
-    receivedAt: reporterTime(row, Date.parse(row.createdAt)),
-  }),
-  breach: async (db, row) => ({
-    anonymous: 0,
-    businessId: (await findPermit(db, row.permitNumber))?.business.id,
-    category: BREACH_CATEGORY,
-    county: row.county,
-    late: row.late ?? 0,
-    receivedAt: row.submittedAt,
-  }),
-};
-
 async function describe(db, kind, row) {
-  const facts = await FACTS_OF[kind](db, row);
+  const facts = await kind.caseFacts(db, row);
   return {
     columns: {
       ...facts,
       ...rank({ ...row, text: row.description }),
       county: facts.county || null,
+      night: nightOf(row.occurredAt, facts.county),
       occurredAt: row.occurredAt,
       receivedDay: texasDay(Date.parse(facts.receivedAt)),
     },
@@ -60,14 +46,14 @@ async function describe(db, kind, row) {
   };
 }
 
-/** Opens the case of a report whose `row` was just stored. */
+/** Opens the case of a report whose `row` was just stored. `kind` is one of KINDS. */
 export async function openCase(trx, kind, row) {
   const { id, refCode, trial } = row;
   const { columns, text } = await describe(trx, kind, row);
   const key = await insertCase(trx, {
     ...columns,
     id,
-    kind,
+    kind: kind.name,
     refCode,
     status: 'submitted',
     toAnnounce: 1,
@@ -77,11 +63,12 @@ export async function openCase(trx, kind, row) {
 }
 
 /** Ranks and indexes the reports that were filed before there were cases. */
-export async function describeOlderReports(db) {
+export async function describeOlderReports(db, kinds) {
   const count = await db.transaction().execute(async (trx) => {
     const records = await lockUndescribedCases(trx, 200);
     for (const record of records) {
-      const { id, key, kind, status } = record;
+      const { id, key, status } = record;
+      const kind = kinds[record.kind];
       const row = await findFiled(trx, kind, id);
       const { columns, text } = await describe(trx, kind, row);
       const toAnnounce = Number(status === 'submitted');
@@ -90,5 +77,5 @@ export async function describeOlderReports(db) {
     }
     return records.length;
   });
-  if (count > 0) await describeOlderReports(db);
+  if (count > 0) await describeOlderReports(db, kinds);
 }

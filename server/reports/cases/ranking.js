@@ -27,8 +27,7 @@ export function rank(report) {
   };
 }
 
-export function priorityReason({ priorityRule, priorityWords }) {
-  if (priorityRule === BY_REVIEWER) return 'Set by a reviewer';
-  const { reason } = PRIORITY_RULES[priorityRule] ?? PRIORITY_RULES.ordinary;
-  return priorityWords ? `${reason}: “${priorityWords}”` : reason;
-}
+export const priorityReason = (rule) =>
+  rule === BY_REVIEWER
+    ? 'Set by a reviewer'
+    : (PRIORITY_RULES[rule] ?? PRIORITY_RULES.ordinary).reason;

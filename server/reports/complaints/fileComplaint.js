@@ -11,6 +11,7 @@ import { refuseIfCancelled } from './cancel.js';
 import { complaintContent } from './content.js';
 import { countComplaint } from './dailyLimit.js';
 import { hashKey } from './followUpKeys.js';
+import { COMPLAINT } from './kind.js';
 import { placeOf } from './place.js';
 import { insertComplaint, insertPhotos } from './queries.js';
 import { tellReporter } from './tellReporter.js';
@@ -82,7 +83,7 @@ export function fileComplaint(
   return fileOnce(db, {
     content: complaintContent(fields, photos),
     id: fields.id,
-    kind: 'complaint',
+    kind: COMPLAINT,
     prepare,
     store,
   });

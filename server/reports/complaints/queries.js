@@ -31,7 +31,7 @@ export async function findComplaint(db, id) {
   const row = await db
     .selectFrom('complaints')
     .selectAll()
-    .select(statusColumn('complaint'))
+    .select(statusColumn('complaint', 'complaints'))
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) return undefined;
@@ -87,12 +87,10 @@ export async function insertPhotos(trx, owner, jpegs) {
 export const deletePhotosOf = (trx, complaintIds) =>
   trx.deleteFrom('photos').where('complaintId', 'in', complaintIds).execute();
 
-/** The JPEG's bytes, or undefined. */
-export const findPhoto = async (db, id) =>
-  (
-    await db
-      .selectFrom('photos')
-      .select('jpeg')
-      .where('id', '=', id)
-      .executeTakeFirst()
-  )?.jpeg;
+/** `{ complaintId, jpeg }`, or undefined. */
+export const findPhoto = (db, id) =>
+  db
+    .selectFrom('photos')
+    .select(['complaintId', 'jpeg'])
+    .where('id', '=', id)
+    .executeTakeFirst();

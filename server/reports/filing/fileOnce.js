@@ -7,7 +7,7 @@ import { isSameContent } from './fingerprint.js';
 import { storeOnce } from './storeOnce.js';
 
 async function findRepeat(db, kind, { id }, content) {
-  const record = await findCase(db, kind, { id });
+  const record = await findCase(db, kind.name, { id });
   if (!record) return undefined;
   const row = await findFiled(db, kind, id);
   if (row && !isSameContent(row.fingerprint, content)) {
@@ -21,12 +21,13 @@ async function findRepeat(db, kind, { id }, content) {
 
 async function unusedRefCode(trx, kind) {
   const refCode = newRefCode();
-  const isTaken = await findCase(trx, kind, { refCode });
+  const isTaken = await findCase(trx, kind.name, { refCode });
   return isTaken ? unusedRefCode(trx, kind) : refCode;
 }
 
 /**
- * Stores a report by `storeOnce`, and opens its case. Its table has the columns
+ * Stores a report by `storeOnce`, and opens its case. `kind` is one of KINDS, whose
+ * table has the columns
  * id, refCode, fingerprint and trial.
  *
  * `store(trx, { id, refCode, fingerprint }, prepared)` inserts the row. Resolves
@@ -38,7 +39,7 @@ export const fileOnce = (db, { content, id, kind, prepare, store }) =>
     content,
     find: (from, identity) => findRepeat(from, kind, identity, content),
     id,
-    lock: (trx, identity) => takeLock(trx, `${kind} ${identity.id}`),
+    lock: (trx, identity) => takeLock(trx, `${kind.name} ${identity.id}`),
     prepare,
     async store(trx, identity, prepared) {
       const refCode = await unusedRefCode(trx, kind);

@@ -1,12 +1,13 @@
 import { PRIORITIES } from '../../../rules/review.js';
 import { Problem } from '../../platform/problems.js';
 import { reporterTime } from '../cases/openCase.js';
-import { findCase } from '../cases/queries.js';
+import { findCase, lockCase, requireCase } from '../cases/queries.js';
 import { rank } from '../cases/ranking.js';
-import { lockCase, requireCase } from '../cases/requireCase.js';
 import { storeOnce } from '../filing/storeOnce.js';
 import { findEvent } from './queries.js';
 import { recordEvent, REOPENED, REPORTER } from './recordEvent.js';
+
+const READ = { unread: 0 };
 
 async function findRepeat(db, record, identity) {
   const event = await findEvent(db, record, identity.id);
@@ -16,8 +17,12 @@ async function findRepeat(db, record, identity) {
   return event && { event };
 }
 
-/** What a filer adds is unread, may raise the priority, and reopens the report. */
+/**
+ * What a filer adds is unread, may raise the priority, and reopens the report.
+ * On spam it is only kept.
+ */
 function recordAddition(trx, record, event) {
+  if (record.outcome === 'spam') return recordEvent(trx, record, event);
   const columns = { toAnnounce: 1, unread: 1 };
   const data = { ...event.data };
   const ranked = rank({ text: data.text ?? '' });
@@ -37,7 +42,8 @@ function recordAddition(trx, record, event) {
 
 /**
  * Adds a note, a message or an addendum to a report's history by `storeOnce`.
- * With no `actor` it is the filer's own.
+ * With no `actor` it is the filer's own. A reviewer who has `seen` the report's
+ * current version has read all that was added to it.
  *
  * With the report locked, `store(trx, { id, at, record }, prepared)` writes what
  * else belongs to the event and resolves to its data. Resolves to
@@ -45,7 +51,7 @@ function recordAddition(trx, record, event) {
  */
 export async function addOnce(
   db,
-  { actor = REPORTER, content, id, kind, prepare, reportId, store, type },
+  { actor = REPORTER, content, id, kind, prepare, reportId, seen, store, type },
 ) {
   const found = requireCase(await findCase(db, kind, { id: reportId }));
   return storeOnce(db, {
@@ -59,7 +65,9 @@ export async function addOnce(
       const at = isFilers ? reporterTime(record) : new Date().toISOString();
       const data = await store(trx, { at, id: identity.id, record }, prepared);
       const event = { ...identity, actor, at, data, type };
-      await (isFilers ? recordAddition : recordEvent)(trx, record, event);
+      if (isFilers) await recordAddition(trx, record, event);
+      else
+        await recordEvent(trx, record, event, seen === record.version && READ);
       return { event: await findEvent(trx, record, identity.id) };
     },
   });

@@ -6,6 +6,7 @@ import {
   indexedCases,
   insertWords,
 } from '../cases/wordQueries.js';
+import { KINDS } from '../kinds.js';
 import { eventsOf } from './queries.js';
 import { searchedTextOfEvent } from './recordEvent.js';
 
@@ -17,7 +18,7 @@ export async function indexAgain(trx, keys) {
     const ids = [...keyOf.keys()];
     const events = await eventsOf(trx, kind, ids);
     const histories = groupBy(events, ({ reportId }) => reportId);
-    const entries = (await filedRows(trx, kind, ids)).map((row) => ({
+    const entries = (await filedRows(trx, KINDS[kind], ids)).map((row) => ({
       key: keyOf.get(row.id),
       text: [
         searchedText(row),

@@ -1,6 +1,9 @@
-const toEvent = ({ caseKey, data, ...event }) => ({
+import { sql } from 'kysely';
+
+const toEvent = ({ caseKey, data, position, ...event }) => ({
   ...event,
   data: JSON.parse(data),
+  version: position,
 });
 
 export const insertEvent = (trx, { data, ...event }) =>
@@ -11,7 +14,7 @@ export const insertEvent = (trx, { data, ...event }) =>
 
 /**
  * The history of these reports, each one's in order, as
- * `{ reportId, id, type, actor, at, data }`. `types` narrows it.
+ * `{ reportId, id, type, actor, at, version, data }`. `types` narrows it.
  */
 export async function eventsOf(db, kind, reportIds, types) {
   if (reportIds.length === 0) return [];
@@ -37,6 +40,18 @@ export async function findEvent(db, { key }, id) {
     .executeTakeFirst();
   return row && toEvent(row);
 }
+
+/** The ids of the reports on which one act left an event `changed`. */
+export const reportsChangedBy = async (db, eventId) =>
+  (
+    await db
+      .selectFrom('reportEvents as event')
+      .innerJoin('cases', 'cases.key', 'event.caseKey')
+      .select('cases.id')
+      .where('event.id', '=', eventId)
+      .where(sql`type = 'changed'`)
+      .execute()
+  ).map(({ id }) => id);
 
 export const deleteEvents = (trx, keys) =>
   trx.deleteFrom('reportEvents').where('caseKey', 'in', keys).execute();

@@ -7,7 +7,12 @@ import { insertEvent } from './queries.js';
 export const REPORTER = 'reporter';
 
 /** What reopening does to a case. Its history keeps how it had ended. */
-export const REOPENED = { closedAt: null, hoursToClose: null, outcome: null };
+export const REOPENED = {
+  closedAt: null,
+  duplicateOf: null,
+  hoursToClose: null,
+  outcome: null,
+};
 
 /** What word search knows of an event. */
 export const searchedTextOfEvent = ({ data }) =>
@@ -28,5 +33,5 @@ export async function recordEvent(trx, record, event, columns) {
   });
   const words = searchedTextOfEvent(event);
   if (words) await addWords(trx, record, words);
-  return updateCase(trx, record, { unread: 0, ...columns, version });
+  return updateCase(trx, record, { ...columns, version });
 }

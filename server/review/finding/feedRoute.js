@@ -1,7 +1,37 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import * as z from 'zod';
 import { optional, wholeNumberBetween } from '../../../rules/fields.js';
+import { invalidInput } from '../../platform/problems.js';
+import { lastPosition, positionChanges } from '../../reports/cases/queries.js';
 import { caseView } from '../schemas.js';
-import { changesAfter, FEED_PAGE } from './feed.js';
+import { viewOfCase } from '../views.js';
+import { casesInFeed } from './queries.js';
+
+const FEED_PAGE = 500;
+
+/** An empty page means that there is no more, so changes of other counties are passed. */
+async function nextCases(db, account, after) {
+  const hasMore = await positionChanges(db, FEED_PAGE);
+  const records = await casesInFeed(db, account, after, FEED_PAGE);
+  if (records.length > 0 || !hasMore) return records;
+  await nextTurn();
+  return nextCases(db, account, after);
+}
+
+async function changesAfter(db, account, after = 0) {
+  // After a restore from a backup, such a cursor would skip changes unnoticed.
+  if (after > (await lastPosition(db))) {
+    throw invalidInput({ after: 'review.cursor' });
+  }
+  const records = await nextCases(db, account, after);
+  return {
+    items: records.map((record) => ({
+      ...viewOfCase(record),
+      erased: Boolean(record.erased),
+    })),
+    next: String(records.at(-1)?.feedPosition ?? after),
+  };
+}
 
 export function addFeedRoute(app) {
   app.get('/admin/changes', {
@@ -18,6 +48,6 @@ export function addFeedRoute(app) {
         }),
       },
     },
-    handler: ({ query }) => changesAfter(app.db, query.after),
+    handler: ({ account, query }) => changesAfter(app.db, account, query.after),
   });
 }

@@ -1,35 +1,38 @@
-import { PATH_OF, REPORT_KINDS } from '../../../rules/review.js';
+import * as z from 'zod';
 import { pageReply } from '../../platform/http/listSchemas.js';
 import { sendCsv } from '../../platform/http/sendCsv.js';
-import { KINDS } from '../reportKinds.js';
-import { reportRow } from '../schemas.js';
+import { LISTS, reportRow } from '../schemas.js';
+import { viewsOf } from '../views.js';
 import { exportReports } from './exportReports.js';
-import { reportQuery } from './filters.js';
-import { listReports, withCodeRead } from './listReports.js';
+import { readQuery, reportQuery } from './filters.js';
+import { pageOfCases } from './queries.js';
 
-function addList(app, path, kind) {
-  const noun = kind ? `${KINDS[kind].noun}s` : 'reports of both kinds';
-  app.get(`/admin/${path}`, {
-    schema: {
-      summary: `Find ${noun}, oldest first unless sorted`,
-      description: 'With format=csv, the reply is all of them, as a file.',
-      querystring: reportQuery(kind),
-      response: { 200: pageReply(reportRow) },
-    },
-    async handler({ account, query }, reply) {
-      const { format, page, reporter, sort, ...typed } = query;
-      const filters = await withCodeRead(app.db, { kind, ...typed });
-      if (format !== 'csv') return listReports(app.db, filters, { page, sort });
-      const file = await exportReports(app.db, account, filters, {
-        reporter,
-        sort,
-      });
-      return sendCsv(reply, { ...file, name: path });
-    },
-  });
-}
+const list = pageReply(reportRow).extend({
+  reportTotal: z.int().describe('The reports that match, where total is rows.'),
+  erased: z
+    .literal(true)
+    .optional()
+    .describe('The code that was asked for is that of a purged report.'),
+});
 
 export function addListRoutes(app) {
-  addList(app, 'reports');
-  for (const kind of REPORT_KINDS) addList(app, PATH_OF[kind], kind);
+  for (const { kind, name, nouns } of LISTS) {
+    app.get(`/admin/${name}`, {
+      schema: {
+        summary: `Find ${nouns}`,
+        querystring: reportQuery(kind),
+        response: { 200: list },
+      },
+      async handler(request, reply) {
+        const { erased, filters, options } = await readQuery(request, kind);
+        if (options.format === 'csv') {
+          const file = await exportReports(request, filters, options);
+          return sendCsv(reply, { ...file, name });
+        }
+        const { account } = request;
+        const found = await pageOfCases(app.db, account, filters, options);
+        return { ...found, erased, items: await viewsOf(app.db, found.items) };
+      },
+    });
+  }
 }

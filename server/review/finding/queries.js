@@ -1,12 +1,45 @@
 import { sql } from 'kysely';
-import { STATUSES_OF } from '../../../rules/review.js';
+import { CALENDAR_DAYS } from '../../../rules/breachDeadline.js';
+import { PAGE_SIZE } from '../../../rules/businesses.js';
+import { CROWD_SIZE, STATUSES_OF } from '../../../rules/review.js';
+import { HOUR_MS, texasDay, zoneOfCounty } from '../../../rules/time.js';
+import { countyNames } from '../../directory/geocoding/centers.js';
 import { pageOf } from '../../platform/paging.js';
+import { Problem } from '../../platform/problems.js';
 import { firstKeyAt } from '../../reports/cases/keys.js';
+import { locking, requireCase } from '../../reports/cases/queries.js';
 import { urgencyOf } from '../../reports/cases/ranking.js';
 import { casesWithWords } from '../../reports/cases/wordQueries.js';
+import { visibleTo } from '../access.js';
 import { endOf, startOf } from '../days.js';
 
 const OPEN_STATUSES = STATUSES_OF.complaint.slice(0, -1);
+const isOpen = sql`status in (${sql.join(OPEN_STATUSES)})`;
+
+const MOUNTAIN_COUNTIES = countyNames().filter(
+  (county) => zoneOfCounty(county) !== zoneOfCounty(),
+);
+
+/** A holder's deadline has passed for what happened before this, in Central time. */
+const overdueBefore = (now) =>
+  Date.parse(startOf(texasDay(now), -CALENDAR_DAYS));
+
+// A citizen does not say whether a fight was serious, so the longer deadline holds.
+function isUnreportedFight() {
+  const now = Date.now();
+  const central = new Date(overdueBefore(now)).toISOString();
+  const mountain = new Date(
+    overdueBefore(now - HOUR_MS) + HOUR_MS,
+  ).toISOString();
+  return sql`(
+    cases.category = 'fight' and cases.business_id is not null
+    and coalesce(cases.outcome, '') not in ('spam', 'duplicate')
+    and cases.occurred_at < case when cases.county in (${sql.join(MOUNTAIN_COUNTIES)})
+      then ${mountain} else ${central} end
+    and not exists (
+      select 1 from cases as breach where breach.kind = 'breach'
+      and breach.business_id = cases.business_id and breach.night = cases.night))`;
+}
 
 const equal = (column) => (value) => sql`${sql.ref(column)} = ${value}`;
 const flag = (column) => (value) =>
@@ -21,15 +54,14 @@ const CONDITIONS = {
   businessId: equal('businessId'),
   caseNumber: inAnyCase('caseNumber'),
   category: equal('category'),
-  county: (name) => inAnyCase('county')(name.replace(/ county$/i, '')),
+  county: (names) => sql`county in (${sql.join(names)})`,
   from: (day) => sql`key >= ${firstKeyAt(startOf(day))}`,
   hold: flag('hold'),
+  id: equal('id'),
   kind: equal('kind'),
   late: flag('late'),
-  open: (value) =>
-    value
-      ? sql`status in (${sql.join(OPEN_STATUSES)})`
-      : sql`status = 'closed'`,
+  night: equal('night'),
+  open: (value) => (value ? isOpen : sql`status = 'closed'`),
   outcome: equal('outcome'),
   priority: (priority) => equal('urgency')(urgencyOf(priority)),
   refCode: equal('refCode'),
@@ -37,19 +69,68 @@ const CONDITIONS = {
   to: (day) => sql`key < ${firstKeyAt(endOf(day))}`,
   trial: flag('trial'),
   unread: flag('unread'),
+  unreportedFight: (value) =>
+    value ? isUnreportedFight() : sql`not ${isUnreportedFight()}`,
 };
 
-/** The cases that fit every given filter, erased ones too. */
-export const casesWhere = (db, { q, ...filters }) =>
+/** The cases that the account sees and that fit every given filter, erased ones too. */
+export const casesWhere = (db, account, { q, ...filters }) =>
   Object.entries(filters)
     .filter(([, value]) => value !== undefined)
     .reduce(
       (query, [name, value]) => query.where(CONDITIONS[name](value)),
       q ? casesWithWords(db, q) : db.selectFrom('cases'),
-    );
+    )
+    .where(visibleTo(account));
 
-export const reportsWhere = (db, filters) =>
-  casesWhere(db, filters).where(sql`erased = 0`);
+export const reportsWhere = (db, account, filters) =>
+  casesWhere(db, account, filters).where(sql`erased = 0`);
+
+export const countOf = async (query) =>
+  (await query.select(sql`count(*)`.as('count')).executeTakeFirst()).count;
+
+/** For `$call`: a whole case, and what other cases say of it. */
+export const withFindings = (query) =>
+  query.selectAll('cases').select([
+    isUnreportedFight().as('unreportedFight'),
+    sql`(select ref_code from cases as original
+      where original.id = cases.duplicate_of and original.kind = cases.kind)`.as(
+      'duplicateOfCode',
+    ),
+  ]);
+
+export const casesWithKeys = (db, keys) =>
+  db.selectFrom('cases').where('key', 'in', keys).$call(withFindings);
+
+// One report, or a few
+
+/** The cases of these ids, each with `visible`, for `requireVisible`. */
+const casesWithIds = (db, account, kind, ids) =>
+  db
+    .selectFrom('cases')
+    .selectAll()
+    .select(visibleTo(account).as('visible'))
+    .where('id', 'in', ids)
+    .$if(Boolean(kind), (query) => query.where('kind', '=', kind));
+
+/** Passes a case on, or throws the 403, 404 or 410. */
+export function requireVisible(record) {
+  if (record && !record.visible) throw new Problem('outside_counties');
+  return requireCase(record);
+}
+
+export const requireReport = async (db, account, kind, id) =>
+  requireVisible(
+    await casesWithIds(db, account, kind, [id]).executeTakeFirst(),
+  );
+
+export const lockReports = (trx, account, kind, ids) =>
+  casesWithIds(trx, account, kind, ids).$call(locking(trx)).execute();
+
+export const lockReport = async (trx, account, kind, id) =>
+  requireVisible((await lockReports(trx, account, kind, [id]))[0]);
+
+// Lists
 
 // The word index gives its rows in order only if asked by its own name for the key.
 const keyOf = ({ q }) => (q ? 'caseWords.rowid' : 'key');
@@ -59,23 +140,91 @@ const ordered = (query, filters, sort) =>
     .$if(sort === 'priority', (so) => so.orderBy('urgency'))
     .orderBy(keyOf(filters), sort === 'newest' ? 'desc' : 'asc');
 
+const ABOVE_KEYS = sql.raw(String(2n ** 60n));
+const FIRST_KEY = {
+  newest: sql`max(key)`,
+  oldest: sql`min(key)`,
+  priority: sql`min(urgency * ${ABOVE_KEYS} + key) % ${ABOVE_KEYS}`,
+};
+
+/**
+ * A crowd is more than CROWD_SIZE of the reports in `matching` that meet `among`
+ * and have one value of `by`. Resolves to `rows`, which is `matching` with only the
+ * first of each crowd, `sizes` by that one's key, and the number `hidden`.
+ */
+export async function foldCrowds(matching, { among, by, sort = 'oldest' }) {
+  const crowds = await matching
+    .where(among)
+    .select([by.as('label'), FIRST_KEY[sort].as('first')])
+    .select(sql`count(*)`.as('size'))
+    .groupBy(by)
+    .having(sql`count(*) > ${CROWD_SIZE}`)
+    .execute();
+  const all = (name) => sql.join(crowds.map((crowd) => crowd[name]));
+  return {
+    hidden: crowds.reduce((sum, { size }) => sum + size - 1, 0),
+    rows: matching.$if(crowds.length > 0, (query) =>
+      query.where(
+        sql`(not (${among} and ${by} in (${all('label')})) or key in (${all('first')}))`,
+      ),
+    ),
+    sizes: new Map(crowds.map(({ first, size }) => [first, size])),
+  };
+}
+
+const AT_ONE_BUSINESS = {
+  among: sql`${isOpen} and kind = 'complaint' and business_id is not null`,
+  by: sql`business_id`,
+};
+
 /** Finds the page's keys first, which an index alone can do. */
-export async function pageOfCases(db, filters, { page, sort }) {
-  const found = await pageOf(db, reportsWhere(db, filters), {}, page, (query) =>
-    ordered(query, filters, sort).select('key'),
-  );
+async function pageOfKeys(db, matching, filters, { group, page = 1, sort }) {
+  const keysOf = (query) => ordered(query, filters, sort).select('key');
+  const crowds =
+    group && (await foldCrowds(matching, { ...AT_ONE_BUSINESS, sort }));
+  if (!crowds?.hidden) {
+    const found = await pageOf(db, matching, {}, page, keysOf);
+    return { ...found, reportTotal: found.total };
+  }
+  const [items, reportTotal] = await Promise.all([
+    keysOf(crowds.rows)
+      .limit(PAGE_SIZE)
+      .offset((page - 1) * PAGE_SIZE)
+      .execute(),
+    countOf(matching),
+  ]);
+  const { hidden, sizes } = crowds;
+  return { items, page, reportTotal, sizes, total: reportTotal - hidden };
+}
+
+export async function pageOfCases(db, account, filters, options) {
+  const matching = reportsWhere(db, account, filters);
+  const { sizes, ...found } = await pageOfKeys(db, matching, filters, options);
+  if (found.items.length === 0) return found;
   const keys = found.items.map(({ key }) => key);
-  if (keys.length === 0) return found;
-  const rows = db.selectFrom('cases').selectAll().where('key', 'in', keys);
-  return { ...found, items: await ordered(rows, {}, sort).execute() };
+  const records = await ordered(
+    casesWithKeys(db, keys),
+    {},
+    options.sort,
+  ).execute();
+  for (const record of records) record.groupSize = sizes?.get(record.key);
+  return { ...found, items: records };
 }
 
 /** The next `limit` cases by age, past the key `after`. */
-export const casesAfter = (db, filters, { after, limit, sort }) =>
-  ordered(reportsWhere(db, filters), filters, sort)
-    .selectAll('cases')
+export const casesAfter = (db, account, filters, { after, limit, sort }) =>
+  ordered(reportsWhere(db, account, filters), filters, sort)
+    .$call(withFindings)
     .$if(after !== undefined, (query) =>
       query.where(keyOf(filters), sort === 'newest' ? '<' : '>', BigInt(after)),
     )
+    .limit(limit)
+    .execute();
+
+export const casesInFeed = (db, account, after, limit) =>
+  casesWhere(db, account, {})
+    .selectAll()
+    .where('feedPosition', '>', after)
+    .orderBy('feedPosition')
     .limit(limit)
     .execute();

@@ -1,33 +1,61 @@
 import { sql } from 'kysely';
-import { casesWhere, reportsWhere } from '../finding/queries.js';
+import {
+  casesWhere,
+  casesWithKeys,
+  countOf,
+  foldCrowds,
+  reportsWhere,
+} from '../finding/queries.js';
 
-const count = sql`count(*)`;
+const total = sql`count(*)`.as('total');
 
-/** How many open reports there are of each sort that the queue tells apart. */
-export const openCounts = (db) =>
-  reportsWhere(db, { open: true })
-    .select(['kind', 'urgency', 'unread', 'late', count.as('count')])
-    .select(sql`lower(assignee)`.as('assignee'))
-    .groupBy(['kind', 'urgency', 'unread', 'late', sql`lower(assignee)`])
+/** The counts of open reports, for each kind and urgency. */
+export const openCounts = (db, account) =>
+  reportsWhere(db, account, { open: true })
+    .select([
+      'kind',
+      'urgency',
+      total,
+      sql`sum(unread)`.as('unread'),
+      sql`sum(late)`.as('late'),
+      sql`count(assignee)`.as('assigned'),
+      sql`count(*) filter (where assignee = ${account.email ?? ''})`.as('mine'),
+    ])
+    .groupBy(['kind', 'urgency'])
     .execute();
 
-/** The latest `limit`, in the order in which they happened. */
-export const casesAt = async (db, businessId, limit) =>
-  (
-    await reportsWhere(db, { businessId })
-      .selectAll()
-      .orderBy('occurredAt', 'desc')
-      .orderBy('key', 'desc')
-      .limit(limit)
-      .execute()
-  ).reverse();
+const ON_ONE_NIGHT = {
+  among: sql`kind = 'complaint'`,
+  by: sql`night || category`,
+  sort: 'priority',
+};
 
-export const countAt = async (db, businessId) =>
-  (
-    await reportsWhere(db, { businessId })
-      .select(count.as('count'))
-      .executeTakeFirst()
-  ).count;
+/** A page of a business's rows, counted from the latest, in the order of time. */
+export async function pageAtBusiness(db, account, businessId, page, pageSize) {
+  const matching = reportsWhere(db, account, { businessId });
+  const { hidden, rows, sizes } = await foldCrowds(matching, ON_ONE_NIGHT);
+  const reportTotal = await countOf(matching);
+  const keys = rows
+    .select('key')
+    .orderBy('occurredAt', 'desc')
+    .orderBy('key', 'desc')
+    .limit(pageSize)
+    .offset((page - 1) * pageSize);
+  const records = await casesWithKeys(db, keys)
+    .orderBy('occurredAt')
+    .orderBy('key')
+    .execute();
+  for (const record of records) record.groupSize = sizes.get(record.key);
+  return { records, reportTotal, total: reportTotal - hidden };
+}
+
+/** `[{ night, category }]` for which a business has more than one report. */
+export const repeatedAt = (db, account, businessId) =>
+  reportsWhere(db, account, { businessId })
+    .select(['night', 'category'])
+    .groupBy(['night', 'category'])
+    .having(sql`count(*) > 1`)
+    .execute();
 
 const GROUPS = {
   category: sql`category`,
@@ -37,11 +65,11 @@ const GROUPS = {
 };
 
 /** Counts and mean hours to close, for each value of one of GROUPS. */
-export const tallyBy = (db, filters, group) =>
-  casesWhere(db, filters)
+export const tallyBy = (db, account, filters, group) =>
+  casesWhere(db, account, filters)
     .select([
       GROUPS[group].as(group),
-      count.as('total'),
+      total,
       sql`count(hours_to_close)`.as('closed'),
       // Or the order of the rows would show in the last digits.
       sql`round(avg(hours_to_close) * 1e6) / 1e6`.as('meanHoursToClose'),
@@ -50,11 +78,29 @@ export const tallyBy = (db, filters, group) =>
     .execute();
 
 /** The hours that the middle one or two of `closed` reports took. */
-export const middleHours = (db, filters, closed) =>
-  casesWhere(db, filters)
+export const middleHours = (db, account, filters, closed) =>
+  casesWhere(db, account, filters)
     .select('hoursToClose')
     .where('hoursToClose', 'is not', null)
     .orderBy('hoursToClose')
     .limit(2 - (closed % 2))
     .offset(Math.floor((closed - 1) / 2))
+    .execute();
+
+/** Spam does not count, or anyone could put a business first. */
+export const mostReported = (db, account, filters, limit) =>
+  reportsWhere(db, account, filters)
+    .select(['businessId', total])
+    .where(sql`business_id is not null and coalesce(outcome, '') <> 'spam'`)
+    .groupBy('businessId')
+    .orderBy('total', 'desc')
+    .orderBy('businessId')
+    .limit(limit)
+    .execute();
+
+export const openByAssignee = (db, account, filters) =>
+  reportsWhere(db, account, { ...filters, open: true })
+    .select([sql`min(assignee)`.as('assignee'), total])
+    .groupBy(sql`lower(cases.assignee)`)
+    .orderBy('total', 'desc')
     .execute();

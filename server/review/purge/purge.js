@@ -11,7 +11,7 @@ import {
   emptyCases,
   isAnyErased,
   lockErasable,
-} from '../../reports/cases/eraseQueries.js';
+} from '../../reports/cases/queries.js';
 import {
   deleteWords,
   dropDeletedWords,
@@ -20,7 +20,7 @@ import { describeOlderReports } from '../../reports/cases/openCase.js';
 import { deleteSomePhotos } from '../../reports/complaints/photos/queries.js';
 import { deleteEvents } from '../../reports/history/queries.js';
 import { day, endOf, startOf } from '../days.js';
-import { KINDS } from '../reportKinds.js';
+import { KINDS } from '../../reports/kinds.js';
 
 // SQLite writes zeros over all that is deleted, through its log. So a transaction
 // is small: it holds up no server, and fits on a disk that is down to its reserve.
@@ -98,7 +98,7 @@ async function eraseSavedMail(db, settings) {
 export async function purgeReports({ db, settings }, before, onProgress) {
   const closedBefore = cutOff(before);
   // Their counts must be taken first, if no server has started since an upgrade.
-  await describeOlderReports(db);
+  await describeOlderReports(db, KINDS);
   let after = 0;
   let erased = 0;
   for (;;) {

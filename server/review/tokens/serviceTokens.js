@@ -22,7 +22,7 @@ export const isServiceToken = (token) => token?.startsWith(PREFIX);
 
 export async function serviceOf(db, token) {
   const found = await findToken(db, hashOf(token));
-  return found && { ...found, isService: true, token };
+  return found && { ...found, counties: [], isService: true };
 }
 
 /** Resolves to the token, of which only a hash is kept. */

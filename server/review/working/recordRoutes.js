@@ -1,98 +1,165 @@
 import * as z from 'zod';
-import { optional, yesOrNo } from '../../../rules/fields.js';
-import {
-  changeFields,
-  MAX_REPORTS_PER_CHANGE,
-  PATH_OF,
-  reopenSchema,
-  version,
-} from '../../../rules/review.js';
+import { noteSchema, PATH_OF, REPORT_KINDS } from '../../../rules/review.js';
+import { audit } from '../../platform/audit.js';
 import { idParams } from '../../platform/http/listSchemas.js';
+import { Problem } from '../../platform/problems.js';
+import { findPhoto } from '../../reports/complaints/queries.js';
+import { addOnce } from '../../reports/history/addOnce.js';
+import { KINDS } from '../../reports/kinds.js';
 import { actorOf } from '../access.js';
-import { KINDS } from '../reportKinds.js';
-import { itemsReply, reportRow, wholeReport } from '../schemas.js';
-import { viewsOf } from '../views.js';
-import { changeReports, reopenReport } from './changeReports.js';
-import { openReport, requireReport } from './openReport.js';
+import { requireReport } from '../finding/queries.js';
+import {
+  historyEvent,
+  itemsReply,
+  reporterQuery,
+  wholeReport,
+} from '../schemas.js';
+import { historyOf, showReport } from './showReport.js';
+import { suggestBusinesses } from './suggestBusinesses.js';
 
-const querystring = z.strictObject({
-  reporter: optional(yesOrNo).describe('False leaves the reporter out.'),
-});
-
-const reportId = idParams.shape.id;
-const many = {
-  ids: z
-    .array(reportId, 'review.ids')
-    .min(1, 'review.ids')
-    .max(MAX_REPORTS_PER_CHANGE, 'review.ids'),
-  versions: z.record(reportId, version).optional(),
+const WRITINGS = {
+  notes: { action: 'note_added', summary: 'Add a private note', type: 'note' },
+  messages: {
+    action: 'message_sent',
+    news: 'message',
+    summary: 'Write to the reporter, or the filer and the holders',
+    type: 'agency_message',
+  },
 };
 
-const changeOf = (kind, more) =>
-  z
-    .strictObject({ ...changeFields(kind), ...more })
-    .refine(
-      (body) => Object.keys(body).some((name) => !(name in more)),
-      'review.noChange',
-    );
+const suggestion = z.object({
+  id: z.string(),
+  tradeName: z.string(),
+  ownerName: z.string().nullish(),
+  address: z.string(),
+  city: z.string().nullish(),
+  county: z.string().nullish(),
+});
 
-export function addRecordRoutes(app, kind) {
-  const { noun } = KINDS[kind];
-  const path = `/admin/${PATH_OF[kind]}`;
-
-  /** A route that answers with the report whose case `act(request)` gives. */
-  const onReport = (summary, body, act) => ({
-    schema: {
-      summary,
-      params: idParams,
-      querystring,
-      ...(body && { body }),
-      response: { 200: wholeReport(kind) },
+/** Resolves to `{ isRepeat, event }`. */
+function write({ db, settings }, { account, body }, record, writing) {
+  const { id: reportId, kind } = record;
+  const { id, text, version } = body;
+  const actor = actorOf(account);
+  return addOnce(db, {
+    actor,
+    content: { text },
+    id,
+    kind,
+    reportId,
+    seen: version,
+    async store(trx) {
+      await audit(trx, actor, writing.action, reportId);
+      if (writing.news) {
+        await KINDS[kind].tell(trx, settings, reportId, writing.news);
+      }
+      return { text };
     },
-    handler: async (request) =>
-      openReport(app.db, request.account, await act(request), request.query),
+    type: writing.type,
+  });
+}
+
+/** Adds a route under a report. `handle(request, record, reply)` gets its case. */
+const underReport = (app, kind) => (method, rest, schema, handle) =>
+  app.route({
+    method,
+    url: `/admin/${PATH_OF[kind]}/:id${rest}`,
+    schema: { ...schema, params: idParams },
+    async handler(request, reply) {
+      const { account, params } = request;
+      const record = await requireReport(app.db, account, kind, params.id);
+      return handle(request, record, reply);
+    },
   });
 
-  app.get(
-    `${path}/:id`,
-    onReport(`Open a ${noun}`, null, ({ params }) =>
-      requireReport(app.db, kind, params.id),
-    ),
-  );
+function addKindRoutes(app, kind) {
+  const { db } = app;
+  const { noun } = KINDS[kind];
+  const add = underReport(app, kind);
 
-  app.patch(
-    `${path}/:id`,
-    onReport(
-      `Change a ${noun}`,
-      changeOf(kind, { version: version.optional() }),
-      async ({
-        account,
-        body: { version: seen, ...wanted },
-        params: { id },
-      }) => {
-        const change = { ...wanted, ids: [id], kind, versions: { [id]: seen } };
-        return (await changeReports(app, actorOf(account), change))[0];
-      },
-    ),
-  );
-
-  app.post(
-    `${path}/:id/reopen`,
-    onReport(`Reopen a ${noun}`, reopenSchema, ({ account, body, params }) =>
-      reopenReport(app.db, actorOf(account), { ...body, ...params, kind }),
-    ),
-  );
-
-  app.patch(path, {
-    schema: {
-      summary: `Make the same change to many ${noun}s, or to none`,
-      body: changeOf(kind, many),
-      response: { 200: itemsReply(reportRow) },
+  add(
+    'GET',
+    '',
+    {
+      summary: `Open a ${noun}, which is recorded`,
+      querystring: reporterQuery,
+      response: { 200: wholeReport(kind) },
     },
-    async handler({ account, body }) {
-      const change = { ...body, kind };
-      const changed = await changeReports(app, actorOf(account), change);
-      return { items: await viewsOf(app.db, changed) };
+    async ({ account, query }, record) => {
+      await audit(db, actorOf(account), 'report_opened', record.id);
+      return showReport(db, account, record, query);
+    },
+  );
+
+  add(
+    'GET',
+    '/history',
+    {
+      summary: `All that has happened to a ${noun}, in order`,
+      querystring: reporterQuery,
+      response: { 200: itemsReply(historyEvent) },
+    },
+    async ({ account, query }, record) => ({
+      items: await historyOf(db, account, record, query),
+    }),
+  );
+
+  add(
+    'POST',
+    '/printed',
+    {
+      summary: `Record that a ${noun} is being printed`,
+      response: { 204: z.undefined() },
+    },
+    async ({ account }, record, reply) => {
+      await audit(db, actorOf(account), 'report_printed', record.id);
+      return reply.code(204).send();
+    },
+  );
+
+  for (const [name, writing] of Object.entries(WRITINGS)) {
+    add(
+      'POST',
+      `/${name}`,
+      {
+        summary: writing.summary,
+        description:
+          'The same id again gives the first answer, with status 200.',
+        body: noteSchema,
+        response: { 200: historyEvent, 201: historyEvent },
+      },
+      async (request, record, reply) => {
+        const { event, isRepeat } = await write(app, request, record, writing);
+        reply.code(isRepeat ? 200 : 201);
+        return event;
+      },
+    );
+  }
+}
+
+export function addRecordRoutes(app) {
+  for (const kind of REPORT_KINDS) addKindRoutes(app, kind);
+
+  underReport(app, 'complaint')(
+    'GET',
+    '/suggestions',
+    {
+      summary: 'The businesses that a typed place may be, likeliest first',
+      response: { 200: itemsReply(suggestion) },
+    },
+    async (_, { id }) => ({ items: await suggestBusinesses(app, id) }),
+  );
+
+  app.get('/admin/photos/:photoId', {
+    schema: {
+      summary: 'A violation report’s photo, as a JPEG',
+      params: z.object({ photoId: idParams.shape.id }),
+    },
+    async handler({ account, params }, reply) {
+      const photo = await findPhoto(app.db, params.photoId);
+      if (!photo) throw new Problem('not_found');
+      await requireReport(app.db, account, 'complaint', photo.complaintId);
+      return reply.type('image/jpeg').send(photo.jpeg);
     },
   });
 }

@@ -1,7 +1,7 @@
 import { searchSchema } from '../../../rules/businesses.js';
 import { findFiled } from '../../reports/cases/queries.js';
 import { plainWords } from '../../reports/cases/plainWords.js';
-import { requireReport } from './openReport.js';
+import { COMPLAINT } from '../../reports/complaints/kind.js';
 
 const SUGGESTIONS = 5;
 const CANDIDATES = 25;
@@ -13,8 +13,7 @@ const wordsOf = (...texts) => new Set(plainWords(texts.join(' ')));
  * the businesses that have the most of what was typed.
  */
 export async function suggestBusinesses(app, id) {
-  await requireReport(app.db, 'complaint', id);
-  const { placeAddress, placeName } = await findFiled(app.db, 'complaint', id);
+  const { placeAddress, placeName } = await findFiled(app.db, COMPLAINT, id);
   const town = placeAddress.split(',')[1] ?? '';
   const found = [
     `${placeName} ${placeAddress}`,

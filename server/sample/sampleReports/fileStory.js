@@ -9,6 +9,7 @@ import { findFiled } from '../../reports/cases/queries.js';
 import { placeOf } from '../../reports/complaints/place.js';
 import { insertComplaint } from '../../reports/complaints/queries.js';
 import { fingerprint } from '../../reports/filing/fingerprint.js';
+import { KINDS } from '../../reports/kinds.js';
 import { startOf } from '../../review/days.js';
 
 const FILER = 'manager@sample.example';
@@ -79,6 +80,6 @@ export async function fileStory(trx, story, permit) {
   };
   const store = kind === 'breach' ? storeBreach : storeComplaint;
   const confirmation = await store(trx, row, { permit, place, receivedAt });
-  await openCase(trx, kind, await findFiled(trx, kind, row.id));
+  await openCase(trx, KINDS[kind], await findFiled(trx, KINDS[kind], row.id));
   return confirmation;
 }

@@ -45,6 +45,7 @@ onEachDatabase('finding reports', ({ newApp }) => {
     await finds(`refCode=${spoken.replaceAll('0', 'o')}`, threat);
     await finds(`q=${spoken}`, threat);
     await finds('refCode=-');
+    await finds(`q=${plain.refCode}&open=true&kind=breach&county=Hays`, plain);
   });
 
   it('finds all the words, whatever their accents and endings', async () => {
@@ -101,20 +102,33 @@ onEachDatabase('finding reports', ({ newApp }) => {
     assert.deepEqual(await read('/queue'), {
       byKind: { breach: 1, complaint: 2 },
       byPriority: { high: 1, normal: 1, urgent: 1 },
+      counties: [],
       late: 1,
       mine: 0,
       open: 3,
       pendingClaims: 0,
+      supervisor: true,
       unassigned: 3,
       unread: 0,
+      unreportedFights: 0,
     });
+  });
+
+  it('exports local times beside those in UTC', async () => {
+    const occurredAt = `${texasDay(Date.now() - 2 * DAY_MS)}T03:30:00Z`;
+    const { refCode } = await complain({ occurredAt });
+    const csv = await download(`/reports?format=csv&q=${refCode}`);
+    const [row] = parse(await csv.text(), { columns: true });
+    const evening = texasDay(Date.parse(occurredAt));
+    assert.match(row.occurredAtLocal, new RegExp(`^${evening} 2[12]:30$`));
+    assert.match(row.receivedAtLocal, /^\S{10} \d\d:00$/);
   });
 
   it('exports a list with text as text, and reporters only when asked', async () => {
     const csv = async (query) =>
       (await download(`/reports?format=csv&${query}`)).text();
     assert.doesNotMatch(await csv(''), /rosa|owner@|Ana Ruiz/i);
-    assert.equal(parse(await csv(''), { columns: true }).length, 4);
+    assert.equal(parse(await csv(''), { columns: true }).length, 5);
     assert.equal(parse(await csv('q=nothing')).length, 1);
 
     const [row] = parse(await csv('q=pena&reporter=true'), { columns: true });

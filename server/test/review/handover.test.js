@@ -59,11 +59,11 @@ onEachDatabase('handing reports over', ({ name, newApp }) => {
       await holder.owner.post(`/breach-reports/${id}/addenda`, added),
       201,
     );
-    assert.equal((await read(path)).addenda[0].filerName, 'Ana Ruiz');
-    assert.doesNotMatch(
-      JSON.stringify(await read(`${path}?reporter=false`)),
-      /Ana Ruiz|owner@/,
+    assert.equal(
+      (await read(`${path}?reporter=true`)).addenda[0].filerName,
+      'Ana Ruiz',
     );
+    assert.doesNotMatch(JSON.stringify(await read(path)), /Ana Ruiz|owner@/);
     const csv = await download(`/breach-reports?format=csv&refCode=${refCode}`);
     const [{ additions }] = parse(await csv.text(), {
       bom: true,

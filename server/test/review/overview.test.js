@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY_MS, HOUR_MS, texasDay } from '../../../rules/time.js';
+import { nightOf } from '../../reports/cases/openCase.js';
 import { endOf, startOf } from '../../review/days.js';
-import { businessReports } from '../../review/overview/businessReports.js';
 import { onEachDatabase } from '../support/databases.js';
 import { answered } from '../support/people.js';
 import { useReviewing } from '../support/reviewing.js';
@@ -18,8 +18,22 @@ it('knows when a Texas day begins and ends, as the clocks change', () => {
   assert.equal(endOf('2027-03-14'), '2027-03-15T05:00:00.000Z');
 });
 
+it('ends a night at six by the clock of its county', () => {
+  const nights = (time) =>
+    ['Travis', 'El Paso'].map((one) => nightOf(time, one));
+  assert.deepEqual(nights('2027-01-09T12:30:00Z'), [
+    '2027-01-09',
+    '2027-01-08',
+  ]);
+  assert.deepEqual(nights('2027-03-14T11:00:00Z'), [
+    '2027-03-14',
+    '2027-03-13',
+  ]);
+});
+
 onEachDatabase('the view over many reports', ({ newApp }) => {
-  const { agency, change, complain, fileBreach, read } = useReviewing(newApp);
+  const { agency, change, complain, fileBreach, idsOf, read } =
+    useReviewing(newApp);
   const filed = [];
 
   it('shows a business whole', async () => {
@@ -38,18 +52,16 @@ onEachDatabase('the view over many reports', ({ newApp }) => {
       whole.items.map(({ id }) => id),
       filed.map(({ id }) => id),
     );
-    const [both, late, neither] = [
+    const [both, neither] = [
       [true, true],
-      [false, true],
       [false, false],
     ];
     assert.deepEqual(flags(whole), [both, both, neither, neither, neither]);
     assert.deepEqual(
-      flags(
-        await businessReports(agency.db, businessId, Date.now() + 9 * DAY_MS),
-      ),
-      [both, both, late, neither, neither],
+      (await idsOf('/reports?unreportedFight=true')).sort(),
+      [filed[0].id, filed[1].id].sort(),
     );
+    assert.equal((await read('/queue')).unreportedFights, 2);
     answered(await agency.reviewer.get('/admin/businesses/none/reports'), 404);
   });
 
@@ -75,7 +87,25 @@ onEachDatabase('the view over many reports', ({ newApp }) => {
     assert.equal(stats.byMonth.at(-1).month, texasDay(Date.now()).slice(0, 7));
     assert.equal(stats.medianHoursToClose, hours.sort((a, b) => a - b)[1]);
 
+    assert.equal(stats.byBusiness[0].total, 3);
+    assert.deepEqual(stats.openByAssignee, [{ assignee: null, total: 2 }]);
+
     const none = await read('/stats?to=2020-01-01');
     assert.deepEqual([none.total, none.medianHoursToClose], [0, null]);
+  });
+
+  it('takes a late filing as a report of the fight, and another category as no duplicate', async () => {
+    const holder = await agency.linkedHolder();
+    const occurredAt = night(20, 23);
+    const late = await fileBreach(holder, { occurredAt, serious: false });
+    const { businessId } = await read(late.path);
+    for (const category of ['fight', 'drugs']) {
+      await complain({ businessId, category, occurredAt });
+    }
+    const { items } = await read(`/businesses/${businessId}/reports`);
+    assert.deepEqual(
+      items.map((row) => row.likelyDuplicate || row.unreportedFight),
+      [false, false, false],
+    );
   });
 });

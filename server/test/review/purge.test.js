@@ -96,7 +96,7 @@ onEachDatabase('purging', ({ name, newApp }) => {
       `/complaints/status?refCodes=${refCode}`,
     );
     assert.deepEqual(polled.body.items, [{ refCode, status: 'closed' }]);
-    assert.deepEqual(await read('/stats'), stats);
+    assert.deepEqual(await read('/stats'), { ...stats, byBusiness: [] });
     const { items } = await read(`/changes?after=${cursor}`);
     assert.deepEqual(
       items.map(({ erased }) => erased),

@@ -22,9 +22,11 @@ onEachDatabase('reviewing reports', ({ newApp }) => {
   const complain = async (changes) =>
     answered(await sendComplaint(agency.url, newComplaint(changes)), 201);
   const trailOf = async (id) =>
-    (await read(`/audit?subjectId=${id}`)).items.map(({ action, detail }) =>
-      detail ? `${detail.from} to ${detail.to}` : action,
-    );
+    (await read(`/audit?subjectId=${id}`)).items
+      .filter(({ action }) => action !== 'report_opened')
+      .map(({ action, detail }) =>
+        detail ? `${detail.from} to ${detail.to}` : action,
+      );
 
   it('moves a complaint forward only, for its reporter to see', async () => {
     const { id, refCode } = await complain();
@@ -51,7 +53,7 @@ onEachDatabase('reviewing reports', ({ newApp }) => {
     answered(await move(path, 'received'), 200);
     answered(await move(path, 'submitted'), 409);
     assert.equal((await owner.reports())[0].status, 'received');
-    assert.equal((await read(path)).filerEmail, owner.email);
+    assert.equal((await read(`${path}?reporter=true`)).filerEmail, owner.email);
   });
 
   it('ends at the furthest status when reviewers race', async () => {
@@ -72,20 +74,27 @@ onEachDatabase('reviewing reports', ({ newApp }) => {
 
     const startedAt = new Date().toISOString();
     assert.equal(
-      (await read(`/complaints/${named.id}`)).reporterName,
+      (await read(`/complaints/${named.id}?reporter=true`)).reporterName,
       'Rosa Witness',
     );
     const [{ actor, at }] = (await read(`/audit?subjectId=${named.id}`)).items;
     assert.equal(actor, agency.reviewer.email);
     assert.ok(at >= startedAt);
-    await move(`/complaints/${named.id}`, 'received');
+    await move(`/complaints/${named.id}?reporter=true`, 'received');
+    await move(`/complaints/${named.id}`, 'closed');
     assert.deepEqual(await trailOf(named.id), [
       'reporter_details_opened',
       'submitted to received',
       'reporter_details_opened',
+      'received to closed',
     ]);
 
-    assert.ok(!('reporterName' in (await read(`/complaints/${anonymous.id}`))));
+    assert.ok(
+      !(
+        'reporterName' in
+        (await read(`/complaints/${anonymous.id}?reporter=true`))
+      ),
+    );
     assert.deepEqual(await trailOf(anonymous.id), []);
   });
 

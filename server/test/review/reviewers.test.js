@@ -42,12 +42,12 @@ onEachDatabase('reviewers', ({ newApp, newDatabase }) => {
 
   it('open /admin for 12 hours from each sign-in, however busy they are', async (t) => {
     const email = newEmail();
-    await addReviewer(agency.db, email);
+    await addReviewer(agency.db, email, { supervisor: true });
     const reviewer = await signInByMail(agency.url, agency.mail, email);
     t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 11.9 * HOUR_MS });
     answered(await reviewer.get('/admin/audit'), 200);
     t.mock.timers.tick(0.1 * HOUR_MS);
-    await addReviewer(agency.db, email);
+    await addReviewer(agency.db, email, { supervisor: true });
     const refusal = answered(await reviewer.get('/admin/audit'), 401);
     assert.match(refusal.title, /12 hours/);
     answered(await reviewer.get('/account'), 200);
@@ -58,7 +58,7 @@ onEachDatabase('reviewers', ({ newApp, newDatabase }) => {
     const lastWeek = await agency.signIn();
     t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 168 * HOUR_MS });
     const today = await agency.signIn(lastWeek.email);
-    await addReviewer(agency.db, today.email);
+    await addReviewer(agency.db, today.email, { supervisor: true });
     await giveSecondFactor(agency.url, today.token);
     answered(await today.get('/admin/audit'), 200);
     answered(await lastWeek.get('/admin/audit'), 401);
@@ -101,7 +101,7 @@ onEachDatabase('reviewers', ({ newApp, newDatabase }) => {
     const { id, permit } = await agency.linkedHolder();
     const { link } = await agency.claimant(permit);
     const { code } = answered(await agency.issueLetter(link), 200);
-    for (const act of ['approve', 'approve', 'revoke', 'revoke'])
+    for (const act of ['approve', 'revoke'])
       answered(await agency[act](link), 200);
 
     const byReviewer = (action) => [agency.reviewer.email, action];

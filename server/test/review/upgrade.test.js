@@ -2,16 +2,17 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { Migrator } from 'kysely';
 import { newComplaint } from '../../../test/support/complaints.js';
-import { listAudit } from '../../platform/audit.js';
+import { pageOfEntries } from '../../platform/audit.js';
 import { connect } from '../../platform/db/connect.js';
 import { openDatabase } from '../../platform/db/open.js';
 import { readSettings } from '../../platform/settings.js';
-import { listReports } from '../../review/finding/listReports.js';
-import { statistics } from '../../review/overview/statistics.js';
+import { pageOfCases } from '../../review/finding/queries.js';
+import { statistics } from '../../review/overview/counts.js';
 import { purgeReports } from '../../review/purge/purge.js';
-import { historyOf } from '../../review/working/openReport.js';
+import { historyOf } from '../../review/working/showReport.js';
 import { onEachDatabase } from '../support/databases.js';
 
+const ALL = { counties: [] };
 const FIRST = ['001-business-data', '002-complaints', '003-accounts'];
 
 async function migrateAsBefore(db) {
@@ -61,17 +62,17 @@ onEachDatabase('the reports of 0.1.0', ({ newEnv }) => {
     db = await connect(settings);
     assert.equal(await purgeReports({ db, settings }, '2025-03-06'), 1);
 
-    const [found] = (await listReports(db, { q: 'guns' }, {})).items;
+    const [found] = (await pageOfCases(db, ALL, { q: 'guns' }, {})).items;
     assert.deepEqual(
-      [found.id, found.status, found.priority, found.county, found.receivedAt],
-      [id, 'received', 'urgent', 'Travis', '2025-03-04T21:00:00.000Z'],
+      [found.id, found.status, found.urgency, found.county, found.receivedAt],
+      [id, 'received', 0, 'Travis', '2025-03-04T21:00:00.000Z'],
     );
-    const [{ actor, data }] = await historyOf(db, 'complaint', id);
+    const [{ actor, data }] = await historyOf(db, ALL, found);
     assert.equal(actor, 'kim@agency.example');
-    assert.deepEqual(data, { status: { from: 'submitted', to: 'received' } });
-    const [entry] = (await listAudit(db, { subjectId: id })).items;
+    assert.deepEqual(data.status, { from: 'submitted', to: 'received' });
+    const [entry] = (await pageOfEntries(db, { subjectId: id })).items;
     assert.equal(entry.detail, 'submitted to received');
-    assert.deepEqual((await statistics(db, {})).byMonth, [
+    assert.deepEqual((await statistics(db, ALL, {})).byMonth, [
       { closed: 1, meanHoursToClose: 24, month: '2025-03', total: 2 },
     ]);
   });

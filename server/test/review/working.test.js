@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
+import { parse } from 'csv-parse/sync';
 import { eventually } from '../../../test/support/eventually.js';
 import { makePhoto } from '../../../test/support/photos.js';
 import { onEachDatabase } from '../support/databases.js';
@@ -53,6 +54,10 @@ onEachDatabase('working on reports', ({ newApp }) => {
       {},
       { asignee: 'Waco' },
       { outcome: 'spam', status: 'received' },
+      { outcome: 'duplicate' },
+      ...['assignee', 'caseNumber', 'businessId', 'duplicateOf'].map(
+        (name) => ({ [name]: { trim: 1 } }),
+      ),
     ]) {
       answered(await patch(path, body), 400);
     }
@@ -99,6 +104,52 @@ onEachDatabase('working on reports', ({ newApp }) => {
       ids.map(() => ['closed', first.id]),
     );
     answered(await patch(first.path, { duplicateOf: ids[0] }), 400);
+  });
+
+  it('lets no two reports close each other, and forgets an original on reopening', async () => {
+    const pair = await atOnce(2, () => complain());
+    const replies = await atOnce(2, (index) =>
+      patch(pair[index].path, { duplicateOf: pair[1 - index].refCode }),
+    );
+    assert.deepEqual(tally(replies), { 200: 1, 400: 1 });
+    const [copy, original] = replies[0].status === 200 ? pair : pair.reverse();
+    const { duplicateOfCode, outcome } = await read(copy.path);
+    assert.deepEqual(
+      [duplicateOfCode, outcome],
+      [original.refCode, 'duplicate'],
+    );
+    const [{ data }] = await historyOf(copy);
+    assert.equal(data.duplicateOf.toCode, original.refCode);
+    answered(await patch(copy.path, { duplicateOf: null }), 409);
+    const reopened = await post(`${copy.path}/reopen`, {
+      reason: 'Two fights.',
+    });
+    assert.equal(answered(reopened, 200).duplicateOf, null);
+  });
+
+  it('shows the branch that a report was moved to, and moves no breach report', async () => {
+    const here = await tools.businessIn('Travis', { address: '1 Oak St' });
+    const there = await tools.businessIn('El Paso', { address: '2 Mesa St' });
+    const report = await complain({ businessId: here });
+    assert.equal((await read(report.path)).movedTo, null);
+    const moved = await change(report, { businessId: there });
+    assert.match(moved.movedTo.address, /^2 Mesa St/);
+    assert.deepEqual(
+      [moved.county, moved.timeZone],
+      ['El Paso', 'America/Denver'],
+    );
+    const [{ data }] = await historyOf(report);
+    assert.match(data.businessId.fromName, /1 Oak St/);
+    assert.match(data.businessId.toName, /2 Mesa St/);
+    const csv = await tools.download(`/reports?format=csv&q=${report.refCode}`);
+    const [row] = parse(await csv.text(), { columns: true });
+    assert.match(row.placeAddress, /^2 Mesa St/);
+    assert.match(row.reportedPlace, /1 Oak St/);
+
+    const breach = await tools.fileBreach(await agency.linkedHolder());
+    for (const businessId of [null, there]) {
+      answered(await patch('/reports', { businessId, ids: [breach.id] }), 400);
+    }
   });
 
   it('stores a note once, however often it is sent', async () => {
@@ -162,18 +213,25 @@ onEachDatabase('working on reports', ({ newApp }) => {
     const record = await read(report.path);
     assert.equal(record.additions[0].text, data.text);
     assert.doesNotMatch(JSON.stringify(record), /followUp|fingerprint/i);
-    assert.equal(
-      (await change(report, { status: 'under_review' })).unread,
-      false,
-    );
+
+    const noteAt = (version) =>
+      post(`${report.path}/notes`, { text: 'Seen.', version });
+    const { version } = answered(await noteAt(record.version - 1), 201);
+    assert.equal((await read(report.path)).unread, true);
+    await noteAt(version);
+    assert.equal((await read(report.path)).unread, false);
   });
 
   it('reads a report without opening its reporter', async () => {
     const breach = await tools.fileBreach(await agency.linkedHolder());
     for (const { id, path } of [await complain(NAMED), breach]) {
-      const record = await read(`${path}?reporter=false`);
+      const record = await read(path);
       assert.doesNotMatch(JSON.stringify(record), /rosa|owner@|Ana Ruiz/i);
-      assert.equal((await read(`/audit?subjectId=${id}`)).total, 0);
+      assert.equal(
+        (await read(`/audit?subjectId=${id}&action=reporter_details_opened`))
+          .total,
+        0,
+      );
     }
   });
 

@@ -6,7 +6,7 @@ import { findPermit } from '../../directory/licenses/queries.js';
 import { licenseListeners } from '../../licenseListeners.js';
 import { readyMessages } from '../../platform/mail/outbox.js';
 import { readSettings } from '../../platform/settings.js';
-import { takeUnannounced } from '../../reports/cases/announceQueries.js';
+import { lockUnannounced } from '../../reports/cases/queries.js';
 import { DEMO_HOLDER_ID } from '../../sample/demo.js';
 import { fileStory } from '../../sample/sampleReports/fileStory.js';
 import { loadSample } from '../../sample/loadSample.js';
@@ -34,7 +34,7 @@ onEachDatabase('the sample’s reports', ({ newDatabase }) => {
     }
     assert.deepEqual(await readyMessages(db, 1), []);
     assert.ok((await all('outbox')).every(({ state }) => state === 'sent'));
-    assert.deepEqual(await takeUnannounced(db, [0, 1, 2]), []);
+    assert.deepEqual(await lockUnannounced(db, [0, 1, 2]), []);
 
     const id = randomUUID();
     await fileStory(db, { ...STORIES[0], at: ['A bar', 'Waco'], id });

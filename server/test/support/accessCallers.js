@@ -1,5 +1,6 @@
 // The kinds of caller in the access table, in the order in which they call. All
-// but the last three stand in some way to the one permit of ./accessScene.js.
+// but the last five stand in some way to the one permit of ./accessScene.js.
+// `reviewer` has that permit's county, and `otherReviewer` another.
 export const CALLERS = [
   'nobody',
   'citizen',
@@ -10,7 +11,9 @@ export const CALLERS = [
   'otherHolder',
   'holder',
   'colleague',
+  'otherReviewer',
   'reviewer',
+  'supervisor',
   'readingToken',
   'writingToken',
 ];
@@ -19,8 +22,10 @@ export const everyone = (status) =>
   Object.fromEntries(CALLERS.map((caller) => [caller, status]));
 
 export const agencyStaff = (status) => ({
+  otherReviewer: status,
   readingToken: status,
   reviewer: status,
+  supervisor: status,
   writingToken: status,
 });
 

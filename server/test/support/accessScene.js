@@ -1,14 +1,14 @@
 import { eventually } from '../../../test/support/eventually.js';
 import { makePhoto } from '../../../test/support/photos.js';
 import { importViolations } from '../../directory/violations/importViolations.js';
+import { addReviewer } from '../../people/accounts/reviewers.js';
 import { findComplaint } from '../../reports/complaints/queries.js';
 import { addToken } from '../../review/tokens/serviceTokens.js';
-import { agencyStaff } from './accessCallers.js';
 import { fileOf } from './dataFiles.js';
 import { fileWithKey } from './followUps.js';
 import { answered } from './people.js';
 
-const STAFF = Object.keys(agencyStaff());
+const STAFF = ['reviewer', 'supervisor', 'readingToken', 'writingToken'];
 const REPORTER = {
   anonymous: false,
   description: 'The doorman takes cash to let schoolboys in.',
@@ -30,6 +30,12 @@ async function stockHolders(agency, count) {
     const link = answered(await owner.claim(permit), 200);
     return { id, link, owner, permit };
   };
+}
+
+async function reviewerFor(agency, counties) {
+  const email = `agent@${counties.toLowerCase()}.example`;
+  await addReviewer(agency.db, email, { counties });
+  return agency.signIn(email);
 }
 
 /** One permit, with a caller of each kind, and a report that `employee` filed. */
@@ -55,7 +61,9 @@ async function newCast(agency, holder, { otherEmail, tokens }) {
       nobody: agency.nobody,
       otherHolder: await agency.signIn(otherEmail),
       pending,
-      reviewer: await agency.signIn(agency.reviewer.email),
+      otherReviewer: await reviewerFor(agency, 'Harris'),
+      reviewer: await reviewerFor(agency, 'Travis'),
+      supervisor: await agency.signIn(agency.reviewer.email),
       revoked,
       revokedHolder,
     },
@@ -75,7 +83,14 @@ async function namedComplaint(agency) {
   const { followUpKey, id, refCode } = filed;
   const notes = `/admin/complaints/${id}/notes`;
   answered(await agency.reviewer.post(notes, { text: NOTE }), 201);
+  const hold = { hold: true };
+  const held = await agency.reviewer.request(
+    'PATCH',
+    `/admin/complaints/${id}`,
+    hold,
+  );
   return {
+    undoId: answered(held, 200).undoId,
     askReporter: filed.ask,
     complaintId: id,
     pair: { followUpKey, refCode },
@@ -121,12 +136,13 @@ export const secretsOf = (scene, { makesHolder }) => [
   [scene.reportCode, ['employee', 'holder', ...STAFF]],
   [
     scene.callers.employee.email,
-    ['employee', 'holder', 'reviewer', makesHolder],
+    ['employee', 'holder', 'reviewer', 'supervisor', makesHolder],
   ],
   [scene.pair.followUpKey, []],
+  [scene.complaintId, STAFF],
   [REPORTER.description, STAFF],
-  [REPORTER.reporterName, ['reviewer']],
-  [REPORTER.reporterPhone, ['reviewer']],
+  [REPORTER.reporterName, ['reviewer', 'supervisor']],
+  [REPORTER.reporterPhone, ['reviewer', 'supervisor']],
   [NOTE, STAFF],
-  ['PO Box', ['reviewer']],
+  ['PO Box', ['supervisor']],
 ];

@@ -105,7 +105,7 @@ export function useAgency(newApp, { env, ...options } = {}) {
       if (account.reviewer) await recordSecondFactor(db, token);
       return person(url, { email, token });
     }
-    await addReviewer(db, 'inspector@commission.example');
+    await addReviewer(db, 'inspector@commission.example', { supervisor: true });
     Object.assign(agency, {
       app,
       db,

@@ -13,7 +13,9 @@ export async function complaintDesk(app) {
     const { body, status } = await send(complaint, options);
     assert.equal(status, 201, JSON.stringify(body));
     const record = await findComplaint(db, body.id);
-    const jpegs = record.photoIds.map((id) => findPhoto(db, id));
+    const jpegs = record.photoIds.map(
+      async (id) => (await findPhoto(db, id)).jpeg,
+    );
     return { ...record, jpegs: await Promise.all(jpegs) };
   }
 

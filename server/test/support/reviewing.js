@@ -1,8 +1,10 @@
 import { newComplaint } from '../../../test/support/complaints.js';
 import { sendComplaint } from '../../../test/support/http.js';
+import { findPermit } from '../../directory/licenses/queries.js';
+import { addReviewer } from '../../people/accounts/reviewers.js';
 import { addToken } from '../../review/tokens/serviceTokens.js';
 import { useAgency } from './agency.js';
-import { answered, person } from './people.js';
+import { answered, newEmail, person } from './people.js';
 
 export const NAMED = {
   anonymous: false,
@@ -61,6 +63,18 @@ export function useReviewing(newApp, options) {
       fetch(`${agency.url}/admin${path}`, {
         headers: { authorization: `Bearer ${token}` },
       }),
+
+    async reviewerFor(counties) {
+      const email = newEmail();
+      await addReviewer(agency.db, email, { counties });
+      return agency.signIn(email);
+    },
+
+    /** Resolves to a new business's id. */
+    async businessIn(county, row) {
+      const { permit } = await agency.licenses.addHolder({ ...row, county });
+      return (await findPermit(agency.db, permit)).business.id;
+    },
 
     service: async (name, rights) =>
       person(agency.url, { token: await addToken(agency.db, name, rights) }),

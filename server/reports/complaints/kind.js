@@ -1,0 +1,37 @@
+import { locatePlace } from '../../directory/geocoding/locate.js';
+import { findBusiness } from '../../directory/licenses/queries.js';
+import { reporterTime } from '../cases/openCase.js';
+import { filedRows } from '../cases/queries.js';
+import { eraseComplaints } from './erase.js';
+import { findComplaint } from './queries.js';
+import { wholeComplaint } from './schemas.js';
+import { tellReporter } from './tellReporter.js';
+
+const findPlace = (db, { businessId, placeAddress }) =>
+  businessId ? findBusiness(db, businessId) : locatePlace(db, placeAddress);
+
+/** ../kinds.js says what each of these means. */
+export const COMPLAINT = {
+  additions: { field: 'additions', type: 'reporter_message' },
+  caseFacts: async (db, row) => ({
+    anonymous: row.anonymous,
+    businessId: row.businessId,
+    category: row.category,
+    county: row.county ?? (await findPlace(db, row))?.county,
+    receivedAt: reporterTime(row, Date.parse(row.createdAt)),
+  }),
+  csvColumns: ['anonymous', 'lat', 'lon', 'locationPrecision'],
+  erase: eraseComplaints,
+  find: findComplaint,
+  findMany: (db, ids) => filedRows(db, COMPLAINT, ids),
+  name: 'complaint',
+  noun: 'violation report',
+  reopenedStatus: 'under_review',
+  reporterFields: ['reporterName', 'reporterEmail', 'reporterPhone'],
+  reporterOf: (row) => [row.reporterName, row.reporterEmail, row.reporterPhone],
+  schema: wholeComplaint,
+  table: 'complaints',
+  tell: tellReporter,
+  typedFields: ({ businessId }) =>
+    businessId ? ['description'] : ['description', 'placeName', 'placeAddress'],
+};
