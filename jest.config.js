@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   '@react-navigation',
   '@rneui',
   '@shopify',
+  'lineclip',
   'mobx[^/]*',
   'p-limit',
   'react-error-boundary',

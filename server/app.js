@@ -20,11 +20,13 @@ import problemReplies, {
 import reference from './platform/http/reference.js';
 import { compilersFactory } from './platform/http/schemas.js';
 import reviewRoutes from './review/routes.js';
+import streetRoutes from './directory/streets/routes.js';
 
 const PLUGINS = [problemReplies, everyRequest, addressLimits, reference, mail];
 
 const ROUTES = [
   businessRoutes,
+  streetRoutes,
   complaintRoutes,
   accountRoutes,
   permitLinkRoutes,

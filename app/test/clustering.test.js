@@ -1,15 +1,14 @@
 import fc from 'fast-check';
+import { project, unproject } from '../../rules/geometry.js';
 import {
   contains,
   frame,
   MAX_ZOOM,
   MIN_ZOOM,
   move,
-  project,
   scaleAt,
   TEXAS,
   toScreen,
-  unproject,
   viewBounds,
 } from '../src/components/map/camera.js';
 import {

@@ -1,12 +1,17 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  render as renderAlone,
+  screen,
+} from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { project } from '../../rules/geometry.js';
 import BusinessMap from '../src/components/map/BusinessMap.js';
-import { project } from '../src/components/map/camera.js';
 import MiniMap from '../src/components/map/MiniMap.js';
 import {
   scaleBar,
   whereabouts,
 } from '../src/components/map/outline/measures.js';
+import { StoresContext } from '../src/stores/context.js';
 
 const EL_PASO = { lat: 31.76, lon: -106.49 };
 const pin = (id, lat, lon) => ({
@@ -22,6 +27,11 @@ const PINS = [
   pin('C', 30.3, -97.7),
   pin('D', EL_PASO.lat, EL_PASO.lon),
 ];
+
+// A server that has yet to answer.
+const stores = { directory: { streets: () => new Promise(() => {}) } };
+const wrapper = (props) => <StoresContext {...props} value={stores} />;
+const render = (element) => renderAlone(element, { wrapper });
 
 const marker = (name) => screen.getByRole('button', { name });
 const platformMaps = () => screen.UNSAFE_queryAllByType('RNMapsMapView');

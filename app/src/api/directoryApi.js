@@ -8,6 +8,10 @@ const citiesReply = z.looseObject({
   items: z.array(z.looseObject({ value: z.string() })),
 });
 
+const streetsReply = z.looseObject({
+  streets: z.array(z.looseObject({ lines: z.array(z.unknown()) })),
+});
+
 export default function directoryApi(
   baseUrl,
   { timeoutMs = LOOKUP_TIMEOUT_MS } = {},
@@ -24,6 +28,9 @@ export default function directoryApi(
       get(replies.pageReply, '/businesses/pins', query, signal),
 
     cities: (q, signal) => get(citiesReply, '/cities', { q }, signal),
+
+    streets: (tileId, signal) =>
+      get(streetsReply, `/streets/${tileId}`, undefined, signal),
 
     business: (id) =>
       get(replies.businessReply, `/businesses/${encodeURIComponent(id)}`),

@@ -1,6 +1,8 @@
 export default {
   approximate: 'approximate location',
   cluster: '{{count, number}} businesses, zoom in',
+  county: '{{name}} Co.',
+  credit: 'Streets: U.S. Census Bureau',
   failed: 'The map could not be loaded. Reload the page when you are online.',
   feet: '{{feet}} ft',
   here_one: '{{count, number}} business here',

@@ -8,7 +8,7 @@ export default {
     'Forgets saved searches. Your reports and their codes stay.',
   credits: 'Credits',
   creditsText:
-    'License records: Texas Alcoholic Beverage Commission, through data.texas.gov. ZIP code centers and towns: GeoNames (CC BY 4.0). County shapes: U.S. Census Bureau, through us-atlas. Street addresses, where loaded: Texas Geographic Information Office or OpenAddresses.',
+    'License records: Texas Alcoholic Beverage Commission, through data.texas.gov. ZIP code centers and towns: GeoNames (CC BY 4.0). Streets and county shapes: U.S. Census Bureau (TIGER/Line and us-atlas). Address points, where loaded: Texas Geographic Information Office or OpenAddresses.',
   data: 'License data',
   device: 'This device',
   forReviewers: 'For reviewers',

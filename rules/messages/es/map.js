@@ -1,6 +1,8 @@
 export default {
   approximate: 'ubicación aproximada',
   cluster: '{{count, number}} negocios, acercar',
+  county: 'Condado de {{name}}',
+  credit: 'Calles: Oficina del Censo de EE. UU.',
   failed:
     'No se pudo cargar el mapa. Recargue la página cuando tenga conexión.',
   feet: '{{feet}} pies',

@@ -8,7 +8,7 @@ export default {
     'Borra las búsquedas guardadas. Sus reportes y sus códigos se conservan.',
   credits: 'Créditos',
   creditsText:
-    'Registros de licencias: Comisión de Bebidas Alcohólicas de Texas, por medio de data.texas.gov. Centros de códigos postales y poblaciones: GeoNames (CC BY 4.0). Límites de los condados: Oficina del Censo de EE. UU., por medio de us-atlas. Direcciones, si se cargaron: Texas Geographic Information Office u OpenAddresses.',
+    'Registros de licencias: Comisión de Bebidas Alcohólicas de Texas, por medio de data.texas.gov. Centros de códigos postales y poblaciones: GeoNames (CC BY 4.0). Calles y límites de los condados: Oficina del Censo de EE. UU. (TIGER/Line y us-atlas). Direcciones, si se cargaron: Texas Geographic Information Office u OpenAddresses.',
   data: 'Datos de licencias',
   device: 'Este dispositivo',
   forReviewers: 'Para revisores',

@@ -34,6 +34,7 @@ export const ACCESS = {
   'GET /businesses': open(() => '/businesses?q=heron'),
   'GET /businesses/pins': open(() => '/businesses/pins?q=heron'),
   'GET /businesses/:id': open((s) => `/businesses/${s.businessId}`),
+  'GET /streets/:z/:x/:y': open(() => '/streets/14/3743/6745'),
   'GET /cities': open(() => '/cities?q=aus'),
 
   'POST /complaints': {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { boundsAround, boundsOf, centerOf, project, TEXAS } from './camera.js';
+import { boundsOf, project } from '../../../../rules/geometry.js';
+import { boundsAround, centerOf, TEXAS } from './camera.js';
 import { toPoints } from './clustering.js';
 import { FullMap } from './renderers.js';
 import useSize from './useSize.js';

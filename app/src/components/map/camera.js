@@ -1,5 +1,6 @@
-// Points are Web Mercator, from 0 to 1 across the world, as on both platform
-// maps. A camera is `{x, y, zoom}`, and a view's size is `{width, height}`.
+// Points are projected. A camera is `{x, y, zoom}`, and a view's size is
+// `{width, height}`.
+import { boundsOf, project, unproject } from '../../../../rules/geometry.js';
 
 const EQUATOR_KM = 40_075;
 const RADIANS = Math.PI / 180;
@@ -11,16 +12,6 @@ export const MAX_ZOOM = 18;
 
 export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
-export const project = ({ lat, lon }) => ({
-  x: lon / 360 + 0.5,
-  y: 0.5 - Math.atanh(Math.sin(lat * RADIANS)) / (2 * Math.PI),
-});
-
-export const unproject = ({ x, y }) => ({
-  lat: Math.asin(Math.tanh((0.5 - y) * 2 * Math.PI)) / RADIANS,
-  lon: (x - 0.5) * 360,
-});
-
 /** The world's width in screen points. */
 export const scaleAt = (zoom) => 256 * 2 ** zoom;
 
@@ -29,17 +20,6 @@ export const zoomOf = (scale) => Math.log2(scale / 256);
 /** The world's width in kilometers, at a point's latitude. */
 export const kmAcross = (point) =>
   EQUATOR_KM * Math.cos(unproject(point).lat * RADIANS);
-
-export function boundsOf(points) {
-  const bounds = { bottom: 0, left: 1, right: 0, top: 1 };
-  for (const { x, y } of points) {
-    bounds.left = Math.min(bounds.left, x);
-    bounds.right = Math.max(bounds.right, x);
-    bounds.top = Math.min(bounds.top, y);
-    bounds.bottom = Math.max(bounds.bottom, y);
-  }
-  return bounds;
-}
 
 export const centerOf = ({ bottom, left, right, top }) => ({
   x: (left + right) / 2,
@@ -93,6 +73,9 @@ export function toBox({ bottom, left, right, top }) {
 
 export const contains = ({ bottom, left, right, top }, { x, y }) =>
   x >= left && x <= right && y >= top && y <= bottom;
+
+export const intersect = (a, b) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
 export const toScreen = ({ x, y }, camera, { height, width }) => ({
   x: (x - camera.x) * scaleAt(camera.zoom) + width / 2,

@@ -1,5 +1,6 @@
+import { boundsOf, project } from '../../../../rules/geometry.js';
 import { cornersOf, countOf } from '../../stores/search/pins.js';
-import { boundsOf, frame, MAX_ZOOM, project, scaleAt } from './camera.js';
+import { frame, MAX_ZOOM, scaleAt } from './camera.js';
 
 /** The least distance between two markers, across or down, in screen points. */
 export const SPACING = 52;

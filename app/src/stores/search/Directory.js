@@ -67,6 +67,10 @@ export default class Directory {
     return this.#api.cities(text, signal);
   }
 
+  streets(tileId, signal) {
+    return this.#api.streets(tileId, signal);
+  }
+
   /** What a row, a pin or its own page last said of a business, if one has. */
   knownBusiness(id) {
     return this.#seen.get(id);

@@ -9,6 +9,7 @@ import * as directions from '../../../../app/src/device/directions.js';
 import * as location from '../../../../app/src/device/location.js';
 import * as photos from '../../../../app/src/device/photos.js';
 import * as sharing from '../../../../app/src/device/sharing.js';
+import { StoresContext } from '../../../../app/src/stores/context.js';
 
 const reports = [];
 
@@ -22,6 +23,7 @@ function When() {
 }
 
 const COMPONENTS = { BusinessMap, MiniMap, When };
+const stores = { directory: { streets: async () => ({ streets: [] }) } };
 const root = createRoot(globalThis.document.getElementById('root'));
 const onSelect = (pins) => reports.push(pins.map(({ id }) => id));
 
@@ -35,7 +37,11 @@ globalThis.adapters = {
   ...sharing,
   reports: () => reports,
   show: (name, props) =>
-    root.render(createElement(COMPONENTS[name], { onSelect, ...props })),
+    root.render(
+      <StoresContext value={stores}>
+        {createElement(COMPONENTS[name], { onSelect, ...props })}
+      </StoresContext>,
+    ),
   watch: () =>
     void connection.watchConnection('', (isOnline) => reports.push(isOnline)),
 };

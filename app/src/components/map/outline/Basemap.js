@@ -1,76 +1,44 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
-import { contains, scaleAt, toScreen, viewBounds } from '../camera.js';
-import { MAP_COLORS } from '../colors.js';
-import { placeLabels } from './labels.js';
-import PlaceLabel from './PlaceLabel.js';
-import Shapes from './Shapes.js';
+import { Platform, StyleSheet, View } from 'react-native';
+import { scaleAt, toScreen } from '../camera.js';
+import Sheet from './Sheet.js';
 
-// Shapes and labels are worked out for the nearest point of a lattice, for an
-// area larger than the view. Between those points, a pan only shifts them.
-const LATTICE = 256;
-const LABEL_MARGIN = 60;
+// The map is drawn around the nearest point of a lattice, on a sheet that is
+// this much larger than the view. Between those points, a pan only slides it.
+export const MARGIN = 128;
 
 const styles = StyleSheet.create({
   sheet: {
-    backgroundColor: MAP_COLORS.elsewhere,
-    inset: 0,
+    left: -MARGIN,
     pointerEvents: 'none',
     position: 'absolute',
+    top: -MARGIN,
+    ...Platform.select({ web: { willChange: 'transform' } }),
   },
 });
 
-function anchorOf(camera) {
-  const zoom = Math.floor(camera.zoom * 2) / 2;
-  const step = LATTICE / scaleAt(Math.floor(zoom));
+export function anchorOf({ x, y, zoom }) {
+  const step = MARGIN / scaleAt(Math.floor(zoom));
   const snap = (value) => Math.round(value / step) * step;
-  return { x: snap(camera.x), y: snap(camera.y), zoom };
+  return { x: snap(x), y: snap(y), zoom };
 }
 
-/** Counties and town names, which keep clear of `markers`. It loads nothing. */
-export default function Basemap({ camera, children, markers, size }) {
-  const { x, y, zoom } = anchorOf(camera);
-  const width = size.width + 2 * LATTICE;
-  const height = size.height + 2 * LATTICE;
-
-  const labels = useMemo(
-    () =>
-      placeLabels(
-        { x, y, zoom },
-        viewBounds({ x, y, zoom }, { height, width }),
-        markers,
-      ),
-    [height, markers, width, x, y, zoom],
-  );
-
-  const inView = viewBounds(camera, size, LABEL_MARGIN);
-  const shift = toScreen({ x, y }, camera, size);
-  const growth = 2 ** (camera.zoom - Math.floor(zoom));
-
+/** What lies under the markers of a map that can be panned. */
+export default function Basemap({ camera, size, ...content }) {
+  const anchor = anchorOf(camera);
+  const { x, y } = toScreen(anchor, camera, { height: 0, width: 0 });
+  // Letters blur between pixels.
+  const transform = [
+    { translateX: Math.round(x) },
+    { translateY: Math.round(y) },
+  ];
   return (
-    <View aria-hidden style={styles.sheet}>
-      <Svg height={size.height} width={size.width}>
-        <G transform={`translate(${shift.x} ${shift.y}) scale(${growth})`}>
-          <Shapes
-            height={height}
-            width={width}
-            x={x}
-            y={y}
-            zoom={Math.floor(zoom)}
-          />
-        </G>
-        {children}
-        {labels
-          .filter((label) => contains(inView, label))
-          .map((label) => (
-            <PlaceLabel
-              key={`${label.text} ${label.x}`}
-              label={label}
-              {...toScreen(label, camera, size)}
-            />
-          ))}
-      </Svg>
+    <View aria-hidden style={[styles.sheet, { transform }]}>
+      <Sheet
+        {...anchor}
+        {...content}
+        height={size.height + 2 * MARGIN}
+        width={size.width + 2 * MARGIN}
+      />
     </View>
   );
 }

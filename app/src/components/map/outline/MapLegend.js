@@ -1,4 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
+import { t } from '../../../i18n.js';
 import { PALETTE, SIZE } from '../../../theme.js';
 import { MAP_COLORS } from '../colors.js';
 import { scaleBar } from './measures.js';
@@ -20,6 +21,18 @@ const styles = StyleSheet.create({
     right: 72,
     top: 8,
   },
+  credit: {
+    backgroundColor: MAP_COLORS.panel,
+    borderTopLeftRadius: 6,
+    bottom: 0,
+    color: PALETTE.inkMuted,
+    fontSize: 10,
+    lineHeight: 14,
+    paddingHorizontal: 6,
+    pointerEvents: 'none',
+    position: 'absolute',
+    right: 0,
+  },
   panel: {
     backgroundColor: MAP_COLORS.panel,
     borderRadius: SIZE.radius,
@@ -32,18 +45,21 @@ const styles = StyleSheet.create({
   text: { color: PALETTE.ink, fontSize: 12, lineHeight: 16 },
 });
 
-/** A scale bar, under the name of the place if one is given. */
-export default function MapLegend({ camera, place }) {
+/** A scale bar, under the name of the place if one is given, and the streets' credit. */
+export default function MapLegend({ camera, hasStreets, place }) {
   const { text, width } = scaleBar(camera, MAX_BAR_WIDTH);
   return (
-    <View style={styles.corner}>
-      <View style={styles.panel}>
-        {place ? <Text style={styles.text}>{place}</Text> : null}
-        <View aria-hidden style={styles.scale}>
-          <View style={[styles.bar, { width }]} />
-          <Text style={styles.text}>{text}</Text>
+    <>
+      <View style={styles.corner}>
+        <View style={styles.panel}>
+          {place ? <Text style={styles.text}>{place}</Text> : null}
+          <View aria-hidden style={styles.scale}>
+            <View style={[styles.bar, { width }]} />
+            <Text style={styles.text}>{text}</Text>
+          </View>
         </View>
       </View>
-    </View>
+      {hasStreets && <Text style={styles.credit}>{t('map.credit')}</Text>}
+    </>
   );
 }

@@ -1,13 +1,16 @@
+import { observer } from 'mobx-react';
 import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { project } from '../../../../../rules/geometry.js';
 import { t } from '../../../i18n.js';
-import { frame, move, project, toScreen } from '../camera.js';
+import { frame, move, toScreen } from '../camera.js';
 import MarkerBadge, { MARKER_SIZE } from '../MarkerBadge.js';
 import useClusters from '../useClusters.js';
-import Basemap from './Basemap.js';
+import Basemap, { anchorOf, MARGIN } from './Basemap.js';
 import MapButtons from './MapButtons.js';
 import MapLegend from './MapLegend.js';
 import { whereabouts } from './measures.js';
+import useStreets from './useStreets.js';
 import useTouches from './useTouches.js';
 import useWheelAndKeys from './useWheelAndKeys.js';
 import YouAreHere from './YouAreHere.js';
@@ -26,8 +29,8 @@ const styles = StyleSheet.create({
   },
 });
 
-/** The map for where the platform has none: county outlines and town names. */
-export default function OutlineMap({ here, home, ...props }) {
+/** The map for where the platform has none: counties, towns and imported streets. */
+export default observer(function OutlineMap({ here, home, ...props }) {
   const { onSelect, size } = props;
   // The user's own view holds until there is a new home.
   const [chosen, setChosen] = useState(null);
@@ -43,6 +46,8 @@ export default function OutlineMap({ here, home, ...props }) {
     onMove: (next) => setChosen({ camera: next, home }),
     ...props,
   });
+
+  const { tiles } = useStreets(anchorOf(camera), size, MARGIN);
 
   const surface = useRef(null);
   const { handlers, hasDragged } = useTouches(surface, {
@@ -79,12 +84,13 @@ export default function OutlineMap({ here, home, ...props }) {
         style={styles.surface}
         {...handlers}
       >
-        <Basemap camera={camera} markers={all} size={size} />
-        {visible.map(renderMarker)}
+        <Basemap camera={camera} markers={all} size={size} tiles={tiles} />
         {here && <YouAreHere {...toScreen(project(here), camera, size)} />}
+        {visible.map(renderMarker)}
       </View>
       <MapLegend
         camera={camera}
+        hasStreets={tiles.length > 0}
         place={camera.zoom >= WHEREABOUTS_FROM_ZOOM && whereabouts(camera)}
       />
       <MapButtons
@@ -94,4 +100,4 @@ export default function OutlineMap({ here, home, ...props }) {
       />
     </>
   );
-}
+});

@@ -1,41 +1,53 @@
+import { observer } from 'mobx-react';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
-import { kmAcross, project, scaleAt } from '../camera.js';
+import { project } from '../../../../../rules/geometry.js';
+import { kmAcross, scaleAt } from '../camera.js';
 import { MAP_COLORS } from '../colors.js';
 import MarkerBadge from '../MarkerBadge.js';
-import Basemap from './Basemap.js';
 import MapLegend from './MapLegend.js';
+import Sheet from './Sheet.js';
+import useStreets from './useStreets.js';
 
-// With no streets to show, it stands back far enough for the towns around.
-const ZOOM = 9.9;
+const BLOCK_ZOOM = 16.4;
+// For an area, or with no streets to show, it stands back for the towns around.
+const TOWN_ZOOM = 9.9;
 
 const styles = StyleSheet.create({
   middle: { alignItems: 'center', flex: 1, justifyContent: 'center' },
+  sheet: { inset: 0, position: 'absolute' },
 });
 
-export default function OutlineMiniMap({ business, radiusKm, size }) {
-  const { lat, lon } = business;
+export default observer(function OutlineMiniMap({ business, radiusKm, size }) {
+  const { lat, locationPrecision, lon } = business;
   const markers = useMemo(() => [project({ lat, lon })], [lat, lon]);
-  const camera = { ...markers[0], zoom: ZOOM };
+  const wanted = { ...markers[0], zoom: radiusKm ? TOWN_ZOOM : BLOCK_ZOOM };
+  const { hasAnswer, tiles } = useStreets(wanted, size);
+  const expectsStreets = hasAnswer
+    ? tiles.length > 0
+    : locationPrecision === 'street';
+  const camera = expectsStreets ? wanted : { ...wanted, zoom: TOWN_ZOOM };
 
   return (
     <View style={styles.middle}>
-      <Basemap camera={camera} markers={markers} size={size}>
-        {radiusKm && (
-          <Circle
-            cx={size.width / 2}
-            cy={size.height / 2}
-            fill={MAP_COLORS.area}
-            r={(radiusKm * scaleAt(ZOOM)) / kmAcross(camera)}
-            stroke={MAP_COLORS.areaEdge}
-            strokeDasharray="5 3"
-            strokeWidth={2}
-          />
-        )}
-      </Basemap>
+      <View style={styles.sheet}>
+        <Sheet {...camera} {...size} isFixed markers={markers} tiles={tiles}>
+          {radiusKm && (
+            <Circle
+              cx={size.width / 2}
+              cy={size.height / 2}
+              fill={MAP_COLORS.area}
+              r={(radiusKm * scaleAt(camera.zoom)) / kmAcross(camera)}
+              stroke={MAP_COLORS.areaEdge}
+              strokeDasharray="5 3"
+              strokeWidth={2}
+            />
+          )}
+        </Sheet>
+      </View>
       {!radiusKm && <MarkerBadge />}
-      <MapLegend camera={camera} />
+      <MapLegend camera={camera} hasStreets={tiles.length > 0} />
     </View>
   );
-}
+});

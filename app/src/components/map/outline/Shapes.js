@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
-import { toScreen, viewBounds } from '../camera.js';
+import { intersect, toScreen, viewBounds } from '../camera.js';
 import { MAP_COLORS } from '../colors.js';
 import { counties, neighbors, texas, water } from './geography.js';
 
@@ -9,10 +9,7 @@ const GRID_STEP = 64;
 const STATE_LINE_UNTIL_ZOOM = 10;
 const ORIGIN = { height: 0, width: 0 };
 
-const intersect = (a, b) =>
-  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
-
-/** Close in, where no border is in sight, a grid shows that the map moves. */
+/** Close in, where no border or street is in sight, a grid shows that the map moves. */
 function gridPath({ height, width }) {
   const reach = Math.ceil(Math.max(height, width) / 2 / GRID_STEP) * GRID_STEP;
   let path = '';
@@ -23,7 +20,7 @@ function gridPath({ height, width }) {
 }
 
 /** Land, water and borders for a camera, drawn around the origin. */
-function Shapes({ height, width, x, y, zoom }) {
+function Shapes({ hasStreets, height, width, x, y, zoom }) {
   const camera = { x, y, zoom };
   const bounds = viewBounds(camera, { height, width });
   const toText = (point) => {
@@ -49,7 +46,7 @@ function Shapes({ height, width, x, y, zoom }) {
         stroke={MAP_COLORS.stateLine}
       />
       <Path d={countyPath} fill={MAP_COLORS.land} />
-      {isClose && (
+      {isClose && !hasStreets && (
         <Path
           d={gridPath({ height, width })}
           fill="none"

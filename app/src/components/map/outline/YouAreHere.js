@@ -1,31 +1,45 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n.js';
 import { PALETTE, RAISED } from '../../../theme.js';
+import { MARKER_SIZE } from '../MarkerBadge.js';
 
-const SIDE = 18;
+const DOT = 18;
+const RING = MARKER_SIZE + 16;
 
 const styles = StyleSheet.create({
   dot: {
     ...RAISED,
     backgroundColor: PALETTE.amber,
     borderColor: PALETTE.ink,
-    borderRadius: SIDE / 2,
+    borderRadius: DOT / 2,
     borderWidth: 3,
-    height: SIDE,
-    margin: -SIDE / 2,
+    height: DOT,
+    width: DOT,
+  },
+  ring: {
+    alignItems: 'center',
+    borderColor: PALETTE.amber,
+    borderRadius: RING / 2,
+    borderWidth: 4,
+    height: RING,
+    justifyContent: 'center',
+    margin: -RING / 2,
     pointerEvents: 'none',
     position: 'absolute',
-    width: SIDE,
+    width: RING,
   },
 });
 
+/** It lies under the markers, and its ring shows around one that covers the dot. */
 export default function YouAreHere({ x, y }) {
   return (
     <View
       accessible
       aria-label={t('map.youAreHere')}
       role="img"
-      style={[styles.dot, { left: x, top: y }]}
-    />
+      style={[styles.ring, { left: x, top: y }]}
+    >
+      <View style={styles.dot} />
+    </View>
   );
 }

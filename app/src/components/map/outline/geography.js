@@ -1,4 +1,5 @@
-import { boundsOf, centerOf, contains, project } from '../camera.js';
+import { boundsOf, encloses, project } from '../../../../../rules/geometry.js';
+import { centerOf, contains } from '../camera.js';
 import atlas from './atlas.json';
 
 // atlas.json is made by app/scripts/makeAtlas.mjs.
@@ -32,20 +33,10 @@ const GULF = [
 ];
 export const water = [toShape({ rings: [GULF] })];
 
-/** Counts the edges that a ray from the point crosses. */
-function encloses({ bounds, rings }, point) {
-  if (!contains(bounds, point)) return false;
-  const crosses = (a, b) =>
-    a.y > point.y !== b.y > point.y &&
-    point.x < a.x + ((b.x - a.x) * (point.y - a.y)) / (b.y - a.y);
-  const crossings = rings.flatMap((ring) =>
-    ring.slice(1).filter((end, i) => crosses(ring[i], end)),
-  );
-  return crossings.length % 2 === 1;
-}
-
 export const countyAt = (point) =>
-  counties.find((county) => encloses(county, point));
+  counties.find(
+    ({ bounds, rings }) => contains(bounds, point) && encloses(rings, point),
+  );
 
 /** The town that people would name: a large one counts from farther away. */
 export function townNear(point) {

@@ -1,4 +1,5 @@
 import { displayName } from '../../../../../rules/licensedNames.js';
+import { t } from '../../../i18n.js';
 import { contains, toScreen } from '../camera.js';
 import { MARKER_SIZE } from '../MarkerBadge.js';
 import { counties, towns } from './geography.js';
@@ -52,7 +53,7 @@ function candidates(markers, zoom) {
         fontSize: 10,
         kind: 'county',
         offsets: [0, 18, -18],
-        text: `${name} Co.`.toUpperCase(),
+        text: t('map.county', { name }).toUpperCase(),
         x,
         y,
       }),
@@ -69,7 +70,8 @@ const NO_SIZE = { height: 0, width: 0 };
 
 /**
  * The names within `bounds` that fit beside the markers and each other, each
- * with its `offset` in screen points.
+ * with its `offset` in screen points. Also gives the boxes that are `taken`,
+ * around the camera.
  */
 export function placeLabels(camera, bounds, markers) {
   const near = markers.filter((marker) => contains(bounds, marker));
@@ -108,5 +110,5 @@ export function placeLabels(camera, bounds, markers) {
     taken.push(boxAt(offset, label.kind === 'pin' ? 0 : 16));
     labels.push({ ...label, offset });
   }
-  return labels;
+  return { labels, taken };
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, useColorScheme } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
+import { project } from '../../../../../rules/geometry.js';
 import { PALETTE } from '../../../theme.js';
-import { boundsAround, frame, project } from '../camera.js';
+import { boundsAround, frame } from '../camera.js';
 import { MAP_COLORS } from '../colors.js';
 import { toRegion } from './regions.js';
 

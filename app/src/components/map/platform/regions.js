@@ -1,4 +1,5 @@
-import { project, unproject, viewBounds, zoomOf } from '../camera.js';
+import { project, unproject } from '../../../../../rules/geometry.js';
+import { viewBounds, zoomOf } from '../camera.js';
 
 // Between our cameras and react-native-maps' regions.
 
