@@ -32,6 +32,7 @@ export const ENCRYPTED = {
     'reporter_phone',
   ],
   distrusted_mailboxes: ['mailbox'],
+  employee_mailboxes: ['mailbox'],
   last_mail_failure: ['reason'],
   outbox: ['recipient', 'subject', 'text', 'html'],
   photos: ['jpeg'],
@@ -56,5 +57,6 @@ export const NUMBERS = new Set(['lat', 'lon']);
 export const ENCRYPTED_AT_ONCE = [
   'accounts',
   'distrusted_mailboxes',
+  'employee_mailboxes',
   'secrets',
 ];
