@@ -5,6 +5,7 @@ import breachReportRoutes from './reports/breach-reports/routes.js';
 import businessRoutes from './directory/search/routes.js';
 import complaintRoutes from './reports/complaints/routes.js';
 import { loadSecret } from './platform/db/secret.js';
+import deletionRoute from './people/deletionRoute.js';
 import healthRoutes from './health/routes.js';
 import { isTrial } from './platform/trial.js';
 import jobs from './jobs.js';
@@ -29,6 +30,7 @@ const ROUTES = [
   streetRoutes,
   complaintRoutes,
   accountRoutes,
+  deletionRoute,
   permitLinkRoutes,
   breachReportRoutes,
   reviewRoutes,

@@ -25,6 +25,7 @@ export const ACCESS = {
   'GET /docs': open(),
   'GET /docs/*': open(() => '/docs/json'),
   'GET /privacy': open(),
+  'GET /delete-account': open(),
   // The page holds no report, and has no power of its own.
   'GET /desk': open(),
   'GET /b/:businessId': open((s) => `/b/${s.businessId}`),
@@ -70,10 +71,12 @@ export const ACCESS = {
   },
   // The scene's reviewers have passed this step without a key.
   'POST /auth/second-factor': {
-    expect: only({ reviewer: 401 }),
+    expect: only({ otherReviewer: 401, reviewer: 401, supervisor: 401 }),
     json: () => ({ code: '000000' }),
   },
-  'POST /auth/second-factor/setup': { expect: only({ reviewer: 200 }) },
+  'POST /auth/second-factor/setup': {
+    expect: only({ otherReviewer: 200, reviewer: 200, supervisor: 200 }),
+  },
   'POST /auth/sign-out': { expect: signedIn(204), recasts: true },
   'GET /account': { expect: signedIn(200) },
   'PATCH /account': { expect: signedIn(200), json: () => ({ language: 'es' }) },
@@ -140,4 +143,7 @@ export const ACCESS = {
   },
 
   ...ADMIN_ACCESS,
+
+  // Last, since it deletes the supervisor who sets the scenes.
+  'DELETE /account': { expect: signedIn(204), recasts: true },
 };
