@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { email, oneOf, typedCode } from './fields.js';
 import { LANGUAGES } from './messages/languages.js';
+import { displayName } from './permitLinks.js';
 
 export const SIGN_IN_CODE_MINUTES = 10;
 /** How long a reviewer's sign-in opens /admin. */
@@ -19,5 +20,6 @@ export const secondFactorSchema = z.object({
 });
 
 export const preferencesSchema = z.object({
-  language: oneOf(Object.keys(LANGUAGES)),
+  language: oneOf(Object.keys(LANGUAGES)).optional(),
+  displayName: displayName.optional(),
 });

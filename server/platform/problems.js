@@ -1,3 +1,4 @@
+import { message } from '../../rules/messages/message.js';
 import { translator } from '../../rules/messages/translator.js';
 
 // Every error that the API can answer with. Its title is `problems.CODE` in the catalog.
@@ -38,6 +39,14 @@ const STATUSES = {
   no_room_for_photos: 507,
 };
 
+function titleOf(code, retryAfter) {
+  if (code !== 'too_many_tries') return `problems.${code}`;
+  const minutes = Math.ceil(retryAfter / 60);
+  return minutes > 90
+    ? message('problems.waitHours', { count: Math.ceil(minutes / 60) })
+    : message('problems.waitMinutes', { count: minutes });
+}
+
 /**
  * An RFC 9457 problem. `title` and each of `fields` are messages. `retryAfter`
  * (seconds) becomes the Retry-After header, and other `details` join the body.
@@ -45,7 +54,7 @@ const STATUSES = {
 export class Problem extends Error {
   constructor(
     code,
-    { fields, retryAfter, title = `problems.${code}`, ...details } = {},
+    { fields, retryAfter, title = titleOf(code, retryAfter), ...details } = {},
   ) {
     super(translator()(title));
     this.code = code;

@@ -16,11 +16,10 @@ export default {
   no_room_for_photos:
     'The server has no room for photos right now. Send this without them, and add them later.',
   not_found: 'Not found.',
-  permit_not_active: 'Permit not active',
-  permit_not_found: 'No permit has that number.',
-  supervisor_required: 'Only a supervisor can do this.',
   outside_counties:
     'This report is not in your counties, and is not assigned to you.',
+  permit_not_active: 'Permit not active',
+  permit_not_found: 'No permit has that number.',
   read_only_token: 'This token can only read.',
   report_erased: 'This report was closed and has been erased.',
   report_state_conflict: 'The report is not in a state that allows this.',
@@ -31,12 +30,15 @@ export default {
     'Enter the code from your authenticator app to continue.',
   sign_in_required: 'Sign in to continue.',
   status_moves_forward: 'A status can only move forward.',
+  supervisor_required: 'Only a supervisor can do this.',
   too_many_additions: 'No more can be added to this report for now.',
   too_many_requests: 'Too many requests. Try again shortly.',
-  too_many_tries: 'Too many tries. Wait a while, then try again.',
   unavailable: 'The server cannot take this right now. Try again shortly.',
   upload_stalled:
     'The upload stopped before it was complete. Nothing was stored.',
+  waitHours: 'Too many tries. Try again in {{count}} hours.',
+  waitMinutes_one: 'Too many tries. Try again in 1 minute.',
+  waitMinutes_other: 'Too many tries. Try again in {{count}} minutes.',
   wrong_auth_code:
     'That code is not right. Ask the permit holder for the current one.',
   wrong_letter_code: '$t(problems.wrong_sign_in_code)',

@@ -17,11 +17,10 @@ export default {
   no_room_for_photos:
     'El servidor no tiene espacio para fotos por ahora. Envíe esto sin ellas y agréguelas después.',
   not_found: 'No se encontró.',
-  permit_not_active: 'Permiso no activo',
-  permit_not_found: 'Ningún permiso tiene ese número.',
-  supervisor_required: 'Solo un supervisor puede hacer esto.',
   outside_counties:
     'Este reporte no es de sus condados ni está asignado a usted.',
+  permit_not_active: 'Permiso no activo',
+  permit_not_found: 'Ningún permiso tiene ese número.',
   read_only_token: 'Este token solo permite leer.',
   report_erased: 'Este reporte se cerró y ya se borró.',
   report_state_conflict: 'El estado del reporte no permite hacer esto.',
@@ -31,13 +30,17 @@ export default {
     'Escriba el código de su aplicación de autenticación para continuar.',
   sign_in_required: 'Inicie sesión para continuar.',
   status_moves_forward: 'Un estado solo puede avanzar.',
+  supervisor_required: 'Solo un supervisor puede hacer esto.',
   too_many_additions: 'Por ahora no se puede agregar más a este reporte.',
   too_many_requests:
     'Demasiadas solicitudes. Vuelva a intentarlo en un momento.',
-  too_many_tries: 'Demasiados intentos. Espere un rato y vuelva a intentarlo.',
   unavailable:
     'El servidor no puede recibirlo ahora. Vuelva a intentarlo en un momento.',
   upload_stalled: 'El envío se detuvo antes de terminar. No se guardó nada.',
+  waitHours: 'Demasiados intentos. Vuelva a intentarlo en {{count}} horas.',
+  waitMinutes_one: 'Demasiados intentos. Vuelva a intentarlo en 1 minuto.',
+  waitMinutes_other:
+    'Demasiados intentos. Vuelva a intentarlo en {{count}} minutos.',
   wrong_auth_code:
     'Ese código no es correcto. Pídale el código actual al titular del permiso.',
   wrong_letter_code: '$t(problems.wrong_sign_in_code)',

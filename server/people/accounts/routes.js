@@ -6,7 +6,7 @@ import {
   signInSchema,
 } from '../../../rules/accounts.js';
 import { languageOf } from '../../platform/http/language.js';
-import { requireSignIn, tokenOf } from './guards.js';
+import { actAs, requireSignIn, tokenOf } from './guards.js';
 import { updateAccount } from './queries.js';
 import {
   passSecondFactor,
@@ -58,13 +58,18 @@ async function signedInRoutes(app) {
 
   app.patch('/account', {
     schema: {
-      summary: 'Choose the language of the account’s e-mails',
+      summary: 'Change the language of the account’s e-mails, or its name',
       body: preferencesSchema,
       response: { 200: account },
     },
     async handler(request) {
-      await updateAccount(app.db, request.account.userId, request.body);
-      return { ...(await replyTo(request)), ...request.body };
+      const { account: caller, body } = request;
+      if (Object.keys(body).length > 0) {
+        await actAs(app.db, caller, (trx) =>
+          updateAccount(trx, caller.userId, body),
+        );
+      }
+      return { ...(await replyTo(request)), ...body };
     },
   });
 

@@ -31,6 +31,20 @@ onEachDatabase('linking employees', ({ newApp }) => {
     ]);
   });
 
+  it('puts a corrected name on later reports only', async () => {
+    const holder = await agency.linkedHolder();
+    const employee = await agency.hire(holder);
+    const rename = (displayName) =>
+      employee.request('PATCH', '/account', { displayName });
+    answered(await employee.file(holder.permit), 201);
+    answered(await rename(' '), 400);
+    answered(await rename(undefined), 200);
+    answered(await rename('Samuel Lee'), 200);
+    answered(await employee.file(holder.permit), 201);
+    const names = (await employee.reports()).map(({ filerName }) => filerName);
+    assert.deepEqual(names, ['Samuel Lee', 'Sam Lee']);
+  });
+
   it('makes one link of a double tap', async () => {
     const { authCode, permit } = await agency.linkedHolder();
     const employee = await agency.signIn();

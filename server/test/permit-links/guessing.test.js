@@ -29,7 +29,9 @@ onEachDatabase('guessing a permit’s code', ({ newApp }) => {
       guessers[index % 4].join(permits[index % 2], WRONG),
     );
     assert.deepEqual(tally(replies), { 403: 5, 429: 15 });
-    answered(await guessers[0].join(permit, authCode), 429, 'too_many_tries');
+    const refusal = await guessers[0].join(permit, authCode);
+    const { title } = answered(refusal, 429, 'too_many_tries');
+    assert.match(title, /^Too many tries\. Try again in \d+ minutes?\.$/);
     answered(await (await agency.signIn()).join(permit, authCode), 200);
 
     t.mock.timers.enable({ apis: ['Date'], now: Date.now() + HOUR_MS });
