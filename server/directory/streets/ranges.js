@@ -7,7 +7,7 @@ import { normalizeStreet } from '../geocoding/normalizeAddress.js';
 const TOLERANCE = 0.00005;
 
 /** "120-A" is 120, as it is in an address. */
-const houseNumber = (cell) => Number(/^\d{1,6}(?!\d)/.exec(cell ?? '')?.[0]);
+const houseNumber = (cell) => Number(/^\d{1,6}(?!\d)/.exec(cell)?.[0]);
 
 const simplified = (line) =>
   simplify(
@@ -22,7 +22,7 @@ function sidesOf(cells, line) {
     line: points,
     step: cells[`PARITY${letter}`] === 'B' ? 1 : 2,
     to: houseNumber(cells[`${letter}${last}HN`]),
-    zip: String(cells[`ZIP${letter}`]),
+    zip: cells[`ZIP${letter}`],
   });
   return [
     side('L', 'FROM', 'TO', line),
@@ -37,7 +37,7 @@ export async function readRanges(rows) {
   const counts = { rows: 0, used: 0 };
   for await (const { cells, lines } of rows) {
     counts.rows += 1;
-    const { direction, name, suffix } = streetOf(cells.FULLNAME ?? '');
+    const { direction, name, suffix } = streetOf(cells.FULLNAME);
     if (!name || lines.length === 0) continue;
     const sides = sidesOf(cells, simplified(lines.flat()));
     if (sides.length > 0) counts.used += 1;

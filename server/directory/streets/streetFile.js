@@ -1,16 +1,16 @@
 // The Census Bureau's TIGER/Line files: a zipped shapefile for each county and layer.
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import shapefile from 'shapefile';
 import yauzl from 'yauzl';
 import OperatorError from '../../platform/OperatorError.js';
 import { CLUTTER, verified } from '../files/unpack.js';
+import { readDbf } from './dbf.js';
 
 // The largest county's table is about a fifth of this.
 const MAX_PART_MB = 400;
 
-/** The columns by which each layer is known. */
+/** The columns that are read of each layer, and by which it is known. */
 const LAYERS = {
   ADDRFEAT: [
     'FULLNAME',
@@ -20,6 +20,8 @@ const LAYERS = {
     'RTOHN',
     'ZIPL',
     'ZIPR',
+    'PARITYL',
+    'PARITYR',
   ],
   ROADS: ['FULLNAME', 'MTFCC'],
 };
@@ -60,9 +62,14 @@ async function readPart(zip, entries, extension) {
       `Its ${extension} file is over ${MAX_PART_MB} MB, which is the limit.`,
     );
   }
-  const bytes = await buffer(
-    verified(await zip.openReadStreamPromise(entry), entry),
-  );
+  const bytes = Buffer.allocUnsafe(entry.uncompressedSize);
+  let filled = 0;
+  for await (const chunk of verified(
+    await zip.openReadStreamPromise(entry),
+    entry,
+  )) {
+    filled += chunk.copy(bytes, filled);
+  }
   return { bytes, name: path.basename(entry.fileName) };
 }
 
@@ -98,10 +105,11 @@ function linesOf(geometry) {
     .map((line) => line.map(([lon, lat]) => ({ lat, lon })));
 }
 
-async function* rowsOf(source, first) {
-  for (let next = first; !next.done; next = await source.read()) {
-    const { geometry, properties } = next.value;
-    yield { cells: properties, lines: linesOf(geometry) };
+async function* rowsOf(shapes, table, columns) {
+  for (let at = 0; at < table.length; at += 1) {
+    const { done, value } = await shapes.read();
+    if (done) throw new Error('it has fewer shapes than rows.');
+    yield { cells: table.row(at, columns), lines: linesOf(value) };
   }
 }
 
@@ -110,25 +118,26 @@ async function* rowsOf(source, first) {
  * which the same county's file has in any year.
  */
 export async function openStreetFile(file) {
-  const [shapes, table] = await readParts(file);
-  const source = await shapefile.open(shapes.bytes, table.bytes, {
-    encoding: 'utf-8',
-  });
-  const first = await source.read();
-  if (first.done) throw new OperatorError('It has no rows.');
+  const [shp, dbf] = await readParts(file);
+  const shapes = await shapefile.openShp(shp.bytes);
+  const table = readDbf(dbf.bytes);
   const layer = Object.keys(LAYERS).find((name) =>
-    LAYERS[name].every((column) => column in first.value.properties),
+    LAYERS[name].every(table.has),
   );
   if (!layer) {
     throw new OperatorError(
       'Its columns are neither those of ADDRFEAT nor those of ROADS.',
     );
   }
-  if (!isDegrees(source.bbox)) {
+  if (!isDegrees(shapes.bbox)) {
     throw new OperatorError(
       'Its positions are not degrees of longitude and latitude.',
     );
   }
-  const county = /_(\d{5})_/.exec(shapes.name)?.[1] ?? shapes.name;
-  return { key: `${layer} ${county}`, layer, rows: rowsOf(source, first) };
+  const county = /_(\d{5})_/.exec(shp.name)?.[1] ?? shp.name;
+  return {
+    key: `${layer} ${county}`,
+    layer,
+    rows: rowsOf(shapes, table, LAYERS[layer]),
+  };
 }

@@ -60,14 +60,17 @@ function fitted(streets) {
 export const joinTile = (parts) =>
   `{"streets":${fitted(parts.flatMap((part) => JSON.parse(part)))}}`;
 
+const simplified = (points, z) =>
+  simplify(points, TOLERANCE / TILE_EXTENT / 2 ** z);
+
 function toRoad(cells, line) {
-  const points = line.map(project);
+  const points = simplified(line.map(project), MAX_TILE_ZOOM);
   const bounds = boundsOf(points);
   return {
     bounds,
     kind: KINDS[cells.MTFCC],
     // The Bureau writes "I- 35".
-    name: cells.FULLNAME?.replace(/\bI- /, 'I-') ?? '',
+    name: cells.FULLNAME.replace(/\bI- /, 'I-'),
     points,
     span: Math.hypot(bounds.right - bounds.left, bounds.bottom - bounds.top),
   };
@@ -80,10 +83,7 @@ const isShown = ({ kind, span }, z) =>
 /** Yields `[tile, lines]` for each tile that a road crosses. A line is x, y, x, y… */
 function* cut({ bounds, points }, z) {
   const scale = TILE_EXTENT * 2 ** z;
-  const line = simplify(points, TOLERANCE / scale).map(({ x, y }) => [
-    x * scale,
-    y * scale,
-  ]);
+  const line = simplified(points, z).map(({ x, y }) => [x * scale, y * scale]);
   for (const tile of tilesOver(bounds, z)) {
     const [left, top] = [tile.x * TILE_EXTENT, tile.y * TILE_EXTENT];
     const lines = clipPolyline(line, [
@@ -91,9 +91,12 @@ function* cut({ bounds, points }, z) {
       top,
       left + TILE_EXTENT,
       top + TILE_EXTENT,
-    ]).map((part) =>
-      part.flatMap(([x, y]) => [Math.round(x - left), Math.round(y - top)]),
-    );
+    ]).map((part) => {
+      const flat = [];
+      for (const [x, y] of part)
+        flat.push(Math.round(x - left), Math.round(y - top));
+      return flat;
+    });
     if (lines.length > 0) yield [tileId(tile), lines];
   }
 }
