@@ -1,5 +1,10 @@
 import { sql } from 'kysely';
-import { guard, reviewerOf, tokenOf } from '../people/accounts/guards.js';
+import {
+  guard,
+  requireSupervisor,
+  reviewerOf,
+  tokenOf,
+} from '../people/accounts/guards.js';
 import { Problem } from '../platform/problems.js';
 import { isServiceToken, serviceOf } from './tokens/serviceTokens.js';
 
@@ -33,10 +38,7 @@ export function requirePerson(account) {
   if (account.isService) throw new Problem('reviewer_required');
 }
 
-export function requireSupervisor(account) {
-  requirePerson(account);
-  if (!account.supervisor) throw new Problem('supervisor_required');
-}
+export { requireSupervisor };
 
 /**
  * Which reports an account may see, as a condition on `cases`. Whatever reads or

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { line } from '../../rules/fields.js';
-import { actAsReviewer } from '../people/accounts/guards.js';
+import { actAsSupervisor } from '../people/accounts/guards.js';
 import {
   domainSchema,
   recordDomain,
@@ -25,7 +25,7 @@ export function addDomainRoutes(app) {
       response,
     },
     handler: ({ account, body: { domain }, params: { permitHolderId } }) =>
-      actAsReviewer(db, account, async (trx, reviewer) => {
+      actAsSupervisor(db, account, async (trx, reviewer) => {
         await recordDomain(trx, reviewer, permitHolderId, domain);
         return { domain, permitHolderId };
       }),
@@ -38,7 +38,7 @@ export function addDomainRoutes(app) {
       response,
     },
     handler: ({ account, params: { permitHolderId } }) =>
-      actAsReviewer(db, account, async (trx, reviewer) => ({
+      actAsSupervisor(db, account, async (trx, reviewer) => ({
         domain: await withdrawDomain(trx, settings, reviewer, permitHolderId),
         permitHolderId,
       })),

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { email, line, oneOf } from '../../rules/fields.js';
 import { LETTER_STATES, LINK_STATES } from '../../rules/permitLinks.js';
 import { permitNumber } from '../../rules/permitNumbers.js';
-import { actAsReviewer } from '../people/accounts/guards.js';
+import { actAsSupervisor } from '../people/accounts/guards.js';
 import { requireLink, requirePermit } from '../people/permit-links/access.js';
 import { approveClaim } from '../people/permit-links/holders.js';
 import { issueLetter, markPrinted } from '../people/permit-links/letters.js';
@@ -31,7 +31,7 @@ function addLetters(app) {
       response: { 200: z.object({ items: z.array(letter) }) },
     },
     handler: ({ account, body }) =>
-      actAsReviewer(app.db, account, async (trx, reviewer) => {
+      actAsSupervisor(app.db, account, async (trx, reviewer) => {
         const states = body?.ids ? ['due', 'issued', 'expired'] : ['due'];
         const claims = await claimsByLetter(trx, { id: body?.ids }, states);
         const items = [];
@@ -49,7 +49,9 @@ function addLetters(app) {
       response: { 200: z.object({ ids }) },
     },
     async handler({ account, body }) {
-      await actAsReviewer(app.db, account, (trx) => markPrinted(trx, body.ids));
+      await actAsSupervisor(app.db, account, (trx) =>
+        markPrinted(trx, body.ids),
+      );
       return body;
     },
   });
@@ -84,7 +86,7 @@ export function addLinkRoutes(app) {
     app.post(`/admin/permit-links/:id/${name}`, {
       schema: { summary, params: idParams, response: { 200: reply } },
       handler: ({ account, params }) =>
-        actAsReviewer(db, account, async (trx, reviewer) => {
+        actAsSupervisor(db, account, async (trx, reviewer) => {
           const link = await requireLink(trx, params);
           return (await act(trx, reviewer, link)) ?? freshView(trx, link);
         }),

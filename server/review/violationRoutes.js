@@ -4,7 +4,7 @@ import {
   findViolation,
   withdrawViolation,
 } from '../directory/violations/queries.js';
-import { actAsReviewer } from '../people/accounts/guards.js';
+import { actAsSupervisor } from '../people/accounts/guards.js';
 import { audit } from '../platform/audit.js';
 import { Problem } from '../platform/problems.js';
 
@@ -25,7 +25,7 @@ export function addViolationRoutes(app) {
       response: { 200: withdrawnCase },
     },
     handler: ({ account, params }) =>
-      actAsReviewer(app.db, account, async (trx, reviewer) => {
+      actAsSupervisor(app.db, account, async (trx, reviewer) => {
         const found = await findViolation(trx, params.id);
         if (!found) throw new Problem('not_found');
         const { id, ...facts } = found;

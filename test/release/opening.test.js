@@ -9,6 +9,8 @@ import { facts, readFixture } from './support/fixtures.js';
 import { useUpgraded } from './support/useUpgraded.js';
 import { within } from './support/within.js';
 
+const RECORD = /^\/admin\/(complaints|breach-reports)\/[\w-]+$/;
+
 const rowsOf = (wanted) =>
   readFixture('database').flatMap(([table, row]) =>
     table === wanted ? [row] : [],
@@ -41,7 +43,8 @@ onEachDatabase('the database that 0.1.0 made', (tools) => {
     // The audit record comes last, and is read first, since reading adds to it.
     for (const shown of readFixture('shown', asToday).reverse()) {
       const { as, path } = shown;
-      const reply = answered(await scene.people[as].get(path), 200);
+      const query = RECORD.test(path) ? '?reporter=true' : '';
+      const reply = answered(await scene.people[as].get(path + query), 200);
       now[`${as} ${path}`] = within(shown.reply, reply);
       before[`${as} ${path}`] = blurred(shown);
     }

@@ -18,6 +18,11 @@ function mustBeReviewer(account) {
   return account;
 }
 
+export function requireSupervisor(account) {
+  mustBeReviewer(account);
+  if (!account.supervisor) throw new Problem('supervisor_required');
+}
+
 const sessionOf = async (db, token) =>
   mustExist(token && (await resumeSession(db, token)));
 
@@ -69,8 +74,11 @@ export const requireSignIn = guard(
 const stillOpen = async (db, { userId }) =>
   mustExist(await findAccount(db, userId));
 
-export const stillReviewer = async (db, account) =>
-  mustBeReviewer(await stillOpen(db, account));
+async function stillSupervisor(db, caller) {
+  const account = await stillOpen(db, caller);
+  requireSupervisor(account);
+  return account;
+}
 
 /**
  * Changes to who may do what are rare and depend on each other, so they take
@@ -86,4 +94,4 @@ const acting = (check) => (db, caller, work) =>
   });
 
 export const actAs = acting(stillOpen);
-export const actAsReviewer = acting(stillReviewer);
+export const actAsSupervisor = acting(stillSupervisor);

@@ -147,7 +147,8 @@ export async function planChange(trx, record, wanted, { original, seen }) {
   const changes = changesOf(record, wanted);
   const { hold, priority, ...plain } = changes;
   const { businessId, duplicateOf, status } = plain;
-  if (duplicateOf?.to) requireOriginal(record, original);
+  if (wanted.duplicateOf && (duplicateOf || status))
+    requireOriginal(record, original);
   const columns = {
     ...Object.fromEntries(
       Object.entries(plain).map(([name, { to }]) => [name, to]),
