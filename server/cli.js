@@ -106,6 +106,19 @@ program
   .description('write a consistent copy of the embedded database')
   .action(run('backup', 'backup'));
 
+program
+  .command('restore [file]')
+  .description('load a backup into an empty database, and end every sign-in')
+  .option('--finish', 'after pg_restore: do all of that but the loading')
+  .action(run('restore', 'restore'));
+
+program
+  .command('key')
+  .description('manage the key that the stored reports are encrypted under')
+  .command('save <file>')
+  .description('write a copy, to be kept apart from the backups')
+  .action(run('key', 'save'));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { emptyLog } from './platform/db/disk.js';
 import {
   backlogPercent,
   encryptBatch,
@@ -8,8 +9,6 @@ import { clearLeftovers } from './platform/db/encryption/leftovers.js';
 import { dropDeletedWords } from './reports/cases/wordQueries.js';
 import { indexAgain } from './reports/history/indexAgain.js';
 
-const PAUSE_MS = 10;
-
 const onRows = (trx, table, keys) =>
   table === 'cases' && indexAgain(trx, keys.flat());
 
@@ -17,14 +16,18 @@ const onRows = (trx, table, keys) =>
  * Encrypts what an earlier release stored, from where the last run stopped, and
  * gives other work its turn between batches. `signal` stops it, with a rejection.
  */
-export async function encryptOldData(db, { onProgress, signal } = {}) {
+export async function encryptOldData(
+  db,
+  { onProgress, pauseMs = 10, signal } = {},
+) {
   if ((await backlogPercent(db)) === 100) return;
-  const pause = () => sleep(PAUSE_MS, undefined, { signal });
+  const pause = () => sleep(pauseMs, undefined, { signal });
   while (await encryptBatch(db, onRows)) {
     onProgress?.(await backlogPercent(db));
     await pause();
   }
-  await dropDeletedWords(db, pause);
   await clearLeftovers(db, pause);
+  await dropDeletedWords(db, pause);
+  while (!(await emptyLog(db))) await pause();
   await endBacklog(db);
 }

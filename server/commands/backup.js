@@ -3,8 +3,21 @@ import { existsSync, statSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
+import { isBacklogDone } from '../platform/db/encryption/backlog.js';
+import {
+  keyBeside,
+  readKey,
+  writeKey,
+} from '../platform/db/encryption/keyFile.js';
+import {
+  keyRecordIfAny,
+  requireKey,
+} from '../platform/db/encryption/unlock.js';
 import { openDatabase, sqliteFile } from '../platform/db/open.js';
 import OperatorError from '../platform/OperatorError.js';
+
+const NOT_ENCRYPTED =
+  'What an earlier release stored is not all encrypted yet, so anyone who gets this backup can read it.';
 
 function checkBackup(settings, file) {
   if (settings.databaseUrl) {
@@ -25,21 +38,35 @@ function checkBackup(settings, file) {
   }
 }
 
+/** Nobody is left with only a backup and no key: until one is saved, it goes along. */
+async function keepKeyBeside(file, { keyFile }, record) {
+  const copy = keyBeside(file);
+  const key = await requireKey(keyFile, record);
+  if ((await readKey(copy)) !== key) await writeKey(copy, key);
+  return `The key has not been saved, so it was written to ${copy}. Whoever has both files can read every report. Run: liquor-search key save FILE`;
+}
+
 /** Copies the database as it stands, unmigrated: a backup comes before an upgrade. */
 export async function backup(settings, name) {
   const file = path.resolve(name);
   checkBackup(settings, file);
   const partial = `${file}.${randomUUID()}.partial`;
   const db = openDatabase(settings);
+  const notes = [];
   try {
+    const record = await keyRecordIfAny(db);
+    if (!record || !(await isBacklogDone(db))) notes.push(NOT_ENCRYPTED);
     // Unlike a copy of pages, this carries over nothing that was deleted.
     await sql`vacuum into ${partial}`.execute(db);
+    if (record && !record.saved)
+      notes.push(await keepKeyBeside(file, settings, record));
     await rename(partial, file);
   } catch (error) {
     await rm(partial, { force: true });
-    throw new OperatorError(`The backup was not written: ${error.message}.`);
+    const cause = error.message.replace(/\.$/, '');
+    throw new OperatorError(`The backup was not written: ${cause}.`);
   } finally {
     await db.destroy();
   }
-  console.log(`Wrote ${file}.`);
+  console.log([`Wrote ${file}.`, ...notes].join('\n'));
 }

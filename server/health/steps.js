@@ -8,6 +8,8 @@ import {
 import { listReviewers } from '../people/accounts/queries.js';
 import { NO_REVIEWER, NO_SUPERVISOR } from '../people/accounts/reviewers.js';
 import { roomForPhotos } from '../platform/db/disk.js';
+import { backlogPercent } from '../platform/db/encryption/backlog.js';
+import { keyRecord } from '../platform/db/encryption/unlock.js';
 import { hasUntrustedProxy } from '../platform/http/everyRequest.js';
 import { hasRealSender } from '../platform/mail/transports.js';
 import { STORED_BYTES } from '../reports/complaints/photos/PhotoCleaner.js';
@@ -140,8 +142,30 @@ const machineSteps = async (db, settings) => [
   },
 ];
 
+async function encryptionSteps(db) {
+  const percent = await backlogPercent(db);
+  return [
+    {
+      name: 'A saved key',
+      faults: unless(
+        (await keyRecord(db)).saved,
+        'Each backup has the key beside it, until you keep a copy elsewhere. Run: liquor-search key save FILE',
+      ),
+    },
+    {
+      name: 'All old data encrypted',
+      faults: unless(
+        percent === 100,
+        `What an earlier release stored is ${percent}% encrypted. The running server does the rest.`,
+      ),
+      watched: true,
+    },
+  ];
+}
+
 export const serviceSteps = async (db, settings) => [
   ...(await dataSteps(db, settings)),
   ...(await agencySteps(db, settings)),
   ...(await machineSteps(db, settings)),
+  ...(await encryptionSteps(db)),
 ];

@@ -18,6 +18,13 @@ const bin = [
 export const skipPostgres =
   process.env.TEST_DATABASE !== 'postgres' && 'TEST_DATABASE is not postgres.';
 
+/** Runs a client such as pg_dump, and resolves to what it printed. */
+export async function runTool(tool, ...args) {
+  const options = { maxBuffer: Infinity };
+  return (await promisify(execFile)(path.join(bin, tool), args, options))
+    .stdout;
+}
+
 // PostgreSQL refuses to run as root.
 function owner() {
   if (process.getuid() !== 0) return {};

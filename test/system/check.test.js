@@ -27,6 +27,7 @@ onSqlite('check', ({ newEnv }) => {
       'import addresses',
       'import violations',
       'reviewer add',
+      'key save',
       'AGENCY_NAME',
       'SMTP_URL',
       'MAIL_FROM',
@@ -54,6 +55,7 @@ onSqlite('check', ({ newEnv }) => {
       ['import', 'addresses', file('points.csv', POINTS)],
       ['import', 'violations', file('cases.csv', CASES)],
       ['reviewer', 'add', 'pat@agency.example', '--supervisor'],
+      ['key', 'save', path.join(env.DATA_DIR, 'saved.key')],
     ]) {
       const { code, stderr } = await runCommand(args, env);
       assert.equal(code, 0, stderr);

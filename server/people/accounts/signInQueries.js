@@ -69,6 +69,11 @@ export const deleteSessionsBefore = (db, day) =>
 export const deleteSessionsOf = (db, userId) =>
   db.deleteFrom('sessions').where('userId', '=', userId).execute();
 
+export async function deleteAllSignIns(trx) {
+  await trx.deleteFrom('signInCodes').execute();
+  await trx.deleteFrom('sessions').execute();
+}
+
 // Second factors. One is confirmed once it has the `lastStep` of a right code.
 
 export const findSecondFactor = (db, userId) =>

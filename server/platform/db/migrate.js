@@ -61,19 +61,22 @@ const createTable = (trx) =>
     .addColumn('timestamp', 'varchar(255)', (column) => column.notNull())
     .execute();
 
+/** Applies what is pending as part of a transaction. */
+export async function migrateIn(trx, onStep) {
+  await takeLock(trx, 'migrations');
+  await createTable(trx);
+  // Another process may have been first.
+  const pending = await pendingMigrations(trx);
+  for (const [index, name] of pending.entries()) {
+    onStep?.(`step ${index + 1} of ${pending.length} (${name})`);
+    await apply(trx, name);
+  }
+  // 008 leaves the connection at `fast`, which does not erase whole pages.
+  if (!isPostgres(trx)) await sql`pragma secure_delete = on`.execute(trx);
+}
+
 const applyPending = (db, onStep) =>
-  db.transaction().execute(async (trx) => {
-    await takeLock(trx, 'migrations');
-    await createTable(trx);
-    // Another process may have been first.
-    const pending = await pendingMigrations(trx);
-    for (const [index, name] of pending.entries()) {
-      onStep?.(`step ${index + 1} of ${pending.length} (${name})`);
-      await apply(trx, name);
-    }
-    // 008 leaves the connection at `fast`, which does not erase whole pages.
-    if (!isPostgres(trx)) await sql`pragma secure_delete = on`.execute(trx);
-  });
+  db.transaction().execute((trx) => migrateIn(trx, onStep));
 
 function requireRoom({ free, size }, pending) {
   const needed = size * shareNeeded(pending);

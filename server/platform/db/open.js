@@ -3,7 +3,6 @@ import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
-  SqliteAdapter,
   SqliteDialect,
 } from 'kysely';
 import pg from 'pg';
@@ -14,17 +13,8 @@ import { watchPool } from './watchPool.js';
 export const sqliteFile = ({ dataDir }) =>
   path.join(dataDir, 'liquor-search.sqlite');
 
-// Kysely then migrates in one transaction, so that two processes that start at
-// once take turns, and one that is killed leaves no half-made tables.
-class TransactionalAdapter extends SqliteAdapter {
-  get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
 function sqliteDialect(settings) {
   const dialect = new SqliteDialect({});
-  dialect.createAdapter = () => new TransactionalAdapter();
   dialect.createDriver = () =>
     new SharedSqliteDriver(new SqliteFile(sqliteFile(settings)));
   return dialect;

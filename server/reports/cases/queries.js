@@ -154,10 +154,30 @@ const waiting = (db) =>
     .select('key')
     .where(sql`to_feed = 1`);
 
-/** Kept apart from the cases, so that deleting one frees no position. */
-export const lastPosition = async (db) =>
-  (await db.selectFrom('feedEnd').select('position').executeTakeFirstOrThrow())
-    .position;
+/**
+ * The positions given out lie after `start` and up to `position`. They are kept
+ * apart from the cases, so that deleting one frees no position.
+ */
+export const feedRange = (db) =>
+  db.selectFrom('feedEnd').selectAll().executeTakeFirstOrThrow();
+
+/**
+ * After a restore, an earlier cursor would skip changes unnoticed. So the feed
+ * moves to positions that no copy of this database can have given out.
+ */
+export async function restartFeed(trx) {
+  const start = Date.now() * 1000;
+  const shift = start - (await feedRange(trx)).start;
+  await trx
+    .updateTable('cases')
+    .set({ feedPosition: sql`feed_position + ${shift}` })
+    .where('feedPosition', 'is not', null)
+    .execute();
+  await trx
+    .updateTable('feedEnd')
+    .set({ position: sql`position + ${shift}`, start })
+    .execute();
+}
 
 /** Moves up to `limit` changed cases to the end of the feed. Resolves to whether any moved. */
 export async function positionChanges(db, limit) {
@@ -168,10 +188,10 @@ export async function positionChanges(db, limit) {
       .orderBy('key')
       .limit(limit)
       .$call(skippingLocked(trx));
-    const last = await lastPosition(trx);
+    const last = (await feedRange(trx)).position;
     const { numAffectedRows } = await sql`
       update cases
-      set to_feed = 0, feed_position = ${last} + numbered.place
+      set to_feed = 0, feed_position = cast(${last} as bigint) + numbered.place
       from (
         select key, row_number() over (order by key) as place from ${next} as due
       ) as numbered

@@ -8,7 +8,7 @@ import { plainWords } from './plainWords.js';
 //
 // People join and part words as they like: H-E-B and HEB, KXT-4821 and KXT4821,
 // (512) 555-0142 and 5125550142. So a word is cut into pieces at punctuation and
-// between letters and digits, and each run of its pieces is a term.
+// between its letters and its number, and each run of its pieces is a term.
 
 const MAX_PIECES = 5;
 
@@ -16,7 +16,11 @@ const IGNORED = /[\p{M}\p{Cf}'‘’`´ʼ]/gu;
 // These scripts put no spaces between words, so each character counts as one.
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/gu;
 const SPACE_IN_NUMBER = /(?<=\d)[ ().-]+(?=\d)/g;
-const PIECE = /\p{L}+|\d+/gu;
+const PIECE = /[\p{L}\d]+/gu;
+const LETTERS_AND_NUMBER = /^(\p{L}+)(\d+)$|^(\d+)(\p{L}+)$/u;
+
+const halvesOf = (piece) =>
+  LETTERS_AND_NUMBER.exec(piece)?.slice(1).filter(Boolean) ?? piece;
 
 /** Each word of a text, as its pieces. */
 const wordsOf = (text) =>
@@ -26,7 +30,7 @@ const wordsOf = (text) =>
     .replace(UNSPACED, ' $& ')
     .replace(SPACE_IN_NUMBER, '-')
     .split(/\s+/)
-    .map((word) => word.match(PIECE) ?? []);
+    .map((word) => word.match(PIECE)?.flatMap(halvesOf) ?? []);
 
 /** `{ start, end, text }` for each run of neighboring pieces. */
 function runsOf(pieces) {

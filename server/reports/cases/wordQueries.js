@@ -7,13 +7,15 @@ import { choicesOf, formerStemOf, stemsOf, termsOf } from './terms.js';
 // Each database's own full-text index, fed the same keyed hashes of stems. A
 // row's `rowid` is its case's key.
 
-const HASH_LENGTH = 12;
 const MERGE_PAGES = 200;
 
-const hashed = (db, stems) => {
+// 48 bits of each, in the shortest form that both indexes take as one word.
+function hashed(db, stems) {
   const { cipher } = encryptionOf(db);
-  return stems.map((stem) => cipher.hash(stem).slice(0, HASH_LENGTH));
-};
+  return stems.map((stem) =>
+    parseInt(cipher.hash(stem).slice(0, 12), 16).toString(36),
+  );
+}
 
 // Sorted, since the order of the words would help to guess them.
 function indexed(db, text) {

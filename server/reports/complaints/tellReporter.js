@@ -1,4 +1,5 @@
 import { translator } from '../../../rules/messages/translator.js';
+import { encryptionOf } from '../../platform/db/encryption/EncryptionPlugin.js';
 import { mailboxOf } from '../../platform/emailAddresses.js';
 import { tryToSpend } from '../../platform/limits/counters.js';
 import { untilTexasMidnight } from '../../platform/limits/windows.js';
@@ -11,8 +12,9 @@ import { findComplaint } from './queries.js';
 const RECEIPTS = { max: 5, name: 'receipts', window: untilTexasMidnight };
 const NOTICES = { max: 10, name: 'notices', window: untilTexasMidnight };
 
-// Some providers ignore dots too.
-const inboxOf = (email) => mailboxOf(email).replaceAll('.', '');
+// Some providers ignore dots too. Unkeyed, a count would confirm a guessed reporter.
+const inboxOf = (db, email) =>
+  encryptionOf(db).cipher.hash(mailboxOf(email).replaceAll('.', ''));
 
 function emailOf(news, { language, refCode }) {
   const t = translator(language);
@@ -36,7 +38,7 @@ export async function tellReporter(trx, settings, complaintId, news) {
   const complaint = await findComplaint(trx, complaintId);
   const to = complaint?.sendMail && complaint.reporterEmail;
   const limit = news === 'receipt' ? RECEIPTS : NOTICES;
-  if (!to || !(await tryToSpend(trx, limit, inboxOf(to)))) return;
+  if (!to || !(await tryToSpend(trx, limit, inboxOf(trx, to)))) return;
   const sender = await senderOf(trx, settings);
   await enqueue(trx, compose(sender, to, emailOf(news, complaint)), {
     reportId: complaintId,

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import * as z from 'zod';
 import { optional, wholeNumberBetween } from '../../../rules/fields.js';
 import { invalidInput } from '../../platform/problems.js';
-import { lastPosition, positionChanges } from '../../reports/cases/queries.js';
+import { feedRange, positionChanges } from '../../reports/cases/queries.js';
 import { caseView } from '../schemas.js';
 import { viewOfCase } from '../views.js';
 import { casesInFeed } from './queries.js';
@@ -19,8 +19,8 @@ async function nextCases(db, account, after) {
 }
 
 async function changesAfter(db, account, after = 0) {
-  // After a restore from a backup, such a cursor would skip changes unnoticed.
-  if (after > (await lastPosition(db))) {
+  const { position, start } = await feedRange(db);
+  if (after > position || (after > 0 && after <= start)) {
     throw invalidInput({ after: 'review.cursor' });
   }
   const records = await nextCases(db, account, after);

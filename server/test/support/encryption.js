@@ -1,3 +1,6 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { ENCRYPTED } from '../../platform/db/encryption/columns.js';
 import { encryptionOf } from '../../platform/db/encryption/EncryptionPlugin.js';
 
@@ -23,4 +26,15 @@ export async function storedFormsOf(db, words) {
       words.some((word) => cipher.decrypt(value).includes(word)),
     )
     .map((value) => value.slice(-20));
+}
+
+/**
+ * Every file in a folder, end to end. Another process reads them, since to close
+ * a file in this one would drop SQLite's locks on it.
+ */
+export function bytesIn(folder) {
+  const files = readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+  return execFileSync('cat', files, { maxBuffer: Infinity });
 }

@@ -6,6 +6,7 @@ import {
   hkdfSync,
   randomBytes,
 } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 
 // An encrypted value is MARK, a nonce, the ciphertext and its tag. In a text
 // column, what follows MARK is in base64. The rules take control characters out
@@ -27,6 +28,11 @@ const hmac = (key, value) => createHmac('sha256', key).update(value);
 
 /** Encrypts, decrypts and hashes values, under keys derived from one. */
 export default class Cipher {
+  // Most of what is hashed are the common words of reports.
+  #hashes = new LRUCache({
+    max: 20_000,
+    memoMethod: (text) => hmac(this.#hashKey, text).digest('hex'),
+  });
   #hashKey;
   #nonceKey;
   #valueKey;
@@ -76,6 +82,6 @@ export default class Cipher {
 
   /** A keyed hash of a text, in hex. */
   hash(text) {
-    return hmac(this.#hashKey, text).digest('hex');
+    return this.#hashes.memo(text);
   }
 }

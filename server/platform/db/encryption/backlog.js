@@ -13,7 +13,12 @@ export const LEFTOVERS = 'leftovers';
 
 const batchSize = (table) => (table === 'photos' ? 2 : 50);
 
-async function primaryKeyOf(db, table) {
+// A photo begins in a page that it shares with others. Row ids from one narrow
+// range take them all to new pages, so that the old ones are freed and zeroed.
+const movedOut = (db, table) =>
+  table === 'photos' && !isPostgres(db) && { rowid: sql`random() >> 14` };
+
+export async function primaryKeyOf(db, table) {
   const { rows } = await (
     isPostgres(db)
       ? sql`
@@ -51,7 +56,7 @@ async function encryptRows(trx, table, after) {
     if (changes.length === 0) continue;
     await raw
       .updateTable(table)
-      .set(Object.fromEntries(changes))
+      .set({ ...Object.fromEntries(changes), ...movedOut(trx, table) })
       .where(sql`(${keyColumns}) = (${sql.join(keyOf(row))})`)
       .execute();
   }
@@ -88,6 +93,8 @@ export async function startBacklog(trx) {
 
 const stepsOf = (db) =>
   db.selectFrom('encryptionBacklog').selectAll().orderBy('name').execute();
+
+export const isBacklogDone = async (db) => (await stepsOf(db)).length === 0;
 
 /** How much of the backlog is done. It is 100 only when all is. */
 export async function backlogPercent(db) {

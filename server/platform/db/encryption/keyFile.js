@@ -17,6 +17,8 @@ const FAILURES = {
 
 export const newKey = () => randomBytes(32).toString('base64');
 
+export const keyBeside = (backup) => `${backup}.key`;
+
 /** Resolves to nothing if there is no such file. */
 export async function readKey(file) {
   let key;

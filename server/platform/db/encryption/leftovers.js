@@ -1,34 +1,123 @@
+import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { isPostgres } from '../dialect.js';
+import { diskUse } from '../disk.js';
+import { ENCRYPTED, ENCRYPTED_AT_ONCE } from './columns.js';
 
+// The plain values that a database keeps outside its rows, once the rows are all
+// encrypted. VACUUM would clear SQLite of them, but with a second copy on the disk
+// and no writes meanwhile. These generators do it in short steps.
+
+const ROWS_AT_ONCE = 400;
 const PAGES_AT_ONCE = 256;
 
-const pragma = async (db, text) =>
-  (await sql.raw(`pragma ${text}`).execute(db)).rows[0];
+// Photos move to new pages as they are encrypted, and cases hold no word of their own.
+const TABLES = [...Object.keys(ENCRYPTED), 'case_words'].filter(
+  (table) => !['cases', 'photos'].includes(table),
+);
 
-/** Earlier releases left deleted rows in free pages. Using a page overwrites it. */
-async function overwriteFreePages(db, pause) {
-  const { pageSize } = await pragma(db, 'page_size');
-  await sql`create table if not exists filler (zeros blob)`.execute(db);
-  for (;;) {
-    const { freelistCount } = await pragma(db, 'freelist_count');
-    if (freelistCount === 0) break;
-    const bytes = Math.min(freelistCount, PAGES_AT_ONCE) * pageSize;
-    await sql`insert into filler values (zeroblob(${bytes}))`.execute(db);
-    await pause();
-  }
-  const deleteOne = sql`delete from filler where rowid = (select max(rowid) from filler)`;
-  while ((await deleteOne.execute(db)).numAffectedRows > 0) await pause();
-  await sql`drop table filler`.execute(db);
+/** A table's columns, beginning with the `key` that it is stored in order of. */
+function layoutOf(sqlite, table) {
+  const columns = sqlite.pragma(`table_info(${table})`);
+  const quoted = ({ name }) => `"${name}"`;
+  const key = sqlite.pragma(`table_list(${table})`)[0].wr
+    ? columns
+        .filter(({ pk }) => pk)
+        .sort((one, other) => one.pk - other.pk)
+        .map(quoted)
+    : ['rowid'];
+  return { columns: [...new Set([...key, ...columns.map(quoted)])], key };
 }
 
 /**
- * Clears away the plain values that a database keeps outside its rows, in small
- * steps with `pause()` between them.
+ * When SQLite moves a row to another page, it may leave a copy in the old page's
+ * unused space, which `secure_delete` zeroes only when that page is freed. To
+ * delete a range of rows and write it again frees its pages, but for those at its
+ * ends. So the ranges overlap by half.
  */
+function* rewriteRows(sqlite, table) {
+  const { columns, key } = layoutOf(sqlite, table);
+  const marks = (names) => names.map(() => '?');
+  const keyOf = (row) => row.slice(0, key.length);
+  const limit = ENCRYPTED_AT_ONCE.includes(table) ? -1 : ROWS_AT_ONCE;
+  const bound = (text, ...values) =>
+    sqlite
+      .prepare(text)
+      .safeIntegers()
+      .bind(...values);
+  const insert = sqlite.prepare(
+    `insert into ${table} (${columns}) values (${marks(columns)})`,
+  );
+  let start = [];
+  do {
+    yield () => {
+      const from = start.length > 0 ? `(${key}) >= (${marks(key)})` : 'true';
+      const select = `select ${columns} from ${table} where ${from} order by ${key} limit ${limit}`;
+      const rows = bound(select, start).raw().all();
+      const isLast = rows.length !== limit;
+      const remove = `delete from ${table}`;
+      if (!isLast) {
+        const range = `${from} and (${key}) <= (${marks(key)})`;
+        bound(`${remove} where ${range}`, start, keyOf(rows.at(-1))).run();
+      } else {
+        // With no condition, SQLite zeroes the table's first page too.
+        bound(
+          start.length > 0 ? `${remove} where ${from}` : remove,
+          start,
+        ).run();
+      }
+      for (const row of rows) insert.run(row);
+      start = isLast ? undefined : keyOf(rows[limit / 2]);
+    };
+  } while (start);
+}
+
+/** Earlier releases left deleted rows in free pages. To use a page overwrites it. */
+function* overwriteFreePages(sqlite) {
+  const pragma = (name) => sqlite.pragma(name, { simple: true });
+  yield () => sqlite.exec('create table if not exists filler (zeros blob)');
+  while (pragma('freelist_count') > 0) {
+    const bytes =
+      Math.min(pragma('freelist_count'), PAGES_AT_ONCE) * pragma('page_size');
+    yield () => sqlite.exec(`insert into filler values (zeroblob(${bytes}))`);
+  }
+  while (sqlite.prepare('select 1 from filler').get()) {
+    yield () =>
+      sqlite.exec(
+        'delete from filler where rowid = (select max(rowid) from filler)',
+      );
+  }
+  yield () => sqlite.exec('drop table filler');
+}
+
+function tryStep(sqlite, step) {
+  try {
+    sqlite.transaction(step).immediate();
+    return true;
+  } catch (error) {
+    if (error.code?.startsWith('SQLITE_BUSY')) return false;
+    throw error;
+  }
+}
+
+/** Awaits `pause()` between steps. It can be stopped anywhere, and run again. */
 export async function clearLeftovers(db, pause) {
-  // Its statistics quote each column's values.
+  // PostgreSQL's statistics quote each column's values.
   if (isPostgres(db)) return void (await sql`analyze`.execute(db));
-  await overwriteFreePages(db, pause);
-  while ((await pragma(db, 'wal_checkpoint(truncate)')).busy) await pause();
+  // A connection of its own, on which a row that others refer to can be deleted.
+  const sqlite = new Database((await diskUse(db)).file, { timeout: 0 });
+  try {
+    sqlite.exec('pragma foreign_keys = off; pragma secure_delete = on');
+    for (const steps of [
+      ...TABLES.map((table) => rewriteRows(sqlite, table)),
+      overwriteFreePages(sqlite),
+    ]) {
+      for (const step of steps) {
+        do await pause();
+        while (!tryStep(sqlite, step));
+      }
+    }
+  } finally {
+    sqlite.close();
+  }
 }

@@ -9,6 +9,13 @@ import { HOW_TO_MAKE, newKey, readKey, writeKey } from './keyFile.js';
 export const keyRecord = (db) =>
   db.selectFrom('encryptionKey').selectAll().executeTakeFirst();
 
+/** The same of a database that may be of a release before encryption. */
+export async function keyRecordIfAny(db) {
+  const tables = await db.introspection.getTables();
+  const hasTable = tables.some(({ name }) => name === 'encryption_key');
+  return hasTable ? keyRecord(db) : undefined;
+}
+
 export const markKeySaved = (db) =>
   db.updateTable('encryptionKey').set({ saved: 1 }).execute();
 

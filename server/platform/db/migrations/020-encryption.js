@@ -20,6 +20,12 @@ export async function up(db) {
     .addColumn('finished', 'integer', zero)
     .execute();
 
+  // A restore moves the start of the feed.
+  await db.schema
+    .alterTable('feedEnd')
+    .addColumn('start', 'bigint', zero)
+    .execute();
+
   // An encrypted position is text, which SQLite keeps in a column of any type.
   if (isPostgres(db)) {
     await sql`alter table complaints alter lat type text, alter lon type text`.execute(

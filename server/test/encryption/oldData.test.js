@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { it } from 'node:test';
+import Database from 'better-sqlite3';
+import { restoreDatabase } from '../../../test/release/support/restoreDatabase.js';
+import { runTool } from '../../../test/support/postgres.js';
+import { encryptOldData } from '../../encryptOldData.js';
+import { serviceSteps } from '../../health/steps.js';
+import { backlogPercent } from '../../platform/db/encryption/backlog.js';
+import { isEncrypted } from '../../platform/db/encryption/Cipher.js';
+import { ENCRYPTED } from '../../platform/db/encryption/columns.js';
+import { sqliteFile } from '../../platform/db/open.js';
+import { casesWithWords } from '../../reports/cases/wordQueries.js';
+import { onEachDatabase, onSqlite } from '../support/databases.js';
+import { bytesIn, storedValues } from '../support/encryption.js';
+import { everyRow } from '../support/followUps.js';
+
+const WORDS = ['doorman', 'teenagers kitchen', 'patrons', '27-0042'];
+const TRACES = [
+  'doorman',
+  'teenag',
+  'kitchen',
+  'Peña',
+  'people.example',
+  '555-0142',
+  'JFIF',
+];
+
+async function whatIsRead(db) {
+  const rows = await everyRow(db);
+  const found = [];
+  for (const words of WORDS) {
+    const cases = await casesWithWords(db, words).select('id').execute();
+    assert.ok(cases.length > 0, words);
+    found.push(cases.map(({ id }) => id).sort());
+  }
+  return [found, ...Object.keys(ENCRYPTED).map((table) => rows[table])];
+}
+
+const warningOf = async (db, settings) =>
+  (await serviceSteps(db, settings))
+    .flatMap(({ faults, watched }) => (watched ? faults : []))
+    .find((fault) => fault.includes('encrypted'));
+
+async function assertNoTrace({ databaseUrl, dataDir }, traces) {
+  const bytes = databaseUrl
+    ? await runTool('pg_dump', databaseUrl)
+    : bytesIn(dataDir);
+  assert.deepEqual(
+    traces.filter((trace) => bytes.includes(trace)),
+    [],
+  );
+}
+
+onEachDatabase('what 0.2.0 stored', ({ newDatabase, newEnv }) => {
+  it('reads and is found the same after each batch, though every run is cut short', async () => {
+    const env = await newEnv();
+    await restoreDatabase(env, {}, '0.2.0');
+    const { db, settings } = await newDatabase(env);
+    const before = await whatIsRead(db);
+    assert.match(await warningOf(db, settings), /0%/);
+
+    const percents = [];
+    while ((await backlogPercent(db)) < 100) {
+      const stopping = new AbortController();
+      await encryptOldData(db, {
+        onProgress(percent) {
+          percents.push(percent);
+          stopping.abort();
+        },
+        pauseMs: 0,
+        signal: stopping.signal,
+      }).catch((error) => assert.equal(error.name, 'AbortError'));
+      assert.deepEqual(await whatIsRead(db), before);
+    }
+    assert.ok(new Set(percents).size > 5);
+    assert.deepEqual(
+      percents,
+      percents.toSorted((one, other) => one - other),
+    );
+    assert.equal(await warningOf(db, settings), undefined);
+    assert.ok(
+      Object.values(await storedValues(db))
+        .flat()
+        .every(isEncrypted),
+    );
+    await assertNoTrace(settings, TRACES);
+  });
+
+  it('is encrypted once by two nodes that start together', async () => {
+    const env = await newEnv();
+    await restoreDatabase(env, {}, '0.2.0');
+    const nodes = await Promise.all([newDatabase(env), newDatabase(env)]);
+    const before = await whatIsRead(nodes[0].db);
+    if (!env.DATABASE_URL) nodes.pop();
+    await Promise.all(
+      nodes.map(({ db }) => encryptOldData(db, { pauseMs: 0 })),
+    );
+    assert.deepEqual(await whatIsRead(nodes[0].db), before);
+  });
+});
+
+/** Leaves pages as years of 0.2.0 do: split, refilled, and freed without being zeroed. */
+function churn(file) {
+  const sqlite = new Database(file);
+  sqlite.pragma('secure_delete = off');
+  const add = sqlite.prepare(`
+    insert into outbox (rowid, id, sending_id, recipient, subject, text, html, keep, state, due_at, held_until)
+    values (random(), ?, '', '', '', ?, '', 1, 'sent', '', '')`);
+  sqlite.transaction(() => {
+    for (let n = 0; n < 2000; n += 1) {
+      add.run(randomUUID(), 'zyzzyvaqx '.repeat(n % 40 ? n % 90 : 2000));
+    }
+    sqlite.exec("delete from outbox where sending_id = '' and id < '4'");
+  })();
+  sqlite.close();
+}
+
+onSqlite('what 0.2.0 moved or deleted', ({ newDatabase, newEnv }) => {
+  it('is left in no page of the file or its log, and no row is lost', async () => {
+    const env = await newEnv();
+    await restoreDatabase(env, {}, '0.2.0');
+    churn(sqliteFile({ dataDir: env.DATA_DIR }));
+    const { db, settings } = await newDatabase(env);
+    const before = await whatIsRead(db);
+    await encryptOldData(db, { pauseMs: 0 });
+    await assertNoTrace(settings, ['zyzzyvaqx']);
+    assert.deepEqual(await whatIsRead(db), before);
+  });
+});
