@@ -1,4 +1,5 @@
 // One row says which node is refreshing, and how the last refresh failed.
+import { hasEnded } from '../../platform/clock.js';
 
 // A node renews its claim while it works, so that of a dead node runs out soon.
 const CLAIM_MS = 15_000;
@@ -14,7 +15,7 @@ export async function claimRefresh(db, node, now) {
     .where((eb) =>
       eb.or([
         eb('claimedBy', '=', node),
-        eb('claimedUntil', '<', new Date(now).toISOString()),
+        hasEnded('claimedUntil', CLAIM_MS, now)(eb),
       ]),
     )
     .executeTakeFirst();

@@ -1,4 +1,5 @@
 import { DAY_MS, formatMoment } from '../../../rules/time.js';
+import { isRecent } from '../../platform/clock.js';
 import { counted, formatCount } from '../files/RowTally.js';
 import { currentDataset } from './queries.js';
 import { lastRefreshFailure } from './refreshQueries.js';
@@ -22,12 +23,12 @@ export async function dataWarnings(db, { licenseSource }) {
   const importedAt = dataset && !dataset.sample ? dataset.importedAt : '';
   const warnings = [];
   if (!dataset) warnings.push('No license data is loaded yet.');
-  if (importedAt && Date.now() - Date.parse(dataset.asOf) > STALE_AFTER_MS) {
+  if (importedAt && !isRecent(dataset.asOf, STALE_AFTER_MS)) {
     warnings.push(
       `The license data is stale: its file dates from ${inTexas(dataset.asOf)}.`,
     );
   }
-  if (licenseSource && failedAt && failedAt > importedAt) {
+  if (licenseSource && failedAt > importedAt && isRecent(failedAt, DAY_MS)) {
     warnings.push(
       `The refresh of the license data failed on ${inTexas(failedAt)}. ${failure}`,
     );

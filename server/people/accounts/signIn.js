@@ -26,6 +26,7 @@ const MAX_LIVE_CODES = 5;
 const WRONG_CODES = {
   max: 15,
   name: 'wrong sign-in codes',
+  plain: true,
   problem: 'too_many_tries',
   title: 'account.useLongCode',
   // A window that began with the first try would tell the time of a sign-in.

@@ -20,7 +20,7 @@ onEachDatabase('a citizen’s sign-in', ({ name, newApp }) => {
       ...(await agency.rows('accounts')),
       ...(await agency.rows('sessions')).filter((row) => row.userId === userId),
       ...(await agency.rows('signInCodes')),
-      ...(await agency.rows('counters')),
+      ...(await agency.rows('plainCounters')),
     ];
     const times = JSON.stringify(rows).match(/T\d\d:[\d:.]+Z/g);
     for (const time of times) assert.match(time, /^T0[056]:00:00.000Z$/);

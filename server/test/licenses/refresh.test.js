@@ -68,6 +68,17 @@ onEachDatabase('the daily refresh', ({ newApp, newDatabase }) => {
     assert.equal(await permits(), 12);
   });
 
+  it('goes on after a clock that ran ahead has dated an import, a claim and a failure', async () => {
+    const { db, newNode, permits, warnings } = await setUp(-30 * DAY_MS);
+    const ahead = Date.now() + 31 * DAY_MS;
+    await claimRefresh(db, 'dead', ahead);
+    const failure = { failedAt: new Date(ahead).toISOString(), failure: 'No.' };
+    await db.updateTable('licenseRefresh').set(failure).execute();
+    assert.match(await warnings(), /stale/);
+    await tick(newNode());
+    assert.deepEqual([await permits(), await warnings()], [12, '']);
+  });
+
   it('keeps the data after a shrunken download, warns, and tries again', async () => {
     const { newNode, permits, portal, warnings } = await setUp(3 * DAY_MS);
     const node = newNode();

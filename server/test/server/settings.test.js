@@ -51,6 +51,8 @@ it('names every wrong setting at once', () => {
 it('reads the proxies to trust', () => {
   const proxies = (value) => readSettings({ TRUST_PROXY: value }).trustProxy;
   assert.equal(proxies('OFF'), false);
+  assert.deepEqual(readSettings({ HOST: '::1' }).trustProxy, ['loopback']);
+  assert.equal(readSettings({ HOST: '0.0.0.0' }).trustProxy, false);
   assert.deepEqual(proxies('true'), ['loopback', 'uniquelocal']);
   assert.deepEqual(proxies(' 10.1.0.0/16, ::1 '), ['10.1.0.0/16', '::1']);
 });

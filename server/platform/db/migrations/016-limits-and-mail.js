@@ -18,4 +18,8 @@ export async function up(db) {
     .on('plainCounters')
     .column('expiresAt')
     .execute();
+  // A key does not say which limit it counts for. The needless copies end in a day or two.
+  await sql`insert into plain_counters select key, count, expires_at from counters order by key`.execute(
+    db,
+  );
 }
