@@ -44,13 +44,18 @@ export default observer(function Navigation({ launch }) {
   }
   useEffect(openWanted, [app, launch, navigation, wanted]);
 
+  function onStateChange(state) {
+    launch.navigationState = state;
+    app?.onNavigate(app.stores, state);
+  }
+
   return (
     <NavigationContainer
       documentTitle={{ enabled: false }}
       initialState={launch.navigationState}
       linking={BROWSER_HISTORY}
       onReady={openWanted}
-      onStateChange={(state) => (launch.navigationState = state)}
+      onStateChange={onStateChange}
       onUnhandledAction={({ payload }) => app || launch.want(payload)}
       ref={navigation}
     >

@@ -1,13 +1,11 @@
 import { freshWorld } from '../../test/support/freshWorld.js';
 import { phone } from '../../test/support/phone/index.js';
 import { setUplink } from '../../test/support/phone/networking.js';
+import { state } from '../../test/support/phone/state.js';
 import publicApi from '../src/api/publicApi.js';
 import * as photos from '../src/device/photos.js';
 import deviceStorage from '../src/device/storage.js';
-import ComplaintBook from '../src/stores/complaints/ComplaintBook.js';
-import ComplaintQueue from '../src/stores/complaints/ComplaintQueue.js';
-import Complaints from '../src/stores/complaints/Complaints.js';
-import ReportUpdates from '../src/stores/followUp/ReportUpdates.js';
+import ComplaintStore from '../src/stores/complaints/ComplaintStore.js';
 import StorageStore from '../src/stores/StorageStore.js';
 
 /** A real server as it first started, as `scene.world`, and a new phone for each test. */
@@ -26,19 +24,18 @@ export async function launch(
   world,
   { currentPosition, timeoutMs, waits, wrap = (part) => part } = {},
 ) {
-  const parts = {
+  const complaints = new ComplaintStore({
     api: wrap(publicApi(world.network.url, { timeoutMs })),
-    photos: wrap(photos),
+    device: { currentPosition, photos: wrap(photos) },
+    directory: { clearCache: async () => {}, forget: async () => {} },
+    isOffline: () => !state.reportsOnline,
+    isTrial: () => undefined,
     storage: new StorageStore(wrap(deviceStorage)),
-  };
-  const book = new ComplaintBook(parts);
-  const queue = new ComplaintQueue({ ...parts, book, waits });
-  const device = { currentPosition, photos: parts.photos };
-  const complaints = new Complaints({ ...parts, book, device, queue });
+    tell() {},
+    waits,
+  });
   await complaints.restore();
-  await queue.spacing.restore();
-  const updates = new ReportUpdates({ ...parts, book });
-  return Object.assign(complaints, { updates });
+  return complaints;
 }
 
 let written = 0;
@@ -72,14 +69,23 @@ export async function submit(complaints, { photo, ...changes } = {}) {
     await complaints.draft.photos.add('library');
   }
   const id = await complaints.draft.form.submit();
-  return { description, entry: () => complaints.book.byId.get(id), id };
+  return { description, entry: () => complaints.saved.byId.get(id), id };
 }
 
 /** Like `submit`, and waits until nothing is on its way. */
 export async function file(complaints, changes) {
   const report = await submit(complaints, changes);
-  await complaints.queue.sender.sendDue();
+  await complaints.outbox.sender.sendDue();
   return report;
+}
+
+/** Submits an addition, waits until nothing is on its way, and gives its id. */
+export async function addTo(complaints, reportId) {
+  const { form } = complaints.additionDraft(reportId);
+  form.set({ text: 'It happened again.' });
+  const id = await form.submit();
+  await complaints.outbox.sender.sendDue();
+  return id;
 }
 
 export const copiesOf = (world, description) =>

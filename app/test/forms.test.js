@@ -3,6 +3,7 @@ import { phone } from '../../test/support/phone/index.js';
 import { makePhoto } from '../../test/support/photos.js';
 import ComplaintDraft from '../src/stores/complaints/ComplaintDraft.js';
 import FormState from '../src/stores/FormState.js';
+import StorageStore from '../src/stores/StorageStore.js';
 
 beforeEach(phone.reset);
 
@@ -23,7 +24,10 @@ const newForm = (send) =>
   });
 
 const newDraft = (device) =>
-  new ComplaintDraft({ device: { photos, ...device }, save: async () => {} });
+  new ComplaintDraft({
+    device: { photos, ...device },
+    storage: new StorageStore(),
+  });
 
 test('a form is entered by what a person gives, not by what it opens with', () => {
   const form = newForm();
@@ -84,9 +88,32 @@ test('a photo that cannot be saved is left out, with the cause', async () => {
   const draft = newDraft({ photos: { ...photos, savePhoto } });
   phone.offerPhotos(await makePhoto());
   await draft.photos.add('camera');
-  expect(draft.photos).toMatchObject({ leftOut: ['no_space'], names: [] });
+  expect(draft.photos).toMatchObject({
+    leftOut: [{ cause: 'no_space' }],
+    names: [],
+  });
 });
 
-test('the time that a draft opens with does not tell when that was', () => {
-  expect(newDraft().form.values.occurredAt).toMatch(/:(00|15|30|45):00[+-]/);
+test('the time that a draft opens with is the whole hour, which is all that the server keeps', () => {
+  const now = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.parse('2027-01-09T03:47:12Z'));
+  const { occurredAt } = newDraft().form.values;
+  now.mockRestore();
+  expect(new Date(occurredAt).toISOString()).toBe('2027-01-09T03:00:00.000Z');
+});
+
+test('another typed place keeps neither the address nor the position of the last', async () => {
+  const draft = newDraft({
+    currentPosition: async () => ({ accuracy: 20, lat: 29.43, lon: -97.17 }),
+  });
+  draft.changePlace({ placeName: 'Corner Tap' });
+  draft.form.set({ placeAddress: '9 Elm St, Waco' });
+  await draft.position.add();
+  draft.changePlace({ placeName: 'Other Bar' });
+  expect(draft.form.values).toMatchObject({
+    placeAddress: '',
+    placeName: 'Other Bar',
+    position: null,
+  });
 });

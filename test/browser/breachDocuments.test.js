@@ -23,6 +23,7 @@ describeInChromium('what a holder takes away', () => {
     await openBreachForm(scene, DEMO_HOLDER_EMAIL);
     await app.press('Back');
     await app.press('My reports');
+    await app.press('Breach of peace');
     await app.press(/^Breach reports by premises/);
     await app.see('2 reports');
     await app.press('Filter by premises');

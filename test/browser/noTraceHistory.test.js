@@ -17,6 +17,7 @@ describeJourney('a browser’s history, after a "Keep nothing" report', () => {
     const traces = new RegExp(`armadillo|teenagers|${refCode}`, 'i');
 
     await app.page.goBack();
+    await app.press('Leave and forget');
     await app.gone(refCode);
     for (const move of Array(4).fill('goForward')) {
       await app.page[move]();

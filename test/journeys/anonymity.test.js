@@ -40,15 +40,10 @@ describeJourney('anonymity', () => {
     await app.until(() =>
       world.network.requests.some(({ url }) => url.includes(refCode)),
     );
-    await app.see(/update only when you refresh/);
-    // No screen can forget the quiet time, and a restart does not end it.
     await app.relaunch();
-    await app.press('Breach of Peace');
-    await app.press('Back');
-    await app.press('Settings');
-    await app.press('Back');
     await app.press(/^My reports/);
-    await app.see(/update only when you refresh/);
+    await app.see(refCode);
+    await app.until(() => world.sent('/complaints/threads').length > 0);
 
     // As sent: nothing from then on carries the account.
     const identity = [token, account.userId, account.email, PHOTO_OWNER];
@@ -73,6 +68,7 @@ describeJourney('anonymity', () => {
       reporter_name: null,
       reporter_phone: null,
     });
+    expect(row.occurred_at).toMatch(/:00:00\.000Z$/);
     expect(Object.keys(row)).not.toContain('user_id');
     for (const secret of [...identity, headers['x-device-token']]) {
       expect(JSON.stringify(row) + world.server.log()).not.toContain(secret);
@@ -83,12 +79,13 @@ describeJourney('anonymity', () => {
     expect(await metadataOf(jpeg)).toEqual([]);
     expect(await cornersOf(jpeg)).toEqual(UPRIGHT);
 
-    await app.press('Refresh');
+    await app.press('Breach of peace');
     await app.until(() =>
       world.network.requests.some(({ url }) =>
         url.startsWith('/breach-reports'),
       ),
     );
+    expect(await app.texts(refCode)).toEqual([]);
   });
 
   test('a named report waits after an anonymous one, says why, and can be sent now', async () => {
@@ -101,6 +98,7 @@ describeJourney('anonymity', () => {
     await app.press('Report anonymously');
     await app.type('Your name', 'Rosa Ibarra');
     await app.type('E-mail', 'rosa@people.example');
+    await app.see('E-mails about this report will come to this address.');
     await app.press('Submit report');
     await app.see('Waiting, for your privacy');
     expect(world.sent('/complaints')).toHaveLength(1);

@@ -105,6 +105,7 @@ describeJourney('a breach of peace report that is not filed yet', () => {
     await arrive();
     await app.press('Back');
     await app.press('My reports');
+    await app.press('Breach of peace');
     await app.see('No reports yet');
     const [{ ref_code: refCode }] = storedReports(scene);
     expect(JSON.stringify(await app.storage())).not.toContain(refCode);

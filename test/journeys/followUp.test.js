@@ -1,4 +1,5 @@
 import { describeJourney } from 'journey-driver';
+import { DAY_MS, texasDay } from '../../rules/time.js';
 import { freshStart } from '../support/freshStart.js';
 import { makePhoto, metadataOf } from '../support/photos.js';
 import { REF_CODE, writeComplaint } from '../support/steps.js';
@@ -29,7 +30,8 @@ describeJourney('coming back, in Spanish', () => {
     const { refCode } = await fileOne(app);
     const reviewer = await reviewerOf(world, refCode);
     await reviewer.ask();
-    await app.press(t('myReports.goThere'));
+    await app.relaunch();
+    await app.press('Mis reportes. Mensaje nuevo');
     await app.see('Mensaje nuevo');
     await app.press(/^Corner Tap/);
     await app.see(QUESTION);
@@ -86,7 +88,10 @@ describeJourney('coming back', () => {
     await app.type('Reference code', ` ${refCode.toLowerCase()}\u200b`);
     await app.press('Find the report');
     await app.see('The agency has finished with this report.');
-    expect(await app.texts(QUESTION)).toEqual([]);
+    await app.see('Trial: reached no regulator');
+    expect(
+      await app.texts(/^Which door|^Received|^Under review|, 20\d\d/),
+    ).toEqual([]);
 
     await app.press('Enter the key');
     await app.type('Follow-up key', 'AAAA-BBBB-CCCC-DDDD');
@@ -116,6 +121,34 @@ describeJourney('coming back', () => {
     world.sql('update cases set ref_code = ?', refCode);
     await app.press('Refresh');
     await app.see('Submitted');
+  });
+
+  test('an unsent addition to a report that the server has lost can be seen and removed', async () => {
+    const { app, world } = scene;
+    await fileOne(app);
+    await app.press('Go to My Reports');
+    await app.press(/^Corner Tap/);
+    await app.press('Add details or photos');
+    await app.type('What do you want to add?', ANSWER);
+    world.sql("update cases set ref_code = 'ZZZZ9999'");
+    await app.press('Send');
+    await app.see('The server does not have this report');
+    await app.see('The server could not accept this report');
+    await app.press(/^Remove$/);
+    await app.press('Remove it');
+    await app.until(async () => !(await allOnDevice(app)).includes('kitchen'));
+  });
+
+  test('a purged report says that it was erased, and keeps its outcome', async () => {
+    const { app, world } = scene;
+    const reviewer = await reviewerOf(world, (await fileOne(app)).refCode);
+    await reviewer.change({ outcome: 'action_taken', status: 'closed' });
+    await world.server.run('purge', '--before', texasDay(Date.now() + DAY_MS));
+    await app.press('Go to My Reports');
+    await app.press(/^Corner Tap/);
+    await app.see(/the agency has since erased it/);
+    await app.see('The agency took action.');
+    expect(await app.controlNames('Add details or photos')).toEqual([]);
   });
 
   test('"Offline" goes by itself once the server answers again', async () => {

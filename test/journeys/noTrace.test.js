@@ -1,7 +1,12 @@
 import { describeJourney } from 'journey-driver';
 import { freshStart } from '../support/freshStart.js';
 import { makePhoto } from '../support/photos.js';
-import { openArmadillo, REF_CODE, WHAT_I_SAW } from '../support/steps.js';
+import {
+  openArmadillo,
+  REF_CODE,
+  SEARCH_BOX,
+  WHAT_I_SAW,
+} from '../support/steps.js';
 import {
   addByCode,
   allOnDevice,
@@ -46,6 +51,9 @@ describeJourney('leaving no trace', () => {
     await expectNothingOf(...codes);
 
     await app.press('Back');
+    await app.press('Stay');
+    await app.press('Done');
+    await app.press('Leave and forget');
     await app.press(/^My reports/);
     await app.see('No reports yet');
     expect(await app.texts(WHERE_OR_WHAT)).toEqual([]);
@@ -59,9 +67,6 @@ describeJourney('leaving no trace', () => {
     await app.press('Back');
     await app.press('Stay');
     await app.press('Send');
-    await app.see(/^This report stays in My Reports/);
-    // The device cannot tell that it is the same report, so it keeps the two apart.
-    await app.press('Send now');
     await app.see('You added to this report.');
     await expectNothingOf(...codes);
     const history = await (await reviewerOf(world, codes[0])).history();
@@ -92,7 +97,42 @@ describeJourney('leaving no trace', () => {
     ]);
     await expectNothingOf(refCode);
     await app.press('Back');
+    await app.press('Leave and forget');
     await app.see('No reports yet');
+  });
+
+  test('a search for a place that is not listed goes too, and the form says so under any category', async () => {
+    const { app } = scene;
+    await app.press('Search');
+    await app.type(SEARCH_BOX, 'zzqqxx');
+    await app.press('Report a place that is not listed');
+    await app.press('Human trafficking');
+    await app.press('Gambling');
+    await app.see(/^“Keep nothing on this phone” is on/);
+    await app.press('Find it in search instead');
+    await app.type(SEARCH_BOX, 'copper armadillo');
+    await app.see(/^The Copper Armadillo/);
+    await expectNothingOf('zzqqxx');
+    await app.press('Exit');
+    await app.see('Calendar');
+    await expectNothingOf('zzqqxx');
+  });
+
+  test('no toast shows over the calendar', async () => {
+    const { app, world } = scene;
+    await write('Gambling');
+    world.network.set('refuse');
+    await app.press('Submit report');
+    await app.press('Go to My Reports');
+    await app.press(/^Remove the report/);
+    await app.press('Remove it');
+    await app.see('Checking');
+    await app.press('Exit');
+    await app.see('Calendar');
+    world.network.set('pass');
+    await app.until(async () => !/complaint/.test(await allOnDevice(app)));
+    expect(await app.texts(/stopped/)).toEqual([]);
+    expect((await app.announcements()).join()).not.toMatch(/stopped/);
   });
 
   test('Remove also clears the business and its searches from the cache', async () => {

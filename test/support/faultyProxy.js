@@ -12,6 +12,16 @@ async function forward(target, { body, headers, method, url }) {
   return { answer, body: await buffer(answer) };
 }
 
+/** Answers as the server does in a state that is slow to bring about. */
+const problem = (status, code, headers) => async (target, sent, response) => {
+  response
+    .writeHead(status, {
+      ...headers,
+      'content-type': 'application/problem+json',
+    })
+    .end(JSON.stringify({ code, status, title: code }));
+};
+
 const FAULTS = {
   async dropReply(target, sent, response) {
     sent.status = (await forward(target, sent)).answer.statusCode;
@@ -20,9 +30,11 @@ const FAULTS = {
   async holdReply(target, sent) {
     sent.status = (await forward(target, sent)).answer.statusCode;
   },
+  hourlyLimit: problem(429, 'too_many_requests', { 'retry-after': 1800 }),
   async loginPage(target, sent, response) {
     response.writeHead(200, { 'content-type': 'text/html' }).end(LOGIN_PAGE);
   },
+  noRoom: problem(507, 'no_room_for_photos'),
   async pass(target, sent, response) {
     const { answer, body } = await forward(target, sent);
     sent.status = answer.statusCode;

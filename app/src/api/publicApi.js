@@ -17,9 +17,13 @@ const healthReply = record({ trial: z.boolean() });
 const statusesReply = record({
   items: z.array(record({ refCode: z.string(), status: z.string() })),
 });
-const threadReply = record({
-  messages: z.array(record({ at: z.string(), from: z.string() })),
-  status: z.string(),
+const threadsReply = record({
+  items: z.array(
+    record({
+      messages: z.array(record({ from: z.string() })),
+      refCode: z.string(),
+    }),
+  ),
 });
 
 /**
@@ -29,7 +33,8 @@ const threadReply = record({
 export default function publicApi(baseUrl, { timeoutMs = TIMEOUT_MS } = {}) {
   const request = requester(baseUrl);
   const timeout = Math.min(timeoutMs, LOOKUP_TIMEOUT_MS);
-  const get = (shape, url, params) => request(shape, { params, timeout, url });
+  const get = (shape, url, config) =>
+    request(shape, { ...config, timeout, url });
   const post = (shape, url, data, signal) =>
     request(shape, { data, method: 'post', signal, timeout, url });
 
@@ -63,7 +68,7 @@ export default function publicApi(baseUrl, { timeoutMs = TIMEOUT_MS } = {}) {
   }
 
   return {
-    health: () => get(healthReply, '/health'),
+    health: (signal) => get(healthReply, '/health', { signal }),
 
     sendComplaint: ({ deviceToken, ...options }) =>
       upload(replies.receiptReply, '/complaints', {
@@ -81,12 +86,18 @@ export default function publicApi(baseUrl, { timeoutMs = TIMEOUT_MS } = {}) {
     sendAddition: (options) =>
       upload(additionReply, '/complaints/messages', options),
 
-    complaintStatuses: (refCodes) =>
-      get(statusesReply, '/complaints/status', {
-        refCodes: refCodes.join(','),
-      }),
+    async complaintStatuses(reports) {
+      const params = { refCodes: reports.map(({ refCode }) => refCode).join() };
+      return (await get(statusesReply, '/complaints/status', { params })).items;
+    },
 
-    complaintThread: ({ followUpKey, refCode }) =>
-      post(threadReply, '/complaints/thread', { followUpKey, refCode }),
+    async complaintThreads(keyed) {
+      const reports = keyed.map(({ followUpKey, refCode }) => ({
+        followUpKey,
+        refCode,
+      }));
+      return (await post(threadsReply, '/complaints/threads', { reports }))
+        .items;
+    },
   };
 }

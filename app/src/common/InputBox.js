@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { PALETTE, SIZE, TEXT } from '../theme.js';
 
 const styles = StyleSheet.create({
@@ -23,6 +23,8 @@ export default function InputBox({ invalid, label, style, ...props }) {
       aria-label={label}
       autoComplete="off"
       placeholderTextColor={PALETTE.inkMuted}
+      // A browser may send what is typed to its spelling service.
+      spellCheck={Platform.OS === 'web' ? false : undefined}
       style={[
         styles.box,
         props.multiline && styles.tall,

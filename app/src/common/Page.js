@@ -9,16 +9,14 @@ const styles = StyleSheet.create({
   page: { backgroundColor: PALETTE.backdrop, flex: 1 },
 });
 
-/** A screen's frame: the top bar, and a body clear of notches and the home bar. */
-export default function Page({ action, belowTitle, children, leading, title }) {
+/** A screen's frame: the top bar, whose props it takes, and a body clear of notches and the home bar. */
+export default function Page({ belowTitle, children, ...bar }) {
   const { bottom, left, right } = useSafeAreaInsets();
   // A new key makes the views again, while the screen above keeps its state.
   const scheme = useColorScheme();
   return (
     <View key={REPAINTS_BY_ITSELF ? null : scheme} style={styles.page}>
-      <TopBar action={action} leading={leading} title={title}>
-        {belowTitle}
-      </TopBar>
+      <TopBar {...bar}>{belowTitle}</TopBar>
       <View
         role="main"
         style={[

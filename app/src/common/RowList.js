@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN } from '../theme.js';
+import usePull from './usePull.js';
 
 const styles = StyleSheet.create({
   list: { ...COLUMN, flex: 1 },
@@ -19,14 +19,7 @@ export default function RowList({
   onRefresh,
   ...props
 }) {
-  const [pulled, setPulled] = useState(false);
-
-  async function pull() {
-    setPulled(true);
-    await onRefresh();
-    setPulled(false);
-  }
-
+  const pull = usePull(onRefresh);
   return (
     <View style={styles.list}>
       <FlashList
@@ -38,9 +31,8 @@ export default function RowList({
         ListFooterComponent={footer}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={FROM_THE_TOP}
-        onRefresh={pull}
-        refreshing={pulled}
         tabIndex={0}
+        {...pull}
         {...props}
       />
     </View>

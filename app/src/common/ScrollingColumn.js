@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import KeyboardScroll from '../device/KeyboardScroll.js';
 import { COLUMN, SIZE } from '../theme.js';
 import { InsetContext } from './insetContext.js';
+import usePull from './usePull.js';
 
 const styles = StyleSheet.create({
   column: { ...COLUMN, flexGrow: 1, gap: SIZE.gap, padding: SIZE.gap },
@@ -9,12 +10,19 @@ const styles = StyleSheet.create({
   scroll: { flex: 1 },
 });
 
-/** A scrolling column of panels. */
-export default function ScrollingColumn({ children, columnRef, ref }) {
+/** A scrolling column of panels. Given `onRefresh`, it refreshes on a pull. */
+export default function ScrollingColumn({
+  children,
+  columnRef,
+  onRefresh,
+  ref,
+}) {
+  const pull = usePull(onRefresh);
   return (
     <KeyboardScroll
       contentContainerStyle={styles.content}
       ref={ref}
+      refreshControl={onRefresh && <RefreshControl {...pull} />}
       style={styles.scroll}
       tabIndex={0}
     >

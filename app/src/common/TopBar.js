@@ -27,8 +27,19 @@ const styles = StyleSheet.create({
   },
 });
 
-/** `action` is `{ icon, label, onPress }` or an element. Children sit below the title, on teal. */
-export default function TopBar({ action, children, leading, title }) {
+const buttonFor = (action) =>
+  isValidElement(action)
+    ? action
+    : action && <GlyphButton color={PALETTE.onBar} {...action} />;
+
+/** An action is `{ icon, label, onPress }` or an element. Children sit below the title, on teal. */
+export default function TopBar({
+  action,
+  children,
+  leading,
+  secondAction,
+  title,
+}) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const { left, right, top } = useSafeAreaInsets();
@@ -65,11 +76,8 @@ export default function TopBar({ action, children, leading, title }) {
         >
           {title}
         </BodyText>
-        <View style={styles.side}>
-          {isValidElement(action)
-            ? action
-            : action && <GlyphButton color={PALETTE.onBar} {...action} />}
-        </View>
+        {buttonFor(secondAction)}
+        <View style={styles.side}>{buttonFor(action)}</View>
       </View>
       {children}
     </View>

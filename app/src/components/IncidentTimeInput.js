@@ -5,7 +5,7 @@ import { zoneOfAddress, zoneOfCounty } from '../../../rules/time.js';
 import FieldFrame from '../common/form/FieldFrame.js';
 import { useForm } from '../common/form/formContext.js';
 import DateTimeInput from '../device/DateTimeInput.js';
-import { formatMoment } from '../formats.js';
+import { formatMoment, joined } from '../formats.js';
 import { t } from '../i18n.js';
 
 function hintFor(moment, zone) {
@@ -18,7 +18,11 @@ function hintFor(moment, zone) {
  * The picker runs on the phone's clock. The hint names its zone, and that of the
  * place's `county` or typed `address` if it differs.
  */
-export default observer(function IncidentTimeInput({ address = '', county }) {
+export default observer(function IncidentTimeInput({
+  address = '',
+  county,
+  note,
+}) {
   const { form } = useForm();
   const { occurredAt } = form.values;
   const moment = occurredAt ? new Date(occurredAt) : null;
@@ -31,7 +35,7 @@ export default observer(function IncidentTimeInput({ address = '', county }) {
 
   return (
     <FieldFrame
-      hint={moment && hintFor(moment, zone)}
+      hint={joined([note, moment && hintFor(moment, zone)], '\n') || undefined}
       label={label}
       name="occurredAt"
     >

@@ -8,8 +8,14 @@ import WrappingRow from '../common/WrappingRow.js';
 import { t } from '../i18n.js';
 import TrialNotice from './TrialNotice.js';
 
-/** The page after a report: its outcome, and the way on to My Reports. */
-export default function Receipt({ action, children, title, trial }) {
+/** The page after a report: its outcome, and the way on to its `tab` of My Reports. */
+export default function Receipt({
+  action,
+  children,
+  tab = 'breach',
+  title,
+  trial,
+}) {
   const navigation = useNavigation();
   return (
     <Page action={action} title={title}>
@@ -23,7 +29,7 @@ export default function Receipt({ action, children, title, trial }) {
         <TrialNotice trial={trial} />
         <Panel>
           <ActionButton
-            onPress={() => navigation.popTo('MyReports')}
+            onPress={() => navigation.popTo('MyReports', { tab })}
             title={t('myReports.goThere')}
           />
           <ActionButton

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import * as files from './photoFiles.js';
 
 // Photos by name. Each is either saved on the device or held only in memory.
@@ -5,14 +6,8 @@ import * as files from './photoFiles.js';
 const unsaved = new Map();
 
 // One at a time, so that a photo is never looked for while it is being moved.
-let last = Promise.resolve();
-const inTurn =
-  (action) =>
-  (...args) => {
-    const result = last.then(() => action(...args));
-    last = result.catch(() => {});
-    return result;
-  };
+const limit = pLimit(1);
+const inTurn = (action) => (argument) => limit(action, argument);
 
 const base64Of = inTurn((name) => unsaved.get(name) ?? files.read(name));
 
@@ -26,14 +21,19 @@ export const savePhoto = inTurn(async (name) => {
 
 /** Takes it off the device's storage. It lasts until the app is closed. */
 export const unsavePhoto = inTurn(async (name) => {
+  if (unsaved.has(name)) return;
   const base64 = await files.read(name);
   if (base64 !== null) unsaved.set(name, base64);
   await files.remove(name);
 });
 
-export const deletePhoto = inTurn((name) => {
-  unsaved.delete(name);
-  return files.remove(name);
+export const forgetUnsavedPhotos = inTurn(() => unsaved.clear());
+
+export const deletePhotos = inTurn(async (names) => {
+  for (const name of names) {
+    unsaved.delete(name);
+    await files.remove(name);
+  }
 });
 
 /** The names of those that are saved. */

@@ -12,7 +12,8 @@ import { holdPhoto } from './photoStore.js';
 
 export { openAppSettings } from './photoPicker.js';
 export {
-  deletePhoto,
+  deletePhotos,
+  forgetUnsavedPhotos,
   listPhotos,
   photoUri,
   readPhoto,
@@ -24,6 +25,7 @@ const JPEG = { maxPixels: 2048 * 1536, quality: 0.8 };
 
 /** Every photo is cleaned, however small, since that is what drops its GPS tags. */
 async function hold(original) {
+  if (original.type?.startsWith('video/')) throw new DeviceError('video');
   const base64 = await cleanPhoto(original, JPEG);
   if (!base64 || atob(base64).length > MAX_PHOTO_BYTES) {
     throw new DeviceError('unusable');
@@ -38,10 +40,13 @@ async function holdAll(originals, limit) {
   const leftOut = [];
   for (const original of originals) {
     try {
-      if (names.length < limit) names.push(await hold(original));
-      else leftOut.push('too_many');
+      if (names.length >= limit) throw new DeviceError('too_many');
+      names.push(await hold(original));
     } catch (error) {
-      leftOut.push(error instanceof DeviceError ? error.code : 'unusable');
+      leftOut.push({
+        cause: error instanceof DeviceError ? error.code : 'unusable',
+        fileName: original.name ?? original.fileName,
+      });
     }
   }
   return { leftOut, names };
@@ -59,8 +64,8 @@ async function pick(open, limit) {
 }
 
 /**
- * Resolves to the `names` of the new photos, which are not yet saved, and to why
- * each other one was `leftOut`. Rejects as "denied", "no_camera" or "unusable".
+ * Resolves to the `names` of the new photos, which are not yet saved, and to the
+ * `{ cause, fileName }` of those `leftOut`. Rejects as "denied", "no_camera" or "unusable".
  */
 export const takePhoto = () => pick(openCamera, 1);
 

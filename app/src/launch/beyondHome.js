@@ -3,5 +3,5 @@ import './withoutEval.js';
 
 export { default as AppToast } from '../components/AppToast.js';
 export { default as HomeNotices } from '../components/home/HomeNotices.js';
-export { default as routes } from '../screens/routes.js';
+export { default as routes, onNavigate } from '../screens/routes.js';
 export { default as AppStores } from '../stores/AppStores.js';

@@ -4,6 +4,7 @@ import FailureNotice from '../common/form/FailureNotice.js';
 import FormBody from '../common/form/FormBody.js';
 import FormSwitch from '../common/form/FormSwitch.js';
 import FormTextInput, { CODE_KEYBOARD } from '../common/form/FormTextInput.js';
+import useWhileShown from '../common/form/useWhileShown.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
 import ExitButton from '../components/safety/ExitButton.js';
@@ -12,15 +13,25 @@ import { useStores } from '../stores/context.js';
 
 /** With an `id`, it asks for the key of a report that is here already. */
 export default function AddByCodeScreen({ navigation, route }) {
-  const { myReports } = useStores();
-  const knownId = route.params?.id;
-  const [form] = useState(() => myReports.newCodeForm(knownId));
+  const { complaints } = useStores();
+  const whileShown = useWhileShown();
+  const known = complaints.saved.byId.get(route.params?.id);
+  const [form] = useState(() =>
+    complaints.filed.newCodeForm(
+      known?.refCode ?? '',
+      whileShown((report) =>
+        complaints.addFound(report, form.values.keepNothing),
+      ),
+    ),
+  );
 
   return (
     <Page action={<ExitButton />} title={t('followUp.byCode.title')}>
       <FormBody
         form={form}
-        onDone={(id) => navigation.popTo('ComplaintRecord', { id })}
+        onDone={(id) =>
+          navigation.popTo('ComplaintRecord', { id, knowsCode: true })
+        }
         submitTitle={t('followUp.byCode.submit')}
       >
         <FailureNotice />
@@ -41,7 +52,7 @@ export default function AddByCodeScreen({ navigation, route }) {
             name="followUpKey"
             submits
           />
-          {!knownId && (
+          {!known && (
             <FormSwitch
               hint={t('followUp.byCode.keepNothingHint')}
               label={t('safety.keepNothing.label')}

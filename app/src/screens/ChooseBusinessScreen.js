@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
+import ExitButton from '../components/safety/ExitButton.js';
 import BusinessFinder from '../components/search/BusinessFinder.js';
 import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
 
-export default function ChooseBusinessScreen({ navigation, route }) {
-  const draft = useStores().complaints.draftFor(route.params);
+export default function ChooseBusinessScreen({ navigation }) {
+  const { draft } = useStores().complaints;
   const choose = useCallback(
     (place) => {
       if (!navigation.isFocused()) return;
@@ -20,6 +21,7 @@ export default function ChooseBusinessScreen({ navigation, route }) {
 
   return (
     <BusinessFinder
+      exit={<ExitButton />}
       onChoose={chooseBusiness}
       onUnlisted={(placeName = '') => choose({ placeName })}
       title={t('complaint.chooseBusiness')}

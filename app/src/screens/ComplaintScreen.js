@@ -1,23 +1,20 @@
 import Page from '../common/Page.js';
-import MendingForm from '../components/complaint/MendingForm.js';
-import NewComplaintForm from '../components/complaint/NewComplaintForm.js';
+import ComplaintForm from '../components/complaint/ComplaintForm.js';
 import WithBusiness from '../components/complaint/WithBusiness.js';
 import ExitButton from '../components/safety/ExitButton.js';
 import { t } from '../i18n.js';
 
-/** Opens about a `businessId`, a typed `placeName` or neither, or on the unsent report `mendId`. */
+/** Opens about a `businessId`, a typed `placeName` or neither. */
 export default function ComplaintScreen({ route }) {
-  const { businessId, mendId, placeName } = route.params ?? {};
+  const { businessId, placeName } = route.params ?? {};
   return (
     <Page action={<ExitButton />} title={t('common.titles.complaint')}>
-      {mendId ? (
-        <MendingForm id={mendId} />
-      ) : businessId ? (
+      {businessId ? (
         <WithBusiness id={businessId}>
-          {(business) => <NewComplaintForm business={business} />}
+          {(business) => <ComplaintForm business={business} />}
         </WithBusiness>
       ) : (
-        <NewComplaintForm placeName={placeName} />
+        <ComplaintForm placeName={placeName} />
       )}
     </Page>
   );

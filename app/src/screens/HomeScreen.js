@@ -34,7 +34,7 @@ const JOBS = [
   },
 ];
 
-/** It shows before the stores exist, so it uses none. */
+/** It shows before the stores exist, so it needs none. */
 export default observer(function HomeScreen({ launch, navigation }) {
   const goTo = (screen) => () => navigation.navigate(screen);
   return (
@@ -61,6 +61,10 @@ export default observer(function HomeScreen({ launch, navigation }) {
         ))}
         <Panel flush>
           <MenuRow
+            dot={
+              launch.app?.stores.complaints.filed.hasNewMessage &&
+              t('followUp.newMessage')
+            }
             icon="assignment"
             leadsOn
             onPress={goTo('MyReports')}

@@ -1,67 +1,54 @@
 import { observer } from 'mobx-react';
-import { useEffect } from 'react';
-import MenuRow from '../common/MenuRow.js';
-import Outcome from '../common/Outcome.js';
 import Page from '../common/Page.js';
-import RowList from '../common/RowList.js';
-import Placeholder from '../common/Placeholder.js';
-import BreachListLink from '../components/breach/BreachListLink.js';
-import BreachRow from '../components/breach/BreachRow.js';
-import FreshnessNotices from '../components/reports/FreshnessNotices.js';
-import ReportRow from '../components/reports/ReportRow.js';
+import Pill from '../common/Pill.js';
+import PillStrip from '../common/PillStrip.js';
+import BreachList from '../components/reports/BreachList.js';
+import ComplaintList from '../components/reports/ComplaintList.js';
+import useUpdates from '../components/reports/useUpdates.js';
+import ExitButton from '../components/safety/ExitButton.js';
 import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
 
-// Keyed, so that a recycled row keeps nothing of the report before it.
-function renderItem({ item }) {
-  const Row = item.kind === 'breach' ? BreachRow : ReportRow;
-  return <Row entry={item} key={item.id} />;
-}
+/** Only the shown `tab` loads, or the account's request would go along with anonymous codes. */
+export default observer(function MyReportsScreen({ navigation, route }) {
+  const { complaints, session } = useStores();
+  const tab = (session.signedIn && route.params?.tab) || 'violations';
+  const breachReports = tab === 'breach' && session.accountStores.breachReports;
+  const update = useUpdates({ isOn: !breachReports });
 
-export default observer(function MyReportsScreen({ navigation }) {
-  const { myReports, session } = useStores();
-  useEffect(() => {
-    myReports.load();
-  }, [myReports, session.signedIn]);
+  function refresh() {
+    if (breachReports) return breachReports.list.load();
+    complaints.outbox.sender.flush();
+    return update.load();
+  }
 
   return (
     <Page
-      action={{
+      action={<ExitButton />}
+      secondAction={{
         icon: 'refresh',
         label: t('common.refresh'),
-        onPress: myReports.refresh,
+        onPress: refresh,
       }}
       title={t('common.titles.myReports')}
     >
-      <RowList
-        empty={
-          myReports.loading ? (
-            <Placeholder rows={3} />
-          ) : (
-            <Outcome
-              icon="assignment"
-              text={t('myReports.empty.text')}
-              title={t('myReports.empty.title')}
+      {session.signedIn && (
+        <PillStrip>
+          {['violations', 'breach'].map((name) => (
+            <Pill
+              key={name}
+              on={name === tab}
+              onPress={() => navigation.setParams({ tab: name })}
+              title={t(`myReports.tabs.${name}`)}
             />
-          )
-        }
-        header={
-          <>
-            <FreshnessNotices />
-            <MenuRow
-              icon="add"
-              leadsOn
-              onPress={() => navigation.navigate('AddByCode')}
-              title={t('followUp.byCode.open')}
-            />
-            <BreachListLink />
-          </>
-        }
-        items={myReports.entries}
-        onEndReached={myReports.breachList?.loadMore}
-        onRefresh={myReports.refresh}
-        renderItem={renderItem}
-      />
+          ))}
+        </PillStrip>
+      )}
+      {breachReports ? (
+        <BreachList reports={breachReports} />
+      ) : (
+        <ComplaintList onRefresh={refresh} update={update} />
+      )}
     </Page>
   );
 });

@@ -1,6 +1,8 @@
 import { SAFETY_SECTIONS } from '../../../rules/safety.js';
 import Page from '../common/Page.js';
+import Panel from '../common/Panel.js';
 import ScrollingColumn from '../common/ScrollingColumn.js';
+import PrivacyLink from '../components/PrivacyLink.js';
 import ExitButton from '../components/safety/ExitButton.js';
 import HotlineNotice from '../components/safety/HotlineNotice.js';
 import SafetyCard from '../components/safety/SafetyCard.js';
@@ -16,6 +18,9 @@ export default function SafetyScreen() {
           <SafetySection key={section.name} {...section} />
         ))}
         <HotlineNotice />
+        <Panel flush>
+          <PrivacyLink />
+        </Panel>
       </ScrollingColumn>
     </Page>
   );

@@ -46,3 +46,11 @@ export default {
   Settings: { component: SettingsScreen },
   SignIn: { component: SignInScreen },
 };
+
+const ABOUT_ONE_REPORT = ['Complaint', 'ComplaintReceipt', 'ComplaintRecord'];
+
+/** "Keep nothing" ends when the last screen about its report has been left, however that was. */
+export function onNavigate({ complaints }, { routes }) {
+  if (!routes.some(({ name }) => ABOUT_ONE_REPORT.includes(name)))
+    complaints.forget();
+}

@@ -7,45 +7,23 @@ import signInApi from '../api/signInApi.js';
 import { currentPosition } from '../device/location.js';
 import * as photos from '../device/photos.js';
 import SessionStore from './account/SessionStore.js';
-import ComplaintBook from './complaints/ComplaintBook.js';
-import ComplaintQueue from './complaints/ComplaintQueue.js';
-import Complaints from './complaints/Complaints.js';
-import StorageStore, { bestEffort } from './StorageStore.js';
+import ComplaintStore from './complaints/ComplaintStore.js';
+import StorageStore from './StorageStore.js';
 import startSync from './startSync.js';
-import MyReportsStore from './MyReportsStore.js';
 import Directory from './search/Directory.js';
 import ServerStore from './ServerStore.js';
 import ToastStore from './ToastStore.js';
 
 configure({ enforceActions: 'observed' });
 
-/** Builds the stores on the real device and server. `waits` are ComplaintQueue's. */
+/** Builds the stores on the real device and server. `waits` are the Outbox's. */
 export default class AppStores {
   constructor(apiUrl, { waits } = {}) {
     const api = publicApi(apiUrl);
     const lookups = directoryApi(apiUrl);
     const storage = new StorageStore();
-    const tell = (message) => this.toast.show(message);
-    const book = new ComplaintBook({ photos, storage });
-    const queue = new ComplaintQueue({
-      api,
-      book,
-      isOffline: () => this.server.seemsOffline,
-      photos,
-      storage,
-      tell,
-      waits,
-    });
     this.apiUrl = apiUrl;
     this.storage = storage;
-    this.complaints = new Complaints({
-      book,
-      device: { currentPosition, photos },
-      forgetLookups: () => bestEffort(this.directory.clearCache()),
-      queue,
-      storage,
-      tell,
-    });
     this.directory = new Directory({
       api: lookups,
       currentPosition,
@@ -59,12 +37,15 @@ export default class AppStores {
       signInApi: signInApi(apiUrl),
       storage,
     });
-    this.myReports = new MyReportsStore({
-      ...this,
+    this.complaints = new ComplaintStore({
       api,
-      book,
-      photos,
-      queue,
+      device: { currentPosition, photos },
+      directory: this.directory,
+      isOffline: () => this.server.seemsOffline,
+      isTrial: () => this.server.facts?.trial,
+      storage,
+      tell: (message) => this.toast.show(message),
+      waits,
     });
     this.toast = new ToastStore();
   }
@@ -72,9 +53,7 @@ export default class AppStores {
   async restore() {
     const { complaints, server, session } = this;
     await Promise.all(
-      [complaints, complaints.queue.spacing, server, session].map((store) =>
-        store.restore(),
-      ),
+      [complaints, server, session].map((store) => store.restore()),
     );
     this.directory.restore();
     return this;

@@ -1,6 +1,11 @@
-import { runInAction, toJS } from 'mobx';
+import {
+  actionBound,
+  makeObservable,
+  observable,
+  runInAction,
+  toJS,
+} from 'mobx';
 import FormState from './FormState.js';
-import makeStore from './makeStore.js';
 
 const asItIs = (values) => values;
 
@@ -20,11 +25,17 @@ export default class Draft {
     this.form = new FormState({
       ...options,
       onChange: (changes) => {
-        this.save();
         options.onChange?.(changes);
+        this.save();
       },
     });
-    makeStore(this);
+    // Not makeStore, which allows no subclass.
+    makeObservable(this, {
+      discard: actionBound,
+      restore: actionBound,
+      save: actionBound,
+      saveFailed: observable,
+    });
   }
 
   get started() {

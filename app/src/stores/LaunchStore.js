@@ -23,7 +23,7 @@ export default class LaunchStore {
     makeStore(this, { navigationState: false, wanted: observableRef });
   }
 
-  /** `{ AppToast, HomeNotices, routes, stores }`, once it is ready. */
+  /** `{ AppToast, HomeNotices, onNavigate, routes, stores }`, once it is ready. */
   get app() {
     return this.#loadable.value;
   }

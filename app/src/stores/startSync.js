@@ -1,5 +1,6 @@
 import { reaction, runInAction } from 'mobx';
 import { watchConnection, watchForeground } from '../device/connection.js';
+import { askBeforeUnload, watchOtherTabs } from '../device/tabs.js';
 import { bestEffort } from './StorageStore.js';
 
 const QUEUE_TICK_MS = 1000;
@@ -10,11 +11,10 @@ function every(ms, task) {
   return () => clearInterval(timer);
 }
 
-/** Makes the stores follow the network, the clock and each other. Returns its stop. */
+/** Makes the stores follow the network, the clock and other tabs. Returns its stop. */
 export default function startSync(stores) {
-  const { apiUrl, complaints, directory, server } = stores;
-  const { book, queue } = complaints;
-  const { sender } = queue;
+  const { apiUrl, complaints, server, storage } = stores;
+  const { sender } = complaints.outbox;
 
   function catchUp() {
     sender.flush();
@@ -36,22 +36,15 @@ export default function startSync(stores) {
     watchConnection(apiUrl, onConnection),
     // If a try failed because the server is down, its return ends the backoff.
     reaction(
-      () => [...sender.setbacks.values()].reduce((n, s) => n + s.tries, 0),
+      () => [...sender.retries.values()].reduce((n, s) => n + s.tries, 0),
       (failures, before) => failures > before && server.check(),
     ),
     reaction(
       () => server.unreachable,
       (isUnreachable) => isUnreachable || sender.flush(),
     ),
-    // When a report that is to leave no trace is submitted, and again when it has gone.
-    reaction(
-      () =>
-        book.entries
-          .filter(({ keepNothing, unsent }) => keepNothing && unsent)
-          .map(({ id }) => id)
-          .join(),
-      () => bestEffort(directory.clearCache()),
-    ),
+    watchOtherTabs((key) => bestEffort(complaints.reload(key))),
+    askBeforeUnload(() => storage.isBlocked && complaints.rows.length > 0),
     sender.stop,
   ];
   catchUp();

@@ -1,5 +1,7 @@
 export default {
   addingPhoto: 'Adding your photo…',
+  alreadySubmitted:
+    'This report was already submitted in another window, and is in My Reports. Submitting it again files a second report.',
   businessFailed: 'Could not load that business',
   chooseBusiness: 'Choose a Business',
   descriptionPlaceholder:
@@ -17,10 +19,6 @@ export default {
     category: 'Choose what happened.',
     contact: 'Enter an e-mail address or a phone number.',
     placeName: 'Enter the name of the place.',
-  },
-  noLongerUnsent: {
-    text: 'It has been sent or removed. My Reports shows which.',
-    title: 'This report can no longer be changed',
   },
   notSaved:
     'The report could not be saved on this device, so it was not sent. Free some storage, then submit it again.',
@@ -54,8 +52,11 @@ export default {
     anonymous: 'Report anonymously',
     anonymousHint:
       'Your name and account are not sent, but what you write or photograph can still show who you are.',
+    mailComes: 'E-mails about this report will come to this address.',
     namedHint:
       'Give your name, and an e-mail address or a phone number. Only reviewers see them.',
+    noMail:
+      'The app sends no e-mail about this report, but a reviewer may still write to you.',
     phone: 'Phone',
   },
   steps: {
@@ -66,6 +67,7 @@ export default {
     reporter: 'About you',
     time: 'When?',
   },
+  timeNote: 'Set the minute too, if you know it.',
   unfinished: {
     about: 'It is about {{place}}. Starting a new report deletes it.',
     no: 'Finish that one',

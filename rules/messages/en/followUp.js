@@ -29,10 +29,6 @@ export default {
   fromAgency: 'The agency · {{when}}',
   fromYou: 'You · {{when}}',
   key: 'Follow-up key',
-  keyNeverMade:
-    'This report was filed before messages were possible, so only its status shows.',
-  keyNotGiven:
-    'The code alone shows the status. To read messages and answer, you need the follow-up key.',
   meanings: {
     closed: 'The agency has finished with this report.',
     received:
@@ -51,6 +47,15 @@ export default {
   notSaved:
     'This could not be saved on the device. Free some storage, then try again.',
   notYet: '{{step}} (not yet)',
+  obstacles: {
+    erased:
+      'This report was closed, and the agency has since erased it, with its messages. To tell more, file a new report.',
+    keyNeverMade:
+      'This report was filed before messages were possible, so only its status shows.',
+    keyNotGiven:
+      'The code alone shows the status. To read messages and answer, you need the follow-up key.',
+    wrongKey: 'The key on this device does not open this report’s messages.',
+  },
   outcomes: {
     action_taken: 'The agency took action.',
     duplicate:
@@ -63,11 +68,9 @@ export default {
   progress: 'Progress',
   showKey: 'Show follow-up key',
   shownOnce: {
-    text: 'Once you leave this screen, nothing of the report stays on this device.',
+    text: 'Once you leave this screen, this device forgets the report, its code and its key.',
     title: 'This is shown only once',
   },
-  staysToSend:
-    'This report stays in My Reports, as “Private”, until your addition is sent and you open it again.',
   whyWriteBoth:
     'Write down the code and the key somewhere safe. With both, you can read the agency’s messages and answer from any device. Nobody can recover them for you.',
   whyWriteCode: 'Write down the code: it shows the status on any device.',

@@ -3,22 +3,29 @@ const KEEPS_TRYING =
 
 export default {
   addedByCode: 'Report added by its code',
-  alreadyFiled: 'Already filed',
+  additionLost: {
+    text: 'The server may have been restored from an older backup. Add it again, or nobody will read it.',
+    title: 'The server does not have what you last added',
+  },
   anonymous: 'Anonymous',
   cancelling: {
     tag: 'Checking',
     text: 'Its text and photos are deleted from this device. The answer shows here once the server can be reached.',
     title: 'Checking whether it had already arrived',
   },
+  changesNotSent:
+    'An earlier version was already filed. Sending these changes files a second report.',
   codeInside: 'Open it to see its code, once',
-  earlierVersion:
-    'An earlier version of this report was already filed under this code. Your later changes were not sent.',
+  earlierVersion: {
+    label: 'Earlier version of a report',
+    text: 'It was filed as you first submitted it. Your changes are listed in My Reports as not sent.',
+    title: 'An earlier version had already arrived',
+  },
   edit: 'Edit',
   empty: {
     text: 'Reports that you file appear here, with their reference codes and status.',
     title: 'No reports yet',
   },
-  fileChanged: 'File the changed version too',
   filed:
     'Your report about {{place}} was filed. Follow it in My Reports on this device.',
   filedAnonymously:
@@ -43,6 +50,8 @@ export default {
     text: 'The server may have been restored from an older backup. Nobody will read this report unless you file it again.',
     title: 'The server does not have this report',
   },
+  mayHaveGone:
+    'It may already have been filed, and the server cannot be asked now. Try again when you are connected.',
   noCode: 'No code yet',
   notHere: 'This report is no longer on this device',
   photosLost: {
@@ -53,6 +62,8 @@ export default {
     title_one: '{{count}} photo was not sent',
     title_other: '{{count}} photos were not sent',
   },
+  photosWait:
+    'Your photos are saved on this device. The app adds them to the report when the server has room, while it is open.',
   private: 'Private',
   privateWaiting:
     'Until it is sent, it shows only as “Private” in My Reports. Open it there later to see its code, and it is erased.',
@@ -74,21 +85,33 @@ export default {
     yes: 'Remove it',
   },
   removed: 'A report that you removed',
+  replaceDraft: {
+    text: 'Editing this one deletes the unfinished one.',
+    yes: 'Delete it and edit',
+  },
   sendNow: 'Send now',
+  sendWithoutPhotos: 'Send now, add photos later',
   signIn: 'Sign in',
   signInExpired:
     'Your sign-in has expired. Sign in again to update your breach of peace reports.',
   stale: 'These are the last statuses that this device saw.',
   stopped: 'The report was stopped. It was not filed.',
   submitted: 'Report submitted',
+  tabs: { breach: 'Breach of peace', violations: 'Violations' },
   tooLate: {
     text: 'It stays filed, so its code is kept here. To take it back, tell the agency from the report’s page.',
     title: 'The report had already arrived',
   },
+  tooLateToEdit:
+    'It had already been filed, so it cannot be edited. You can add to it.',
   trial: 'Trial: reached no regulator',
   unsent: {
     additionLimit: {
       text: 'This report has had as many additions as it can take for now. This one is saved, and the app will try again.',
+      title: 'Will send later',
+    },
+    busy: {
+      text: 'The server has had too many reports from this network. This one is saved, and goes out by itself later, while the app is open.',
       title: 'Will send later',
     },
     dailyLimit: {
@@ -106,6 +129,10 @@ export default {
     keptApart: {
       text: 'Named and anonymous reports that arrive together could be matched to one person. This one goes by itself within an hour, if the app is open.',
       title: 'Waiting, for your privacy',
+    },
+    noRoom: {
+      text: KEEPS_TRYING,
+      title: 'The server has no room for photos right now',
     },
     offline: {
       text: 'It is saved on this device, and goes out by itself while the app is open and connected.',

@@ -9,7 +9,10 @@ export default {
     no_camera: 'No camera is available. Choose a photo instead.',
     no_space: 'This device has no room. Free some storage, then try again.',
     too_many: 'There is room for {{max}} photos. Remove one to add another.',
-    unusable: 'The file could not be read as a photo. Try another.',
+    unusable:
+      '{{file}} could not be read as a photo, and may be damaged. Try another.',
+    video:
+      'A video cannot be attached. Keep it, and mention it in your report.',
   },
   choose: 'Choose photo',
   damaged: 'Photo {{number}} is damaged or cut short. Take it out.',
@@ -28,6 +31,7 @@ export default {
       'The app was closed while you were adding a photo. Your report is back, but add that photo again.',
   },
   take: 'Take photo',
+  theFile: 'The file',
   tooManyPixels: 'A photo cannot be over {{max}} megapixels.',
   wrongType: 'Each photo must be a JPEG or HEIC image.',
 };

@@ -30,18 +30,26 @@ export default {
   hotline: 'National Human Trafficking Hotline',
   hotlineText: 'Free and confidential, at any hour.',
   keepNothing: {
-    isOn: '“Keep nothing on this phone” is on, so no draft is saved. You can turn it off in step 6.',
+    isOn: '“Keep nothing on this phone” is on, so no draft is saved.',
     label: 'Keep nothing on this phone',
     offHint:
       'Turn this on if someone else may look at this phone. Otherwise your draft is saved here, and the report is listed in My Reports.',
     onHint:
-      'No draft is saved, and leaving this form erases it. Once the report is sent you see its code one time, so be ready to write it down.',
+      'No draft is saved, and leaving this form erases it. Once the report is sent you see its code one time, so be ready to write it down. Your keyboard may still learn the words that you type.',
+    unsavedHint: 'Turn this on if someone else may look at this phone.',
   },
   leave: {
+    code: {
+      text: 'This device will forget them, and nobody can recover them for you.',
+      title: 'Have you written down the code and the key?',
+      yes: 'Leave and forget',
+    },
+    draft: {
+      text: '“Keep nothing on this phone” is on, so what you have entered is not saved.',
+      title: 'Leave and erase what you wrote?',
+      yes: 'Leave and erase',
+    },
     no: 'Stay',
-    text: '“Keep nothing on this phone” is on, so what you have entered is not saved.',
-    title: 'Leave and erase what you wrote?',
-    yes: 'Leave and erase',
   },
   noDialer: 'No phone app opened. Dial the number yourself.',
   safer: {

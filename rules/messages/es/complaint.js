@@ -1,5 +1,7 @@
 export default {
   addingPhoto: 'Agregando su foto…',
+  alreadySubmitted:
+    'Este reporte ya se envió en otra ventana y está en Mis reportes. Si lo envía de nuevo, se presenta un segundo reporte.',
   businessFailed: 'No se pudo cargar ese negocio',
   chooseBusiness: 'Elija un negocio',
   descriptionPlaceholder:
@@ -17,10 +19,6 @@ export default {
     category: 'Elija lo que pasó.',
     contact: 'Escriba un correo electrónico o un número de teléfono.',
     placeName: 'Escriba el nombre del lugar.',
-  },
-  noLongerUnsent: {
-    text: 'Ya se envió o se quitó. Puede verlo en Mis reportes.',
-    title: 'Este reporte ya no se puede cambiar',
   },
   notSaved:
     'El reporte no se pudo guardar en este dispositivo, así que no se envió. Libere espacio y vuelva a enviarlo.',
@@ -54,8 +52,11 @@ export default {
     anonymous: 'Reportar de forma anónima',
     anonymousHint:
       'No se envían su nombre ni su cuenta, pero lo que escriba o fotografíe aún puede revelar quién es usted.',
+    mailComes: 'A esta dirección llegarán correos sobre este reporte.',
     namedHint:
       'Dé su nombre y un correo electrónico o un teléfono. Solo los ven quienes revisan el reporte.',
+    noMail:
+      'La app no envía correos sobre este reporte, pero un revisor aún podría escribirle.',
     phone: 'Teléfono',
   },
   steps: {
@@ -66,6 +67,7 @@ export default {
     reporter: 'Sobre usted',
     time: '¿Cuándo?',
   },
+  timeNote: 'Indique también los minutos, si los sabe.',
   unfinished: {
     about: 'Es sobre {{place}}. Si empieza un reporte nuevo, ese se borra.',
     no: 'Terminar ese',

@@ -30,10 +30,6 @@ export default {
   fromAgency: 'La agencia · {{when}}',
   fromYou: 'Usted · {{when}}',
   key: 'Clave de seguimiento',
-  keyNeverMade:
-    'Este reporte se presentó antes de que hubiera mensajes, así que solo se ve su estado.',
-  keyNotGiven:
-    'El código solo muestra el estado. Para leer mensajes y responder necesita la clave de seguimiento.',
   meanings: {
     closed: 'La agencia terminó con este reporte.',
     received:
@@ -52,6 +48,16 @@ export default {
   notSaved:
     'No se pudo guardar en el dispositivo. Libere espacio y vuelva a intentarlo.',
   notYet: '{{step}} (todavía no)',
+  obstacles: {
+    erased:
+      'Este reporte se cerró, y después la agencia lo borró junto con sus mensajes. Para contar algo más, presente un reporte nuevo.',
+    keyNeverMade:
+      'Este reporte se presentó antes de que hubiera mensajes, así que solo se ve su estado.',
+    keyNotGiven:
+      'El código solo muestra el estado. Para leer mensajes y responder necesita la clave de seguimiento.',
+    wrongKey:
+      'La clave de este dispositivo no abre los mensajes de este reporte.',
+  },
   outcomes: {
     action_taken: 'La agencia tomó medidas.',
     duplicate:
@@ -65,11 +71,9 @@ export default {
   progress: 'Avance',
   showKey: 'Mostrar la clave de seguimiento',
   shownOnce: {
-    text: 'Al salir de esta pantalla, no queda nada del reporte en este dispositivo.',
+    text: 'Al salir de esta pantalla, este dispositivo olvida el reporte, su código y su clave.',
     title: 'Esto se muestra una sola vez',
   },
-  staysToSend:
-    'Este reporte sigue en Mis reportes, como “Privado”, hasta que se envíe lo que agregó y usted lo vuelva a abrir.',
   whyWriteBoth:
     'Anote el código y la clave en un lugar seguro. Con los dos puede leer los mensajes de la agencia y responder desde cualquier dispositivo. Nadie puede recuperarlos por usted.',
   whyWriteCode: 'Anote el código: muestra el estado en cualquier dispositivo.',

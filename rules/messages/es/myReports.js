@@ -3,22 +3,29 @@ const KEEPS_TRYING =
 
 export default {
   addedByCode: 'Reporte agregado con su código',
-  alreadyFiled: 'Ya estaba presentado',
+  additionLost: {
+    text: 'Puede que el servidor se haya restaurado con un respaldo anterior. Agréguelo de nuevo, o nadie lo leerá.',
+    title: 'El servidor no tiene lo último que agregó',
+  },
   anonymous: 'Anónimo',
   cancelling: {
     tag: 'Comprobando',
     text: 'El texto y las fotos ya se borraron de este dispositivo. La respuesta aparecerá aquí cuando haya conexión con el servidor.',
     title: 'Comprobando si ya había llegado',
   },
+  changesNotSent:
+    'Ya se presentó una versión anterior. Si envía estos cambios, se presenta un segundo reporte.',
   codeInside: 'Ábralo para ver su código, una sola vez',
-  earlierVersion:
-    'Ya se presentó una versión anterior de este reporte con este código. Sus cambios posteriores no se enviaron.',
+  earlierVersion: {
+    label: 'Versión anterior de un reporte',
+    text: 'Se presentó tal como lo envió la primera vez. Sus cambios aparecen en Mis reportes como no enviados.',
+    title: 'Ya había llegado una versión anterior',
+  },
   edit: 'Editar',
   empty: {
     text: 'Los reportes que presente aparecerán aquí, con su código de referencia y su estado.',
     title: 'Todavía no hay reportes',
   },
-  fileChanged: 'Presentar también la versión nueva',
   filed:
     'Se presentó su reporte sobre {{place}}. Sígalo en Mis reportes, en este dispositivo.',
   filedAnonymously:
@@ -44,6 +51,8 @@ export default {
     text: 'Puede que el servidor se haya restaurado con un respaldo anterior. Nadie leerá este reporte si no lo presenta de nuevo.',
     title: 'El servidor no tiene este reporte',
   },
+  mayHaveGone:
+    'Puede que ya se haya presentado, y ahora no se puede consultar al servidor. Vuelva a intentarlo cuando tenga conexión.',
   noCode: 'Aún sin código',
   notHere: 'Este reporte ya no está en este dispositivo',
   photosLost: {
@@ -54,6 +63,8 @@ export default {
     title_one: 'No se envió {{count}} foto',
     title_other: 'No se enviaron {{count}} fotos',
   },
+  photosWait:
+    'Sus fotos están guardadas en este dispositivo. La app las agrega al reporte cuando el servidor tenga espacio, mientras esté abierta.',
   private: 'Privado',
   privateWaiting:
     'Hasta que se envíe, solo aparece como “Privado” en Mis reportes. Ábralo ahí más tarde para ver su código, y se borrará.',
@@ -75,21 +86,33 @@ export default {
     yes: 'Quitarlo',
   },
   removed: 'Un reporte que usted quitó',
+  replaceDraft: {
+    text: 'Si edita este, se borra el que está sin terminar.',
+    yes: 'Borrarlo y editar',
+  },
   sendNow: 'Enviar ahora',
+  sendWithoutPhotos: 'Enviar ya y las fotos después',
   signIn: 'Iniciar sesión',
   signInExpired:
     'Su sesión venció. Inicie sesión de nuevo para actualizar sus reportes de alteración del orden.',
   stale: 'Estos son los últimos estados que vio este dispositivo.',
   stopped: 'El reporte se detuvo. No se presentó.',
   submitted: 'Reporte enviado',
+  tabs: { breach: 'Alteración del orden', violations: 'Infracciones' },
   tooLate: {
     text: 'Sigue presentado, así que su código se queda aquí. Para retirarlo, avise a la agencia desde la página del reporte.',
     title: 'El reporte ya había llegado',
   },
+  tooLateToEdit:
+    'Ya se había presentado, así que no se puede editar. Puede agregarle información.',
   trial: 'Prueba: no llegó a ninguna autoridad',
   unsent: {
     additionLimit: {
       text: 'Por ahora no se puede agregar más a este reporte. Lo que escribió está guardado y la app lo volverá a intentar.',
+      title: 'Se enviará más tarde',
+    },
+    busy: {
+      text: 'El servidor recibió demasiados reportes desde esta red. Este está guardado y saldrá solo más tarde, mientras la app esté abierta.',
       title: 'Se enviará más tarde',
     },
     dailyLimit: {
@@ -107,6 +130,10 @@ export default {
     keptApart: {
       text: 'Si un reporte con nombre y uno anónimo llegan juntos, se podría saber que son de la misma persona. Este saldrá solo en menos de una hora, si la app está abierta.',
       title: 'En espera, por su privacidad',
+    },
+    noRoom: {
+      text: KEEPS_TRYING,
+      title: 'El servidor no tiene espacio para fotos por ahora',
     },
     offline: {
       text: 'Está guardado en este dispositivo y saldrá solo mientras la app esté abierta y con conexión.',

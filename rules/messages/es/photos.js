@@ -10,7 +10,10 @@ export default {
     no_space:
       'Este dispositivo no tiene espacio. Libere espacio e intente de nuevo.',
     too_many: 'Caben {{max}} fotos. Quite una para agregar otra.',
-    unusable: 'El archivo no se pudo leer como foto. Pruebe con otro.',
+    unusable:
+      '{{file}} no se pudo leer como foto y puede tener daños. Pruebe con otra.',
+    video:
+      'No se puede adjuntar un video. Consérvelo y menciónelo en su reporte.',
   },
   choose: 'Elegir foto',
   damaged: 'La foto {{number}} está dañada o incompleta. Quítela.',
@@ -29,6 +32,7 @@ export default {
       'La app se cerró mientras agregaba una foto. Su reporte está aquí, pero vuelva a agregar esa foto.',
   },
   take: 'Tomar foto',
+  theFile: 'El archivo',
   tooManyPixels: 'Una foto no puede tener más de {{max}} megapíxeles.',
   wrongType: 'Cada foto debe ser una imagen JPEG o HEIC.',
 };

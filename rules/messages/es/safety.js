@@ -31,18 +31,26 @@ export default {
   hotline: 'Línea Nacional contra la Trata de Personas',
   hotlineText: 'Gratis y confidencial, a cualquier hora.',
   keepNothing: {
-    isOn: '“No guardar nada en este teléfono” está activado, así que no se guarda un borrador. Puede desactivarlo en el paso 6.',
+    isOn: '“No guardar nada en este teléfono” está activado: no se guarda un borrador.',
     label: 'No guardar nada en este teléfono',
     offHint:
       'Actívelo si otra persona podría ver este teléfono. Si no, su borrador se guarda aquí y el reporte aparece en Mis reportes.',
     onHint:
-      'No se guarda un borrador, y al salir de este formulario todo se borra. Cuando se envíe el reporte verá su código una sola vez, así que tenga con qué anotarlo.',
+      'No se guarda un borrador, y al salir de este formulario todo se borra. Cuando se envíe el reporte verá su código una sola vez, así que tenga con qué anotarlo. Su teclado aún podría aprender las palabras que escribe.',
+    unsavedHint: 'Actívelo si otra persona podría ver este teléfono.',
   },
   leave: {
+    code: {
+      text: 'Este dispositivo los olvidará, y nadie puede recuperarlos por usted.',
+      title: '¿Ya anotó el código y la clave?',
+      yes: 'Salir y olvidar',
+    },
+    draft: {
+      text: '“No guardar nada en este teléfono” está activado, así que lo que escribió no está guardado.',
+      title: '¿Salir y borrar lo que escribió?',
+      yes: 'Salir y borrar',
+    },
     no: 'Quedarme',
-    text: '“No guardar nada en este teléfono” está activado, así que lo que escribió no está guardado.',
-    title: '¿Salir y borrar lo que escribió?',
-    yes: 'Salir y borrar',
   },
   noDialer: 'No se abrió ninguna app de teléfono. Marque el número usted.',
   safer: {

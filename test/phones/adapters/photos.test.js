@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import {
   choosePhotos,
-  deletePhoto,
+  deletePhotos,
   listPhotos,
   openAppSettings,
   photoUri,
@@ -127,8 +127,8 @@ test('a copy that was left while no camera was open is deleted unused', async ()
 test('a deleted photo is gone, and deleting it again is harmless', async () => {
   const name = await keep(await makePhoto());
 
-  await deletePhoto(name);
-  await deletePhoto(name);
+  await deletePhotos([name]);
+  await deletePhotos([name]);
 
   expect(await readPhoto(name)).toBeNull();
   expect(await listPhotos()).toEqual([]);
@@ -161,7 +161,7 @@ test('good photos are kept up to the limit, and each other one has its cause', a
   const { leftOut, names } = await choosePhotos(2);
 
   expect(new Set(names).size).toBe(2);
-  expect(leftOut).toEqual(['unusable', 'too_many']);
+  expect(leftOut).toMatchObject([{ cause: 'unusable' }, { cause: 'too_many' }]);
   expect(phone.cacheFiles()).toEqual([]);
 });
 

@@ -83,7 +83,7 @@ export default function photosTests(tab) {
     expect(await tab.call('listPhotos')).toEqual([name]);
     expect(await tab.call('photoUri', name)).toMatch(/^data:image\/jpeg/);
 
-    await tab.call('deletePhoto', name);
+    await tab.call('deletePhotos', [name]);
 
     expect(await tab.call('readPhoto', name)).toBeNull();
     expect(await tab.call('listPhotos')).toEqual([]);
@@ -91,7 +91,7 @@ export default function photosTests(tab) {
 
   test('a file that is no picture does not take the others with it', async () => {
     expect(await choose(Buffer.from('text'), await makePhoto())).toEqual({
-      leftOut: ['unusable'],
+      leftOut: [{ cause: 'unusable', fileName: expect.any(String) }],
       names: [expect.any(String)],
     });
   });
@@ -108,7 +108,9 @@ export default function photosTests(tab) {
   test('a HEIC with metadata that cannot be removed is refused', async () => {
     const video = Buffer.from('\0\0\0\x10mpvdmvhd\0\0\0\0');
     const { leftOut } = await choose(Buffer.concat([HEIC, video]));
-    expect(leftOut).toEqual(['needs_jpeg']);
+    expect(leftOut).toEqual([
+      { cause: 'needs_jpeg', fileName: expect.any(String) },
+    ]);
   });
 
   test('with the canvas blocked, a JPEG keeps only its picture and orientation', async () => {
@@ -131,7 +133,7 @@ export default function photosTests(tab) {
       .png()
       .toBuffer();
     expect(await choose(png)).toEqual({
-      leftOut: ['canvas_blocked'],
+      leftOut: [{ cause: 'canvas_blocked', fileName: expect.any(String) }],
       names: [],
     });
   });

@@ -52,6 +52,8 @@ export default async function reporting({ app, world }, visit) {
   await see('followUp.shownOnce.title');
   await visit('receipt-private');
   await press('common.done');
+  await visit('receipt-leave');
+  await press('safety.leave.code.yes');
 
   await writeComplaint(app);
   world.network.set('refuse');

@@ -19,12 +19,13 @@ const styles = StyleSheet.create({
 
 /**
  * A form that fills the screen, with its submit button at the bottom.
- * `blockedBy` says why it cannot be submitted now.
+ * `blockedBy` says why it cannot be submitted now. Every text field gets `inputProps`.
  */
 export default observer(function FormBody({
   blockedBy,
   children,
   form,
+  inputProps,
   onDone,
   submitTitle,
 }) {
@@ -32,7 +33,7 @@ export default observer(function FormBody({
   const { column, scroll } = context;
 
   return (
-    <FormContext value={context}>
+    <FormContext value={{ ...context, inputProps }}>
       <ScrollingColumn columnRef={column} ref={scroll}>
         {children}
       </ScrollingColumn>

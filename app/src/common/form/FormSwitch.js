@@ -11,10 +11,17 @@ const styles = StyleSheet.create({
   switch: { height: 30 },
 });
 
-export default observer(function FormSwitch({ hint, label, name }) {
+/** Shows the form's value of that `name`, unless it is given its own `isOn` and `onTurn`. */
+export default observer(function FormSwitch({
+  hint,
+  isOn,
+  label,
+  name,
+  onTurn,
+}) {
   const { form } = useForm();
-  const on = form.values[name];
-  const turn = (value) => form.set({ [name]: value });
+  const on = isOn ?? form.values[name];
+  const turn = onTurn ?? ((value) => form.set({ [name]: value }));
 
   return (
     <FieldFrame hint={hint} name={name}>

@@ -25,7 +25,7 @@ export default observer(function FormTextInput({
   submits,
   ...props
 }) {
-  const { form, inputs, submit } = useForm();
+  const { form, inputProps, inputs, submit } = useForm();
   const errorId = useId();
   const invalid = Boolean(form.errors[name]);
 
@@ -45,6 +45,7 @@ export default observer(function FormTextInput({
         })}
         {...(submits && { enterKeyHint: 'go', onSubmitEditing: submit })}
         {...props}
+        {...inputProps}
       />
     </FieldFrame>
   );

@@ -2,7 +2,6 @@ import { observer } from 'mobx-react';
 import { COMPLAINT_CATEGORIES } from '../../../../rules/complaints.js';
 import FormChoice from '../../common/form/FormChoice.js';
 import { useForm } from '../../common/form/formContext.js';
-import Notice from '../../common/Notice.js';
 import { t } from '../../i18n.js';
 import HotlineNotice from '../safety/HotlineNotice.js';
 
@@ -13,8 +12,7 @@ const options = () =>
   }));
 
 export default observer(function CategoryStep() {
-  const { category, keepNothing } = useForm().form.values;
-  const isTrafficking = category === 'human_trafficking';
+  const isTrafficking = useForm().form.values.category === 'human_trafficking';
   return (
     <>
       <FormChoice
@@ -24,13 +22,6 @@ export default observer(function CategoryStep() {
         options={options()}
       />
       {isTrafficking && <HotlineNotice live />}
-      {isTrafficking && keepNothing && (
-        <Notice
-          icon="phonelink-erase"
-          live
-          text={t('safety.keepNothing.isOn')}
-        />
-      )}
     </>
   );
 });

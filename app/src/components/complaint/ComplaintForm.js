@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import FailureNotice from '../../common/form/FailureNotice.js';
-import FormBody from '../../common/form/FormBody.js';
-import Notice from '../../common/Notice.js';
+import { useLayoutEffect, useState } from 'react';
+import ConfirmDialog from '../../common/ConfirmDialog.js';
 import Panel from '../../common/Panel.js';
 import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
 import DescriptionInput from '../DescriptionInput.js';
+import DiscardButton from '../DiscardButton.js';
 import IncidentTimeInput from '../IncidentTimeInput.js';
 import SafetyCard from '../safety/SafetyCard.js';
 import TrialNotice from '../TrialNotice.js';
@@ -13,28 +14,54 @@ import CategoryStep from './CategoryStep.js';
 import PhotoStep from './PhotoStep.js';
 import PlaceStep from './PlaceStep.js';
 import ReporterStep from './ReporterStep.js';
+import ReportForm from './ReportForm.js';
 
-/** Children go below the last step. */
-export default observer(function ComplaintForm({ children, draft, mendId }) {
-  const navigation = useNavigation();
-  const { form, photos, reopenedNote } = draft;
-  const { business, placeAddress, typesPlace } = form.values;
+/** Opens the draft on a place, and asks first if it holds a report on another. */
+function OtherPlaceQuestion({ business, draft, placeName }) {
+  const [isAsking, setAsking] = useState(false);
+  useLayoutEffect(() => {
+    setAsking(!draft.begin({ business, placeName }));
+  }, [business, draft, placeName]);
+
+  function startOver() {
+    draft.discard();
+    draft.begin({ business, placeName });
+    setAsking(false);
+  }
+
+  if (!isAsking) return null;
   return (
-    <FormBody
-      blockedBy={photos.busy && t('complaint.addingPhoto')}
-      form={form}
+    <ConfirmDialog
+      no={t('complaint.unfinished.no')}
+      onNo={() => setAsking(false)}
+      onYes={startOver}
+      text={
+        draft.placeName
+          ? t('complaint.unfinished.about', { place: draft.placeName })
+          : t('complaint.unfinished.noPlace')
+      }
+      title={t('complaint.unfinished.title')}
+      yes={t('complaint.unfinished.yes')}
+    />
+  );
+}
+
+/** The draft, about a `business`, a typed `placeName` or neither. */
+export default observer(function ComplaintForm(place) {
+  const navigation = useNavigation();
+  const { draft } = useStores().complaints;
+  const { business, placeAddress, typesPlace } = draft.form.values;
+  return (
+    <ReportForm
+      draft={draft}
       onDone={(id) => navigation.popTo('ComplaintReceipt', { id })}
       submitTitle={t('common.submitReport')}
     >
-      <FailureNotice />
-      {reopenedNote && <Notice live text={t(reopenedNote)} />}
       <SafetyCard onAsk={() => navigation.navigate('Safety')} />
       <Panel step={1} title={t('complaint.steps.place')}>
         <PlaceStep
           draft={draft}
-          onFindBusiness={() =>
-            navigation.navigate('ChooseBusiness', { mendId })
-          }
+          onFindBusiness={() => navigation.navigate('ChooseBusiness')}
         />
       </Panel>
       <TrialNotice />
@@ -45,18 +72,20 @@ export default observer(function ComplaintForm({ children, draft, mendId }) {
         <IncidentTimeInput
           address={typesPlace ? placeAddress : undefined}
           county={business?.county}
+          note={t('complaint.timeNote')}
         />
       </Panel>
       <Panel step={4} title={t('complaint.steps.description')}>
         <DescriptionInput placeholder={t('complaint.descriptionPlaceholder')} />
       </Panel>
       <Panel step={5} title={t('complaint.steps.photos')}>
-        <PhotoStep picks={photos} />
+        <PhotoStep photos={draft.photos} />
       </Panel>
       <Panel step={6} title={t('complaint.steps.reporter')}>
-        <ReporterStep />
+        <ReporterStep draft={draft} />
       </Panel>
-      {children}
-    </FormBody>
+      <DiscardButton draft={draft} />
+      <OtherPlaceQuestion {...place} draft={draft} />
+    </ReportForm>
   );
 });

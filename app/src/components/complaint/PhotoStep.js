@@ -11,8 +11,15 @@ import PhotoThumbnail from './PhotoThumbnail.js';
 
 const LIMITS = { max: MAX_PHOTOS, megabytes: MAX_PHOTO_BYTES / 2 ** 20 };
 
-function LeftOutNotice({ causes }) {
-  const canBeAllowed = causes.includes('denied') && openAppSettings;
+const explain = ({ cause, fileName }) =>
+  t(`photos.causes.${cause}`, {
+    ...LIMITS,
+    file: fileName ? `“${fileName}”` : t('photos.theFile'),
+  });
+
+function LeftOutNotice({ leftOut }) {
+  const canBeAllowed =
+    leftOut.some(({ cause }) => cause === 'denied') && openAppSettings;
   return (
     <Notice
       actions={[
@@ -21,24 +28,22 @@ function LeftOutNotice({ causes }) {
           title: t('photos.openSettings'),
         },
       ]}
-      text={[...new Set(causes)]
-        .map((cause) => t(`photos.causes.${cause}`, LIMITS))
-        .join(' ')}
-      title={t('photos.leftOut', { count: causes.length })}
+      text={[...new Set(leftOut.map(explain))].join(' ')}
+      title={t('photos.leftOut', { count: leftOut.length })}
       tone="bad"
     />
   );
 }
 
-/** The photos of the form around it. `picks` is a PhotoPicks. */
-export default observer(function PhotoStep({ picks }) {
-  const { busy, leftOut, names, room } = picks;
+/** The photos of the form around it. `photos` is a FormPhotos. */
+export default observer(function PhotoStep({ photos }) {
+  const { busy, leftOut, names, room } = photos;
   const source = (from, icon, title) => (
     <ActionButton
       busy={busy}
       icon={icon}
       look="outline"
-      onPress={() => picks.add(from)}
+      onPress={() => photos.add(from)}
       title={title}
     />
   );
@@ -52,12 +57,12 @@ export default observer(function PhotoStep({ picks }) {
               key={name}
               name={name}
               number={index + 1}
-              onRemove={() => picks.remove(name)}
+              onRemove={() => photos.remove(name)}
             />
           ))}
         </WrappingRow>
       )}
-      {leftOut.length > 0 && <LeftOutNotice causes={leftOut} />}
+      {leftOut.length > 0 && <LeftOutNotice leftOut={leftOut} />}
       <FieldFrame hint={t('photos.hint', LIMITS)} name="photos">
         {room > 0 && (
           <ButtonRow>

@@ -1,13 +1,18 @@
 import { observer } from 'mobx-react';
-import { useForm } from '../../common/form/formContext.js';
 import FormSwitch from '../../common/form/FormSwitch.js';
 import FormTextInput, {
   EMAIL_KEYBOARD,
 } from '../../common/form/FormTextInput.js';
 import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
 
-export default observer(function ReporterStep() {
-  const { anonymous, keepNothing } = useForm().form.values;
+export default observer(function ReporterStep({ draft }) {
+  const { isBlocked, keepsNothing } = useStores().storage;
+  const { anonymous } = draft.form.values;
+  const offHint =
+    isBlocked || draft.saveFailed
+      ? 'safety.keepNothing.unsavedHint'
+      : 'safety.keepNothing.offHint';
   return (
     <>
       <FormSwitch
@@ -30,6 +35,11 @@ export default observer(function ReporterStep() {
           />
           <FormTextInput
             {...EMAIL_KEYBOARD}
+            hint={t(
+              keepsNothing
+                ? 'complaint.reporter.noMail'
+                : 'complaint.reporter.mailComes',
+            )}
             label={t('common.email')}
             name="reporterEmail"
             next="reporterPhone"
@@ -43,13 +53,11 @@ export default observer(function ReporterStep() {
         </>
       )}
       <FormSwitch
-        hint={t(
-          keepNothing
-            ? 'safety.keepNothing.onHint'
-            : 'safety.keepNothing.offHint',
-        )}
+        hint={t(keepsNothing ? 'safety.keepNothing.onHint' : offHint)}
+        isOn={keepsNothing}
         label={t('safety.keepNothing.label')}
         name="keepNothing"
+        onTurn={(isOn) => draft.keepNothing(isOn)}
       />
     </>
   );

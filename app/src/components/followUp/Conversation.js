@@ -1,36 +1,34 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { Fragment, useEffect } from 'react';
+import { useEffect } from 'react';
 import ActionButton from '../../common/ActionButton.js';
 import BodyText from '../../common/BodyText.js';
 import Panel from '../../common/Panel.js';
 import Placeholder from '../../common/Placeholder.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import RemoveButton from '../reports/RemoveButton.js';
-import UnsentNotice from '../reports/UnsentNotice.js';
 import MessageBubble from './MessageBubble.js';
 
-function actionOf(messages, additions) {
-  if (additions.some(({ status }) => status === 'draft')) return 'continue';
-  return messages?.at(-1)?.from === 'agency' ? 'answer' : 'add';
+/** Why a report has no messages to read or answer, if that is so. */
+function obstacleOf({ anonymous, erased, followUpKey }, messages) {
+  if (erased) return 'erased';
+  if (followUpKey) return messages === null ? 'wrongKey' : undefined;
+  return anonymous === undefined ? 'keyNotGiven' : 'keyNeverMade';
 }
 
-/** The agency's messages, the reporter's additions, and the way to add more. */
-export default observer(function Conversation({ entry, loading }) {
+const Messages = observer(function Messages({ entry, loading, messages }) {
   const navigation = useNavigation();
-  const { complaints, myReports } = useStores();
-  const { id, status } = entry;
-  const { updates } = myReports;
-  const messages = updates.messages.get(id);
-  const additions = complaints.book.additionsTo(id);
+  const { complaints } = useStores();
+  const { id, messagesSent, status } = entry;
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (messages && isFocused) updates.markRead(id);
-  }, [id, isFocused, messages, entry.messagesSent, updates]);
+    if (messages && isFocused) complaints.filed.markRead(id);
+  }, [complaints, id, isFocused, messages, messagesSent]);
 
+  const next = messages?.at(-1)?.from === 'agency' ? 'answer' : 'add';
+  const action = complaints.additionDraft(id).started ? 'continue' : next;
   return (
-    <Panel title={t('followUp.messages')}>
+    <>
       {!messages && loading && <Placeholder rows={1} />}
       {!messages?.length && (messages || !loading) && (
         <BodyText kind="note">
@@ -40,21 +38,37 @@ export default observer(function Conversation({ entry, loading }) {
       {messages?.map((message, index) => (
         <MessageBubble key={index} {...message} />
       ))}
-      {additions
-        .filter((addition) => addition.status !== 'draft')
-        .map((addition) => (
-          <Fragment key={addition.id}>
-            <UnsentNotice entry={addition} />
-            <RemoveButton entry={addition} />
-          </Fragment>
-        ))}
       <ActionButton
         icon="edit"
         onPress={() => navigation.navigate('AddToReport', { reportId: id })}
-        title={t(`followUp.actions.${actionOf(messages, additions)}`)}
+        title={t(`followUp.actions.${action}`)}
       />
       {status === 'closed' && (
         <BodyText kind="caption">{t('followUp.addingReopens')}</BodyText>
+      )}
+    </>
+  );
+});
+
+/** The agency's messages, the reporter's additions, and the way to add more. */
+export default observer(function Conversation({ entry, loading }) {
+  const navigation = useNavigation();
+  const messages = useStores().complaints.filed.messages.get(entry.id);
+  const obstacle = obstacleOf(entry, messages);
+  return (
+    <Panel title={t('followUp.messages')}>
+      {obstacle ? (
+        <BodyText kind="note">{t(`followUp.obstacles.${obstacle}`)}</BodyText>
+      ) : (
+        <Messages entry={entry} loading={loading} messages={messages} />
+      )}
+      {['keyNotGiven', 'wrongKey'].includes(obstacle) && (
+        <ActionButton
+          icon="key"
+          look="outline"
+          onPress={() => navigation.navigate('AddByCode', { id: entry.id })}
+          title={t('followUp.enterKey')}
+        />
       )}
     </Panel>
   );

@@ -25,16 +25,21 @@ function meaningOf({ outcome, status }) {
   );
 }
 
-/** A filed complaint's steps so far, what the present one means, and those ahead. */
+/** The steps that a filed report has really taken, what the present one means, and those ahead. */
 export default function Steps({ entry }) {
-  const at = COMPLAINT_STATUSES.indexOf(entry.status);
+  const had = ['submitted', ...(entry.statuses ?? []), entry.status];
+  const steps = COMPLAINT_STATUSES.filter(
+    (status, index) =>
+      had.includes(status) || index > COMPLAINT_STATUSES.indexOf(entry.status),
+  );
+  const at = steps.indexOf(entry.status);
   return (
     <Panel title={t('followUp.progress')}>
       <View role="list">
-        {COMPLAINT_STATUSES.map((status, index) => {
+        {steps.map((status, index) => {
           const name = t(`terms.reportStatuses.${status}`);
           const isAhead = index > at;
-          const isLast = index === COMPLAINT_STATUSES.length - 1;
+          const isLast = index === steps.length - 1;
           return (
             <View key={status} role="listitem" style={styles.step}>
               <View style={styles.rail}>

@@ -1,11 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react';
+import { useEffect } from 'react';
+import Notice from '../../common/Notice.js';
+import { whenInFront } from '../../device/foreground.js';
+import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
+import { bestEffort } from '../../stores/StorageStore.js';
 import TrialNotice from '../TrialNotice.js';
-import UnsentNotices from './UnsentNotices.js';
+import UnsavedNotice from '../UnsavedNotice.js';
 
-export default function HomeNotices() {
+const isOpen = ({ keepNothing }) => !keepNothing;
+
+/**
+ * Says so wherever a report has not reached the server. Of a "Keep nothing"
+ * report it says nothing, unless that will never go without its reporter.
+ */
+export default observer(function HomeNotices() {
+  const navigation = useNavigation();
+  const { complaints, session, storage } = useStores();
+  const { draft, filed, outbox } = complaints;
+  const failed = outbox.failed.filter(isOpen).length;
+  const queued = outbox.queued.filter(isOpen).length;
+  const goTo = (screen, title) => [
+    { onPress: () => navigation.navigate(screen), title: t(title) },
+  ];
+
+  // For the dot on My Reports. Not on coming back from a screen, whose requests may have been signed in.
+  useEffect(
+    () =>
+      whenInFront(() => navigation.isFocused() && bestEffort(filed.refresh())),
+    [filed, navigation],
+  );
+
   return (
     <>
-      <UnsentNotices />
+      {session.accountStores?.breachDraft.started && (
+        <Notice
+          actions={goTo('Breach', 'myReports.home.continue')}
+          title={t('myReports.home.breach')}
+          tone="warning"
+        />
+      )}
+      {failed > 0 && (
+        <Notice
+          actions={goTo('MyReports', 'myReports.home.seeWhy')}
+          title={t('myReports.home.failed', { count: failed })}
+          tone="bad"
+        />
+      )}
+      {failed === 0 && outbox.failed.length > 0 && (
+        <Notice
+          actions={goTo('MyReports', 'myReports.home.look')}
+          title={t('myReports.home.unfinishedTask')}
+        />
+      )}
+      {queued > 0 && (
+        <Notice
+          icon="schedule"
+          title={t('myReports.home.queued', { count: queued })}
+        />
+      )}
+      {draft.started && !storage.keepsNothing && (
+        <Notice
+          actions={goTo('Complaint', 'myReports.home.continue')}
+          icon="edit-note"
+          title={t('myReports.home.draft')}
+        />
+      )}
+      <UnsavedNotice draft={draft} />
       <TrialNotice />
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
 import TaskButton from '../../common/TaskButton.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import { placeOf } from './wordsOf.js';
+import { titleOf } from './ComplaintSummary.js';
 
 function stageOf({ kind, lost, refCode, status }) {
   if (kind === 'addition') return 'addition';
@@ -12,11 +12,11 @@ function stageOf({ kind, lost, refCode, status }) {
 function labelOf(entry) {
   const { keepNothing, place, refCode } = entry;
   if (refCode && !keepNothing) return t('myReports.remove.code', { refCode });
-  return place && t('myReports.remove.place', { place: placeOf(entry) });
+  return place && t('myReports.remove.place', { place: titleOf(entry) });
 }
 
 export default function RemoveButton({ entry, onRemoved }) {
-  const { myReports } = useStores();
+  const { complaints } = useStores();
   const stage = stageOf(entry);
 
   // Keyed, so that the question closes if the report is filed while it is asked.
@@ -31,7 +31,7 @@ export default function RemoveButton({ entry, onRemoved }) {
         title: t('myReports.remove.question'),
         yes: t('myReports.remove.yes'),
       }}
-      task={() => myReports.remove(entry).then(onRemoved)}
+      task={() => complaints.remove(entry).then(onRemoved)}
       title={t('common.remove')}
     />
   );

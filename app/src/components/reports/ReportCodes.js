@@ -10,10 +10,10 @@ import ReferenceCode from '../ReferenceCode.js';
 
 /** The reference code, and the follow-up key on request or when this is its only showing. */
 export default observer(function ReportCodes({ entry }) {
-  const { followUpKey, id, keepNothing, refCode } = entry;
-  const isAdding = useStores().complaints.book.additionsTo(id).length > 0;
+  const { followUpKey, keepNothing, refCode } = entry;
+  const { isBlocked } = useStores().storage;
   const [isAsked, setAsked] = useState(false);
-  const showsKey = followUpKey && (isAsked || keepNothing);
+  const showsKey = followUpKey && (isAsked || keepNothing || isBlocked);
 
   return (
     <>
@@ -28,10 +28,8 @@ export default observer(function ReportCodes({ entry }) {
       {keepNothing && (
         <Notice
           icon="visibility-off"
-          text={t(
-            isAdding ? 'followUp.staysToSend' : 'followUp.shownOnce.text',
-          )}
-          title={isAdding ? undefined : t('followUp.shownOnce.title')}
+          text={t('followUp.shownOnce.text')}
+          title={t('followUp.shownOnce.title')}
           tone="warning"
         />
       )}

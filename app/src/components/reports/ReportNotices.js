@@ -1,54 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
 import Notice from '../../common/Notice.js';
-import TaskButton from '../../common/TaskButton.js';
 import { t } from '../../i18n.js';
-import { useStores } from '../../stores/context.js';
+import useOpenForm from './useOpenForm.js';
 
-const wordsFor = (name, params) => ({
+const notice = (name, params) => ({
   text: t(`myReports.${name}.text`, params),
   title: t(`myReports.${name}.title`, params),
+  tone: 'warning',
 });
 
-/** Whatever went otherwise than the reporter meant, once a complaint has left the queue. */
+/** Whatever went otherwise than the reporter meant, once a report has left the outbox. */
 export default function ReportNotices({ entry }) {
-  const navigation = useNavigation();
-  const { queue } = useStores().complaints;
-  const { businessId, photosLost, place, refCode, status, unsent } = entry;
+  const openForm = useOpenForm();
+  const { businessId, lost, lostAdditionId, photosLost, place, status } = entry;
   const again = {
-    onPress: () =>
-      navigation.navigate(
-        'Complaint',
-        businessId ? { businessId } : { placeName: place },
-      ),
+    onPress: () => openForm(businessId ? { businessId } : { placeName: place }),
     title: t('myReports.lost.again'),
   };
 
   return (
     <>
       {status === 'cancelling' && (
-        <Notice {...wordsFor('cancelling')} icon="schedule" tone="warning" />
+        <Notice {...notice('cancelling')} icon="schedule" />
       )}
-      {entry.removedTooLate && (
-        <Notice {...wordsFor('tooLate')} tone="warning" />
-      )}
-      {entry.lost && (
-        <Notice {...wordsFor('lost')} actions={[again]} tone="bad" />
+      {entry.removedTooLate && <Notice {...notice('tooLate')} />}
+      {entry.isEarlierVersion && <Notice {...notice('earlierVersion')} />}
+      {lost && <Notice {...notice('lost')} actions={[again]} tone="bad" />}
+      {!lost && lostAdditionId && lostAdditionId === entry.lastAdditionId && (
+        <Notice {...notice('additionLost')} />
       )}
       {photosLost > 0 && (
-        <Notice
-          {...wordsFor('photosLost', { count: photosLost })}
-          live
-          tone="warning"
-        />
-      )}
-      {refCode && unsent && (
-        <>
-          <Notice text={t('myReports.earlierVersion')} tone="warning" />
-          <TaskButton
-            task={() => queue.fileAsNew(entry)}
-            title={t('myReports.fileChanged')}
-          />
-        </>
+        <Notice {...notice('photosLost', { count: photosLost })} live />
       )}
     </>
   );

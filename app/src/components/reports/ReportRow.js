@@ -12,13 +12,12 @@ import WrappingRow from '../../common/WrappingRow.js';
 import { announce } from '../../device/announce.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import { hasNewMessage } from '../../stores/followUp/ReportUpdates.js';
+import { hasNewMessage } from '../../stores/complaints/FiledReports.js';
 import { PALETTE } from '../../theme.js';
-import ComplaintSummary from './ComplaintSummary.js';
+import ComplaintSummary, { tagOf, titleOf } from './ComplaintSummary.js';
 import RemoveButton from './RemoveButton.js';
 import ReportNotices from './ReportNotices.js';
-import UnsentNotice from './UnsentNotice.js';
-import { summaryOf } from './wordsOf.js';
+import Unsent from './Unsent.js';
 
 const styles = StyleSheet.create({
   foot: { marginBottom: -12, marginRight: -12 },
@@ -27,7 +26,7 @@ const styles = StyleSheet.create({
 });
 
 function useStatusAnnouncement(entry) {
-  const { place, tag } = summaryOf(entry);
+  const [place, tag] = [titleOf(entry), tagOf(entry)];
   const known = useRef(tag.text);
   useEffect(() => {
     if (known.current !== tag.text) announce(`${place}: ${tag.text}`);
@@ -45,7 +44,7 @@ function codeOf({ keepNothing, refCode }) {
 export default observer(function ReportRow({ entry }) {
   const navigation = useNavigation();
   const { id, refCode, unsent } = entry;
-  const [addition] = useStores().complaints.book.additionsTo(id);
+  const [addition] = useStores().complaints.saved.additionsTo(id);
   useStatusAnnouncement(entry);
 
   return (
@@ -75,7 +74,7 @@ export default observer(function ReportRow({ entry }) {
         <Glyph color={PALETTE.inkMuted} name="chevron-right" />
       </Tappable>
       <InsetContext value>
-        {unsent && !refCode && <UnsentNotice entry={entry} />}
+        {unsent && <Unsent entry={entry} />}
         <ReportNotices entry={entry} />
       </InsetContext>
       <WrappingRow spread style={styles.foot}>

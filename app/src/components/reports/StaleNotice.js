@@ -2,9 +2,9 @@ import Notice from '../../common/Notice.js';
 import { t } from '../../i18n.js';
 import useWhenReachable from '../useWhenReachable.js';
 
-/** Says why statuses may be behind the server, and reloads them when it answers again. */
+/** Says why statuses may be behind the server, and calls any `reload` when it answers again. */
 export default function StaleNotice({ error, reload }) {
-  useWhenReachable(Boolean(error) && !error.refused, reload);
+  useWhenReachable(Boolean(reload && error) && !error.refused, reload);
   if (!error) return null;
   return (
     <Notice

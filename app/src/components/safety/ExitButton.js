@@ -2,7 +2,6 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import GlyphButton from '../../common/GlyphButton.js';
 import { t } from '../../i18n.js';
-import { useStores } from '../../stores/context.js';
 import { PALETTE } from '../../theme.js';
 
 /** True of the navigation action that Exit sends, which no screen may hold up. */
@@ -11,11 +10,9 @@ export const isExit = ({ payload }) => payload?.routes?.[0].name === 'Neutral';
 /** For a Page's `action`. Closes every screen, and shows the neutral one. */
 export default function ExitButton() {
   const navigation = useNavigation();
-  const { toast } = useStores();
 
   function exit() {
     Keyboard.dismiss();
-    toast.hide();
     navigation.dispatch(CommonActions.reset({ routes: [{ name: 'Neutral' }] }));
   }
 

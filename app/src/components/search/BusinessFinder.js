@@ -13,6 +13,7 @@ import SearchBox from './SearchBox.js';
 
 /** A whole search page. `onChoose` must keep its identity, or every row renders again. */
 export default observer(function BusinessFinder({
+  exit,
   onChoose,
   onUnlisted,
   title,
@@ -31,15 +32,17 @@ export default observer(function BusinessFinder({
     if (isFocused && search.isStale) server.check();
   }, [isFocused, search, server]);
   const { showsMap } = search;
+  const toggle = {
+    icon: showsMap ? 'view-list' : 'map',
+    label: t(showsMap ? 'search.list' : 'search.map'),
+    labeled: true,
+    onPress: () => search.showMap(!showsMap),
+  };
 
   return (
     <Page
-      action={{
-        icon: showsMap ? 'view-list' : 'map',
-        label: t(showsMap ? 'search.list' : 'search.map'),
-        labeled: true,
-        onPress: () => search.showMap(!showsMap),
-      }}
+      action={exit ?? toggle}
+      secondAction={exit && toggle}
       belowTitle={<SearchBox text={search.text} />}
       title={title}
     >

@@ -1,59 +1,98 @@
-import { runInAction, toJS } from 'mobx';
-import { withoutReporterIfAnonymous } from '../../../../rules/complaints.js';
+import dayjs from 'dayjs';
+import { checkComplaint } from '../../../../rules/complaints.js';
+import { newFollowUpKey } from '../../../../rules/followUp.js';
 import { displayName } from '../../../../rules/licensedNames.js';
-import FormState from '../FormState.js';
-import { bestEffort } from '../StorageStore.js';
-import makeStore from '../makeStore.js';
-import { check, emptyValues, MODES, placeValues } from './formValues.js';
-import PhotoPicks from './PhotoPicks.js';
+import { HOUR_MS } from '../../../../rules/time.js';
 import PositionPick from './PositionPick.js';
+import ReportDraft from './ReportDraft.js';
 
-/**
- * A complaint being written. `save(values)` keeps each edit; `save(null)` forgets
- * them. One that `isMending` an unsent report is on the device whatever its switch says.
- */
-export default class ComplaintDraft {
-  form;
-  photos;
-  position;
-  /** Says that the app was killed behind the camera, and what became of the photo. */
-  reopenedNote = null;
-  #forgetLookups;
-  #isMending;
-  #queue;
-  #save;
+export const DRAFT_KEY = 'draft:complaint';
 
-  constructor({ device, forgetLookups, isMending, queue, save }) {
-    this.#forgetLookups = forgetLookups;
-    this.#isMending = isMending;
-    this.#queue = queue;
-    this.#save = save;
-    const form = new FormState({
+// Any finer time would tell when the form was opened, which the server keeps only to the hour.
+const lastWholeHour = (now) => dayjs(now - (now % HOUR_MS)).format();
+
+const emptyValues = () => ({
+  anonymous: true,
+  business: null,
+  category: undefined,
+  description: '',
+  followUpKey: newFollowUpKey(),
+  occurredAt: lastWholeHour(Date.now()),
+  placeAddress: '',
+  placeName: '',
+  position: null,
+  reporterEmail: '',
+  reporterName: '',
+  reporterPhone: '',
+  typesPlace: false,
+});
+
+/** The values for a `business`, or for a place that is typed from `placeName` on. */
+function placeValues({ business, placeName }) {
+  if (business) {
+    const { address, city, county, id, state, tradeName } = business;
+    return {
+      business: { address, city, county, id, state, tradeName },
+      typesPlace: false,
+    };
+  }
+  if (placeName == null) return {};
+  return { business: null, placeAddress: '', placeName, typesPlace: true };
+}
+
+/** The shared rules, on the fields that these values would send. */
+function check(values, isFindingPosition) {
+  const { business, placeAddress, placeName, position, typesPlace } = values;
+  const place = typesPlace
+    ? { placeAddress, placeName }
+    : {
+        businessId: business?.id,
+        placeAddress: undefined,
+        placeName: undefined,
+      };
+  const result = checkComplaint(
+    { ...values, ...place, ...position },
+    Date.now(),
+  );
+  return isFindingPosition
+    ? { fields: { ...result.fields, position: 'complaint.position.wait' } }
+    : result;
+}
+
+const toEntry = (
+  { anonymous, category, placeName },
+  { business, followUpKey },
+  keepNothing,
+) => ({
+  anonymous,
+  followUpKey,
+  kind: 'complaint',
+  ...(!keepNothing && {
+    businessId: business?.id,
+    category,
+    place: business?.tradeName ?? placeName,
+  }),
+});
+
+/** The one violation report being written. */
+export default class ComplaintDraft extends ReportDraft {
+  #storage;
+
+  constructor({ device, outbox, storage }) {
+    super({
       check: (values) => check(values, this.position.busy),
+      device,
       initial: emptyValues,
-      modes: MODES,
-      onChange: (changes) => this.#follow(changes),
-      send: (fields) => this.#file(fields),
+      key: DRAFT_KEY,
+      modes: ['anonymous', 'followUpKey', 'typesPlace'],
+      onChange: ({ category }) =>
+        category === 'human_trafficking' && storage.keepNothing(),
+      outbox,
+      storage,
+      toEntry,
     });
-    this.form = form;
-    this.photos = new PhotoPicks({
-      // Android may kill the app behind the camera; the mark reopens the form.
-      beforePick: () => isMending || this.#keep({ leftForPhoto: true }),
-      form,
-      maySave: () => !this.isUnsaved,
-      photos: device.photos,
-    });
-    this.position = new PositionPick({ ...device, form });
-    makeStore(this);
-  }
-
-  get started() {
-    return this.form.isEntered;
-  }
-
-  /** True if it is only in memory, and ends when its form is left. */
-  get isUnsaved() {
-    return this.form.values.keepNothing && !this.#isMending;
+    this.#storage = storage;
+    this.position = new PositionPick({ ...device, form: this.form });
   }
 
   /** The place, as it is shown. */
@@ -80,67 +119,21 @@ export default class ComplaintDraft {
 
   /** Takes a `business` or a typed `placeName`, as the person has chosen. */
   changePlace(place) {
-    if (place.business?.id !== this.form.values.business?.id) {
+    const { business, typesPlace } = this.form.values;
+    if (typesPlace || place.business?.id !== business?.id)
       this.position.leavePlace();
-    }
     this.form.set(placeValues(place));
   }
 
-  /** Empties the form and ignores answers still on their way. What is saved stays. */
+  /** The form's "Keep nothing" switch. */
+  keepNothing(isOn) {
+    if (isOn) this.#storage.keepNothing();
+    else this.#storage.forget();
+    return this.save();
+  }
+
   reset(prefilled) {
-    this.form.reset(prefilled);
-    this.photos.forgetLeftOut();
+    super.reset(prefilled);
     this.position.reset();
-    runInAction(() => (this.reopenedNote = null));
-  }
-
-  discard() {
-    if (this.isUnsaved) this.#forgetLookups?.();
-    this.photos.discard();
-    this.reset();
-    this.#keep();
-  }
-
-  async recoverPhoto() {
-    const outcome = (await this.photos.recover()) ? 'with' : 'without';
-    runInAction(() => (this.reopenedNote = `photos.reopened.${outcome}`));
-  }
-
-  #follow({ business, category, keepNothing, photos }) {
-    if (category === 'human_trafficking') {
-      return this.form.set({ keepNothing: true });
-    }
-    // At once, since a tab that is closed gives no later chance.
-    if (this.isUnsaved && (keepNothing || business)) this.#forgetLookups?.();
-    if (keepNothing !== undefined || photos) this.#placePhotos();
-    this.#keep();
-  }
-
-  #placePhotos() {
-    bestEffort(this.photos.setSaved(!this.isUnsaved));
-  }
-
-  get #kept() {
-    return withoutReporterIfAnonymous(toJS({ ...this.form.values }));
-  }
-
-  // A form that was only opened leaves no trace of which business it was about.
-  #keep(marks) {
-    const isKept = (marks || this.started) && !this.isUnsaved;
-    return bestEffort(this.#save(isKept ? { ...this.#kept, ...marks } : null));
-  }
-
-  async #file(fields) {
-    const values = this.#kept;
-    try {
-      await this.photos.setSaved(true);
-      await this.#queue.file(fields, values);
-    } catch {
-      this.#placePhotos();
-      throw new Error('complaint.notSaved');
-    }
-    this.reset();
-    this.#keep();
-    return fields.id;
   }
 }

@@ -1,102 +1,161 @@
+import { texasDay } from '../../../../rules/time.js';
 import { newId } from '../../device/ids.js';
 import { bestEffort } from '../StorageStore.js';
-import { photosOf } from './ComplaintBook.js';
-import dailyToken from './dailyToken.js';
+import { photosOf } from './SavedReports.js';
+import { keepBothVersions } from './upgrade.js';
 
-const filed = ({ refCode, trial }) => ({ refCode, status: 'submitted', trial });
+const TOKEN_KEY = 'deviceToken';
 
-const failed = (error) => ({
-  errors: error.fields ?? { report: error.message },
-  status: 'failed',
+export const receiptOf = ({ refCode, trial }) => ({
+  refCode,
+  status: 'submitted',
+  trial,
 });
 
+/** Returns a function that gives the day's random token for the daily limit. */
+function dailyToken(storage) {
+  let today;
+  async function tokenFor(day) {
+    const stored = await bestEffort(storage.get(TOKEN_KEY));
+    if (stored?.day === day) return stored.token;
+    const token = newId();
+    await bestEffort(storage.set(TOKEN_KEY, { day, token }));
+    return token;
+  }
+  return () => {
+    const day = texasDay(Date.now());
+    if (today?.day !== day) today = { day, token: tokenFor(day) };
+    return today.token;
+  };
+}
+
+// Our own server's word that it will never take this: invalid, cancelled, or an
+// addition to a report that it does not have.
+const isFinal = ({ kind }, { problem }) =>
+  [400, 409, ...(kind === 'addition' ? [404, 410, 422] : [])].includes(
+    problem?.status,
+  );
+
 /**
- * Returns `deliver(id, transfer)`: one try of whatever the entry waits for, with
- * its result written in the book. It rejects if the entry is to be tried again.
- * `transfer` is `{ signal, timeouts }`.
+ * Returns `deliver(id, { signal, timeouts })`: one try of whatever a saved entry
+ * waits for. It saves the result, and rejects if the entry is to be tried again.
  */
 export default function delivery({
   api,
-  book,
-  isOffline = () => false,
+  delay,
+  isOffline,
   photos,
-  spacing,
+  saved,
   storage,
   tell,
 }) {
   const deviceToken = dailyToken(storage);
 
   // A photo whose file is gone does not hold up the rest. The reporter is told.
-  async function upload(entry, send) {
-    const read = await Promise.all(
-      photosOf(entry).map((name) => photos.readPhoto(name)),
-    );
-    const kept = read.filter(Boolean);
-    const reply = await send(kept).catch(async (error) => {
-      if (error.code === 'id_reused') await spacing.beginAfter(entry);
-      throw error;
-    });
-    await spacing.beginAfter(entry);
-    return { photosLost: read.length - kept.length || undefined, reply };
-  }
-
-  async function sendComplaint(entry, transfer) {
-    const { followUpKey, id, unsent } = entry;
-    if (entry.mayHaveArrived === false && !isOffline()) {
-      await bestEffort(book.update(id, { mayHaveArrived: true }));
-    }
-    try {
-      const { photosLost, reply } = await upload(entry, async (kept) =>
-        api.sendComplaint({
-          ...transfer,
+  async function upload(entry, transfer) {
+    const { followUpKey, keepNothing, kind, unsent } = entry;
+    const names = unsent.photosAdditionId ? [] : photosOf(entry);
+    const read = await Promise.all(names.map((name) => photos.readPhoto(name)));
+    const options = { ...transfer, photos: read.filter(Boolean) };
+    const reply = await (kind === 'addition'
+      ? api.sendAddition({ ...options, fields: unsent.fields })
+      : api.sendComplaint({
+          ...options,
           deviceToken: await deviceToken(),
-          fields: { ...unsent.fields, followUpKey },
-          photos: kept,
-        }),
-      );
-      await book.update(id, { ...filed(reply), photosLost, unsent: undefined });
-      await book.deletePhotosOf(entry);
-    } catch (error) {
-      if (error.code === 'id_reused') {
-        await book.update(id, filed(error.problem));
-      } else if (error.problem?.status === 400) {
-        await book.update(id, { ...failed(error), mayHaveArrived: false });
-      } else throw error;
+          fields: {
+            ...unsent.fields,
+            followUpKey,
+            ...(keepNothing && { sendMail: false }),
+          },
+        }));
+    return { ...reply, photosLost: read.length - options.photos.length };
+  }
+
+  function queuePhotos(entry, reply) {
+    const { anonymous, createdAt, keepNothing, reportId, unsent } = entry;
+    const { followUpKey, refCode } = { ...entry, ...unsent.fields, ...reply };
+    const id = unsent.photosAdditionId;
+    return saved.add({
+      anonymous,
+      createdAt,
+      id,
+      keepNothing,
+      kind: 'addition',
+      mayHaveArrived: false,
+      reportId: reportId ?? entry.id,
+      status: 'queued',
+      unsent: {
+        fields: { followUpKey, id, refCode },
+        form: { photos: photosOf(entry), text: '' },
+      },
+    });
+  }
+
+  async function takeReceipt(entry, reply) {
+    const { id, kind, reportId, unsent } = entry;
+    const { photosLost } = reply;
+    await delay.beginAfter(entry);
+    if (unsent.photosAdditionId) await queuePhotos(entry, reply);
+    if (kind === 'addition') {
+      await saved.update(reportId, { lastAdditionId: reply.id, photosLost });
+      await saved.remove(id);
+    } else {
+      await saved.update(id, {
+        ...receiptOf(reply),
+        photosLost,
+        unsent: undefined,
+      });
+    }
+    if (!unsent.photosAdditionId)
+      await bestEffort(photos.deletePhotos(photosOf(entry)));
+  }
+
+  async function takeError(entry, error) {
+    if (isFinal(entry, error)) {
+      const errors = error.fields ?? { report: error.message };
+      await saved.update(entry.id, { errors, status: 'failed' });
+    } else if (error.code === 'id_reused') {
+      await delay.beginAfter(entry);
+      await keepBothVersions(saved, entry, receiptOf(error.problem));
+    } else {
+      // The server looks for a repeat before it looks for room.
+      const isNotStored =
+        error.code === 'no_room_for_photos' ||
+        (entry.mayHaveArrived === false &&
+          (error.refused || error.status === 413));
+      if (isNotStored) await saved.update(entry.id, { mayHaveArrived: false });
+      throw error;
     }
   }
 
-  async function sendAddition(entry, transfer) {
-    const { id, reportId, unsent } = entry;
-    try {
-      const { photosLost } = await upload(entry, (kept) =>
-        api.sendAddition({ ...transfer, fields: unsent.fields, photos: kept }),
-      );
-      await book.update(reportId, { lastAdditionId: id, photosLost });
-      await book.remove(id);
-    } catch (error) {
-      if (error.code === 'id_reused') {
-        // It was changed after a first version had arrived, so it follows that one.
-        const fields = { ...unsent.fields, id: newId() };
-        await book.update(id, { unsent: { ...unsent, fields } });
-      } else if (error.refused && ![408, 429].includes(error.status)) {
-        await book.update(id, failed(error));
-      } else throw error;
+  async function send(entry, transfer) {
+    if (entry.mayHaveArrived === false) {
+      // The system may be wrong about the network, and a probe leaves no doubt behind.
+      if (isOffline()) await api.health(transfer.signal);
+      const marked = await saved.update(entry.id, { mayHaveArrived: true });
+      if (marked?.status !== 'queued') return;
     }
+    const { error, reply } = await upload(entry, transfer).then(
+      (reply) => ({ reply }),
+      (error) => ({ error }),
+    );
+    // Another tab may have sent, edited or removed it meanwhile.
+    if ((await saved.read(entry.id))?.status !== 'queued') return;
+    await (reply ? takeReceipt(entry, reply) : takeError(entry, error));
   }
 
-  async function cancel({ id }, { signal }) {
+  async function cancel({ id, keepNothing }, { signal }) {
     const reply = await api.cancelComplaint(id, signal);
     await (reply.filed
-      ? book.update(id, { ...filed(reply), removedTooLate: true })
-      : book.remove(id));
-    tell?.(reply.filed ? 'myReports.tooLate.title' : 'myReports.stopped');
+      ? saved.update(id, { ...receiptOf(reply), removedTooLate: true })
+      : saved.remove(id));
+    if (!keepNothing)
+      tell(reply.filed ? 'myReports.tooLate.title' : 'myReports.stopped');
   }
 
   return async (id, transfer) => {
-    const entry = await book.reread(id);
+    const entry = await saved.read(id);
     if (entry?.status === 'cancelling') await cancel(entry, transfer);
-    if (entry?.status !== 'queued') return;
-    const send = entry.kind === 'addition' ? sendAddition : sendComplaint;
-    await send(entry, transfer);
+    if (entry?.status === 'queued') await send(entry, transfer);
   };
 }

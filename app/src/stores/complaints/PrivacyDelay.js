@@ -6,32 +6,27 @@ import makeStore from '../makeStore.js';
 const KEY = 'spacing';
 const WAIT_MS = { max: 60 * MINUTE_MS, min: 10 * MINUTE_MS };
 
-// Of a report that was added by its code, the device knows neither.
+// Release 0.2 knew neither of a report that was added by its code.
 const KINDS = { false: 'named', true: 'anonymous', undefined: 'unknown' };
 
 /**
  * Keeps named and anonymous reports apart in time: after one kind has gone, the
  * other waits a random while. Only the end of the wait is stored, and only until then.
  */
-export default class Spacing {
+export default class PrivacyDelay {
   /** kind -> when it may go again. */
   waits = {};
   #storage;
   #waitMs;
 
-  constructor({ storage, waitMs = WAIT_MS }) {
+  constructor(storage, waitMs = WAIT_MS) {
     this.#storage = storage;
     this.#waitMs = waitMs;
     makeStore(this, { waits: observableRef });
   }
 
-  get isActive() {
-    return Object.keys(this.waits).length > 0;
-  }
-
-  /** Undefined if the entry's kind may go now. */
-  waitOf({ anonymous }) {
-    return this.waits[KINDS[anonymous]];
+  holds({ anonymous }) {
+    return KINDS[anonymous] in this.waits;
   }
 
   /** Takes the stored waits, which another browser tab may have begun. */
@@ -61,7 +56,9 @@ export default class Spacing {
   #keep(waits) {
     this.waits = waits;
     return bestEffort(
-      this.isActive ? this.#storage.set(KEY, waits) : this.#storage.remove(KEY),
+      Object.keys(waits).length > 0
+        ? this.#storage.set(KEY, waits)
+        : this.#storage.remove(KEY),
     );
   }
 }

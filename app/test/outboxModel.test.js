@@ -45,7 +45,7 @@ const action = fc.oneof(
   fc.record({
     network: fc.constantFrom('pass', 'dropReply', 'refuse', 'loginPage'),
   }),
-  fc.record({ queue: fc.constantFrom('flush', 'restart') }),
+  fc.record({ sender: fc.constantFrom('flush', 'restart') }),
 );
 const life = fc.record({
   actions: fc.array(action, { maxLength: 3, minLength: 2 }),
@@ -61,12 +61,12 @@ test('through kills, lost replies and reconnects, every report is stored exactly
     const { death, kill, wrap } = mortal(steps);
     async function run() {
       const complaints = await launch(world, { wrap });
-      const { draft, queue } = complaints;
-      queue.flush();
+      const { draft, outbox } = complaints;
+      outbox.sender.flush();
       if (draft.started) await draft.form.submit();
-      for (const { file, network, queue: method } of actions) {
+      for (const { file, network, sender: method } of actions) {
         if (network) world.network.set(network);
-        if (method) await queue.sender[method]();
+        if (method) await outbox.sender[method]();
         if (!file) continue;
         const description = write(complaints);
         phone.offerPhotos(...(file.withPhoto ? [photo] : []));
@@ -77,7 +77,7 @@ test('through kills, lost replies and reconnects, every report is stored exactly
         await draft.form.submit();
         report.photos = Number(file.withPhoto);
       }
-      await queue.flush();
+      await outbox.sender.flush();
     }
     await Promise.race([run(), death]);
     await kill();
@@ -92,17 +92,17 @@ test('through kills, lost replies and reconnects, every report is stored exactly
         for (const each of lives) await live(each, reports);
 
         world.network.set('pass');
-        const { book, draft, queue } = await launch(world);
+        const { draft, outbox, saved } = await launch(world);
         if (draft.started) await draft.form.submit();
-        await queue.flush();
+        await outbox.sender.flush();
 
         expect(
-          book.entries.filter(({ status }) => status !== 'submitted'),
+          saved.all.filter(({ status }) => status !== 'submitted'),
         ).toEqual([]);
         for (const { description, photos } of reports) {
           const copies = copiesOf(world, description);
           expect(copies).toHaveLength(1);
-          expect(book.byId.get(copies[0].id).refCode).toBe(copies[0].ref_code);
+          expect(saved.byId.get(copies[0].id).refCode).toBe(copies[0].ref_code);
           const kept = world.sql(
             'select id from photos where complaint_id = ?',
             copies[0].id,

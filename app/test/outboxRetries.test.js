@@ -2,7 +2,7 @@ import { eventually } from '../../test/support/eventually.js';
 import { phone } from '../../test/support/phone/index.js';
 import { setUplink } from '../../test/support/phone/networking.js';
 import { makePhoto } from '../../test/support/photos.js';
-import { deletePhoto } from '../src/device/photos.js';
+import { deletePhotos } from '../src/device/photos.js';
 import {
   copiesOf,
   file,
@@ -20,15 +20,15 @@ afterEach(() => jest.restoreAllMocks());
 test('on a slow link, photos go in turn', async () => {
   const photo = await makePhoto({ grain: 60, height: 240, width: 320 });
   const complaints = await launch(scene.world);
-  phone.setOnline(false);
+  phone.setOnline(false, { reported: true });
   const reports = [];
   while (reports.length < 3) reports.push(await file(complaints, { photo }));
 
   const before = uploads().length;
   setUplink(uploads()[0].body.length / 600);
   phone.setOnline(true);
-  const flushed = complaints.queue.flush();
-  expect(complaints.queue.sender.troubleOf(reports[2])).toBeUndefined();
+  const flushed = complaints.outbox.sender.flush();
+  expect(complaints.outbox.sender.reasonFor(reports[2].id)).toBeUndefined();
   await eventually(() => reports[0].entry().refCode);
   expect(uploads().length - before).toBeLessThan(3);
   await flushed;
@@ -43,13 +43,13 @@ test('a stuck photo holds up no text, and no photo once it has stalled', async (
   const { world } = scene;
   const photo = await makePhoto();
   const complaints = await launch(world, { timeoutMs: 1500 });
-  const { sender } = complaints.queue;
+  const { sender } = complaints.outbox;
   world.network.set(({ body }) => body.includes('Stuck Bar') && 'stall');
   const stuck = await submit(complaints, { photo, placeName: 'Stuck Bar' });
   const text = await submit(complaints);
   expect([...sender.attempts.keys()]).toEqual([stuck.id, text.id]);
   await sender.sendDue();
-  expect(sender.setbacks.get(stuck.id).reason).toBe('slow');
+  expect(sender.retries.get(stuck.id).reason).toBe('slow');
 
   sender.flush();
   const next = await submit(complaints, { photo });
@@ -61,12 +61,12 @@ test('a stuck photo holds up no text, and no photo once it has stalled', async (
 test('a 503 is told as the server’s trouble, and tried less and less often', async () => {
   const { world } = scene;
   const complaints = await launch(world);
-  const { sender } = complaints.queue;
+  const { sender } = complaints.outbox;
   let now = Date.now();
   jest.spyOn(Date, 'now').mockImplementation(() => now);
   world.network.set('unavailable');
   const { id } = await file(complaints);
-  expect(sender.setbacks.get(id).reason).toBe('server');
+  expect(sender.retries.get(id).reason).toBe('server');
 
   const seconds = [];
   for (let second = 10; second <= 1300; second += 10) {
@@ -82,40 +82,60 @@ test('a report that is too large for a proxy is not uploaded again on every reco
   const complaints = await launch(scene.world);
   scene.world.network.set('tooLarge');
   const { entry, id } = await file(complaints);
-  await complaints.queue.flush();
+  await complaints.outbox.sender.flush();
 
   expect(entry().status).toBe('queued');
-  expect(complaints.queue.sender.setbacks.get(id).reason).toBe('tooLarge');
+  expect(complaints.outbox.sender.retries.get(id).reason).toBe('tooLarge');
   expect(uploads()).toHaveLength(1);
 });
 
-test('a report is not sent while it is open for mending, nor half mended', async () => {
+test('past the hourly limit, a report stays queued until the time that the server gave', async () => {
+  const complaints = await launch(scene.world);
+  const { sender } = complaints.outbox;
+  let now = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => now);
+  scene.world.network.set('hourlyLimit');
+  const { entry, id } = await file(complaints);
+  scene.world.network.set('pass');
+  now += 1799_000;
+  await sender.flush();
+  expect([entry().status, sender.reasonFor(id)]).toEqual(['queued', 'busy']);
+
+  now += 1000;
+  await sender.sendDue();
+  expect(entry().status).toBe('submitted');
+});
+
+test('with no room for photos, the words can go now, and the photos follow as an addition', async () => {
   const { world } = scene;
   const complaints = await launch(world);
-  const { queue } = complaints;
-  world.network.set('unavailable');
-  const [looked, changed] = [await file(complaints), await file(complaints)];
-  world.network.set('pass');
-  queue.beginMending(looked.id);
-  const { form } = queue.beginMending(changed.id);
-  await queue.flush();
-  expect(copiesOf(world, looked.description)).toEqual([]);
+  const { sender } = complaints.outbox;
+  world.network.set(({ body }) => body.includes('image/jpeg') && 'noRoom');
+  const { description, id } = await file(complaints, {
+    photo: await makePhoto(),
+  });
+  expect(sender.reasonFor(id)).toBe('noRoom');
+  await complaints.outbox.sendWithoutPhotos(id);
+  await sender.sendDue();
+  expect(copiesOf(world, description)).toHaveLength(1);
+  expect(complaints.saved.additionsTo(id)).toMatchObject([
+    { status: 'queued' },
+  ]);
 
-  await queue.keepEdits(changed.id, { ...form, description: 'Half of it' });
-  [looked, changed].forEach(({ id }) => queue.endMending(id));
-  await queue.flush();
-  expect(copiesOf(world, looked.description)).toHaveLength(1);
-  expect(copiesOf(world, changed.description)).toEqual([]);
-  const again = (await launch(world)).queue.beginMending(changed.id);
-  expect(again.form.description).toBe('Half of it');
+  world.network.set('pass');
+  await (await launch(world)).outbox.sender.flush();
+  expect(world.sql('select complaint_id from photos')).toEqual([
+    { complaint_id: id },
+  ]);
+  expect(phone.documentFiles()).toEqual([]);
 });
 
 test('a photo whose file is gone is counted, and the rest is sent', async () => {
   const complaints = await launch(scene.world);
   phone.setOnline(false);
   const { entry } = await file(complaints, { photo: await makePhoto() });
-  await deletePhoto(entry().unsent.form.photos[0]);
+  await deletePhotos(entry().unsent.form.photos);
   phone.setOnline(true);
-  await complaints.queue.flush();
+  await complaints.outbox.sender.flush();
   expect(entry()).toMatchObject({ photosLost: 1, status: 'submitted' });
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { MINUTE_MS } from '../../rules/time.js';
+import { eventually } from '../../test/support/eventually.js';
 import { phone } from '../../test/support/phone/index.js';
 import { file, launch, NAMED, sharedWorld } from './complaintsOnAPhone.js';
 
@@ -15,7 +16,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('on reconnecting, anonymous reports go first, and a named one 10 to 60 minutes later', async () => {
   const complaints = await launch(scene.world);
-  const { sender } = complaints.queue;
+  const { sender } = complaints.outbox;
   phone.setOnline(false);
   const named = await file(complaints, NAMED);
   const anonymous = [await file(complaints), await file(complaints)];
@@ -29,17 +30,17 @@ test('on reconnecting, anonymous reports go first, and a named one 10 to 60 minu
   ]);
   expect(sender.isKeptApart(named.entry())).toBe(true);
 
-  const { book, queue } = await launch(scene.world);
+  const { outbox } = await launch(scene.world);
   now += 10 * MINUTE_MS - 1;
-  await queue.flush();
-  expect(book.queued).toHaveLength(1);
+  await outbox.sender.flush();
+  expect(outbox.queued).toHaveLength(1);
   now += 50 * MINUTE_MS + 2;
-  await queue.sender.sendDue();
-  expect(book.queued).toEqual([]);
+  await outbox.sender.sendDue();
+  expect(outbox.queued).toEqual([]);
 
   now += 61 * MINUTE_MS;
-  await queue.sender.sendDue();
-  expect(phone.storage().spacing).toBeUndefined();
+  await outbox.sender.sendDue();
+  await eventually(() => !phone.storage().spacing, 'the wait to be deleted');
 });
 
 test.each([
@@ -52,7 +53,7 @@ test.each([
     await file(complaints, second),
   ];
   expect(statuses(...reports)).toEqual(['submitted', 'queued']);
-  await complaints.queue.sender.sendNow(reports[1].id);
+  await complaints.outbox.sender.sendNow(reports[1].id);
   expect(statuses(...reports)).toEqual(['submitted', 'submitted']);
 });
 
@@ -65,7 +66,7 @@ test('a named report waits for an anonymous one whose reply was lost, but not fo
   expect(named.entry().status).toBe('queued');
 
   now += 61 * MINUTE_MS;
-  await complaints.queue.sender.sendDue();
+  await complaints.outbox.sender.sendDue();
   expect(named.entry().status).toBe('submitted');
 });
 
@@ -91,9 +92,9 @@ test('whatever the order of filing, outages and restarts, the two kinds arrive 1
       if ('isOnline' in each) phone.setOnline(each.isOnline);
       if (each.relaunch) complaints = await launch(scene.world);
       now += (each.minutes ?? 0) * MINUTE_MS;
-      await complaints.queue.flush();
+      await complaints.outbox.sender.flush();
     }
-    expect(complaints.book.queued).toEqual([]);
+    expect(complaints.outbox.queued).toEqual([]);
     arrivals.slice(1).forEach(([isNamed, at], before) => {
       if (isNamed === arrivals[before][0]) return;
       expect(at - arrivals[before][1]).toBeGreaterThanOrEqual(10 * MINUTE_MS);

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react';
+import MenuRow from '../../common/MenuRow.js';
+import Notice from '../../common/Notice.js';
+import Outcome from '../../common/Outcome.js';
+import RowList from '../../common/RowList.js';
+import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
+import UnsavedNotice from '../UnsavedNotice.js';
+import ReportRow from './ReportRow.js';
+import StaleNotice from './StaleNotice.js';
+
+// Keyed, so that a recycled row keeps nothing of the report before it.
+const renderItem = ({ item }) => <ReportRow entry={item} key={item.id} />;
+
+/** The violation reports on this device. `update` is what `useUpdates` gives. */
+export default observer(function ComplaintList({ onRefresh, update }) {
+  const navigation = useNavigation();
+  const { complaints, session } = useStores();
+  const signIn = {
+    onPress: () => navigation.navigate('SignIn'),
+    title: t('myReports.signIn'),
+  };
+  return (
+    <RowList
+      empty={
+        <Outcome
+          icon="assignment"
+          text={t('myReports.empty.text')}
+          title={t('myReports.empty.title')}
+        />
+      }
+      header={
+        <>
+          <StaleNotice error={update.error} reload={update.load} />
+          <UnsavedNotice />
+          {session.expired && (
+            <Notice
+              actions={[signIn]}
+              text={t('myReports.signInExpired')}
+              tone="warning"
+            />
+          )}
+          <MenuRow
+            icon="add"
+            leadsOn
+            onPress={() => navigation.navigate('AddByCode')}
+            title={t('followUp.byCode.open')}
+          />
+        </>
+      }
+      items={complaints.rows}
+      onRefresh={onRefresh}
+      renderItem={renderItem}
+    />
+  );
+});
