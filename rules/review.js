@@ -47,6 +47,7 @@ export const EVENT_TYPES = [
 /** More reports than this about one business are shown and mailed as one. */
 export const CROWD_SIZE = 20;
 export const MAX_REPORTS_PER_CHANGE = 500;
+const MAX_REPORTS_PER_RELEASE = 100;
 export const MAX_NOTE_LENGTH = 5000;
 
 /** Null or an empty text clears it. */
@@ -102,4 +103,19 @@ export const noteSchema = z.object({
 export const reopenSchema = z.object({
   reason: paragraphs('review.reason', MAX_NOTE_LENGTH),
   version: version.optional(),
+});
+
+const included = (what) =>
+  z.boolean('fields.trueOrFalse').default(false).describe(`Includes ${what}.`);
+
+/** Which reports go to whom outside the agency, and with what. */
+export const releaseSchema = z.strictObject({
+  ids: z
+    .array(reportId, 'review.releaseIds')
+    .min(1, 'review.releaseIds')
+    .max(MAX_REPORTS_PER_RELEASE, 'review.releaseIds'),
+  recipient: line('review.recipient'),
+  notes: included('private notes and the history of changes'),
+  reporter: included('reporters, filers, witnesses and a phone’s position'),
+  photos: included('the photos’ ids'),
 });

@@ -1,3 +1,4 @@
+import { displayName } from '../../rules/licensedNames.js';
 import {
   BREACH_CATEGORY,
   REPORT_CATEGORIES,
@@ -48,6 +49,13 @@ export const OUTCOMES = {
   spam: 'Spam',
 };
 
+export const CHANNELS = {
+  phone: 'Phone',
+  email: 'E-mail',
+  mail: 'Mail',
+  in_person: 'In person',
+};
+
 export const counted = (count, noun) =>
   `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 
@@ -66,3 +74,13 @@ export const inWords = (name) =>
     .replace(/_|(?=[A-Z])/g, ' ')
     .toLowerCase()
     .replace(/^./, (letter) => letter.toUpperCase());
+
+/** The name of the place that a report now counts against. */
+export const placeNameOf = ({ businessId, movedTo, placeName }) =>
+  businessId ? displayName(movedTo?.name ?? placeName) : placeName;
+
+/** Which reports a reviewer works. */
+export function roleOf({ counties, supervisor }) {
+  if (supervisor) return 'Supervisor';
+  return counties.length > 0 ? counties.join(', ') : 'All counties';
+}

@@ -9,13 +9,16 @@ import { addLinkRoutes } from './linkRoutes.js';
 import { addOverviewRoutes } from './overview/routes.js';
 import { addViolationRoutes } from './violationRoutes.js';
 import { addChangeRoutes } from './working/changeRoutes.js';
+import { addEntryRoutes } from './working/entryRoutes.js';
 import { addRecordRoutes } from './working/recordRoutes.js';
+import { addReleaseRoute } from './working/releaseRoute.js';
 
 /** For reviewers and service tokens, each with the reports that they may see. */
 async function reportRoutes(app) {
   addListRoutes(app);
   addRecordRoutes(app);
   addChangeRoutes(app);
+  addEntryRoutes(app);
   addOverviewRoutes(app);
   addFeedRoute(app);
 }
@@ -29,6 +32,7 @@ async function supervisorRoutes(app) {
   addLinkRoutes(app);
   addDomainRoutes(app);
   addViolationRoutes(app);
+  addReleaseRoute(app);
   addAuditRoute(app);
 }
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CHANNELS } from '../../rules/enteredReports.js';
 import { optional, yesOrNo } from '../../rules/fields.js';
 import {
   EVENT_TYPES,
@@ -49,6 +50,10 @@ export const caseView = z.object({
   businessId: z.string().nullable(),
   county: z.string().nullable(),
   receivedAt: z.string().describe('Only to the hour, if it is anonymous.'),
+  channel: z
+    .enum(CHANNELS)
+    .nullable()
+    .describe('How it came, if a reviewer entered it.'),
   closedAt: z.string().nullable(),
   anonymous: z.boolean(),
   trial: z.boolean(),

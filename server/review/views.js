@@ -17,6 +17,7 @@ export const viewOfCase = (record) => ({
   businessId: record.businessId,
   caseNumber: record.caseNumber,
   category: record.category,
+  channel: record.channel,
   closedAt: record.closedAt,
   county: record.county,
   duplicateOf: record.duplicateOf,

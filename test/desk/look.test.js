@@ -22,16 +22,35 @@ async function tour({ claim, desk, file, world }, stop) {
 
   await press('Filters');
   await find(refCode);
-  await page.keyboard.type('xm');
+  await role('checkbox', `Tick ${refCode}`).check();
+  await press('Add a note');
   await role('img', 'Photo 1').waitFor();
   await stop('filters');
   await page.keyboard.press('Escape');
-  await page.keyboard.press('c');
+  await press('Close', desk.pane);
   await stop('closing');
+  await answer('Dismiss');
+  await press(/^Assignee/);
+  await stop('assigning');
+  await answer('Assign to me');
+  await press('Export');
+  await see('In the file');
+  await stop('export');
   await answer('Dismiss');
   await type('Search reports', 'pitchers');
   await see('Added by the reporter');
   await stop('conversation');
+
+  await press('Release copy', desk.pane);
+  await type('Released to', 'The county attorney');
+  await stop('releasing');
+  await answer('Make the copy');
+  await stop('release');
+  await go('Enter a report');
+  await press('Enter report');
+  await stop('entry');
+  await press('Breach of peace report');
+  await stop('breach-entry');
 
   await go('Businesses');
   await type('Search businesses', DEMO_PERMIT);
@@ -41,7 +60,9 @@ async function tour({ claim, desk, file, world }, stop) {
   await go('Claims');
   await press('Print 1 waiting letter');
   await stop('letters');
-  await answer('Issue and print');
+  await answer('Print');
+  await stop('printed');
+  await answer('Yes, mark as issued');
   await stop('claims');
   await go('Statistics');
   await see('By county');
@@ -51,13 +72,24 @@ async function tour({ claim, desk, file, world }, stop) {
   await stop('audit');
 }
 
+/** The texts that a browser's translation would put out of React's reach. */
+const textsWithSiblings = (page) =>
+  page.evaluate(() =>
+    [...globalThis.document.querySelectorAll('#root *, .print-sheet *')]
+      .filter(({ childNodes }) => childNodes.length > 1)
+      .flatMap(({ childNodes }) => [...childNodes])
+      .filter(({ nodeName }) => nodeName === '#text')
+      .map(({ data }) => data),
+  );
+
 describeInChromium('every page of the desk', () => {
   const scene = deskScene();
 
-  test('meets WCAG 2.1 AA as far as axe can tell, in the light and the dark', async () => {
+  test('meets WCAG 2.1 AA as far as axe can tell, in the light and the dark, and can be translated', async () => {
     const { page } = scene.desk;
     const faults = [];
     await tour(scene, async (name) => {
+      faults.push(...(await textsWithSiblings(page)));
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         const found = await accessFaults(page, RULES[colorScheme]);

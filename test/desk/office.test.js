@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { DEMO_PERMIT, OTHER_PERMIT } from '../../server/sample/demo.js';
 import { describeInChromium } from '../support/chromium.js';
 import { call } from '../support/http.js';
@@ -34,12 +35,15 @@ describeInChromium('the desk’s other pages', () => {
     expect((await admin('permit-links')).items[0].holderDomain).toBeNull();
 
     await press('Print 2 waiting letters');
-    await answer('Issue and print');
+    await answer('Print');
     await page.waitForFunction(() => globalThis.prints === 1);
     await page.emulateMedia({ media: 'print' });
     const letters = await page.getByRole('article').allInnerTexts();
     expect(letters).toHaveLength(2);
     expect(letters[0]).toContain('215 Calle Imaginaria\nSan Antonio, TX 78205');
+    await page.emulateMedia({ media: 'screen' });
+    await answer('Yes, mark as issued');
+    await see('No letters wait');
     const [code] = /^[0-9A-Z]{8}$/m.exec(letters[0]);
     await call(`${scene.world.server.url}/permit-links/confirm`, {
       json: { code, permitNumber: OTHER_PERMIT },
@@ -81,8 +85,97 @@ describeInChromium('the desk’s other pages', () => {
     await role('combobox', 'Kind').selectOption('Breach of peace report');
     await role('row', /^Gambling/).waitFor({ state: 'hidden' });
     await role('row', /^Breach of peace 7 2 /).waitFor();
+    await role('table', 'Most reported businesses')
+      .getByRole('link')
+      .first()
+      .waitFor();
+    await role('table', 'Open, by assignee').getByText('Unassigned').waitFor();
+    await role('combobox', 'County').selectOption('Loving');
+    await see('No reports to count');
+    await scene.desk.press('Remove Loving');
+    await see('By county');
     await type('Received until', '2001-01-01');
     await see('No reports to count');
+  });
+
+  test('letters wait until they are known to have printed, and a batch holds only its own', async () => {
+    const { admin, answer, dialog, go, page, press, see, signIn } = scene.desk;
+    await scene.claim('ana@moonrise.example', OTHER_PERMIT);
+    await scene.claim('bo@mail.example', '5552005');
+    const due = async () => (await admin('permit-links?letter=due')).total;
+    await signIn();
+    await go('Claims');
+    const loseReply = async (route) => route.fetch().then(() => route.abort());
+    await page.route('**/letters', loseReply, { times: 1 });
+    await press('Print 2 waiting letters');
+    await press('Print', dialog);
+    await see('Try again', dialog);
+    expect(await due()).toBe(2);
+    await answer('Try again');
+    await see('Did 2 letters come out');
+    expect(await scene.desk.asksBeforeReload()).toBe(true);
+    await answer('No, keep them waiting');
+
+    await press('Letter: bo@mail.example');
+    await answer('Print');
+    await see('Did 1 letter come out');
+    expect(await page.locator('.letter').count()).toBe(1);
+    await answer('Yes, mark as issued');
+    expect(await due()).toBe(1);
+  });
+
+  test('the audit record is filtered by code and day, and exported', async () => {
+    const { answer, go, listed, page, press, role, see, signIn, type } =
+      scene.desk;
+    await signIn();
+    const [{ id, refCode }] = await listed('open=true&sort=priority');
+    await scene.desk.opened(refCode);
+    await go('Audit record');
+    await type('Reference code', refCode);
+    await page.keyboard.press('Enter');
+    await role('combobox', 'What').selectOption('Report opened');
+    await see('1–1 of 1');
+    expect(await page.innerText('main')).not.toContain(id);
+    await press('Export');
+    const [file] = await Promise.all([
+      page.waitForEvent('download'),
+      answer('Export'),
+    ]);
+    expect(readFileSync(await file.path(), 'utf8')).toContain(refCode);
+    await type('Until', '2001-01-01');
+    await see('No entries match');
+  });
+
+  test('runs where the browser blocks site data, and says that nothing is kept', async () => {
+    const { page, rows, see, signIn } = scene.desk;
+    await page.addInitScript(() => {
+      for (const name of ['localStorage', 'sessionStorage']) {
+        Object.defineProperty(globalThis, name, {
+          get() {
+            throw new DOMException('Access is denied.', 'SecurityError');
+          },
+        });
+      }
+    });
+    await signIn();
+    await see('nothing will be kept');
+    await scene.desk.press('All');
+    await see('1–25 of 34');
+    expect(await rows.count()).toBe(25);
+  });
+
+  test('asks before an unsent note is lost to a reload or a sign-out', async () => {
+    const { answer, asksBeforeReload, pane, press, see, signIn, write } =
+      scene.desk;
+    await signIn();
+    await pane.getByText('fictional').first().waitFor();
+    expect(await asksBeforeReload()).toBe(false);
+    await write('n', 'Half a thought');
+    expect(await asksBeforeReload()).toBe(true);
+    await press('Sign out');
+    await see('Sign out with unfinished work?');
+    await answer('Sign out');
+    await see('Sign in to the desk');
   });
 
   test('only a reviewer gets in, and the browser keeps nothing that lasts', async () => {
@@ -113,7 +206,7 @@ describeInChromium('the desk’s other pages', () => {
     await page.clock.install();
     await signIn();
     await pane.getByText('fictional').first().waitFor();
-    await page.keyboard.type('nHalf a thought');
+    await scene.desk.write('n', 'Half a thought');
     await page.clock.fastForward('29:00');
     await see('Still there?');
     await page.keyboard.press('Shift');

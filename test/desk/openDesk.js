@@ -31,6 +31,12 @@ export async function openDesk(browser, world, options) {
     JSON.parse(await page.evaluate(() => sessionStorage['desk.session'])).token;
   const opened = (refCode) => role('group', `Report ${refCode}`).waitFor();
 
+  /** Calls /admin with this window's sign-in. Resolves to the reply's body. */
+  async function admin(path, request) {
+    const url = `${world.server.url}/admin/${path}`;
+    return (await call(url, { token: await token(), ...request })).body;
+  }
+
   async function giveMailedCode(email) {
     if (page.url() === 'about:blank') {
       await page.goto(`${world.network.url}/desk`);
@@ -48,15 +54,26 @@ export async function openDesk(browser, world, options) {
   }
 
   return {
-    /** Calls /admin with this window's sign-in. Resolves to the reply's body. */
-    async admin(path, request) {
-      const url = `${world.server.url}/admin/${path}`;
-      return (await call(url, { token: await token(), ...request })).body;
-    },
+    admin,
     /** Presses a button of the dialog, which then closes. */
     async answer(name) {
       const asking = await dialog.elementHandle();
       await press(name, dialog);
+      await asking.waitForElementState('hidden');
+    },
+    asksBeforeReload: () =>
+      page.evaluate(
+        () =>
+          !globalThis.dispatchEvent(
+            new Event('beforeunload', { cancelable: true }),
+          ),
+      ),
+    /** Opens a dialog by its key, and gives the answer with this number. */
+    async choose(key, number) {
+      await page.keyboard.press(key);
+      const asking = await dialog.elementHandle();
+      await page.keyboard.press(String(number));
+      await page.keyboard.press('Enter');
       await asking.waitForElementState('hidden');
     },
     async close() {
@@ -73,10 +90,21 @@ export async function openDesk(browser, world, options) {
     },
     giveMailedCode,
     go: (name) => page.getByRole('navigation').getByText(name).click(),
+    listed: async (query) => (await admin(`reports?${query}`)).items,
     opened,
     page,
     pane,
     press,
+    /** Opens the desk with a sign-in that was made elsewhere. */
+    async resume(email, token) {
+      await page.goto(`${world.network.url}/desk`);
+      await page.evaluate(
+        (kept) => sessionStorage.setItem('desk.session', JSON.stringify(kept)),
+        { activeAt: Date.now(), email, token },
+      );
+      await page.reload();
+      await role('region', 'Reports').waitFor();
+    },
     role,
     rows,
     see,
@@ -86,6 +114,27 @@ export async function openDesk(browser, world, options) {
       await page.getByText('Check your e-mail').waitFor({ state: 'hidden' });
     },
     token,
+    /** Does what a browser's translation does: each text becomes a <font>. */
+    translate: () =>
+      page.evaluate(() => {
+        const { document, NodeFilter } = globalThis;
+        const walker = document.createTreeWalker(
+          document.body,
+          NodeFilter.SHOW_TEXT,
+        );
+        const texts = [];
+        while (walker.nextNode()) texts.push(walker.currentNode);
+        for (const text of texts) {
+          const font = document.createElement('font');
+          font.textContent = text.data;
+          text.replaceWith(font);
+        }
+      }),
     type,
+    /** Opens the note (n) or the message (m), and types in it. */
+    async write(key, text) {
+      await page.keyboard.press(key);
+      await pane.getByRole('textbox').fill(text);
+    },
   };
 }

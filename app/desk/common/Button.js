@@ -1,8 +1,14 @@
-import Icon from './Icon.js';
+import { Children } from 'react';
+import { Glyph } from '../../src/shared.js';
+
+/** A Glyph in the color of the text around it. */
+export const Icon = ({ name, size = 16 }) => (
+  <Glyph color="inherit" name={name} size={size} />
+);
 
 /**
- * A button sized for a mouse. `look` is solid, danger or quiet. With no children
- * it is its icon alone, named by `label`. `shortcut` is the key that presses it.
+ * A button sized for a mouse. `look` is solid, danger, quiet or link. With no
+ * children it is its icon alone, named by `label`. `shortcut` is its key.
  */
 export default function Button({
   children,
@@ -23,7 +29,9 @@ export default function Button({
       {...props}
     >
       {icon && <Icon name={icon} size={18} />}
-      {children}
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? <span>{child}</span> : child,
+      )}
     </button>
   );
 }

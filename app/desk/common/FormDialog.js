@@ -7,13 +7,11 @@ import {
   useFormContext,
 } from '../../src/shared.js';
 import Button from './Button.js';
-import Dialog from './Dialog.js';
+import Dialog, { DialogButton } from './Dialog.js';
 
-/**
- * A question or a small form, which closes once `send` has succeeded. It keeps
- * the `send` that it opened with, and so acts on what was on screen then.
- */
-export default observer(function FormDialog({
+/** A question or a small form, which closes only once `send` has succeeded. */
+const FormDialog = observer(function FormDialog({
+  cancelTitle = 'Cancel',
   check = (value) => ({ value }),
   children,
   initial = {},
@@ -29,7 +27,10 @@ export default observer(function FormDialog({
       new FormState({
         check,
         initial: () => initial,
-        send: (value) => send({ ...value }).then(() => true),
+        async send(value) {
+          await send({ ...value });
+          return true;
+        },
       }),
   );
   const context = useFormContext(form, onClose);
@@ -43,7 +44,7 @@ export default observer(function FormDialog({
         {children}
         {submitTitle && (
           <footer>
-            <Button onClick={dismiss}>Cancel</Button>
+            <Button onClick={dismiss}>{cancelTitle}</Button>
             <Button
               aria-busy={form.submitting}
               look={look}
@@ -57,3 +58,13 @@ export default observer(function FormDialog({
     </Dialog>
   );
 });
+
+export default FormDialog;
+
+/** A Button that opens a FormDialog, whose props are `form`. */
+export const FormButton = ({ form, ...button }) => (
+  <DialogButton
+    dialog={(onClose) => <FormDialog {...form} onClose={onClose} />}
+    {...button}
+  />
+);

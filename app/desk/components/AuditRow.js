@@ -1,55 +1,60 @@
-import { formatMoment, useStores } from '../../src/shared.js';
-import Button from '../common/Button.js';
+import { formatMoment } from '../../src/shared.js';
 import { inWords } from '../labels.js';
-
-const ON_A_REPORT = [
-  'reporter_details_opened',
-  'status_changed',
-  'report_changed',
-  'report_reopened',
-  'note_added',
-  'message_sent',
-];
+import { reportHref } from '../stores/RouteStore.js';
 
 export const ACTIONS = Object.fromEntries(
   [
-    ...ON_A_REPORT,
-    ...['reports_exported', 'report_erased', 'violation_withdrawn'],
+    ...['report_opened', 'reporter_details_opened', 'report_printed'],
+    ...['report_entered', 'status_changed', 'report_changed', 'change_undone'],
+    ...['report_reopened', 'note_added', 'message_sent', 'report_erased'],
+    ...['report_released', 'reports_exported', 'reporter_details_exported'],
+    ...['audit_exported', 'violation_withdrawn'],
     ...['letter_issued', 'holder_linked', 'employee_linked', 'link_revoked'],
     ...['domain_recorded', 'domain_withdrawn'],
-    ...['reviewer_added', 'reviewer_removed', 'token_added', 'token_removed'],
+    ...['reviewer_signed_in', 'second_factor_set_up', 'second_factor_passed'],
+    ...[
+      'second_factor_failed',
+      'second_factor_reset',
+      'reviewer_added',
+      'reviewer_removed',
+      'token_added',
+      'token_removed',
+    ],
   ].map((action) => [action, inWords(action)]),
 );
 
+// It means nothing to a reader. The details name a link's person and permit.
+const UUID = /^[\da-f]{8}-[\da-f-]{27}$/;
+
 function describe(detail) {
   if (Array.isArray(detail)) return detail.join(', ');
+  if (typeof detail === 'boolean') return detail ? 'yes' : 'no';
   if (typeof detail !== 'object') return String(detail);
   return Object.entries(detail ?? {})
+    .filter(([, value]) => !UUID.test(value))
     .map(([name, value]) => `${inWords(name)}: ${describe(value) || 'none'}`)
     .join(' · ');
 }
 
+function Subject({ kind, refCode, subjectId: id }) {
+  if (!refCode) return <td>{UUID.test(id) ? '' : id}</td>;
+  return (
+    <td>
+      <a className="code" href={reportHref({ id, kind })} translate="no">
+        {refCode}
+      </a>
+    </td>
+  );
+}
+
 export default function AuditRow({ entry }) {
-  const desk = useStores();
-  const { action, actor, at, detail, subjectId } = entry;
+  const { action, actor, at, detail } = entry;
   return (
     <tr>
       <td>{formatMoment(at)}</td>
       <td>{actor}</td>
       <td>{inWords(action)}</td>
-      <td className="code">
-        {ON_A_REPORT.includes(action) ? (
-          <Button
-            label={`Open report ${subjectId}`}
-            look="link"
-            onClick={() => desk.openById(subjectId)}
-          >
-            {subjectId}
-          </Button>
-        ) : (
-          subjectId
-        )}
-      </td>
+      <Subject {...entry} />
       <td className="muted">{describe(detail)}</td>
     </tr>
   );

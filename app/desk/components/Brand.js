@@ -4,7 +4,7 @@ export default function Brand() {
   return (
     <span className="brand">
       <img alt="" src={logo} />
-      Review Desk
+      <span>Review Desk</span>
     </span>
   );
 }

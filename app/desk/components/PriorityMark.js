@@ -1,4 +1,4 @@
-import Icon from '../common/Icon.js';
+import { Icon } from '../common/Button.js';
 import { PRIORITIES } from '../labels.js';
 
 const ICONS = {
@@ -11,7 +11,7 @@ export default function PriorityMark({ priority }) {
   return (
     <span className={`priority ${priority}`}>
       <Icon name={ICONS[priority]} size={15} />
-      {PRIORITIES[priority]}
+      <span>{PRIORITIES[priority]}</span>
     </span>
   );
 }

@@ -3,7 +3,6 @@ import { joined, useStores } from '../../src/shared.js';
 import Filter from '../common/Filter.js';
 import Loaded from '../common/Loaded.js';
 import Pager from '../common/Pager.js';
-import useLoaded from '../common/useLoaded.js';
 import BusinessPage from '../components/business/BusinessPage.js';
 import { hrefOf } from '../stores/RouteStore.js';
 
@@ -15,7 +14,7 @@ const Found = ({ items, openId }) => (
           aria-current={id === openId || undefined}
           href={hrefOf('businesses', id)}
         >
-          <strong>{tradeName}</strong>{' '}
+          <strong>{tradeName}</strong>
           <small>
             {joined(
               [joined([address, city]), closeMatch && 'Close match'],
@@ -29,8 +28,7 @@ const Found = ({ items, openId }) => (
 );
 
 export default observer(function BusinessesScreen() {
-  const { businesses, route } = useStores();
-  const list = useLoaded(businesses);
+  const { businesses: list, route } = useStores();
   const [id] = route.parts;
   return (
     <div className="panes narrow-first">
@@ -47,7 +45,7 @@ export default observer(function BusinessesScreen() {
           />
         </div>
         <div className="scrolls">
-          <Loaded from={list.result} what="businesses">
+          <Loaded from={list} what="businesses">
             {({ items }) =>
               items?.length > 0 ? (
                 <Found items={items} openId={id} />

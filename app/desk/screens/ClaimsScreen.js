@@ -5,20 +5,17 @@ import Filter from '../common/Filter.js';
 import Loaded from '../common/Loaded.js';
 import Pager from '../common/Pager.js';
 import Table from '../common/Table.js';
-import useLoaded from '../common/useLoaded.js';
 import ClaimRow from '../components/claims/ClaimRow.js';
-import IssuedLetters from '../components/claims/IssuedLetters.js';
-import LettersButton from '../components/claims/LettersButton.js';
+import Letters from '../components/claims/Letters.js';
 
 const STATES = { pending: 'Waiting', linked: 'Linked', revoked: 'Revoked' };
-const COLUMNS = ['Person', 'Permit', 'Mailing address', 'Standing', 'Actions'];
+const COLUMNS = ['Person', 'Permit', 'Mailing address', 'Status', 'Actions'];
 
 export default observer(function ClaimsScreen() {
-  const list = useLoaded(useStores().claims.list);
+  const { list } = useStores().claims;
   const { ownerName, permitHolderId } = list.filters;
   return (
     <div className="page">
-      <IssuedLetters />
       <div className="card">
         <div className="tools labeled">
           <Filter label="Show" list={list} name="state" options={STATES} />
@@ -29,13 +26,13 @@ export default observer(function ClaimsScreen() {
               icon="close"
               onClick={() => list.filterOnly({ state: 'pending' })}
             >
-              Only for {ownerName ?? 'one holder'}
+              {`Only for ${ownerName ?? 'one holder'}`}
             </Button>
           )}
           <Pager list={list} />
-          <LettersButton />
+          <Letters />
         </div>
-        <Loaded from={list.result} what="the claims">
+        <Loaded from={list} what="the claims">
           {({ items }) =>
             items.length > 0 ? (
               <Table className="claims" columns={COLUMNS} label="Claims">

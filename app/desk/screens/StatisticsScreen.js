@@ -1,12 +1,12 @@
 import { useStores } from '../../src/shared.js';
 import Filter, { YES_OR_NO } from '../common/Filter.js';
 import Loaded from '../common/Loaded.js';
-import useLoaded from '../common/useLoaded.js';
+import CountyFilter from '../components/CountyFilter.js';
 import Charts from '../components/statistics/Charts.js';
 import { KINDS } from '../labels.js';
 
 export default function StatisticsScreen() {
-  const list = useLoaded(useStores().statistics);
+  const list = useStores().statistics;
   return (
     <div className="page">
       <div className="card tools labeled">
@@ -19,8 +19,9 @@ export default function StatisticsScreen() {
           name="trial"
           options={YES_OR_NO}
         />
+        <CountyFilter list={list} />
       </div>
-      <Loaded from={list.result} what="the statistics">
+      <Loaded from={list} what="the statistics">
         {(statistics) => <Charts {...statistics} />}
       </Loaded>
     </div>

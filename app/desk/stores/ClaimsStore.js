@@ -1,10 +1,16 @@
-import { observableRef, reaction, runInAction } from 'mobx';
+import { observableRef } from 'mobx';
 import { makeStore } from '../../src/shared.js';
 import ListStore from './ListStore.js';
 
+const DECIDED = {
+  approve: 'is linked',
+  refuse: 'is refused',
+  revoke: 'is no longer linked',
+};
+
 /** Who asks to act for a permit, and who already does. */
 export default class ClaimsStore {
-  /** Those issued and not yet put away. Their codes cannot be fetched again. */
+  /** The batch at the printer. Its claims wait until it is said to have printed. */
   letters = [];
   list;
   #desk;
@@ -20,17 +26,20 @@ export default class ClaimsStore {
         ]);
         return { ...page, lettersDue: due.total };
       },
-      { state: 'pending' },
+      { filters: { state: 'pending' } },
     );
     makeStore(this, { letters: observableRef });
   }
 
-  approve({ email, id }) {
-    return this.#act(this.#desk.api.approve(id), `${email} is linked.`);
-  }
-
-  revoke({ email, id }) {
-    return this.#act(this.#desk.api.revoke(id), `${email} is not linked.`);
+  /** `decision` is approve, refuse or revoke. */
+  decide({ email, id }, decision) {
+    const request = this.#desk.api.decideLink(id, decision).catch((error) => {
+      if (error.code === 'link_state_conflict') {
+        error.message = 'This has been decided meanwhile. Nothing was changed.';
+      }
+      throw error;
+    });
+    return this.#act(request, `${email} ${DECIDED[decision]}.`);
   }
 
   recordDomain(holderId, domain) {
@@ -44,36 +53,26 @@ export default class ClaimsStore {
   }
 
   /** With no `ids`, every letter that waits. A claim's new letter voids its last. */
-  async issueLetters(ids) {
-    const { items } = await this.#act(this.#desk.api.issueLetters(ids));
-    if (items.length === 0) {
-      this.#desk.toast.show('No letter is waiting any more.');
-      return;
-    }
-    const isValid = ({ id }) => !items.some((letter) => letter.id === id);
-    runInAction(() => {
-      this.letters = [...this.letters.filter(isValid), ...items];
-    });
+  async writeLetters(ids) {
+    const { api, toast } = this.#desk;
+    const { items } = await this.#act(api.writeLetters(ids));
+    if (items.length === 0) toast.show('No letter is waiting any more.');
+    this.setLetters(items);
   }
 
-  /** Returns what stops the listening. */
-  onIssued(listener) {
-    return reaction(
-      () => this.letters,
-      (letters) => letters.length > 0 && listener(),
-    );
+  confirmLetters() {
+    const request = this.#desk.api.confirmLetters(this.letters);
+    return this.#act(request, 'Marked as issued.');
   }
 
-  putLettersAway() {
-    this.letters = [];
+  setLetters(letters) {
+    this.letters = letters;
   }
 
   async #act(request, done) {
-    const { counts, toast } = this.#desk;
-    const reply = await request;
+    const { refresher, toast } = this.#desk;
+    const reply = await refresher.act(request);
     if (done) toast.show(done);
-    counts.load();
-    await this.list.load();
     return reply;
   }
 }

@@ -1,12 +1,14 @@
 import { reaction } from 'mobx';
-import { REPORT_KINDS } from '../../../rules/review.js';
-import { MINUTE_MS } from '../../../rules/time.js';
-import { Loadable, ToastStore } from '../../src/shared.js';
+import { askBeforeUnload, Loadable, ToastStore } from '../../src/shared.js';
 import ClaimsStore from './ClaimsStore.js';
+import EntryStore from './EntryStore.js';
 import ListStore from './ListStore.js';
 import QueueStore from './QueueStore.js';
-import RouteStore, { reportHref } from './RouteStore.js';
+import Refresher from './Refresher.js';
+import ReleaseStore from './ReleaseStore.js';
+import RouteStore from './RouteStore.js';
 import SelectionStore from './SelectionStore.js';
+import UndoStore from './UndoStore.js';
 
 /** The stores of one sign-in. */
 export default class DeskStores {
@@ -15,44 +17,57 @@ export default class DeskStores {
     this.api = api;
     this.session = session;
     this.route = new RouteStore(pages);
+    this.refresher = new Refresher();
     this.toast = new ToastStore();
-    this.counts = new Loadable(api.counts);
+    /** The queue's counts, with the reviewer's role and counties. */
+    this.summary = new Loadable(api.summary);
     this.queue = new QueueStore(this);
     this.selection = new SelectionStore(this);
+    this.undo = new UndoStore(this);
+    this.entry = new EntryStore(this);
+    this.release = new ReleaseStore(this);
     this.claims = new ClaimsStore(this);
-    this.audit = new ListStore(api.audit, { sort: 'newest' });
-    this.statistics = new ListStore(({ page, ...query }) =>
-      api.statistics(query),
+    this.audit = new ListStore(api.audit, {
+      filters: { sort: 'newest' },
+      keptAs: 'desk.audit',
+    });
+    this.statistics = new ListStore(
+      ({ page, ...query }) => api.statistics(query),
+      { keptAs: 'desk.statistics' },
     );
     this.businesses = ListStore.ofBusinesses(api);
   }
 
-  refresh = () => Promise.all([this.counts.load(), this.queue.list.load()]);
+  get isSupervisor() {
+    return Boolean(this.summary.value?.supervisor);
+  }
 
-  /** Opens a report of which only the id is known. */
-  async openById(id) {
-    const report = await Promise.any(
-      REPORT_KINDS.map((kind) => this.api.report({ id, kind })),
-    ).catch(() => null);
-    if (report) this.route.go(reportHref(report));
-    else this.toast.show('That report cannot be opened. It may be erased.');
+  /** Whether leaving would lose something that is only in memory. */
+  get hasUnsaved() {
+    return (
+      this.session.drafts.size > 0 ||
+      this.release.steps.length > 0 ||
+      this.claims.letters.length > 0
+    );
   }
 
   /** Returns what stops it. */
   start() {
-    const { counts, queue, route, selection, session } = this;
-    const timer = setInterval(this.refresh, MINUTE_MS);
+    const { queue, refresher, release, route, selection, session, summary } =
+      this;
     addEventListener('hashchange', route.read);
-    counts.load();
     const stops = [
-      ...queue.follow(),
+      ...queue.start(),
+      refresher.start(),
+      refresher.watch(summary),
       reaction(() => queue.list.filters, selection.clear),
       reaction(
-        () => counts.error?.code === 'reviewer_required',
+        () => summary.error?.code === 'reviewer_required',
         () => session.end('This account is no longer a reviewer.'),
       ),
-      () => clearInterval(timer),
+      askBeforeUnload(() => this.hasUnsaved),
       () => removeEventListener('hashchange', route.read),
+      () => release.show(null),
     ];
     return () => stops.forEach((stop) => stop());
   }

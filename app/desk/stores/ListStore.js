@@ -3,6 +3,7 @@ import { observableRef } from 'mobx';
 import { PAGE_SIZE, QUERY_LENGTH } from '../../../rules/businesses.js';
 import { isBlank } from '../../../rules/fields.js';
 import { Loadable, makeStore } from '../../src/shared.js';
+import tabStorage from './tabStorage.js';
 
 const PAUSE_MS = 180;
 
@@ -15,18 +16,20 @@ export const withoutBlanks = (values) =>
 export default class ListStore {
   filters;
   page = 1;
-  /** The reply, with the `filters` and the `page` that it answers. */
-  result;
+  #keptAs;
   #loadSoon = debounce(() => this.load(), PAUSE_MS);
+  #reply;
 
   static ofBusinesses = (api) =>
     new ListStore(async (query) =>
       query.q?.trim().length >= QUERY_LENGTH.min ? api.search(query) : {},
     );
 
-  constructor(fetch, filters = {}) {
-    this.filters = filters;
-    this.result = new Loadable(async () => {
+  /** The filters outlast a reload if they are `keptAs` some key. */
+  constructor(fetch, { filters = {}, keptAs } = {}) {
+    this.#keptAs = keptAs;
+    this.filters = (keptAs && tabStorage.get(keptAs)) || filters;
+    this.#reply = new Loadable(async () => {
       const { filters, page } = this;
       const reply = await fetch({ ...withoutBlanks(filters), page });
       return { ...reply, filters, page };
@@ -34,27 +37,43 @@ export default class ListStore {
     makeStore(this, { filters: observableRef });
   }
 
+  get error() {
+    return this.#reply.error;
+  }
+
+  /** Whether the last reply answers the filters and the page as they now stand. */
+  get isCurrent() {
+    const { filters, page } = this.#reply.value ?? {};
+    return filters === this.filters && page === this.page;
+  }
+
+  /** The reply, with its `filters` and `page`. An older one only fills the wait. */
+  get value() {
+    return this.error && !this.isCurrent ? undefined : this.#reply.value;
+  }
+
   get items() {
-    return this.result.value?.items ?? [];
+    return this.value?.items ?? [];
   }
 
   get total() {
-    return this.result.value?.total ?? 0;
+    return this.value?.total ?? 0;
+  }
+
+  get pageSize() {
+    return this.value?.pageSize ?? PAGE_SIZE;
   }
 
   get lastPage() {
-    return Math.max(1, Math.ceil(this.total / PAGE_SIZE));
-  }
-
-  /** Whether what is shown answers the filters as they now stand. */
-  get isCurrent() {
-    return !this.result.error && this.result.value?.filters === this.filters;
+    return Math.max(1, Math.ceil(this.total / this.pageSize));
   }
 
   async load() {
     this.#loadSoon.cancel();
-    await this.result.load();
-    if (this.page > this.lastPage) await this.turnTo(this.lastPage);
+    await this.#reply.load();
+    if (this.isCurrent && this.page > this.lastPage) {
+      await this.turnTo(this.lastPage);
+    }
   }
 
   filter(changes) {
@@ -63,6 +82,7 @@ export default class ListStore {
 
   filterOnly(filters) {
     Object.assign(this, { filters, page: 1 });
+    if (this.#keptAs) tabStorage.set(this.#keptAs, filters);
     this.#loadSoon();
   }
 

@@ -1,43 +1,104 @@
 import { autorun, reaction } from 'mobx';
 import { REPORT_KINDS } from '../../../rules/review.js';
-import { texasDay } from '../../../rules/time.js';
-import { makeStore, shareFile } from '../../src/shared.js';
+import { makeStore } from '../../src/shared.js';
 import ListStore, { withoutBlanks } from './ListStore.js';
-import VIEWS from './queueViews.js';
 import { hrefOf, reportHref } from './RouteStore.js';
+
+const openTab = (title, count, query = () => ({})) => ({
+  count,
+  query: (email) => ({ open: true, ...query(email) }),
+  title,
+});
+
+/** The queue's ready-made lists. `count` reads the reply of /admin/queue. */
+export const TABS = {
+  open: openTab('Open', ({ open }) => open),
+  urgent: openTab(
+    'Urgent',
+    ({ byPriority }) => byPriority.urgent,
+    () => ({ priority: 'urgent' }),
+  ),
+  mine: openTab(
+    'Mine',
+    ({ mine }) => mine,
+    (assignee) => ({ assignee }),
+  ),
+  unassigned: openTab(
+    'Unassigned',
+    ({ unassigned }) => unassigned,
+    () => ({ assigned: false }),
+  ),
+  unread: openTab(
+    'Added to',
+    ({ unread }) => unread,
+    () => ({ unread: true }),
+  ),
+  late: openTab(
+    'Filed late',
+    ({ late }) => late,
+    () => ({ late: true }),
+  ),
+  fights: openTab(
+    'Unreported fights',
+    ({ unreportedFights }) => unreportedFights,
+    () => ({ unreportedFight: true }),
+  ),
+  all: { query: () => ({}), title: 'All' },
+};
 
 // Someone who asks by one of these means closed reports too.
 const LOOKUPS = ['businessId', 'caseNumber', 'outcome', 'q', 'status'];
 
+// Narrower than this, layout.css puts an open report above the list.
+const hasTwoPanes = () => matchMedia('(width >= 1000px)').matches;
+
 /** The list of reports, and which of them is open beside it. */
 export default class QueueStore {
   list;
+  /** The ids that stood above the open report when it was last in the list. */
+  #above = new Set();
   #desk;
 
   constructor(desk) {
     this.#desk = desk;
     this.list = new ListStore(
-      ({ page }) => desk.api.reports({ ...this.query, page }),
-      { sort: 'priority' },
+      ({ businessId, page }) =>
+        desk.api.reports({
+          ...this.query,
+          group: businessId ? undefined : 'business',
+          page,
+        }),
+      { filters: { sort: 'priority' }, keptAs: 'desk.queue' },
     );
     makeStore(this);
   }
 
-  get view() {
+  get tab() {
     const filters = withoutBlanks(this.list.filters);
     const isLookup = LOOKUPS.some((name) => name in filters);
-    return filters.view ?? (isLookup ? 'all' : 'open');
+    return filters.tab ?? (isLookup ? 'all' : 'open');
+  }
+
+  /** What the reviewer has asked for, apart from the tab. */
+  get filters() {
+    const { businessName, tab, ...filters } = withoutBlanks(this.list.filters);
+    return filters;
   }
 
   get query() {
-    const { businessName, view, ...filters } = withoutBlanks(this.list.filters);
-    return { ...VIEWS[this.view].query(this.#desk.session.email), ...filters };
+    const ofTab = TABS[this.tab].query(this.#desk.session.email);
+    return { ...ofTab, ...this.filters };
   }
 
-  /** How many filters are set, besides the search and the view. */
+  /** How many filters are set in the panel. */
   get filterCount() {
-    const { businessName, q, sort, view, ...others } = this.list.filters;
-    return Object.keys(withoutBlanks(others)).length;
+    const { businessId, night, q, sort, ...others } = this.filters;
+    return Object.keys(others).length;
+  }
+
+  /** How many reports match. A row may stand for many. */
+  get reportTotal() {
+    return this.list.value?.reportTotal ?? 0;
   }
 
   /** The open report's `{ kind, id }`. It need not be in the list. */
@@ -54,69 +115,70 @@ export default class QueueStore {
 
   filter(changes) {
     const isLookup = LOOKUPS.some((name) => name in changes);
-    this.list.filter({ ...(isLookup && { view: undefined }), ...changes });
+    this.list.filter({ ...(isLookup && { tab: undefined }), ...changes });
   }
 
   clearFilters() {
     this.list.filterOnly({ sort: this.list.filters.sort });
   }
 
-  showBusiness({ id, tradeName }) {
+  /** Narrows the list as it stands to one business or, with none, widens it again. */
+  narrowTo(businessId, businessName) {
+    const { tab } = this;
+    this.list.filter({ businessId, businessName, night: undefined, tab });
+  }
+
+  /** Goes to all of a business's reports, or those of them that fit `filters`. */
+  showBusiness(businessId, businessName, filters) {
     this.clearFilters();
-    this.filter({ businessId: id, businessName: tradeName });
+    this.filter({ ...filters, businessId, businessName });
     this.#desk.route.go(hrefOf('queue'));
   }
 
   open(report) {
-    const { route } = this.#desk;
+    const { refresher, route } = this.#desk;
     if (route.page !== 'queue') return;
-    route.replace(report ? reportHref(report) : hrefOf('queue'));
+    if (report && report.id === this.current?.id) refresher.refresh();
+    else route.replace(report ? reportHref(report) : hrefOf('queue'));
   }
 
-  /** Opens the next report (1) or the one before (-1), on whichever page it is. */
+  /**
+   * Opens the next report (1) or the one before (-1), on whichever page it is.
+   * A report that has left the list counts from where it stood.
+   */
   async step(by) {
     const { list, position } = this;
+    const gap = list.items.findLastIndex(({ id }) => this.#above.has(id)) + 1;
+    const index = position < 0 ? gap + Math.min(by, 0) : position + by;
+    if (list.items[index]) return this.open(list.items[index]);
     const page = list.page + by;
-    const neighbor = list.items[position < 0 ? 0 : position + by];
-    if (neighbor) return this.open(neighbor);
-    if (list.result.loading || page < 1 || page > list.lastPage) return;
+    if (!list.isCurrent || page < 1 || page > list.lastPage) return;
     await list.turnTo(page);
     this.open(list.items.at(by > 0 ? 0 : -1));
   }
 
-  /** Moves on from a report that was just closed, if it is the list's open one. */
-  async leave({ id }) {
-    const { list, position } = this;
-    const isOpen = () => position >= 0 && this.current?.id === id;
-    if (isOpen() && list.items[position + 1]) this.step(1);
-    await this.#desk.refresh();
-    if (!isOpen()) return;
-    if (this.position >= 0) await this.step(1);
-    else this.open(list.items[position] ?? list.items[0]);
-  }
-
-  async export({ reporter }) {
-    const text = await this.#desk.api.reportsCsv({ ...this.query, reporter });
-    const name = `reports-${texasDay(Date.now())}.csv`;
-    await shareFile({ name, text, type: text.type });
-  }
-
-  /** Keeps a report of the list open. Returns what stops that. */
-  follow() {
+  /** Keeps a report of the list open beside it. Returns what stops that. */
+  start() {
     const { list } = this;
+    const first = () => (hasTwoPanes() ? list.items[0] : undefined);
     return [
       reaction(
-        () => list.result.value,
-        ({ filters, page }, before) => {
-          const isOther = filters !== before?.filters || page !== before.page;
-          if (before && isOther && this.position < 0) this.open(list.items[0]);
+        () => list.value,
+        (now, before) => {
+          if (!now || !before || this.position >= 0) return;
+          const isOther =
+            now.filters !== before.filters || now.page !== before.page;
+          if (isOther) this.open(first());
         },
       ),
       autorun(() => {
         const isEmpty = this.#desk.route.page === 'queue' && !this.current;
-        if (isEmpty && list.isCurrent && list.items[0]) {
-          this.open(list.items[0]);
-        }
+        if (isEmpty && list.isCurrent && first()) this.open(first());
+      }),
+      autorun(() => {
+        if (this.position < 0) return;
+        const above = list.items.slice(0, this.position);
+        this.#above = new Set(above.map(({ id }) => id));
       }),
     ];
   }

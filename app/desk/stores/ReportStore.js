@@ -1,134 +1,158 @@
+import { reaction } from 'mobx';
 import { noteSchema } from '../../../rules/review.js';
 import { validate } from '../../../rules/validate.js';
-import { FormState, Loadable, newId } from '../../src/shared.js';
-
-const photoIdsOf = (record) =>
-  [record, ...(record.additions ?? [])].flatMap((one) => one.photoIds ?? []);
+import { FormState, Loadable, newId, print, t } from '../../src/shared.js';
+import PhotoCache, { photoIdsOf } from './PhotoCache.js';
 
 /** One report and all that is shown with it, for as long as it is open. */
 export default class ReportStore {
   #desk;
-  #isOpen = true;
-  #photos = new Map();
+  #which;
 
   /** `which` is `{ kind, id }`. */
   constructor(desk, which) {
     const { api } = desk;
     this.#desk = desk;
-    this.which = which;
-    this.file = new Loadable(async () => {
-      const [record, history] = await Promise.all([
-        api.report(which),
-        api.history(which),
-      ]);
-      const { duplicateOf: id, kind } = record;
-      // Its original may have been erased.
-      const original = id && (await api.report({ id, kind }).catch(() => null));
-      return { history: history.items, original, record };
-    });
-    this.business = new Loadable(async () => {
-      const { businessId } = this.record;
-      return businessId && api.business(businessId);
-    });
-    this.atPlace = new Loadable(async () => {
-      const { businessId } = this.record;
-      return businessId ? (await api.reportsAt(businessId)).items : [];
-    });
-    this.reporter = new Loadable(() => api.reportWithReporter(which));
+    this.#which = which;
+    this.photos = new PhotoCache(api);
+    /** `{ record, history, business }`, without the reporter. */
+    this.file = new Loadable(() => this.#readIfChanged());
+    /** `{ record, history }` with the reporter, while they are shown. */
+    this.reporter = new Loadable(() => this.#read({ reporter: true }));
+    this.related = new Loadable(() => api.reportsAt(this.record.businessId));
     this.forms = {
-      messages: this.#formFor('messages', 'The reporter can now read it.'),
+      messages: this.#formFor('messages', 'The message is sent.'),
       notes: this.#formFor('notes', 'The note is saved.'),
     };
   }
 
-  get record() {
-    return this.file.value?.record;
+  get #shown() {
+    const [masked, whole] = [this.file.value, this.reporter.value];
+    return whole?.record.version === masked.record.version ? whole : masked;
   }
 
-  /** The record, and its business once that is loaded. */
-  get place() {
-    const { business, record } = this;
-    const isIts = business.value?.id === record.businessId;
-    return { business: isIts ? business.value : undefined, record };
+  get record() {
+    return this.#shown.record;
+  }
+
+  get history() {
+    return this.#shown.history;
+  }
+
+  get business() {
+    return this.file.value.business;
   }
 
   get isLoadingPhotos() {
-    return photoIdsOf(this.record).some((id) => this.photo(id).loading);
+    return this.photos.isLoading(photoIdsOf(this.record));
   }
 
-  /** A Loadable of the photo's address in memory. */
-  photo(id) {
-    if (!this.#photos.has(id)) {
-      const fetch = async () => {
-        const blob = await this.#desk.api.photo(id);
-        return this.#isOpen ? URL.createObjectURL(blob) : undefined;
-      };
-      this.#photos.set(id, new Loadable(fetch));
-    }
-    return this.#photos.get(id);
+  // A change's dialog takes these from one report as it does from a selection.
+  get reports() {
+    return [this.record];
   }
 
-  load = async () => {
-    await this.file.load();
-    if (!this.record) return;
-    this.business.load();
-    this.atPlace.load();
-    for (const photo of photoIdsOf(this.record).map((id) => this.photo(id))) {
-      if (!photo.value && !photo.loading) photo.load();
+  get subject() {
+    return this.record.refCode;
+  }
+
+  async change(fields) {
+    const { api, queue, refresher, selection, undo } = this.#desk;
+    const { record } = this;
+    const wasListed = queue.position >= 0;
+    const reply = await refresher.act(api.change(record, fields));
+    undo.offer(fields, record.refCode, reply);
+    if (!fields.outcome) return;
+    selection.set([record], false);
+    if (wasListed && queue.current?.id === record.id) await queue.step(1);
+  }
+
+  reopen(reason) {
+    const { api, refresher } = this.#desk;
+    return refresher.act(api.reopen(this.record, reason));
+  }
+
+  /** Prints once that is on record. */
+  async print() {
+    if (!(await this.#recordPrinting())) return;
+    removeEventListener('beforeprint', this.#recordPrinting);
+    print();
+    addEventListener('beforeprint', this.#recordPrinting);
+  }
+
+  /** Returns what stops it. */
+  start() {
+    // The browser's own Print gives the case file too.
+    addEventListener('beforeprint', this.#recordPrinting);
+    const stop = reaction(
+      () => this.file.value,
+      ({ record }) => {
+        this.photos.load(photoIdsOf(record));
+        this.#desk.selection.update(record);
+      },
+    );
+    return () => {
+      stop();
+      removeEventListener('beforeprint', this.#recordPrinting);
+      this.photos.clear();
+    };
+  }
+
+  #recordPrinting = async () => {
+    const { api, queue, toast } = this.#desk;
+    try {
+      await api.recordPrinting(this.#which);
+      return queue.current?.id === this.#which.id;
+    } catch (error) {
+      toast.show(`Could not record the printing. ${t(error.message)}`);
+      return false;
     }
   };
 
-  forget() {
-    this.#isOpen = false;
-    this.file.replace(undefined);
-    for (const { value } of this.#photos.values()) URL.revokeObjectURL(value);
+  /** The history comes second, so it has all that the record's version counts. */
+  async #read(query) {
+    const { api } = this.#desk;
+    const record = await api.report(this.#which, query);
+    const { items } = await api.history(this.#which, query);
+    return { history: items, record };
   }
 
-  /** `seen` is the record that the reviewer looked at. A newer one refuses the change. */
-  async change(seen, fields) {
-    const { api, queue, refresh, toast } = this.#desk;
-    await this.#act(api.change(seen, fields));
-    if (fields.outcome) {
-      toast.show(`${seen.refCode} is closed.`);
-      queue.leave(seen);
-    } else refresh();
-    if (queue.current?.id === seen.id) await this.load();
-  }
-
-  async reopen(seen, reason) {
-    await this.#act(this.#desk.api.reopen(seen, reason));
-    this.#desk.refresh();
-    await this.load();
-  }
-
-  async #act(request) {
-    try {
-      await request;
-      this.#desk.selection.set([this.which], false);
-    } catch (error) {
-      if (error.status === 409) this.load();
-      throw error;
+  /** Reading the record is audited as an opening, so the history is asked first. */
+  async #readIfChanged() {
+    const { api } = this.#desk;
+    const known = this.file.value;
+    if (known) {
+      const { items } = await api.history(this.#which);
+      const { version } = items.at(-1) ?? known.record;
+      if (version === known.record.version) return { ...known };
     }
+    const read = await this.#read();
+    const { businessId } = read.record;
+    // The report reads well enough without its business's permits.
+    const business =
+      businessId && (await api.business(businessId).catch(() => null));
+    return { ...read, business };
   }
 
   #formFor(what, done) {
-    const { api, refresh, session, toast } = this.#desk;
+    const { api, refresher, session, toast } = this.#desk;
     const { drafts } = session;
-    const key = `${what} ${this.which.id}`;
+    const key = `${what} ${this.#which.id}`;
     const form = new FormState({
       check: ({ text }) => validate(noteSchema, { ...drafts.get(key), text }),
       initial: () => ({ text: '' }),
       // The id lasts as long as the text, so a second try stores it once.
-      onChange: ({ text }) => drafts.set(key, { id: newId(), text }),
+      onChange: ({ text }) =>
+        text.trim()
+          ? drafts.set(key, { id: newId(), text })
+          : drafts.delete(key),
       send: async (body) => {
-        await this.#act(api.write(this.which, what, body));
+        await refresher.act(api.write(this.record, what, body));
         if (drafts.get(key)?.id === body.id) {
           drafts.delete(key);
           form.reset();
         }
         toast.show(done);
-        refresh();
-        await this.load();
         return true;
       },
     });

@@ -1,13 +1,14 @@
-import { observableShallow, runInAction } from 'mobx';
+import { observableShallow } from 'mobx';
 import { makeStore, t } from '../../src/shared.js';
 import { counted } from '../labels.js';
 
-/** The reports that are ticked, on any page, as they stood when ticked. */
+const refusal = (message) =>
+  Object.assign(new Error(message), { refused: true });
+
+/** The reports to change together: those ticked, or all that the queue matches. */
 export default class SelectionStore {
-  /** Counts the changes made, so that an open report can load again. */
-  changes = 0;
-  /** Why the last change stopped. */
-  refusal = null;
+  isAll = false;
+  /** The ticked reports of any page, as the reviewer last looked at them. */
   rows = new Map();
   #desk;
 
@@ -16,8 +17,17 @@ export default class SelectionStore {
     makeStore(this, { rows: observableShallow });
   }
 
-  get kinds() {
-    return [...new Set([...this.rows.values()].map(({ kind }) => kind))];
+  get count() {
+    return this.isAll ? this.#desk.queue.reportTotal : this.rows.size;
+  }
+
+  /** The ticked ones. */
+  get reports() {
+    return [...this.rows.values()];
+  }
+
+  get subject() {
+    return `${this.isAll ? 'all ' : ''}${counted(this.count, 'report')}`;
   }
 
   set(rows, isTicked) {
@@ -25,46 +35,52 @@ export default class SelectionStore {
       if (isTicked) this.rows.set(row.id, row);
       else this.rows.delete(row.id);
     }
-    this.refusal = null;
+  }
+
+  /** The reviewer has this report in front of them, as it now stands. */
+  update(record) {
+    if (this.rows.has(record.id)) this.rows.set(record.id, record);
+  }
+
+  selectAll() {
+    this.rows.clear();
+    this.isAll = true;
   }
 
   clear() {
     this.rows.clear();
-    this.refusal = null;
+    this.isAll = false;
   }
 
-  /** The server changes all of one kind or none, so each kind is sent in turn. */
   async change(fields) {
-    const { api, refresh, toast } = this.#desk;
-    const chosen = [...this.rows.values()];
-    let done = 0;
+    const { api, queue, refresher, undo } = this.#desk;
+    const { count, isAll, reports } = this;
+    if (count === 0) throw refusal('No report is selected any more.');
     try {
-      for (const kind of this.kinds) {
-        const rows = chosen.filter((row) => row.kind === kind);
-        await api.changeMany(kind, rows, fields);
-        this.set(rows, false);
-        done += rows.length;
-      }
-      toast.show(`Changed ${counted(done, 'report')}.`);
+      const reply = await refresher.act(
+        isAll
+          ? api.changeAll(queue.query, count, fields)
+          : api.changeMany(reports, fields),
+      );
+      this.clear();
+      undo.offer(fields, counted(reply.count, 'report'), reply);
     } catch (error) {
-      const { refCode } = error.problem ?? {};
-      const culprit = chosen.find((row) => row.refCode === refCode);
-      if (!culprit && done === 0) throw error;
-      this.refuse(error, done, culprit);
-    } finally {
-      runInAction(() => (this.changes += 1));
-      refresh();
+      throw this.#explain(error);
     }
   }
 
-  refuse(error, done, culprit) {
-    if (culprit) this.rows.delete(culprit.id);
-    const why = t(error.message);
-    this.refusal = {
-      text: culprit ? `${culprit.refCode} is now unticked. ${why}` : why,
-      title: done
-        ? `Changed only ${counted(done, 'report')}`
-        : 'Nothing was changed',
-    };
+  #explain(error) {
+    if (error.status !== 409) return error;
+    if (this.isAll) {
+      const now = counted(this.count, 'report');
+      return refusal(`Nothing was changed: the list now has ${now}.`);
+    }
+    const { refCode } = error.problem ?? {};
+    const inTheWay = this.reports.find((row) => row.refCode === refCode);
+    if (!inTheWay) return error;
+    this.set([inTheWay], false);
+    return refusal(
+      `Nothing was changed, and ${refCode} is now unticked. ${t(error.message)}`,
+    );
   }
 }

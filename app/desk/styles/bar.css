@@ -52,3 +52,36 @@
     width: 30px;
   }
 }
+
+.who {
+  display: grid;
+  line-height: 1.2;
+  max-width: 240px;
+  text-align: right;
+
+  > * {
+    color: inherit;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+}
+
+@media screen and (width < 720px) {
+  .bar nav {
+    flex: 1 0 100%;
+    flex-wrap: nowrap;
+    order: 1;
+    overflow-x: auto;
+    white-space: nowrap;
+    width: 0;
+  }
+
+  .bar .brand {
+    margin-right: auto;
+  }
+
+  .who {
+    display: none;
+  }
+}

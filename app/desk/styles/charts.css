@@ -78,3 +78,13 @@ rect.open {
     text-align: right;
   }
 }
+
+.totals {
+  tr > :last-child {
+    text-align: right;
+  }
+
+  small {
+    display: block;
+  }
+}

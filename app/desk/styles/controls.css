@@ -47,6 +47,13 @@
     text-underline-offset: 2px;
   }
 
+  &.chip {
+    background: var(--tealTint);
+    border-color: var(--teal);
+    border-radius: 99px;
+    color: var(--tealDark);
+  }
+
   &:enabled:not(.link):hover {
     background-image: linear-gradient(
       color-mix(in srgb, currentColor 9%, transparent) 0 0
@@ -100,7 +107,7 @@
   gap: 6px;
   padding: 6px 10px;
 
-  > :has([type='search']) {
+  > :is(.grows, :has([type='search'])) {
     flex: 1 1 200px;
   }
 

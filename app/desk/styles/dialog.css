@@ -67,6 +67,10 @@ dialog {
     text-align: left;
   }
 
+  .choice:focus {
+    outline: 2px solid var(--teal);
+  }
+
   small {
     display: block;
   }

@@ -9,4 +9,5 @@
 @import './queue.css';
 @import './report.css';
 @import './charts.css';
+@import './release.css';
 @import './print.css';

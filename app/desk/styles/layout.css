@@ -66,6 +66,10 @@
   padding: 12px max(12px, 50% - 800px);
 }
 
+.page.narrow {
+  padding-inline: max(12px, 50% - 400px);
+}
+
 .blank {
   color: var(--inkMuted);
   display: grid;
@@ -87,23 +91,64 @@
   grid-template-columns: repeat(auto-fit, minmax(min(440px, 100%), 1fr));
 }
 
+.button.on-phones {
+  display: none;
+}
+
 /* A small or enlarged window gets one column, which scrolls as a whole. */
 @media screen and (width < 1000px) {
   .desk {
     display: block;
     overflow: auto;
+
+    > [role='status'] {
+      bottom: 0;
+      position: sticky;
+    }
   }
 
   .panes {
-    display: block;
+    display: flex;
+    flex-direction: column;
   }
 
-  .panes > :first-child > .scrolls {
+  .panes .scrolls {
     flex: none;
+  }
+
+  .narrow-first > :first-child > .scrolls {
     max-height: 50vh;
   }
 
-  .report > .scrolls {
-    flex: none;
+  .pane.blank {
+    display: none;
+  }
+
+  .selection {
+    bottom: 0;
+    position: sticky;
+  }
+
+  .pane.report {
+    border-bottom: 12px solid var(--backdrop);
+    order: -1;
+  }
+
+  .button.on-phones {
+    align-self: start;
+    display: inline-flex;
+  }
+}
+
+@media (pointer: coarse) {
+  .button:not(.link),
+  .filter :is(input, select) {
+    min-height: 44px !important;
+    min-width: 44px;
+  }
+
+  .button.keys,
+  .button kbd {
+    display: none;
   }
 }

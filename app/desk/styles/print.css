@@ -20,6 +20,8 @@
   }
 
   .bar,
+  .release-tools,
+  .undo,
   .button,
   #announcements {
     display: none;
@@ -45,16 +47,6 @@
       border-left: 1.5pt solid #888888;
       break-after: auto;
       padding-left: 6pt;
-    }
-  }
-
-  .printed-photos {
-    display: block;
-
-    img {
-      margin: 4pt 6pt 0 0;
-      max-height: 3in;
-      max-width: 48%;
     }
   }
 
@@ -86,5 +78,15 @@
       font-weight: bold;
       margin-left: 0.4in;
     }
+  }
+}
+
+.printed-photos {
+  display: block;
+
+  img {
+    margin: 4pt 6pt 0 0;
+    max-height: 3in;
+    max-width: 48%;
   }
 }

@@ -28,11 +28,6 @@
   gap: 6px;
   grid-template-columns: repeat(auto-fill, minmax(135px, 1fr));
   padding: 2px 10px 10px;
-
-  .wide {
-    grid-column: 1 / -1;
-    justify-self: start;
-  }
 }
 
 .rows {
@@ -60,40 +55,42 @@
     z-index: 1;
   }
 
-  tr > :nth-child(1) {
+  thead th:nth-child(1) {
+    width: 30px;
+  }
+
+  thead th:is(:nth-child(2), :nth-child(3)) {
+    width: 72px;
+  }
+
+  thead th:nth-child(4) {
+    width: 88px;
+  }
+
+  thead th:nth-child(5) {
+    width: 17%;
+  }
+
+  thead th:is(:nth-child(7), :nth-child(8)) {
+    width: 9%;
+  }
+
+  thead th:last-child {
+    width: 48px;
+  }
+
+  tr > :first-child {
     padding-left: 11px;
     text-overflow: clip;
-    width: 30px;
 
     * {
       display: block;
     }
   }
 
-  tr > :nth-child(2) {
-    width: 72px;
-  }
-
-  tr > :nth-child(3) {
-    width: 72px;
-  }
-
-  tr > :nth-child(4) {
-    width: 92px;
-  }
-
-  tr > :nth-child(5) {
-    width: 19%;
-  }
-
-  tr > :nth-child(7) {
-    width: 9%;
-  }
-
-  tr > :nth-child(8) {
+  tr > :last-child {
     padding-right: 10px;
     text-align: right;
-    width: 48px;
   }
 
   a {
@@ -118,17 +115,96 @@
   }
 }
 
-.selection {
-  align-items: center;
+.selection,
+.undo {
   background: var(--tealTint);
   border-top: 1px solid var(--teal);
-  display: flex;
-  flex-wrap: wrap;
-  gap: 6px;
-  padding: 8px 10px;
+  padding: 4px 10px;
 
-  strong {
-    flex: 1;
-    white-space: nowrap;
+  [aria-label].quiet {
+    margin-left: auto;
+  }
+}
+
+.selection {
+  padding-bottom: 8px;
+}
+
+/* On a phone a row is a small card. */
+@media screen and (width < 720px) {
+  .rows,
+  .rows tbody {
+    display: block;
+    min-width: 0;
+  }
+
+  .rows thead {
+    display: none;
+  }
+
+  .rows tbody tr {
+    align-items: center;
+    border-top: var(--rule);
+    display: grid;
+    gap: 2px 0;
+    grid-template:
+      'tick rank place place age'
+      'tick reference category assignee county'
+      'tick excerpt excerpt excerpt excerpt'
+      / 40px 84px 92px minmax(0, 1fr) minmax(0, 64px);
+    height: auto;
+    padding: 8px 0;
+
+    td {
+      border: 0;
+    }
+
+    .tick {
+      grid-area: tick;
+      padding: 0;
+
+      > * {
+        padding: 16px 12px;
+      }
+    }
+
+    .rank {
+      grid-area: rank;
+    }
+
+    .place {
+      font-weight: 600;
+      grid-area: place;
+    }
+
+    .reference {
+      grid-area: reference;
+
+      &[colspan] {
+        grid-column-end: category;
+      }
+    }
+
+    .category {
+      grid-area: category;
+    }
+
+    .excerpt {
+      grid-area: excerpt;
+    }
+
+    .assignee {
+      grid-area: assignee;
+    }
+
+    .county {
+      grid-area: county;
+      padding-right: 10px;
+      text-align: right;
+    }
+
+    .age {
+      grid-area: age;
+    }
   }
 }

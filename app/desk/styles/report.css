@@ -41,6 +41,10 @@
     }
   }
 
+  .of-assignee {
+    grid-column: span 2;
+  }
+
   small {
     display: block;
     font-size: 11px;

@@ -54,3 +54,15 @@
   overflow-wrap: anywhere;
   padding: 2px 0;
 }
+
+.entry .section {
+  gap: 14px;
+
+  .tabs {
+    gap: 6px;
+  }
+
+  .choices {
+    margin-top: 4px;
+  }
+}

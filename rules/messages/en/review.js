@@ -1,4 +1,5 @@
 export default {
+  afterReceipt: 'It cannot have happened after the report came.',
   assignee: 'Name a person or an office.',
   breachStays:
     'A breach of peace report stays with the business of its permit.',
@@ -16,7 +17,10 @@ export default {
   notClosed: 'This report is not closed.',
   otherTotal: 'Another number of reports matches by now. Nothing was changed.',
   outcomeCloses: 'Only a closed report has an outcome.',
+  permitNumber: 'No permit on record has this number.',
   reason: 'Say why the report is reopened.',
+  recipient: 'Say who gets the copy.',
+  releaseIds: 'A copy holds 1 to 100 reports.',
   text: 'Write the text.',
   unknownField: 'This is not a known parameter.',
   version: 'Give the version as the report showed it.',

@@ -1,4 +1,5 @@
 export default {
+  afterReceipt: 'No pudo ocurrir después de que llegó el reporte.',
   assignee: 'Indique una persona o una oficina.',
   breachStays:
     'Un reporte de alteración del orden se queda con el negocio de su permiso.',
@@ -18,7 +19,10 @@ export default {
   notClosed: 'Este reporte no está cerrado.',
   otherTotal: 'Ahora coincide otra cantidad de reportes. No se cambió nada.',
   outcomeCloses: 'Solo un reporte cerrado tiene resultado.',
+  permitNumber: 'Ningún permiso registrado tiene este número.',
   reason: 'Diga por qué se vuelve a abrir el reporte.',
+  recipient: 'Indique quién recibe la copia.',
+  releaseIds: 'Una copia contiene de 1 a 100 reportes.',
   text: 'Escriba el texto.',
   unknownField: 'Este parámetro no existe.',
   version: 'Indique la versión que mostraba el reporte.',

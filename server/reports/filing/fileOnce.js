@@ -27,14 +27,14 @@ async function unusedRefCode(trx, kind) {
 
 /**
  * Stores a report by `storeOnce`, and opens its case. `kind` is one of KINDS, whose
- * table has the columns
- * id, refCode, fingerprint and trial.
+ * table has the columns id, refCode, fingerprint and trial.
  *
- * `store(trx, { id, refCode, fingerprint }, prepared)` inserts the row. Resolves
- * to `{ isRepeat, row }`. For a report that a purge has erased, `row` is only
+ * `store(trx, { id, refCode, fingerprint }, prepared)` inserts the row, and
+ * `onOpened(trx, id)` may then work on its case. Resolves to `{ isRepeat, row }`.
+ * For a report that a purge has erased, `row` is only
  * `{ id, refCode, trial, erased }`.
  */
-export const fileOnce = (db, { content, id, kind, prepare, store }) =>
+export const fileOnce = (db, { content, id, kind, onOpened, prepare, store }) =>
   storeOnce(db, {
     content,
     find: (from, identity) => findRepeat(from, kind, identity, content),
@@ -46,6 +46,7 @@ export const fileOnce = (db, { content, id, kind, prepare, store }) =>
       await store(trx, { ...identity, refCode }, prepared);
       const row = await findFiled(trx, kind, identity.id);
       await openCase(trx, kind, row);
+      await onOpened?.(trx, row.id);
       return { row };
     },
   });

@@ -17,7 +17,7 @@ const COLUMNS = [
   ...['occurredAt', 'occurredAtLocal', 'timeZone', 'closedAt', 'closedAtLocal'],
   ...['placeName', 'placeAddress', 'county', 'reportedPlace', 'description'],
   ...['businessId', 'duplicateOf', 'duplicateOfCode', 'unreportedFight'],
-  ...['hold', 'trial', 'id', 'additions'],
+  ...['hold', 'trial', 'id', 'additions', 'channel'],
 ];
 
 /** A row's place goes with its county. What was added may correct its answers. */

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { newComplaint } from '../../../test/support/complaints.js';
+import { newBreachReport } from '../../../test/support/permitHolders.js';
 import { agencyStaff, inAdmin } from './accessCallers.js';
 
 // The rows of ./accessTable.js under /admin. A service token reads reports, and
@@ -33,6 +35,21 @@ const domainPath = (s) => `/admin/holders/${s.holderId}/domain`;
 const aChange = () => ({ caseNumber: randomUUID() });
 const aText = () => ({ text: 'Which door was it?' });
 
+// Anyone at the agency may take a call, whatever its county.
+const entering = (formOf) => ({
+  expect: inAdmin({
+    otherReviewer: 201,
+    reviewer: 201,
+    supervisor: 201,
+    writingToken: 201,
+  }),
+  json: (s) => ({
+    ...formOf(s),
+    channel: 'phone',
+    receivedAt: new Date().toISOString(),
+  }),
+});
+
 function onReports(name, idOf) {
   const list = `/admin/${name}`;
   const at = (rest) => (s) => `${list}/${idOf(s)}${rest}`;
@@ -60,6 +77,11 @@ function onReports(name, idOf) {
 export const ADMIN_ACCESS = {
   ...onReports('complaints', (s) => s.complaintId),
   ...onReports('breach-reports', (s) => s.reportId),
+  'POST /admin/complaints': entering(() => newComplaint()),
+  'POST /admin/breach-reports': entering((s) => ({
+    ...newBreachReport(s.permit),
+    filerName: 'A caller',
+  })),
   'GET /admin/complaints/:id/suggestions': readingOne(
     (s) => `/admin/complaints/${s.complaintId}/suggestions`,
   ),
@@ -84,6 +106,10 @@ export const ADMIN_ACCESS = {
   'GET /admin/stats': reading(),
   'GET /admin/changes': reading(),
 
+  'POST /admin/releases': supervisors(undefined, (s) => ({
+    ids: [s.complaintId, s.reportId],
+    recipient: 'The county attorney',
+  })),
   'GET /admin/audit': supervisors(),
   'DELETE /admin/violations/:id': supervisors(
     (s) => `/admin/violations/${s.violationId}`,

@@ -1,15 +1,15 @@
+import { observer } from 'mobx-react';
 import { formatDay, joined, useStores } from '../../../src/shared.js';
-import AskingButton from '../../common/AskingButton.js';
+import { FormButton } from '../../common/FormDialog.js';
 import Section from '../../common/Section.js';
 
-export default function PublicCases({ business, onChanged }) {
-  const { api, toast } = useStores();
+export default observer(function PublicCases({ business }) {
+  const { api, isSupervisor, refresher, toast } = useStores();
   const { violations, violationsAsOf } = business;
 
   async function withdraw(id) {
-    await api.withdrawCase(id);
+    await refresher.act(api.withdrawCase(id));
     toast.show('The case is withdrawn.');
-    await onChanged();
   }
 
   return (
@@ -30,20 +30,22 @@ export default function PublicCases({ business, onChanged }) {
               )}
             </small>
           </div>
-          <AskingButton
-            question={{
-              look: 'danger',
-              send: () => withdraw(id),
-              submitTitle: 'Withdraw case',
-              text: `“${category}” of ${formatDay(date)} leaves the public page of ${business.tradeName}, and no later import brings it back. This cannot be undone.`,
-              title: 'Withdraw this public case?',
-            }}
-            label={`Withdraw ${category}, ${formatDay(date)}`}
-          >
-            Withdraw
-          </AskingButton>
+          {isSupervisor && (
+            <FormButton
+              form={{
+                look: 'danger',
+                send: () => withdraw(id),
+                submitTitle: 'Withdraw case',
+                text: `“${category}” of ${formatDay(date)} leaves the public page of ${business.tradeName}, and no later import brings it back. This cannot be undone.`,
+                title: 'Withdraw this public case?',
+              }}
+              label={`Withdraw ${category}, ${formatDay(date)}`}
+            >
+              Withdraw
+            </FormButton>
+          )}
         </div>
       ))}
     </Section>
   );
-}
+});

@@ -1,34 +1,84 @@
-import * as z from 'zod';
-import { changeFields } from '../../../../rules/review.js';
-import { validate } from '../../../../rules/validate.js';
-import AskingButton from '../../common/AskingButton.js';
-import CHANGES from './changes.js';
+import { observer } from 'mobx-react';
+import { useStores } from '../../../src/shared.js';
+import { DialogButton } from '../../common/Dialog.js';
+import FormDialog from '../../common/FormDialog.js';
+import { Facts } from '../../common/Section.js';
+import { TABS } from '../../stores/QueueStore.js';
+import { filterFacts } from '../queue/QueueFilters.js';
+import { MissedEvents } from '../report/History.js';
+import * as fields from './changeFields.js';
 
-/**
- * Opens the dialog that changes one field of one report or many, and gives the
- * answer to `send`. `initial` is a text field's present value.
- */
-export default function ChangeButton({
+/** For each field of a report, its dialog. The subject follows the `title`. */
+const DIALOGS = {
+  assignee: {
+    Field: fields.AssigneeField,
+    submitTitle: 'Save',
+    title: 'Assign',
+  },
+  businessId: { Field: fields.BusinessField, title: 'Business of' },
+  caseNumber: {
+    Field: fields.CaseNumberField,
+    submitTitle: 'Save',
+    title: 'Case number of',
+  },
+  hold: {
+    Field: fields.HoldField,
+    text: 'A purge never erases a report that is on hold.',
+    title: 'Hold on',
+  },
+  outcome: {
+    Field: fields.OutcomeField,
+    text: 'Whoever filed it sees the outcome. Spam shows only as closed.',
+    title: 'Close',
+  },
+  priority: { Field: fields.PriorityField, title: 'Priority of' },
+  status: {
+    Field: fields.StatusField,
+    text: 'The reporter sees the status, and it only moves forward.',
+    title: 'Status of',
+  },
+};
+
+const ChangeDialog = observer(function ChangeDialog({
   initial = '',
   name,
-  reports,
-  send,
-  subject,
-  ...button
+  onClose,
+  target,
 }) {
-  const { Field, title, ...dialog } = CHANGES[name];
-  const check = (values) =>
-    validate(z.object(changeFields(reports[0].kind)), values);
+  const { queue } = useStores();
+  const { Field, title, ...dialog } = DIALOGS[name];
   return (
-    <AskingButton
-      question={{
-        ...dialog,
-        check,
-        children: <Field name={name} reports={reports} />,
-        initial: { [name]: initial },
-        send,
-        title: `${title} ${subject}`,
-      }}
+    <FormDialog
+      {...dialog}
+      initial={{ [name]: initial }}
+      onClose={onClose}
+      send={(values) => target.change(values)}
+      title={`${title} ${target.subject}`}
+    >
+      {target.isAll && (
+        <Facts
+          facts={[
+            ['Tab', TABS[queue.tab].title],
+            ...filterFacts(queue.list.filters),
+          ]}
+        />
+      )}
+      {target.history && <MissedEvents report={target} />}
+      <Field name={name} reports={target.reports} />
+    </FormDialog>
+  );
+});
+
+/**
+ * Opens the dialog that changes one field of `target`, a ReportStore or the
+ * SelectionStore. `initial` is a text field's present value.
+ */
+export default function ChangeButton({ initial, name, target, ...button }) {
+  return (
+    <DialogButton
+      dialog={(onClose) => (
+        <ChangeDialog {...{ initial, name, onClose, target }} />
+      )}
       {...button}
     />
   );

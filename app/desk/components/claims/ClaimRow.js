@@ -1,10 +1,11 @@
 import { displayNames } from '../../../../rules/licensedNames.js';
-import { formatDay, joined } from '../../../src/shared.js';
+import { formatDay, joined, useStores } from '../../../src/shared.js';
+import { FormButton } from '../../common/FormDialog.js';
 import { hrefOf } from '../../stores/RouteStore.js';
 import { inWords } from '../../labels.js';
-import ClaimActions from './ClaimActions.js';
+import DomainButton from './DomainButton.js';
 
-function standingOf({ letter, letterIssuedAt, proof, revokedFor, state }) {
+function statusOf({ letter, letterIssuedAt, proof, revokedFor, state }) {
   if (state === 'revoked')
     return ['Revoked', revokedFor && inWords(revokedFor)];
   if (state === 'linked')
@@ -19,10 +20,59 @@ function standingOf({ letter, letterIssuedAt, proof, revokedFor, state }) {
   return [titles[letter], issued];
 }
 
+function ClaimActions({ claim }) {
+  const { claims } = useStores();
+  const { business, email, id, mailingAddress, permitNumber, state } = claim;
+  const permit = `permit ${permitNumber} (${business.tradeName})`;
+  const isPending = state === 'pending';
+
+  const action = (verb, form) => (
+    <FormButton
+      form={{
+        send: () => claims.decide(claim, verb.toLowerCase()),
+        submitTitle: verb,
+        title: `${verb} ${email}?`,
+        ...form,
+      }}
+      label={`${verb}: ${email}`}
+    >
+      {verb}
+    </FormButton>
+  );
+
+  return (
+    <div className="line">
+      {isPending &&
+        action('Approve', {
+          text: `This links them as the holder of ${permit}, with no letter. Only the e-mail address is proved, so check who they are first.`,
+        })}
+      {isPending &&
+        action('Refuse', {
+          look: 'danger',
+          text: `They are told by e-mail, and any letter for ${permit} stops working. Their other claims on this holder end too.`,
+        })}
+      {state === 'linked' &&
+        action('Revoke', {
+          look: 'danger',
+          text: `They can no longer file for ${permit}, or for this holder’s others. With a holder goes everyone who linked after them, unless a letter or a reviewer proved them.`,
+        })}
+      <DomainButton holder={{ ...claim, ownerName: business.ownerName }} />
+      {isPending &&
+        mailingAddress &&
+        action('Letter', {
+          send: () => claims.writeLetters([id]),
+          submitTitle: 'Print',
+          text: `It goes to ${mailingAddress.replaceAll('\n', ', ')}. The code in any earlier letter stops working.`,
+          title: `Print a letter for ${email}?`,
+        })}
+    </div>
+  );
+}
+
 export default function ClaimRow({ claim }) {
   const business = displayNames(claim.business);
   const { displayName, holderDomain, permitStatus } = claim;
-  const [standing, detail] = standingOf(claim);
+  const [status, detail] = statusOf(claim);
   return (
     <tr>
       <td>
@@ -56,7 +106,7 @@ export default function ClaimRow({ claim }) {
       </td>
       <td className="user-text">{claim.mailingAddress ?? 'None on file'}</td>
       <td>
-        {standing}
+        <span>{status}</span>
         <small>{detail}</small>
       </td>
       <td>

@@ -1,13 +1,13 @@
 import { FormTextInput, useForm, useStores } from '../../../src/shared.js';
-import AskingButton from '../../common/AskingButton.js';
+import { FormButton } from '../../common/FormDialog.js';
 
 function WithdrawButton({ holderId, name }) {
   const { claims } = useStores();
   const { form } = useForm();
   return (
-    <AskingButton
+    <FormButton
       look="link"
-      question={{
+      form={{
         look: 'danger',
         async send() {
           await claims.withdrawDomain(holderId);
@@ -19,7 +19,7 @@ function WithdrawButton({ holderId, name }) {
       }}
     >
       Withdraw a domain that was wrong
-    </AskingButton>
+    </FormButton>
   );
 }
 
@@ -29,9 +29,9 @@ export default function DomainButton({ holder }) {
   const { holderDomain, ownerName, permitHolderId } = holder;
   const name = ownerName ?? 'this holder';
   return (
-    <AskingButton
+    <FormButton
       label={`Domain of ${name}`}
-      question={{
+      form={{
         children: (
           <>
             <FormTextInput
@@ -53,6 +53,6 @@ export default function DomainButton({ holder }) {
       }}
     >
       Domain
-    </AskingButton>
+    </FormButton>
   );
 }

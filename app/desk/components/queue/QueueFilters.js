@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useStores } from '../../../src/shared.js';
+import { formatDay, useStores } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import Filter, { YES_OR_NO } from '../../common/Filter.js';
 import {
@@ -9,6 +9,8 @@ import {
   PRIORITIES,
   STATUSES,
 } from '../../labels.js';
+import { withoutBlanks } from '../../stores/ListStore.js';
+import CountyFilter from '../CountyFilter.js';
 
 const FILTERS = {
   kind: { label: 'Kind', options: KINDS },
@@ -16,7 +18,6 @@ const FILTERS = {
   priority: { label: 'Priority', options: PRIORITIES },
   status: { label: 'Status', options: STATUSES },
   outcome: { label: 'Outcome', options: OUTCOMES },
-  county: { label: 'County', whole: true },
   assignee: { label: 'Assignee', whole: true },
   caseNumber: { label: 'Case number', whole: true },
   from: { label: 'Received from', type: 'date' },
@@ -26,9 +27,29 @@ const FILTERS = {
   trial: { label: 'Made in a trial', options: YES_OR_NO },
 };
 
+const ALL_FILTERS = {
+  q: { label: 'Search' },
+  businessName: { label: 'Business' },
+  night: { label: 'Night of', type: 'date' },
+  county: { label: 'County' },
+  ...FILTERS,
+};
+
+/** `[label, value]` for each of the queue's filters that is set. */
+export function filterFacts(filters) {
+  const set = withoutBlanks(filters);
+  return Object.entries(ALL_FILTERS)
+    .filter(([name]) => name in set)
+    .map(([name, { label, options, type }]) => [
+      label,
+      type === 'date'
+        ? formatDay(set[name])
+        : (options?.[set[name]] ?? set[name]),
+    ]);
+}
+
 export default observer(function QueueFilters() {
   const { clearFilters, filter, list } = useStores().queue;
-  const { businessName } = list.filters;
   return (
     <div aria-label="Filters" className="filters" role="group">
       {Object.entries(FILTERS).map(([name, props]) => (
@@ -40,16 +61,8 @@ export default observer(function QueueFilters() {
           {...props}
         />
       ))}
+      <CountyFilter list={list} />
       <Button onClick={clearFilters}>Clear filters</Button>
-      {businessName && (
-        <Button
-          icon="close"
-          look="wide"
-          onClick={() => filter({ businessId: '', businessName: '' })}
-        >
-          Only at {businessName}
-        </Button>
-      )}
     </div>
   );
 });

@@ -10,24 +10,16 @@ const COLUMNS = [
   'Category',
   'Place',
   'Report',
+  'Assignee',
   'County',
   'Age',
 ];
 
-export default observer(function QueueTable() {
-  const { queue, selection } = useStores();
-  const { filters, items } = queue.list;
-
-  if (items.length === 0) {
-    return filters.q || queue.filterCount > 0 ? (
-      <Outcome
-        icon="search-off"
-        text="Try fewer words or filters."
-        title="No reports match"
-      >
-        <Button onClick={queue.clearFilters}>Show all open reports</Button>
-      </Outcome>
-    ) : (
+const Empty = observer(function Empty() {
+  const { clearFilters, filterCount, list } = useStores().queue;
+  const { businessId, q } = list.filters;
+  if (!businessId && !q && filterCount === 0) {
+    return (
       <Outcome
         icon="task-alt"
         text="New reports appear here within a minute."
@@ -35,17 +27,41 @@ export default observer(function QueueTable() {
       />
     );
   }
+  const [title, text] = list.value.erased
+    ? ['That report was erased', 'It was closed, and a purge has removed it.']
+    : ['No reports match', 'Try fewer words or filters.'];
+  return (
+    <Outcome icon="search-off" text={text} title={title}>
+      <Button onClick={clearFilters}>Show all open reports</Button>
+    </Outcome>
+  );
+});
 
-  const tickAll = (
+export default observer(function QueueTable() {
+  const { queue, selection } = useStores();
+  const { items } = queue.list;
+  if (items.length === 0) return <Empty />;
+
+  const singles = items.filter(({ groupSize }) => !groupSize);
+  const isTicked = ({ id }) => selection.rows.has(id);
+
+  function tickAll({ target: { checked } }) {
+    if (selection.isAll) selection.clear();
+    else selection.set(singles, checked);
+  }
+
+  const tick = (
     <input
       aria-label="Tick all on this page"
-      checked={items.every(({ id }) => selection.rows.has(id))}
-      onChange={({ target }) => selection.set(items, target.checked)}
+      checked={
+        selection.isAll || (singles.length > 0 && singles.every(isTicked))
+      }
+      onChange={tickAll}
       type="checkbox"
     />
   );
   return (
-    <Table className="rows" columns={[tickAll, ...COLUMNS]} label="Reports">
+    <Table className="rows" columns={[tick, ...COLUMNS]} label="Reports">
       {items.map((row) => (
         <QueueRow
           isOpen={row.id === queue.current?.id}

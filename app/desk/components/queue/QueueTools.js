@@ -1,8 +1,15 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
-import { useStores } from '../../../src/shared.js';
+import {
+  formatDay,
+  formatNumber,
+  joined,
+  useStores,
+} from '../../../src/shared.js';
 import Button from '../../common/Button.js';
 import Filter from '../../common/Filter.js';
+import Pager from '../../common/Pager.js';
+import { TABS } from '../../stores/QueueStore.js';
 import ExportButton from './ExportButton.js';
 import QueueFilters from './QueueFilters.js';
 
@@ -19,9 +26,31 @@ function leaveField(event) {
   event.target.blur();
 }
 
+const Tabs = observer(function Tabs() {
+  const { queue, summary } = useStores();
+  return (
+    <div aria-label="Lists" className="tabs" role="group">
+      {Object.entries(TABS).map(([tab, { count, title }]) => (
+        <Button
+          aria-pressed={tab === queue.tab}
+          key={tab}
+          look="quiet"
+          onClick={() => queue.filter({ tab })}
+        >
+          {title}
+          {count && summary.value && (
+            <b>{formatNumber(count(summary.value))}</b>
+          )}
+        </Button>
+      ))}
+    </div>
+  );
+});
+
 export default observer(function QueueTools() {
   const { queue } = useStores();
   const { filterCount, list } = queue;
+  const { businessName, night } = list.filters;
   const [hasFilters, setHasFilters] = useState(filterCount > 0);
   return (
     <>
@@ -42,7 +71,7 @@ export default observer(function QueueTools() {
           icon="filter-list"
           onClick={() => setHasFilters(!hasFilters)}
         >
-          Filters{' '}
+          Filters
           {filterCount > 0 && <span className="count">{filterCount}</span>}
         </Button>
         <Filter
@@ -57,17 +86,31 @@ export default observer(function QueueTools() {
         <Button
           icon="keyboard-arrow-up"
           label="Previous report"
+          look="keys"
           onClick={() => queue.step(-1)}
           shortcut="k"
         />
         <Button
           icon="keyboard-arrow-down"
           label="Next report"
+          look="keys"
           onClick={() => queue.step(1)}
           shortcut="j"
         />
       </div>
       {hasFilters && <QueueFilters />}
+      <div className="strip">
+        <Tabs />
+        {businessName && (
+          <Button icon="close" look="chip" onClick={() => queue.narrowTo()}>
+            {joined([
+              `Only at ${businessName}`,
+              night && `night of ${formatDay(night)}`,
+            ])}
+          </Button>
+        )}
+        <Pager list={list} />
+      </div>
     </>
   );
 });

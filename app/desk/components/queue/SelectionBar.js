@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react';
-import { useStores } from '../../../src/shared.js';
+import { formatNumber, useStores } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
-import { counted } from '../../labels.js';
 import ChangeButton from '../changes/ChangeButton.js';
+import ReleaseButton from '../release/ReleaseButton.js';
 
 const TITLES = {
   outcome: 'Close',
@@ -10,31 +10,55 @@ const TITLES = {
   priority: 'Priority',
   assignee: 'Assign',
   caseNumber: 'Case number',
-  duplicateOf: 'Duplicate of',
   businessId: 'Business',
   hold: 'Hold',
 };
 
 export default observer(function SelectionBar() {
-  const { change, clear, kinds, rows } = useStores().selection;
+  const { queue, selection } = useStores();
+  const { count, isAll, reports } = selection;
+  if (count === 0) return null;
+
+  // A breach report belongs to its permit's business.
+  const canMove = !isAll && reports.every(({ kind }) => kind === 'complaint');
+  const hasMore = !isAll && queue.list.isCurrent && queue.reportTotal > count;
   return (
     <div aria-label="Ticked reports" className="selection" role="group">
-      <strong role="status">{rows.size} ticked</strong>
-      {Object.entries(TITLES).map(([name, title]) => (
-        <ChangeButton
-          // A report is a duplicate only of one of its own kind.
-          disabled={name === 'duplicateOf' && kinds.length > 1}
-          key={name}
-          look={name === 'outcome' ? 'solid' : ''}
-          name={name}
-          reports={[...rows.values()]}
-          send={change}
-          subject={counted(rows.size, 'report')}
-        >
-          {title}
-        </ChangeButton>
-      ))}
-      <Button icon="close" label="Untick all" look="quiet" onClick={clear} />
+      <div className="line">
+        <strong role="status">
+          {isAll
+            ? `All ${formatNumber(count)} that match`
+            : `${formatNumber(count)} ticked`}
+        </strong>
+        {hasMore && (
+          <Button look="link" onClick={selection.selectAll}>
+            {`Select all ${formatNumber(queue.reportTotal)} that match`}
+          </Button>
+        )}
+        <Button
+          icon="close"
+          label="Untick all"
+          look="quiet"
+          onClick={selection.clear}
+        />
+      </div>
+      <div className="line wraps">
+        {Object.entries(TITLES)
+          .filter(([name]) => name !== 'businessId' || canMove)
+          .map(([name, title]) => (
+            <ChangeButton
+              key={name}
+              look={name === 'outcome' ? 'solid' : ''}
+              name={name}
+              target={selection}
+            >
+              {title}
+            </ChangeButton>
+          ))}
+        {!isAll && (
+          <ReleaseButton reports={reports}>Release copy</ReleaseButton>
+        )}
+      </div>
     </div>
   );
 });

@@ -12,16 +12,16 @@ import {
   PRIORITIES,
   STATUSES,
 } from '../../labels.js';
-import { reviewerOf, summaryOf, textOf } from './eventWords.js';
+import { reviewerOf, summaryOf, textOf } from './eventText.js';
 import {
   incidentFacts,
-  known,
+  withValues,
   placeFacts,
   reporterFacts,
 } from './reportFacts.js';
 
-const caseFacts = ({ original, record }) =>
-  known([
+const caseFacts = (record) =>
+  withValues([
     ['Category', CATEGORIES[record.category]],
     ['Status', STATUSES[record.status]],
     ['Outcome', OUTCOMES[record.outcome]],
@@ -29,12 +29,12 @@ const caseFacts = ({ original, record }) =>
     ['Priority', `${PRIORITIES[record.priority]}. ${record.priorityReason}`],
     ['Assignee', record.assignee],
     ['Case number', record.caseNumber],
-    ['Duplicate of', original?.refCode ?? record.duplicateOf],
+    ['Duplicate of', record.duplicateOfCode],
     ['Hold', record.hold && 'On hold'],
   ]);
 
 function reporterBlock({ record, reporter }) {
-  if (reporter.value) return { facts: reporterFacts(reporter.value) };
+  if (reporter.value) return { facts: reporterFacts(reporter.value.record) };
   return {
     quotation: record.anonymous ? 'Anonymous.' : 'Named, and left out.',
   };
@@ -43,7 +43,7 @@ function reporterBlock({ record, reporter }) {
 /** What the browser prints while a report is open. */
 export default observer(function CaseFile({ report }) {
   const { session } = useStores();
-  const { history, record } = report.file.value;
+  const { history, record } = report;
 
   const photos = (ids = []) => (
     <span className="printed-photos">
@@ -51,7 +51,7 @@ export default observer(function CaseFile({ report }) {
         <img
           alt="A photo that did not load"
           key={id}
-          src={report.photo(id).value}
+          src={report.photos.get(id).value}
         />
       ))}
     </span>
@@ -59,7 +59,7 @@ export default observer(function CaseFile({ report }) {
   const events = history.map((event) => (
     <span className="printed-event" key={event.id}>
       <b>{summaryOf(event)}</b>
-      {joined([formatMoment(event.at), reviewerOf(event)], ' · ')}
+      <span>{joined([formatMoment(event.at), reviewerOf(event)], ' · ')}</span>
       <q>{textOf(event)}</q>
       {photos(event.data.photoIds)}
     </span>
@@ -68,8 +68,8 @@ export default observer(function CaseFile({ report }) {
   return (
     <PrintSheet
       blocks={[
-        { facts: caseFacts(report.file.value), title: 'Case' },
-        { facts: placeFacts(report.place), title: 'Place' },
+        { facts: caseFacts(record), title: 'Case' },
+        { facts: placeFacts(report), title: 'Place' },
         { facts: incidentFacts(record), title: 'Incident' },
         { quotation: record.description, title: 'What was reported' },
         record.photoIds?.length > 0 && {

@@ -1,13 +1,12 @@
 import { observer } from 'mobx-react';
 import Button from '../../common/Button.js';
-import Dialog from '../../common/Dialog.js';
-import DialogButton from '../../common/DialogButton.js';
+import Dialog, { DialogButton } from '../../common/Dialog.js';
 
 const Photo = observer(function Photo({ name, photo }) {
   if (photo.error) {
     return (
       <Button icon="refresh" onClick={photo.load}>
-        {name} did not load
+        {`${name} did not load`}
       </Button>
     );
   }
@@ -27,12 +26,13 @@ const Photo = observer(function Photo({ name, photo }) {
   );
 });
 
-export default function Photos({ ids = [], report }) {
+/** Thumbnails of these photos, `from` a PhotoCache. */
+export default function Photos({ from, ids = [] }) {
   if (ids.length === 0) return null;
   return (
     <div className="line wraps">
       {ids.map((id, index) => (
-        <Photo key={id} name={`Photo ${index + 1}`} photo={report.photo(id)} />
+        <Photo key={id} name={`Photo ${index + 1}`} photo={from.get(id)} />
       ))}
     </div>
   );

@@ -1,27 +1,57 @@
 import { observer } from 'mobx-react';
-import { print } from '../../../src/shared.js';
+import { reopenSchema } from '../../../../rules/review.js';
+import { validate } from '../../../../rules/validate.js';
+import { FormTextInput } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
+import { FormButton } from '../../common/FormDialog.js';
 import { CATEGORIES, OUTCOMES, STATUSES } from '../../labels.js';
 import ChangeButton from '../changes/ChangeButton.js';
 import PriorityMark from '../PriorityMark.js';
-import ReopenButton from './ReopenButton.js';
+import ReleaseButton from '../release/ReleaseButton.js';
+import { MissedEvents } from './History.js';
 
 const none = <span className="muted">None</span>;
 
+const ReopenButton = ({ report }) => (
+  <FormButton
+    form={{
+      check: (values) => validate(reopenSchema, values),
+      children: (
+        <>
+          <MissedEvents report={report} />
+          <FormTextInput
+            hint="It goes in the history. The reporter does not see it."
+            label="Reason"
+            name="reason"
+            submits
+          />
+        </>
+      ),
+      initial: { reason: '' },
+      send: ({ reason }) => report.reopen(reason),
+      submitTitle: 'Reopen',
+      title: `Reopen ${report.subject}`,
+    }}
+    icon="replay"
+  >
+    Reopen
+  </FormButton>
+);
+
 export default observer(function ReportHeader({ report }) {
-  const { original, record } = report.file.value;
-  const { assignee, caseNumber, duplicateOf, outcome, refCode } = record;
+  const { record } = report;
+  const { assignee, caseNumber, outcome, refCode } = record;
   const isClosed = record.status === 'closed';
-  const target = {
-    reports: [record],
-    send: (fields) => report.change(record, fields),
-    subject: refCode,
-  };
-  const originalCode = original?.refCode ?? duplicateOf;
 
   const property = (name, label, value, props) => (
-    <ChangeButton {...target} look="property" name={name} {...props}>
-      <small>{label}</small> <span>{value ?? none}</span>
+    <ChangeButton
+      look={`property of-${name}`}
+      name={name}
+      target={report}
+      {...props}
+    >
+      <small>{label}</small>
+      <span>{value ?? none}</span>
     </ChangeButton>
   );
 
@@ -29,24 +59,33 @@ export default observer(function ReportHeader({ report }) {
     <header>
       <div className="line">
         <h2>
-          {CATEGORIES[record.category]} <span className="code">{refCode}</span>
+          <span>{`${CATEGORIES[record.category]} `}</span>
+          <span className="code" translate="no">
+            {refCode}
+          </span>
         </h2>
+        <ReleaseButton
+          icon="ios-share"
+          label="Release copy"
+          reports={[record]}
+        />
         <Button
           disabled={report.isLoadingPhotos}
           icon="print"
           label="Print case file"
-          onClick={print}
+          onClick={() => report.print()}
         />
-        {isClosed && <ReopenButton record={record} report={report} />}
+        {isClosed && <ReopenButton report={report} />}
         {!outcome && (
           <ChangeButton
-            {...target}
             icon="task-alt"
             look="solid"
             name="outcome"
             shortcut="c"
+            target={report}
           >
-            {isClosed ? 'Give outcome' : 'Close'} <kbd aria-hidden>c</kbd>
+            {isClosed ? 'Give outcome' : 'Close'}
+            <kbd aria-hidden>c</kbd>
           </ChangeButton>
         )}
       </div>
@@ -63,6 +102,7 @@ export default observer(function ReportHeader({ report }) {
           <PriorityMark priority={record.priority} />,
           { shortcut: 'p' },
         )}
+        {property('hold', 'Hold', record.hold ? 'On hold' : null)}
         {property('assignee', 'Assignee', assignee, {
           initial: assignee ?? '',
           shortcut: 'a',
@@ -70,10 +110,6 @@ export default observer(function ReportHeader({ report }) {
         {property('caseNumber', 'Case number', caseNumber, {
           initial: caseNumber ?? '',
         })}
-        {property('duplicateOf', 'Duplicate of', originalCode, {
-          initial: originalCode ?? '',
-        })}
-        {property('hold', 'Hold', record.hold ? 'On hold' : null)}
       </div>
     </header>
   );

@@ -1,8 +1,7 @@
-import { reaction } from 'mobx';
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStores } from '../../../src/shared.js';
+import Button from '../../common/Button.js';
 import Loaded from '../../common/Loaded.js';
-import useLoaded from '../../common/useLoaded.js';
 import ReportStore from '../../stores/ReportStore.js';
 import CaseFile from './CaseFile.js';
 import Composer from './Composer.js';
@@ -11,17 +10,25 @@ import ReportHeader from './ReportHeader.js';
 
 export default function ReportPane({ which }) {
   const desk = useStores();
-  const report = useLoaded(() => new ReportStore(desk, which));
+  const [report] = useState(() => new ReportStore(desk, which));
+  const pane = useRef(null);
 
-  useEffect(() => () => report.forget(), [report]);
-  useEffect(
-    () => reaction(() => desk.selection.changes, report.load),
-    [desk, report],
-  );
+  useEffect(() => report.start(), [report]);
+  // On a phone the page scrolls as a whole, and the report is at its top.
+  useEffect(() => {
+    pane.current.closest('.desk').scrollTo(0, 0);
+  }, []);
 
   return (
-    <section aria-label="Open report" className="pane report">
-      <Loaded from={report.file} onRetry={report.load} what="the report">
+    <section aria-label="Open report" className="pane report" ref={pane}>
+      <Button
+        icon="arrow-back"
+        look="quiet on-phones"
+        onClick={() => desk.queue.open()}
+      >
+        Back to the queue
+      </Button>
+      <Loaded from={report.file} what="the report">
         {() => (
           <>
             <ReportHeader report={report} />

@@ -1,16 +1,15 @@
 import { answerOf, SECTIONS } from '../../../../rules/breachRecord.js';
-import { fullAddress } from '../../../../rules/businesses.js';
-import { displayName } from '../../../../rules/licensedNames.js';
 import { translator } from '../../../../rules/messages/translator.js';
 import { formatMoment, joined } from '../../../src/shared.js';
+import { CHANNELS, placeNameOf } from '../../labels.js';
 
 // Each gives `[label, value]` pairs, for the screen and for paper.
 
-export const known = (facts) => facts.filter(([, value]) => value);
+export const withValues = (facts) => facts.filter(([, value]) => value);
 
 const t = translator();
 const breachFacts = (record, names) =>
-  known(
+  withValues(
     names.map((name) => [t(`breach.facts.${name}`), answerOf(record, name, t)]),
   );
 
@@ -20,30 +19,32 @@ export function receivedAt({ anonymous, receivedAt: at, timeZone }) {
 }
 
 export const incidentFacts = (record) =>
-  record.kind === 'breach'
-    ? breachFacts(record, [...SECTIONS.incident, ...SECTIONS.receipt])
-    : [
-        ['Happened', formatMoment(record.occurredAt, record.timeZone)],
-        ['Received', receivedAt(record)],
-      ];
+  withValues([
+    ...(record.kind === 'breach'
+      ? breachFacts(record, [...SECTIONS.incident, ...SECTIONS.receipt])
+      : [
+          ['Happened', formatMoment(record.occurredAt, record.timeZone)],
+          ['Received', receivedAt(record)],
+        ]),
+    ['Came by', CHANNELS[record.channel]],
+  ]);
 
-/** The place as it was filed, and the business that it is attached to today. */
+/** Where the report now counts, and what was filed if that is somewhere else. */
 export function placeFacts({ business, record }) {
-  const { county, lat, locationPrecision, lon, placeName } = record;
-  const isRenamed = business && business.tradeName !== displayName(placeName);
+  const { county, lat, locationPrecision, lon, movedTo } = record;
+  const name = placeNameOf(record);
+  const address = movedTo?.address ?? record.placeAddress;
   const permits = business?.permits.map(
     ({ number, status }) => `${number} (${status})`,
   );
-  return known([
-    ['Name', placeName],
+  return withValues([
+    ['Name', name],
+    ['Name today', business?.tradeName !== name && business?.tradeName],
+    ['Address', joined([address, county && `${county} County`], ' · ')],
+    ['Reported as', movedTo && joined([record.placeName, record.placeAddress])],
     [
-      'Address',
-      joined([record.placeAddress, county && `${county} County`], ' · '),
-    ],
-    ['Position sent', locationPrecision === 'device' && `${lat}, ${lon}`],
-    [
-      'Attached to',
-      isRenamed && joined([business.tradeName, fullAddress(business)]),
+      'Position sent',
+      locationPrecision === 'device' && lat && `${lat}, ${lon}`,
     ],
     ['Owner', record.ownerName ?? business?.ownerName],
     ['Permit', record.permitNumber ?? permits?.join(', ')],
@@ -59,7 +60,7 @@ export const reporterFacts = (record) =>
           joined([filerName, filerRole, filerEmail]),
         ]),
       ]
-    : known([
+    : withValues([
         ['Name', record.reporterName],
         ['E-mail', record.reporterEmail],
         ['Phone', record.reporterPhone],

@@ -1,7 +1,46 @@
+import { displayName } from '../../../../rules/licensedNames.js';
 import { formatNumber, Outcome } from '../../../src/shared.js';
+import Section from '../../common/Section.js';
+import Table from '../../common/Table.js';
 import { CATEGORIES, formatHours, OUTCOMES } from '../../labels.js';
+import { hrefOf } from '../../stores/RouteStore.js';
 import BarChart from './BarChart.js';
 import MonthChart from './MonthChart.js';
+
+/** A titled table of `[key, name, total]` rows. */
+const Totals = ({ columns, rows, title }) => (
+  <div className="card">
+    <Section level={2} title={title}>
+      {rows.length > 0 ? (
+        <Table className="totals" columns={columns} label={title}>
+          {rows.map(([key, name, total]) => (
+            <tr key={key}>
+              <th scope="row">{name}</th>
+              <td>{formatNumber(total)}</td>
+            </tr>
+          ))}
+        </Table>
+      ) : (
+        <p className="muted">None.</p>
+      )}
+    </Section>
+  </div>
+);
+
+const businessRow = ({ address, businessId, name, total }) => [
+  businessId,
+  <>
+    <a href={hrefOf('businesses', businessId)}>{displayName(name)}</a>
+    <small>{address}</small>
+  </>,
+  total,
+];
+
+const assigneeRow = ({ assignee, total }) => [
+  assignee,
+  assignee ?? 'Unassigned',
+  total,
+];
 
 export default function Charts(statistics) {
   const { byCategory, byCounty, byMonth, byOutcome, total } = statistics;
@@ -41,6 +80,11 @@ export default function Charts(statistics) {
             nameOf={({ outcome }) => OUTCOMES[outcome] ?? 'None given'}
             rows={byOutcome}
           />
+          <Totals
+            columns={['Business', 'Reports']}
+            rows={statistics.byBusiness.map(businessRow)}
+            title="Most reported businesses"
+          />
         </div>
         <div className="stack">
           <BarChart
@@ -52,6 +96,11 @@ export default function Charts(statistics) {
             by="County"
             nameOf={({ county }) => county ?? 'Not known'}
             rows={byCounty}
+          />
+          <Totals
+            columns={['Assignee', 'Open']}
+            rows={statistics.openByAssignee.map(assigneeRow)}
+            title="Open, by assignee"
           />
         </div>
       </div>
