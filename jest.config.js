@@ -9,6 +9,7 @@ const UNTRANSPILED = [
   '@shopify',
   'lineclip',
   'mobx[^/]*',
+  'otpauth',
   'p-limit',
   'react-error-boundary',
   'react-native[^/]*',

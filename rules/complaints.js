@@ -11,6 +11,7 @@ import {
   yesOrNo,
 } from './fields.js';
 import { incidentFields, timeWindowErrors } from './incidents.js';
+import { HOUR_MS } from './time.js';
 import { validate } from './validate.js';
 
 export const COMPLAINT_CATEGORIES = [
@@ -37,6 +38,9 @@ export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 export const COMPLAINTS_PER_DEVICE_PER_DAY = 10;
 export const MAX_REF_CODES_PER_POLL = 50;
 export const DEVICE_TOKEN_HEADER = 'x-device-token';
+
+/** What the form opens with. Anything finer than the hour would tell when that was. */
+export const defaultIncidentTime = (now) => new Date(now - (now % HOUR_MS));
 
 const anonymousFlag = optional(yesOrNo);
 

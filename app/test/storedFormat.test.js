@@ -1,8 +1,9 @@
 import { eventually } from '../../test/support/eventually.js';
+import { phone } from '../../test/support/phone/index.js';
 import storage from '../src/device/storage.js';
 import AppStores from '../src/stores/AppStores.js';
 import { copiesOf } from './complaintsOnAPhone.js';
-import { installFirstRelease, upgradedWorld } from './storedFormatScene.js';
+import { install, upgradedWorld } from './storedFormatScene.js';
 
 // What version 0.1 keeps on a device. Every later release must open it whole:
 // add a migration and new records here, and never edit these.
@@ -78,7 +79,8 @@ const VERSION_1 = {
   },
 };
 
-const scene = upgradedWorld();
+const scene = upgradedWorld('0.1.0');
+const waits = { delayMs: { max: 1, min: 0 } };
 
 test('what the first release stored opens whole', async () => {
   for (const [key, value] of Object.entries(VERSION_1))
@@ -107,7 +109,6 @@ test('what the first release stored opens whole', async () => {
 });
 
 describe('on a device that the first release itself filled', () => {
-  const waits = { delayMs: { max: 1, min: 0 } };
   const storedAs = (word) =>
     scene.world.sql(
       `select ref_code, reporter_name, count(photos.id) as photos from complaints
@@ -117,7 +118,7 @@ describe('on a device that the first release itself filled', () => {
     );
   let before, stores;
   beforeEach(async () => {
-    before = await installFirstRelease();
+    before = await install('0.1.0');
     stores = await new AppStores(scene.world.network.url, { waits }).restore();
   });
   afterEach(() => stores.complaints.outbox.sender.stop());
@@ -186,5 +187,61 @@ describe('on a device that the first release itself filled', () => {
 
     await directory.clearCache();
     expect(await storage.entries('cache:')).toEqual([]);
+  });
+});
+
+describe('on a device that release 0.2 itself filled', () => {
+  const second = upgradedWorld('0.2.0');
+
+  test('each unsent report, addition and draft arrives once, and each key opens its report', async () => {
+    const { world } = second;
+    const before = await install('0.2.0');
+    const { complaints } = await new AppStores(world.network.url, {
+      waits,
+    }).restore();
+    const { draft, filed, outbox, saved } = complaints;
+    // The fixture lacks the bytes of its photo, without which a repeat is no repeat.
+    const unheard = outbox.queued.find(({ unsent }) =>
+      /^Unheard/.test(unsent.form.description),
+    );
+    expect(await outbox.withdraw(unheard.id)).toBe(false);
+    const answered = filed.all.find(({ messagesSent }) => messagesSent > 0);
+    await complaints.additionDraft(answered.id).form.submit();
+    await draft.form.submit();
+    for (const { id } of outbox.failed) {
+      await outbox.withdraw(id);
+      await complaints.edit(id);
+      await draft.form.submit();
+    }
+    await eventually(async () => {
+      await outbox.sender.flush();
+      return saved.all.every(({ refCode }) => refCode);
+    });
+    await filed.refresh();
+    await outbox.sender.stop();
+
+    const written = Object.entries(before)
+      .filter(([key]) => /^(draft:)?complaint/.test(key))
+      .map(([key, value]) =>
+        key === 'draft:complaint' ? value : value.unsent?.form,
+      )
+      .filter(Boolean);
+    const stored = [
+      ...world
+        .sql('select description from complaints')
+        .map(({ description }) => description),
+      ...world
+        .sql('select data from report_events')
+        .map(({ data }) => JSON.parse(data).text),
+    ];
+    const copies = written.map(
+      ({ description, text }) =>
+        stored.filter((each) => each === (description ?? text).trim()).length,
+    );
+    expect(copies).toEqual(Array(9).fill(1));
+    expect(filed.all.map(({ id }) => Boolean(filed.messages.get(id)))).toEqual(
+      Array(9).fill(true),
+    );
+    expect(phone.documentFiles()).toEqual([]);
   });
 });

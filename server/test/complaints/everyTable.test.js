@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { sql } from 'kysely';
-import { MINUTE_MS } from '../../../rules/time.js';
+import { defaultIncidentTime } from '../../../rules/complaints.js';
 import { makePhoto } from '../../../test/support/photos.js';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
@@ -21,11 +21,9 @@ onEachDatabase('every table', ({ name, newApp }) => {
     answered(await nobody.post('/auth/verify', { code: '000000', email }), 401);
     await signInByMail(url, mail, email);
 
-    const occurredAt = new Date(Date.now() - 90 * MINUTE_MS);
-    occurredAt.setUTCMinutes(0, 0, 0);
     const photos = [await makePhoto()];
     const report = await fileWithKey(agency, {
-      occurredAt: occurredAt.toISOString(),
+      occurredAt: defaultIncidentTime(Date.now()).toISOString(),
       photos,
     });
     answered(await report.add({ photos, text: 'One more thing.' }), 201);

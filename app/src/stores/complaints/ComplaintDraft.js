@@ -1,15 +1,14 @@
 import dayjs from 'dayjs';
-import { checkComplaint } from '../../../../rules/complaints.js';
+import {
+  checkComplaint,
+  defaultIncidentTime,
+} from '../../../../rules/complaints.js';
 import { newFollowUpKey } from '../../../../rules/followUp.js';
 import { displayName } from '../../../../rules/licensedNames.js';
-import { HOUR_MS } from '../../../../rules/time.js';
 import PositionPick from './PositionPick.js';
 import ReportDraft from './ReportDraft.js';
 
 export const DRAFT_KEY = 'draft:complaint';
-
-// Any finer time would tell when the form was opened, which the server keeps only to the hour.
-const lastWholeHour = (now) => dayjs(now - (now % HOUR_MS)).format();
 
 const emptyValues = () => ({
   anonymous: true,
@@ -17,7 +16,7 @@ const emptyValues = () => ({
   category: undefined,
   description: '',
   followUpKey: newFollowUpKey(),
-  occurredAt: lastWholeHour(Date.now()),
+  occurredAt: dayjs(defaultIncidentTime(Date.now())).format(),
   placeAddress: '',
   placeName: '',
   position: null,

@@ -6,7 +6,8 @@ import * as photoFiles from '../src/device/photoFiles.js';
 import storage from '../src/device/storage.js';
 import { copiesOf, launch, sharedWorld } from './complaintsOnAPhone.js';
 
-// What version 0.2 keeps of violation reports, in each state. Never edit these.
+// What version 0.2 keeps of violation reports, in each state that editing
+// could leave. Never edit these.
 
 const KEY = 'ABCDEFGHJKMNPQRS';
 const FIRST = 'The version that was submitted first.';
