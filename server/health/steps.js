@@ -1,5 +1,4 @@
 import { MAX_PHOTOS } from '../../rules/complaints.js';
-import { addressesAsOf } from '../directory/geocoding/queries.js';
 import { currentDataset } from '../directory/licenses/queries.js';
 import {
   dataWarnings,
@@ -23,6 +22,20 @@ import { DEMO_REVIEWER_EMAIL } from '../sample/demo.js';
 const PHOTO_ROOM_BYTES = MAX_PHOTOS * STORED_BYTES;
 
 const unless = (isPassed, fault) => (isPassed ? [] : [fault]);
+
+// The Census Bureau's own geocoder places about four in five.
+const LEAST_PERCENT_PLACED = 70;
+
+function pinFaults(dataset) {
+  // Before release 0.3.0, an import counted only exact pins, among all businesses.
+  const placed = dataset.activeOnStreet ?? dataset.exactPins ?? 0;
+  const all = dataset.activeInTexas ?? dataset.businesses;
+  const percent = Math.floor((100 * placed) / (all || 1));
+  return unless(
+    percent >= LEAST_PERCENT_PLACED,
+    `${percent}% of active Texas businesses are placed on their street, and service needs ${LEAST_PERCENT_PLACED}%. The other pins may be kilometers from the door. Run: liquor-search import streets PATH…`,
+  );
+}
 
 async function dataSteps(db, settings) {
   const dataset = await currentDataset(db);
@@ -50,11 +63,8 @@ async function dataSteps(db, settings) {
       optional: true,
     },
     {
-      name: 'Address points',
-      faults: unless(
-        isReal && (await addressesAsOf(db)) && dataset.exactPins !== 0,
-        'No business is pinned at its street address, so pins are kilometers from the door. Run: liquor-search import addresses FILE',
-      ),
+      name: 'Pins on their streets',
+      faults: pinFaults(isReal ? dataset : {}),
       watched: isReal,
     },
     {

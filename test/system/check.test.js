@@ -11,7 +11,7 @@ import { runCommand, startServer } from '../support/server.js';
 import { smallLicenseFile } from '../support/smallLicenseFile.js';
 
 const POINTS =
-  'LON,LAT,NUMBER,STREET,CITY,POSTCODE\n-96.80123,32.78123,10,Elm St,Dallas,75201\n';
+  'LON,LAT,NUMBER,STREET,CITY,POSTCODE\n-96.80123,32.78123,10,Elm St,Dallas,75201\n-97.13123,31.55123,22,Oak St,Waco,76701\n';
 const CASES =
   'Permit Number,Date,Category,Outcome\n700001,2024-03-05,Sale to a minor,Fine\n';
 
@@ -24,7 +24,7 @@ onSqlite('check', ({ newEnv }) => {
     assert.match(result.stderr, /^\d+ steps stand .*\.\n$/);
     for (const remedy of [
       'import licenses',
-      'import addresses',
+      'import streets',
       'import violations',
       'reviewer add',
       'key save',

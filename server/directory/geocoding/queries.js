@@ -1,5 +1,5 @@
 import { ADDRESSES } from '../editions/kinds.js';
-import { currentEdition, currentIds } from '../editions/queries.js';
+import { currentIds } from '../editions/queries.js';
 import { inBatches, writeBriefly } from '../files/batches.js';
 
 /** The ids of a kind's published editions, and of a draft if it is of that kind. */
@@ -9,10 +9,6 @@ export async function editionsInUse(db, kind, draft) {
     ({ id }) => id,
   );
 }
-
-/** When address points were last imported, or null. */
-export const addressesAsOf = async (db) =>
-  (await currentEdition(db, ADDRESSES))?.touchedAt ?? null;
 
 /** A condition on a table of streets: a later one of `editions` has the row's file. */
 export const isReplaced = (eb, table, editions) =>
