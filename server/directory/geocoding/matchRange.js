@@ -45,9 +45,9 @@ function onlySuffixDiffers(street, address, streets) {
 // range. The surest come first.
 const ATTEMPTS = [
   [OWN_ZIP, spelledAlike, 0],
+  [OWN_ZIP, spelledAlike, NEXT_BLOCK],
   [OWN_ZIP, couldBeSame, 0],
   [OWN_CITY, spelledAlike, 0],
-  [OWN_ZIP, spelledAlike, NEXT_BLOCK],
   [OWN_ZIP, couldBeSame, NEXT_BLOCK],
   [OWN_CITY, couldBeSame, 0],
   [OWN_ZIP, onlySuffixDiffers, 0],

@@ -1,6 +1,7 @@
 import { groupBy } from '../files/groupBy.js';
 import { normalizeStreet } from './normalizeAddress.js';
 import { couldBeSame } from './streetForms.js';
+import { SUFFIXES } from './streetWords.js';
 
 // A city's freeway has a name beside its route number. The two share their house
 // numbers, and the Bureau often files a stretch under only one of them.
@@ -62,10 +63,25 @@ function respellings(name, names) {
   return close.length === 1 ? close : [];
 }
 
+const SUFFIX_AT_END = new RegExp(
+  `^(.{3,})(${[...new Set(SUFFIXES.values())].join('|')})$`,
+);
+
+/** "Market St" may be "Market Street Rd", and "Snider Plaza Blvd" "Snider Plz". */
+function withOtherSuffixes({ name, suffix }) {
+  const [, stem, inner] = SUFFIX_AT_END.exec(name) ?? [];
+  return [
+    ...(suffix ? [{ name: name + suffix, suffix: '' }] : []),
+    ...(stem ? [{ name: stem, suffix: inner }] : []),
+  ];
+}
+
 /** The address under each other name that its street may have among `names`. */
-export const underOtherNames = (address, names) => [
-  ...(pairsByName.get(address.name) ?? [])
-    .filter(([street]) => couldBeSame(street, address))
-    .map(([, { name, suffix }]) => ({ ...address, name, suffix })),
-  ...respellings(address.name, names).map((name) => ({ ...address, name })),
-];
+export const underOtherNames = (address, names) =>
+  [
+    ...(pairsByName.get(address.name) ?? [])
+      .filter(([street]) => couldBeSame(street, address))
+      .map(([, { name, suffix }]) => ({ name, suffix })),
+    ...withOtherSuffixes(address),
+    ...respellings(address.name, names).map((name) => ({ name })),
+  ].map((street) => ({ ...address, ...street }));

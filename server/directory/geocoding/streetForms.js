@@ -70,11 +70,11 @@ export function asNamedStreet(all) {
   }
   const suffix =
     words.length > 1 && SUFFIXES.has(words.at(-1)) ? words.pop() : '';
-  // "Camp Bowie West Blvd"
+  if (words.length > 1 && isDirection(words[0])) directions.push(words.shift());
+  // "Camp Bowie West Blvd", but not "Far West Blvd".
   if (suffix && words.length > 2 && isDirection(words.at(-1))) {
     directions.push(words.pop());
   }
-  if (words.length > 1 && isDirection(words[0])) directions.push(words.shift());
   // "K Ave" is "Avenue K".
   const isLetter =
     suffix === 'AVE' && /^[A-DF-MO-RT-VX-Z]$/.test(words.join(''));

@@ -8,7 +8,7 @@ export const DIRECTIONS = spellings(`
 
 export const SUFFIXES = spellings(`
   ST STREET STR, AVE AVENUE AV AVEN AVENIDA, RD ROAD, DR DRIVE DRV, LN LANE,
-  BLVD BOULEVARD BLV BOUL BL, PKWY PARKWAY PKY PKW PWY PRKWY, HWY HIGHWAY HIWAY HW,
+  BLVD BOULEVARD BLV BVD BOUL BL, PKWY PARKWAY PKY PKW PWY PRKWY, HWY HIGHWAY HIWAY HW,
   FWY FREEWAY FRWY, EXPY EXPRESSWAY EXPWY EXWY EXPRWY EXP, TPKE TURNPIKE,
   TLWY TOLLWAY, CT COURT, CIR CIRCLE CRCL, PL PLACE, PLZ PLAZA, SQ SQUARE,
   TRL TRAIL TR, TER TERRACE, WAY WY, LOOP LP, CV COVE, XING CROSSING, ALY ALLEY,
@@ -38,11 +38,11 @@ export const SHORT_FORMS = [
     /(?<=(?:\d[NSEW]?|\w{3}) (?:[NSEW] )?)(?:(?:SVC|SRV|FRONTAGE)(?: RD| DR)?|(?:SERVICE|ACCESS|FEEDER) RD)\b ?/,
     '',
   ],
-  // The letter of "12 B N Elm St" belongs to the house number.
-  [/^[A-D] (?=[NSEW] \w{3}|HWY |FM |IH )/, ''],
+  // The letter of "12 B Hwy 83" belongs to the house number.
+  [/^[A-D] (?=(?:HWY|FM|IH) \d)/, ''],
   // Some counties put their initials or a quarter on their roads: "VZ CR 12".
   [
-    /^(?:[A-Z]+ (?:COUNTY RD|CO RD|CR)|[A-Z]{1,2}CR|(?:COUNTY RD|CO RD|CR) [NS][EW]) (?=\d)/,
+    /^(?!OLD )(?:[A-Z]+ (?:COUNTY RD|CO RD|CR)|[A-Z]{1,2}CR|(?:COUNTY RD|CO RD|CR) [NS][EW]) (?=\d)/,
     (kind) =>
       [...kind.split(' ').filter((word) => DIRECTIONS.has(word)), 'CR '].join(
         ' ',

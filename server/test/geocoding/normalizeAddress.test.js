@@ -44,6 +44,8 @@ const SPELLINGS = {
     '5 An Co Rd 12',
     '5 Co Rd 12',
   ],
+  '5||#12OLD|CR': ['5 Old Co Rd 12'],
+  '5|N|FARW|BLVD': ['5 N Far West Blvd', '5 Far West Blvd N'],
   '5|SE|#12|CR': ['5 Co Rd SE 12', '5 SE County Road 12'],
   '5|SW|#323|LOOP': ['5 Southwest Loop 323', '5 SSW Loop 323'],
   '5|N|RESEARCH|': ['5 N Research Svc Rd', '5 N Research Frontage Rd Ste 4'],
