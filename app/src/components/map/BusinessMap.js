@@ -7,19 +7,20 @@ import { FullMap } from './renderers.js';
 import useSize from './useSize.js';
 
 const CITY_SPAN_KM = 30;
-// Pins that are close together still show some of their surroundings.
-const LEAST_SPAN_KM = 4;
+// Pins that are close together still show some of their surroundings: a few
+// blocks, or more where they stand for whole ZIPs.
+const LEAST_SPAN_KM = { blocks: 0.4, zips: 4 };
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
 });
 
-function homeBounds(points, center) {
+function homeBounds(points, center, leastSpanKm) {
   if (center) return boundsAround(project(center), CITY_SPAN_KM);
   if (points.length === 0) return TEXAS;
   const { bottom, left, right, top } = boundsAround(
     centerOf(boundsOf(points)),
-    LEAST_SPAN_KM,
+    leastSpanKm,
   );
   return boundsOf([...points, { x: left, y: top }, { x: right, y: bottom }]);
 }
@@ -33,9 +34,11 @@ export default function BusinessMap({ around, center, pins, ...props }) {
   const [size, onLayout] = useSize();
   const points = useMemo(() => toPoints(pins), [pins]);
 
+  const isOnStreets = pins.some((pin) => pin.locationPrecision === 'street');
+  const leastSpanKm = LEAST_SPAN_KM[isOnStreets ? 'blocks' : 'zips'];
   // Equal bounds are the same object, so that a redraw leaves the view alone.
   const boundsText = JSON.stringify(
-    homeBounds((around ?? pins).map(project), center),
+    homeBounds((around ?? pins).map(project), center, leastSpanKm),
   );
   const home = useMemo(() => JSON.parse(boundsText), [boundsText]);
 

@@ -35,5 +35,8 @@ export function placesToFrame(pins, query) {
   if (query?.lat == null) return best.flatMap(cornersOf);
   const gap = ({ lat, lon }) => Math.hypot(lat - query.lat, lon - query.lon);
   best.sort((a, b) => gap(a) - gap(b));
-  return [query, ...best.slice(0, NEAREST_TO_FRAME)];
+  const nearest = best
+    .slice(0, NEAREST_TO_FRAME)
+    .filter((_, at) => countOf(best.slice(0, at)) < NEAREST_TO_FRAME);
+  return [query, ...nearest];
 }

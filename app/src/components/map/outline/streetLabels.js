@@ -6,7 +6,9 @@ import simplify from 'simplify-js';
 import { STREET_KINDS, TILE_EXTENT } from '../../../../../rules/streetTiles.js';
 import { scaleAt } from '../camera.js';
 
-const SQUARE = 320;
+const SQUARE = 240;
+// A name may reach this far out of its square.
+const OVERHANG = 16;
 // A street that strays less than this from a name's baseline counts as straight.
 const STRAIGHT = 4;
 const SLIDE = 20;
@@ -69,7 +71,8 @@ function squaresOver([left, top, right, bottom]) {
   const squares = [];
   for (let x = left - (left % SQUARE); x < right; x += SQUARE) {
     for (let y = top - (top % SQUARE); y < bottom; y += SQUARE) {
-      squares.push([x, y, x + SQUARE, y + SQUARE].map(Math.round));
+      const [near, far] = [-OVERHANG, SQUARE + OVERHANG];
+      squares.push([x + near, y + near, x + far, y + far].map(Math.round));
     }
   }
   return squares;
@@ -134,7 +137,7 @@ export function placeStreetLabels(tiles, { bounds, camera, isFixed, taken }) {
     });
   }
   // Where blocks are small, only the longer streets are named, which come first.
-  const clearance = camera.zoom < 15 ? 56 : 22;
+  const clearance = camera.zoom < 14.5 ? 44 : 18;
 
   const labels = new Map();
   const rank = ({ street }) => STREET_KINDS.indexOf(street.kind);
