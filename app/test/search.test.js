@@ -1,11 +1,12 @@
 import fc from 'fast-check';
+import { observable, reaction, runInAction } from 'mobx';
 import { DAY_MS } from '../../rules/time.js';
 import { eventually } from '../../test/support/eventually.js';
 import { phone } from '../../test/support/phone/index.js';
 import directoryApi from '../src/api/directoryApi.js';
 import storage from '../src/device/storage.js';
 import Loadable from '../src/stores/Loadable.js';
-import Directory from '../src/stores/search/Directory.js';
+import DirectoryStore from '../src/stores/search/DirectoryStore.js';
 import { sharedWorld } from './complaintsOnAPhone.js';
 
 const scene = sharedWorld();
@@ -13,7 +14,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function search(text, timeoutMs) {
   const api = directoryApi(scene.world.network.url, { timeoutMs });
-  const directory = new Directory({ api, storage });
+  const directory = new DirectoryStore({ api, storage });
   directory.restore();
   const store = directory.newSearch();
   store.start();
@@ -69,9 +70,55 @@ test.each(['refuse', 'stall', 'loginPage'])(
   },
 );
 
+test('a saved answer does not wait out a server that hangs', async () => {
+  await search('waco');
+  scene.world.network.set('stall');
+  const { results } = await search('waco', 10 * 60_000);
+  expect(results.head.savedAt).toBeDefined();
+});
+
+test('offline, the last search goes on to its saved pages, and reconnecting keeps them', async () => {
+  const { network } = scene.world;
+  const live = (await search('st')).results;
+  await live.loadMore();
+  const ids = (results) => results.items.map(({ id }) => id);
+
+  network.set('refuse');
+  const offline = observable.box(true);
+  const directory = new DirectoryStore({
+    api: directoryApi(network.url),
+    storage,
+  });
+  directory.restore();
+  const store = directory.newSearch();
+  store.start(() => offline.get());
+  const { results } = store;
+  await eventually(() => results.head);
+  await results.loadMore();
+  expect(ids(results)).toEqual(ids(live));
+  await results.loadMore();
+  expect([store.isStale, Boolean(results.moreError)]).toEqual([true, true]);
+
+  const counts = [];
+  reaction(
+    () => [results.items.length, results.loading],
+    (state) => counts.push(state),
+  );
+  network.set('pass');
+  runInAction(() => offline.set(false));
+  await store.retry();
+  expect(counts).toEqual([
+    [50, false],
+    [results.items.length, false],
+  ]);
+  expect(results.items.length).toBeGreaterThan(50);
+  expect(ids(results).slice(0, 50)).toEqual(ids(live));
+  expect([store.saved, store.isStale]).toEqual([undefined, false]);
+});
+
 test('a search that was left asks nothing more', () => {
   const api = directoryApi(scene.world.network.url);
-  const store = new Directory({ api, storage }).newSearch();
+  const store = new DirectoryStore({ api, storage }).newSearch();
   const stop = store.start();
   store.text.type('waco');
   stop();

@@ -2,7 +2,7 @@ import { phone } from '../../test/support/phone/index.js';
 import directoryApi from '../src/api/directoryApi.js';
 import storage from '../src/device/storage.js';
 import StorageStore from '../src/stores/StorageStore.js';
-import Directory from '../src/stores/search/Directory.js';
+import DirectoryStore from '../src/stores/search/DirectoryStore.js';
 import { sharedWorld } from './complaintsOnAPhone.js';
 
 const ARMADILLO_ID = 'b5551001';
@@ -11,7 +11,10 @@ const scene = sharedWorld();
 
 function launch() {
   const api = directoryApi(scene.world.network.url);
-  const directory = new Directory({ api, storage: new StorageStore(storage) });
+  const directory = new DirectoryStore({
+    api,
+    storage: new StorageStore(storage),
+  });
   directory.restore();
   return directory;
 }

@@ -63,6 +63,7 @@ export default async function pageRoutes(app) {
       reply.sendFile(file),
     );
   page('/b/:businessId', 'index.html');
+  page('/b/:businessId/', 'index.html');
   page('/delete-account', 'index.html');
   page('/desk', 'desk/index.html');
 

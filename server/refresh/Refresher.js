@@ -6,7 +6,7 @@ import {
   claimRefresh,
   lastRefreshFailure,
   releaseRefresh,
-} from '../directory/licenses/refreshQueries.js';
+} from '../directory/licenses/queries.js';
 import { isRecent } from '../platform/clock.js';
 
 const RETRY_MS = { withData: HOUR_MS, withoutData: 5 * MINUTE_MS };

@@ -77,11 +77,11 @@ describeInChromium('the app’s shell in a browser', () => {
     expect(await focusIsOn('Liquor Search')).toBe(true);
   });
 
-  test('a shared link opens its business, and leaves the address', async () => {
+  test('a shared link opens its business, even with a last slash, and leaves the address', async () => {
     const { app, world } = scene;
     const found = await fetch(`${world.server.url}/businesses?q=5551001`);
     const [{ id }] = (await found.json()).items;
-    await app.page.goto(`${world.network.url}/b/${id}`);
+    await app.page.goto(`${world.network.url}/b/${id}/`);
     await app.see('Copper Armadillo Hospitality LLC');
     expect(app.page.url()).toBe(`${world.network.url}/`);
     await app.press('Back');

@@ -30,12 +30,14 @@ describeJourney('search and business detail', () => {
     expect(rows.length).toBeGreaterThan(2);
     for (const row of rows) {
       expect(row).toMatch(
-        /, Austin, (Active|Expired|Suspended|Cancelled), Brewery(, \d+ public cases?)?$/,
+        /, Austin, (Active|Expired|Suspended|Cancelled), Brewery(, \d+ public cases?, .*)?$/,
       );
     }
 
     await app.press('Search names instead');
     await app.see('Austin Daydream Brewing');
+    await app.press('List Austin instead');
+    await app.see(`${body.total} businesses in Austin`);
   });
 
   test('acceptance check 2: business detail', async () => {
@@ -132,9 +134,79 @@ describeJourney('search and business detail', () => {
     await app.press('Has public cases');
     await app.until(async () => {
       const rows = await app.controlNames(ROW);
-      return rows.length > 0 && rows.every((row) => /public cases?$/.test(row));
+      return (
+        rows.length > 0 &&
+        rows.every((row) => /public cases?, Latest/.test(row))
+      );
     });
     await app.see(/^\d+ public cases?$/);
+  });
+
+  test('public cases can be listed newest first, each row with its latest', async () => {
+    const { app, world } = scene;
+    await app.press('Search');
+    await app.press('Has public cases');
+    await app.press('Show newest first');
+    await app.see(/^\d+ businesses · newest case first$/);
+    const { body } = await call(
+      `${world.server.url}/businesses?hasViolations=true&sort=newestCase`,
+    );
+    const [{ latestCase, tradeName }] = body.items;
+    await app.until(async () =>
+      (await app.controlNames(ROW)).some(
+        (row) =>
+          row.toLowerCase().startsWith(tradeName.toLowerCase()) &&
+          row.includes(`Latest: ${latestCase.category}, `),
+      ),
+    );
+    await app.press('Show the usual order');
+    await app.see(/^\d+ businesses$/);
+  });
+
+  test('with no cases loaded, the chip says so', async () => {
+    const { app, world } = scene;
+    await world.importLicenses(['1,MB,Active,OWL,O,1 ELM ST,Waco,TX,76701']);
+    await app.press('Search');
+    await app.press('Has public cases');
+    await app.see('Violation records are not loaded on this server.');
+    expect(await app.texts('No licensed businesses match.')).toEqual([]);
+    await app.press('Turn off “Has public cases”');
+    await app.see('Find a licensed business');
+  });
+
+  test('a typed “near me” turns Near me on, for as long as it is typed', async () => {
+    const { app, world } = scene;
+    await searchFor(app, 'bars near me');
+    await app.see(/^Bar · \d+ businesses within 25 miles$/);
+    const asked = world.network.requests.filter(({ url }) => /q=/.test(url));
+    expect(asked.filter(({ url }) => !url.includes('lat='))).toEqual([]);
+    await app.type(SEARCH_BOX, 'bars near Waco');
+    await app.see(/^Bar · \d+ business(es)? in Waco$/);
+    await app.type(SEARCH_BOX, 'bars near me');
+    await app.see(/within 25 miles$/);
+    await app.press('Near me');
+    await app.see(/^Bar · \d+ businesses$/);
+    expect(await app.valueOf(SEARCH_BOX)).toBe('bars');
+  });
+
+  test('an empty result names what hides a match, and lifts it', async () => {
+    const { app, world } = scene;
+    await world.importLicenses([
+      '1,MB,Active,OWL TAVERN,O,1 ELM ST,Waco,TX,76701',
+      '2,BW,Active,HERON BEER,H,2 ELM ST,Austin,TX,78701',
+    ]);
+    await searchFor(app, 'heron');
+    await app.press('Near me');
+    await app.press('Bar');
+    await app.see('The filter “Bar” hides 1 match.');
+    await app.see('No licensed businesses match.');
+    await app.type(SEARCH_BOX, 'owl');
+    await app.see('1 match is over 25 miles away.');
+    await app.press('Brewery');
+    await app.see('Together, the filters hide 1 match.');
+    await app.press('Turn off the filters');
+    await app.see('Owl Tavern');
+    await app.see('1 business');
   });
 });
 

@@ -36,6 +36,21 @@ describeJourney('search without a connection', () => {
     await app.gone('Offline');
   });
 
+  test('reconnecting leaves the last search’s rows, and takes the tag away', async () => {
+    const { app, world } = scene;
+    await openArmadillo(app);
+    await app.relaunch();
+    await app.see('Liquor Search');
+    world.network.set('refuse');
+    await app.press('Search');
+    await app.see(/^Below is your last search/);
+    world.network.set('pass');
+    await app.see('Your last search: “copper armadillo”');
+    await app.gone('Offline');
+    await app.press(ARMADILLO);
+    await app.see('Sale during prohibited hours');
+  });
+
   test('a business never opened shows its saved row, and can be reported', async () => {
     const { app, world } = scene;
     await searchFor(app, 'firefly market way');

@@ -65,7 +65,9 @@ export default observer(function BusinessScreen({ navigation, route }) {
           <BusinessDetail
             business={business}
             detail={detail}
-            onReport={() => navigation.navigate('Complaint', { businessId })}
+            onReport={() =>
+              navigation.navigate('Complaint', { businessId: business.id })
+            }
           />
         ) : (
           <NoBusiness

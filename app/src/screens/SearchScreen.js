@@ -15,6 +15,7 @@ export default function SearchScreen({ navigation }) {
         navigation.navigate('Complaint', { placeName })
       }
       title={t('common.titles.search')}
+      withCases
     />
   );
 }

@@ -10,7 +10,7 @@ import SessionStore from './account/SessionStore.js';
 import ComplaintStore from './complaints/ComplaintStore.js';
 import StorageStore from './StorageStore.js';
 import startSync from './startSync.js';
-import Directory from './search/Directory.js';
+import DirectoryStore from './search/DirectoryStore.js';
 import ServerStore from './ServerStore.js';
 import ToastStore from './ToastStore.js';
 
@@ -24,7 +24,7 @@ export default class AppStores {
     const storage = new StorageStore();
     this.apiUrl = apiUrl;
     this.storage = storage;
-    this.directory = new Directory({
+    this.directory = new DirectoryStore({
       api: lookups,
       currentPosition,
       storage,

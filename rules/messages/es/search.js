@@ -27,6 +27,7 @@ export default {
       unavailable: 'No se pudo encontrar su ubicación. Escriba una ciudad.',
     },
   },
+  cityInstead: 'Mejor ver {{city}}',
   clear: 'Borrar la búsqueda',
   close: {
     count_one: '{{count}} resultado parecido',
@@ -36,8 +37,34 @@ export default {
     title: 'Resultados parecidos',
   },
   failed: 'La búsqueda no está disponible',
+  hidden: {
+    all: {
+      lift: 'Quitar los filtros',
+      text_one: 'Los filtros juntos ocultan {{count, number}} resultado.',
+      text_other: 'Los filtros juntos ocultan {{count, number}} resultados.',
+    },
+    city: {
+      lift: 'Buscar en todo Texas',
+      text_one: 'Hay {{count, number}} resultado fuera de {{name}}.',
+      text_other: 'Hay {{count, number}} resultados fuera de {{name}}.',
+    },
+    filter: {
+      lift: 'Quitar “{{name}}”',
+      text_one: 'El filtro “{{name}}” oculta {{count, number}} resultado.',
+      text_other: 'El filtro “{{name}}” oculta {{count, number}} resultados.',
+    },
+    range: {
+      lift: 'Buscar en todo Texas',
+      text_one: 'Hay {{count, number}} resultado a más de 25 millas.',
+      text_other: 'Hay {{count, number}} resultados a más de 25 millas.',
+    },
+  },
   inCity: 'en {{city}}',
   inRange: 'a menos de 25 millas',
+  lastSearch: 'Su última búsqueda: {{search}}',
+  latestCase: 'Más reciente: {{category}}, {{day}}',
+  latestFormerCase:
+    'Más reciente, de antes del cambio de titular: {{category}}, {{day}}',
   list: 'Lista',
   locating: 'Buscando su ubicación',
   map: 'Mapa',
@@ -46,8 +73,16 @@ export default {
   nearMe: 'Cerca de mí',
   noAddress: 'Sin dirección registrada',
   none: {
+    inRange:
+      'Cerca de mí solo busca a menos de 25 millas. Puede reportar un lugar aunque no tenga licencia.',
     text: 'Pruebe con la calle, o quite un filtro. Puede reportar un lugar aunque no tenga licencia.',
     title: 'Ningún negocio con licencia coincide.',
+  },
+  order: {
+    isNewest: 'primero el caso más reciente',
+    nearest: 'Ver primero los más cercanos',
+    newest: 'Ver primero los más recientes',
+    usual: 'Ver el orden normal',
   },
   saved: {
     earlier:
@@ -61,6 +96,27 @@ export default {
     title: 'Busque un negocio con licencia',
     tooShort: 'Escriba por lo menos {{min}} caracteres.',
   },
+  there: {
+    again: 'Buscar de nuevo',
+    approximate:
+      'Este dispositivo solo dio una ubicación aproximada, así que revise la calle.',
+    ask: 'Estoy allí ahora',
+    choose: 'Estos son los más cercanos. Toque el negocio donde pasó.',
+    hint: 'Muestra los negocios más cercanos. Su ubicación no se agrega al reporte.',
+    keep: 'Conservar',
+    rough:
+      'De algunos solo se conoce el código postal, así que puede faltar uno más cercano. Si falta, búsquelo por su nombre o su calle.',
+    troubles: {
+      denied:
+        'La ubicación está desactivada para esta app. Busque el negocio, o escriba un lugar.',
+      none: 'No hay ningún negocio activo a menos de 25 millas. Busque el negocio, o escriba un lugar.',
+      offline:
+        'No se pudieron cargar los negocios más cercanos. Intente de nuevo, o escriba un lugar.',
+      unavailable:
+        'No se pudo encontrar su ubicación. Intente de nuevo, busque el negocio o escriba un lugar.',
+    },
+  },
+  typeInstead: 'Mejor ver este tipo de negocio',
   unlisted: 'Reportar un lugar que no aparece',
   withCases: 'Con casos públicos',
 };

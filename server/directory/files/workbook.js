@@ -31,9 +31,9 @@ async function readSheets(bytes) {
   }
 }
 
-/** The value of an error, such as #N/A, is only its code. */
+/** The value of an error is only its code, which must not pass for a number. */
 function textOf({ t: type, v: value } = {}) {
-  if (type === 'e') return '';
+  if (type === 'e') return '#N/A';
   return value instanceof Date ? (value.toJSON() ?? '') : String(value ?? '');
 }
 

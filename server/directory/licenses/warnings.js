@@ -1,8 +1,7 @@
 import { DAY_MS, formatMoment } from '../../../rules/time.js';
 import { isRecent } from '../../platform/clock.js';
 import { counted, formatCount } from '../files/RowTally.js';
-import { currentDataset } from './queries.js';
-import { lastRefreshFailure } from './refreshQueries.js';
+import { currentDataset, lastRefreshFailure } from './queries.js';
 
 const STALE_AFTER_MS = 2 * DAY_MS;
 

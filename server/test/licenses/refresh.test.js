@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { eventually } from '../../../test/support/eventually.js';
 import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import { currentDataset } from '../../directory/licenses/queries.js';
-import { claimRefresh } from '../../directory/licenses/refreshQueries.js';
+import { claimRefresh } from '../../directory/licenses/queries.js';
 import Refresher from '../../refresh/Refresher.js';
 import { dataWarnings } from '../../directory/licenses/warnings.js';
 import { onEachDatabase } from '../support/databases.js';

@@ -29,6 +29,7 @@ export const ACCESS = {
   // The page holds no report, and has no power of its own.
   'GET /desk': open(),
   'GET /b/:businessId': open((s) => `/b/${s.businessId}`),
+  'GET /b/:businessId/': open((s) => `/b/${s.businessId}/`),
   // The browser build's files. None of the server's own is among them.
   'GET /*': { expect: everyone(404), path: () => '/package.json' },
 

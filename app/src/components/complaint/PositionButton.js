@@ -6,9 +6,12 @@ import FieldFrame from '../../common/form/FieldFrame.js';
 import Notice from '../../common/Notice.js';
 import { t } from '../../i18n.js';
 
+/** Only a typed place needs a position: a business has its own. */
 export default observer(function PositionButton({ draft }) {
   const { add, busy, remove, trouble } = draft.position;
-  if (draft.form.values.position) {
+  const { position, typesPlace } = draft.form.values;
+  const problem = trouble && `complaint.position.troubles.${trouble}`;
+  if (position) {
     return (
       <Notice
         actions={[{ onPress: remove, title: t('complaint.position.remove') }]}
@@ -18,6 +21,9 @@ export default observer(function PositionButton({ draft }) {
         title={t('complaint.position.added')}
       />
     );
+  }
+  if (!typesPlace) {
+    return trouble === 'place_changed' && <ErrorText message={problem} />;
   }
   return (
     <FieldFrame hint={t('complaint.position.hint')} name="position">
@@ -37,9 +43,7 @@ export default observer(function PositionButton({ draft }) {
           />
         )}
       </ButtonRow>
-      <ErrorText
-        message={trouble && `complaint.position.troubles.${trouble}`}
-      />
+      <ErrorText message={problem} />
     </FieldFrame>
   );
 });

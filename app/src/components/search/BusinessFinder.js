@@ -17,6 +17,7 @@ export default observer(function BusinessFinder({
   onChoose,
   onUnlisted,
   title,
+  withCases,
 }) {
   const { directory, server } = useStores();
   const [search] = useState(() => directory.newSearch());
@@ -27,7 +28,7 @@ export default observer(function BusinessFinder({
   // Under a report that is to leave no trace, a reload would fill the cache again.
   const isFocused = useIsFocused();
   useWhenReachable(isFocused && search.isStale, search.retry);
-  useWhenReachable(isFocused && search.map.failed, search.map.retry);
+  useWhenReachable(isFocused && search.map.isStale, search.map.retry);
   useEffect(() => {
     if (isFocused && search.isStale) server.check();
   }, [isFocused, search, server]);
@@ -46,14 +47,14 @@ export default observer(function BusinessFinder({
       belowTitle={<SearchBox text={search.text} />}
       title={title}
     >
-      <Filters search={search} />
+      <Filters search={search} withCases={withCases} />
       <CityPrompt nearMe={search.nearMe} />
       {search.hasMapToShow ? (
         <ResultMap onChoose={onChoose} search={search} />
       ) : (
         <ResultList
           onChoose={onChoose}
-          onUnlisted={() => onUnlisted(search.text.settled)}
+          onUnlisted={() => onUnlisted(search.words)}
           search={search}
         />
       )}

@@ -5,7 +5,7 @@ import BodyText from '../../common/BodyText.js';
 import Glyph from '../../common/Glyph.js';
 import IconDisc from '../../common/IconDisc.js';
 import Tappable from '../../common/Tappable.js';
-import { joined } from '../../formats.js';
+import { formatDay, joined } from '../../formats.js';
 import { t } from '../../i18n.js';
 import { PALETTE, RULED, SIZE } from '../../theme.js';
 import StatusLine from '../business/StatusLine.js';
@@ -16,7 +16,6 @@ import {
   streetAndCity,
   TYPE_ICONS,
 } from '../wording.js';
-import { areaOf } from './GroupHeading.js';
 
 const styles = StyleSheet.create({
   row: {
@@ -32,16 +31,22 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
 });
 
-/** A search result, or a pin. */
-export default memo(function BusinessRow({ business, onPress }) {
-  const { aliases = [], status, type, violationCount } = business;
+const describeCase = ({ category, date, formerHolder }) =>
+  t(formerHolder ? 'search.latestFormerCase' : 'search.latestCase', {
+    category,
+    day: formatDay(date),
+  });
+
+/** A search result, or a pin. The heading of one that `isInGroup` has its distance. */
+export default memo(function BusinessRow({ business, isInGroup, onPress }) {
+  const { aliases = [], latestCase, status, type, violationCount } = business;
   const name = displayName(business.tradeName);
   const otherNames =
     aliases.length > 0 &&
     t('search.alsoKnownAs', { names: joined(aliases.map(displayName)) });
   const place = streetAndCity(business) || t('search.noAddress');
-  // A group's heading has the distance of its area.
-  const distance = !areaOf(business) && formatDistance(business);
+  const latest = latestCase && describeCase(latestCase);
+  const distance = !isInGroup && formatDistance(business);
   const facts = [t(`terms.businessTypes.${type}`), distance];
 
   return (
@@ -53,6 +58,7 @@ export default memo(function BusinessRow({ business, onPress }) {
         permitTag(status)?.text,
         ...facts,
         formatCases(violationCount),
+        latest,
       ])}
       onPress={() => onPress(business)}
       style={styles.row}
@@ -66,6 +72,7 @@ export default memo(function BusinessRow({ business, onPress }) {
         {otherNames && <BodyText kind="note">{otherNames}</BodyText>}
         <BodyText kind="caption">{place}</BodyText>
         <StatusLine cases={violationCount} facts={facts} status={status} />
+        {latest && <BodyText kind="caption">{latest}</BodyText>}
       </View>
       <Glyph color={PALETTE.inkMuted} name="chevron-right" />
     </Tappable>

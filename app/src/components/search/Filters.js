@@ -5,21 +5,23 @@ import PillStrip from '../../common/PillStrip.js';
 import { TYPE_ICONS } from '../wording.js';
 import { t } from '../../i18n.js';
 
-export default observer(function Filters({ search }) {
+export default observer(function Filters({ search, withCases }) {
   return (
     <PillStrip>
       <Pill
         icon="near-me"
         on={search.nearMe.on}
-        onPress={search.nearMe.toggle}
+        onPress={search.toggleNearMe}
         title={t('search.nearMe')}
       />
-      <Pill
-        icon="gavel"
-        on={search.hasViolations}
-        onPress={search.toggleHasViolations}
-        title={t('search.withCases')}
-      />
+      {withCases && (
+        <Pill
+          icon="gavel"
+          on={search.hasViolations}
+          onPress={search.toggleHasViolations}
+          title={t('search.withCases')}
+        />
+      )}
       {BUSINESS_TYPES.map((type) => (
         <Pill
           icon={TYPE_ICONS[type]}

@@ -42,7 +42,12 @@ const Heading = ({ children, text, title }) => (
 );
 
 /** Stands above the first row of a group. Children go under that of the close matches. */
-export default function GroupHeading({ business, children, previous = {} }) {
+export default function GroupHeading({
+  business,
+  byArea,
+  children,
+  previous = {},
+}) {
   if (business.closeMatch) {
     return previous.closeMatch ? null : (
       <Heading text={t('search.close.text')} title={t('search.close.title')}>
@@ -51,7 +56,7 @@ export default function GroupHeading({ business, children, previous = {} }) {
     );
   }
   const area = areaOf(business);
-  if (area === areaOf(previous)) return null;
+  if (!byArea || area === areaOf(previous)) return null;
   return area ? (
     <Heading
       text={t('search.area.away', { distance: formatDistance(business) })}

@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react';
 import { QUERY_LENGTH } from '../../../../rules/businesses.js';
+import ActionButton from '../../common/ActionButton.js';
 import Outcome from '../../common/Outcome.js';
 import Placeholder from '../../common/Placeholder.js';
 import { t } from '../../i18n.js';
 
 /** Why there are no rows. Children are what to do when nothing matches. */
 export default observer(function NoResults({ children, search }) {
-  const { nearMe, query, text } = search;
+  const { answer, nearMe, query, text } = search;
   if (nearMe.state === 'locating')
     return <Placeholder label={t('search.locating')} rows={6} />;
   if (nearMe.suggestions.length > 0) {
@@ -30,10 +31,23 @@ export default observer(function NoResults({ children, search }) {
       />
     );
   }
+  if (answer?.violationsAsOf === null) {
+    return (
+      <Outcome icon="gavel" title={t('business.cases.notLoaded')}>
+        <ActionButton
+          look="outline"
+          onPress={search.toggleHasViolations}
+          title={t('search.hidden.filter.lift', {
+            name: t('search.withCases'),
+          })}
+        />
+      </Outcome>
+    );
+  }
   return (
     <Outcome
       icon="search-off"
-      text={t('search.none.text')}
+      text={t(query.lat == null ? 'search.none.text' : 'search.none.inRange')}
       title={t('search.none.title')}
     >
       {children}

@@ -7,6 +7,7 @@ import { t } from '../../i18n.js';
 import { SIZE } from '../../theme.js';
 import BusinessRow from './BusinessRow.js';
 import GroupHeading, { areaOf } from './GroupHeading.js';
+import HiddenMatches from './HiddenMatches.js';
 import NoResults from './NoResults.js';
 import ResultSummary from './ResultSummary.js';
 
@@ -14,18 +15,23 @@ const styles = StyleSheet.create({
   end: { padding: SIZE.gutter },
 });
 
+/** Only rows that go by distance stand in groups by area. */
+const isGrouped = ({ earlierQuery, query }) => !(earlierQuery ?? query)?.sort;
+
 const AreaNotice = observer(function AreaNotice({ search }) {
   const rows = search.results.head?.items ?? [];
   const isMostlyAreas = rows.filter(areaOf).length > rows.length / 2;
   return (
     isMostlyAreas &&
-    !search.text.term && <Notice text={t('search.area.notice')} />
+    !search.query?.q &&
+    isGrouped(search) && <Notice text={t('search.area.notice')} />
   );
 });
 
 /** The rows in their groups. A place that is not among them can be reported. */
-export default function ResultList({ onChoose, onUnlisted, search }) {
-  const { results } = search;
+export default observer(function ResultList({ onChoose, onUnlisted, search }) {
+  const { earlierQuery, results } = search;
+  const byArea = isGrouped(search);
   const unlisted = (
     <ActionButton
       look="outline"
@@ -38,10 +44,18 @@ export default function ResultList({ onChoose, onUnlisted, search }) {
     const isLast = index === results.items.length - 1 && !results.hasMore;
     return (
       <View>
-        <GroupHeading business={item} previous={results.items[index - 1]}>
+        <GroupHeading
+          business={item}
+          byArea={byArea}
+          previous={results.items[index - 1]}
+        >
           {unlisted}
         </GroupHeading>
-        <BusinessRow business={item} onPress={onChoose} />
+        <BusinessRow
+          business={item}
+          isInGroup={byArea && Boolean(areaOf(item))}
+          onPress={onChoose}
+        />
         {isLast && !item.closeMatch && (
           <View style={styles.end}>{unlisted}</View>
         )}
@@ -56,11 +70,14 @@ export default function ResultList({ onChoose, onUnlisted, search }) {
       header={
         <>
           <ResultSummary search={search} />
+          <HiddenMatches search={search} />
           <AreaNotice search={search} />
         </>
       }
+      // This search's own rows begin at the top, when they replace an earlier one's.
+      key={earlierQuery ? 'earlier' : 'own'}
       pages={results}
       renderItem={renderItem}
     />
   );
-}
+});

@@ -13,8 +13,8 @@ const styles = StyleSheet.create({
 });
 
 /** What the map leaves out, or why it is empty. */
-function noteOf({ map, query, results, saved }) {
-  if (!query) return !saved && t('search.start.text');
+function noteOf({ earlierQuery, map, query, results }) {
+  if (!query) return !earlierQuery && t('search.start.text');
   if (map.showsRows) return results.hasMore && t('map.rowsOnly');
   if (map.failed) return t('map.noDetail');
   const { mappable = 0, total = 0 } = map.whole ?? {};

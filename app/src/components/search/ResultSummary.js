@@ -6,7 +6,7 @@ import useAnnouncement from '../../common/useAnnouncement.js';
 import WrappingRow from '../../common/WrappingRow.js';
 import { formatMoment, joined } from '../../formats.js';
 import { t } from '../../i18n.js';
-import { useStores } from '../../stores/context.js';
+import { countFullMatches } from '../../stores/search/hiddenMatches.js';
 import { SIZE } from '../../theme.js';
 import OfflineNotice from '../business/OfflineNotice.js';
 
@@ -26,19 +26,19 @@ const describe = ({ city, hasViolations, lat, q, type }) =>
     lat != null && t('search.nearMe'),
   ]);
 
-function savedText({ savedAt, savedQuery }, query) {
-  const when = formatMoment(savedAt);
-  if (!savedQuery) return t('search.saved.these', { when });
-  const search = describe(savedQuery);
+function savedText({ earlierQuery, query, saved }) {
+  const when = formatMoment(saved.savedAt);
+  if (!earlierQuery) return t('search.saved.these', { when });
+  const search = describe(earlierQuery);
   return t(query ? 'search.saved.earlier' : 'search.saved.last', {
     search,
     when,
   });
 }
 
-function countOf({ items, matchedCity, matchedType, total }, query) {
-  // Close matches are all on the first page.
-  const close = items.filter(({ closeMatch }) => closeMatch).length;
+function countOf(answer, query) {
+  const { matchedCity, matchedType, total } = answer;
+  const close = total - countFullMatches(answer);
   const full = [
     total > close
       ? t('search.businesses', { count: total - close })
@@ -51,41 +51,66 @@ function countOf({ items, matchedCity, matchedType, total }, query) {
       typeName(matchedType),
       joined(full, ' '),
       close > 0 && t('search.close.count', { count: close }),
+      query.sort && t('search.order.isNewest'),
     ],
     ' · ',
   );
 }
 
+/** The way from a list of a city or a type to names that hold its words, and back. */
+function namesTitle({ answer, asNames, query }) {
+  if (!query?.q || !answer) return undefined;
+  if (!query.match) {
+    return (
+      (answer.matchedCity || answer.matchedType) && t('search.namesInstead')
+    );
+  }
+  const city = asNames.matchedCity;
+  return t(city ? 'search.cityInstead' : 'search.typeInstead', { city });
+}
+
+function orderTitle({ answer, query, showsMap }) {
+  if (showsMap || !query?.hasViolations || !answer?.total) return undefined;
+  if (!query.sort) return t('search.order.newest');
+  if (query.lat != null) return t('search.order.nearest');
+  return t('search.order.usual');
+}
+
+function statusOf({ earlierQuery, query, results, saved }) {
+  if ((query && results.loading) || results.refreshing) {
+    return t('search.searching');
+  }
+  return (
+    earlierQuery &&
+    !saved &&
+    t('search.lastSearch', { search: describe(earlierQuery) })
+  );
+}
+
 /** What the rows answer, and whether they come from the cache. */
 export default observer(function ResultSummary({ search }) {
-  const { server } = useStores();
-  const { answer, query, results, saved } = search;
+  const { answer, query, saved } = search;
   const count = answer?.total > 0 ? countOf(answer, query) : undefined;
-  const isList =
-    search.text.term && (answer?.matchedCity || answer?.matchedType);
   useAnnouncement(count);
-  const line = query && results.loading ? t('search.searching') : count;
+  const line = statusOf(search) || count;
+  const buttons = [
+    { onPress: search.toggleNames, title: namesTitle(search) },
+    { onPress: search.toggleNewestFirst, title: orderTitle(search) },
+  ].filter(({ title }) => title);
 
   return (
     <View>
       {saved && (
-        <OfflineNotice
-          onRetry={query ? search.retry : server.check}
-          text={savedText(saved, query)}
-        />
+        <OfflineNotice onRetry={search.retry} text={savedText(search)} />
       )}
-      {Boolean(line || isList) && (
+      {(Boolean(line) || buttons.length > 0) && (
         <WrappingRow spread style={styles.line}>
           <BodyText kind="caption" style={styles.count}>
             {line}
           </BodyText>
-          {Boolean(isList) && (
-            <ActionButton
-              look="text"
-              onPress={search.searchNames}
-              title={t('search.namesInstead')}
-            />
-          )}
+          {buttons.map((button) => (
+            <ActionButton key={button.title} look="text" {...button} />
+          ))}
         </WrappingRow>
       )}
     </View>

@@ -1,12 +1,12 @@
 import { reaction } from 'mobx';
 import Loadable from '../Loadable.js';
-import TypedText from '../search/TypedText.js';
+import SearchText from '../search/SearchText.js';
 
 /** Finds permits by their business's name, through the public search. */
 export default class PermitSearch {
   /** Its value is `{ permits, isAll }`, each permit with its `business`. */
   found;
-  text = new TypedText();
+  text = new SearchText();
 
   constructor(api) {
     this.found = new Loadable(async (signal) => {

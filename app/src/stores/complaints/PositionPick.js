@@ -4,6 +4,8 @@ import makeStore from '../makeStore.js';
 // A fix from Wi-Fi is within this. An "approximate" one is off by kilometers.
 const MAX_ERROR_METERS = 200;
 
+export const isApproximate = ({ accuracy }) => accuracy > MAX_ERROR_METERS;
+
 /** The device's position, as the place of the incident in a form's `values.position`. */
 export default class PositionPick {
   busy = false;
@@ -25,7 +27,7 @@ export default class PositionPick {
     this.trouble = undefined;
     const outcome = await this.#currentPosition().then(
       ({ accuracy, lat, lon }) =>
-        accuracy > MAX_ERROR_METERS
+        isApproximate({ accuracy })
           ? { trouble: 'approximate' }
           : { position: { lat, lon } },
       ({ code }) => ({ trouble: code === 'denied' ? code : 'unavailable' }),

@@ -1,13 +1,25 @@
 import { DAY_MS } from '../../../../rules/time.js';
 import { bestEffort } from '../StorageStore.js';
 
+// After this long, a saved answer is better than waiting for the server's.
+const PATIENCE_MS = 1500;
+
+const isSlow = (promise) =>
+  new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(true), PATIENCE_MS);
+    bestEffort(promise).then(() => {
+      clearTimeout(timer);
+      resolve(false);
+    });
+  });
+
 /**
  * Answers kept for 24 hours, as `{ answer, question, savedAt }`. There is room
  * for only so many, so that the cache never takes the space that a report needs.
  */
 export default class LookupCache {
   #entries = new Map();
-  #forgettings = 0;
+  #timesForgotten = 0;
   #restored;
   #rules;
   #storage;
@@ -41,26 +53,21 @@ export default class LookupCache {
   }
 
   /**
-   * The server's answer or, when there is none, the saved answer to the same
-   * question, which has a `savedAt`.
+   * The server's answer or, when it fails or is slow, the saved answer to the same
+   * question, which has a `savedAt`. One that `isRefresh` waits, however slow.
    */
-  async through(question, fetch) {
-    const { keyOf } = this.#rules;
-    const key = keyOf(question);
-    const forgettings = this.#forgettings;
-    try {
-      const answer = await fetch();
-      // What was on its way must not bring back what has been forgotten since.
-      if (forgettings === this.#forgettings)
-        this.#save(key, { answer, question, savedAt: Date.now() });
-      return answer;
-    } catch (error) {
-      const saved =
-        !error.refused &&
-        (await this.newest((entry) => keyOf(entry.question) === key));
-      if (!saved) throw error;
-      return { ...saved.answer, savedAt: saved.savedAt };
-    }
+  async through(question, fetch, { isRefresh } = {}) {
+    const fresh = this.#fetchAndSave(question, fetch);
+    const instead =
+      !isRefresh && (await isSlow(fresh)) && (await this.#saved(question));
+    return (
+      instead ||
+      fresh.catch(async (error) => {
+        const saved = !error.refused && (await this.#saved(question));
+        if (!saved) throw error;
+        return saved;
+      })
+    );
   }
 
   async newest(matches) {
@@ -70,7 +77,7 @@ export default class LookupCache {
   }
 
   async forget(matches = () => true) {
-    this.#forgettings += 1;
+    this.#timesForgotten += 1;
     await this.#restored;
     const keys = [...this.#entries]
       .filter(([, entry]) => matches(entry))
@@ -79,11 +86,25 @@ export default class LookupCache {
     await this.#storage.remove(...keys);
   }
 
-  #save(key, entry) {
+  async #saved(question) {
+    const { keyOf } = this.#rules;
+    const key = keyOf(question);
+    const entry = await this.newest((one) => keyOf(one.question) === key);
+    return entry && { ...entry.answer, savedAt: entry.savedAt };
+  }
+
+  async #fetchAndSave(question, fetch) {
+    const timesForgotten = this.#timesForgotten;
+    const answer = await fetch();
+    // What was on its way must not bring back what has been forgotten since.
+    if (timesForgotten !== this.#timesForgotten) return answer;
+    const key = this.#rules.keyOf(question);
+    const entry = { answer, question, savedAt: Date.now() };
     this.#entries.delete(key);
     this.#entries.set(key, entry);
     bestEffort(this.#storage.set(key, entry));
     this.#prune();
+    return answer;
   }
 
   #prune() {
@@ -102,3 +123,36 @@ export default class LookupCache {
     }
   }
 }
+
+const TYPING_MS = 10_000;
+
+/** Capitals, accents, apostrophes and spacing make no difference to a search. */
+const plain = (text = '') =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/\s+/g, ' ');
+
+/** Typed on the way to a longer text, or while erasing one. */
+const wasHalfTyped = ({ question: { q }, savedAt }, all) =>
+  Boolean(q) &&
+  all.some(
+    (other) =>
+      Math.abs(other.savedAt - savedAt) < TYPING_MS &&
+      other.question.q !== q &&
+      other.question.q?.startsWith(q),
+  );
+
+/** How the pages of searches are kept. */
+export const SEARCH_PAGES = {
+  capacity: 100,
+  isSpare: (entry, all) => entry.question.page > 1 || wasHalfTyped(entry, all),
+  keyOf: ({ city, q, ...filters }) =>
+    JSON.stringify(
+      Object.entries({ ...filters, city: plain(city), q: plain(q) })
+        .filter(([, value]) => value)
+        .sort(),
+    ),
+  name: 'search',
+};

@@ -1,12 +1,17 @@
+import { isApproximate } from '../complaints/PositionPick.js';
 import Loadable from '../Loadable.js';
-import LookupCache from './LookupCache.js';
-import savedSearches from './savedSearches.js';
+import LookupCache, { SEARCH_PAGES } from './LookupCache.js';
 import SearchStore from './SearchStore.js';
+
+const NEAREST_COUNT = 5;
+
+// To about 10 m, which tells one door from the next.
+const rounded = (degrees) => Number(degrees.toFixed(4));
 
 const rowOf = (id, { answer }) => answer.items.find((row) => row.id === id);
 
 /** The licensed businesses: what the server says of them, or else what is saved. */
-export default class Directory {
+export default class DirectoryStore {
   #api;
   #currentPosition;
   #details;
@@ -21,7 +26,7 @@ export default class Directory {
       capacity: 100,
       name: 'business',
     });
-    this.#searches = new LookupCache(storage, savedSearches);
+    this.#searches = new LookupCache(storage, SEARCH_PAGES);
   }
 
   restore() {
@@ -35,15 +40,40 @@ export default class Directory {
   }
 
   /** A page of results. One that was saved earlier has a `savedAt`. */
-  async search(query, signal) {
-    return this.#note(
-      await this.#searches.through(query, () =>
-        this.#api.search(query, signal),
-      ),
-    );
+  async search(query, signal, options) {
+    const fetch = () => this.#api.search(query, signal);
+    return this.#remember(await this.#searches.through(query, fetch, options));
   }
 
-  /** The first page of the last search that found something, with its `savedQuery`. */
+  /** For a search that the person did not make, or that must leave no trace. */
+  searchUnsaved(query, signal) {
+    return this.#api.search(query, signal);
+  }
+
+  /**
+   * Loads the active businesses that are nearest to the device, as `{ isApproximate, items }`,
+   * or the `trouble`: "denied", "unavailable" or "none". Nothing of it is saved.
+   */
+  nearest() {
+    return new Loadable(async (signal) => {
+      const position = await this.#currentPosition().catch(({ code }) => ({
+        trouble: code,
+      }));
+      if (position.trouble) return position;
+      const { lat, lon } = position;
+      const { items } = await this.searchUnsaved(
+        { lat: rounded(lat), lon: rounded(lon), status: 'active' },
+        signal,
+      );
+      return {
+        isApproximate: isApproximate(position),
+        items: items.slice(0, NEAREST_COUNT),
+        trouble: items.length === 0 ? 'none' : undefined,
+      };
+    });
+  }
+
+  /** The first page of the last search that found something, with its `earlierQuery`. */
   async lastSearch() {
     const last = await this.#searches.newest(
       ({ answer, question }) =>
@@ -51,16 +81,11 @@ export default class Directory {
     );
     if (!last) return undefined;
     const { answer, question, savedAt } = last;
-    return this.#note({
-      ...answer,
-      ended: true,
-      savedAt,
-      savedQuery: question,
-    });
+    return this.#remember({ ...answer, earlierQuery: question, savedAt });
   }
 
   async pins(query, signal) {
-    return this.#note(await this.#api.pins(query, signal));
+    return this.#remember(await this.#api.pins(query, signal));
   }
 
   cities(text, signal) {
@@ -78,13 +103,15 @@ export default class Directory {
 
   /** With no answer, its saved page, or else its saved row, which has no `violations`. */
   detailOf(id) {
-    return new Loadable(async () => {
+    const detail = new Loadable(async () => {
+      const isRefresh = Boolean(detail.value);
       const business = await this.#details
-        .through(id, () => this.#api.business(id))
+        .through(id, () => this.#api.business(id), { isRefresh })
         .catch((error) => this.#savedRow(id, error));
-      this.#note({ items: [business] });
+      this.#remember({ items: [business] });
       return business;
     });
+    return detail;
   }
 
   /** Drops its page, and every search that lists it. */
@@ -109,7 +136,7 @@ export default class Directory {
     return { ...rowOf(id, saved), savedAt: saved.savedAt };
   }
 
-  #note(reply) {
+  #remember(reply) {
     // A pin that stands for several has their sum of cases.
     const businesses = reply.items.filter(({ count = 1 }) => count === 1);
     for (const { savedAt, ...business } of businesses) {

@@ -5,8 +5,12 @@ import makeStore from '../makeStore.js';
 
 const PAUSE_MS = 180;
 
+/** The text, if there is enough of it to search for. */
+export const searchable = (text) =>
+  countCharacters(text) >= QUERY_LENGTH.min ? text : undefined;
+
 /** A search field: `typed` follows each key, and `settled` follows each pause. */
-export default class TypedText {
+export default class SearchText {
   settled = '';
   typed = '';
   #settleSoon = debounce(() => this.settle(), PAUSE_MS);
@@ -19,11 +23,8 @@ export default class TypedText {
     return this.settled !== '' && !this.term;
   }
 
-  /** The text to search for, if there is enough of it. */
   get term() {
-    return countCharacters(this.settled) >= QUERY_LENGTH.min
-      ? this.settled
-      : undefined;
+    return searchable(this.settled);
   }
 
   type(text) {

@@ -1,19 +1,20 @@
 import { observableRef, reaction, runInAction } from 'mobx';
 import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
-import TypedText from './TypedText.js';
+import SearchText from './SearchText.js';
 
 // A search needs no better than about 100 m, so it tells the server no more.
 const coarse = (degrees) => Number(degrees.toFixed(3));
 
 /** The "Near me" toggle, which falls back to a typed city. */
-export default class NearMe {
-  city = new TypedText();
+export default class NearMeStore {
+  city = new SearchText();
   position = null;
   /** "off", "locating", "located", "denied" or "unavailable". */
   state = 'off';
   #cities;
   #currentPosition;
+  #isFromText = false;
 
   constructor(directory, currentPosition) {
     this.#cities = new Loadable((signal) =>
@@ -58,7 +59,15 @@ export default class NearMe {
     this.city.settle();
   }
 
+  /** Follows a typed "near me". It turns off only what it turned on. */
+  followText(isAsked) {
+    if (isAsked ? this.on : !this.#isFromText) return;
+    this.toggle();
+    this.#isFromText = isAsked;
+  }
+
   async toggle() {
+    this.#isFromText = false;
     this.position = null;
     this.state = this.on ? 'off' : 'locating';
     if (!this.on) return;

@@ -11,7 +11,7 @@ const SETTLE_MS = 200;
  * A search on the map. One reply stands for all of its results; where that has
  * joined places that lie apart, what is in view is asked for again.
  */
-export default class MapResults {
+export default class MapStore {
   /** The spot that was tapped: its `pins`, and `rows` if they stand for more. */
   spot = null;
   /** What the map shows, as `west,south,east,north`. */
@@ -71,6 +71,11 @@ export default class MapResults {
     return Boolean(this.#whole.error || this.#inView.error);
   }
 
+  get isStale() {
+    const rows = this.spot?.rows;
+    return this.failed || Boolean(rows?.error || rows?.moreError);
+  }
+
   get pins() {
     const { items, loading } = this.#search.results;
     if (this.showsRows)
@@ -109,5 +114,8 @@ export default class MapResults {
   retry() {
     if (this.#whole.error) this.#whole.load();
     else if (this.#inView.error) this.#inView.load();
+    const rows = this.spot?.rows;
+    if (rows?.error) rows.load();
+    else if (rows?.moreError) rows.loadMore();
   }
 }
