@@ -41,14 +41,19 @@ export function requirePerson(account) {
 export { requireSupervisor };
 
 /**
- * Which reports an account may see, as a condition on `cases`. Whatever reads or
- * changes a report for an account goes through this. Supervisors and service
- * tokens have no counties, and so see all.
+ * Which reports an account may see: conditions on `cases`, of which such a report
+ * meets exactly one. Whatever reads or changes a report for an account goes through
+ * this. Supervisors and service tokens have no counties, and so see all.
  */
-export const visibleTo = ({ counties, email }) =>
-  counties.length === 0
-    ? sql`1 = 1`
-    : sql`(cases.county in (${sql.join(counties)}) or cases.county is null or cases.assignee = ${email})`;
+export function scopeOf({ counties, email }) {
+  if (counties.length === 0) return [sql`1 = 1`];
+  const own = sql.join(counties);
+  return [
+    sql`cases.county in (${own})`,
+    sql`cases.county is null`,
+    sql`lower(cases.assignee) = ${email} and cases.county not in (${own})`,
+  ];
+}
 
 /** Who the history and the audit record say it was. */
 export const actorOf = (account) =>

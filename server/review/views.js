@@ -36,15 +36,16 @@ export const viewOfCase = (record) => ({
 });
 
 /** The business that a reviewer attached it to, in place of the one it named. */
-async function movedTo(db, { businessId, kind }, filed) {
-  if (kind === 'breach' || !businessId || businessId === filed.businessId) {
-    return null;
-  }
+async function movedTo(db, { businessId }, filed) {
+  // Two ids mean one business once those have been merged.
   const named = filed.businessId && (await findBusiness(db, filed.businessId));
   const business = await findBusiness(db, businessId);
   if (!business || business.id === named?.id) return null;
   return { address: fullAddress(business), name: business.tradeName };
 }
+
+const hasOtherBusiness = ({ businessId, kind }, filed) =>
+  kind === 'complaint' && businessId && businessId !== filed.businessId;
 
 /** Masks the reporter of `filed`, and whoever signed one of its `events`. */
 export const reporterMask = (kind, filed, events) =>
@@ -64,10 +65,9 @@ function hideReporter(view, { fields, mask }) {
 }
 
 /** Makes `filed`, a report as it was filed, show how it now stands too. */
-async function viewOf(db, record, filed, events, { reporter }) {
+function viewOf(record, filed, { events, moved, reporter }) {
   const { additions, typedFields } = KINDS[record.kind];
-  const moved = await movedTo(db, record, filed);
-  const hiding = !reporter && {
+  const hiding = !reporter && !record.anonymous && {
     fields: [...typedFields(filed), 'priorityWords'],
     mask: reporterMask(record.kind, filed, events),
   };
@@ -108,8 +108,13 @@ export async function viewsOf(db, records, { reporter, whole } = {}) {
       ({ reportId }) => reportId,
     );
     for (const record of own.filter(({ id }) => filed.has(id))) {
-      const [row, added] = [filed.get(record.id), events.get(record.id) ?? []];
-      views.set(record, await viewOf(db, record, row, added, { reporter }));
+      const row = filed.get(record.id);
+      const view = viewOf(record, row, {
+        events: events.get(record.id) ?? [],
+        moved: hasOtherBusiness(record, row) ? await movedTo(db, record, row) : null,
+        reporter,
+      });
+      views.set(record, view);
     }
   }
   return records.flatMap((record) => views.get(record) ?? []);

@@ -10,7 +10,7 @@ import { firstKeyAt } from '../../reports/cases/keys.js';
 import { locking, requireCase } from '../../reports/cases/queries.js';
 import { urgencyOf } from '../../reports/cases/ranking.js';
 import { casesWithWords } from '../../reports/cases/wordQueries.js';
-import { visibleTo } from '../access.js';
+import { scopeOf } from '../access.js';
 import { endOf, startOf } from '../days.js';
 
 const OPEN_STATUSES = STATUSES_OF.complaint.slice(0, -1);
@@ -73,18 +73,31 @@ const CONDITIONS = {
     value ? isUnreportedFight() : sql`not ${isUnreportedFight()}`,
 };
 
-/** The cases that the account sees and that fit every given filter, erased ones too. */
-export const casesWhere = (db, account, { q, ...filters }) =>
+const visibleTo = (account) => sql`(${sql.join(scopeOf(account), sql` or `)})`;
+
+const filtered = (query, filters) =>
   Object.entries(filters)
     .filter(([, value]) => value !== undefined)
-    .reduce(
-      (query, [name, value]) => query.where(CONDITIONS[name](value)),
-      q ? casesWithWords(db, q) : db.selectFrom('cases'),
-    )
-    .where(visibleTo(account));
+    .reduce((so, [name, value]) => so.where(CONDITIONS[name](value)), query);
 
-export const reportsWhere = (db, account, filters) =>
-  casesWhere(db, account, filters).where(sql`erased = 0`);
+/** The cases that the account sees and that fit every given filter, erased ones too. */
+export const casesWhere = (db, account, filters) =>
+  filtered(db.selectFrom('cases').where(visibleTo(account)), filters);
+
+// As a union, each part of the scope is read from an index of its own.
+function visibleCases(db, account) {
+  const parts = scopeOf(account).map(
+    (part) => sql`select * from cases where ${part}`,
+  );
+  return db.selectFrom(sql`(${sql.join(parts, sql` union all `)})`.as('cases'));
+}
+
+/** The same without the erased, and with only those that have the words of `q`. */
+export const reportsWhere = (db, account, { q, ...filters }) =>
+  filtered(
+    q ? casesWithWords(db, q).where(visibleTo(account)) : visibleCases(db, account),
+    filters,
+  ).where(sql`erased = 0`);
 
 export const countOf = async (query) =>
   (await query.select(sql`count(*)`.as('count')).executeTakeFirst()).count;

@@ -13,7 +13,7 @@ import { viewsOf } from '../views.js';
 import { MOST_REPORTED, queueCounts, statistics } from './counts.js';
 import { pageAtBusiness, repeatedAt } from './queries.js';
 
-const BUSINESS_PAGE = 200;
+const BUSINESS_PAGE = 100;
 
 const counts = z.record(z.string(), z.int());
 const text = z.string().nullable();

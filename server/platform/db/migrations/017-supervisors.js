@@ -20,11 +20,17 @@ const INDEXES = {
   cases_by_category: forLists(['category']),
   cases_by_outcome: forLists(['outcome']),
   cases_by_county: forLists(['county']),
+  cases_by_county_and_status: forLists(['county', 'status', 'urgency'], {
+    also: ['unread', 'late', 'business_id'],
+  }),
   cases_by_assignee: forLists(['lower(assignee)']),
   cases_late: forFlag('late'),
   cases_hold: forFlag('hold'),
   cases_unread: forFlag('unread'),
   cases_trial: forFlag('trial'),
+  cases_by_business: `cases (business_id, occurred_at, night, trial, ${HELD.split(' ')})`,
+  // The narrowest, from which all of a kind are counted.
+  cases_by_sender: 'cases (anonymous, kind, erased) where erased = 0',
   cases_of_fights: forLists(['category'], {
     also: ['business_id', 'night', 'occurred_at'],
     where: `category = 'fight'`,
