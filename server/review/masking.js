@@ -1,4 +1,4 @@
-export const MASK = '[reporter]';
+const MASK = '[reporter]';
 
 const ADDRESS = /[^\s@<>(),;:"“”]{1,64}@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*/gu;
 const NUMBER = /[+(]{0,2}\d(?:[\s()./\p{Pd}]{0,3}\d){6,}/gu;

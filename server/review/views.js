@@ -67,10 +67,11 @@ function hideReporter(view, { fields, mask }) {
 /** Makes `filed`, a report as it was filed, show how it now stands too. */
 function viewOf(record, filed, { events, moved, reporter }) {
   const { additions, typedFields } = KINDS[record.kind];
-  const hiding = !reporter && !record.anonymous && {
-    fields: [...typedFields(filed), 'priorityWords'],
-    mask: reporterMask(record.kind, filed, events),
-  };
+  const hiding = !reporter &&
+    !record.anonymous && {
+      fields: [...typedFields(filed), 'priorityWords'],
+      mask: reporterMask(record.kind, filed, events),
+    };
   // Spreading so many fields would be a tenth of an export's time.
   const view = Object.assign(filed, viewOfCase(record), {
     [additions.field]: events.map(({ at, data, id }) => ({ ...data, at, id })),
@@ -111,7 +112,9 @@ export async function viewsOf(db, records, { reporter, whole } = {}) {
       const row = filed.get(record.id);
       const view = viewOf(record, row, {
         events: events.get(record.id) ?? [],
-        moved: hasOtherBusiness(record, row) ? await movedTo(db, record, row) : null,
+        moved: hasOtherBusiness(record, row)
+          ? await movedTo(db, record, row)
+          : null,
         reporter,
       });
       views.set(record, view);

@@ -105,8 +105,12 @@ export const statusColumn = (kind, table) => (from) =>
     .as('status');
 
 /** The reports' own rows, as they were filed. These two take an entry of KINDS. */
-export const filedRows = (db, { table }, ids) =>
-  db.selectFrom(table).selectAll().where('id', 'in', ids).execute();
+export const filedRows = (db, { table }, ids, columns) =>
+  db
+    .selectFrom(table)
+    .$call((query) => (columns ? query.select(columns) : query.selectAll()))
+    .where('id', 'in', ids)
+    .execute();
 
 export const findFiled = async (db, kind, id) =>
   (await filedRows(db, kind, [id]))[0];

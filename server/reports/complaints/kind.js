@@ -7,6 +7,13 @@ import { findComplaint } from './queries.js';
 import { wholeComplaint } from './schemas.js';
 import { tellReporter } from './tellReporter.js';
 
+// Each encrypted value that is read has to be decrypted.
+const LISTED = [
+  ...['id', 'businessId', 'placeName', 'placeAddress', 'description'],
+  ...['lat', 'lon', 'locationPrecision', 'occurredAt', 'timeZone', 'createdAt'],
+  ...['reporterName', 'reporterEmail', 'reporterPhone'],
+];
+
 const findPlace = (db, { businessId, placeAddress }) =>
   businessId ? findBusiness(db, businessId) : locatePlace(db, placeAddress);
 
@@ -23,7 +30,7 @@ export const COMPLAINT = {
   csvColumns: ['anonymous', 'lat', 'lon', 'locationPrecision'],
   erase: eraseComplaints,
   find: findComplaint,
-  findMany: (db, ids) => filedRows(db, COMPLAINT, ids),
+  findMany: (db, ids) => filedRows(db, COMPLAINT, ids, LISTED),
   name: 'complaint',
   noun: 'violation report',
   reopenedStatus: 'under_review',

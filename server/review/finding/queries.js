@@ -95,7 +95,9 @@ function visibleCases(db, account) {
 /** The same without the erased, and with only those that have the words of `q`. */
 export const reportsWhere = (db, account, { q, ...filters }) =>
   filtered(
-    q ? casesWithWords(db, q).where(visibleTo(account)) : visibleCases(db, account),
+    q
+      ? casesWithWords(db, q).where(visibleTo(account))
+      : visibleCases(db, account),
     filters,
   ).where(sql`erased = 0`);
 
