@@ -50,4 +50,27 @@ describeInChromium('what a holder takes away', () => {
     await app.press('Back');
     await page.locator('.print-sheet').waitFor({ state: 'detached' });
   });
+
+  test.each([
+    ['is copied', ['clipboard-read', 'clipboard-write']],
+    ['is shown, where it cannot be copied', []],
+  ])('a report too long for a mailto: link %s', async (_, permissions) => {
+    const { app } = scene;
+    const description = 'Se peleó con el guardia. '.repeat(60).trim();
+    await app.page.context().grantPermissions(permissions);
+    await app.press('Breach of Peace');
+    await app.press('Write the report now');
+    await app.type('Description', description);
+    await app.press('E-mail the regulator');
+    await app.see(/paste it into the e-mail first\.$/);
+    const text = await (permissions.length > 0
+      ? app.page.evaluate(() => globalThis.navigator.clipboard.readText())
+      : app.valueOf('Text of the e-mail'));
+    expect(text).toContain(description);
+    const [link] = await app.openedLinks();
+    expect(link).toMatch(
+      /^mailto:breachofpeace@tabc\.texas\.gov\?subject=Breach/,
+    );
+    expect(link.length).toBeLessThan(1900);
+  });
 });

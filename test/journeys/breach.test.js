@@ -104,6 +104,9 @@ describeJourney('reporting a breach of peace', () => {
     await app.type('Number of persons involved', '3');
     await app.press('Submit report');
     await app.see(new RegExp(`Its reference code is ${refCode}`));
+    await app.relaunch();
+    await app.press('Breach of Peace');
+    await app.see('This report is already filed.');
     await app.type('Number of persons involved', '2');
     await app.press('Submit report');
     await app.see(refCode);

@@ -69,6 +69,7 @@ describeJourney('My permits', () => {
     expect(await app.texts(CODE)).toEqual([]);
 
     world.network.set('pass');
+    await app.press('Try again');
     expect(await app.see(CODE)).not.toBe(old);
     await app.gone('Could not update your permits');
   });
@@ -100,6 +101,74 @@ describeJourney('My permits', () => {
     expect(await stateOf(partner)).toBe('revoked');
   });
 
+  test('a chain’s holder finds a person, and removes them everywhere', async () => {
+    const { app } = scene;
+    const holder = await other(DEMO_HOLDER_EMAIL);
+    await holder.claim(DEMO_PERMIT);
+    const { items } = (await holder.claimAll(DEMO_PERMIT)).body;
+    const sam = await other('sam@people.example');
+    const kim = await other('kim@people.example');
+    for (const { authCode, permitNumber } of items) {
+      await sam.join(permitNumber, authCode, { displayName: 'Sam' });
+      await kim.join(permitNumber, authCode, { displayName: 'Kim' });
+    }
+    await signInFromSettings(scene, DEMO_HOLDER_EMAIL);
+    await app.press('My permits');
+    await app.press('People');
+    await app.see('2 people');
+    await app.type('Search people', 'sam');
+    await app.see('1 person');
+    await app.press('Remove everywhere: Sam');
+    await app.press('Remove from all permits');
+    await app.see(/^Nobody matches/);
+    const statesOf = async (who) =>
+      new Set((await who.links()).map(({ state }) => state));
+    expect(await statesOf(sam)).toEqual(new Set(['revoked']));
+    expect(await statesOf(kim)).toEqual(new Set(['linked']));
+  });
+
+  test('Refuse and Remove do nothing from a list that has gone stale', async () => {
+    const { app } = scene;
+    await openWith(DEMO_PERMIT);
+    const holder = await other(DEMO_HOLDER_EMAIL);
+    const sam = await other('sam@people.example');
+    const lee = await other('lee@people.example');
+    await sam.join(DEMO_PERMIT, await app.see(CODE), { displayName: 'Sam' });
+    const claim = (await lee.claim(DEMO_PERMIT)).body;
+    await app.press('Refresh');
+    await app.see(lee.email);
+    await holder.approve(claim);
+    await app.press(`Refuse ${lee.email}`);
+    await app.see(/^Nothing was done/);
+
+    await holder.approve((await sam.claim(DEMO_PERMIT)).body);
+    await app.press('Remove Sam');
+    await app.press('Remove employee');
+    await app.see(/^None yet/);
+    await app.see(/^Nothing was done/);
+    for (const who of [lee, sam]) {
+      expect(await who.links()).toMatchObject([
+        { role: 'holder', state: 'linked' },
+      ]);
+    }
+  });
+
+  test('a name is corrected in Settings', async () => {
+    const { app } = scene;
+    await openWith(DEMO_PERMIT);
+    await app.see(CODE);
+    await app.press('Back');
+    await app.see('Dana Reyes');
+    await app.press(/^Name on reports/);
+    await app.type('Your name', 'Dana Reyes Soto');
+    await app.press('Save');
+    await app.see('Dana Reyes Soto');
+    const holder = await other(DEMO_HOLDER_EMAIL);
+    expect((await holder.file(DEMO_PERMIT)).body.filerName).toBe(
+      'Dana Reyes Soto',
+    );
+  });
+
   test('a claimant asks for a new letter, withdraws, and dismisses a refusal', async () => {
     const { app } = scene;
     const reviewer = await other(DEMO_REVIEWER_EMAIL);
@@ -113,14 +182,14 @@ describeJourney('My permits', () => {
     await openWith(OTHER_PERMIT);
     await decide('letter');
     await app.press('Ask for a new letter');
-    await app.see(/^You asked for a new letter/);
+    await app.see(/^A new letter is due/);
     await app.press('Withdraw request');
     await app.press(/^Withdraw$/);
     await app.see('No permits linked');
 
     await app.press('Link a permit');
     await linkPermit(app, OTHER_PERMIT);
-    await decide('revoke');
+    await decide('refuse');
     await app.see(/was refused/);
     await app.press('Dismiss');
     await app.see('No permits linked');

@@ -1,6 +1,9 @@
+import * as z from 'zod';
 import breachApi from './breachApi.js';
 import * as replies from './replies.js';
 import secondFactorApi from './secondFactorApi.js';
+
+const codesReply = z.string().regex(/^\W*permitNumber/);
 
 /** Everything that needs an account, over a `signedInRequester`. */
 export default function accountApi(signedIn) {
@@ -11,8 +14,8 @@ export default function accountApi(signedIn) {
 
     account: () => get(replies.accountReply, '/account'),
 
-    setLanguage: (language) =>
-      send('patch', replies.accountReply, '/account', { data: { language } }),
+    updateAccount: (data) =>
+      send('patch', replies.accountReply, '/account', { data }),
 
     signOut: () => post(replies.NO_CONTENT, '/auth/sign-out'),
 
@@ -20,6 +23,12 @@ export default function accountApi(signedIn) {
       get(replies.permitReply, `/permits/${encodeURIComponent(number)}`),
 
     links: () => get(replies.listReply, '/permit-links'),
+
+    codesCsv: () =>
+      send('get', codesReply, '/permit-links', {
+        params: { format: 'csv' },
+        responseType: 'text',
+      }),
 
     link: (body) => post(replies.linkReply, '/permit-links', body),
 

@@ -2,11 +2,11 @@ import requester from './requester.js';
 
 /**
  * The one way that a request gets the sign-in token. `onExpired` gets a token
- * that was refused.
+ * that was refused. Once `signal` is aborted, no request leaves and no reply arrives.
  */
 export default function signedInRequester(
   baseUrl,
-  { currentToken, onExpired },
+  { currentToken, onExpired, signal },
 ) {
   const request = requester(baseUrl);
 
@@ -17,6 +17,7 @@ export default function signedInRequester(
         ...config,
         headers: { ...config?.headers, Authorization: `Bearer ${token}` },
         method,
+        signal,
         url,
       });
     } catch (error) {

@@ -8,6 +8,12 @@ export async function shareText(message) {
   return action === Share.dismissedAction ? 'dismissed' : 'shared';
 }
 
+/** A phone's mail apps take a whole report in a link. */
+export const LONGEST_LINK = Infinity;
+
+/** Resolves to whether it did. Only a browser needs to: see LONGEST_LINK. */
+export const copyText = async () => false;
+
 /** Rejects when no app takes a `mailto:` link. */
 export const openMail = (link) => Linking.openURL(link);
 

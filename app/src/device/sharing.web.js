@@ -12,6 +12,18 @@ export async function shareText(text) {
   }
 }
 
+/** Windows hands no longer link to a mail app. */
+export const LONGEST_LINK = 1900;
+
+export async function copyText(text) {
+  try {
+    await navigator.clipboard.writeText(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export async function openMail(link) {
   window.open(link, '_self');
 }

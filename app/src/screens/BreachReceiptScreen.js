@@ -3,7 +3,7 @@ import { emailAsTyped } from '../../../rules/emailAddress.js';
 import ActionButton from '../common/ActionButton.js';
 import BodyText from '../common/BodyText.js';
 import Outcome from '../common/Outcome.js';
-import useIsConfirmed from '../components/breach/useIsConfirmed.js';
+import useConfirmationState from '../components/breach/useConfirmationState.js';
 import Receipt from '../components/Receipt.js';
 import ReferenceCode from '../components/ReferenceCode.js';
 import { t } from '../i18n.js';
@@ -11,7 +11,7 @@ import { useStores } from '../stores/context.js';
 import BreachRecordScreen from './BreachRecordScreen.js';
 
 const Filed = observer(function Filed({ onOpen, report }) {
-  const state = useIsConfirmed(report) ? 'sent' : 'pending';
+  const state = useConfirmationState(report);
   const email = emailAsTyped(report.filerEmail);
   return (
     <Receipt title={t('common.titles.breach')} trial={report.trial}>

@@ -6,7 +6,6 @@ import Page from '../common/Page.js';
 import Placeholder from '../common/Placeholder.js';
 import SignedIn from '../components/account/SignedIn.js';
 import BreachRecord from '../components/breach/BreachRecord.js';
-import useWhenReachable from '../components/useWhenReachable.js';
 import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
 
@@ -18,13 +17,17 @@ const Record = observer(function Record({ id }) {
   useEffect(() => {
     record.load();
   }, [record]);
-  useWhenReachable(isUnanswered, record.load);
 
   if (value && !error?.refused) {
     return (
       <BreachRecord report={value}>
         {isUnanswered && (
-          <Notice icon="cloud-off" text={t(error.message)} tone="warning" />
+          <Notice
+            actions={[{ onPress: record.load, title: t('common.tryAgain') }]}
+            icon="cloud-off"
+            text={t(error.message)}
+            tone="warning"
+          />
         )}
       </BreachRecord>
     );

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { useEffect, useLayoutEffect } from 'react';
 import Page from '../common/Page.js';
+import Panel from '../common/Panel.js';
 import Placeholder from '../common/Placeholder.js';
 import LinkSteps from '../components/account/LinkSteps.js';
 import PermitsPage from '../components/account/PermitsPage.js';
@@ -11,6 +12,12 @@ import NotFiledNotice from '../components/breach/NotFiledNotice.js';
 import OtherChannel from '../components/breach/OtherChannel.js';
 import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
+
+const CannotLink = () => (
+  <Panel title={t('breach.otherChannel.title')}>
+    <OtherChannel offersForm />
+  </Panel>
+);
 
 /** The form, or the step that the account lacks. */
 const NextStep = observer(function NextStep({ onFiled }) {
@@ -37,16 +44,16 @@ const NextStep = observer(function NextStep({ onFiled }) {
     (wasLinked ? 'breach.notFiled.revoked' : 'links.revokedFor.refused');
   return (
     <LinkSteps>
-      {reason ? <NotFiledNotice reason={reason} /> : <OtherChannel />}
+      {reason ? <NotFiledNotice reason={reason} /> : <CannotLink />}
     </LinkSteps>
   );
 });
 
 export default observer(function BreachScreen({ navigation }) {
   const { server, session } = useStores();
-  const draft = session.accountStores?.breachDraft;
+  const draft = session.breachDraft;
   useLayoutEffect(() => {
-    draft?.begin();
+    draft.begin();
   }, [draft]);
   useEffect(() => {
     server.check();
@@ -59,7 +66,7 @@ export default observer(function BreachScreen({ navigation }) {
 
   const isStuck = server.unreachable || session.expired;
   return (
-    <SignedIn note={isStuck ? <NotFiledNotice /> : <OtherChannel />}>
+    <SignedIn note={isStuck ? <NotFiledNotice /> : <CannotLink />}>
       <NextStep onFiled={showReceipt} />
     </SignedIn>
   );

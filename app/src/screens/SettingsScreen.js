@@ -1,20 +1,24 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import MenuRow from '../common/MenuRow.js';
 import Page from '../common/Page.js';
 import Panel from '../common/Panel.js';
 import ScrollingColumn from '../common/ScrollingColumn.js';
 import AboutPanel from '../components/AboutPanel.js';
 import DrinkingNote from '../components/DrinkingNote.js';
+import PrivacyLink from '../components/PrivacyLink.js';
 import { useStores } from '../stores/context.js';
 import { t } from '../i18n.js';
 
 export default observer(function SettingsScreen({ navigation }) {
   const { directory, session, toast } = useStores();
   const { account, signedIn } = session;
-  useEffect(() => {
-    session.refreshAccount();
-  }, [session]);
+  useFocusEffect(
+    useCallback(() => {
+      session.refreshAccount();
+    }, [session]),
+  );
 
   const goTo = (screen) => () => navigation.navigate(screen);
   const run = (task, done) => () =>
@@ -44,6 +48,15 @@ export default observer(function SettingsScreen({ navigation }) {
               title={t('common.titles.permits')}
             />
           )}
+          {signedIn && (
+            <MenuRow
+              detail={account.displayName}
+              icon="person"
+              leadsOn
+              onPress={goTo('Name')}
+              title={t('settings.name')}
+            />
+          )}
           {signedIn && account.reviewer && (
             <MenuRow
               detail={t('settings.forReviewers')}
@@ -70,6 +83,7 @@ export default observer(function SettingsScreen({ navigation }) {
             onPress={goTo('Safety')}
             title={t('common.titles.safety')}
           />
+          <PrivacyLink />
           <MenuRow
             detail={t('settings.clearCacheDetail')}
             icon="cleaning-services"

@@ -2,6 +2,7 @@ import AddByCodeScreen from './AddByCodeScreen.js';
 import AddToReportScreen from './AddToReportScreen.js';
 import BreachScreen from './BreachScreen.js';
 import BreachAddendumScreen from './BreachAddendumScreen.js';
+import BreachDraftScreen from './BreachDraftScreen.js';
 import BreachListScreen from './BreachListScreen.js';
 import BreachReceiptScreen from './BreachReceiptScreen.js';
 import BreachRecordScreen from './BreachRecordScreen.js';
@@ -12,7 +13,9 @@ import ComplaintReceiptScreen from './ComplaintReceiptScreen.js';
 import ComplaintRecordScreen from './ComplaintRecordScreen.js';
 import LinkPermitScreen from './LinkPermitScreen.js';
 import MyReportsScreen from './MyReportsScreen.js';
+import NameScreen from './NameScreen.js';
 import NeutralScreen from './NeutralScreen.js';
+import PeopleScreen from './PeopleScreen.js';
 import PermitScreen from './PermitScreen.js';
 import PermitsScreen from './PermitsScreen.js';
 import ReviewScreen from './ReviewScreen.js';
@@ -27,6 +30,7 @@ export default {
   AddToReport: { component: AddToReportScreen },
   Breach: { component: BreachScreen },
   BreachAddendum: { component: BreachAddendumScreen },
+  BreachDraft: { component: BreachDraftScreen },
   BreachList: { component: BreachListScreen },
   BreachReceipt: { component: BreachReceiptScreen },
   BreachRecord: { component: BreachRecordScreen },
@@ -37,7 +41,9 @@ export default {
   ComplaintRecord: { component: ComplaintRecordScreen },
   LinkPermit: { component: LinkPermitScreen },
   MyReports: { component: MyReportsScreen },
+  Name: { component: NameScreen },
   Neutral: { component: NeutralScreen, options: { animation: 'none' } },
+  People: { component: PeopleScreen },
   Permit: { component: PermitScreen },
   Permits: { component: PermitsScreen },
   Review: { component: ReviewScreen },

@@ -15,6 +15,12 @@ export default {
     text: 'What do you want to add?',
     textOf: 'Text of addendum {{number}}',
   },
+  agency: {
+    asks: 'Question from the agency',
+    closed: 'The report is closed.',
+    howToAnswer: 'To answer, choose “Add to this report”.',
+    title: 'From the agency',
+  },
   confirmation: {
     pending: 'Confirmation pending',
     resend: 'Resend',
@@ -28,6 +34,15 @@ export default {
     onTime: 'Filed on time',
     passed:
       'That has passed. A late report is still accepted: report as soon as possible.',
+  },
+  draft: {
+    checkTime: 'Check the premises, and the date and time of the incident.',
+    continue: 'Continue your draft',
+    findPremises: 'Business name or permit number',
+    otherPremises: 'Find other premises',
+    resumed: 'This is a draft from earlier',
+    resumedFrom: 'This is your draft from {{time}}',
+    write: 'Write the report now',
   },
   errors: {
     afterReceipt:
@@ -75,7 +90,7 @@ export default {
   },
   form: {
     alreadyFiled:
-      'Its reference code is {{refCode}}. Your later changes were not sent: you can add them to that report.',
+      'Its reference code is {{refCode}}. Anything that you changed after sending it was not filed: you can add it to that report.',
     caseNumberHint:
       'If there is none so far, write “not issued yet”. You can add it later.',
     changePremises: 'Change premises',
@@ -88,6 +103,7 @@ export default {
     filedMeanwhile:
       'Your last report was filed, with reference code {{refCode}}.',
     injuries: 'Was anyone injured?',
+    isFiled: 'This report is already filed.',
     location: 'Location on the premises',
     locationPlaceholder: 'Patio, bar, parking lot',
     needsConnection: 'Filing needs a connection.',
@@ -97,6 +113,7 @@ export default {
     policeAgency: 'Police agency and officers (optional)',
     policeCalled: 'Were the police called?',
     serious: 'Was it a shooting, stabbing, murder or serious bodily injury?',
+    startAnother: 'Start a new report',
     witnesses: 'Witnesses (optional)',
     witnessesPlaceholder: 'Names, and how to reach them',
   },
@@ -118,11 +135,14 @@ export default {
     title: 'Breach reports',
   },
   notFiled: {
+    draftOnly:
+      'E-mail this to the regulator now, or file it here once you are linked to the permit.',
     inactive:
       'The state’s file does not list this permit as active, so a report for it will be refused.',
     maybe:
       'Your last try got no answer, so do not count this report as filed until you see a reference code. Submitting it again never files it twice.',
     noConnection: 'No connection',
+    notLinked: 'Your account is not linked to the premises of this report.',
     nothing: 'Nothing has been filed.',
     offline: 'This report needs a connection. What you type is kept.',
     pending: 'You can file once a link is confirmed.',
@@ -134,11 +154,20 @@ export default {
     cannotFile: 'Cannot file here in time?',
     filedNothing: 'The app has filed nothing.',
     intro: 'I am reporting a breach of the peace under 16 TAC §35.1.',
-    mustSend:
-      'You must send the e-mail yourself, to {{channel}}. If none opened, take its text from here.',
+    outcomes: {
+      copied:
+        'You must send the e-mail yourself, to {{channel}}. The report is copied: paste it into the e-mail first.',
+      inMail:
+        'You must send the e-mail yourself, to {{channel}}. If none opened, take its text from here.',
+      notCopied:
+        'You must send the e-mail yourself, to {{channel}}. Copy the report below, and paste it into the e-mail first.',
+    },
+    pasteHere: '(Paste the report from the app here before you send this.)',
     shareText: 'Share or copy the text',
     text: 'If you cannot file here in time, report to {{channel}}.',
+    textLabel: 'Text of the e-mail',
     title: 'Cannot link in time?',
+    writtenIn: 'Written in the Liquor Search app ({{appAddress}}).',
   },
   outcomes: {
     action_taken: 'The agency took action.',
@@ -148,8 +177,12 @@ export default {
     referred: 'It was passed on to another agency.',
   },
   receipt: {
+    failed: {
+      text: 'The report is filed. Open it to resend the e-mail, or to share or print it as your proof.',
+      title: 'Submitted, but the e-mail to {{email}} failed',
+    },
     pending: {
-      text: 'The report is filed. The e-mail has not gone out yet, and the server keeps trying until it does.',
+      text: 'The report is filed. The e-mail has not gone out yet.',
       title: 'Submitted, confirmation to {{email}} pending',
     },
     sent: {
@@ -160,6 +193,8 @@ export default {
   record: {
     authorized:
       'This is the record of an authorized incident report under 16 TAC §35.1.',
+    entered:
+      'The agency entered this report, which reached it outside the app.',
     failed: 'Could not open the report',
     name: 'Breach of peace report',
     open: 'Open the report',

@@ -9,6 +9,8 @@ export default {
   },
   askForLongCode:
     'Too many wrong codes were tried for this permit. Ask the permit holder for the long code that we e-mailed to them.',
+  changedMeanwhile:
+    'Nothing was done, because that had changed in the meantime. Look at the list again.',
   claims: {
     approve: 'Approve',
     approveWhom: 'Approve {{email}}',
@@ -25,6 +27,7 @@ export default {
     yes: 'Make holder',
   },
   code: {
+    export: 'Export codes (CSV)',
     invitation:
       'To file breach of peace reports for {{name}}, open Liquor Search and link permit {{permitNumber}} as an employee, with code {{authCode}}.',
     label: 'Authorization code for employees',
@@ -63,8 +66,10 @@ export default {
       revoked: 'Dismiss',
     },
     text: {
-      linked:
-        'You can no longer file reports for it, and its code for employees is replaced. Everyone else stays linked.',
+      employee:
+        'You can no longer file reports for it. The reports that you filed stay in My Reports.',
+      holder:
+        'You can no longer file or read reports for it. Its code for employees is replaced, and its other holders are told. Everyone else stays linked.',
       pending: 'The code in any letter that was sent will stop working.',
     },
     title: {
@@ -79,7 +84,7 @@ export default {
   letter: {
     ask: 'Ask for a new letter',
     asked:
-      'You asked for a new letter. Once a reviewer issues it, only its code will work.',
+      'A new letter is due. Once a reviewer issues it, only its code will work.',
     code: 'Code from the letter',
     confirm: 'Confirm code',
     due: 'To confirm that you are the holder, a reviewer will send a letter to the permit’s mailing address in the state’s records. Its code works for {{days}} days.',
@@ -105,6 +110,21 @@ export default {
   oneByOne:
     'This link holds for its own permit only. Ask for each of the others by itself.',
   otherHolders: 'Other holders',
+  people: {
+    count_one: '1 person',
+    count_other: '{{count, number}} people',
+    empty: 'Nobody else is linked',
+    emptyText:
+      'Give a permit’s code to those who may file its reports. They appear here once they link.',
+    morePlaces_one: 'And 1 more permit',
+    morePlaces_other: 'And {{count, number}} more permits',
+    none: 'Nobody matches. Try fewer words.',
+    placeholder: 'Name, e-mail or premises',
+    remove: 'Remove everywhere',
+    removeWhom: 'Remove everywhere: {{name}}',
+    search: 'Search people',
+    title: 'People',
+  },
   permit: 'Permit {{number}}',
   permitIs: {
     active: 'Permit active',
@@ -125,13 +145,16 @@ export default {
     label: 'Remove {{name}}',
     text: {
       employee:
-        'They can no longer file for this permit. The code is replaced so that they cannot rejoin; other employees stay linked.',
+        'They lose access to all of this holder’s permits. The codes that they knew are replaced, so that they cannot rejoin; other employees stay linked.',
+      everywhere:
+        'They lose access to all of your permits. The codes that they knew are replaced, so that they cannot rejoin; everyone else stays linked.',
       holder:
         'They lose access to all of this holder’s permits, and the codes that they knew are replaced. Employees stay linked.',
     },
     title: 'Remove {{name}}?',
     yes: {
       employee: 'Remove employee',
+      everywhere: 'Remove from all permits',
       holder: 'Remove holder',
     },
   },

@@ -15,6 +15,12 @@ export default {
     text: '¿Qué quiere agregar?',
     textOf: 'Texto del anexo {{number}}',
   },
+  agency: {
+    asks: 'Pregunta de la autoridad',
+    closed: 'El reporte está cerrado.',
+    howToAnswer: 'Para responder, elija “Agregar a este reporte”.',
+    title: 'De la autoridad',
+  },
   confirmation: {
     pending: 'Confirmación pendiente',
     resend: 'Reenviar',
@@ -28,6 +34,15 @@ export default {
     onTime: 'Presentado a tiempo',
     passed:
       'El plazo ya pasó. Un reporte tardío se acepta igual: reporte lo antes posible.',
+  },
+  draft: {
+    checkTime: 'Revise el local, y la fecha y la hora del incidente.',
+    continue: 'Seguir con su borrador',
+    findPremises: 'Nombre del negocio o permiso',
+    otherPremises: 'Buscar otro local',
+    resumed: 'Este es un borrador anterior',
+    resumedFrom: 'Este es su borrador del {{time}}',
+    write: 'Escribir el reporte ahora',
   },
   errors: {
     afterReceipt:
@@ -76,7 +91,7 @@ export default {
   },
   form: {
     alreadyFiled:
-      'Su código de referencia es {{refCode}}. Sus cambios posteriores no se enviaron: puede agregarlos a ese reporte.',
+      'Su código de referencia es {{refCode}}. Lo que haya cambiado después de enviarlo no se presentó: puede agregarlo a ese reporte.',
     caseNumberHint:
       'Si todavía no hay, escriba “aún no lo dan”. Puede agregarlo después.',
     changePremises: 'Cambiar de local',
@@ -89,6 +104,7 @@ export default {
     filedMeanwhile:
       'Su último reporte se presentó, con el código de referencia {{refCode}}.',
     injuries: '¿Alguien resultó herido?',
+    isFiled: 'Este reporte ya está presentado.',
     location: 'Lugar dentro del local',
     locationPlaceholder: 'Patio, barra, estacionamiento',
     needsConnection: 'Se necesita conexión para presentarlo.',
@@ -99,6 +115,7 @@ export default {
     policeCalled: '¿Se llamó a la policía?',
     serious:
       '¿Hubo disparos, apuñalamiento, homicidio o lesiones corporales graves?',
+    startAnother: 'Empezar otro reporte',
     witnesses: 'Testigos (opcional)',
     witnessesPlaceholder: 'Nombres y cómo localizarlos',
   },
@@ -120,11 +137,14 @@ export default {
     title: 'Reportes por local',
   },
   notFiled: {
+    draftOnly:
+      'Envíelo ahora por correo a la autoridad, o preséntelo aquí cuando se vincule al permiso.',
     inactive:
       'El archivo del estado no muestra este permiso como activo, así que se rechazará el reporte.',
     maybe:
       'Su último intento no tuvo respuesta. No dé el reporte por presentado hasta ver un código de referencia. Enviarlo otra vez nunca lo duplica.',
     noConnection: 'No hay conexión',
+    notLinked: 'Su cuenta no está vinculada al local de este reporte.',
     nothing: 'No se ha presentado nada.',
     offline: 'Este reporte necesita conexión. Lo que escriba se guarda.',
     pending: 'Podrá reportar cuando se confirme un vínculo.',
@@ -136,11 +156,20 @@ export default {
     cannotFile: '¿No puede presentarlo aquí a tiempo?',
     filedNothing: 'La aplicación no ha presentado nada.',
     intro: 'Reporto una alteración del orden conforme a 16 TAC §35.1.',
-    mustSend:
-      'Usted tiene que enviar el correo a {{channel}}. Si no se abrió ninguno, tome su texto de aquí.',
+    outcomes: {
+      copied:
+        'Usted tiene que enviar el correo a {{channel}}. El reporte está copiado: péguelo primero en el correo.',
+      inMail:
+        'Usted tiene que enviar el correo a {{channel}}. Si no se abrió ninguno, tome su texto de aquí.',
+      notCopied:
+        'Usted tiene que enviar el correo a {{channel}}. Copie el reporte de abajo y péguelo primero en el correo.',
+    },
+    pasteHere: '(Pegue aquí el reporte de la aplicación antes de enviar esto.)',
     shareText: 'Compartir o copiar el texto',
     text: 'Si no puede presentarlo aquí a tiempo, reporte a {{channel}}.',
+    textLabel: 'Texto del correo',
     title: '¿No puede vincularse a tiempo?',
+    writtenIn: 'Escrito en la aplicación Liquor Search ({{appAddress}}).',
   },
   outcomes: {
     action_taken: 'La autoridad tomó medidas.',
@@ -150,8 +179,12 @@ export default {
     referred: 'Se turnó a otra dependencia.',
   },
   receipt: {
+    failed: {
+      text: 'El reporte está presentado. Ábralo para reenviar el correo, o para compartirlo o imprimirlo como comprobante.',
+      title: 'Enviado, pero falló el correo a {{email}}',
+    },
     pending: {
-      text: 'El reporte está presentado. El correo aún no sale, y el servidor seguirá intentando hasta enviarlo.',
+      text: 'El reporte está presentado. El correo aún no sale.',
       title: 'Enviado; la confirmación a {{email}} está pendiente',
     },
     sent: {
@@ -162,6 +195,8 @@ export default {
   record: {
     authorized:
       'Este es el registro de un reporte autorizado de incidente conforme a 16 TAC §35.1.',
+    entered:
+      'La autoridad registró este reporte, que le llegó por fuera de la aplicación.',
     failed: 'No se pudo abrir el reporte',
     name: 'Reporte de alteración del orden',
     open: 'Abrir el reporte',

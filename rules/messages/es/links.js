@@ -9,6 +9,8 @@ export default {
   },
   askForLongCode:
     'Se probaron demasiados códigos incorrectos para este permiso. Pídale al titular el código largo que le enviamos por correo.',
+  changedMeanwhile:
+    'No se hizo nada, porque eso ya había cambiado. Revise la lista de nuevo.',
   claims: {
     approve: 'Aprobar',
     approveWhom: 'Aprobar a {{email}}',
@@ -25,6 +27,7 @@ export default {
     yes: 'Hacer titular',
   },
   code: {
+    export: 'Exportar códigos (CSV)',
     invitation:
       'Para presentar reportes de alteración del orden de {{name}}, abra Liquor Search y vincule el permiso {{permitNumber}} como empleado, con el código {{authCode}}.',
     label: 'Código de autorización para empleados',
@@ -64,8 +67,10 @@ export default {
       revoked: 'Descartar',
     },
     text: {
-      linked:
-        'Ya no podrá presentar sus reportes, y se cambiará su código para empleados. Los demás siguen vinculados.',
+      employee:
+        'Ya no podrá presentar sus reportes. Los que usted presentó se quedan en Mis reportes.',
+      holder:
+        'Ya no podrá presentar ni leer sus reportes. Se cambiará su código para empleados y se avisará a los otros titulares. Los demás siguen vinculados.',
       pending:
         'El código de cualquier carta que se haya enviado dejará de servir.',
     },
@@ -81,7 +86,7 @@ export default {
   letter: {
     ask: 'Pedir una carta nueva',
     asked:
-      'Usted pidió una carta nueva. Cuando un revisor la emita, solo servirá el código de esa carta.',
+      'Está pendiente una carta nueva. Cuando un revisor la emita, solo servirá el código de esa carta.',
     code: 'Código de la carta',
     confirm: 'Confirmar código',
     due: 'Para confirmar que usted es el titular, un revisor enviará una carta a la dirección postal del permiso que consta en el registro estatal. Su código sirve durante {{days}} días.',
@@ -110,6 +115,21 @@ export default {
   oneByOne:
     'Este vínculo solo vale para su propio permiso. Pida cada uno de los demás por separado.',
   otherHolders: 'Otros titulares',
+  people: {
+    count_one: '1 persona',
+    count_other: '{{count, number}} personas',
+    empty: 'No hay nadie más vinculado',
+    emptyText:
+      'Dé el código de un permiso a quienes pueden presentar sus reportes. Aparecen aquí cuando se vinculan.',
+    morePlaces_one: 'Y 1 permiso más',
+    morePlaces_other: 'Y {{count, number}} permisos más',
+    none: 'Nadie coincide. Pruebe con menos palabras.',
+    placeholder: 'Nombre, correo o local',
+    remove: 'Quitar de todos',
+    removeWhom: 'Quitar de todos: {{name}}',
+    search: 'Buscar personas',
+    title: 'Personas',
+  },
   permit: 'Permiso {{number}}',
   permitIs: {
     active: 'Permiso activo',
@@ -130,13 +150,16 @@ export default {
     label: 'Quitar a {{name}}',
     text: {
       employee:
-        'Ya no podrá presentar reportes de este permiso. El código se cambia para que no pueda volver a entrar; los demás empleados siguen vinculados.',
+        'Perderá el acceso a todos los permisos de este titular. Se cambian los códigos que conocía, para que no pueda volver a entrar; los demás empleados siguen vinculados.',
+      everywhere:
+        'Perderá el acceso a todos sus permisos. Se cambian los códigos que conocía, para que no pueda volver a entrar; los demás siguen vinculados.',
       holder:
         'Perderá el acceso a todos los permisos de este titular, y se cambiarán los códigos que conocía. Los empleados siguen vinculados.',
     },
     title: '¿Quitar a {{name}}?',
     yes: {
       employee: 'Quitar empleado',
+      everywhere: 'Quitar de todos los permisos',
       holder: 'Quitar titular',
     },
   },

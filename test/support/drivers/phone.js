@@ -11,6 +11,7 @@ import createRoot from '../../../app/src/Root.js';
 import { translator } from '../../../rules/messages/translator.js';
 import { phone } from '../phone/index.js';
 import { state } from '../phone/state.js';
+import { RAW_KEY } from '../rawKeys.js';
 
 // The journeys' hands and eyes under React Native's Jest preset. browser.js has
 // the same methods.
@@ -23,6 +24,21 @@ const ROLES = /^(button|radio|switch)$/;
 const nameOf = ({ props }) => props.accessibilityLabel ?? props['aria-label'];
 const textOf = (node) =>
   typeof node === 'string' ? node : node.children.map(textOf).join('');
+
+const wordsOf = (node) =>
+  typeof node === 'string'
+    ? node
+    : [
+        nameOf(node),
+        node.props.placeholder,
+        ...(node.children ?? []).map(wordsOf),
+      ].join(' ');
+
+function refuseRawKeys() {
+  const words = [screen.toJSON() ?? []].flat().map(wordsOf).join(' ');
+  const [key] = RAW_KEY.exec(words) ?? [];
+  if (key) throw new Error(`The screen shows the key ${key}.`);
+}
 
 const until = (probe, what = 'a condition') =>
   waitFor(async () => {
@@ -42,6 +58,7 @@ const field = (name) =>
 
 async function press(name) {
   const target = await control(name);
+  refuseRawKeys();
   await act(async () => {
     const { accessibilityRole, on, value = on } = target.props;
     if (accessibilityRole === 'switch')
@@ -97,10 +114,14 @@ export async function openApp(url, { language = 'en' } = {}) {
       await meanwhile?.();
       render(<Root />);
     },
-    see: async (text) =>
-      textOf(
-        await until(() => screen.queryAllByText(text)[0], `the text ${text}`),
-      ),
+    async see(text) {
+      const found = await until(
+        () => screen.queryAllByText(text)[0],
+        `the text ${text}`,
+      );
+      refuseRawKeys();
+      return textOf(found);
+    },
     seeImage: (name) =>
       until(() => screen.queryAllByLabelText(name)[0], `the image ${name}`),
     setOnline: (isOnline) => act(async () => phone.setOnline(isOnline)),

@@ -20,10 +20,12 @@ const styles = StyleSheet.create({
 /**
  * A form that fills the screen, with its submit button at the bottom.
  * `blockedBy` says why it cannot be submitted now. Every text field gets `inputProps`.
+ * A `footer` takes the button's place.
  */
 export default observer(function FormBody({
   blockedBy,
   children,
+  footer,
   form,
   inputProps,
   onDone,
@@ -40,7 +42,9 @@ export default observer(function FormBody({
       <View style={styles.bar}>
         <View style={styles.barContent}>
           {blockedBy && <BodyText kind="note">{blockedBy}</BodyText>}
-          <SubmitButton disabled={Boolean(blockedBy)} title={submitTitle} />
+          {footer || (
+            <SubmitButton disabled={Boolean(blockedBy)} title={submitTitle} />
+          )}
         </View>
       </View>
     </FormContext>

@@ -8,20 +8,18 @@ import Panel from '../../common/Panel.js';
 import Tag from '../../common/Tag.js';
 import TaskButton from '../../common/TaskButton.js';
 import { t } from '../../i18n.js';
-import { useStores } from '../../stores/context.js';
+import useLinkChange from './useLinkChange.js';
 
 const styles = StyleSheet.create({
   claim: { gap: 6 },
 });
 
 // Anyone can type any name, so the address is what is shown first and asked about.
-function Claim({ changes, claim }) {
-  const { toast } = useStores();
+function Claim({ claim }) {
+  const run = useLinkChange();
   const { email, link, permitNumber, revokedBefore } = claim;
-  const decide = (change, done) => async () => {
-    await change(claim);
-    toast.show(message(done, { email }));
-  };
+  const decide = (change, done) => () =>
+    run((changes) => changes[change](claim), message(done, { email }));
   return (
     <View style={styles.claim}>
       <BodyText kind="label">{email}</BodyText>
@@ -40,7 +38,7 @@ function Claim({ changes, claim }) {
       <ButtonRow>
         <TaskButton
           label={t('links.claims.refuseWhom', { email })}
-          task={decide(changes.refuse, 'links.claims.refused')}
+          task={decide('refuse', 'links.claims.refused')}
           title={t('links.claims.refuse')}
         />
         <TaskButton
@@ -51,7 +49,7 @@ function Claim({ changes, claim }) {
             title: t('links.claims.question'),
             yes: t('links.claims.yes'),
           }}
-          task={decide(changes.approve, 'links.claims.approved')}
+          task={decide('approve', 'links.claims.approved')}
           title={t('links.claims.approve')}
         />
       </ButtonRow>
@@ -65,7 +63,7 @@ export default observer(function ClaimsPanel({ links }) {
   return (
     <Panel title={t('links.claims.title')}>
       {links.claims.map((claim) => (
-        <Claim changes={links.changes} claim={claim} key={claim.id} />
+        <Claim claim={claim} key={claim.id} />
       ))}
     </Panel>
   );

@@ -50,24 +50,23 @@ const AuthCode = observer(function AuthCode({ changes, link }) {
 /** A linked holder's authorization code, employees and fellow holders. */
 export default observer(function HolderTools({ link }) {
   const { links } = useStores().session.accountStores;
-  const { employees } = link;
-  const holders = links.holdersBeside(link);
+  const { employees, holders } = links.peopleAt(link);
 
   return (
     <>
       <Panel title={t('links.employees')}>
         <AuthCode changes={links.changes} link={link} />
-        {employees?.length === 0 && (
+        {link.employees?.length === 0 && (
           <BodyText kind="caption">{t('links.noEmployees')}</BodyText>
         )}
-        {employees?.map((person) => (
-          <PersonRow key={person.id} person={person} role="employee" />
+        {employees.map((person) => (
+          <PersonRow key={person.email} person={person} />
         ))}
       </Panel>
       {holders.length > 0 && (
         <Panel title={t('links.otherHolders')}>
           {holders.map((person) => (
-            <PersonRow key={person.id} person={person} role="holder" />
+            <PersonRow key={person.email} person={person} />
           ))}
         </Panel>
       )}

@@ -3,11 +3,11 @@ import Panel from '../../common/Panel.js';
 import Tag from '../../common/Tag.js';
 import TaskButton from '../../common/TaskButton.js';
 import { isKnownMessage, t } from '../../i18n.js';
-import { useStores } from '../../stores/context.js';
 import HolderTools from './HolderTools.js';
 import LetterStep from './LetterStep.js';
 import PermitHeading from './PermitHeading.js';
 import StateTag from './StateTag.js';
+import useLinkChange from './useLinkChange.js';
 
 function whyRevoked({ revokedFor }) {
   const reason = `links.revokedFor.${revokedFor}`;
@@ -15,20 +15,20 @@ function whyRevoked({ revokedFor }) {
 }
 
 function LeaveButton({ link }) {
-  const { changes } = useStores().session.accountStores.links;
-  const { state } = link;
+  const run = useLinkChange();
+  const { role, state } = link;
   const title = t(`links.leave.button.${state}`);
   return (
     <TaskButton
       look="text"
       question={
         state !== 'revoked' && {
-          text: t(`links.leave.text.${state}`),
+          text: t(`links.leave.text.${state === 'linked' ? role : state}`),
           title: t(`links.leave.title.${state}`),
           yes: t(`links.leave.yes.${state}`),
         }
       }
-      task={() => changes.remove(link)}
+      task={() => run((changes) => changes.leave(link))}
       title={title}
     />
   );

@@ -56,7 +56,13 @@ export default observer(function LinkSteps({ children, onLinked }) {
               />
             </Panel>
           </IntroBand>
-          <NameSearch flow={flow} />
+          <Panel title={t('links.find.byName')}>
+            <NameSearch
+              label={t('links.find.name')}
+              onChoose={flow.choose}
+              search={flow.search}
+            />
+          </Panel>
           {children}
         </FormBody>
       )}

@@ -3,28 +3,27 @@ import { View } from 'react-native';
 import BodyText from '../../common/BodyText.js';
 import ErrorText from '../../common/ErrorText.js';
 import InputBox from '../../common/InputBox.js';
-import Panel from '../../common/Panel.js';
 import Placeholder from '../../common/Placeholder.js';
 import { t } from '../../i18n.js';
 import useWhenReachable from '../useWhenReachable.js';
 import { asHeading } from './PermitHeading.js';
 import PermitRow from './PermitRow.js';
 
-/** Finds the permit to link by the name of its business. */
-export default observer(function NameSearch({ flow }) {
-  const { found, text } = flow.search;
+/** Finds a permit by the name of its business. `search` is a PermitSearch. */
+export default observer(function NameSearch({ label, onChoose, search }) {
+  const { found, text } = search;
   const { error, load, loading } = found;
   const value = !error && found.value;
   useWhenReachable(Boolean(error) && !error.refused, load);
 
   return (
-    <Panel title={t('links.find.byName')}>
+    <>
       <InputBox
         autoCorrect={false}
         enterKeyHint="search"
-        label={t('links.find.name')}
+        label={label}
         onChangeText={text.type}
-        placeholder={t('links.find.name')}
+        placeholder={label}
         value={text.typed}
       />
       {error && <ErrorText message={error.fields?.q ?? error.message} />}
@@ -39,12 +38,12 @@ export default observer(function NameSearch({ flow }) {
           {value.permits.map((permit) => (
             <PermitRow
               key={permit.number}
-              onPress={() => flow.choose(permit)}
+              onPress={() => onChoose(permit)}
               permit={asHeading(permit)}
             />
           ))}
         </View>
       )}
-    </Panel>
+    </>
   );
 });

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import ActionButton from '../../common/ActionButton.js';
+import ButtonRow from '../../common/ButtonRow.js';
 import Outcome from '../../common/Outcome.js';
 import { t } from '../../i18n.js';
+import ExportButton from '../ExportButton.js';
 import ClaimsPanel from './ClaimsPanel.js';
 import LinkAllNotice from './LinkAllNotice.js';
 import LinkCard from './LinkCard.js';
@@ -15,7 +17,7 @@ const FEW = 2;
 /** The account's permits. Children go above them. */
 export default observer(function PermitsPage({ children, links }) {
   const navigation = useNavigation();
-  const { all, expandable, list } = links;
+  const { all, held, list, withUnlinkedPermits } = links;
 
   return (
     <LinksPage list={list} note={children} title={t('common.titles.permits')}>
@@ -27,9 +29,24 @@ export default observer(function PermitsPage({ children, links }) {
         />
       )}
       <ClaimsPanel links={links} />
-      {expandable.slice(0, FEW).map((link) => (
+      {withUnlinkedPermits.slice(0, FEW).map((link) => (
         <LinkAllNotice key={link.permitHolderId} link={link} />
       ))}
+      {held.length > 1 && (
+        <ButtonRow>
+          <ActionButton
+            icon="group"
+            look="outline"
+            onPress={() => navigation.navigate('People')}
+            title={t('links.people.title')}
+          />
+          <ExportButton
+            fetchCsv={links.codesCsv}
+            name="employee-codes"
+            title={t('links.code.export')}
+          />
+        </ButtonRow>
+      )}
       {all.length > FEW ? (
         <PermitList links={all} />
       ) : (

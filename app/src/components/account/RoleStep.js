@@ -11,6 +11,7 @@ import FormTextInput, {
 } from '../../common/form/FormTextInput.js';
 import Panel from '../../common/Panel.js';
 import { t } from '../../i18n.js';
+import NameInput from './NameInput.js';
 import PermitHeading, { asHeading } from './PermitHeading.js';
 
 const roles = () =>
@@ -43,13 +44,7 @@ export default observer(function RoleStep({ children, flow, onDone }) {
         />
       </Panel>
       <Panel>
-        <FormTextInput
-          autoCapitalize="words"
-          autoComplete="name"
-          hint={t('links.role.nameHint')}
-          label={t('common.yourName')}
-          name="displayName"
-        />
+        <NameInput hint={t('links.role.nameHint')} />
         <FormChoice
           label={t('links.role.label')}
           name="role"

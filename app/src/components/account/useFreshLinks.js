@@ -2,16 +2,15 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { currentLanguage } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import useWhenReachable from '../useWhenReachable.js';
 
 /**
  * For an observer: the signed-in account's links, loaded again whenever the
- * screen is shown, and when a server that could not be reached is back.
+ * screen is shown. Not on reconnecting, when a queued violation report goes out.
  */
 export default function useFreshLinks() {
   const { session } = useStores();
   const { links } = session.accountStores;
-  const { error, load } = links.list;
+  const { load } = links.list;
   useFocusEffect(
     useCallback(() => {
       load();
@@ -20,6 +19,5 @@ export default function useFreshLinks() {
         session.refreshAccount();
     }, [load, session]),
   );
-  useWhenReachable(Boolean(error) && !error.refused, load);
   return links;
 }

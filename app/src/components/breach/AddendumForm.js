@@ -11,10 +11,13 @@ import Panel from '../../common/Panel.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import TrialNotice from '../TrialNotice.js';
+import UnsavedNotice from '../UnsavedNotice.js';
+import AgencyMessages from './AgencyMessages.js';
 
 export default observer(function AddendumForm({ onDone, reportId }) {
   const { breachReports } = useStores().session.accountStores;
-  const form = breachReports.addenda.formFor(reportId);
+  const draft = breachReports.addenda.draftFor(reportId);
+  const { form } = draft;
   const report = breachReports.recordOf(reportId).value;
 
   return (
@@ -28,7 +31,9 @@ export default observer(function AddendumForm({ onDone, reportId }) {
       ) : (
         <FailureNotice />
       )}
+      <UnsavedNotice draft={draft} />
       <TrialNotice trial={report?.trial} />
+      {report?.awaitsAnswer && <AgencyMessages report={report} />}
       <Panel
         title={report && `${report.refCode} · ${displayName(report.tradeName)}`}
       >

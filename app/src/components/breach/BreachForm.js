@@ -10,34 +10,40 @@ import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import DiscardButton from '../DiscardButton.js';
 import TrialNotice from '../TrialNotice.js';
-import blockOf from './blockOf.js';
-import BreachNotices from './BreachNotices.js';
+import UnsavedNotice from '../UnsavedNotice.js';
+import BreachNotices, { whyNotFiled } from './BreachNotices.js';
+import EmailRegulator from './EmailRegulator.js';
 import IncidentStep from './IncidentStep.js';
 import OtherChannel from './OtherChannel.js';
 import PremisesStep from './PremisesStep.js';
 import WhatToReport from './WhatToReport.js';
 
+const UNLINKED = { reason: 'breach.notFiled.draftOnly' };
+
+/** Without `onFiled` it is for someone who cannot file, and ends in an e-mail. */
 export default observer(function BreachForm({ onFiled }) {
   const { server, session } = useStores();
-  const { breachDraft: draft, links } = session.accountStores;
-  const email = emailAsTyped(session.account.email);
-  const block = blockOf(draft, server);
+  const { account, accountStores, breachDraft: draft } = session;
+  const notFiled = onFiled ? whyNotFiled(draft, server) : UNLINKED;
 
   return (
     <FormBody
-      blockedBy={server.unreachable && t('breach.form.needsConnection')}
+      blockedBy={
+        onFiled && server.unreachable && t('breach.form.needsConnection')
+      }
+      footer={!onFiled && <EmailRegulator look="solid" />}
       form={draft.form}
       onDone={onFiled}
       submitTitle={t('common.submitReport')}
     >
-      <BreachNotices block={block} draft={draft} />
+      <UnsavedNotice draft={draft} />
+      <BreachNotices draft={draft} notFiled={notFiled} />
       <WhatToReport />
-      <PremisesStep draft={draft} links={links.linked} />
-      {block && (
-        <OtherChannel
-          premises={draft.link}
-          title={t('breach.otherChannel.cannotFile')}
-        />
+      <PremisesStep draft={draft} links={accountStores?.links.linked ?? []} />
+      {onFiled && notFiled && (
+        <Panel title={t('breach.otherChannel.cannotFile')}>
+          <OtherChannel />
+        </Panel>
       )}
       <IncidentStep draft={draft} />
       <TrialNotice />
@@ -72,7 +78,12 @@ export default observer(function BreachForm({ onFiled }) {
           placeholder={t('breach.form.witnessesPlaceholder')}
         />
         <FormTextInput
-          hint={t('breach.form.confirmationGoesTo', { email })}
+          hint={
+            onFiled &&
+            t('breach.form.confirmationGoesTo', {
+              email: emailAsTyped(account.email),
+            })
+          }
           label={t('breach.form.contact')}
           name="contact"
         />

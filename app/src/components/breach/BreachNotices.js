@@ -2,14 +2,42 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useForm } from '../../common/form/formContext.js';
 import Notice from '../../common/Notice.js';
+import { formatMoment } from '../../formats.js';
 import { t } from '../../i18n.js';
 import NotFiledNotice from './NotFiledNotice.js';
 
+/** What keeps the form's report from being filed, if anything, as a NotFiledNotice's props. */
+export function whyNotFiled(draft, server) {
+  const { failure, form, link, premises } = draft;
+  if (server.unreachable) {
+    const title = t('breach.form.checkAgain');
+    return {
+      actions: [{ busy: server.checking, onPress: server.check, title }],
+      icon: 'cloud-off',
+      reason: 'breach.notFiled.offline',
+      title: 'breach.notFiled.noConnection',
+      tone: 'bad',
+    };
+  }
+  if (draft.state.filedAs || failure?.code === 'id_reused') return undefined;
+  if (failure?.refused) return { title: failure.message, tone: 'bad' };
+  if (draft.unconfirmed && !form.submitting) {
+    return { title: 'breach.notFiled.unconfirmed', tone: 'bad' };
+  }
+  if (premises && !link) return { reason: 'breach.notFiled.notLinked' };
+  if (link && !(link.takesReports ?? link.permitStatus === 'active')) {
+    return { reason: 'breach.notFiled.inactive' };
+  }
+  return undefined;
+}
+
 /** The one thing that the person at the form most needs to know, if there is any. */
-export default observer(function BreachNotices({ block, draft }) {
+const Status = observer(function Status({ draft, notFiled }) {
   const navigation = useNavigation();
   const { form, submit } = useForm();
   const { failure, unseenReceipt } = draft;
+  const { filedAs: refCode } = draft.state;
+  const isChanged = failure?.code === 'id_reused';
 
   const opening = (id) => ({
     onPress() {
@@ -19,22 +47,24 @@ export default observer(function BreachNotices({ block, draft }) {
     title: t('breach.record.open'),
   });
 
-  if (block) return <NotFiledNotice brief {...block} />;
-  if (failure?.code === 'id_reused') {
-    const { refCode } = failure.problem;
-    const fileToo = () => {
-      draft.takeNewId();
-      submit();
-    };
+  function fileThisToo() {
+    draft.takeNewId();
+    submit();
+  }
+
+  if (notFiled) return <NotFiledNotice brief {...notFiled} />;
+  if (refCode || isChanged) {
     return (
       <Notice
         actions={[
           refCode && opening(form.values.id),
-          { onPress: fileToo, title: t('breach.form.fileThisToo') },
+          isChanged
+            ? { onPress: fileThisToo, title: t('breach.form.fileThisToo') }
+            : { onPress: draft.discard, title: t('breach.form.startAnother') },
         ]}
         text={refCode && t('breach.form.alreadyFiled', { refCode })}
-        title={t(failure.message)}
-        tone="bad"
+        title={t(isChanged ? failure.message : 'breach.form.isFiled')}
+        tone={isChanged ? 'bad' : 'good'}
       />
     );
   }
@@ -45,5 +75,26 @@ export default observer(function BreachNotices({ block, draft }) {
       text={t('breach.form.filedMeanwhile', { refCode: unseenReceipt.refCode })}
       tone="good"
     />
+  );
+});
+
+export default observer(function BreachNotices({ draft, notFiled }) {
+  const { filedAs, startedAt } = draft.state;
+  return (
+    <>
+      <Status draft={draft} notFiled={notFiled} />
+      {draft.isResumed && !filedAs && (
+        <Notice
+          icon="history"
+          text={t('breach.draft.checkTime')}
+          title={t(
+            startedAt ? 'breach.draft.resumedFrom' : 'breach.draft.resumed',
+            {
+              time: startedAt && formatMoment(startedAt),
+            },
+          )}
+        />
+      )}
+    </>
   );
 });

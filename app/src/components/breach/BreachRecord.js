@@ -4,9 +4,11 @@ import Fact from '../../common/Fact.js';
 import Panel from '../../common/Panel.js';
 import ScrollingColumn from '../../common/ScrollingColumn.js';
 import { PrintSheet } from '../../device/printing.js';
+import { t } from '../../i18n.js';
 import TrialNotice from '../TrialNotice.js';
-import recordDocument from './recordDocument.js';
+import AgencyMessages from './AgencyMessages.js';
 import RecordHeading from './RecordHeading.js';
+import { recordDocument } from './reportText.js';
 
 const Block = ({ facts, quotation, title }) => (
   <Panel title={title}>
@@ -25,6 +27,11 @@ export default function BreachRecord({ children, report }) {
     <ScrollingColumn>
       {children}
       <TrialNotice trial={report.trial} />
+      <AgencyMessages report={report}>
+        {report.awaitsAnswer && (
+          <BodyText kind="caption">{t('breach.agency.howToAnswer')}</BodyText>
+        )}
+      </AgencyMessages>
       <RecordHeading document={document} report={report} />
       {document.blocks.map((block) => (
         <Block key={block.title} {...block} />

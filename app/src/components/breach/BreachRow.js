@@ -41,6 +41,13 @@ export default function BreachRow({ entry }) {
           </BodyText>
           <WrappingRow>
             <Tag {...reportTag(status)} />
+            {entry.awaitsAnswer && (
+              <Tag
+                icon="mark-chat-unread"
+                text={t('breach.agency.asks')}
+                tone="warning"
+              />
+            )}
             {trial && <Tag text={t('myReports.trial')} tone="warning" />}
           </WrappingRow>
         </View>

@@ -8,7 +8,7 @@ import useAnnouncement from '../../common/useAnnouncement.js';
 import WrappingRow from '../../common/WrappingRow.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import useIsConfirmed from './useIsConfirmed.js';
+import useConfirmationState from './useConfirmationState.js';
 
 const styles = StyleSheet.create({
   tag: { maxWidth: '100%' },
@@ -22,10 +22,12 @@ const LOOKS = {
 /** The state of a report's e-mail. Resend is offered until it is sent, or `always`. */
 export default observer(function Confirmation({ always, children, report }) {
   const { session, toast } = useStores();
-  const isConfirmed = useIsConfirmed(report);
+  const known = useConfirmationState(report);
+  const isConfirmed = known === 'sent';
   const state = isConfirmed ? 'sent' : 'pending';
   const text = t(`breach.confirmation.${state}`);
-  useAnnouncement(!isConfirmed && text);
+  useAnnouncement(Boolean(known) && !isConfirmed && text);
+  if (!known) return children ?? null;
 
   async function resend() {
     const { account, accountStores } = session;

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react';
 import { breachDeadline } from '../../../../rules/breachDeadline.js';
 import Notice from '../../common/Notice.js';
 import { t } from '../../i18n.js';
-import dueBy from './dueBy.js';
+import { dueBy } from './reportText.js';
 
 /** The rule's deadline, and this incident's own once the answers give it. */
 export default observer(function DeadlineNotice({ draft }) {

@@ -10,7 +10,7 @@ import DeadlineNotice from './DeadlineNotice.js';
 export default observer(function IncidentStep({ draft }) {
   return (
     <Panel title={t('breach.sections.incident')}>
-      <IncidentTimeInput county={draft.link?.business.county} />
+      <IncidentTimeInput county={draft.premises?.business.county} />
       <FormChoice across label={t('breach.form.serious')} name="serious" />
       <DeadlineNotice draft={draft} />
       <FormTextInput

@@ -1,9 +1,19 @@
 import { observer } from 'mobx-react';
+import { message } from '../../../../rules/messages/message.js';
 import Notice from '../../common/Notice.js';
 import { joined } from '../../formats.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import EmailRegulator from './EmailRegulator.js';
+import OtherChannel from './OtherChannel.js';
+
+function whatIsFiled({ form, state, unconfirmed }) {
+  if (state.filedAs) {
+    return message('breach.form.filedMeanwhile', { refCode: state.filedAs });
+  }
+  return unconfirmed && !form.submitting
+    ? 'breach.notFiled.maybe'
+    : 'breach.notFiled.nothing';
+}
 
 /**
  * For someone who is stuck: the plain truth, the deadline and the other way to
@@ -17,11 +27,7 @@ export default observer(function NotFiledNotice({
   tone = 'warning',
   ...notice
 }) {
-  const draft = useStores().session.accountStores?.breachDraft;
-  const truth =
-    draft?.unconfirmed && !draft.form.submitting
-      ? 'breach.notFiled.maybe'
-      : 'breach.notFiled.nothing';
+  const truth = whatIsFiled(useStores().session.breachDraft);
   return (
     <Notice
       {...notice}
@@ -29,7 +35,7 @@ export default observer(function NotFiledNotice({
       title={title && t(title)}
       tone={tone}
     >
-      {!brief && <EmailRegulator />}
+      {!brief && <OtherChannel offersForm />}
     </Notice>
   );
 });

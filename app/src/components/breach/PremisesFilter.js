@@ -4,12 +4,11 @@ import ActionButton from '../../common/ActionButton.js';
 import BodyText from '../../common/BodyText.js';
 import ButtonRow from '../../common/ButtonRow.js';
 import Panel from '../../common/Panel.js';
-import TaskButton from '../../common/TaskButton.js';
-import { shareFile } from '../../device/sharing.js';
 import { joined } from '../../formats.js';
 import { t } from '../../i18n.js';
 import PermitHeading from '../account/PermitHeading.js';
 import PermitRows from '../account/PermitRows.js';
+import ExportButton from '../ExportButton.js';
 
 /** Says which reports are listed, changes that, and exports them. */
 export default observer(function PremisesFilter({ links, reports }) {
@@ -21,16 +20,6 @@ export default observer(function PremisesFilter({ links, reports }) {
   function show(chosen) {
     setChoosing(false);
     reports.show(chosen?.permitNumber);
-  }
-
-  async function exportCsv() {
-    await shareFile({
-      name: `${joined(['breach-reports', permitNumber], '-')}.csv`,
-      text: await reports.csv(),
-      type: 'text/csv',
-    }).catch(() => {
-      throw new Error('breach.list.notOpened');
-    });
   }
 
   if (isChoosing) {
@@ -65,9 +54,9 @@ export default observer(function PremisesFilter({ links, reports }) {
           />
         )}
         {count > 0 && (
-          <TaskButton
-            icon="file-download"
-            task={exportCsv}
+          <ExportButton
+            fetchCsv={reports.csv}
+            name={joined(['breach-reports', permitNumber], '-')}
             title={t('breach.list.export')}
           />
         )}

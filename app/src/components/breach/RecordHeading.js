@@ -12,8 +12,7 @@ import { t } from '../../i18n.js';
 import ReferenceCode from '../ReferenceCode.js';
 import { reportTag } from '../statusTags.js';
 import Confirmation from './Confirmation.js';
-import dueBy from './dueBy.js';
-import plainText from './plainText.js';
+import { dueBy, plainText } from './reportText.js';
 import ShareButton from './ShareButton.js';
 
 const styles = StyleSheet.create({

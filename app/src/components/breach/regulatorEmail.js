@@ -9,7 +9,7 @@ import { translator } from '../../../../rules/messages/translator.js';
 import { zoneOfCounty } from '../../../../rules/time.js';
 import { joined } from '../../formats.js';
 import { t } from '../../i18n.js';
-import plainText from './plainText.js';
+import { plainText } from './reportText.js';
 
 const NOT_ASKED = ['legacyNumber', 'permitClass'];
 
@@ -45,16 +45,16 @@ function blocksOf(report) {
 }
 
 /**
- * A report by e-mail, as `{ text, link }`, with what is known filled in and a blank
- * for the rest. It has no link if the regulator's `channel` names no address.
+ * A report by e-mail, with what is known filled in and a blank for the rest: its
+ * `text`, a `link`, and a `shortLink` that leaves the text to be pasted. It has no
+ * links if the regulator's `channel` names no address.
  */
 export default function regulatorEmail(
   channel,
-  { account, answers, premises },
+  { answers, appAddress, premises, ...filer },
 ) {
   const report = {
-    filerEmail: account?.email,
-    filerName: account?.displayName,
+    ...filer,
     filerRole: premises?.state === 'linked' ? premises.role : undefined,
     ...answers,
     ...(premises && premisesFacts(premises)),
@@ -62,6 +62,7 @@ export default function regulatorEmail(
   const text = plainText({
     blocks: blocksOf(report),
     heading: forBoth('breach.otherChannel.intro'),
+    lines: [translator()('breach.otherChannel.writtenIn', { appAddress })],
   });
   const subject = joined(
     [translator()('breach.record.name'), report.tradeName],
@@ -70,10 +71,12 @@ export default function regulatorEmail(
   const encoded = (part) =>
     encodeURIComponent(tidyText(part).replaceAll('\n', '\r\n'));
   const [address] = /[\w.+-]+@[\w-]+(\.[\w-]+)+/.exec(channel) ?? [];
+  const linkWith = (body) =>
+    address &&
+    `mailto:${address}?subject=${encoded(subject)}&body=${encoded(body)}`;
   return {
-    link:
-      address &&
-      `mailto:${address}?subject=${encoded(subject)}&body=${encoded(text)}`,
+    link: linkWith(text),
+    shortLink: linkWith(t('breach.otherChannel.pasteHere')),
     text,
   };
 }

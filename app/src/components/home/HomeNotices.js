@@ -34,7 +34,7 @@ export default observer(function HomeNotices() {
 
   return (
     <>
-      {session.accountStores?.breachDraft.started && (
+      {session.breachDraft.started && !session.breachDraft.state.filedAs && (
         <Notice
           actions={goTo('Breach', 'myReports.home.continue')}
           title={t('myReports.home.breach')}

@@ -14,7 +14,6 @@ import ReportSummary from './ReportSummary.js';
 import { formatMoment } from '../../formats.js';
 import { t } from '../../i18n.js';
 import { reportTag } from '../statusTags.js';
-import useWhenReachable from '../useWhenReachable.js';
 
 const KINDS = {
   complaints: {
@@ -33,9 +32,9 @@ const renderItem = ({ item }) => (
       {...item}
       place={item.placeName ?? item.tradeName}
       what={
-        item.category
-          ? t(`terms.categories.${item.category}`)
-          : t('links.permit', { number: item.permitNumber })
+        item.kind === 'breach'
+          ? t('links.permit', { number: item.permitNumber })
+          : t(`terms.categories.${item.category}`)
       }
       when={t('account.review.happened', {
         time: formatMoment(item.occurredAt, item.timeZone),
@@ -47,11 +46,9 @@ const renderItem = ({ item }) => (
 export default observer(function ReviewPage() {
   const { session } = useStores();
   const [list] = useState(() => new ReviewList(session.api));
-  const { error } = list.pages;
   useEffect(() => {
     list.pages.load();
   }, [list]);
-  useWhenReachable(Boolean(error) && !error.code, list.pages.load);
 
   return (
     <Page

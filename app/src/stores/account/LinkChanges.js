@@ -1,10 +1,8 @@
 import { observableRef, runInAction } from 'mobx';
 import makeStore from '../makeStore.js';
 
-const listed = (links, id) =>
-  links
-    .flatMap((link) => [link, link.claims, link.employees, link.holders].flat())
-    .some((one) => one?.id === id);
+const everyOther = (links, ...lists) =>
+  links.flatMap((link) => lists.flatMap((name) => link[name] ?? []));
 
 /**
  * What a person does to links. One change can touch many of them, and its reply
@@ -12,23 +10,29 @@ const listed = (links, id) =>
  */
 export default class LinkChanges {
   /** The list as it was before a change that may have replaced its codes. */
-  doubted = null;
+  staleList = null;
   #api;
   #list;
 
   constructor(api, list) {
     this.#api = api;
     this.#list = list;
-    makeStore(this, { doubted: observableRef });
+    makeStore(this, { staleList: observableRef });
   }
 
   get areCodesCurrent() {
-    return this.doubted !== this.#list.value;
+    return this.staleList !== this.#list.value;
   }
 
   approve({ id }) {
     return this.#change(this.#api.approveClaim(id), (links) =>
-      links.some(({ holders }) => holders?.some((one) => one.id === id)),
+      everyOther(links, 'holders').some((one) => one.id === id),
+    );
+  }
+
+  refuse({ id }) {
+    return this.#change(this.#api.refuseClaim(id), (links) =>
+      everyOther(links, 'claims', 'holders').every((one) => one.id !== id),
     );
   }
 
@@ -50,23 +54,34 @@ export default class LinkChanges {
     );
   }
 
-  refuse({ id }) {
-    return this.#change(this.#api.refuseClaim(id), (all) => !listed(all, id));
+  /** Withdraws or dismisses one of the account's own links. */
+  leave({ id }) {
+    return this.#change(this.#api.removeLink(id), (links) =>
+      links.every((link) => link.id !== id),
+    );
   }
 
-  /** Removes another's link, or the account's own. */
-  remove({ id }) {
-    return this.#change(this.#api.removeLink(id), (all) => !listed(all, id));
+  /** Removes one of `peopleOf`'s people, from each holder that they are listed under. */
+  async remove({ email, linkIds }) {
+    for (const [holderId, id] of linkIds) {
+      await this.#change(this.#api.removeLink(id), (links) => {
+        const held = links.filter((link) => link.permitHolderId === holderId);
+        const people = everyOther(held, 'employees', 'holders');
+        return people.every((one) => one.email !== email);
+      });
+    }
   }
 
-  /** `isDone(links)` tells from the list whether a request that failed took effect. */
+  /** `isDone(links)` tells from the list whether a request that got no answer took effect. */
   async #change(request, isDone) {
+    const list = this.#list;
     const failure = await request.then(
       () => undefined,
       (error) => error,
     );
-    if (!failure?.refused) runInAction(() => (this.doubted = this.#list.value));
-    await this.#list.load();
-    if (failure && !isDone(this.#list.value)) throw failure;
+    if (!failure?.refused) runInAction(() => (this.staleList = list.value));
+    await list.load();
+    if (failure?.refused) throw failure;
+    if (failure && (list.error || !isDone(list.value))) throw failure;
   }
 }

@@ -20,10 +20,11 @@ export default class LinkFlow {
   /** `{ number, status, business }`, once it is found. */
   permit = null;
   search;
+  #name;
 
   constructor({ account, api, directoryApi, onLink }) {
     this.search = new PermitSearch(directoryApi);
-    let knownName = account.displayName ?? '';
+    this.#name = account.displayName ?? '';
     this.numberForm = new FormState({
       check: (values) =>
         isBlank(values.permitNumber) && this.search.text.term
@@ -50,12 +51,12 @@ export default class LinkFlow {
       fieldByCode: { wrong_auth_code: 'authCode' },
       initial: () => ({
         authCode: '',
-        displayName: knownName,
+        displayName: this.#name,
         role: undefined,
       }),
       send: async (body) => {
         const link = await api.link(body);
-        knownName = body.displayName;
+        this.#name = body.displayName;
         runInAction(() => {
           this.permit = null;
           this.search.text.type('');
@@ -67,6 +68,12 @@ export default class LinkFlow {
       },
     });
     makeStore(this, { permit: observableRef });
+  }
+
+  /** Follows the account's name, which the form offers. */
+  setName(name) {
+    this.#name = name;
+    this.linkForm.set({ displayName: name });
   }
 
   choose(permit) {

@@ -7,7 +7,7 @@ import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
 import LinkChanges from './LinkChanges.js';
 import LinkFlow from './LinkFlow.js';
-import { inUsefulOrder, uniqueBy } from './linkLists.js';
+import { peopleOf, sortLinks, uniqueBy } from './linkLists.js';
 
 const KEY = 'account:links';
 const LAST_USED_KEY = 'account:lastPermits';
@@ -38,11 +38,34 @@ export default class PermitLinks {
   }
 
   get all() {
-    return inUsefulOrder(this.list.value ?? [], this.lastUsed);
+    return sortLinks(this.list.value ?? [], this.lastUsed);
   }
 
+  /** The permits to file for, the active ones first. */
   get linked() {
-    return this.all.filter(({ state }) => state === 'linked');
+    const linked = this.all.filter(({ state }) => state === 'linked');
+    const isActive = ({ permitStatus }) => permitStatus === 'active';
+    return [...linked.filter(isActive), ...linked.filter((l) => !isActive(l))];
+  }
+
+  get held() {
+    return this.linked.filter(({ role }) => role === 'holder');
+  }
+
+  /** Undefined while the list is the saved one, which names nobody. */
+  get people() {
+    const isKnown = this.list.value && this.held.every((l) => l.employees);
+    return isKnown ? peopleOf(this.held) : undefined;
+  }
+
+  /** The premises that someone who cannot file is most likely trying to report for. */
+  get likelyPremises() {
+    const { permit } = this.flow;
+    if (permit)
+      return { business: permit.business, permitNumber: permit.number };
+    const links = this.pending.length > 0 ? this.pending : this.all;
+    const permits = uniqueBy(links, ({ permitNumber }) => permitNumber);
+    return permits.length === 1 ? permits[0] : undefined;
   }
 
   get pending() {
@@ -58,18 +81,26 @@ export default class PermitLinks {
   }
 
   /** A link of each holder that has more permits to link. */
-  get expandable() {
+  get withUnlinkedPermits() {
     const links = this.linked.filter((link) => link.unlinkedPermits > 0);
     return uniqueBy(links, ({ permitHolderId }) => permitHolderId);
   }
 
-  /** The other holders of a link's business, whichever of its permits they linked. */
-  holdersBeside(link) {
-    const same = this.linked.filter(
-      ({ permitHolderId }) => permitHolderId === link.permitHolderId,
+  /** The people of a link's holder: its own employees, and the holders of any permit. */
+  peopleAt(link) {
+    const people = peopleOf(
+      this.held.filter((one) => one.permitHolderId === link.permitHolderId),
     );
-    const holders = [link, ...same].flatMap((one) => one.holders ?? []);
-    return uniqueBy(holders, ({ email }) => email);
+    const isEmployee = ({ email }) =>
+      link.employees?.some((one) => one.email === email);
+    return {
+      employees: people.filter(isEmployee),
+      holders: people.filter(({ role }) => role === 'holder'),
+    };
+  }
+
+  codesCsv() {
+    return this.#api.codesCsv();
   }
 
   async restore() {

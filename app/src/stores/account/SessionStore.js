@@ -1,15 +1,20 @@
 import { observableRef, reaction, runInAction } from 'mobx';
+import { preferencesSchema } from '../../../../rules/accounts.js';
+import { validate } from '../../../../rules/validate.js';
 import { deleteSharedFiles } from '../../device/sharing.js';
 import { currentLanguage } from '../../i18n.js';
 import BreachDraft from '../breach/BreachDraft.js';
 import BreachReports from '../breach/BreachReports.js';
+import FormState from '../FormState.js';
 import { bestEffort } from '../StorageStore.js';
 import makeStore from '../makeStore.js';
-import closable from './closable.js';
 import PermitLinks from './PermitLinks.js';
+import PermitSearch from './PermitSearch.js';
 import SignInFlow from './SignInFlow.js';
 
 const KEY = 'session';
+
+const nameSchema = preferencesSchema.pick({ displayName: true }).required();
 
 /**
  * Who is signed in. An expired token leaves `account` and `accountStores` in place, so
@@ -19,17 +24,22 @@ export default class SessionStore {
   account = null;
   /** The account's own stores: `{ breachDraft, breachReports, links }`. */
   accountStores = null;
-  /** The account's own API, which goes silent when the account leaves. */
+  /** The account's own API, whose requests are aborted when the account leaves. */
   api = null;
+  /** For choosing the premises of a breach report without a link. */
+  premisesSearch;
   signIn;
   token = null;
-  #api;
   #close;
+  #guestDraft;
+  #makeApi;
   #shared;
 
   /** `shared` is what the account's stores are given besides. */
   constructor({ makeAccountApi, signInApi, ...shared }) {
     this.#shared = shared;
+    this.#guestDraft = new BreachDraft(shared);
+    this.premisesSearch = new PermitSearch(shared.directoryApi);
     this.signIn = new SignInFlow({
       api: signInApi,
       onSignedIn: (session) => this.#enter(session),
@@ -39,10 +49,12 @@ export default class SessionStore {
       accountStores: observableRef,
       api: observableRef,
     });
-    this.#api = makeAccountApi({
-      currentToken: () => this.token,
-      onExpired: this.expire,
-    });
+    this.#makeApi = (signal) =>
+      makeAccountApi({
+        currentToken: () => this.token,
+        onExpired: this.expire,
+        signal,
+      });
   }
 
   get signedIn() {
@@ -53,8 +65,13 @@ export default class SessionStore {
     return this.account !== null && !this.signedIn;
   }
 
+  get breachDraft() {
+    return this.accountStores?.breachDraft ?? this.#guestDraft;
+  }
+
   /** Makes no request: at launch one would coincide with the queue's. */
   async restore() {
+    await this.#guestDraft.restore();
     const session = await this.#shared.storage.get(KEY);
     if (session) await this.#enter(session);
     else await bestEffort(deleteSharedFiles());
@@ -65,9 +82,25 @@ export default class SessionStore {
     const { api, token } = this;
     let account = token && (await bestEffort(api.account()));
     if (account && account.language !== currentLanguage()) {
-      account = await bestEffort(api.setLanguage(currentLanguage()));
+      account = await bestEffort(
+        api.updateAccount({ language: currentLanguage() }),
+      );
     }
     if (account && token === this.token) await this.#enter({ account, token });
+  }
+
+  /** A form that corrects the name on the account's reports. */
+  newNameForm() {
+    const { account, api, token } = this;
+    return new FormState({
+      check: (values) => validate(nameSchema, values),
+      initial: () => ({ displayName: account.displayName }),
+      send: async (changes) => {
+        const renamed = await api.updateAccount(changes);
+        await this.#enter({ account: renamed, token });
+        return renamed;
+      },
+    });
   }
 
   expire(token) {
@@ -77,7 +110,7 @@ export default class SessionStore {
   }
 
   async signOut() {
-    if (this.signedIn) bestEffort(this.#api.signOut());
+    if (this.signedIn) bestEffort(this.#makeApi().signOut());
     Object.assign(this, { account: null, accountStores: null, token: null });
     this.signIn.emailForm.reset();
     await Promise.all([this.#shared.storage.remove(KEY), this.#close?.()]);
@@ -93,30 +126,34 @@ export default class SessionStore {
 
   async #open(account) {
     await this.#close?.();
-    const { api, close } = closable(this.#api);
+    const leaving = new AbortController();
+    const api = this.#makeApi(leaving.signal);
     const shared = { ...this.#shared, account, api };
     const links = new PermitLinks(shared);
     const breachReports = new BreachReports(shared);
     const breachDraft = new BreachDraft({
       ...shared,
+      guestDraft: this.#guestDraft,
       links,
       reports: breachReports,
     });
-    const stopFollowing = reaction(currentLanguage, this.refreshAccount);
+    const stops = [
+      reaction(currentLanguage, this.refreshAccount),
+      reaction(() => this.account?.displayName ?? '', links.flow.setName),
+    ];
     this.#close = () => {
       this.#close = undefined;
-      close();
-      stopFollowing();
+      leaving.abort();
+      stops.forEach((stop) => stop());
       return Promise.all([
         breachReports.forget(),
         links.forget(),
         bestEffort(deleteSharedFiles()),
       ]);
     };
-    const accountStores = { breachDraft, breachReports, links };
-    await Promise.all(
-      Object.values(accountStores).map((store) => store.restore()),
-    );
-    return { accountStores, api };
+    await links.restore();
+    await breachDraft.restore();
+    await breachReports.restore();
+    return { accountStores: { breachDraft, breachReports, links }, api };
   }
 }

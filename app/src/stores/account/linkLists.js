@@ -9,44 +9,83 @@ export function expiresSoon({ permitExpiresAt, permitStatus }) {
   return days >= 0 && days <= EXPIRY_WARNING_DAYS;
 }
 
-const STATE_ORDER = ['pending', 'linked', 'revoked'];
+const sortBy = (items, keyOf) =>
+  items
+    .map((item) => [keyOf(item), item])
+    .sort(([a], [b]) => Number(a > b) - Number(a < b))
+    .map(([, item]) => item);
 
-/** What waits comes first; then the last used, the active, and by name and place. */
-export function inUsefulOrder(links, lastUsed) {
+const STATE_ORDER = ['pending', 'linked', 'revoked'];
+const STATUS_ORDER = ['suspended', 'expired', 'cancelled', 'active'];
+
+/** What needs attention comes first; then the last used, and by name and place. */
+export function sortLinks(links, lastUsed) {
   const sortKey = ({ business, permitNumber, permitStatus, state }) =>
     [
       STATE_ORDER.indexOf(state),
+      STATUS_ORDER.indexOf(permitStatus),
       String([...lastUsed, permitNumber].indexOf(permitNumber)).padStart(3, 0),
-      Number(permitStatus !== 'active'),
       business.tradeName,
       business.city,
       business.address,
     ]
       .join('\n')
       .toLowerCase();
-  return links
-    .map((link) => [sortKey(link), link])
-    .sort(([a], [b]) => Number(a > b) - Number(a < b))
-    .map(([, link]) => link);
+  return sortBy(links, sortKey);
 }
 
 const plain = (text) =>
   text
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[^a-z\d\s]/g, '');
+    .replace(/[^\p{L}\d\s]/gu, '');
 
-/** Gives `find(typed)`: the links that have every word in their name, place or number. */
-export function finderOf(links) {
-  const texts = links.map(({ business, permitClass, permitNumber }) => {
-    const { address, city, tradeName, zip } = business;
-    const parts = [tradeName, address, city, zip, permitClass, permitNumber];
-    return plain(parts.join('')).replace(/\s/g, '');
-  });
+export function textsOfLink({ business = {}, permitClass, permitNumber }) {
+  const { address, city, tradeName, zip } = business;
+  return [tradeName, address, city, zip, permitClass, permitNumber];
+}
+
+export const textsOfPerson = ({ displayName, email, places }) => [
+  displayName,
+  email,
+  ...places.flatMap(textsOfLink),
+];
+
+/** Gives `find(typed)`: the items that have every word somewhere in `textsOf(item)`. */
+export function searchIn(items, textsOf) {
+  const texts = items.map((item) =>
+    plain(textsOf(item).join('')).replace(/\s/g, ''),
+  );
   return (typed) => {
     const words = plain(typed).split(/\s+/);
-    return links.filter((_, at) => words.every((w) => texts[at].includes(w)));
+    return items.filter((_, at) => words.every((w) => texts[at].includes(w)));
   };
+}
+
+/**
+ * Each employee and other holder on these links, once and by name. `places` are
+ * their permits, and `linkIds` has one of their links for each holder id.
+ */
+export function peopleOf(links) {
+  const people = new Map();
+  function add(link, role, listed) {
+    const { displayName, email, id, permitNumber = link.permitNumber } = listed;
+    const blank = { linkIds: new Map(), places: [], removable: true, role };
+    const person = people.get(email) ?? { ...blank, displayName, email };
+    if (role === 'holder') person.role = role;
+    person.removable &&= listed.removable ?? true;
+    person.linkIds.set(link.permitHolderId, id);
+    person.places.push(
+      permitNumber === link.permitNumber ? link : { permitNumber },
+    );
+    people.set(email, person);
+  }
+  for (const link of links) {
+    link.employees?.forEach((one) => add(link, 'employee', one));
+    link.holders?.forEach((one) => add(link, 'holder', one));
+  }
+  const nameOf = ({ displayName, email }) => plain(displayName || email);
+  return sortBy([...people.values()], nameOf);
 }
 
 export function uniqueBy(items, keyOf) {

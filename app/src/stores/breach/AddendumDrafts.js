@@ -1,62 +1,64 @@
 import { checkAddendum } from '../../../../rules/breachReports.js';
 import { newId } from '../../device/ids.js';
-import FormState from '../FormState.js';
-import { bestEffort } from '../StorageStore.js';
+import Draft from '../Draft.js';
 
 /** The addenda being written, one for a report. Each is kept until the server has it. */
 export default class AddendumDrafts {
-  #forms = new Map();
-  #key;
+  #drafts = new Map();
   #needs;
+  #prefix;
 
   constructor(needs) {
-    this.#key = `draft:addenda:${needs.account.userId}`;
     this.#needs = needs;
+    this.#prefix = `draft:addendum:${needs.account.userId}:`;
   }
 
   async restore() {
-    const saved = (await this.#needs.storage.get(this.#key)) ?? {};
-    for (const [reportId, values] of Object.entries(saved)) {
-      this.formFor(reportId).restore(values);
+    await this.#upgrade();
+    for (const [key] of await this.#needs.storage.entries(this.#prefix)) {
+      await this.draftFor(key.slice(this.#prefix.length)).restore();
     }
   }
 
-  formFor(reportId) {
-    if (!this.#forms.has(reportId)) {
-      const form = new FormState({
+  draftFor(reportId) {
+    if (!this.#drafts.has(reportId)) {
+      const draft = new Draft({
         check: checkAddendum,
         initial: () => ({ id: newId(), policeCaseNo: '', text: '' }),
-        onChange: () => this.#keep(),
+        key: this.#prefix + reportId,
         send: (addendum) => this.#send(reportId, addendum),
+        storage: this.#needs.storage,
       });
-      this.#forms.set(reportId, form);
+      this.#drafts.set(reportId, draft);
     }
-    return this.#forms.get(reportId);
+    return this.#drafts.get(reportId);
   }
 
-  #keep() {
-    const { storage } = this.#needs;
-    const entered = [...this.#forms]
-      .filter(([, form]) => form.isEntered)
-      .map(([reportId, form]) => [reportId, { ...form.values }]);
-    bestEffort(
-      entered.length > 0
-        ? storage.set(this.#key, Object.fromEntries(entered))
-        : storage.remove(this.#key),
-    );
+  /** Release 0.2.0 kept them all under one key. A full device keeps it, for next time. */
+  async #upgrade() {
+    const { account, storage } = this.#needs;
+    const key = `draft:addenda:${account.userId}`;
+    const saved = await storage.get(key);
+    if (!saved) return;
+    const drafts = Object.entries(saved).map(([reportId, values]) => {
+      const draft = this.draftFor(reportId);
+      draft.form.restore(values);
+      return draft;
+    });
+    await Promise.all(drafts.map((draft) => draft.save()));
+    if (!drafts.some((draft) => draft.saveFailed)) await storage.remove(key);
   }
 
   async #send(reportId, fields) {
     const { api, reports } = this.#needs;
-    const form = this.formFor(reportId);
+    const draft = this.draftFor(reportId);
     try {
       const addendum = await api.sendAddendum(reportId, fields);
-      form.reset();
-      this.#keep();
+      draft.discard();
       return addendum;
     } catch (error) {
       // The writer is told, and may then file these words as a further addendum.
-      if (error.code === 'id_reused') form.set({ id: newId() });
+      if (error.code === 'id_reused') draft.form.set({ id: newId() });
       throw error;
     } finally {
       reports.recordOf(reportId).load();

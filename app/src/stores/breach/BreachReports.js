@@ -4,11 +4,55 @@ import Loadable from '../Loadable.js';
 import makeStore from '../makeStore.js';
 import PagedList from '../PagedList.js';
 import AddendumDrafts from './AddendumDrafts.js';
-import ReportsByPremises from './ReportsByPremises.js';
-import summaryOf from './summaryOf.js';
 
 const KEY = 'account:breachReports';
 const MOST_SAVED = 200;
+
+/** What a list shows of a report, and a device keeps. Its text stays on the server. */
+function summaryOf(report) {
+  return {
+    address: report.address,
+    awaitsAnswer: report.awaitsAnswer,
+    confirmationEmailState: report.confirmationEmailState,
+    createdAt: report.submittedAt,
+    filerName: report.filerName,
+    id: report.id,
+    kind: 'breach',
+    occurredAt: report.occurredAt,
+    place: report.tradeName,
+    refCode: report.refCode,
+    status: report.status,
+    timeZone: report.timeZone,
+    trial: report.trial,
+  };
+}
+
+/** The account's reports for one permit, or for all. */
+class ReportsByPremises {
+  pages;
+  permitNumber = undefined;
+  #api;
+
+  constructor({ api }) {
+    this.#api = api;
+    this.pages = new PagedList(async (page) => {
+      const { permitNumber } = this;
+      const reply = await api.breachReports({ page, permitNumber });
+      return { ...reply, items: reply.items.map(summaryOf) };
+    });
+    makeStore(this);
+  }
+
+  show(permitNumber) {
+    this.permitNumber = permitNumber;
+    this.pages.clear();
+    return this.pages.load();
+  }
+
+  csv() {
+    return this.#api.breachReportsCsv({ permitNumber: this.permitNumber });
+  }
+}
 
 /** The account's breach of peace reports. The newest are saved, to be listed offline. */
 export default class BreachReports {
