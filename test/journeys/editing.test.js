@@ -67,6 +67,9 @@ describeJourney('editing an unsent report', () => {
     await app.press('Edit');
     await app.press('Delete it and edit');
     expect(await app.valueOf('Description')).toBe(WHAT_I_SAW);
+    await app.press('Back');
+    await app.see('It is not sent until you submit it.');
+    await app.press('Continue it');
 
     await app.press('Keep nothing on this phone');
     await app.press('Back');

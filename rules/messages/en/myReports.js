@@ -36,6 +36,7 @@ export default {
     breach: 'Your breach of peace report has no reference code yet',
     continue: 'Continue it',
     draft: 'You have an unfinished report',
+    draftText: 'It is not sent until you submit it.',
     failed_one: '{{count}} report could not be sent',
     failed_other: '{{count}} reports could not be sent',
     look: 'Take a look',

@@ -37,6 +37,7 @@ export default {
       'Su reporte de alteración del orden aún no tiene código de referencia',
     continue: 'Continuarlo',
     draft: 'Tiene un reporte sin terminar',
+    draftText: 'No saldrá hasta que usted lo envíe.',
     failed_one: 'No se pudo enviar {{count}} reporte',
     failed_other: 'No se pudieron enviar {{count}} reportes',
     look: 'Revisar',

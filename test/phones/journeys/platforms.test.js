@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { Platform } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 import { freshStart } from '../../support/freshStart.js';
 import { phone } from '../../support/phone/index.js';
 import { makePhoto, metadataOf } from '../../support/photos.js';
@@ -12,6 +12,7 @@ import {
   WHAT_I_SAW,
   writeComplaint,
 } from '../../support/steps.js';
+import { reviewerOf } from '../../support/steps/followUp.js';
 import * as wording from '../../../app/src/components/wording.js';
 
 // Journeys that turn on what only a phone does.
@@ -111,6 +112,36 @@ test('a form that is only in memory outlives the activity, and is still sent', a
   expect(await app.valueOf('Description')).toBe(WHAT_I_SAW);
   await app.press('Submit report');
   await app.see(REF_CODE);
+});
+
+test('with "Keep nothing" on, the keyboard is asked not to learn, and the form says that it may', async () => {
+  const { app } = scene;
+  const corrects = () => screen.getByLabelText('Description').props.autoCorrect;
+  await writeComplaint(app);
+  expect(corrects()).toBeUndefined();
+  await app.press('Keep nothing on this phone');
+  await app.see(/keyboard may still learn/);
+  expect(corrects()).toBe(false);
+});
+
+test('a report’s page refreshes on return to the app, and on a pull', async () => {
+  const { app, world } = scene;
+  await writeComplaint(app);
+  await app.press('Submit report');
+  const reviewer = await reviewerOf(world, await app.see(REF_CODE));
+  await app.press('Go to My Reports');
+  await app.press(/^Corner Tap/);
+  await app.see(/^No messages yet/);
+
+  act(() => phone.setForeground(false));
+  await reviewer.ask('Which night?');
+  act(() => phone.setForeground(true));
+  await app.see('Which night?');
+
+  await reviewer.ask('Which door?');
+  const { props } = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+  await act(props.onRefresh);
+  await app.see('Which door?');
 });
 
 test('Submit does not drop a position that is still being found', async () => {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { t } from '../../i18n.js';
 import Notice from '../Notice.js';
 import { enrolled, useForm } from './formContext.js';
-import { WHOLE_FORM } from './showFirstError.js';
+import { WHOLE_FORM } from './useFormContext.js';
 
 /** Why the last submit failed, with a retry if the server never refused it. */
 export default observer(function FailureNotice() {

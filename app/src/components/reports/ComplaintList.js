@@ -7,6 +7,7 @@ import RowList from '../../common/RowList.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import UnsavedNotice from '../UnsavedNotice.js';
+import DraftNotice from './DraftNotice.js';
 import ReportRow from './ReportRow.js';
 import StaleNotice from './StaleNotice.js';
 
@@ -34,6 +35,7 @@ export default observer(function ComplaintList({ onRefresh, update }) {
         <>
           <StaleNotice error={update.error} reload={update.load} />
           <UnsavedNotice />
+          <DraftNotice />
           {session.expired && (
             <Notice
               actions={[signIn]}

@@ -141,7 +141,7 @@ export default class ComplaintStore {
       this.filed.messages.clear();
     });
     await Promise.all([storage.forget(), device.photos.forgetUnsavedPhotos()]);
-    await this.reload();
+    await bestEffort(this.reload());
   }
 
   #drafts() {

@@ -31,8 +31,11 @@ export default class PrivacyDelay {
 
   /** Takes the stored waits, which another browser tab may have begun. */
   async restore() {
-    const stored = await this.#storage.get(KEY);
-    runInAction(() => (this.waits = { ...this.waits, ...stored }));
+    const stored = Object.entries((await this.#storage.get(KEY)) ?? {});
+    const later = stored.filter(([kind, end]) => end > (this.waits[kind] ?? 0));
+    runInAction(
+      () => (this.waits = { ...this.waits, ...Object.fromEntries(later) }),
+    );
     this.dropEnded();
   }
 
@@ -41,7 +44,8 @@ export default class PrivacyDelay {
     const begun = Object.values(KINDS)
       .filter((kind) => kind !== KINDS[anonymous])
       .map((kind) => [kind, Date.now() + min + Math.random() * (max - min)]);
-    return this.#keep({ ...this.waits, ...Object.fromEntries(begun) });
+    this.waits = { ...this.waits, ...Object.fromEntries(begun) };
+    return bestEffort(this.#storage.set(KEY, this.waits));
   }
 
   dropEnded() {
@@ -50,15 +54,8 @@ export default class PrivacyDelay {
     const running = all.filter(
       ([, end]) => end > Date.now() && end <= Date.now() + 2 * this.#waitMs.max,
     );
-    if (running.length < all.length) this.#keep(Object.fromEntries(running));
-  }
-
-  #keep(waits) {
-    this.waits = waits;
-    return bestEffort(
-      Object.keys(waits).length > 0
-        ? this.#storage.set(KEY, waits)
-        : this.#storage.remove(KEY),
-    );
+    if (running.length === all.length) return;
+    this.waits = Object.fromEntries(running);
+    if (running.length === 0) bestEffort(this.#storage.remove(KEY));
   }
 }
