@@ -8,7 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import TapShield from './common/TapShield.js';
 import { API_URL } from './config.js';
-import { sharedBusinessId } from './device/sharedLink.js';
+import { linkedScreen } from './device/sharedLink.js';
 import { currentLanguage, restoreLanguage } from './i18n.js';
 import loadBeyondHome from './launch/loadBeyondHome.js';
 import Navigation from './Navigation.js';
@@ -55,8 +55,8 @@ const Root = observer(function Root({ launch }) {
 export default function createRoot(apiUrl = API_URL) {
   const launch = new LaunchStore({
     apiUrl,
-    businessId: sharedBusinessId(),
     loadBeyondHome,
+    wanted: linkedScreen(),
   });
   return () => <Root launch={launch} />;
 }

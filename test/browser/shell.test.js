@@ -1,5 +1,6 @@
 import { describeInChromium } from '../support/chromium.js';
 import { freshStart } from '../support/freshStart.js';
+import { signIn } from '../support/steps.js';
 
 const HOME_BYTES = 250_000;
 const REST = /beyondHome/;
@@ -86,5 +87,13 @@ describeInChromium('the app’s shell in a browser', () => {
     expect(app.page.url()).toBe(`${world.network.url}/`);
     await app.press('Back');
     await app.see('Please drink responsibly');
+  });
+
+  test('the address for deleting an account says what stays before it asks to sign in', async () => {
+    const { app, world } = scene;
+    await app.page.goto(`${world.network.url}/delete-account`);
+    await app.see('What stays, and why');
+    await signIn(scene, 'pat@people.example');
+    await app.see('Delete my account');
   });
 });

@@ -17,6 +17,8 @@ export default function accountApi(signedIn) {
     updateAccount: (data) =>
       send('patch', replies.accountReply, '/account', { data }),
 
+    deleteAccount: () => send('delete', replies.NO_CONTENT, '/account'),
+
     signOut: () => post(replies.NO_CONTENT, '/auth/sign-out'),
 
     permit: (number) =>

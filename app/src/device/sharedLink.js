@@ -1,2 +1,2 @@
-/** A shared link opens in the browser, never in the phone app. */
-export const sharedBusinessId = () => undefined;
+/** A link opens in the browser, never in the phone app. */
+export const linkedScreen = () => null;

@@ -1,5 +1,9 @@
 // Read before the navigator rewrites the address.
-const [, id] = /^\/b\/([\w-]+)/.exec(location.pathname) ?? [];
+const { pathname } = location;
 
-/** The business of the /b/{id} link that opened this page, if one did. */
-export const sharedBusinessId = () => id;
+/** The `{ name, params }` of the screen that this page's address names, or null. */
+export function linkedScreen() {
+  const [, businessId] = /^\/b\/([\w-]+)/.exec(pathname) ?? [];
+  if (businessId) return { name: 'Business', params: { businessId } };
+  return pathname === '/delete-account' ? { name: 'DeleteAccount' } : null;
+}

@@ -74,6 +74,14 @@ export default observer(function SettingsScreen({ navigation }) {
               title={t('settings.signOut')}
             />
           )}
+          {account && (
+            <MenuRow
+              icon="person-remove"
+              leadsOn
+              onPress={goTo('DeleteAccount')}
+              title={t('account.deletion.title')}
+            />
+          )}
         </Panel>
         <Panel flush title={t('settings.device')}>
           <MenuRow

@@ -11,6 +11,7 @@ import ChooseBusinessScreen from './ChooseBusinessScreen.js';
 import ComplaintScreen from './ComplaintScreen.js';
 import ComplaintReceiptScreen from './ComplaintReceiptScreen.js';
 import ComplaintRecordScreen from './ComplaintRecordScreen.js';
+import DeleteAccountScreen from './DeleteAccountScreen.js';
 import LinkPermitScreen from './LinkPermitScreen.js';
 import MyReportsScreen from './MyReportsScreen.js';
 import NameScreen from './NameScreen.js';
@@ -39,6 +40,7 @@ export default {
   Complaint: { component: ComplaintScreen },
   ComplaintReceipt: { component: ComplaintReceiptScreen },
   ComplaintRecord: { component: ComplaintRecordScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
   LinkPermit: { component: LinkPermitScreen },
   MyReports: { component: MyReportsScreen },
   Name: { component: NameScreen },

@@ -10,8 +10,8 @@ export default class LaunchStore {
   wanted = null;
   #loadable;
 
-  constructor({ apiUrl, businessId, loadBeyondHome }) {
-    if (businessId) this.wanted = { name: 'Business', params: { businessId } };
+  constructor({ apiUrl, loadBeyondHome, wanted }) {
+    this.wanted = wanted;
     this.#loadable = new Loadable(async () => {
       const { AppStores, ...views } = await loadBeyondHome();
       const stores = await new AppStores(apiUrl).restore().catch((cause) => {

@@ -9,6 +9,29 @@ export default {
       'We are still sending a 6-digit code to {{email}}. Enter it when it arrives.',
     sent: 'We sent a 6-digit code to {{email}}. It works for {{minutes}} minutes.',
   },
+  deletion: {
+    done: 'Your account is deleted',
+    erased:
+      'Your name and e-mail address, your links to permits, and your sign-in on every device.',
+    erasedTitle: 'What deleting your account erases',
+    failed: 'Could not check your permits',
+    final: 'The account of {{email}} cannot be brought back.',
+    keptComplaints:
+      'Violation reports were never part of your account, so they do not change.',
+    keptRecord:
+      'The agency keeps a record of who was linked to a permit and who was removed, so that a new account cannot undo a removal.',
+    keptReports:
+      'Breach of peace reports that you filed stay, with your name and e-mail address. They are the agency’s records, and the permit holder’s proof. You will no longer be able to open them.',
+    keptTitle: 'What stays, and why',
+    lastHolder_one:
+      'You are the only linked holder of {{name}}. Without you, nobody there can manage employees or read all of its reports. Have another holder link first.',
+    lastHolder_other:
+      'You are the only linked holder of {{count}} permits, {{name}} among them. Without you, nobody there can manage employees or read all of their reports. Have another holder link first.',
+    question: 'Delete your account?',
+    submit: 'Delete my account',
+    title: 'Delete account',
+    yes: 'Delete it',
+  },
   emailHint:
     'Use your work address if you have one. A new address registers a new account.',
   expired: 'Your sign-in has expired. Sign in again to pick up where you were.',

@@ -10,6 +10,29 @@ export default {
       'Todavía estamos enviando un código de 6 dígitos a {{email}}. Escríbalo cuando llegue.',
     sent: 'Enviamos un código de 6 dígitos a {{email}}. Sirve durante {{minutes}} minutos.',
   },
+  deletion: {
+    done: 'Su cuenta fue eliminada',
+    erased:
+      'Su nombre y su correo, sus vínculos con permisos y su sesión en todos los dispositivos.',
+    erasedTitle: 'Lo que se borra al eliminar su cuenta',
+    failed: 'No se pudieron revisar sus permisos',
+    final: 'La cuenta de {{email}} no se podrá recuperar.',
+    keptComplaints:
+      'Los reportes de infracciones nunca fueron parte de su cuenta, así que no cambian.',
+    keptRecord:
+      'La agencia guarda un registro de quién estuvo vinculado a un permiso y a quién se le quitó, para que una cuenta nueva no anule esa decisión.',
+    keptReports:
+      'Los reportes de alteración del orden que presentó se conservan, con su nombre y su correo. Son registros de la agencia y el comprobante del titular. Usted ya no podrá abrirlos.',
+    keptTitle: 'Lo que se conserva, y por qué',
+    lastHolder_one:
+      'Usted es el único titular vinculado de {{name}}. Sin usted, nadie podrá administrar a sus empleados ni leer todos sus reportes. Pida antes que se vincule otro titular.',
+    lastHolder_other:
+      'Usted es el único titular vinculado de {{count}} permisos, entre ellos {{name}}. Sin usted, nadie podrá administrar a sus empleados ni leer todos sus reportes. Pida antes que se vincule otro titular.',
+    question: '¿Eliminar su cuenta?',
+    submit: 'Eliminar mi cuenta',
+    title: 'Eliminar la cuenta',
+    yes: 'Eliminarla',
+  },
   emailHint:
     'Use su correo del trabajo si tiene uno. Con un correo nuevo se registra una cuenta nueva.',
   expired: 'Su sesión venció. Inicie sesión de nuevo para seguir donde estaba.',

@@ -111,7 +111,24 @@ export default class SessionStore {
 
   async signOut() {
     if (this.signedIn) bestEffort(this.#makeApi().signOut());
-    Object.assign(this, { account: null, accountStores: null, token: null });
+    await this.#leave();
+  }
+
+  /** `onDeleted` runs just before the account leaves the device, with its drafts. */
+  async deleteAccount(onDeleted) {
+    const { storage } = this.#shared;
+    const { userId } = this.account;
+    await this.api.deleteAccount();
+    onDeleted();
+    await this.#leave();
+    const drafts = (await storage.entries('draft:')).map(([key]) => key);
+    await storage.remove(...drafts.filter((key) => key.includes(userId)));
+  }
+
+  async #leave() {
+    runInAction(() =>
+      Object.assign(this, { account: null, accountStores: null, token: null }),
+    );
     this.signIn.emailForm.reset();
     await Promise.all([this.#shared.storage.remove(KEY), this.#close?.()]);
   }
