@@ -4,7 +4,7 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { CamelCasePlugin, Kysely, sql, SqliteDialect } from 'kysely';
 import { encryptOldData } from '../encryptOldData.js';
-import { deleteAllSignIns } from '../people/accounts/signInQueries.js';
+import { deleteAllSignIns } from '../people/accounts/queries.js';
 import { audit, OPERATOR } from '../platform/audit.js';
 import { connect, explainFailure } from '../platform/db/connect.js';
 import { copyToPostgres } from '../platform/db/copyToPostgres.js';

@@ -6,11 +6,11 @@ import {
   reviewerOf,
   tokenOf,
 } from './accounts/guards.js';
-import { updateAccount } from './accounts/queries.js';
 import {
   deleteSecondFactor,
   deleteSessionsOf,
-} from './accounts/signInQueries.js';
+  updateAccount,
+} from './accounts/queries.js';
 import { endAccountLinks } from './permit-links/removal.js';
 
 // Filed reports refer to the account's row, so it stays, with nothing but its id.

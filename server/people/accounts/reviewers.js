@@ -3,8 +3,12 @@ import { countyName } from '../../directory/geocoding/centers.js';
 import { audit, OPERATOR } from '../../platform/audit.js';
 import OperatorError from '../../platform/OperatorError.js';
 import { takeAccessLock } from './guards.js';
-import { findAccountOf, upsertAccount } from './queries.js';
-import { deleteSecondFactor, deleteSessionsOf } from './signInQueries.js';
+import {
+  deleteSecondFactor,
+  deleteSessionsOf,
+  findAccountOf,
+  upsertAccount,
+} from './queries.js';
 import { endReviewing, startReviewing } from './sessions.js';
 
 /** Runs `change(trx, email, isReviewer)`, and records it as `action`. */

@@ -7,7 +7,7 @@ import { compose, senderName, senderOf } from '../../platform/mail/compose.js';
 import { enqueue } from '../../platform/mail/outbox.js';
 import { Problem } from '../../platform/problems.js';
 import { reviewerSessionOf, takeAccessLock } from './guards.js';
-import * as queries from './signInQueries.js';
+import * as queries from './queries.js';
 import { recordSecondFactor, resumeSession } from './sessions.js';
 
 // A reviewer's code from an authenticator app: TOTP, as RFC 6238 has it.

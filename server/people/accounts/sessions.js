@@ -2,8 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { REVIEW_HOURS } from '../../../rules/accounts.js';
 import { DAY_MS, HOUR_MS, texasDay } from '../../../rules/time.js';
 import { isRunning } from '../../platform/clock.js';
-import { toAccount } from './queries.js';
-import * as queries from './signInQueries.js';
+import * as queries from './queries.js';
 
 // Only the day of a token's last use is kept. Its time could be laid beside the
 // time of an anonymous complaint. A reviewer's token alone has a time: the end
@@ -43,7 +42,7 @@ export async function resumeSession(db, token) {
     await queries.updateSessions(db, { tokenHash }, { lastUsedDay: today() });
   }
   return {
-    account: toAccount(row),
+    account: queries.toAccount(row),
     hasSecondFactor: Boolean(row.secondFactor || row.demo),
     mayReview: isRunning(row.reviewUntil, REVIEW_HOURS * HOUR_MS),
   };

@@ -9,8 +9,7 @@ import { untilTexasMidnight } from '../../platform/limits/windows.js';
 import { compose, senderOf } from '../../platform/mail/compose.js';
 import { Problem } from '../../platform/problems.js';
 import { digest } from '../../platform/digest.js';
-import { upsertAccount } from './queries.js';
-import * as queries from './signInQueries.js';
+import * as queries from './queries.js';
 import { startSession } from './sessions.js';
 
 // Anyone can ask for codes for an address and guess at them, so no limit here
@@ -119,7 +118,7 @@ export async function signIn(app, { code, email, language }) {
     // Throwing here would undo the count of the wrong try.
     if (!(await isRightCode(trx, code, held))) return undefined;
     await queries.deleteCodesOf(trx, held.emailHash);
-    const account = await upsertAccount(trx, email, { language });
+    const account = await queries.upsertAccount(trx, email, { language });
     if (account.reviewer) await audit(trx, email, 'reviewer_signed_in', email);
     return { account, token: await startSession(trx, account) };
   });
