@@ -81,11 +81,13 @@ export default class EncryptionPlugin {
   }
 
   async transformResult({ result }) {
-    for (const row of result.rows) {
-      for (const name in row) {
-        const value = this.cipher.decrypt(row[name]);
-        const isNumber = typeof value === 'string' && NUMBERS.has(name);
-        row[name] = isNumber ? Number(value) : value;
+    for (const name of Object.keys(result.rows[0] ?? {})) {
+      const isNumber = NUMBERS.has(name);
+      for (const row of result.rows) {
+        const stored = row[name];
+        const value = this.cipher.decrypt(stored);
+        if (isNumber && value !== null) row[name] = Number(value);
+        else if (value !== stored) row[name] = value;
       }
     }
     return result;
