@@ -27,19 +27,20 @@ export const streetAndCity = ({ address, city, state = 'TX' }) =>
 
 export const formatCases = (count) => count > 0 && t('search.cases', { count });
 
-export function formatDistance(business) {
+/** Only a distance from a position that `isFine`, to some meters, is given in feet. */
+export function formatDistance(business, { isFine } = {}) {
   const { distanceKm, locationPrecision } = business;
   if (distanceKm == null) return undefined;
   const miles = distanceKm * MILES_PER_KM;
   if (isRoughlyPlaced(business)) {
     return t('search.aboutMiles', { miles: Math.max(1, Math.round(miles)) });
   }
-  if (miles < 0.1) {
+  if (isFine && miles < 0.1) {
     const steps = Math.round((miles * FEET_PER_MILE) / FEET_STEP);
     return t('search.aboutFeet', { feet: Math.max(1, steps) * FEET_STEP });
   }
   return t(
     locationPrecision === 'address' ? 'search.miles' : 'search.aboutMiles',
-    { miles: formatNumber(Math.round(miles * 10) / 10) },
+    { miles: formatNumber(Math.max(1, Math.round(miles * 10)) / 10) },
   );
 }

@@ -29,7 +29,10 @@ const styles = StyleSheet.create({
 
 function Row({ business, onPress }) {
   const name = displayName(business.tradeName);
-  const facts = [displayName(business.address), formatDistance(business)];
+  const facts = [
+    displayName(business.address),
+    formatDistance(business, { isFine: true }),
+  ];
   return (
     <Tappable
       aria-label={joined([name, ...facts])}

@@ -11,8 +11,8 @@ import { SIZE } from '../../theme.js';
 import OfflineNotice from '../business/OfflineNotice.js';
 
 const styles = StyleSheet.create({
-  count: { flexShrink: 1, paddingVertical: 14 },
-  line: { paddingLeft: SIZE.gutter, paddingRight: 4, rowGap: 0 },
+  count: { flexShrink: 1, paddingHorizontal: SIZE.gap, paddingVertical: 14 },
+  line: { columnGap: 0, paddingHorizontal: 4, rowGap: 0 },
 });
 
 const typeName = (type) => type && t(`terms.businessTypes.${type}`);
