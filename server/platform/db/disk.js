@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import { isPostgres } from './dialect.js';
 
 const RESERVE_BYTES = 500e6;
-const CHECKPOINT_TRIES = 300;
 
 /** The embedded database's file and its disk. All but `file` are bytes. */
 export async function diskUse(db) {
@@ -28,13 +27,12 @@ export async function roomForPhotos(db) {
   return (free >= reserve / 2 ? free + reusable : free) - reserve;
 }
 
-/** Empties SQLite's log, which holds old pages. False if a long reader is in the way. */
-export async function emptyLog(db) {
+/** Empties SQLite's log, which holds old pages. False if a reader stays in the way. */
+export async function emptyLog(db, waitMs) {
   if (isPostgres(db)) return true;
-  for (let tries = 0; tries < CHECKPOINT_TRIES; tries += 1) {
+  for (const end = performance.now() + waitMs; ; await sleep(5)) {
     const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
     if (!rows[0].busy) return true;
-    await sleep(100);
+    if (performance.now() >= end) return false;
   }
-  return false;
 }

@@ -27,6 +27,7 @@ import { KINDS } from '../../reports/kinds.js';
 const REPORTS_AT_ONCE = 25;
 const PHOTOS_AT_ONCE = 2;
 const PAUSE_MS = 8;
+const LONG_READER_MS = 30_000;
 
 const CODE = /\b[0-9A-Z]{8}\b/g;
 const SOFT_LINE_BREAK = /=\r\n/g;
@@ -99,6 +100,8 @@ export async function purgeReports({ db, settings }, before, onProgress) {
   const closedBefore = cutOff(before);
   // Their counts must be taken first, if no server has started since an upgrade.
   await describeOlderReports(db, KINDS);
+  // A running server is spared copying the log, and gets its turn to write.
+  const pause = () => emptyLog(db, 0).then(() => sleep(PAUSE_MS));
   let after = 0;
   let erased = 0;
   for (;;) {
@@ -109,12 +112,11 @@ export async function purgeReports({ db, settings }, before, onProgress) {
     after = records.at(-1)?.key ?? after;
     erased += records.length;
     onProgress?.(erased);
-    // A running server gets its turn to write.
-    await sleep(PAUSE_MS);
+    await pause();
   }
   await eraseSavedMail(db, settings);
-  await dropDeletedWords(db);
-  if (!(await emptyLog(db))) {
+  await dropDeletedWords(db, pause);
+  if (!(await emptyLog(db, LONG_READER_MS))) {
     throw new OperatorError(
       'The reports are erased, but a long reader, such as a backup, keeps their bytes in the database’s files. Run purge again when it has ended.',
     );
