@@ -18,7 +18,7 @@ const RULES = {
   breach: {
     check: checkBreachReport,
     form: breachReportSchema,
-    more: { ...arrival, filerName: line('fields.name', 100) },
+    more: { ...arrival, filerName: line('review.filerName', 100) },
   },
   complaint: { check: checkComplaint, form: complaintSchema, more: arrival },
 };

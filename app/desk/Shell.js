@@ -93,24 +93,26 @@ export default observer(function Shell({ session }) {
 
   return (
     <StoresContext value={stores}>
-      <DialogHost>
-        <div className="desk">
-          <DeskBar pages={PAGES} />
-          {isSiteDataBlocked && (
-            <Notice
-              text="This browser blocks site data, so nothing will be kept: a reload signs you out."
-              tone="warning"
-            />
-          )}
-          <main>
-            <h1 className="visually-hidden">{title}</h1>
-            <ErrorBoundary FallbackComponent={Broken} resetKeys={[parts]}>
-              <Screen />
-            </ErrorBoundary>
-          </main>
-          <UndoBar />
-        </div>
-      </DialogHost>
+      <ErrorBoundary FallbackComponent={Broken}>
+        <DialogHost>
+          <div className="desk">
+            <DeskBar pages={PAGES} />
+            {isSiteDataBlocked && (
+              <Notice
+                text="This browser blocks site data, so nothing will be kept: a reload signs you out."
+                tone="warning"
+              />
+            )}
+            <main>
+              <h1 className="visually-hidden">{title}</h1>
+              <ErrorBoundary FallbackComponent={Broken} resetKeys={[parts]}>
+                <Screen />
+              </ErrorBoundary>
+            </main>
+            <UndoBar />
+          </div>
+        </DialogHost>
+      </ErrorBoundary>
       {session.isAboutToEnd && <IdleWarning onStay={session.touch} />}
       <AppToast />
     </StoresContext>

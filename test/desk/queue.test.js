@@ -113,8 +113,6 @@ describeInChromium('the desk’s queue', () => {
     await scene.desk.page.reload();
     await press(/^Show the 30 reports at/);
     await role('button', /^Only at/).waitFor();
-    await press('Filters');
-    await role('combobox', 'Kind').selectOption('Violation report');
     await see('1–25 of 30');
     await rows.first().getByRole('checkbox').check();
     await press('Select all 30 that match');

@@ -114,6 +114,20 @@ describeInChromium('a report on the desk', () => {
     await see('Your sign-in has run out.');
   });
 
+  test('stays on screen, marked, when it cannot be refreshed', async () => {
+    const { find, page, pane, press, see, signIn } = scene.desk;
+    await page.clock.install();
+    await signIn();
+    await find((await reportWith('poker')).refCode);
+    await page.route('**/history', (route) => route.abort());
+    await page.clock.fastForward('00:31');
+    await see('this may be out of date', pane);
+    await see('poker', pane);
+    await page.unroute('**/history');
+    await press('Try again', pane);
+    await pane.getByText('out of date').waitFor({ state: 'detached' });
+  });
+
   test('stores a note once when its reply is lost', async () => {
     const { admin, find, page, press, see, signIn } = scene.desk;
     await signIn();

@@ -20,7 +20,7 @@ export default observer(function Loaded({ children, from, rows, what }) {
   useEffect(() => refresher.watch(from), [from, refresher]);
 
   const { error, load, value } = from;
-  if (error && (error.refused || !value)) {
+  if (error && (refresher.isRefused(from) || !value)) {
     const title = `Could not load ${what}`;
     return <LoadFailure error={error} onRetry={load} title={title} />;
   }

@@ -15,8 +15,8 @@ function controlFor(key) {
 
 /** A field or one of a dialog's answers takes the focus. Any other is pressed. */
 function work(control) {
-  if (control?.matches(`${FIELDS}, .choice`)) control.focus();
-  else control?.click();
+  if (control.matches(`${FIELDS}, .choice`)) control.focus();
+  else control.click();
 }
 
 /**
@@ -25,6 +25,7 @@ function work(control) {
  * but call `onTyping`, up to and including its Enter. Returns what stops this.
  */
 export function listenForShortcuts(onTyping) {
+  let typed;
   let typedAt = -Infinity;
   let waiting;
 
@@ -44,7 +45,7 @@ export function listenForShortcuts(onTyping) {
     if (target.matches(FIELDS)) return endTyping();
     const isTyping = timeStamp - typedAt < TYPING_PAUSE_MS;
     if (key.length > 1) {
-      if (isTyping && key === 'Enter') event.preventDefault();
+      if ((isTyping || waiting) && key === 'Enter') event.preventDefault();
       return endTyping();
     }
     // By itself, the space bar presses and scrolls.
@@ -52,15 +53,20 @@ export function listenForShortcuts(onTyping) {
     event.preventDefault();
     if (repeat && !MOVES.test(key)) return;
 
-    if (isTyping || waiting || !controlFor(key)) {
+    function act() {
+      const control = !isTyping && !waiting && controlFor(key);
       stopWaiting();
-      typedAt = timeStamp;
+      if (control) return work(control);
+      // Trying one key over and over does not keep the others off.
+      if (key !== typed || !isTyping) [typed, typedAt] = [key, timeStamp];
       if (!isTyping) onTyping();
-    } else if (MOVES.test(key)) work(controlFor(key));
+    }
+
+    if (isTyping || waiting || MOVES.test(key)) act();
     else {
       waiting = setTimeout(() => {
         stopWaiting();
-        work(controlFor(key));
+        act();
       }, ALONE_MS);
     }
   }

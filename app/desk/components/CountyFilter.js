@@ -13,8 +13,8 @@ export default observer(function CountyFilter({ list }) {
     counties.load();
   }, [counties]);
 
-  const chosen = list.filters.county?.split(',').filter(Boolean) ?? [];
-  const choose = (names) => list.filter({ county: names.join(',') });
+  const chosen = list.filters.county?.split(', ').filter(Boolean) ?? [];
+  const choose = (names) => list.filter({ county: names.join(', ') });
   const others = counties.value?.items.filter((one) => !chosen.includes(one));
   return (
     <>

@@ -122,10 +122,17 @@ export default class QueueStore {
     this.list.filterOnly({ sort: this.list.filters.sort });
   }
 
-  /** Narrows the list as it stands to one business or, with none, widens it again. */
-  narrowTo(businessId, businessName) {
+  /** Narrows the list as it stands to the reports that one row stands for. */
+  openGroup(businessId, businessName) {
     const { tab } = this;
-    this.list.filter({ businessId, businessName, night: undefined, tab });
+    // A row never stands for a breach report, so none is selected along with it.
+    this.list.filter({ businessId, businessName, kind: 'complaint', tab });
+  }
+
+  leaveBusiness() {
+    const { businessId, businessName, kind, night, ...others } =
+      this.list.filters;
+    this.list.filterOnly(others);
   }
 
   /** Goes to all of a business's reports, or those of them that fit `filters`. */

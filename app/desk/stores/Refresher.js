@@ -15,11 +15,13 @@ export default class Refresher {
     return () => this.#sources.delete(source);
   }
 
-  /** What the server has refused waits for the reviewer's Try again. */
+  /** Such a source would be refused again, so it waits for the reviewer's Try again. */
+  isRefused = ({ error }) => error?.refused && error.status !== 429;
+
   refresh = () =>
     Promise.all(
       [...this.#sources].map(
-        (source) => source.error?.refused || source.load(),
+        (source) => this.isRefused(source) || source.load(),
       ),
     );
 

@@ -112,6 +112,10 @@
     flex-direction: column;
   }
 
+  .page {
+    overflow: visible;
+  }
+
   .panes .scrolls {
     flex: none;
   }

@@ -22,9 +22,14 @@
   .bar,
   .release-tools,
   .undo,
+  .visually-hidden,
   .button,
   #announcements {
     display: none;
+  }
+
+  .desk ~ * {
+    display: none !important;
   }
 
   .card {

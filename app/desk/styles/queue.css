@@ -132,6 +132,11 @@
 
 /* On a phone a row is a small card. */
 @media screen and (width < 720px) {
+  .strip .tabs {
+    flex-wrap: nowrap;
+    overflow-x: auto;
+  }
+
   .rows,
   .rows tbody {
     display: block;
@@ -151,7 +156,7 @@
       'tick rank place place age'
       'tick reference category assignee county'
       'tick excerpt excerpt excerpt excerpt'
-      / 40px 84px 92px minmax(0, 1fr) minmax(0, 64px);
+      / 40px 84px 92px minmax(0, 1fr) minmax(0, 76px);
     height: auto;
     padding: 8px 0;
 

@@ -62,6 +62,19 @@
     gap: 6px;
   }
 
+  .filter label {
+    color: inherit;
+    font-size: 16px;
+    font-weight: 600;
+  }
+
+  .filter input {
+    border-radius: 10px;
+    font-size: 16px;
+    min-height: 48px;
+    padding: 0 12px;
+  }
+
   .choices {
     margin-top: 4px;
   }

@@ -56,6 +56,10 @@
   white-space: nowrap;
 }
 
+.audit td:last-child {
+  min-width: 320px;
+}
+
 .found a {
   border-top: var(--rule);
   color: inherit;

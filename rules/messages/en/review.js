@@ -10,6 +10,7 @@ export default {
   duplicateOf:
     'Give the id or the reference code of another report of this kind, which is still open.',
   duplicateOutcome: 'A report with an original is closed as a duplicate.',
+  filerName: 'Say who reported it.',
   hasOutcome: 'This report was closed with another outcome. Reopen it first.',
   ids: 'Choose 1 to 500 reports, or all that the filters match.',
   noChange: 'Say what to change.',

@@ -11,6 +11,7 @@ export default {
     'Indique el id o el código de referencia de otro reporte de este tipo que siga abierto.',
   duplicateOutcome:
     'Un reporte que tiene un original se cierra como duplicado.',
+  filerName: 'Indique quién lo reportó.',
   hasOutcome:
     'Este reporte se cerró con otro resultado. Primero vuelva a abrirlo.',
   ids: 'Elija de 1 a 500 reportes, o todos los que coincidan con los filtros.',

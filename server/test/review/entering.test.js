@@ -131,6 +131,13 @@ onEachDatabase('entering a report that came another way', ({ newApp }) => {
     assert.equal(answered(await owner.get('/breach-reports'), 200).total, 1);
     assert.deepEqual(await mailAbout(id), []);
 
+    const path = `/breach-reports/${id}`;
+    answered(await owner.post(`${path}/resend`, {}), 409);
+    answered(await post(`${path}/messages`, { text: 'Which door?' }), 201);
+    await tools.change({ path }, { outcome: 'no_violation_found' });
+    const { messages, outcome } = answered(await owner.get(path), 200);
+    assert.deepEqual([messages.length, outcome], [1, 'no_violation_found']);
+
     const late = answered(
       await post('/breach-reports', mailed(permit, { serious: true })),
       201,

@@ -35,7 +35,7 @@ export default function ReportLine({ children, report }) {
     <li>
       <div className="line wraps">
         {groupSize ? (
-          <Button icon="layers" look="link" onClick={showGroup}>
+          <Button look="link" onClick={showGroup}>
             {counted(groupSize, 'report')}
           </Button>
         ) : (

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useStores } from '../../../src/shared.js';
+import { Notice, useForm, useStores } from '../../../src/shared.js';
 import { DialogButton } from '../../common/Dialog.js';
 import FormDialog from '../../common/FormDialog.js';
 import { Facts } from '../../common/Section.js';
@@ -39,13 +39,26 @@ const DIALOGS = {
   },
 };
 
+/** Which reports "all" means. */
+const AllMatching = observer(function AllMatching() {
+  const { list, tab } = useStores().queue;
+  const { submitting } = useForm().form;
+  return (
+    <>
+      <Facts facts={[['Tab', TABS[tab].title], ...filterFacts(list.filters)]} />
+      {submitting && (
+        <Notice live text="Changing them. Thousands can take a minute." />
+      )}
+    </>
+  );
+});
+
 const ChangeDialog = observer(function ChangeDialog({
   initial = '',
   name,
   onClose,
   target,
 }) {
-  const { queue } = useStores();
   const { Field, title, ...dialog } = DIALOGS[name];
   return (
     <FormDialog
@@ -55,14 +68,7 @@ const ChangeDialog = observer(function ChangeDialog({
       send={(values) => target.change(values)}
       title={`${title} ${target.subject}`}
     >
-      {target.isAll && (
-        <Facts
-          facts={[
-            ['Tab', TABS[queue.tab].title],
-            ...filterFacts(queue.list.filters),
-          ]}
-        />
-      )}
+      {target.isAll && <AllMatching />}
       {target.history && <MissedEvents report={target} />}
       <Field name={name} reports={target.reports} />
     </FormDialog>

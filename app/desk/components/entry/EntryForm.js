@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { useImperativeHandle } from 'react';
 import { BREACH_CATEGORY } from '../../../../rules/review.js';
 import { zoneOfCounty } from '../../../../rules/time.js';
 import {
@@ -129,44 +130,55 @@ const BreachFields = observer(function BreachFields() {
 export default observer(function EntryForm() {
   const { clear, form, kind } = useStores().entry;
   const context = useFormContext(form);
+  // A refused form gives the focus to its first error, and then scrolls.
+  useImperativeHandle(context.scroll, () => ({
+    scrollTo: () => document.activeElement.scrollIntoView({ block: 'center' }),
+  }));
   return (
     <FormContext value={context}>
-      <Section level={2} title="How it came">
-        <FormChoice
-          across
-          label="Came by"
-          name="channel"
-          options={optionsOf(CHANNELS)}
-        />
-        <MomentField
-          hint="When it really reached the agency. A deadline is judged by this."
-          label="When it came"
-          name="receivedAt"
-        />
-      </Section>
-      <PlaceFields kind={kind} />
-      {kind === 'breach' ? <BreachFields /> : <ComplaintFields />}
-      <div className="section">
-        <FailureNotice />
-        <div className="line">
-          <Button
-            aria-busy={form.submitting}
-            look="solid"
-            onClick={context.submit}
-          >
-            Enter report
-          </Button>
-          <FormButton
-            disabled={!form.isEntered}
-            form={{
-              look: 'danger',
-              send: () => clear(kind),
-              submitTitle: 'Clear',
-              title: 'Clear all that you typed?',
-            }}
-          >
-            Clear the form
-          </FormButton>
+      <div ref={context.column}>
+        <Section level={2} title="How it came">
+          <FormChoice
+            across
+            label="Came by"
+            name="channel"
+            options={optionsOf(CHANNELS)}
+          />
+          <MomentField
+            hint="When it really reached the agency. A deadline is judged by this."
+            label="When it came"
+            name="receivedAt"
+          />
+          <div className="line">
+            <Button onClick={() => form.set({ receivedAt: new Date() })}>
+              It came just now
+            </Button>
+          </div>
+        </Section>
+        <PlaceFields kind={kind} />
+        {kind === 'breach' ? <BreachFields /> : <ComplaintFields />}
+        <div className="section">
+          <FailureNotice />
+          <div className="line">
+            <Button
+              aria-busy={form.submitting}
+              look="solid"
+              onClick={context.submit}
+            >
+              Enter report
+            </Button>
+            <FormButton
+              disabled={!form.isEntered}
+              form={{
+                look: 'danger',
+                send: () => clear(kind),
+                submitTitle: 'Clear',
+                title: 'Clear all that you typed?',
+              }}
+            >
+              Clear the form
+            </FormButton>
+          </div>
         </div>
       </div>
     </FormContext>

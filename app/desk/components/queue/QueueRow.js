@@ -119,7 +119,7 @@ export default function QueueRow({ isOpen, row }) {
   }, [isOpen]);
 
   function onClick({ target }) {
-    if (row.groupSize) queue.narrowTo(row.businessId, placeNameOf(row));
+    if (row.groupSize) queue.openGroup(row.businessId, placeNameOf(row));
     else if (target.closest('label')) return;
     else if (isOpen || !target.closest('a')) queue.open(row);
   }

@@ -102,7 +102,7 @@ export default observer(function QueueTools() {
       <div className="strip">
         <Tabs />
         {businessName && (
-          <Button icon="close" look="chip" onClick={() => queue.narrowTo()}>
+          <Button icon="close" look="chip" onClick={queue.leaveBusiness}>
             {joined([
               `Only at ${businessName}`,
               night && `night of ${formatDay(night)}`,

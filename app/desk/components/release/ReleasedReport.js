@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react';
 import { formatMoment, joined, useStores } from '../../../src/shared.js';
+import Button from '../../common/Button.js';
 import { CATEGORIES, KINDS, OUTCOMES, STATUSES } from '../../labels.js';
 import { reviewerOf, summaryOf, textOf } from '../report/eventText.js';
 import {
@@ -68,6 +69,11 @@ const Photos = observer(function Photos({ ids = [] }) {
           src={photos.get(id).value}
         />
       ))}
+      {ids.some((id) => photos.get(id).error) && (
+        <Button icon="refresh" onClick={() => photos.load(ids)}>
+          Load the photos again
+        </Button>
+      )}
     </div>
   );
 });
