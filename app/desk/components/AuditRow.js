@@ -19,6 +19,8 @@ export const ACTIONS = Object.fromEntries(
       'reviewer_removed',
       'token_added',
       'token_removed',
+      'key_saved',
+      'database_restored',
     ],
   ].map((action) => [action, inWords(action)]),
 );

@@ -5,6 +5,9 @@ export const isPostgres = (db) =>
 
 export const bytesType = (db) => (isPostgres(db) ? 'bytea' : 'blob');
 
+/** The code of PostgreSQL's error for a lock that was not waited for. */
+export const LOCK_NOT_AVAILABLE = '55P03';
+
 /**
  * Makes transactions that name the same thing take turns, on every node. On
  * SQLite all transactions do so already.

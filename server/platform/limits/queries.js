@@ -2,11 +2,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { DAY_MS } from '../../../rules/time.js';
 import { hasEnded } from '../clock.js';
-import { isPostgres } from '../db/dialect.js';
+import { isPostgres, LOCK_NOT_AVAILABLE } from '../db/dialect.js';
 
 const LONGEST_WINDOW_MS = 2 * DAY_MS;
 const ROWS_PER_DELETE = 1000;
-const LOCK_NOT_AVAILABLE = '55P03';
 
 export const findCounter = (db, { key, table }) =>
   db.selectFrom(table).selectAll().where('key', '=', key).executeTakeFirst();

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { it } from 'node:test';
+import { newComplaint } from '../../../test/support/complaints.js';
 import { eventually } from '../../../test/support/eventually.js';
+import { newBreachReport } from '../../../test/support/permitHolders.js';
 import { makePhoto } from '../../../test/support/photos.js';
 import { runTool } from '../../../test/support/postgres.js';
 import { runCommand } from '../../../test/support/server.js';
@@ -101,6 +103,28 @@ onEachDatabase(
       return complaint;
     }
 
+    async function enterAndRelease({ permit }) {
+      const how = { channel: 'phone', receivedAt: new Date().toISOString() };
+      const filer = { filerEmail: email('filer'), filerName: text('filer') };
+      const entered = [
+        await post('/complaints', newComplaint({ ...COMPLAINT, ...how })),
+        await post(
+          '/breach-reports',
+          newBreachReport(permit, {
+            ...BREACH,
+            ...filer,
+            ...how,
+            serious: false,
+          }),
+        ),
+      ];
+      const ids = entered.map((reply) => answered(reply, 201).id);
+      answered(
+        await post('/releases', { ids, recipient: text('recipient') }),
+        200,
+      );
+    }
+
     async function leaveMailQueued(complaint) {
       await agency.inboxOf();
       agency.mail.refuse();
@@ -136,8 +160,10 @@ onEachDatabase(
     }
 
     it(`are in no copy that ${name} gives`, async () => {
-      await leaveMailQueued(await fileAndWork(await linkPeople()));
-      assert.equal((await tools.idsOf(`/reports?q=${CANARY}`)).length, 2);
+      const filer = await linkPeople();
+      await enterAndRelease(filer);
+      await leaveMailQueued(await fileAndWork(filer));
+      assert.equal((await tools.idsOf(`/reports?q=${CANARY}`)).length, 4);
       for (const [column, values] of Object.entries(
         await storedValues(agency.db),
       )) {

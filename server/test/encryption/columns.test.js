@@ -23,7 +23,7 @@ const PLAIN = {
   case_words: 'words',
   cases: `kind status category county outcome assignee received_at received_day
     closed_at occurred_at id ref_code business_id case_number duplicate_of
-    priority_rule night`,
+    priority_rule night channel`,
   complaints: `id ref_code business_id location_precision category occurred_at
     time_zone created_at follow_up_key_hash county language`,
   counters: 'key expires_at',

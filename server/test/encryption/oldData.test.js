@@ -6,7 +6,10 @@ import { restoreDatabase } from '../../../test/release/support/restoreDatabase.j
 import { runTool } from '../../../test/support/postgres.js';
 import { encryptOldData } from '../../encryptOldData.js';
 import { serviceSteps } from '../../health/steps.js';
-import { backlogPercent } from '../../platform/db/encryption/backlog.js';
+import {
+  backlogPercent,
+  encryptBatch,
+} from '../../platform/db/encryption/backlog.js';
 import { isEncrypted } from '../../platform/db/encryption/Cipher.js';
 import { ENCRYPTED } from '../../platform/db/encryption/columns.js';
 import { sqliteFile } from '../../platform/db/open.js';
@@ -52,7 +55,7 @@ async function assertNoTrace({ databaseUrl, dataDir }, traces) {
   );
 }
 
-onEachDatabase('what 0.2.0 stored', ({ newDatabase, newEnv }) => {
+onEachDatabase('what 0.2.0 stored', ({ name, newDatabase, newEnv }) => {
   it('reads and is found the same after each batch, though every run is cut short', async () => {
     const env = await newEnv();
     await restoreDatabase(env, {}, '0.2.0');
@@ -86,6 +89,20 @@ onEachDatabase('what 0.2.0 stored', ({ newDatabase, newEnv }) => {
     );
     await assertNoTrace(settings, TRACES);
   });
+
+  if (name === 'PostgreSQL')
+    it('gives way to a request that holds a row', async () => {
+      const env = await newEnv();
+      await restoreDatabase(env, {}, '0.2.0');
+      const { db } = await newDatabase(env);
+      await db.transaction().execute(async (trx) => {
+        await trx.selectFrom('auditRecord').selectAll().forUpdate().execute();
+        assert.equal(await encryptBatch(db, assert.fail), true);
+        assert.equal(await backlogPercent(db), 0);
+      });
+      await encryptOldData(db, { pauseMs: 0 });
+      assert.equal(await backlogPercent(db), 100);
+    });
 
   it('is encrypted once by two nodes that start together', async () => {
     const env = await newEnv();

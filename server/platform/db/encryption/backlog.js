@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isPostgres, takeLock } from '../dialect.js';
+import { isPostgres, LOCK_NOT_AVAILABLE, takeLock } from '../dialect.js';
 import { isEncrypted } from './Cipher.js';
 import { ENCRYPTED, ENCRYPTED_AT_ONCE } from './columns.js';
 import { encryptionOf } from './EncryptionPlugin.js';
@@ -9,7 +9,7 @@ import { encryptionOf } from './EncryptionPlugin.js';
 // key is kept: so this records nothing of when a report came.
 
 /** The name of the last step, which clears away what the others have replaced. */
-export const LEFTOVERS = 'leftovers';
+const LEFTOVERS = 'leftovers';
 
 const batchSize = (table) => (table === 'photos' ? 2 : 50);
 
@@ -106,30 +106,39 @@ export async function backlogPercent(db) {
   return Math.min(99, Math.floor((100 * sum('batchesDone')) / sum('batches')));
 }
 
+async function encryptNext(trx, onRows) {
+  await takeLock(trx, 'encryption');
+  const step = (await stepsOf(trx)).find(
+    ({ finished, name }) => !finished && name !== LEFTOVERS,
+  );
+  if (!step) return false;
+  const { batches, batchesDone, lastKey, name } = step;
+  const keys = await encryptRows(trx, name, JSON.parse(lastKey));
+  if (keys.length > 0) await onRows(trx, name, keys);
+  await trx
+    .updateTable('encryptionBacklog')
+    .set({
+      batchesDone: Math.min(batches, batchesDone + 1),
+      finished: Number(keys.length === 0),
+      lastKey: JSON.stringify(keys.at(-1) ?? null),
+    })
+    .where('name', '=', name)
+    .execute();
+  return true;
+}
+
 /**
- * Encrypts one batch, and calls `onRows(trx, table, keys)` while its rows are
- * locked. Resolves to false if only LEFTOVERS is left.
+ * Encrypts one batch, unless a request holds one of its rows, and calls
+ * `onRows(trx, table, keys)` while they are locked. Resolves to false if only
+ * LEFTOVERS is left.
  */
-export const encryptBatch = (db, onRows) =>
-  db.transaction().execute(async (trx) => {
-    await takeLock(trx, 'encryption');
-    const step = (await stepsOf(trx)).find(
-      ({ finished, name }) => !finished && name !== LEFTOVERS,
-    );
-    if (!step) return false;
-    const { batches, batchesDone, lastKey, name } = step;
-    const keys = await encryptRows(trx, name, JSON.parse(lastKey));
-    if (keys.length > 0) await onRows(trx, name, keys);
-    await trx
-      .updateTable('encryptionBacklog')
-      .set({
-        batchesDone: Math.min(batches, batchesDone + 1),
-        finished: Number(keys.length === 0),
-        lastKey: JSON.stringify(keys.at(-1) ?? null),
-      })
-      .where('name', '=', name)
-      .execute();
-    return true;
-  });
+export async function encryptBatch(db, onRows) {
+  try {
+    return await db.transaction().execute((trx) => encryptNext(trx, onRows));
+  } catch (error) {
+    if (error.code === LOCK_NOT_AVAILABLE) return true;
+    throw error;
+  }
+}
 
 export const endBacklog = (db) => db.deleteFrom('encryptionBacklog').execute();
