@@ -25,6 +25,7 @@ export const randomCode = (length) =>
     (byte) => CROCKFORD[byte % CROCKFORD.length],
   ).join('');
 
+export const newRefCode = () => randomCode(REF_CODE_LENGTH);
 export const newFollowUpKey = () => randomCode(FOLLOW_UP_KEY_LENGTH);
 
 /** In groups of four, to be written down. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { DAY_MS } from '../../rules/time.js';
-import { untilTexasMidnight } from '../platform/limits/windows.js';
+import { untilTexasMidnight } from '../platform/limits/counters.js';
 
 export const day = z.iso.date('review.day');
 

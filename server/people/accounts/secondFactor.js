@@ -1,8 +1,11 @@
 import { Secret, TOTP } from 'otpauth';
 import { translator } from '../../../rules/messages/translator.js';
 import { audit } from '../../platform/audit.js';
-import { refund, spend } from '../../platform/limits/counters.js';
-import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import {
+  refund,
+  spend,
+  untilTexasMidnight,
+} from '../../platform/limits/counters.js';
 import { compose, senderName, senderOf } from '../../platform/mail/compose.js';
 import { enqueue } from '../../platform/mail/outbox.js';
 import { Problem } from '../../platform/problems.js';

@@ -4,8 +4,11 @@ import { translator } from '../../../rules/messages/translator.js';
 import { MINUTE_MS } from '../../../rules/time.js';
 import { audit } from '../../platform/audit.js';
 import { takeLock } from '../../platform/db/dialect.js';
-import { refund, spend } from '../../platform/limits/counters.js';
-import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import {
+  refund,
+  spend,
+  untilTexasMidnight,
+} from '../../platform/limits/counters.js';
 import { compose, senderOf } from '../../platform/mail/compose.js';
 import { Problem } from '../../platform/problems.js';
 import { digest } from '../../platform/digest.js';

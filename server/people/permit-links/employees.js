@@ -1,13 +1,11 @@
 // A permit has one code for its employees, for as long as it has a linked holder.
-import { readCode } from '../../../rules/followUp.js';
+import { newRefCode, readCode } from '../../../rules/followUp.js';
 import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
 import { audit } from '../../platform/audit.js';
 import { digest } from '../../platform/digest.js';
 import { mailboxOf } from '../../platform/emailAddresses.js';
-import { refund, spend } from '../../platform/limits/counters.js';
-import { lasting } from '../../platform/limits/windows.js';
+import { lasting, refund, spend } from '../../platform/limits/counters.js';
 import { Problem } from '../../platform/problems.js';
-import { newRefCode } from '../../platform/randomCodes.js';
 import { bySeniority, permitsOf } from './access.js';
 import * as notices from './notices.js';
 import * as queries from './queries.js';

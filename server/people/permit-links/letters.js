@@ -1,5 +1,5 @@
 import { fullAddress } from '../../../rules/businesses.js';
-import { readCode } from '../../../rules/followUp.js';
+import { newRefCode, readCode } from '../../../rules/followUp.js';
 import { DEFAULT_LANGUAGE } from '../../../rules/messages/languages.js';
 import { translator } from '../../../rules/messages/translator.js';
 import { LETTER_CODE_DAYS } from '../../../rules/permitLinks.js';
@@ -13,7 +13,6 @@ import { digest } from '../../platform/digest.js';
 import { spend } from '../../platform/limits/counters.js';
 import { senderOf } from '../../platform/mail/compose.js';
 import { Problem } from '../../platform/problems.js';
-import { newRefCode } from '../../platform/randomCodes.js';
 import { requireState } from './access.js';
 import { approveClaim, REQUESTS } from './holders.js';
 import { updateLinks } from './queries.js';

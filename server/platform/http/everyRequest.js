@@ -1,8 +1,7 @@
 import fp from 'fastify-plugin';
 import { HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { isRecent } from '../clock.js';
-import { isUsedUp, refund, tryToSpend } from '../limits/counters.js';
-import { lasting } from '../limits/windows.js';
+import { isUsedUp, lasting, refund, tryToSpend } from '../limits/counters.js';
 import { Problem } from '../problems.js';
 
 // Kept in the database, since `check` is another process.

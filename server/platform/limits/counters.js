@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
+import { HOUR_MS, texasDay } from '../../../rules/time.js';
 import { isRunning } from '../clock.js';
 import { Problem } from '../problems.js';
 import { countDown, countUp, findCounter } from './queries.js';
 
 // A limit is `{ name, max, window, problem, title? }`: `max` uses for each
-// subject within a window from windows.js, then the 429 whose code is `problem`.
+// subject within a window, then the 429 whose code is `problem`.
 // One whose subjects anyone can make up, and that is never counted along with a
 // violation report, is `plain`: its rows may be many, and no sweep rewrites them.
 
@@ -50,3 +51,17 @@ export async function isUsedUp(db, limit, subject) {
 /** Gives one use back, such as for a guess that turned out right. */
 export const refund = (db, limit, subject) =>
   countDown(db, rowOf(limit, subject));
+
+// A window takes the time of a use and gives the time the count ends. It ends
+// for everyone at once, so that a stored count does not date anybody's visit.
+
+/** The clock's own hours, or days in UTC. */
+export const lasting = (milliseconds) => (now) =>
+  (Math.floor(now / milliseconds) + 1) * milliseconds;
+
+export function untilTexasMidnight(now) {
+  const today = texasDay(now);
+  let hour = Math.floor(now / HOUR_MS) * HOUR_MS;
+  while (texasDay(hour) === today) hour += HOUR_MS;
+  return hour;
+}

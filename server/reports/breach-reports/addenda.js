@@ -2,8 +2,7 @@ import {
   ADDENDA_PER_REPORT_PER_DAY,
   checkAddendum,
 } from '../../../rules/breachReports.js';
-import { spend } from '../../platform/limits/counters.js';
-import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import { spend, untilTexasMidnight } from '../../platform/limits/counters.js';
 import { senderOf } from '../../platform/mail/compose.js';
 import { Problem, valid } from '../../platform/problems.js';
 import { addOnce } from '../history/addOnce.js';

@@ -1,7 +1,6 @@
 import { HOUR_MS } from '../../../rules/time.js';
 import { linkedHolders } from '../../people/permit-links/queries.js';
-import { spend } from '../../platform/limits/counters.js';
-import { lasting } from '../../platform/limits/windows.js';
+import { lasting, spend } from '../../platform/limits/counters.js';
 import { senderOf } from '../../platform/mail/compose.js';
 import { enqueue, requeue } from '../../platform/mail/outbox.js';
 import { Problem } from '../../platform/problems.js';

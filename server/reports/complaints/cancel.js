@@ -1,7 +1,10 @@
 import { DAY_MS } from '../../../rules/time.js';
 import { takeLock } from '../../platform/db/dialect.js';
-import { isUsedUp, tryToSpend } from '../../platform/limits/counters.js';
-import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import {
+  isUsedUp,
+  tryToSpend,
+  untilTexasMidnight,
+} from '../../platform/limits/counters.js';
 import { Problem } from '../../platform/problems.js';
 import { findCase } from '../cases/queries.js';
 

@@ -2,8 +2,7 @@ import { COMPLAINTS_PER_DEVICE_PER_DAY } from '../../../rules/complaints.js';
 import { isBlank } from '../../../rules/fields.js';
 import { message } from '../../../rules/messages/message.js';
 import { texasDay } from '../../../rules/time.js';
-import { spend } from '../../platform/limits/counters.js';
-import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import { spend, untilTexasMidnight } from '../../platform/limits/counters.js';
 
 const daily = { problem: 'daily_limit', window: untilTexasMidnight };
 

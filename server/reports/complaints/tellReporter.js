@@ -1,8 +1,10 @@
 import { translator } from '../../../rules/messages/translator.js';
 import { encryptionOf } from '../../platform/db/encryption/EncryptionPlugin.js';
 import { mailboxOf } from '../../platform/emailAddresses.js';
-import { tryToSpend } from '../../platform/limits/counters.js';
-import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import {
+  tryToSpend,
+  untilTexasMidnight,
+} from '../../platform/limits/counters.js';
 import { compose, senderOf } from '../../platform/mail/compose.js';
 import { enqueue } from '../../platform/mail/outbox.js';
 import { findComplaint } from './queries.js';

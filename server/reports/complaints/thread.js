@@ -8,8 +8,7 @@ import {
 } from '../../../rules/followUp.js';
 import { message } from '../../../rules/messages/message.js';
 import { DAY_MS } from '../../../rules/time.js';
-import { spend } from '../../platform/limits/counters.js';
-import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import { spend, untilTexasMidnight } from '../../platform/limits/counters.js';
 import { Problem, valid } from '../../platform/problems.js';
 import { addOnce } from '../history/addOnce.js';
 import { eventsOf } from '../history/queries.js';

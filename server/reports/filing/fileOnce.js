@@ -1,6 +1,6 @@
 import { takeLock } from '../../platform/db/dialect.js';
 import { Problem } from '../../platform/problems.js';
-import { newRefCode } from '../../platform/randomCodes.js';
+import { newRefCode } from '../../../rules/followUp.js';
 import { openCase } from '../cases/openCase.js';
 import { findCase, findFiled } from '../cases/queries.js';
 import { isSameContent } from './fingerprint.js';

@@ -17,7 +17,7 @@ import {
   dropDeletedWords,
 } from '../../reports/cases/wordQueries.js';
 import { describeOlderReports } from '../../reports/cases/openCase.js';
-import { deleteSomePhotos } from '../../reports/complaints/photos/queries.js';
+import { deleteSomePhotos } from '../../reports/complaints/queries.js';
 import { deleteEvents } from '../../reports/history/queries.js';
 import { day, endOf, startOf } from '../days.js';
 import { KINDS } from '../../reports/kinds.js';

@@ -2,7 +2,7 @@ import { breachDeadline } from '../../../rules/breachDeadline.js';
 import { DAY_MS, HOUR_MS, texasDay } from '../../../rules/time.js';
 import { upsertAccount } from '../../people/accounts/queries.js';
 import { enqueue, hold } from '../../platform/mail/outbox.js';
-import { newRefCode } from '../../platform/randomCodes.js';
+import { newRefCode } from '../../../rules/followUp.js';
 import { insertReport } from '../../reports/breach-reports/queries.js';
 import { openCase } from '../../reports/cases/openCase.js';
 import { findFiled } from '../../reports/cases/queries.js';

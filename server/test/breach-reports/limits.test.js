@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { DAY_MS } from '../../../rules/time.js';
-import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import { untilTexasMidnight } from '../../platform/limits/counters.js';
 import { useAgency } from '../support/agency.js';
 import { onEachDatabase } from '../support/databases.js';
 import { answered, atOnce, tally } from '../support/people.js';

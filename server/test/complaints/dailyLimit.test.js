@@ -6,7 +6,7 @@ import {
   countComplaint,
   WITHOUT_DEVICE,
 } from '../../reports/complaints/dailyLimit.js';
-import { untilTexasMidnight } from '../../platform/limits/windows.js';
+import { untilTexasMidnight } from '../../platform/limits/counters.js';
 import { complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
 import { newComplaint } from '../../../test/support/complaints.js';
-import { newRefCode } from '../../platform/randomCodes.js';
+import { newRefCode } from '../../../rules/followUp.js';
 import { assertInvalid, complaintDesk } from '../support/complaints.js';
 import { onEachDatabase } from '../support/databases.js';
 

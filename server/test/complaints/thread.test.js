@@ -7,10 +7,10 @@ import {
   formatFollowUpKey,
   MAX_ADDITIONS_PER_REPORT,
   newFollowUpKey,
+  newRefCode,
 } from '../../../rules/followUp.js';
 import { DAY_MS, texasDay } from '../../../rules/time.js';
 import { makePhoto } from '../../../test/support/photos.js';
-import { newRefCode } from '../../platform/randomCodes.js';
 import { purgeReports } from '../../review/purge/purge.js';
 import { findComplaint } from '../../reports/complaints/queries.js';
 import { useAgency } from '../support/agency.js';

@@ -2,9 +2,13 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
 import { DAY_MS, HOUR_MS, texasDay } from '../../../rules/time.js';
-import { refund, spend } from '../../platform/limits/counters.js';
+import {
+  lasting,
+  refund,
+  spend,
+  untilTexasMidnight,
+} from '../../platform/limits/counters.js';
 import { sweepCounters } from '../../platform/limits/queries.js';
-import { lasting, untilTexasMidnight } from '../../platform/limits/windows.js';
 import { onEachDatabase } from '../support/databases.js';
 
 const LIMIT = {
