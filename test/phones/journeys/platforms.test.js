@@ -190,6 +190,15 @@ test('the emergency number and the hotline open the phone’s own apps', async (
   ]);
 });
 
+test('"Is this safe?" says who sees a report arrive, and links the privacy notice', async () => {
+  const { app, world } = scene;
+  await app.press('Report a Violation');
+  await app.press('Is this safe?');
+  await app.see(/can see a report arrive/);
+  await app.press('Privacy notice');
+  expect(phone.openedLinks()).toEqual([`${world.network.url}/privacy?lang=en`]);
+});
+
 test('a denied camera shows the way to the settings', async () => {
   phone.denyCamera();
   await writeComplaint(scene.app);

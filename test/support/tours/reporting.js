@@ -45,6 +45,13 @@ export default async function reporting({ app, world }, visit) {
   await see('followUp.youAdded');
   await press('common.back');
   await press('common.back');
+  await reviewer.ask();
+  await app.relaunch();
+  await app.until(
+    async () =>
+      (await app.controlNames(new RegExp(app.t('followUp.newMessage')))).length,
+  );
+  await visit('home-message');
 
   await writeComplaint(app);
   await press('safety.keepNothing.label');

@@ -10,6 +10,9 @@ export default async function writingComplaint({ app }, visit) {
   await press('common.titles.safety');
   await visit('safety');
   await press('common.back');
+  await press('complaint.place.find');
+  await visit('choose-business');
+  await press('common.back');
   await press('complaint.place.type');
   await app.type(t('common.address'), '4000 N Mesa, El Paso');
   await press('complaint.position.add');

@@ -6,6 +6,7 @@ import { whenInFront } from '../../device/foreground.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import { bestEffort } from '../../stores/StorageStore.js';
+import DraftNotice from '../reports/DraftNotice.js';
 import TrialNotice from '../TrialNotice.js';
 import UnsavedNotice from '../UnsavedNotice.js';
 
@@ -17,7 +18,7 @@ const isOpen = ({ keepNothing }) => !keepNothing;
  */
 export default observer(function HomeNotices() {
   const navigation = useNavigation();
-  const { complaints, session, storage } = useStores();
+  const { complaints, session } = useStores();
   const { draft, filed, outbox } = complaints;
   const failed = outbox.failed.filter(isOpen).length;
   const queued = outbox.queued.filter(isOpen).length;
@@ -60,13 +61,7 @@ export default observer(function HomeNotices() {
           title={t('myReports.home.queued', { count: queued })}
         />
       )}
-      {draft.started && !storage.keepsNothing && (
-        <Notice
-          actions={goTo('Complaint', 'myReports.home.continue')}
-          icon="edit-note"
-          title={t('myReports.home.draft')}
-        />
-      )}
+      <DraftNotice />
       <UnsavedNotice draft={draft} />
       <TrialNotice />
     </>

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { StyleSheet } from 'react-native';
 import { COMPLAINTS_PER_DEVICE_PER_DAY } from '../../../../rules/complaints.js';
 import ActionButton from '../../common/ActionButton.js';
 import BodyText from '../../common/BodyText.js';
@@ -13,6 +14,10 @@ import { mayHaveArrived } from '../../stores/complaints/Outbox.js';
 import { useStores } from '../../stores/context.js';
 import { reportTag } from '../statusTags.js';
 import useOpenForm from './useOpenForm.js';
+
+const styles = StyleSheet.create({
+  actions: { marginTop: 6 },
+});
 
 const CANNOT_GO_AS_IT_IS = ['edited', 'refused', 'tooLarge'];
 const WORTH_RETRYING = ['device', 'server', 'slow', 'tooLarge'];
@@ -63,7 +68,7 @@ const Actions = observer(function Actions({ entry, reason }) {
     reason === 'noRoom' && Boolean(followUpKey ?? unsent.fields.text);
 
   return (
-    <WrappingRow>
+    <WrappingRow style={styles.actions}>
       {maySplit && (
         <TaskButton
           task={() => outbox.sendWithoutPhotos(id)}
