@@ -17,7 +17,7 @@ export default {
   },
   agency: {
     asks: 'Question from the agency',
-    closed: 'The report is closed.',
+    closed: 'Closed.',
     howToAnswer: 'To answer, choose “Add to this report”.',
     title: 'From the agency',
   },

@@ -17,7 +17,7 @@ export default {
   },
   agency: {
     asks: 'Pregunta de la autoridad',
-    closed: 'El reporte está cerrado.',
+    closed: 'Cerrado.',
     howToAnswer: 'Para responder, elija “Agregar a este reporte”.',
     title: 'De la autoridad',
   },

@@ -26,6 +26,10 @@ export default async function holding({ app, world }, visit) {
   await linkPermit(app, OTHER_PERMIT);
   await app.see(t('links.states.pending'));
   await visit('link-pending');
+  await app.press(t('breach.draft.write'));
+  await app.see(new RegExp(t('breach.notFiled.draftOnly')));
+  await visit('breach-draft');
+  await app.press(t('common.back'));
 
   const owner = await other(DEMO_HOLDER_EMAIL);
   const { authCode } = (await owner.claim(DEMO_PERMIT)).body;
@@ -39,9 +43,16 @@ export default async function holding({ app, world }, visit) {
   await app.press(t('common.back'));
   await app.press(t('common.titles.settings'));
   await visit('settings');
+  await app.press(new RegExp(`^${t('settings.name')}`));
+  await visit('name');
+  await app.press(t('common.back'));
   await app.press(t('common.titles.permits'));
   await app.see(t('links.claims.title'));
   await visit('permits');
+  await app.press(t('links.people.title'));
+  await app.see('Sam Villanueva');
+  await visit('people');
+  await app.press(t('common.back'));
   await app.press(new RegExp(DEMO_PERMIT));
   await app.see(t('links.otherHolders'));
   await visit('permit');

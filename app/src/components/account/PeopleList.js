@@ -14,19 +14,13 @@ const styles = StyleSheet.create({
   row: { ...RULED, paddingVertical: SIZE.gap },
 });
 
-const PLACES_NAMED = 2;
-
-function placesOf({ places, role }) {
-  const named = places
-    .slice(0, PLACES_NAMED)
-    .map(({ business, permitNumber }) =>
-      business
-        ? `${displayName(business.tradeName)}, ${streetAndCity(business)}`
-        : t('links.permit', { number: permitNumber }),
-    );
-  const count = places.length - named.length;
+function placesOf({ places: [{ business, permitNumber }, ...others], role }) {
+  const first = business
+    ? `${displayName(business.tradeName)}, ${streetAndCity(business)}`
+    : t('links.permit', { number: permitNumber });
+  const count = others.length;
   const more = count > 0 && t('links.people.morePlaces', { count });
-  return joined([t(`links.roles.${role}`), ...named, more], '\n');
+  return joined([`${t(`links.roles.${role}`)} · ${first}`, more], '\n');
 }
 
 /** Everyone who can file for the permits that the account holds. */

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { emailAsTyped } from '../../../../rules/emailAddress.js';
 import FormBody from '../../common/form/FormBody.js';
 import FormChoice from '../../common/form/FormChoice.js';
@@ -18,20 +20,35 @@ import OtherChannel from './OtherChannel.js';
 import PremisesStep from './PremisesStep.js';
 import WhatToReport from './WhatToReport.js';
 
+const styles = StyleSheet.create({
+  footer: { maxHeight: 240 },
+  footerContent: { gap: 8 },
+});
+
 const UNLINKED = { reason: 'breach.notFiled.draftOnly' };
 
 /** Without `onFiled` it is for someone who cannot file, and ends in an e-mail. */
 export default observer(function BreachForm({ onFiled }) {
+  const navigation = useNavigation();
   const { server, session } = useStores();
   const { account, accountStores, breachDraft: draft } = session;
-  const notFiled = onFiled ? whyNotFiled(draft, server) : UNLINKED;
+  const notFiled = onFiled ? whyNotFiled(draft, server, navigation) : UNLINKED;
 
   return (
     <FormBody
       blockedBy={
         onFiled && server.unreachable && t('breach.form.needsConnection')
       }
-      footer={!onFiled && <EmailRegulator look="solid" />}
+      footer={
+        !onFiled && (
+          <ScrollView
+            contentContainerStyle={styles.footerContent}
+            style={styles.footer}
+          >
+            <EmailRegulator look="solid" />
+          </ScrollView>
+        )
+      }
       form={draft.form}
       onDone={onFiled}
       submitTitle={t('common.submitReport')}

@@ -7,7 +7,7 @@ import { t } from '../../i18n.js';
 import NotFiledNotice from './NotFiledNotice.js';
 
 /** What keeps the form's report from being filed, if anything, as a NotFiledNotice's props. */
-export function whyNotFiled(draft, server) {
+export function whyNotFiled(draft, server, navigation) {
   const { failure, form, link, premises } = draft;
   if (server.unreachable) {
     const title = t('breach.form.checkAgain');
@@ -24,7 +24,13 @@ export function whyNotFiled(draft, server) {
   if (draft.unconfirmed && !form.submitting) {
     return { title: 'breach.notFiled.unconfirmed', tone: 'bad' };
   }
-  if (premises && !link) return { reason: 'breach.notFiled.notLinked' };
+  if (premises && !link) {
+    const onPress = () => navigation.navigate('Permits');
+    return {
+      actions: [{ onPress, title: t('common.titles.permits') }],
+      reason: 'breach.notFiled.notLinked',
+    };
+  }
   if (link && !(link.takesReports ?? link.permitStatus === 'active')) {
     return { reason: 'breach.notFiled.inactive' };
   }

@@ -14,10 +14,22 @@ import ShareButton from './ShareButton.js';
 /** One tap to an e-mail that meets the deadline without the app, built from the draft. */
 export default observer(function EmailRegulator({ look = 'outline' }) {
   const { apiUrl, server, session } = useStores();
-  // Where the text went: inMail, copied or notCopied.
-  const [outcome, setOutcome] = useState();
+  // The last e-mail's `text`, and its `outcome`: inMail, copied or notCopied.
+  const [opened, setOpened] = useState();
   const { account, accountStores, breachDraft: draft } = session;
   const channel = server.breachChannel;
+  const email = () =>
+    regulatorEmail(channel, {
+      answers: draft.started ? draft.answers : {},
+      appAddress: apiUrl,
+      filerEmail: account?.email,
+      // The link form has the latest name, even before the server does.
+      filerName: accountStores?.links.flow.linkForm.values.displayName,
+      premises: draft.premises ?? accountStores?.links.likelyPremises,
+    });
+
+  // After an edit, that e-mail is no longer the report.
+  const outcome = opened && opened.text === email().text && opened.outcome;
   const mustSend = joined(
     [
       !draft.unconfirmed &&
@@ -29,22 +41,13 @@ export default observer(function EmailRegulator({ look = 'outline' }) {
   );
   useAnnouncement(Boolean(outcome) && mustSend);
 
-  const email = () =>
-    regulatorEmail(channel, {
-      answers: draft.started ? draft.answers : {},
-      appAddress: apiUrl,
-      filerEmail: account?.email,
-      // The link form has the latest name, even before the server does.
-      filerName: accountStores?.links.flow.linkForm.values.displayName,
-      premises: draft.premises ?? accountStores?.links.likelyPremises,
-    });
-
   async function open() {
     draft.fixTime();
     const { link, shortLink, text } = email();
     const fits = !link || link.length <= LONGEST_LINK;
-    if (fits) setOutcome('inMail');
-    else setOutcome((await copyText(text)) ? 'copied' : 'notCopied');
+    const isCopied = !fits && (await copyText(text));
+    const elsewhere = isCopied ? 'copied' : 'notCopied';
+    setOpened({ outcome: fits ? 'inMail' : elsewhere, text });
     // A browser never says whether a mail app opened, so each outcome covers both.
     if (link) openMail(fits ? link : shortLink).catch(() => {});
   }
@@ -64,12 +67,12 @@ export default observer(function EmailRegulator({ look = 'outline' }) {
           multiline
           readOnly
           selectTextOnFocus
-          value={email().text}
+          value={opened.text}
         />
       )}
       {outcome === 'inMail' && (
         <ShareButton
-          text={() => email().text}
+          text={() => opened.text}
           title={t('breach.otherChannel.shareText')}
         />
       )}

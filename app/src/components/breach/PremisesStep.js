@@ -29,7 +29,13 @@ export default observer(function PremisesStep({ draft, links }) {
 
   return (
     <Panel title={t('breach.sections.premises')}>
-      <FieldFrame errorFirst name="permitNumber">
+      <FieldFrame
+        errorFirst
+        label={
+          !isChosen && links.length === 0 && t('breach.draft.findPremises')
+        }
+        name="permitNumber"
+      >
         {isChosen && (
           <PermitHeading
             {...premises}
