@@ -78,6 +78,7 @@ describeJourney('a report on a bad connection', () => {
     await app.press('See why');
     await app.press('Fix and resend');
     expect(await app.valueOf('Description')).toBe(WHAT_I_SAW);
+    await app.press('Change');
     await app.press('Type a place');
     await app.type('Name of the place', 'The Copper Armadillo');
     await app.type('Address', 'Jackalope St, Austin');
