@@ -69,17 +69,27 @@ export const citySearchSchema = z.object({ q: queryText });
 
 /** Check `positionErrors` too. */
 export const searchSchema = z.object({
-  q: optional(queryText),
+  q: optional(queryText).describe(
+    'Words of a name, an alias, an owner, a street, a city, a ZIP or a type, or a permit number. The last word may be unfinished, and a word may have one typo; only the first 16 count. A text that is only a city or a plural type, or both, lists them. With under five full matches, close ones follow.',
+  ),
   type: optional(oneOf(BUSINESS_TYPES)),
-  city: optional(line('requests.city', 100)),
-  lat: optional(latitude),
+  city: optional(line('requests.city', 100)).describe(
+    'A name or a ZIP. With no state, it is in Texas.',
+  ),
+  lat: optional(latitude).describe(
+    'With lon: keeps what is within radiusKm, nearest first. A business that is placed only by its ZIP or city ranks as if at least 1 km away.',
+  ),
   lon: optional(longitude),
   radiusKm: optional(numberBetween(0, NEAR_RADIUS_KM)),
   match: optional(oneOf(['name'])).describe(
     'Reads q as words, even if it names a city or a type.',
   ),
-  status: optional(oneOf(['active'])),
-  hasViolations: optional(yesOrNo),
+  status: optional(oneOf(['active'])).describe(
+    'Keeps the businesses that have an active permit.',
+  ),
+  hasViolations: optional(yesOrNo).describe(
+    'Keeps the businesses that have a public case.',
+  ),
   sort: optional(oneOf(['newestCase'])).describe(
     'By the date of the latest public case, in place of distance or best match.',
   ),

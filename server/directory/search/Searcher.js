@@ -1,3 +1,7 @@
+// text/ has the rules of spelling, and reads a query. index/ has a trie of every
+// business's phrases, the lists by city, type and map cell, and each row's JSON.
+// matching/ walks from a query's words to spans of the trie: it takes the rows of the
+// rarest word, drops those that lack each further word, and scores the rest.
 import { PAGE_SIZE } from '../../../rules/businesses.js';
 import Cities, { centerOf, cityLabel } from './Cities.js';
 import { inBox } from './index/rowLists.js';

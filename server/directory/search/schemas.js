@@ -85,16 +85,20 @@ export const businessPage = z.object({
 });
 
 export const businessPins = z.object({
-  items: z.array(
-    place.extend({
-      violationCount: z.int().describe('The sum for all that it stands for.'),
-      count: z.int().describe('The results it stands for, itself included.'),
-      bounds: bounds
-        .optional()
-        .describe('Theirs, if more than one. As a bbox, it lists them.'),
-      closeMatch,
-    }),
-  ),
+  items: z
+    .array(
+      place.extend({
+        violationCount: z.int().describe('The sum for all that it stands for.'),
+        count: z.int().describe('The results it stands for, itself included.'),
+        bounds: bounds
+          .optional()
+          .describe('Theirs, if more than one. As a bbox, it lists them.'),
+        closeMatch,
+      }),
+    )
+    .describe(
+      'At most 500, in 100 KB. When the results do not fit, a pin stands for those in a square of a grid; a smaller bbox parts them.',
+    ),
   total: z.int().describe('All results, with or without a position.'),
   mappable: z.int().describe('The results that have a position.'),
   inView: z.int().describe('Those within bbox: the sum of the counts.'),
