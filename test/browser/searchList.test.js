@@ -33,4 +33,36 @@ describeInChromium('the list of results', () => {
     await app.press('Back');
     await app.until(async () => (await rowInTheMiddle()) === row);
   });
+
+  test('reconnecting leaves the list where it was', async () => {
+    const { app, world } = scene;
+    const scrolled = () =>
+      app.page.evaluate(() =>
+        Math.max(
+          ...[...globalThis.document.querySelectorAll('div')].map(
+            ({ scrollTop }) => scrollTop,
+          ),
+        ),
+      );
+    await searchFor(app, 'austin');
+    await app.see(/businesses in Austin$/);
+    await app.relaunch();
+    await app.see('Liquor Search');
+    world.network.set('refuse');
+    await searchFor(app, 'austin');
+    await app.see(/^These results were saved/);
+    await app.page.mouse.move(200, 500);
+    await app.page.mouse.wheel(0, 5000);
+    await app.see(app.t('common.moreFailed'));
+
+    world.network.set('pass');
+    await app.gone('Offline');
+    await app.gone(app.t('common.moreFailed'));
+    await app.until(() =>
+      world.network.requests.some(
+        ({ status, url }) => status === 200 && url.endsWith('page=2'),
+      ),
+    );
+    expect(await scrolled()).toBeGreaterThan(1000);
+  });
 });

@@ -49,6 +49,7 @@ describeJourney('the draft of a violation report', () => {
     const { app } = scene;
     await openArmadillo(app);
     await app.press('Report');
+    await app.press('Change');
     await app.press('Type a place');
     await app.relaunch();
     await app.press('Search');

@@ -109,7 +109,7 @@ export default observer(function PlaceStep({ draft, onFindBusiness }) {
                 onToggle={() => setChanging(!isChanging)}
               />
             )}
-            {(!business || isChanging) && (
+            {(!business || isChanging || draft.form.errors.businessId) && (
               <Choices onFindBusiness={find} onPlace={choose} />
             )}
           </View>
