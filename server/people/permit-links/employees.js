@@ -30,6 +30,14 @@ const GUESSES_AT_PERMIT = {
   window: lasting(DAY_MS),
 };
 
+// Each one is an e-mail to the permit's holders.
+const JOINS = {
+  max: 100,
+  name: 'links as an employee',
+  problem: 'too_many_tries',
+  window: lasting(DAY_MS),
+};
+
 /** A permit that has a code keeps it. */
 export const ensureAuthCodes = (trx, permitNumbers) =>
   queries.addAuthCodes(
@@ -113,6 +121,7 @@ export async function linkEmployee(trx, settings, account, permit) {
   const earlier = await queries.findLink(trx, linked);
   if (earlier) return earlier;
 
+  await spend(trx, JOINS, userId);
   const holders = await queries.linkedHolders(trx, permitNumber);
   const [{ provedFor, provedOwner }] = holders.sort(bySeniority);
   const [link] = await queries.saveLinks(trx, account, [permit], {

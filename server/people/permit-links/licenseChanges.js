@@ -41,7 +41,7 @@ async function followHolders(trx, changes, settings) {
   const permits = await findPermits(trx, linked.filter(isChanged(changes)));
   const sold = [];
   for (const [permitNumber, permit] of permits) {
-    const links = await queries.findLinks(trx, { ...LIVE, permitNumber });
+    const links = await queries.findLinks(trx, { permitNumber });
     sold.push(...links.filter((link) => isSoldSince(link, permit)));
     const { holderId } = permit;
     await queries.updateLinks(trx, { ...LIVE, permitNumber }, { holderId });
@@ -54,7 +54,8 @@ async function followHolders(trx, changes, settings) {
   const suspended = linked.filter((number) => changes.suspended.has(number));
   const holders = await queries.linkedHolders(trx, suspended);
   await notify(trx, settings, holders, permitSuspended);
-  return { closedAccounts: 0, revokedLinks: sold.length };
+  const ended = sold.filter(({ state }) => state !== 'revoked');
+  return { closedAccounts: 0, revokedLinks: ended.length };
 }
 
 // Every link and domain so far was made on the sample, whose reviewer anyone

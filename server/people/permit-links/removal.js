@@ -38,14 +38,18 @@ async function revokeLinks(trx, settings, actor, links) {
 }
 
 // An employee who leaves by choice takes a working code along.
-const knowsCode = ({ revokedFor, role, state }) =>
-  state === 'linked' || (role === 'employee' && revokedFor === 'withdrawn');
+const leftWithCode = ({ revokedFor, role }) =>
+  role === 'employee' && revokedFor === 'withdrawn';
 
 /** Revokes links, and replaces the codes with which their accounts could return. */
 async function lockOut(trx, settings, actor, links) {
   await revokeLinks(trx, settings, actor, links);
-  const known = permitsOf(links.filter(knowsCode));
-  await replaceAuthCodes(trx, settings, actor, known);
+  const left = links.filter(leftWithCode);
+  for (const { id, reason } of left) {
+    await queries.updateLinks(trx, { id }, { revokedFor: reason });
+  }
+  const linked = links.filter(({ state }) => state === 'linked');
+  await replaceAuthCodes(trx, settings, actor, permitsOf([...linked, ...left]));
 }
 
 export const revokeSold = (trx, settings, actor, links) =>

@@ -63,6 +63,24 @@ onEachDatabase('links and the daily license file', ({ newApp }) => {
     });
   }
 
+  it('leaves the buyer’s code alone when the seller removes someone who once worked there', async () => {
+    const seller = await agency.linkedHolder({}, {});
+    const { owner, permit, permits } = seller;
+    const sister = answered(await owner.claim(permits[1]), 200);
+    const employee = await agency.hire(seller);
+    const link = answered(
+      await employee.join(permits[1], sister.authCode),
+      200,
+    );
+    await employee.remove(employee.link);
+    await agency.licenses.change(permit, soldTo('45'));
+    const buyer = await approvedHolder(permit);
+    const { authCode } = await buyer.linkTo(permit);
+
+    answered(await owner.remove(link), 200);
+    assert.equal((await buyer.linkTo(permit)).authCode, authCode);
+  });
+
   it('tells a holder once of all the permits that a file suspends', async () => {
     const { owner, permit, permits } = await agency.linkedHolder({}, {}, {});
     await owner.claimAll(permit);
