@@ -7,7 +7,7 @@ import {
 } from './platform/db/encryption/backlog.js';
 import { clearLeftovers } from './platform/db/encryption/leftovers.js';
 import { dropDeletedWords } from './reports/cases/wordQueries.js';
-import { indexAgain } from './reports/history/indexAgain.js';
+import { indexAgain } from './reports/indexAgain.js';
 
 const onRows = (trx, table, keys) =>
   table === 'cases' && indexAgain(trx, keys.flat());

@@ -23,6 +23,8 @@ export default {
   recipient: 'Say who gets the copy.',
   releaseIds: 'A copy holds 1 to 100 reports.',
   text: 'Write the text.',
+  tooManyMatches:
+    'More than {{max, number}} reports match. Narrow the filters.',
   unknownField: 'This is not a known parameter.',
   version: 'Give the version as the report showed it.',
 };

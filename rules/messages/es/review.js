@@ -25,6 +25,7 @@ export default {
   recipient: 'Indique quién recibe la copia.',
   releaseIds: 'Una copia contiene de 1 a 100 reportes.',
   text: 'Escriba el texto.',
+  tooManyMatches: 'Coinciden más de {{max, number}} reportes. Use más filtros.',
   unknownField: 'Este parámetro no existe.',
   version: 'Indique la versión que mostraba el reporte.',
 };

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { message } from '../../../rules/messages/message.js';
+import { MAX_MATCHES_PER_CHANGE } from '../../../rules/review.js';
 import { inBatches, writeBriefly } from '../../directory/files/batches.js';
 import { findBusiness } from '../../directory/licenses/queries.js';
 import { audit } from '../../platform/audit.js';
-import { Problem } from '../../platform/problems.js';
+import { invalidInput, Problem } from '../../platform/problems.js';
 import { addWords } from '../../reports/cases/wordQueries.js';
 import { findEvent, reportsChangedBy } from '../../reports/history/queries.js';
 import { recordEvent, REOPENED } from '../../reports/history/recordEvent.js';
@@ -17,7 +19,7 @@ import {
 import { notifyAssignee } from '../notices/notifyReviewers.js';
 import { planChange, readChange, requireVersion } from './planChange.js';
 
-const BATCH = 50;
+const BATCH = 20;
 // While a crowd is still writing, an exact count would never hold long enough.
 const COUNT_TOLERANCE = 0.01;
 
@@ -130,6 +132,10 @@ export async function changeAll(app, account, { fields, filters, total }) {
   const matches = await reportsWhere(app.db, account, filters)
     .select('id')
     .execute();
+  if (matches.length > MAX_MATCHES_PER_CHANGE) {
+    const max = MAX_MATCHES_PER_CHANGE;
+    throw invalidInput({ all: message('review.tooManyMatches', { max }) });
+  }
   if (Math.abs(matches.length - total) > total * COUNT_TOLERANCE) {
     throw new Problem('changed_meanwhile', {
       title: 'review.otherTotal',

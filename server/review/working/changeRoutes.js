@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   changeFields,
+  MAX_MATCHES_PER_CHANGE,
   MAX_REPORTS_PER_CHANGE,
   PATH_OF,
   REPORT_KINDS,
@@ -41,7 +42,7 @@ const selection = {
     .literal(true, 'review.ids')
     .optional()
     .describe(
-      'Changes all that the query string matches, and that can take it.',
+      `Changes all that the query string matches (up to ${MAX_MATCHES_PER_CHANGE}) and that can take the change.`,
     ),
   total: z
     .int('fields.invalid')

@@ -1,14 +1,10 @@
-import { groupBy } from '../../directory/files/groupBy.js';
-import { searchedText } from '../cases/openCase.js';
-import { filedRows } from '../cases/queries.js';
-import {
-  deleteWords,
-  indexedCases,
-  insertWords,
-} from '../cases/wordQueries.js';
-import { KINDS } from '../kinds.js';
-import { eventsOf } from './queries.js';
-import { searchedTextOfEvent } from './recordEvent.js';
+import { groupBy } from '../directory/files/groupBy.js';
+import { searchedText } from './cases/openCase.js';
+import { filedRows } from './cases/queries.js';
+import { deleteWords, indexedCases, insertWords } from './cases/wordQueries.js';
+import { KINDS } from './kinds.js';
+import { eventsOf } from './history/queries.js';
+import { searchedTextOfEvent } from './history/recordEvent.js';
 
 /** Makes the word index of these locked cases anew, from their reports and histories. */
 export async function indexAgain(trx, keys) {
