@@ -49,7 +49,7 @@ export const CROWD_SIZE = 20;
 export const MAX_REPORTS_PER_CHANGE = 500;
 const MAX_REPORTS_PER_RELEASE = 100;
 export const MAX_MATCHES_PER_CHANGE = 50_000;
-export const MAX_NOTE_LENGTH = 5000;
+const MAX_NOTE_LENGTH = 5000;
 
 /** Null or an empty text clears it. */
 const clearable = (schema) =>

@@ -42,16 +42,21 @@ export { requireSupervisor };
 
 /**
  * Which reports an account may see: conditions on `cases`, of which such a report
- * meets exactly one. Whatever reads or changes a report for an account goes through
- * this. Supervisors and service tokens have no counties, and so see all.
+ * meets exactly one, each with its index. Whatever reads or changes a report for an
+ * account goes through this. Supervisors and service tokens have no counties, and
+ * so see all.
  */
 export function scopeOf({ counties, email }) {
-  if (counties.length === 0) return [sql`1 = 1`];
+  if (counties.length === 0) return [{ where: sql`1 = 1` }];
   const own = sql.join(counties);
+  const index = 'cases_by_county_and_status';
   return [
-    sql`cases.county in (${own})`,
-    sql`cases.county is null`,
-    sql`lower(cases.assignee) = ${email} and cases.county not in (${own})`,
+    { index, where: sql`cases.county in (${own})` },
+    { index, where: sql`cases.county is null` },
+    {
+      index: 'cases_by_assignee',
+      where: sql`lower(cases.assignee) = ${email} and cases.county not in (${own})`,
+    },
   ];
 }
 

@@ -4,6 +4,7 @@ import { PAGE_SIZE } from '../../../rules/businesses.js';
 import { CROWD_SIZE, STATUSES_OF } from '../../../rules/review.js';
 import { HOUR_MS, texasDay, zoneOfCounty } from '../../../rules/time.js';
 import { countyNames } from '../../directory/geocoding/centers.js';
+import { isPostgres } from '../../platform/db/dialect.js';
 import { pageOf } from '../../platform/paging.js';
 import { Problem } from '../../platform/problems.js';
 import { firstKeyAt } from '../../reports/cases/keys.js';
@@ -54,7 +55,8 @@ const CONDITIONS = {
   businessId: equal('businessId'),
   caseNumber: inAnyCase('caseNumber'),
   category: equal('category'),
-  county: (names) => sql`county in (${sql.join(names)})`,
+  county: (names) =>
+    sql`lower(county) in (${sql.join(names.map((name) => name.toLowerCase()))})`,
   from: (day) => sql`key >= ${firstKeyAt(startOf(day))}`,
   hold: flag('hold'),
   id: equal('id'),
@@ -73,7 +75,11 @@ const CONDITIONS = {
     value ? isUnreportedFight() : sql`not ${isUnreportedFight()}`,
 };
 
-const visibleTo = (account) => sql`(${sql.join(scopeOf(account), sql` or `)})`;
+const visibleTo = (account) =>
+  sql`(${sql.join(
+    scopeOf(account).map(({ where }) => where),
+    sql` or `,
+  )})`;
 
 const filtered = (query, filters) =>
   Object.entries(filters)
@@ -84,28 +90,35 @@ const filtered = (query, filters) =>
 export const casesWhere = (db, account, filters) =>
   filtered(db.selectFrom('cases').where(visibleTo(account)), filters);
 
-// As a union, each part of the scope is read from an index of its own.
-function visibleCases(db, account) {
-  const parts = scopeOf(account).map(
-    (part) => sql`select * from cases where ${part}`,
-  );
+// A union, so that a reviewer's list costs only as much as their share of the
+// reports. SQLite knows no shares, and has to be told the index.
+function casesInScope(db, account) {
+  const parts = scopeOf(account).map(({ index, where }) => {
+    const hint = index && !isPostgres(db) ? `indexed by ${index}` : '';
+    return sql`select * from cases ${sql.raw(hint)} where ${where} and erased = 0`;
+  });
   return db.selectFrom(sql`(${sql.join(parts, sql` union all `)})`.as('cases'));
 }
 
+/** These filters find fewer reports than any county has. */
+const NARROW = ['businessId', 'caseNumber', 'id', 'refCode'];
+
 /** The same without the erased, and with only those that have the words of `q`. */
-export const reportsWhere = (db, account, { q, ...filters }) =>
-  filtered(
-    q
-      ? casesWithWords(db, q).where(visibleTo(account))
-      : visibleCases(db, account),
-    filters,
-  ).where(sql`erased = 0`);
+export function reportsWhere(db, account, { q, ...filters }) {
+  if (!q && !NARROW.some((name) => filters[name])) {
+    return filtered(casesInScope(db, account), filters);
+  }
+  const cases = q ? casesWithWords(db, q) : db.selectFrom('cases');
+  return filtered(cases.where(visibleTo(account)), filters).where(
+    sql`erased = 0`,
+  );
+}
 
 export const countOf = async (query) =>
   (await query.select(sql`count(*)`.as('count')).executeTakeFirst()).count;
 
 /** For `$call`: a whole case, and what other cases say of it. */
-export const withFindings = (query) =>
+const withFindings = (query) =>
   query.selectAll('cases').select([
     isUnreportedFight().as('unreportedFight'),
     sql`(select ref_code from cases as original

@@ -1,38 +1,29 @@
 import { sql } from 'kysely';
 import { isPostgres } from '../dialect.js';
 
-// A list's index holds what decides who sees a report, as well as the common
-// filters, so that a list is counted without reading the table.
+// A list's index holds the common filters and what decides who sees a report, so
+// that a list is counted without reading the table.
 const HELD = 'key kind urgency status category outcome county assignee erased';
-const forLists = (first, { also = [], where = 'erased = 0' } = {}) =>
-  `cases (${[...new Set([...first, ...HELD.split(' '), ...also])]}) where ${where}`;
-const forFlag = (name) => forLists([name], { where: `${name} = 1` });
+function forLists(first, { also = [], where = 'erased = 0' } = {}) {
+  const columns = new Set([
+    ...first,
+    ...HELD.split(' '),
+    'business_id',
+    ...also,
+  ]);
+  return `cases (${[...columns]}) where ${where}`;
+}
 
 const INDEXES = {
   cases_by_age: forLists([]),
-  cases_by_status: forLists(['status'], {
-    also: ['unread', 'late', 'business_id'],
-  }),
-  cases_by_status_and_urgency: forLists(['status', 'urgency'], {
-    also: ['business_id'],
-  }),
-  cases_by_urgency: forLists(['urgency']),
-  cases_by_category: forLists(['category']),
-  cases_by_outcome: forLists(['outcome']),
-  cases_by_county: forLists(['county']),
+  cases_by_status_and_urgency: forLists(['status', 'urgency']),
   cases_by_county_and_status: forLists(['county', 'status', 'urgency'], {
-    also: ['unread', 'late', 'business_id'],
+    also: ['late', 'hold', 'unread', 'trial'],
   }),
-  cases_by_assignee: forLists(['lower(assignee)']),
-  cases_late: forFlag('late'),
-  cases_hold: forFlag('hold'),
-  cases_unread: forFlag('unread'),
-  cases_trial: forFlag('trial'),
-  cases_by_business: `cases (business_id, occurred_at, night, trial, ${HELD.split(' ')})`,
   // The narrowest, from which all of a kind are counted.
   cases_by_sender: 'cases (anonymous, kind, erased) where erased = 0',
   cases_of_fights: forLists(['category'], {
-    also: ['business_id', 'night', 'occurred_at'],
+    also: ['night', 'occurred_at'],
     where: `category = 'fight'`,
   }),
   cases_of_breaches: `cases (business_id, night, kind) where kind = 'breach'`,
@@ -58,7 +49,9 @@ function night(db) {
   const sunday = (from) =>
     sql`date(substr(occurred_at, 1, 5) || ${from}, 'weekday 0')`;
   const isSummer = sql`(occurred_at between ${sunday('03-08')} and ${sunday('11-01')})`;
-  return sql`date(occurred_at, (${isSummer} - coalesce(${isMountain}, 0) - 12) || ' hours')`;
+  const hours = sql`case when substr(occurred_at, 12, 2) in ('11', '12')
+    then ${isSummer} - coalesce(${isMountain}, 0) - 12 else -12 end`;
+  return sql`date(occurred_at, (${hours}) || ' hours')`;
 }
 
 export async function up(db) {
@@ -76,11 +69,10 @@ export async function up(db) {
     await db.schema.dropIndex(name).ifExists().execute();
   }
   await db.schema.alterTable('cases').addColumn('night', 'text').execute();
+  await sql`update cases set night = ${night(db)} where erased = 0`.execute(db);
   await sql`
-    update cases set
-      night = ${night(db)},
-      assignee = case when assignee like '%@%' then lower(assignee) else assignee end
-    where erased = 0`.execute(db);
+    update cases set assignee = lower(assignee)
+    where assignee like '%@%' and assignee <> lower(assignee)`.execute(db);
   for (const [name, definition] of Object.entries(indexes)) {
     await sql.raw(`create index ${name} on ${definition}`).execute(db);
   }
