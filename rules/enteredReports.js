@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { breachReportSchema, checkBreachReport } from './breachReports.js';
 import { checkComplaint, complaintSchema } from './complaints.js';
-import { line, oneOf } from './fields.js';
+import { line } from './fields.js';
 import { incidentFields, timeWindowErrors } from './incidents.js';
 import { validate } from './validate.js';
 
@@ -10,7 +10,7 @@ import { validate } from './validate.js';
 export const CHANNELS = ['phone', 'email', 'mail', 'in_person'];
 
 const arrival = {
-  channel: oneOf(CHANNELS),
+  channel: z.enum(CHANNELS, 'review.channel'),
   receivedAt: incidentFields.occurredAt.describe('When it really came.'),
 };
 

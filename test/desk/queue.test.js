@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
+import { MAX_REPORTS_PER_CHANGE } from '../../rules/review.js';
 import { DAY_MS, texasDay } from '../../rules/time.js';
 import { DEMO_REVIEWER_EMAIL, OTHER_PERMIT } from '../../server/sample/demo.js';
 import { describeInChromium } from '../support/chromium.js';
@@ -128,6 +130,22 @@ describeInChromium('the desk’s queue', () => {
     await press('Undo');
     await see('Undone for 31 reports.');
     await see('1–25 of 31');
+  });
+
+  test('says what to do when more are ticked than one change takes', async () => {
+    const { dialog, page, press, role, see, signIn } = scene.desk;
+    await page.route(/\/admin\/reports\?.*page=/, async (route) => {
+      const json = await (await route.fetch()).json();
+      const copy = () => ({ ...json.items[0], id: randomUUID() });
+      json.items.push(...Array.from({ length: MAX_REPORTS_PER_CHANGE }, copy));
+      await route.fulfill({ json });
+    });
+    await signIn();
+    await role('checkbox', 'Tick all on this page').check();
+    await press('Hold', role('group', 'Ticked reports'));
+    await press('Put on hold', dialog);
+    await see('or all that the filters match', dialog);
+    await page.unrouteAll({ behavior: 'wait' });
   });
 
   test('says what it will export, and leaves reporters out unless asked', async () => {

@@ -70,6 +70,7 @@ export default class SelectionStore {
   }
 
   #explain(error) {
+    if (error.fields?.ids) return refusal(t(error.fields.ids));
     if (error.status !== 409) return error;
     if (this.isAll) {
       const now = counted(this.count, 'report');

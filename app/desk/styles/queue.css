@@ -2,6 +2,7 @@
   align-items: center;
   display: flex;
   flex-wrap: wrap;
+  gap: 4px 0;
   padding: 0 6px 4px 10px;
 }
 

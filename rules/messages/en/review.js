@@ -5,6 +5,7 @@ export default {
     'A breach of peace report stays with the business of its permit.',
   businessId: 'Give the id of a business on record.',
   caseNumber: 'Enter the case number.',
+  channel: 'Say how it came: by phone, e-mail or mail, or in person.',
   cursor: 'This server has given out no such cursor. Start again without one.',
   day: 'Give a day as YYYY-MM-DD.',
   duplicateOf:

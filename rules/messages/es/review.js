@@ -5,6 +5,8 @@ export default {
     'Un reporte de alteración del orden se queda con el negocio de su permiso.',
   businessId: 'Indique el id de un negocio registrado.',
   caseNumber: 'Escriba el número de caso.',
+  channel:
+    'Indique cómo llegó: por teléfono, correo electrónico, correo postal o en persona.',
   cursor: 'Este servidor no ha dado ese cursor. Empiece de nuevo sin cursor.',
   day: 'Indique un día como AAAA-MM-DD.',
   duplicateOf:
