@@ -37,6 +37,8 @@ export default async function streetRoutes(app) {
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    // A tile takes less time to compress than to hand to another thread.
+    syncThreshold: 64 * 1024,
   });
 
   // Like every reply this is `no-store`: a cached tile would tell where one looked.

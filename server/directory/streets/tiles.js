@@ -57,8 +57,13 @@ function fitted(streets) {
 }
 
 /** The reply for a tile, from each county's stored part of it. */
-export const joinTile = (parts) =>
-  `{"streets":${fitted(parts.flatMap((part) => JSON.parse(part)))}}`;
+export function joinTile(parts) {
+  const streets =
+    parts.length === 1
+      ? parts[0]
+      : fitted(parts.flatMap((part) => JSON.parse(part)));
+  return `{"streets":${streets}}`;
+}
 
 const simplified = (points, z) =>
   simplify(points, TOLERANCE / TILE_EXTENT / 2 ** z);

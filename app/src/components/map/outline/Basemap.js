@@ -1,44 +1,94 @@
-import { Platform, StyleSheet, View } from 'react-native';
-import { scaleAt, toScreen } from '../camera.js';
-import Sheet from './Sheet.js';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Rect } from 'react-native-svg';
+import { toScreen, viewBounds } from '../camera.js';
+import { MAP_COLORS } from '../colors.js';
+import { placeLabels } from './labels.js';
+import PlaceLabel from './PlaceLabel.js';
+import Shapes from './Shapes.js';
+import StreetLabel from './StreetLabel.js';
+import { placeStreetLabels } from './streetLabels.js';
+import Streets from './Streets.js';
 
-// The map is drawn around the nearest point of a lattice, on a sheet that is
-// this much larger than the view. Between those points, a pan only slides it.
-export const MARGIN = 128;
+// Closer than this, the counties' rough outlines would put streets in the sea.
+const BLOCKS_FROM_ZOOM = 13;
 
 const styles = StyleSheet.create({
-  sheet: {
-    left: -MARGIN,
-    pointerEvents: 'none',
-    position: 'absolute',
-    top: -MARGIN,
-    ...Platform.select({ web: { willChange: 'transform' } }),
-  },
+  ground: { inset: 0, pointerEvents: 'none', position: 'absolute' },
 });
 
-export function anchorOf({ x, y, zoom }) {
-  const step = MARGIN / scaleAt(Math.floor(zoom));
-  const snap = (value) => Math.round(value / step) * step;
-  return { x: snap(x), y: snap(y), zoom };
-}
+/**
+ * Land, streets and names for a camera. Names keep clear of `markers`, and on a
+ * map that `isFixed`, which nobody pans, streets' names stay within it.
+ */
+function Basemap({
+  children,
+  height,
+  isFixed,
+  markers,
+  tiles,
+  width,
+  x,
+  y,
+  zoom,
+}) {
+  // Names are laid out at each half step of zoom, not on every frame of a pinch.
+  const step = isFixed ? zoom : Math.floor(zoom * 2) / 2;
+  const [places, streets] = useMemo(() => {
+    const camera = { x, y, zoom: step };
+    const bounds = viewBounds(camera, { height, width });
+    const { labels, taken } = placeLabels(camera, bounds, markers);
+    return [
+      labels,
+      placeStreetLabels(tiles, { bounds, camera, isFixed, taken }),
+    ];
+  }, [height, isFixed, markers, step, tiles, width, x, y]);
 
-/** What lies under the markers of a map that can be panned. */
-export default function Basemap({ camera, size, ...content }) {
-  const anchor = anchorOf(camera);
-  const { x, y } = toScreen(anchor, camera, { height: 0, width: 0 });
-  // Letters blur between pixels.
-  const transform = [
-    { translateX: Math.round(x) },
-    { translateY: Math.round(y) },
+  const [camera, size] = [
+    { x, y, zoom },
+    { height, width },
   ];
+  const hasStreets = tiles.length > 0;
+  const showsBlocks = hasStreets && zoom >= BLOCKS_FROM_ZOOM;
   return (
-    <View aria-hidden style={[styles.sheet, { transform }]}>
-      <Sheet
-        {...anchor}
-        {...content}
-        height={size.height + 2 * MARGIN}
-        width={size.width + 2 * MARGIN}
-      />
+    <View aria-hidden style={styles.ground}>
+      <Svg {...size}>
+        <Rect
+          {...size}
+          fill={showsBlocks ? MAP_COLORS.block : MAP_COLORS.elsewhere}
+        />
+        {!showsBlocks && (
+          <G
+            transform={`translate(${width / 2} ${height / 2}) scale(${2 ** (zoom % 1)})`}
+          >
+            <Shapes
+              {...size}
+              hasStreets={hasStreets}
+              x={x}
+              y={y}
+              zoom={Math.floor(zoom)}
+            />
+          </G>
+        )}
+        <Streets camera={camera} size={size} tiles={tiles} />
+        {children}
+        {streets.map((label) => (
+          <StreetLabel
+            key={label.key}
+            label={label}
+            {...toScreen(label, camera, size)}
+          />
+        ))}
+        {places.map((label) => (
+          <PlaceLabel
+            key={`${label.text} ${label.x}`}
+            label={label}
+            {...toScreen(label, camera, size)}
+          />
+        ))}
+      </Svg>
     </View>
   );
 }
+
+export default memo(Basemap);

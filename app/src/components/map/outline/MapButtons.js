@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import GlyphButton from '../../../common/GlyphButton.js';
 import { t } from '../../../i18n.js';
@@ -27,7 +28,7 @@ const MapButton = (props) => (
   />
 );
 
-export default function MapButtons({ onHome, onZoom, zoom }) {
+export default memo(function MapButtons({ onHome, onZoom, zoom }) {
   return (
     <View style={styles.column}>
       <MapButton
@@ -45,4 +46,4 @@ export default function MapButtons({ onHome, onZoom, zoom }) {
       <MapButton icon="crop-free" label={t('map.reset')} onPress={onHome} />
     </View>
   );
-}
+});

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { t } from '../../../i18n.js';
 import { PALETTE, SIZE } from '../../../theme.js';
 import { MAP_COLORS } from '../colors.js';
-import { scaleBar } from './measures.js';
+import { scaleBar, whereabouts } from './measures.js';
 
 const MAX_BAR_WIDTH = 80;
 
@@ -45,8 +46,9 @@ const styles = StyleSheet.create({
   text: { color: PALETTE.ink, fontSize: 12, lineHeight: 16 },
 });
 
-/** A scale bar, under the name of the place if one is given, and the streets' credit. */
-export default function MapLegend({ camera, hasStreets, place }) {
+/** For a camera: a scale bar, perhaps the place's name, and the streets' credit. */
+export default memo(function MapLegend({ hasStreets, namesPlace, ...camera }) {
+  const place = namesPlace && whereabouts(camera);
   const { text, width } = scaleBar(camera, MAX_BAR_WIDTH);
   return (
     <>
@@ -62,4 +64,4 @@ export default function MapLegend({ camera, hasStreets, place }) {
       {hasStreets && <Text style={styles.credit}>{t('map.credit')}</Text>}
     </>
   );
-}
+});

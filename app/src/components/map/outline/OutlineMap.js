@@ -1,15 +1,16 @@
 import { observer } from 'mobx-react';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { project } from '../../../../../rules/geometry.js';
 import { t } from '../../../i18n.js';
 import { frame, move, toScreen } from '../camera.js';
 import MarkerBadge, { MARKER_SIZE } from '../MarkerBadge.js';
 import useClusters from '../useClusters.js';
-import Basemap, { anchorOf, MARGIN } from './Basemap.js';
+import Basemap from './Basemap.js';
 import MapButtons from './MapButtons.js';
 import MapLegend from './MapLegend.js';
-import { whereabouts } from './measures.js';
+import slidingSheet from './slidingSheet.js';
 import useStreets from './useStreets.js';
 import useTouches from './useTouches.js';
 import useWheelAndKeys from './useWheelAndKeys.js';
@@ -27,6 +28,23 @@ const styles = StyleSheet.create({
     position: 'absolute',
     userSelect: 'none',
   },
+});
+
+const Marker = memo(function Marker({ cluster, onPress, x, y }) {
+  return (
+    <Pressable
+      aria-label={cluster.name}
+      onPress={() => onPress(cluster)}
+      role="button"
+      style={({ pressed }) => [
+        styles.marker,
+        { left: x, top: y },
+        pressed && styles.pressed,
+      ]}
+    >
+      <MarkerBadge {...cluster} />
+    </Pressable>
+  );
 });
 
 /** The map for where the platform has none: counties, towns and imported streets. */
@@ -47,7 +65,8 @@ export default observer(function OutlineMap({ here, home, ...props }) {
     ...props,
   });
 
-  const { tiles } = useStreets(anchorOf(camera), size, MARGIN);
+  const { anchor, sheet, style } = slidingSheet(camera, size);
+  const { tiles } = useStreets(anchor, sheet);
 
   const surface = useRef(null);
   const { handlers, hasDragged } = useTouches(surface, {
@@ -56,24 +75,12 @@ export default observer(function OutlineMap({ here, home, ...props }) {
   });
   useWheelAndKeys(surface, moveBy);
 
-  const renderMarker = (cluster) => {
-    const { x, y } = toScreen(cluster, camera, size);
-    return (
-      <Pressable
-        aria-label={cluster.name}
-        key={cluster.id}
-        onPress={() => hasDragged() || press(cluster)}
-        role="button"
-        style={({ pressed }) => [
-          styles.marker,
-          { left: x, top: y },
-          pressed && styles.pressed,
-        ]}
-      >
-        <MarkerBadge {...cluster} />
-      </Pressable>
-    );
-  };
+  // These stay the same, so that a pan draws no marker or button again.
+  const goHome = useLatestCallback(() => setChosen(null));
+  const zoomBy = useLatestCallback((steps) => moveBy({ steps }));
+  const onPress = useLatestCallback(
+    (cluster) => hasDragged() || press(cluster),
+  );
 
   return (
     <>
@@ -84,20 +91,25 @@ export default observer(function OutlineMap({ here, home, ...props }) {
         style={styles.surface}
         {...handlers}
       >
-        <Basemap camera={camera} markers={all} size={size} tiles={tiles} />
-        {here && <YouAreHere {...toScreen(project(here), camera, size)} />}
-        {visible.map(renderMarker)}
+        <View style={style}>
+          <Basemap {...anchor} {...sheet} markers={all} tiles={tiles} />
+          {here && <YouAreHere {...toScreen(project(here), anchor, sheet)} />}
+          {visible.map((cluster) => (
+            <Marker
+              cluster={cluster}
+              key={cluster.id}
+              onPress={onPress}
+              {...toScreen(cluster, anchor, sheet)}
+            />
+          ))}
+        </View>
       </View>
       <MapLegend
-        camera={camera}
+        {...anchor}
         hasStreets={tiles.length > 0}
-        place={camera.zoom >= WHEREABOUTS_FROM_ZOOM && whereabouts(camera)}
+        namesPlace={camera.zoom >= WHEREABOUTS_FROM_ZOOM}
       />
-      <MapButtons
-        onHome={() => setChosen(null)}
-        onZoom={(steps) => moveBy({ steps })}
-        zoom={camera.zoom}
-      />
+      <MapButtons onHome={goHome} onZoom={zoomBy} zoom={camera.zoom} />
     </>
   );
 });

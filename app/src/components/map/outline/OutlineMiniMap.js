@@ -6,8 +6,8 @@ import { project } from '../../../../../rules/geometry.js';
 import { kmAcross, scaleAt } from '../camera.js';
 import { MAP_COLORS } from '../colors.js';
 import MarkerBadge from '../MarkerBadge.js';
+import Basemap from './Basemap.js';
 import MapLegend from './MapLegend.js';
-import Sheet from './Sheet.js';
 import useStreets from './useStreets.js';
 
 const BLOCK_ZOOM = 16.4;
@@ -16,7 +16,6 @@ const TOWN_ZOOM = 9.9;
 
 const styles = StyleSheet.create({
   middle: { alignItems: 'center', flex: 1, justifyContent: 'center' },
-  sheet: { inset: 0, position: 'absolute' },
 });
 
 export default observer(function OutlineMiniMap({ business, radiusKm, size }) {
@@ -31,23 +30,21 @@ export default observer(function OutlineMiniMap({ business, radiusKm, size }) {
 
   return (
     <View style={styles.middle}>
-      <View style={styles.sheet}>
-        <Sheet {...camera} {...size} isFixed markers={markers} tiles={tiles}>
-          {radiusKm && (
-            <Circle
-              cx={size.width / 2}
-              cy={size.height / 2}
-              fill={MAP_COLORS.area}
-              r={(radiusKm * scaleAt(camera.zoom)) / kmAcross(camera)}
-              stroke={MAP_COLORS.areaEdge}
-              strokeDasharray="5 3"
-              strokeWidth={2}
-            />
-          )}
-        </Sheet>
-      </View>
+      <Basemap {...camera} {...size} isFixed markers={markers} tiles={tiles}>
+        {radiusKm && (
+          <Circle
+            cx={size.width / 2}
+            cy={size.height / 2}
+            fill={MAP_COLORS.area}
+            r={(radiusKm * scaleAt(camera.zoom)) / kmAcross(camera)}
+            stroke={MAP_COLORS.areaEdge}
+            strokeDasharray="5 3"
+            strokeWidth={2}
+          />
+        )}
+      </Basemap>
       {!radiusKm && <MarkerBadge />}
-      <MapLegend camera={camera} hasStreets={tiles.length > 0} />
+      <MapLegend {...camera} hasStreets={tiles.length > 0} />
     </View>
   );
 });

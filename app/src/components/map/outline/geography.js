@@ -21,6 +21,7 @@ export const towns = atlas.towns.map(([name, lon, lat, rank]) => ({
   ...project({ lat, lon }),
   name,
   rank,
+  reach: Math.cbrt(rank),
 }));
 
 // The Gulf lies under the states, which give it its shore. Mexico is not in the
@@ -40,7 +41,7 @@ export const countyAt = (point) =>
 
 /** The town that people would name: a large one counts from farther away. */
 export function townNear(point) {
-  const distance = ({ x, y }) => Math.hypot(x - point.x, y - point.y);
-  const remoteness = (town) => distance(town) / Math.cbrt(town.rank);
+  const remoteness = ({ reach, x, y }) =>
+    ((x - point.x) ** 2 + (y - point.y) ** 2) / reach ** 2;
   return towns.reduce((a, b) => (remoteness(b) < remoteness(a) ? b : a));
 }

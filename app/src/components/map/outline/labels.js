@@ -24,7 +24,8 @@ const shorten = (name) =>
     : name;
 
 /** In order of importance, each with the vertical offsets that it may take. */
-function candidates(markers, zoom) {
+function candidates(markers, zoom, bounds) {
+  const within = (places) => places.filter((place) => contains(bounds, place));
   const named =
     zoom < PIN_NAMES_FROM_ZOOM
       ? []
@@ -37,7 +38,7 @@ function candidates(markers, zoom) {
     x,
     y,
   });
-  const shown = towns.filter(({ rank }) => rank >= leastRank(zoom));
+  const shown = within(towns).filter(({ rank }) => rank >= leastRank(zoom));
   return [
     ...named.map(({ points, x, y }) => ({
       fontSize: 12,
@@ -48,7 +49,7 @@ function candidates(markers, zoom) {
       y,
     })),
     ...shown.filter(({ rank }) => rank > 1).map(townLabel),
-    ...(zoom < COUNTY_NAMES_FROM_ZOOM ? [] : counties).map(
+    ...(zoom < COUNTY_NAMES_FROM_ZOOM ? [] : within(counties)).map(
       ({ name, x, y }) => ({
         fontSize: 10,
         kind: 'county',
@@ -83,8 +84,7 @@ export function placeLabels(camera, bounds, markers) {
   }));
 
   const labels = [];
-  for (const label of candidates(near, camera.zoom)) {
-    if (!contains(bounds, label)) continue;
+  for (const label of candidates(near, camera.zoom, bounds)) {
     const { x, y } = toScreen(label, camera, NO_SIZE);
     const boxAt = (offset, room = 0) => ({
       height: label.fontSize + 2 * CLEARANCE + room,

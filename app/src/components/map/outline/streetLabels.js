@@ -5,6 +5,7 @@ import { clipPolyline } from 'lineclip';
 import simplify from 'simplify-js';
 import { STREET_KINDS, TILE_EXTENT } from '../../../../../rules/streetTiles.js';
 import { scaleAt } from '../camera.js';
+import Occupancy from './Occupancy.js';
 
 const SQUARE = 240;
 // A name may reach this far out of its square.
@@ -39,33 +40,6 @@ function letteringOf({ kind, name }, zoom) {
   return { fontSize, isShield: Boolean(pattern), text, width };
 }
 
-/** Which parts of the map have something on them, to the nearest `grain`. */
-class Occupancy {
-  #cells = new Set();
-
-  constructor(grain) {
-    this.grain = grain;
-  }
-
-  has = ({ x, y }) => this.#cells.has(this.#keyOf(x, y));
-
-  add({ height, width, x, y }) {
-    const { grain } = this;
-    const [right, bottom] = [x + width / 2, y + height / 2];
-    for (let across = x - width / 2; across < right + grain; across += grain) {
-      for (let down = y - height / 2; down < bottom + grain; down += grain) {
-        this.#cells.add(
-          this.#keyOf(Math.min(across, right), Math.min(down, bottom)),
-        );
-      }
-    }
-  }
-
-  #keyOf(x, y) {
-    return Math.floor(x / this.grain) * 2 ** 26 + Math.floor(y / this.grain);
-  }
-}
-
 /** Boxes as `[left, top, right, bottom]`. */
 function squaresOver([left, top, right, bottom]) {
   const squares = [];
@@ -93,6 +67,42 @@ function stretchesOf({ lines }, tile, scale) {
 
 const lengthOf = ([[x1, y1], [x2, y2]]) => Math.hypot(x2 - x1, y2 - y1);
 
+const overlap = (a, b) =>
+  a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b[1] < a[3];
+
+const candidatesByTile = new WeakMap();
+
+/** The stretches of a tile that are long enough for their names. A pan asks often. */
+function candidatesOf(tile, zoom) {
+  const known = candidatesByTile.get(tile);
+  if (known?.zoom === zoom) return known.candidates;
+  const candidates = tile.streets.flatMap((street) => {
+    const lettering = letteringOf(street, zoom);
+    if (!lettering) return [];
+    // Close in, people know a street by its name rather than by its route.
+    const rank =
+      lettering.isShield && zoom >= 14
+        ? STREET_KINDS.length
+        : STREET_KINDS.indexOf(street.kind);
+    return stretchesOf(street, tile, scaleAt(zoom))
+      .filter(
+        (stretch) => lettering.isShield || lengthOf(stretch) >= lettering.width,
+      )
+      .map((stretch) => {
+        const [[x1, y1], [x2, y2]] = stretch;
+        const box = [
+          Math.min(x1, x2),
+          Math.min(y1, y2),
+          Math.max(x1, x2),
+          Math.max(y1, y2),
+        ];
+        return { box, lettering, rank, stretch };
+      });
+  });
+  candidatesByTile.set(tile, { candidates, zoom });
+  return candidates;
+}
+
 /** The free spot on a stretch that is nearest to its middle, with the points that it covers. */
 function spotOn(stretch, { isShield, width }, occupied) {
   const [[x1, y1], [x2, y2]] = [...stretch].sort((a, b) => a[0] - b[0]);
@@ -113,7 +123,7 @@ function spotOn(stretch, { isShield, width }, occupied) {
     const covered = Array.from({ length: count + 1 }, (_, at) =>
       toward(middle, slant, width * (at / count - 0.5)),
     );
-    if (!covered.some(occupied.has)) {
+    if (!covered.some((point) => occupied.has(point))) {
       return { ...middle, covered, degrees: (slant * 180) / Math.PI };
     }
   }
@@ -127,45 +137,32 @@ export function placeStreetLabels(tiles, { bounds, camera, isFixed, taken }) {
     (edge) => edge * scale,
   );
   const squares = isFixed ? [view] : squaresOver(view);
-  const occupied = new Occupancy(6);
-  for (const { height, width, x, y } of taken) {
+  // Where blocks are small, only the longer streets are named, which come first.
+  const occupied = new Occupancy(camera.zoom < 14.5 ? 18 : 8);
+  for (const box of taken) {
     occupied.add({
-      height: height + 6,
-      width: width + 6,
-      x: x + camera.x * scale,
-      y: y + camera.y * scale,
+      ...box,
+      x: box.x + camera.x * scale,
+      y: box.y + camera.y * scale,
     });
   }
-  // Where blocks are small, only the longer streets are named, which come first.
-  const clearance = camera.zoom < 14.5 ? 44 : 18;
 
   const labels = new Map();
-  const rank = ({ street }) => STREET_KINDS.indexOf(street.kind);
-  const streets = tiles
-    .flatMap((tile) => tile.streets.map((street) => ({ street, tile })))
-    .sort((a, b) => rank(a) - rank(b));
-  for (const { street, tile } of streets) {
-    const lettering = letteringOf(street, camera.zoom);
-    if (!lettering) continue;
-    for (const stretch of stretchesOf(street, tile, scale)) {
-      if (!lettering.isShield && lengthOf(stretch) < lettering.width) continue;
-      for (const square of squares) {
-        const [part] = clipPolyline(stretch, square);
-        const key = part && `${lettering.text} ${square}`;
-        const spot =
-          part && !labels.has(key) && spotOn(part, lettering, occupied);
-        if (!spot) continue;
-        for (const point of spot.covered) {
-          occupied.add({ ...point, height: clearance, width: clearance });
-        }
-        labels.set(key, {
-          degrees: spot.degrees,
-          key,
-          lettering,
-          x: spot.x / scale,
-          y: spot.y / scale,
-        });
-      }
+  const candidates = tiles
+    .flatMap((tile) => candidatesOf(tile, camera.zoom))
+    .filter(({ box }) => overlap(box, view))
+    .sort((a, b) => a.rank - b.rank);
+  for (const { box, lettering, stretch } of candidates) {
+    for (const square of squares.filter((one) => overlap(box, one))) {
+      const key = `${lettering.text} ${square}`;
+      const [part] = labels.has(key) ? [] : clipPolyline(stretch, square);
+      const spot = part && spotOn(part, lettering, occupied);
+      if (!spot) continue;
+      const side = 2 * occupied.grain;
+      for (const { x, y } of spot.covered)
+        occupied.add({ height: side, width: side, x, y });
+      const { degrees, x, y } = spot;
+      labels.set(key, { degrees, key, lettering, x: x / scale, y: y / scale });
     }
   }
   return [...labels.values()];
