@@ -57,15 +57,22 @@ export const findLinks = (db, which) =>
 export const findLink = (db, which) =>
   oldestFirst(matching(db, which)).limit(1).executeTakeFirst();
 
+const underHolders = (db, ids, which) =>
+  matching(db, which).where((where) =>
+    where.or([
+      picking({ holderId: ids })(where),
+      picking({ provedFor: ids })(where),
+    ]),
+  );
+
 /** Those among `which` that are under one of these holder ids, or were proved so. */
 export const findLinksUnder = (db, ids, which) =>
+  oldestFirst(underHolders(db, ids, which)).execute();
+
+/** The same, of all other accounts, and only links that are pending or linked. */
+export const findOthersLinks = (db, ids, { userId }) =>
   oldestFirst(
-    matching(db, which).where((where) =>
-      where.or([
-        picking({ holderId: ids })(where),
-        picking({ provedFor: ids })(where),
-      ]),
-    ),
+    underHolders(db, ids, LIVE).where('userId', '!=', userId),
   ).execute();
 
 export const linkedHolders = (db, permitNumber) =>

@@ -74,13 +74,9 @@ async function addHoldersFields(db, held) {
   }
 
   const ids = new Set(held.flatMap((link) => [link.holderId, link.provedFor]));
-  for (const other of await queries.findLinksUnder(
-    db,
-    [...ids],
-    queries.LIVE,
-  )) {
+  for (const other of await queries.findOthersLinks(db, [...ids], held[0])) {
     const manager = held.find((own) => manages(own, other));
-    if (!manager || other.userId === manager.userId) continue;
+    if (!manager) continue;
     const samePermit = byPermit.get(other.permitNumber);
     const { claims, holders } = samePermit ?? manager;
     if (other.state === 'pending') {
