@@ -1,8 +1,11 @@
 import { addDemoAccounts } from '../people/demo.js';
 import { approximatePosition } from '../directory/geocoding/centers.js';
 import RowTally from '../directory/files/RowTally.js';
-import { BUSINESSES, VIOLATIONS } from '../directory/editions/kinds.js';
-import { writeEdition } from '../directory/editions/writeEdition.js';
+import {
+  BUSINESSES,
+  VIOLATIONS,
+  writeEdition,
+} from '../directory/editions/editions.js';
 import { writeBriefly } from '../directory/files/batches.js';
 import { mergeCases } from '../directory/violations/mergeCases.js';
 import { carryOver } from '../directory/licenses/carryOver.js';

@@ -1,7 +1,6 @@
 import { readZip, remembering } from '../files/cells.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';
-import { ADDRESSES } from '../editions/kinds.js';
-import { writeEdition } from '../editions/writeEdition.js';
+import { ADDRESSES, writeEdition } from '../editions/editions.js';
 import { cityKey } from '../geocoding/cityNames.js';
 import {
   normalizeAddress,

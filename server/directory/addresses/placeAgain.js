@@ -1,5 +1,4 @@
-import { BUSINESSES } from '../editions/kinds.js';
-import { writeEdition } from '../editions/writeEdition.js';
+import { BUSINESSES, writeEdition } from '../editions/editions.js';
 import { writeBriefly } from '../files/batches.js';
 import { place } from '../geocoding/place.js';
 import { storedBusinesses } from '../licenses/queries.js';

@@ -1,6 +1,6 @@
 import { countCharacters } from '../../../rules/fields.js';
 import OperatorError from '../../platform/OperatorError.js';
-import { writeEdition } from '../editions/writeEdition.js';
+import { writeEdition } from '../editions/editions.js';
 import { writeBriefly } from '../files/batches.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';
 import { currentDataset } from '../licenses/queries.js';

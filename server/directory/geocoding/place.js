@@ -1,4 +1,4 @@
-import { ADDRESSES, STREETS } from '../editions/kinds.js';
+import { ADDRESSES, STREETS } from '../editions/editions.js';
 import { inBatches } from '../files/batches.js';
 import { remembering } from '../files/cells.js';
 import { groupBy } from '../files/groupBy.js';

@@ -1,4 +1,4 @@
-import { ADDRESSES } from '../editions/kinds.js';
+import { ADDRESSES } from '../editions/editions.js';
 import { currentIds } from '../editions/queries.js';
 import { inBatches, writeBriefly } from '../files/batches.js';
 

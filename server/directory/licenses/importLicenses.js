@@ -1,6 +1,5 @@
-import { BUSINESSES, VIOLATIONS } from '../editions/kinds.js';
+import { BUSINESSES, VIOLATIONS, writeEdition } from '../editions/editions.js';
 import { endEditions } from '../editions/queries.js';
-import { writeEdition } from '../editions/writeEdition.js';
 import { writeBriefly } from '../files/batches.js';
 import RowTally from '../files/RowTally.js';
 import { place } from '../geocoding/place.js';

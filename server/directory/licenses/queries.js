@@ -1,13 +1,12 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
 import { hasEnded } from '../../platform/clock.js';
 import { inBatches } from '../files/batches.js';
-import { BUSINESSES, VIOLATIONS } from '../editions/kinds.js';
+import { BUSINESSES, readEdition, VIOLATIONS } from '../editions/editions.js';
 import {
   currentEdition,
   currentIds,
   selectCurrent,
 } from '../editions/queries.js';
-import { readEdition } from '../editions/readEdition.js';
 import { takesReports } from './permitHistory.js';
 import { everyPermit, fromRow, publicPart } from './records.js';
 

@@ -1,5 +1,5 @@
 import { ALIASES } from '../aliases/queries.js';
-import { BUSINESSES, VIOLATIONS } from '../editions/kinds.js';
+import { BUSINESSES, VIOLATIONS } from '../editions/editions.js';
 import { selectCurrent } from '../editions/queries.js';
 
 /**

@@ -1,7 +1,6 @@
 import OperatorError from '../../platform/OperatorError.js';
 import { placeAgain } from '../addresses/placeAgain.js';
-import { STREETS } from '../editions/kinds.js';
-import { deleteRows, writeEdition } from '../editions/writeEdition.js';
+import { deleteRows, STREETS, writeEdition } from '../editions/editions.js';
 import { counted, formatCount } from '../files/RowTally.js';
 import { texasCounties } from '../geocoding/counties.js';
 import { importedFiles, replacedFiles } from './queries.js';

@@ -1,4 +1,4 @@
-import { STREETS } from '../editions/kinds.js';
+import { STREETS } from '../editions/editions.js';
 import { currentIds } from '../editions/queries.js';
 import { isReplaced } from '../geocoding/queries.js';
 

@@ -1,6 +1,5 @@
 import { permitKey } from '../../../rules/permitNumbers.js';
-import { VIOLATIONS } from '../editions/kinds.js';
-import { writeEdition } from '../editions/writeEdition.js';
+import { VIOLATIONS, writeEdition } from '../editions/editions.js';
 import { writeBriefly } from '../files/batches.js';
 import { readId } from '../files/cells.js';
 import RowTally, { counted, formatCount } from '../files/RowTally.js';

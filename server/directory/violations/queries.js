@@ -1,7 +1,6 @@
 import { texasDay } from '../../../rules/time.js';
-import { VIOLATIONS } from '../editions/kinds.js';
+import { readEdition, VIOLATIONS } from '../editions/editions.js';
 import { currentIds } from '../editions/queries.js';
-import { readEdition } from '../editions/readEdition.js';
 import { inBatches } from '../files/batches.js';
 import { groupBy } from '../files/groupBy.js';
 import { hadFormerHolder } from '../licenses/permitHistory.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { it } from 'node:test';
-import { EditionReplaced } from '../../directory/editions/writeEdition.js';
+import { EditionReplaced } from '../../directory/editions/editions.js';
 import { importLicenses } from '../../directory/licenses/importLicenses.js';
 import {
   currentDataset,

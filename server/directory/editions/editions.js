@@ -11,8 +11,32 @@ import {
   insertDraft,
   insertRows,
   markSwept,
+  rowsAfter,
   updateDraft,
 } from './queries.js';
+
+// A kind is `{name, tables, cumulative}`. `tables` maps each of its tables to the
+// column that follows `edition` in that table's index. The editions of a
+// cumulative kind add to each other; otherwise each replaces the last.
+
+export const BUSINESSES = {
+  name: 'businesses',
+  tables: { businesses: 'id', permitKeys: 'key' },
+};
+
+export const ADDRESSES = {
+  cumulative: true,
+  name: 'addresses',
+  tables: { addressPoints: 'name' },
+};
+
+export const STREETS = {
+  cumulative: true,
+  name: 'streets',
+  tables: { addressRanges: 'zip', streetTiles: 'tile', streetFiles: 'file' },
+};
+
+export const VIOLATIONS = { name: 'violations', tables: { violations: 'id' } };
 
 const ABANDONED_AFTER_MS = HOUR_MS;
 const ROWS_PER_DELETE = 2000;
@@ -74,10 +98,6 @@ async function sweep(db, kind) {
 /**
  * Runs `write(draft)`, and deletes what it leaves unpublished. It runs again,
  * with a newer `draft.base`, if another import of the kind publishes first.
- *
- * A kind is `{name, tables, cumulative}`. `tables` maps each of its tables to
- * the column that follows `edition` in that table's index. The editions of a
- * cumulative kind add to each other; otherwise each replaces the last.
  */
 export async function writeEdition(db, kind, write) {
   for (;;) {
@@ -93,4 +113,20 @@ export async function writeEdition(db, kind, write) {
       await sweep(db, kind);
     }
   }
+}
+
+/**
+ * Yields pages of an edition's rows in the table that is named as its kind is,
+ * in the order of their `id`. Throws rather than give a part as the whole.
+ */
+export async function* readEdition(db, kind, edition, columns) {
+  let after = '';
+  for (;;) {
+    const rows = await rowsAfter(db, kind.name, { after, columns, edition });
+    if (rows.length === 0) break;
+    after = rows.at(-1).id;
+    yield rows;
+  }
+  const readable = await idsInStates(db, kind, ['current', 'previous']);
+  if (!readable.includes(edition)) throw new EditionReplaced(kind);
 }
