@@ -40,17 +40,6 @@ export const readCode = (typed) =>
     .replace(/[IL]/g, '1')
     .replace(/U/g, 'V');
 
-const LOOK_ALIKES = { 0: '[0O]', 1: '[1IL]', V: '[VU]' };
-
-/** A reporter may paste their key into their own words, where a reviewer would see it. */
-export function withoutKey(text, key) {
-  if (!key) return text;
-  const spelled = [...key]
-    .map((char) => LOOK_ALIKES[char] ?? char)
-    .join('[^A-Z0-9]{0,3}');
-  return text.replace(new RegExp(spelled, 'gi'), '[follow-up key]');
-}
-
 const codeOf = (length, wrong) =>
   z
     .string(wrong)

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { checkComplaint } from '../../../rules/complaints.js';
 import { optional, yesOrNo } from '../../../rules/fields.js';
-import { followUpKey, withoutKey } from '../../../rules/followUp.js';
+import { followUpKey } from '../../../rules/followUp.js';
 import { reporterNow, timeWindowErrors } from '../../../rules/incidents.js';
 import { validate } from '../../../rules/validate.js';
 import { valid } from '../../platform/problems.js';
@@ -10,7 +10,7 @@ import { fileOnce } from '../filing/fileOnce.js';
 import { refuseIfCancelled } from './cancel.js';
 import { complaintContent } from './content.js';
 import { countComplaint } from './dailyLimit.js';
-import { hashKey } from './followUpKeys.js';
+import { hashKey, withoutKeys } from './followUpKeys.js';
 import { COMPLAINT } from './kind.js';
 import { placeOf } from './place.js';
 import { insertComplaint, insertPhotos } from './queries.js';
@@ -57,7 +57,7 @@ export function fileComplaint(
     const complaint = {
       ...form,
       ...(await placeOf(db, form)),
-      description: withoutKey(form.description, key),
+      description: withoutKeys(form.description, key),
       language: form.anonymous ? null : language,
       occurredAt: new Date(form.occurredAt).toISOString(),
       sendMail: form.anonymous || sendMail,

@@ -4,7 +4,6 @@ import {
   checkAddition,
   MAX_ADDITIONS_PER_REPORT,
   REPORTER_OUTCOMES,
-  withoutKey,
 } from '../../../rules/followUp.js';
 import { message } from '../../../rules/messages/message.js';
 import { DAY_MS } from '../../../rules/time.js';
@@ -13,6 +12,7 @@ import { Problem, valid } from '../../platform/problems.js';
 import { addOnce } from '../history/addOnce.js';
 import { eventsOf } from '../history/queries.js';
 import { additionContent } from './content.js';
+import { withoutKeys } from './followUpKeys.js';
 import { insertPhotos } from './queries.js';
 
 const ADDITION = 'reporter_message';
@@ -86,7 +86,7 @@ export function addToComplaint({ db }, id, { accept, fields, photos }) {
     );
     return {
       jpegs: await accept(),
-      text: withoutKey(text, followUpKey),
+      text: withoutKeys(text, followUpKey),
     };
   }
 

@@ -145,6 +145,23 @@ onEachDatabase('coming back to a complaint', ({ newApp }) => {
     assert.match(text, /My key: \[follow-up key\].*Key \[follow-up key\]\. Hi/);
   });
 
+  it("hides another report's key too, and leaves what only looks like one", async () => {
+    const evidence =
+      'Card 4111-1111-1111-1111, plate KXT-4821, VIN 1HGCM82633A004352, user barfly2024austin, responsibilities, order 550e8400-e29b-41d4-a716-446655440000.';
+    const report = await fileWithKey(agency, {
+      description: `See my report, key P824-S0B1-169G-MGRP. ${evidence}`,
+    });
+    answered(await report.add({ text: 'Or (dvp7c25kpaak9yy3).' }), 201);
+    const path = `/admin/complaints/${report.id}`;
+    const { body } = await agency.reviewer.get(path);
+    assert.equal(
+      body.description,
+      `See my report, key [follow-up key]. ${evidence}`,
+    );
+    const history = await agency.reviewer.get(`${path}/history`);
+    assert.match(JSON.stringify(history.body), /Or \(\[follow-up key\]\)\./);
+  });
+
   it('reads several reports at once, and leaves wrong pairs out', async () => {
     const [asked, other] = await atOnce(2, () =>
       fileWithKey(agency, { followUpKey: 'A'.repeat(16) }),
