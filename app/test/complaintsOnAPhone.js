@@ -81,7 +81,7 @@ export async function file(complaints, changes) {
 
 /** Submits an addition, waits until nothing is on its way, and gives its id. */
 export async function addTo(complaints, reportId) {
-  const { form } = complaints.additionDraft(reportId);
+  const { form } = complaints.additions.for(reportId);
   form.set({ text: 'It happened again.' });
   const id = await form.submit();
   await complaints.outbox.sender.sendDue();

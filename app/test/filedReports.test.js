@@ -16,7 +16,7 @@ async function addByCode(
   keepNothing,
 ) {
   const form = complaints.filed.newCodeForm(refCode, (report) =>
-    complaints.addFound(report, keepNothing),
+    complaints.filed.add(report, keepNothing),
   );
   form.set({ followUpKey });
   return complaints.saved.byId.get(await form.submit());
@@ -74,12 +74,12 @@ test('one added by code and key has its own date and trial tag, and its addition
 test('"Keep nothing" takes a report that is already listed off the device, with its draft', async () => {
   const complaints = await launch(scene.world);
   const { entry, id } = await file(complaints);
-  complaints.additionDraft(id).form.set({ text: 'Half an answer' });
+  complaints.additions.for(id).form.set({ text: 'Half an answer' });
   await addByCode(complaints, { refCode: entry().refCode }, true);
   expect(Object.keys(phone.storage()).join()).not.toMatch(/complaint|draft/);
 
   await complaints.forget();
-  expect([complaints.rows, complaints.additionDraft(id).started]).toEqual([
+  expect([complaints.rows, complaints.additions.for(id).started]).toEqual([
     [],
     false,
   ]);

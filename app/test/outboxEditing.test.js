@@ -36,7 +36,7 @@ async function fileUnder(fault, changes) {
 describe('Remove', () => {
   async function removeWhile(fault) {
     const report = await uploading(fault);
-    await report.complaints.outbox.remove(report.id);
+    await report.complaints.outbox.remove(report.entry());
     await report.complaints.outbox.sender.sendDue();
     expect(phone.documentFiles()).toEqual([]);
     expect(JSON.stringify(phone.storage())).not.toMatch(/Corner Tap|seen at/);
@@ -60,11 +60,20 @@ describe('Remove', () => {
     expect(entry()).toMatchObject({ refCode, removedTooLate: true });
   });
 
+  test('so does one that was filed while the question was on screen', async () => {
+    const { complaints, entry } = await fileUnder('refuse');
+    const asShown = entry();
+    await complaints.outbox.sender.flush();
+    await complaints.remove(asShown);
+    await complaints.outbox.sender.sendDue();
+    expect(entry()).toMatchObject({ removedTooLate: true });
+  });
+
   test('removed offline after a lost reply, it is asked after at the next launch', async () => {
     const { world } = scene;
-    const { complaints, id } = await fileUnder('dropReply');
+    const { complaints, entry, id } = await fileUnder('dropReply');
     world.network.set('refuse');
-    await complaints.outbox.remove(id);
+    await complaints.outbox.remove(entry());
     await complaints.outbox.sender.stop();
 
     world.network.set('pass');
@@ -138,7 +147,8 @@ describe('Edit', () => {
 
     scene.world.network.set('pass');
     await complaints.outbox.sender.flush();
-    expect(entry().errors).toEqual({ report: 'requests.cancelled' });
+    expect(entry()).toMatchObject({ mayHaveArrived: false, status: 'failed' });
+    expect(entry().errors).toEqual({});
   });
 
   test('one that never left, or was refused, needs no asking', async () => {
@@ -176,6 +186,22 @@ describe('Edit', () => {
       1,
     ]);
   });
+});
+
+test('a photo that is picked as "Keep nothing" ends never touches the device', async () => {
+  const saves = [];
+  const wrap = (part) =>
+    part.savePhoto
+      ? { ...part, savePhoto: async (name) => saves.push(name) }
+      : part;
+  const complaints = await launch(scene.world, { wrap });
+  await complaints.draft.keepNothing(true);
+  phone.offerPhotos(await makePhoto());
+  await Promise.all([
+    complaints.draft.photos.add('library'),
+    complaints.forget(),
+  ]);
+  expect([saves, complaints.draft.started]).toEqual([[], false]);
 });
 
 describe('two tabs on one storage', () => {

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { phone } from '../../test/support/phone/index.js';
 import { makePhoto } from '../../test/support/photos.js';
-import { copiesOf, launch, sharedWorld, write } from './complaintsOnAPhone.js';
+import {
+  copiesOf,
+  file,
+  launch,
+  sharedWorld,
+  write,
+} from './complaintsOnAPhone.js';
 
 const scene = sharedWorld();
 const never = new Promise(() => {});
@@ -41,7 +47,7 @@ function mortal(steps) {
 }
 
 const action = fc.oneof(
-  fc.record({ file: fc.record({ withPhoto: fc.boolean() }) }),
+  fc.record({ filing: fc.record({ withPhoto: fc.boolean() }) }),
   fc.record({
     network: fc.constantFrom('pass', 'dropReply', 'refuse', 'loginPage'),
   }),
@@ -64,18 +70,18 @@ test('through kills, lost replies and reconnects, every report is stored exactly
       const { draft, outbox } = complaints;
       outbox.sender.flush();
       if (draft.started) await draft.form.submit();
-      for (const { file, network, sender: method } of actions) {
+      for (const { filing, network, sender: method } of actions) {
         if (network) world.network.set(network);
         if (method) await outbox.sender[method]();
-        if (!file) continue;
+        if (!filing) continue;
         const description = write(complaints);
-        phone.offerPhotos(...(file.withPhoto ? [photo] : []));
+        phone.offerPhotos(...(filing.withPhoto ? [photo] : []));
         await draft.photos.add('library');
         // The draft has been saved by now: from here on it must not be lost.
         const report = { description, photos: 0 };
         reports.push(report);
         await draft.form.submit();
-        report.photos = Number(file.withPhoto);
+        report.photos = Number(filing.withPhoto);
       }
       await outbox.sender.flush();
     }
@@ -116,4 +122,36 @@ test('through kills, lost replies and reconnects, every report is stored exactly
     { endOnFailure: true, numRuns: 120, seed: 2027 },
   );
   expect(checked).toBeGreaterThan(50);
+}, 180_000);
+
+test('killed at any step of Edit, a report is in one place, and is filed once with its photo', async () => {
+  const { world } = scene;
+  const photo = await makePhoto({ height: 32, width: 48 });
+  for (let steps = 0, isDone = false; !isDone; steps++) {
+    phone.reset();
+    world.network.set('refuse');
+    const { description, id } = await file(await launch(world), { photo });
+    world.network.set('pass');
+    const { death, kill, wrap } = mortal(steps);
+    const edited = launch(world, { wrap }).then(async (complaints) => {
+      await complaints.outbox.withdraw(id);
+      await complaints.edit(id);
+      return true;
+    });
+    isDone = await Promise.race([edited, death]);
+    await kill();
+
+    const complaints = await launch(world);
+    const { draft, outbox } = complaints;
+    expect(complaints.rows).toHaveLength(draft.started ? 0 : 1);
+    await outbox.sender.flush();
+    if (outbox.failed.length > 0) await complaints.edit(id);
+    if (draft.started) await draft.form.submit();
+    await outbox.sender.flush();
+    const [stored, ...others] = copiesOf(world, description);
+    expect(others).toEqual([]);
+    expect(
+      world.sql('select id from photos where complaint_id = ?', stored.id),
+    ).toHaveLength(1);
+  }
 }, 180_000);

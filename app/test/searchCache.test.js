@@ -1,3 +1,4 @@
+import { eventually } from '../../test/support/eventually.js';
 import { phone } from '../../test/support/phone/index.js';
 import directoryApi from '../src/api/directoryApi.js';
 import storage from '../src/device/storage.js';
@@ -59,4 +60,12 @@ test('forgetting a business drops what names it, even an answer on its way', asy
 
   expect(stored()).not.toContain(ARMADILLO_ID);
   expect(stored()).toContain('waco');
+});
+
+test('clearing the cache also drops what another tab has saved', async () => {
+  const [first, second] = [launch(), launch()];
+  await first.search({ page: 1, q: 'copper armadillo' });
+  await eventually(() => stored().includes(ARMADILLO_ID));
+  await second.clearCache();
+  expect(stored()).not.toContain(ARMADILLO_ID);
 });

@@ -198,7 +198,7 @@ test('additions that are a draft, queued or half edited all reach a report that 
     addition('queued', 'Queued'),
     { ...addition('failed', 'Half edited'), errors: {} },
   );
-  await complaints.additionDraft(id).form.submit();
+  await complaints.additions.for(id).form.submit();
   await editAndSubmit(complaints, complaints.outbox.failed[0]);
 
   const texts = scene.world

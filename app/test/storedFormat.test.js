@@ -206,7 +206,7 @@ describe('on a device that release 0.2 itself filled', () => {
     );
     expect(await outbox.withdraw(unheard.id)).toBe(false);
     const answered = filed.all.find(({ messagesSent }) => messagesSent > 0);
-    await complaints.additionDraft(answered.id).form.submit();
+    await complaints.additions.for(answered.id).form.submit();
     await draft.form.submit();
     for (const { id } of outbox.failed) {
       await outbox.withdraw(id);

@@ -12,16 +12,6 @@ async function forward(target, { body, headers, method, url }) {
   return { answer, body: await buffer(answer) };
 }
 
-/** Answers as the server does in a state that is slow to bring about. */
-const problem = (status, code, headers) => async (target, sent, response) => {
-  response
-    .writeHead(status, {
-      ...headers,
-      'content-type': 'application/problem+json',
-    })
-    .end(JSON.stringify({ code, status, title: code }));
-};
-
 const FAULTS = {
   async dropReply(target, sent, response) {
     sent.status = (await forward(target, sent)).answer.statusCode;
@@ -30,11 +20,16 @@ const FAULTS = {
   async holdReply(target, sent) {
     sent.status = (await forward(target, sent)).answer.statusCode;
   },
-  hourlyLimit: problem(429, 'too_many_requests', { 'retry-after': 1800 }),
   async loginPage(target, sent, response) {
     response.writeHead(200, { 'content-type': 'text/html' }).end(LOGIN_PAGE);
   },
-  noRoom: problem(507, 'no_room_for_photos'),
+  /** As the server answers when its disk is nearly full. */
+  async noRoom(target, sent, response) {
+    const problem = { code: 'no_room_for_photos', status: 507, title: 'Full' };
+    response
+      .writeHead(507, { 'content-type': 'application/problem+json' })
+      .end(JSON.stringify(problem));
+  },
   async pass(target, sent, response) {
     const { answer, body } = await forward(target, sent);
     sent.status = answer.statusCode;

@@ -14,7 +14,7 @@ export default observer(function AddToReportScreen({ navigation, route }) {
   const { complaints } = useStores();
   const { reportId } = route.params;
   if (!complaints.saved.byId.has(reportId)) return <MissingReport />;
-  const draft = complaints.additionDraft(reportId);
+  const draft = complaints.additions.for(reportId);
   const last = complaints.filed.messages.get(reportId)?.at(-1);
 
   return (

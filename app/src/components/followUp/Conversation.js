@@ -26,7 +26,7 @@ const Messages = observer(function Messages({ entry, loading, messages }) {
   }, [complaints, id, isFocused, messages, messagesSent]);
 
   const next = messages?.at(-1)?.from === 'agency' ? 'answer' : 'add';
-  const action = complaints.additionDraft(id).started ? 'continue' : next;
+  const action = complaints.additions.for(id).started ? 'continue' : next;
   return (
     <>
       {!messages && loading && <Placeholder rows={1} />}

@@ -8,8 +8,6 @@ import { displayName } from '../../../../rules/licensedNames.js';
 import PositionPick from './PositionPick.js';
 import ReportDraft from './ReportDraft.js';
 
-export const DRAFT_KEY = 'draft:complaint';
-
 const emptyValues = () => ({
   anonymous: true,
   business: null,
@@ -82,7 +80,7 @@ export default class ComplaintDraft extends ReportDraft {
       check: (values) => check(values, this.position.busy),
       device,
       initial: emptyValues,
-      key: DRAFT_KEY,
+      key: 'draft:complaint',
       modes: ['anonymous', 'followUpKey', 'typesPlace'],
       onChange: ({ category }) =>
         category === 'human_trafficking' && storage.keepNothing(),

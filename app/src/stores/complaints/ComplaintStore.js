@@ -1,9 +1,9 @@
 import { reaction, runInAction } from 'mobx';
+import AdditionDrafts from '../followUp/AdditionDrafts.js';
+import FiledReports from '../followUp/FiledReports.js';
 import { bestEffort } from '../StorageStore.js';
-import ComplaintDraft, { DRAFT_KEY } from './ComplaintDraft.js';
-import FiledReports from './FiledReports.js';
+import ComplaintDraft from './ComplaintDraft.js';
 import Outbox from './Outbox.js';
-import { additionDraft, additionKey } from './ReportDraft.js';
 import SavedReports, { photosOf } from './SavedReports.js';
 import { upgrade } from './upgrade.js';
 
@@ -11,7 +11,6 @@ import { upgrade } from './upgrade.js';
 export default class ComplaintStore {
   /** True if the app was last closed while the draft's camera or library was open. */
   interrupted = false;
-  #additionDrafts = new Map();
   #needs;
 
   /** `needs` is `{ api, device, directory, isOffline, isTrial, storage, tell, waits }`. */
@@ -20,8 +19,13 @@ export default class ComplaintStore {
     const saved = new SavedReports(storage);
     const outbox = new Outbox({ ...needs, photos: device.photos, saved });
     this.#needs = needs;
+    this.additions = new AdditionDrafts({ device, outbox, saved, storage });
     this.draft = new ComplaintDraft({ device, outbox, storage });
-    this.filed = new FiledReports({ ...needs, saved });
+    this.filed = new FiledReports({
+      ...needs,
+      hide: (report) => this.keepNothingOf(report),
+      saved,
+    });
     this.outbox = outbox;
     this.saved = saved;
     // What was looked up would tell what the report is about.
@@ -37,18 +41,9 @@ export default class ComplaintStore {
     return all.filter(({ reportId }) => !byId.has(reportId)).reverse();
   }
 
-  additionDraft(reportId) {
-    if (!this.#additionDrafts.has(reportId)) {
-      const { device, storage } = this.#needs;
-      const needs = { device, outbox: this.outbox, saved: this.saved, storage };
-      this.#additionDrafts.set(reportId, additionDraft(reportId, needs));
-    }
-    return this.#additionDrafts.get(reportId);
-  }
-
   /** The draft that an entry of the outbox becomes when it is edited. */
   draftFor({ reportId }) {
-    return reportId ? this.additionDraft(reportId) : this.draft;
+    return reportId ? this.additions.for(reportId) : this.draft;
   }
 
   async restore() {
@@ -57,8 +52,10 @@ export default class ComplaintStore {
     await bestEffort(upgrade(this.saved, storage));
     await this.reload();
     for (const draft of this.#drafts()) {
-      // Killed between queueing it and forgetting its draft.
-      if (!this.saved.byId.has(draft.form.values.id)) continue;
+      // Killed halfway through Edit or Submit, a report is both a draft and in the outbox.
+      const { id, replaces } = draft.form.values;
+      if (replaces) await bestEffort(this.saved.remove(replaces));
+      if (!this.saved.byId.has(id)) continue;
       draft.reset();
       await draft.save();
     }
@@ -67,15 +64,14 @@ export default class ComplaintStore {
 
   /** Takes what is stored under this `key`, or under any, as after another tab has written. */
   async reload(key) {
-    const { storage } = this.#needs;
-    const prefix = additionKey('');
-    await Promise.all([this.saved.load(), this.outbox.delay.restore()]);
-    for (const [each] of await storage.entries(prefix)) {
-      this.additionDraft(each.slice(prefix.length));
-    }
-    if (!key || key === DRAFT_KEY) await this.draft.restore();
-    for (const [reportId, draft] of this.#additionDrafts) {
-      if (!key || key === additionKey(reportId)) await draft.restore();
+    const { additions, outbox, saved } = this;
+    await Promise.all([
+      saved.load(),
+      outbox.delay.restore(),
+      additions.findStored(),
+    ]);
+    for (const draft of this.#drafts()) {
+      if (!key || key === draft.key) await draft.restore();
     }
   }
 
@@ -86,7 +82,7 @@ export default class ComplaintStore {
     const draft = this.draftFor(entry);
     await draft.discard();
     if (entry.keepNothing) this.#needs.storage.keepNothing();
-    await draft.reopen(entry.unsent.form);
+    await draft.reopen({ ...entry.unsent.form, replaces: id });
     if (draft.saveFailed) {
       draft.reset();
       await draft.save();
@@ -97,28 +93,17 @@ export default class ComplaintStore {
   }
 
   /** Also drops what the cache holds of its business, which would give it away. */
-  async remove({ businessId, id, kind }) {
+  async remove(entry) {
+    const { businessId, id, kind } = entry;
     const { directory } = this.#needs;
     for (const each of this.saved.additionsTo(id))
-      await this.outbox.remove(each.id);
-    await this.#additionDrafts.get(id)?.discard();
-    await this.outbox.remove(id);
+      await this.outbox.remove(each);
+    await this.additions.for(id).discard();
+    await this.outbox.remove(entry);
     if (kind === 'addition') return;
     await bestEffort(
       businessId ? directory.forget(businessId) : directory.clearCache(),
     );
-  }
-
-  /** Lists a report that was found by its code. Resolves to its id. */
-  async addFound(report, keepNothing) {
-    const isPrivate =
-      keepNothing || report.keepNothing || this.#needs.storage.keepsNothing;
-    await (
-      isPrivate ? this.keepNothingOf(report) : this.saved.add(report)
-    ).catch(() => {
-      throw new Error('followUp.notSaved');
-    });
-    return report.id;
   }
 
   /** Turns "Keep nothing" on, and takes a report off the device as soon as it has a code to show. */
@@ -126,7 +111,7 @@ export default class ComplaintStore {
     this.#needs.storage.keepNothing();
     if (!report.refCode) return;
     await this.saved.hold({ ...report, keepNothing: true });
-    await this.#additionDrafts.get(report.id)?.save();
+    await this.additions.for(report.id).save();
     for (const { id } of this.saved.additionsTo(report.id)) {
       await this.saved.update(id, { keepNothing: true });
     }
@@ -145,7 +130,7 @@ export default class ComplaintStore {
   }
 
   #drafts() {
-    return [this.draft, ...this.#additionDrafts.values()];
+    return [this.draft, ...this.additions.all];
   }
 
   async #tidyPhotos() {

@@ -77,10 +77,12 @@ export default class FormPhotos {
     if (this.busy) return;
     const { form } = this.#draft;
     const { opening } = form;
+    // Photos that come after that belong to no report.
+    const isDiscarded = () => opening !== form.opening;
     this.busy = true;
     this.leftOut = [];
     const { leftOut, names } = await pick()
-      .then((picked) => this.#saved(picked))
+      .then((picked) => (isDiscarded() ? picked : this.#saved(picked)))
       .catch(({ code = 'unusable' }) => ({
         leftOut: [{ cause: code }],
         names: [],
@@ -88,8 +90,7 @@ export default class FormPhotos {
 
     runInAction(() => {
       this.busy = false;
-      // The form was discarded meanwhile, so they belong to no report.
-      if (opening !== form.opening) return this.#delete(names);
+      if (isDiscarded()) return this.#delete(names);
       this.leftOut = leftOut;
       form.set({ leftForPhoto: false, photos: [...this.names, ...names] });
     });

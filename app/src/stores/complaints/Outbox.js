@@ -1,10 +1,9 @@
 import { newId } from '../../device/ids.js';
 import { bestEffort } from '../StorageStore.js';
-import delivery, { receiptOf } from './delivery.js';
+import delivery, { withdrawn } from './delivery.js';
 import PrivacyDelay from './PrivacyDelay.js';
 import { photosOf } from './SavedReports.js';
 import Sender from './Sender.js';
-import { keepBothVersions } from './upgrade.js';
 
 /** True unless it never left the device, or the server refused it. */
 export const mayHaveArrived = (entry) =>
@@ -22,8 +21,8 @@ export default class Outbox {
   constructor({ waits = {}, ...needs }) {
     const { saved, storage } = needs;
     const delay = new PrivacyDelay(storage, waits.delayMs);
-    const deliver = delivery({ ...needs, delay });
-    this.#needs = needs;
+    const { deliver, wasFiled } = delivery({ ...needs, delay });
+    this.#needs = { ...needs, wasFiled };
     this.delay = delay;
     this.sender = new Sender({ ...waits, delay, deliver, saved });
   }
@@ -56,20 +55,15 @@ export default class Outbox {
    * edited. Resolves to false if it is too late. Rejects if there is no telling.
    */
   withdraw(id) {
-    const { saved } = this.#needs;
+    const { saved, wasFiled } = this.#needs;
     const errors =
       this.sender.reasonFor(id) === 'tooLarge'
         ? { photos: 'myReports.unsent.tooLarge.title' }
         : {};
     return this.#whilePaused(id, async (entry) => {
       if (!entry.unsent) return false;
-      if (mayHaveArrived(entry) && (await this.#wasFiled(entry))) return false;
-      const withdrawn = {
-        errors: entry.errors ?? errors,
-        mayHaveArrived: false,
-        status: 'failed',
-      };
-      return Boolean(await saved.update(id, withdrawn));
+      if (mayHaveArrived(entry) && (await wasFiled(entry))) return false;
+      return Boolean(await saved.update(id, withdrawn(entry.errors ?? errors)));
     });
   }
 
@@ -84,14 +78,14 @@ export default class Outbox {
   }
 
   /**
-   * Takes an entry off the device, stopping its upload. Of a report that may have
-   * arrived, only the id stays, until the server has said whether it did.
+   * Takes an entry off the device, stopping its upload. Of a report that was shown
+   * as `unsent` and may have arrived, only the id stays, until the server has said whether it did.
    */
-  async remove(id) {
+  async remove({ id, unsent }) {
     const { photos, saved } = this.#needs;
     await this.#whilePaused(id, async (entry) => {
       const { anonymous, createdAt, followUpKey, keepNothing, kind } = entry;
-      if (kind === 'complaint' && entry.unsent && mayHaveArrived(entry)) {
+      if (kind === 'complaint' && unsent && mayHaveArrived(entry)) {
         const stub = { anonymous, createdAt, followUpKey, keepNothing, kind };
         await saved.add({ ...stub, id, status: 'cancelling' });
       } else await saved.remove(id);
@@ -105,22 +99,5 @@ export default class Outbox {
       const entry = await this.#needs.saved.read(id);
       return entry ? task(entry) : false;
     });
-  }
-
-  async #wasFiled(entry) {
-    const { api, photos, saved } = this.#needs;
-    // The server can be asked only about a report.
-    const reply =
-      entry.kind === 'complaint' &&
-      (await bestEffort(api.cancelComplaint(entry.id)));
-    if (!reply) throw new Error('myReports.mayHaveGone');
-    if (!reply.filed) return false;
-    if (entry.status === 'failed') {
-      await keepBothVersions(saved, entry, receiptOf(reply));
-    } else {
-      await saved.update(entry.id, { ...receiptOf(reply), unsent: undefined });
-      await bestEffort(photos.deletePhotos(photosOf(entry)));
-    }
-    return true;
   }
 }

@@ -1,19 +1,15 @@
 import { toJS } from 'mobx';
 import { withoutReporterIfAnonymous } from '../../../../rules/complaints.js';
-import { checkAddition } from '../../../../rules/followUp.js';
 import { newId } from '../../device/ids.js';
 import Draft from '../Draft.js';
 import { bestEffort } from '../StorageStore.js';
 import FormPhotos from './FormPhotos.js';
-
-export const additionKey = (reportId) => `draft:addition:${reportId}`;
 
 // Earlier releases saved the "Keep nothing" switch with the form.
 const fromStored = ({ keepNothing, ...values }) => values;
 
 /** A Draft with photos, which Submit hands to the outbox: a report, or an addition to one. */
 export default class ReportDraft extends Draft {
-  #key;
   #storage;
 
   /** Takes Draft's options. `toEntry(fields, values, keepNothing)` gives what the outbox lists. */
@@ -26,12 +22,13 @@ export default class ReportDraft extends Draft {
         id: newId(),
         leftForPhoto: false,
         photos: [],
+        replaces: null,
       }),
-      modes: [...modes, 'id'],
+      modes: [...modes, 'id', 'replaces'],
       send: (fields) => this.#submit(fields, outbox, toEntry),
       toStored: withoutReporterIfAnonymous,
     });
-    this.#key = options.key;
+    this.key = options.key;
     this.#storage = options.storage;
     this.photos = new FormPhotos(this, device.photos, options.storage);
   }
@@ -42,7 +39,7 @@ export default class ReportDraft extends Draft {
     const placing = !this.form.submitting && bestEffort(this.photos.save());
     await Promise.all([
       super.save(),
-      bestEffort(this.#storage.unsave(this.#key)),
+      bestEffort(this.#storage.unsave(this.key)),
       placing,
     ]);
   }
@@ -91,23 +88,4 @@ export default class ReportDraft extends Draft {
     await this.save();
     return entry.id;
   }
-}
-
-/** The words and photos being added to a filed report. */
-export function additionDraft(reportId, { saved, ...needs }) {
-  const report = () => saved.byId.get(reportId) ?? {};
-  return new ReportDraft({
-    ...needs,
-    check({ id, photos, text }) {
-      const { followUpKey, refCode } = report();
-      return checkAddition({ followUpKey, id, refCode, text }, photos.length);
-    },
-    initial: () => ({ text: '' }),
-    key: additionKey(reportId),
-    toEntry: () => ({
-      anonymous: report().anonymous,
-      kind: 'addition',
-      reportId,
-    }),
-  });
 }

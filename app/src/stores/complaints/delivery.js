@@ -6,7 +6,14 @@ import { keepBothVersions } from './upgrade.js';
 
 const TOKEN_KEY = 'deviceToken';
 
-export const receiptOf = ({ refCode, trial }) => ({
+/** The changes to an entry that will not be filed under its id. */
+export const withdrawn = (errors) => ({
+  errors,
+  mayHaveArrived: false,
+  status: 'failed',
+});
+
+const receiptOf = ({ refCode, trial }) => ({
   refCode,
   status: 'submitted',
   trial,
@@ -29,17 +36,14 @@ function dailyToken(storage) {
   };
 }
 
-// Our own server's word that it will never take this: invalid, cancelled, or an
-// addition to a report that it does not have.
+// Our own server's word that it will never take this: it is invalid, or an
+// addition to a report that the server does not have.
 const isFinal = ({ kind }, { problem }) =>
-  [400, 409, ...(kind === 'addition' ? [404, 410, 422] : [])].includes(
+  [400, ...(kind === 'addition' ? [404, 410, 422] : [])].includes(
     problem?.status,
   );
 
-/**
- * Returns `deliver(id, { signal, timeouts })`: one try of whatever a saved entry
- * waits for. It saves the result, and rejects if the entry is to be tried again.
- */
+/** What the outbox asks of the server. Each call saves what it learns. */
 export default function delivery({
   api,
   delay,
@@ -113,7 +117,10 @@ export default function delivery({
   async function takeError(entry, error) {
     if (isFinal(entry, error)) {
       const errors = error.fields ?? { report: error.message };
-      await saved.update(entry.id, { errors, status: 'failed' });
+      await saved.update(entry.id, withdrawn(errors));
+    } else if (error.code === 'report_state_conflict') {
+      // Edit has stopped it at the server, and did not hear so.
+      await saved.update(entry.id, withdrawn({}));
     } else if (error.code === 'id_reused') {
       await delay.beginAfter(entry);
       await keepBothVersions(saved, entry, receiptOf(error.problem));
@@ -153,9 +160,24 @@ export default function delivery({
       tell(reply.filed ? 'myReports.tooLate.title' : 'myReports.stopped');
   }
 
-  return async (id, transfer) => {
-    const entry = await saved.read(id);
-    if (entry?.status === 'cancelling') await cancel(entry, transfer);
-    if (entry?.status === 'queued') await send(entry, transfer);
+  return {
+    /** One try of whatever an entry waits for. Rejects if it is to be tried again. */
+    async deliver(id, transfer) {
+      const entry = await saved.read(id);
+      if (entry?.status === 'cancelling') await cancel(entry, transfer);
+      if (entry?.status === 'queued') await send(entry, transfer);
+    },
+
+    /** If it was not, it never will be. The server can be asked only about a report. */
+    async wasFiled(entry) {
+      const { id, kind, status } = entry;
+      const reply =
+        kind === 'complaint' && (await bestEffort(api.cancelComplaint(id)));
+      if (!reply) throw new Error('myReports.mayHaveGone');
+      if (!reply.filed) return false;
+      if (status === 'queued') await takeReceipt(entry, reply);
+      else await keepBothVersions(saved, entry, receiptOf(reply));
+      return true;
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { additionKey } from './ReportDraft.js';
+import { additionKey } from '../followUp/AdditionDrafts.js';
 
 /**
  * Earlier releases let a report change under its id, so the server may have filed

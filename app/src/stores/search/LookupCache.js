@@ -78,6 +78,8 @@ export default class LookupCache {
 
   async forget(matches = () => true) {
     this.#timesForgotten += 1;
+    // Another tab may have saved more.
+    this.restore();
     await this.#restored;
     const keys = [...this.#entries]
       .filter(([, entry]) => matches(entry))

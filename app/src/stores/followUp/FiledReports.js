@@ -50,7 +50,7 @@ export default class FiledReports {
   messages = new Map();
   #needs;
 
-  /** `needs` is `{ api, isTrial, saved }`. */
+  /** `needs` is `{ api, hide, isTrial, saved, storage }`. `hide(report)` holds one only in memory. */
   constructor(needs) {
     this.#needs = needs;
     makeStore(this, { messages: observableShallow });
@@ -95,6 +95,16 @@ export default class FiledReports {
       initial: () => ({ followUpKey: '', keepNothing: false, refCode }),
       send: async (pair) => onFound(await this.#find(pair)),
     });
+  }
+
+  /** Lists a report that was found by its code. Resolves to its id. */
+  async add(report, keepNothing) {
+    const { hide, saved, storage } = this.#needs;
+    const isPrivate = keepNothing || report.keepNothing || storage.keepsNothing;
+    await (isPrivate ? hide(report) : saved.add(report)).catch(() => {
+      throw new Error('followUp.notSaved');
+    });
+    return report.id;
   }
 
   async #find({ followUpKey, refCode }) {
