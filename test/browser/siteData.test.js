@@ -44,7 +44,11 @@ describeInChromium('a browser’s storage', () => {
     await app.addPhoto(await makePhoto());
     await app.seeImage('Photo 1');
     expect(await asksBeforeReload()).toBe(true);
+    await app.setOnline(false);
     await app.press('Submit report');
+    await app.see('Will send when online');
+    expect(await app.texts(/is saved/)).toEqual([]);
+    await app.setOnline(true);
     await app.see(FOLLOW_UP_KEY);
     expect(world.sql('select id from photos')).toHaveLength(1);
     expect(await asksBeforeReload()).toBe(true);

@@ -67,6 +67,7 @@ describeJourney('editing an unsent report', () => {
     await app.press('Edit');
     await app.press('Delete it and edit');
     expect(await app.valueOf('Description')).toBe(WHAT_I_SAW);
+    await app.see(/^This is a draft again/);
     await app.press('Back');
     await app.see('It is not sent until you submit it.');
     await app.press('Continue it');
@@ -87,6 +88,6 @@ describeJourney('editing an unsent report', () => {
     await app.press('Submit report');
     await app.press('Send now, add photos later');
     await app.see(REF_CODE);
-    await app.see(/^Your photos are saved/);
+    await app.see(/^Your photos are not sent yet/);
   });
 });

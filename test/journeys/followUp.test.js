@@ -33,7 +33,7 @@ describeJourney('coming back, in Spanish', () => {
     await app.relaunch();
     await app.press('Mis reportes. Mensaje nuevo');
     await app.see('Mensaje nuevo');
-    await app.press(/^Corner Tap/);
+    await app.press(t('myReports.unread.read'));
     await app.see(QUESTION);
 
     await app.press(t('followUp.actions.answer'));
@@ -107,6 +107,33 @@ describeJourney('coming back', () => {
     );
   });
 
+  test('"Keep nothing" for a listed code asks before it loses the key that was not typed', async () => {
+    const { app } = scene;
+    const { key, refCode } = await fileOne(app);
+    await app.press('Go to My Reports');
+    await addByCode(app, refCode);
+    await app.press('Keep nothing on this phone');
+    await app.press('Find the report');
+    await app.see(key);
+    await app.press('Back');
+    await app.press('Leave and forget');
+    await app.see('No reports yet');
+  });
+
+  test('Remove says that an unsent addition goes with the report', async () => {
+    const { app, world } = scene;
+    const { refCode } = await fileOne(app);
+    await app.press('Go to My Reports');
+    await app.press(/^Corner Tap/);
+    await app.press('Add details or photos');
+    await app.type('What do you want to add?', ANSWER);
+    world.network.set('refuse');
+    await app.press('Send');
+    await app.see('Will send when online');
+    await app.press(`Remove ${refCode}`);
+    await app.see(/stays filed.*is not sent yet will be deleted\.$/);
+  });
+
   test('a report that the server has lost says so, and can be made again', async () => {
     const { app, world } = scene;
     const { refCode } = await fileOne(app);
@@ -133,7 +160,7 @@ describeJourney('coming back', () => {
     world.sql("update cases set ref_code = 'ZZZZ9999'");
     await app.press('Send');
     await app.see('The server does not have this report');
-    await app.see('The server could not accept this report');
+    await app.see('The server could not accept it');
     await app.press(/^Remove$/);
     await app.press('Remove it');
     await app.until(async () => !(await allOnDevice(app)).includes('kitchen'));

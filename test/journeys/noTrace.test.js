@@ -89,7 +89,7 @@ describeJourney('leaving no trace', () => {
 
     await app.relaunch(() => world.network.set('pass'));
     await app.press(/^My reports/);
-    await app.see('Open it to see its code, once');
+    await app.see('Its code shows only once, when you open it');
     await app.press(/^Private/);
     const refCode = await app.see(REF_CODE);
     expect(world.sql('select ref_code from complaints')).toEqual([

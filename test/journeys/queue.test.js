@@ -71,7 +71,7 @@ describeJourney('a report on a bad connection', () => {
     await app.type('Description', WHAT_I_SAW);
     world.sql('delete from businesses where id = ?', 'b5551001');
     await app.press('Submit report');
-    await app.see('The server could not accept this report');
+    await app.see('The server could not accept it');
 
     await app.relaunch();
     await app.see('1 report could not be sent');

@@ -20,18 +20,24 @@ export default function AddByCodeScreen({ navigation, route }) {
     complaints.filed.newCodeForm(
       known?.refCode ?? '',
       whileShown((report) =>
-        complaints.addFound(report, form.values.keepNothing),
+        complaints.filed.add(report, form.values.keepNothing),
       ),
     ),
   );
+
+  // Leaving asks first if it would lose a key that the person did not type.
+  function open(id) {
+    const knowsCode =
+      Boolean(form.values.followUpKey) ||
+      !complaints.saved.byId.get(id).followUpKey;
+    navigation.popTo('ComplaintRecord', { id, knowsCode });
+  }
 
   return (
     <Page action={<ExitButton />} title={t('followUp.byCode.title')}>
       <FormBody
         form={form}
-        onDone={(id) =>
-          navigation.popTo('ComplaintRecord', { id, knowsCode: true })
-        }
+        onDone={open}
         submitTitle={t('followUp.byCode.submit')}
       >
         <FailureNotice />

@@ -4,7 +4,7 @@ import WithReport from '../components/reports/WithReport.js';
 import ExitButton from '../components/safety/ExitButton.js';
 import { t } from '../i18n.js';
 
-/** `knowsCode` says that the person has just typed the report's code. */
+/** `knowsCode` says that the person has just typed all that opens the report. */
 export default function ComplaintRecordScreen({ route }) {
   return (
     <WithReport id={route.params.id}>

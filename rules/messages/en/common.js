@@ -4,7 +4,7 @@ export default {
   back: 'Back',
   broken: {
     bar: 'Something went wrong',
-    text: 'Your reports and drafts are still saved on this device.',
+    text: 'Everything that was saved on this device is still there.',
     title: 'This screen could not be shown',
   },
   cancel: 'Cancel',

@@ -13,6 +13,7 @@ export default {
     title: 'Discard this report?',
     yes: 'Discard',
   },
+  editing: 'This is a draft again, and is not sent until you submit it.',
   errors: {
     address: 'Enter the address, or the street and city.',
     business: 'Choose a business, or type its name and address.',
@@ -54,7 +55,7 @@ export default {
       'Your name and account are not sent, but what you write or photograph can still show who you are.',
     mailComes: 'E-mails about this report will come to this address.',
     namedHint:
-      'Give your name, and an e-mail address or a phone number. Only reviewers see them.',
+      'Give your name, and an e-mail address or a phone number. They go to the agency, and the app shows them to nobody else.',
     noMail:
       'The app sends no e-mail about this report, but a reviewer may still write to you.',
     phone: 'Phone',

@@ -3,7 +3,7 @@ export default {
   charactersShort:
     '{{length, number}} of {{max, number}} characters ({{min}} or more)',
   clockWrong:
-    'This device’s clock is wrong. Set its date and time, then choose when it happened again.',
+    'This device’s clock is wrong. Correct it, then enter the date and time of the incident again.',
   datePart: '{{label}}: date',
   email: 'Enter an e-mail address, like name@example.com.',
   emailAccents: 'Before the @, use plain letters, without accents or ñ.',

@@ -15,8 +15,8 @@ export default {
   additionUnsent: 'Addition not sent yet',
   byCode: {
     intro:
-      'Follow a report that you filed on another device, or that this one has forgotten.',
-    keepNothingHint: 'The report is forgotten again when you leave its page.',
+      'Follow a report that is not in My Reports, such as one that you filed on another device.',
+    keepNothingHint: 'This device forgets the report when you leave its page.',
     keyHint:
       'Optional. The code alone shows the status; with the key you can also read messages and answer.',
     open: 'Add a report by its code',
@@ -33,8 +33,7 @@ export default {
     closed: 'The agency has finished with this report.',
     received:
       'A reviewer has seen it. Next, the agency decides how to look into it.',
-    submitted:
-      'The server has your report. Next, a reviewer reads it and marks it received.',
+    submitted: 'Your report has arrived. Next, a reviewer marks it received.',
     under_review:
       'The agency is looking into it, and may ask you a question here. When it is closed, the outcome shows here.',
   },
@@ -43,7 +42,7 @@ export default {
     'Messages are not kept on this device, so reading them takes a connection.',
   newMessage: 'New message',
   noMessages:
-    'No messages yet. If the agency has a question, it asks here, so check back. It cannot see that you looked.',
+    'No messages yet. If the agency has a question, it asks here, so check back. The agency is not told when you look.',
   notSaved:
     'This could not be saved on the device. Free some storage, then try again.',
   notYet: '{{step}} (not yet)',

@@ -1,5 +1,4 @@
-const KEEPS_TRYING =
-  'It is saved on this device, and the app keeps trying while it is open.';
+const KEEPS_TRYING = 'The app keeps trying while it is open.';
 
 export default {
   addedByCode: 'Report added by its code',
@@ -15,7 +14,7 @@ export default {
   },
   changesNotSent:
     'An earlier version was already filed. Sending these changes files a second report.',
-  codeInside: 'Open it to see its code, once',
+  codeInside: 'Its code shows only once, when you open it',
   earlierVersion: {
     label: 'Earlier version of a report',
     text: 'It was filed as you first submitted it. Your changes are listed in My Reports as not sent.',
@@ -64,10 +63,10 @@ export default {
     title_other: '{{count}} photos were not sent',
   },
   photosWait:
-    'Your photos are saved on this device. The app adds them to the report when the server has room, while it is open.',
+    'Your photos are not sent yet. While the app is open, it adds them as soon as the server has room.',
   private: 'Private',
   privateWaiting:
-    'Until it is sent, it shows only as “Private” in My Reports. Open it there later to see its code, and it is erased.',
+    'My Reports lists it only as “Private”. Once it is sent, open it there to see its code. It is then erased from this device.',
   remove: {
     code: 'Remove {{refCode}}',
     place: 'Remove the report about {{place}}',
@@ -79,6 +78,8 @@ export default {
         'The app will stop checking, so you will not learn whether it was filed.',
       filed:
         'The report stays filed, but this device will forget it, its reference code and its key.',
+      filedWithAddition:
+        '$t(myReports.remove.warnings.filed) What you added and is not sent yet will be deleted.',
       lost: 'This device will forget the report and its reference code.',
       unsent:
         'It will be deleted from this device and not sent again. If it has already arrived, the app will tell you.',
@@ -106,17 +107,18 @@ export default {
   tooLateToEdit:
     'It had already been filed, so it cannot be edited. You can add to it.',
   trial: 'Trial: reached no regulator',
+  unread: { read: 'Read it', title: 'You have a new message from the agency' },
   unsent: {
     additionLimit: {
-      text: 'This report has had as many additions as it can take for now. This one is saved, and the app will try again.',
+      text: 'No more can be added to this report for now. The app will try again later.',
       title: 'Will send later',
     },
     busy: {
-      text: 'The server has had too many reports from this network. This one is saved, and goes out by itself later, while the app is open.',
+      text: 'The server has had too many reports from this network. The app will send this one later, while it is open.',
       title: 'Will send later',
     },
     dailyLimit: {
-      text: 'One device can send {{max}} reports a day. This one is saved, and goes out when the app is open after midnight.',
+      text: 'One device can send {{max}} reports a day. The app will send this one when it is open after midnight.',
       title: 'Will send tomorrow',
     },
     device: {
@@ -124,11 +126,11 @@ export default {
       title: 'This device could not read or save it',
     },
     edited: {
-      text: 'You began to change it. It goes out when you submit it again.',
-      title: 'Your changes are not sent',
+      text: 'It will not be sent until you edit it and submit it again.',
+      title: 'Stopped so that you can edit it',
     },
     keptApart: {
-      text: 'Named and anonymous reports that arrive together could be matched to one person. This one goes by itself within an hour, if the app is open.',
+      text: 'Named and anonymous reports that arrive together could be matched to one person. The app will send this one within an hour, if it is open.',
       title: 'Waiting, for your privacy',
     },
     noRoom: {
@@ -136,16 +138,17 @@ export default {
       title: 'The server has no room for photos right now',
     },
     offline: {
-      text: 'It is saved on this device, and goes out by itself while the app is open and connected.',
+      text: 'The app will send it when it is open and connected.',
       title: 'Will send when online',
     },
     refused: {
       text: '{{problems}}',
-      title: 'The server could not accept this report',
+      title: 'The server could not accept it',
     },
+    saved: 'It is saved on this device.',
     sending: {
-      text: 'It is saved on this device. Keep the app open until it is sent.',
-      title: 'Sending your report…',
+      text: 'Keep the app open until it is sent.',
+      title: 'Sending…',
     },
     server: {
       text: KEEPS_TRYING,
@@ -156,7 +159,7 @@ export default {
       title: '$t(myReports.unsent.offline.title)',
     },
     tooLarge: {
-      text: 'It is saved on this device. Take out a photo and submit it again; you can add photos one at a time once it is filed.',
+      text: 'Remove a photo and submit it again. Once it is filed, you can add photos one at a time.',
       title: 'Too large for the server',
     },
   },

@@ -15,7 +15,7 @@ export default {
       'A video cannot be attached. Keep it, and mention it in your report.',
   },
   choose: 'Choose photo',
-  damaged: 'Photo {{number}} is damaged or cut short. Take it out.',
+  damaged: 'Photo {{number}} is damaged or cut short. Remove it.',
   deletedAtLaunch:
     'The phone closed the app while the camera was open, so that photo was deleted.',
   hint: 'Up to {{max}}. Location and camera details are removed from each.',

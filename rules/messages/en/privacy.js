@@ -10,7 +10,7 @@ export default {
     encrypted:
       'What you write, who you are and your photos are stored encrypted, so a copy of the database does not show them. Whoever controls the running server can read them.',
     searches:
-      'Nothing about your searches, your position in “Near me”, or your network address.',
+      'It does not keep your searches, your network address, or the position that you use to find nearby businesses.',
     title: 'What the server keeps',
   },
   link: 'Privacy notice',
@@ -25,7 +25,7 @@ export default {
     maps: 'On a phone, Apple or Google draws the map, and learns which area is on screen.',
     nobodyElse: 'The app has no advertising, analytics or tracking.',
     readers:
-      'The agency’s reviewers and its case system read reports. A permit’s holders see its breach of peace reports, and never a violation report.',
+      'The agency’s reviewers and its case system read reports. A permit’s holders see its breach of peace reports, and never a violation report. The agency may give a copy of a report to another agency, or to someone who asks under public records law.',
     title: 'Who sees it, and for how long',
   },
 };

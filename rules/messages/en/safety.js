@@ -4,15 +4,15 @@ export default {
   callsShow: 'Calls show in the phone’s history.',
   cannotHide: {
     content:
-      'What you write or photograph. A detail that only you could know can point to you.',
+      'What you write or photograph. A detail that only you could know can point to you, and the agency may have to release a copy under public records law.',
     device:
       'The app on this phone, the site in its browser history, your calls and texts, and the photos in your gallery.',
     network:
-      'That you used this service, from whoever runs the Wi-Fi or pays the phone bill.',
+      'That you used this service. Whoever runs the Wi-Fi or pays the phone bill can see that.',
     timing:
-      'When you send it, from a reviewer on duty, who can see a report arrive. Afterward, an anonymous report shows only the hour.',
+      'The moment that you send it: a reviewer on duty can see a report arrive. Afterward, an anonymous report shows only the hour.',
     title: 'What it cannot hide',
-    watching: 'Anything at all, from someone who has put spyware on the phone.',
+    watching: 'What you do on the phone, if someone has put spyware on it.',
   },
   emergency: 'In an emergency, call 911',
   exit: 'Exit',
@@ -23,7 +23,8 @@ export default {
     keepNothing:
       'With “Keep nothing on this phone”, no draft is saved, and the report is erased here once it is sent and you have seen its code.',
     photos: 'Photos lose their location and camera details.',
-    publicity: 'Your report is never shown to the public.',
+    publicity:
+      'The app never shows your report to the public or to the business.',
     title: 'What the app hides',
   },
   home: 'Home',
@@ -35,7 +36,7 @@ export default {
     offHint:
       'Turn this on if someone else may look at this phone. Otherwise your draft is saved here, and the report is listed in My Reports.',
     onHint:
-      'No draft is saved, and leaving this form erases it. Once the report is sent you see its code one time, so be ready to write it down. Your keyboard may still learn the words that you type.',
+      'No draft is saved, and leaving this form erases what you wrote. Once the report is sent you see its code one time, so be ready to write it down. Your keyboard may still learn the words that you type.',
     unsavedHint: 'Turn this on if someone else may look at this phone.',
   },
   leave: {

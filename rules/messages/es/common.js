@@ -4,7 +4,7 @@ export default {
   back: 'Atrás',
   broken: {
     bar: 'Algo salió mal',
-    text: 'Sus reportes y borradores siguen guardados en este dispositivo.',
+    text: 'Todo lo que estaba guardado en este dispositivo sigue ahí.',
     title: 'No se pudo mostrar esta pantalla',
   },
   cancel: 'Cancelar',

@@ -13,6 +13,7 @@ export default {
     title: '¿Descartar este reporte?',
     yes: 'Descartar',
   },
+  editing: 'Volvió a ser un borrador. Para que llegue, envíelo de nuevo.',
   errors: {
     address: 'Escriba la dirección, o la calle y la ciudad.',
     business: 'Elija un negocio, o escriba su nombre y dirección.',
@@ -54,7 +55,7 @@ export default {
       'No se envían su nombre ni su cuenta, pero lo que escriba o fotografíe aún puede revelar quién es usted.',
     mailComes: 'A esta dirección llegarán correos sobre este reporte.',
     namedHint:
-      'Dé su nombre y un correo electrónico o un teléfono. Solo los ven quienes revisan el reporte.',
+      'Dé su nombre y un correo electrónico o un teléfono. Llegan a la agencia, y la app no se los muestra a nadie más.',
     noMail:
       'La app no envía correos sobre este reporte, pero un revisor aún podría escribirle.',
     phone: 'Teléfono',

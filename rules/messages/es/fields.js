@@ -3,7 +3,7 @@ export default {
   charactersShort:
     '{{length, number}} de {{max, number}} caracteres ({{min}} o más)',
   clockWrong:
-    'El reloj de este dispositivo está mal. Corrija su fecha y hora, y vuelva a elegir cuándo pasó.',
+    'El reloj de este dispositivo está mal. Corríjalo y vuelva a indicar la fecha y la hora del incidente.',
   datePart: '{{label}}: fecha',
   email: 'Escriba un correo electrónico, como nombre@example.com.',
   emailAccents: 'Antes de la @, use letras sin acentos y sin ñ.',

@@ -15,10 +15,11 @@ export default {
   additionUnsent: 'Falta enviar lo que agregó',
   byCode: {
     intro:
-      'Siga un reporte que presentó en otro dispositivo, o que este ya olvidó.',
-    keepNothingHint: 'El reporte se vuelve a olvidar al salir de su página.',
+      'Siga un reporte que no está en Mis reportes, como uno que presentó en otro dispositivo.',
+    keepNothingHint:
+      'Este dispositivo olvida el reporte cuando usted sale de su página.',
     keyHint:
-      'Opcional. El código solo muestra el estado; con la clave también puede leer mensajes y responder.',
+      'Opcional. Con el código verá el estado; con la clave también puede leer mensajes y responder.',
     open: 'Agregar un reporte con su código',
     submit: 'Buscar el reporte',
     title: 'Agregar un reporte',
@@ -35,7 +36,7 @@ export default {
     received:
       'Un revisor ya lo vio. Ahora la agencia decidirá cómo investigarlo.',
     submitted:
-      'El servidor tiene su reporte. Ahora un revisor lo leerá y lo marcará como recibido.',
+      'Su reporte llegó. Falta que un revisor lo marque como recibido.',
     under_review:
       'La agencia lo está investigando y puede hacerle una pregunta aquí. Cuando se cierre, aquí verá el resultado.',
   },
@@ -44,7 +45,7 @@ export default {
     'Los mensajes no se guardan en este dispositivo, así que necesita conexión para leerlos.',
   newMessage: 'Mensaje nuevo',
   noMessages:
-    'Todavía no hay mensajes. Si la agencia tiene una pregunta, la hará aquí, así que vuelva a revisar. No puede ver que usted entró.',
+    'Todavía no hay mensajes. Si la agencia tiene una pregunta, la hará aquí, así que vuelva a revisar. La agencia no se entera de cuándo entra usted.',
   notSaved:
     'No se pudo guardar en el dispositivo. Libere espacio y vuelva a intentarlo.',
   notYet: '{{step}} (todavía no)',
@@ -54,7 +55,7 @@ export default {
     keyNeverMade:
       'Este reporte se presentó antes de que hubiera mensajes, así que solo se ve su estado.',
     keyNotGiven:
-      'El código solo muestra el estado. Para leer mensajes y responder necesita la clave de seguimiento.',
+      'Con el código verá únicamente el estado. Para leer mensajes y responder necesita la clave de seguimiento.',
     wrongKey:
       'La clave de este dispositivo no abre los mensajes de este reporte.',
   },

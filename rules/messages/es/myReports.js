@@ -1,5 +1,4 @@
-const KEEPS_TRYING =
-  'Está guardado en este dispositivo y la app sigue intentando mientras esté abierta.';
+const KEEPS_TRYING = 'La app sigue intentando mientras esté abierta.';
 
 export default {
   addedByCode: 'Reporte agregado con su código',
@@ -15,7 +14,7 @@ export default {
   },
   changesNotSent:
     'Ya se presentó una versión anterior. Si envía estos cambios, se presenta un segundo reporte.',
-  codeInside: 'Ábralo para ver su código, una sola vez',
+  codeInside: 'Su código se ve una sola vez, al abrirlo',
   earlierVersion: {
     label: 'Versión anterior de un reporte',
     text: 'Se presentó tal como lo envió la primera vez. Sus cambios aparecen en Mis reportes como no enviados.',
@@ -37,7 +36,7 @@ export default {
       'Su reporte de alteración del orden aún no tiene código de referencia',
     continue: 'Continuarlo',
     draft: 'Tiene un reporte sin terminar',
-    draftText: 'No saldrá hasta que usted lo envíe.',
+    draftText: 'No llegará a la agencia hasta que usted lo envíe.',
     failed_one: 'No se pudo enviar {{count}} reporte',
     failed_other: 'No se pudieron enviar {{count}} reportes',
     look: 'Revisar',
@@ -65,10 +64,10 @@ export default {
     title_other: 'No se enviaron {{count}} fotos',
   },
   photosWait:
-    'Sus fotos están guardadas en este dispositivo. La app las agrega al reporte cuando el servidor tenga espacio, mientras esté abierta.',
+    'Sus fotos aún no se envían. Mientras la app esté abierta, las agregará en cuanto el servidor tenga espacio.',
   private: 'Privado',
   privateWaiting:
-    'Hasta que se envíe, solo aparece como “Privado” en Mis reportes. Ábralo ahí más tarde para ver su código, y se borrará.',
+    'En Mis reportes solo aparece como “Privado”. Cuando se envíe, ábralo ahí para ver su código. Después se borra de este dispositivo.',
   remove: {
     code: 'Quitar {{refCode}}',
     place: 'Quitar el reporte sobre {{place}}',
@@ -80,6 +79,8 @@ export default {
         'La app dejará de comprobarlo, así que usted no sabrá si se presentó.',
       filed:
         'El reporte sigue presentado, pero este dispositivo lo olvidará, junto con su código de referencia y su clave.',
+      filedWithAddition:
+        '$t(myReports.remove.warnings.filed) Se borrará lo que agregó y aún no se envía.',
       lost: 'Este dispositivo olvidará el reporte y su código de referencia.',
       unsent:
         'Se borrará de este dispositivo y no se volverá a enviar. Si ya llegó, la app se lo dirá.',
@@ -107,17 +108,18 @@ export default {
   tooLateToEdit:
     'Ya se había presentado, así que no se puede editar. Puede agregarle información.',
   trial: 'Prueba: no llegó a ninguna autoridad',
+  unread: { read: 'Leerlo', title: 'Tiene un mensaje nuevo de la agencia' },
   unsent: {
     additionLimit: {
-      text: 'Por ahora no se puede agregar más a este reporte. Lo que escribió está guardado y la app lo volverá a intentar.',
+      text: 'Por ahora no se puede agregar más a este reporte. La app lo volverá a intentar más tarde.',
       title: 'Se enviará más tarde',
     },
     busy: {
-      text: 'El servidor recibió demasiados reportes desde esta red. Este está guardado y saldrá solo más tarde, mientras la app esté abierta.',
+      text: 'El servidor recibió demasiados reportes desde esta red. La app enviará este más tarde, si está abierta.',
       title: 'Se enviará más tarde',
     },
     dailyLimit: {
-      text: 'Un dispositivo puede enviar {{max}} reportes al día. Este está guardado y saldrá cuando la app esté abierta después de la medianoche.',
+      text: 'Un dispositivo puede enviar {{max}} reportes al día. La app enviará este cuando esté abierta después de la medianoche.',
       title: 'Se enviará mañana',
     },
     device: {
@@ -125,11 +127,11 @@ export default {
       title: 'Este dispositivo no pudo leerlo o guardarlo',
     },
     edited: {
-      text: 'Usted empezó a cambiarlo. Saldrá cuando lo envíe de nuevo.',
-      title: 'Sus cambios no se han enviado',
+      text: 'Para que llegue, edítelo y envíelo de nuevo.',
+      title: 'Se detuvo para que pueda editarlo',
     },
     keptApart: {
-      text: 'Si un reporte con nombre y uno anónimo llegan juntos, se podría saber que son de la misma persona. Este saldrá solo en menos de una hora, si la app está abierta.',
+      text: 'Si un reporte con nombre y uno anónimo llegan juntos, se podría saber que son de la misma persona. La app enviará este en menos de una hora, si está abierta.',
       title: 'En espera, por su privacidad',
     },
     noRoom: {
@@ -137,16 +139,17 @@ export default {
       title: 'El servidor no tiene espacio para fotos por ahora',
     },
     offline: {
-      text: 'Está guardado en este dispositivo y saldrá solo mientras la app esté abierta y con conexión.',
+      text: 'La app lo enviará cuando esté abierta y tenga conexión.',
       title: 'Se enviará cuando haya conexión',
     },
     refused: {
       text: '{{problems}}',
-      title: 'El servidor no pudo aceptar este reporte',
+      title: 'El servidor no pudo aceptarlo',
     },
+    saved: 'Está guardado en este dispositivo.',
     sending: {
-      text: 'Está guardado en este dispositivo. Deje la app abierta hasta que se envíe.',
-      title: 'Enviando su reporte…',
+      text: 'Deje la app abierta hasta que se envíe.',
+      title: 'Enviando…',
     },
     server: {
       text: KEEPS_TRYING,
@@ -157,7 +160,7 @@ export default {
       title: '$t(myReports.unsent.offline.title)',
     },
     tooLarge: {
-      text: 'Está guardado en este dispositivo. Quite una foto y envíelo de nuevo; ya presentado, podrá agregar fotos de una en una.',
+      text: 'Quite una foto y envíelo de nuevo. Una vez presentado, podrá agregar fotos de una en una.',
       title: 'Demasiado grande para el servidor',
     },
   },

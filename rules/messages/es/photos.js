@@ -11,7 +11,7 @@ export default {
       'Este dispositivo no tiene espacio. Libere espacio e intente de nuevo.',
     too_many: 'Caben {{max}} fotos. Quite una para agregar otra.',
     unusable:
-      '{{file}} no se pudo leer como foto y puede tener daños. Pruebe con otra.',
+      '{{file}} no se pudo leer como foto y quizá se dañó. Pruebe con otra foto.',
     video:
       'No se puede adjuntar un video. Consérvelo y menciónelo en su reporte.',
   },

@@ -10,7 +10,7 @@ export default {
     encrypted:
       'Lo que escribe, quién es y sus fotos se guardan cifrados, así que una copia de la base de datos no los muestra. Quien controla el servidor en marcha sí puede leerlos.',
     searches:
-      'Nada sobre sus búsquedas, su ubicación en “Cerca de mí” ni su dirección de red.',
+      'No guarda sus búsquedas, su dirección de red ni la ubicación que usa para encontrar negocios cercanos.',
     title: 'Lo que guarda el servidor',
   },
   link: 'Aviso de privacidad',
@@ -26,7 +26,7 @@ export default {
     nobodyElse:
       'La aplicación no tiene publicidad, estadísticas de uso ni rastreo.',
     readers:
-      'Los revisores de la agencia y su sistema de casos leen los reportes. Los titulares de un permiso ven sus reportes de alteración del orden, pero nunca un reporte de infracción.',
+      'Los revisores de la agencia y su sistema de casos leen los reportes. Los titulares de un permiso ven sus reportes de alteración del orden, pero nunca un reporte de infracción. La agencia puede dar una copia de un reporte a otra agencia, o a quien la pida según la ley de registros públicos.',
     title: 'Quién lo ve y por cuánto tiempo',
   },
 };

@@ -4,7 +4,7 @@ export default {
   callsShow: 'Las llamadas quedan en el historial del teléfono.',
   cannotHide: {
     content:
-      'Lo que escriba o fotografíe. Un detalle que solo usted conoce puede revelar quién es.',
+      'Lo que escriba o fotografíe. Un detalle que solo usted conoce puede revelar quién es, y la ley de registros públicos puede obligar a la agencia a entregar una copia.',
     device:
       'La app en este teléfono, el sitio en el historial del navegador, sus llamadas y mensajes, y las fotos de su galería.',
     network:
@@ -24,7 +24,7 @@ export default {
     keepNothing:
       'Con “No guardar nada en este teléfono”, no se guarda un borrador, y el reporte se borra de aquí cuando se envía y usted ve su código.',
     photos: 'A las fotos se les quitan la ubicación y los datos de la cámara.',
-    publicity: 'Su reporte nunca se muestra al público.',
+    publicity: 'La app nunca muestra su reporte al público ni al negocio.',
     title: 'Lo que la app oculta',
   },
   home: 'Inicio',

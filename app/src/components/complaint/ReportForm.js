@@ -35,6 +35,9 @@ export default observer(function ReportForm({ children, draft, ...props }) {
       >
         <FailureNotice />
         <UnsavedNotice draft={draft} />
+        {draft.form.values.replaces && (
+          <Notice icon="edit-note" text={t('complaint.editing')} />
+        )}
         {reopenedNote && <Notice live text={t(reopenedNote)} />}
         {children}
       </FormBody>

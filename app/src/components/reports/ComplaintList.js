@@ -6,6 +6,7 @@ import Outcome from '../../common/Outcome.js';
 import RowList from '../../common/RowList.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
+import { hasNewMessage } from '../../stores/followUp/FiledReports.js';
 import UnsavedNotice from '../UnsavedNotice.js';
 import DraftNotice from './DraftNotice.js';
 import ReportRow from './ReportRow.js';
@@ -22,6 +23,12 @@ export default observer(function ComplaintList({ onRefresh, update }) {
     onPress: () => navigation.navigate('SignIn'),
     title: t('myReports.signIn'),
   };
+  // In a long list, the report that has one may be far down.
+  const unread = complaints.rows.find(hasNewMessage);
+  const read = {
+    onPress: () => navigation.navigate('ComplaintRecord', { id: unread.id }),
+    title: t('myReports.unread.read'),
+  };
   return (
     <RowList
       empty={
@@ -36,6 +43,13 @@ export default observer(function ComplaintList({ onRefresh, update }) {
           <StaleNotice error={update.error} reload={update.load} />
           <UnsavedNotice />
           <DraftNotice />
+          {unread && (
+            <Notice
+              actions={[read]}
+              icon="mark-chat-unread"
+              title={t('myReports.unread.title')}
+            />
+          )}
           {session.expired && (
             <Notice
               actions={[signIn]}

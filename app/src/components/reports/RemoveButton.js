@@ -1,11 +1,13 @@
+import { observer } from 'mobx-react';
 import TaskButton from '../../common/TaskButton.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import { titleOf } from './ComplaintSummary.js';
 
-function stageOf({ kind, lost, refCode, status }) {
+function stageOf({ kind, lost, refCode, status }, unsentAdditions) {
   if (kind === 'addition') return 'addition';
   if (lost || status === 'cancelling') return lost ? 'lost' : 'cancelling';
+  if (unsentAdditions.length > 0) return 'filedWithAddition';
   return refCode ? 'filed' : 'unsent';
 }
 
@@ -15,9 +17,9 @@ function labelOf(entry) {
   return place && t('myReports.remove.place', { place: titleOf(entry) });
 }
 
-export default function RemoveButton({ entry, onRemoved }) {
+export default observer(function RemoveButton({ entry, onRemoved }) {
   const { complaints } = useStores();
-  const stage = stageOf(entry);
+  const stage = stageOf(entry, complaints.saved.additionsTo(entry.id));
 
   // Keyed, so that the question closes if the report is filed while it is asked.
   return (
@@ -35,4 +37,4 @@ export default function RemoveButton({ entry, onRemoved }) {
       title={t('common.remove')}
     />
   );
-}
+});

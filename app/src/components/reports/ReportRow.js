@@ -12,7 +12,7 @@ import WrappingRow from '../../common/WrappingRow.js';
 import { announce } from '../../device/announce.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
-import { hasNewMessage } from '../../stores/complaints/FiledReports.js';
+import { hasNewMessage } from '../../stores/followUp/FiledReports.js';
 import { PALETTE } from '../../theme.js';
 import ComplaintSummary, { tagOf, titleOf } from './ComplaintSummary.js';
 import RemoveButton from './RemoveButton.js';
@@ -21,7 +21,12 @@ import Unsent from './Unsent.js';
 
 const styles = StyleSheet.create({
   foot: { marginBottom: -12, marginRight: -12 },
-  opener: { alignItems: 'center', flexDirection: 'row', gap: 8 },
+  opener: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 8,
+    marginBottom: 4,
+  },
   words: { flex: 1, gap: 6 },
 });
 

@@ -9,6 +9,7 @@ import Outcome from '../../common/Outcome.js';
 import Tag from '../../common/Tag.js';
 import TaskButton from '../../common/TaskButton.js';
 import WrappingRow from '../../common/WrappingRow.js';
+import { joined } from '../../formats.js';
 import { t } from '../../i18n.js';
 import { mayHaveArrived } from '../../stores/complaints/Outbox.js';
 import { useStores } from '../../stores/context.js';
@@ -30,11 +31,11 @@ function reasonOf(entry, sender) {
   return sender.reasonFor(entry.id) ?? 'sending';
 }
 
-const EditButton = observer(function EditButton({ entry }) {
+const EditButton = observer(function EditButton({ entry, isRefused }) {
   const { complaints, toast } = useStores();
   const openForm = useOpenForm();
   const whileShown = useWhileShown();
-  const { id, reportId, status } = entry;
+  const { id, reportId } = entry;
 
   async function open(isWithdrawn) {
     if (!isWithdrawn) return toast.show('myReports.tooLateToEdit');
@@ -49,9 +50,10 @@ const EditButton = observer(function EditButton({ entry }) {
   };
   return (
     <TaskButton
+      icon="edit"
       question={complaints.draftFor(entry).started ? question : undefined}
       task={() => complaints.outbox.withdraw(id).then(whileShown(open))}
-      title={t(status === 'failed' ? 'myReports.fix' : 'myReports.edit')}
+      title={t(isRefused ? 'myReports.fix' : 'myReports.edit')}
     />
   );
 });
@@ -85,25 +87,27 @@ const Actions = observer(function Actions({ entry, reason }) {
           )}
         />
       )}
-      {mayEdit && <EditButton entry={entry} />}
+      {mayEdit && <EditButton entry={entry} isRefused={reason === 'refused'} />}
     </WrappingRow>
   );
 });
 
 /** Why the server does not have a report or an addition yet, and what can be done. A notice, unless it `fillsPage`. */
 export default observer(function Unsent({ entry, fillsPage }) {
-  const { sender } = useStores().complaints.outbox;
-  const reason = reasonOf(entry, sender);
+  const { complaints, storage } = useStores();
+  const reason = reasonOf(entry, complaints.outbox.sender);
   const failed = entry.status === 'failed';
+  const isSaved = !failed && !storage.isBlocked && reason !== 'device';
+  const why = t(`myReports.unsent.${reason}.text`, {
+    max: COMPLAINTS_PER_DEVICE_PER_DAY,
+    problems: Object.values(entry.errors ?? {})
+      .map((problem) => t(problem))
+      .join(' '),
+  });
   const actions = <Actions entry={entry} reason={reason} />;
   const props = {
     icon: failed ? 'error-outline' : 'schedule-send',
-    text: t(`myReports.unsent.${reason}.text`, {
-      max: COMPLAINTS_PER_DEVICE_PER_DAY,
-      problems: Object.values(entry.errors ?? {})
-        .map((problem) => t(problem))
-        .join(' '),
-    }),
+    text: joined([isSaved && t('myReports.unsent.saved'), why], ' '),
     title: t(`myReports.unsent.${reason}.title`),
     tone: failed ? 'bad' : 'warning',
   };
