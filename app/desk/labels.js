@@ -1,9 +1,6 @@
+import { COMPLAINT_CATEGORIES } from '../../rules/complaints.js';
 import { displayName } from '../../rules/licensedNames.js';
-import {
-  BREACH_CATEGORY,
-  REPORT_CATEGORIES,
-  STATUSES_OF,
-} from '../../rules/review.js';
+import { STATUSES_OF } from '../../rules/review.js';
 import { HOUR_MS } from '../../rules/time.js';
 import { formatNumber, t } from '../src/shared.js';
 
@@ -16,11 +13,13 @@ export const KINDS = {
   breach: 'Breach of peace report',
 };
 
-export const CATEGORIES = named(REPORT_CATEGORIES, (category) =>
-  category === BREACH_CATEGORY
-    ? 'Breach of peace'
-    : t(`terms.categories.${category}`),
-);
+export const CATEGORIES = {
+  ...named(COMPLAINT_CATEGORIES, (category) =>
+    t(`terms.categories.${category}`),
+  ),
+  other: 'Other',
+  breach_of_peace: 'Breach of peace',
+};
 
 /** For a narrow column. */
 export const SHORT_CATEGORIES = {
@@ -30,7 +29,6 @@ export const SHORT_CATEGORIES = {
   fight: 'Fight',
   human_trafficking: 'Trafficking',
   minor_served: 'Minor served',
-  other: 'Other',
   over_service: 'Over-service',
 };
 

@@ -43,7 +43,7 @@ describeInChromium('the desk’s other pages', () => {
     expect(letters[0]).toContain('215 Calle Imaginaria\nSan Antonio, TX 78205');
     await page.emulateMedia({ media: 'screen' });
     await answer('Yes, mark as issued');
-    await see('No letters wait');
+    await see('No letters waiting');
     const [code] = /^[0-9A-Z]{8}$/m.exec(letters[0]);
     await call(`${scene.world.server.url}/permit-links/confirm`, {
       json: { code, permitNumber: OTHER_PERMIT },

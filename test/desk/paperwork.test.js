@@ -1,6 +1,7 @@
 import { DAY_MS, texasDay } from '../../rules/time.js';
 import { DEMO_PERMIT } from '../../server/sample/demo.js';
 import { describeInChromium } from '../support/chromium.js';
+import { call } from '../support/http.js';
 import { makePhoto } from '../support/photos.js';
 import { deskScene } from './deskScene.js';
 
@@ -43,6 +44,8 @@ describeInChromium('reports that come in or go out another way', () => {
     await signIn();
     await go('Enter a report');
     await press('Breach of peace report');
+    await press('Enter report');
+    await see('Choose the business, and then its permit.');
     await role('radio', 'Came by E-mail').click();
     await type('When it came', daysAgo(18, '09:30'));
     await type('Licensed business', DEMO_PERMIT);
@@ -122,5 +125,68 @@ describeInChromium('reports that come in or go out another way', () => {
     expect(await admin(`complaints/${named.id}?reporter=true`)).toMatchObject({
       description,
     });
+  });
+
+  test('a blackout stays in its report, though one act changed several', async () => {
+    const { admin, answer, page, press, role, see, signIn, type } = scene.desk;
+    const description = 'A zebra was served at the bar.';
+    const reports = [
+      await scene.file({ description }),
+      await scene.file({ description }),
+    ];
+    await signIn();
+    await admin('reports', {
+      json: { assignee: 'Vice unit', ids: reports.map(({ id }) => id) },
+      method: 'PATCH',
+    });
+    await type('Search reports', 'zebra');
+    await see('1–2 of 2');
+    await role('checkbox', 'Tick all on this page').check();
+    await press('Release copy', role('group', 'Ticked reports'));
+    await type('Released to', 'The county attorney');
+    await role('checkbox', 'With private notes and history').check();
+    await answer('Make the copy');
+    const assignments = page.getByText('Assigned to Vice unit');
+    await assignments.first().selectText();
+    await press('Black out');
+    await see('█████');
+    expect(await assignments.count()).toBe(1);
+  });
+
+  test('an open fight loses its mark once a colleague enters the holder’s report', async () => {
+    const { admin, find, role, see, signIn } = scene.desk;
+    const occurredAt = new Date(Date.now() - 40 * DAY_MS).toISOString();
+    await signIn();
+    const { body } = await call(
+      `${scene.world.server.url}/businesses?q=${DEMO_PERMIT}`,
+    );
+    const { refCode } = await scene.file({
+      businessId: body.items[0].id,
+      category: 'fight',
+      occurredAt,
+    });
+    await find(refCode);
+    await see('Other reports here');
+    const mark = role('group', `Report ${refCode}`)
+      .locator('.section')
+      .first()
+      .getByText('Fight not reported by the holder');
+    await mark.waitFor();
+    await admin('breach-reports', {
+      json: {
+        channel: 'mail',
+        description: 'Two patrons wrestled over a trombone.',
+        filerName: 'Rosa Vega',
+        injuries: false,
+        locationOnPremises: 'Patio',
+        occurredAt,
+        permitNumber: DEMO_PERMIT,
+        personsInvolved: 2,
+        policeCalled: false,
+        receivedAt: occurredAt,
+      },
+    });
+    await scene.desk.rows.first().click();
+    await mark.waitFor({ state: 'hidden' });
   });
 });

@@ -168,4 +168,21 @@ describeInChromium('a desk that is shared', () => {
       0,
     );
   });
+
+  test('a report that is handed out of one’s counties leaves the screen, and Undo brings it back', async () => {
+    const { desk } = scene;
+    await desk.signIn();
+    const bo = await scene.colleague(BO, '--counties', 'Loving');
+    const { id, refCode } = await scene.file({ businessId: `b${DEMO_PERMIT}` });
+    await desk.admin(`complaints/${id}`, {
+      json: { assignee: BO },
+      method: 'PATCH',
+    });
+    await bo.find(refCode);
+    await bo.press(/^Assignee/);
+    await bo.answer('Nobody');
+    await bo.see('No report is open.');
+    await bo.press('Undo');
+    await bo.opened(refCode);
+  });
 });

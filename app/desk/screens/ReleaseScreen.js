@@ -59,7 +59,7 @@ const Tools = observer(function Tools() {
       <FormButton
         form={{
           send: discard,
-          submitTitle: 'Put it away',
+          submitTitle: 'Close the copy',
           text: 'Its blackouts are not kept, so print or save it first.',
           title: 'Done with this copy?',
         }}

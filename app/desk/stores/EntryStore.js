@@ -52,6 +52,15 @@ function toRequest({ business, occurredAt, receivedAt, ...values }) {
   };
 }
 
+function check(kind, values) {
+  const checked = checkEnteredReport(kind, toRequest(values), Date.now());
+  // Here a permit is picked, and not typed.
+  if (checked.fields?.permitNumber) {
+    checked.fields.permitNumber = 'Choose the business, and then its permit.';
+  }
+  return checked;
+}
+
 /** A report that came by phone, mail or e-mail, while a reviewer types it in. */
 export default class EntryStore {
   kind = 'complaint';
@@ -103,8 +112,7 @@ export default class EntryStore {
     const { drafts } = this.#desk.session;
     const key = `entry ${kind}`;
     const form = new FormState({
-      check: (values) =>
-        checkEnteredReport(kind, toRequest(values), Date.now()),
+      check: (values) => check(kind, values),
       // The id lasts as long as the form, so a second try stores it once.
       initial: () => ({ ...COMMON, ...BLANK[kind], id: newId() }),
       modes: ['id'],

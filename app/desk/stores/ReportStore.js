@@ -62,9 +62,12 @@ export default class ReportStore {
     const wasListed = queue.position >= 0;
     const reply = await refresher.act(api.change(record, fields));
     undo.offer(fields, record.refCode, reply);
-    if (!fields.outcome) return;
+    const isHandedOn = this.file.error?.code === 'outside_counties';
+    if (!fields.outcome && !isHandedOn) return;
     selection.set([record], false);
-    if (wasListed && queue.current?.id === record.id) await queue.step(1);
+    const isOpen = () => queue.current?.id === record.id;
+    if (wasListed && isOpen()) await queue.step(1);
+    if (isHandedOn && isOpen()) queue.open();
   }
 
   reopen(reason) {

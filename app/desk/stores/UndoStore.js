@@ -19,7 +19,8 @@ export default class UndoStore {
       ? `Closed ${subject}: ${OUTCOMES[outcome]}.`
       : `Changed ${subject}.`;
     const left =
-      skipped > 0 && `${counted(skipped, 'other')} could not take it.`;
+      skipped > 0 &&
+      `Skipped ${counted(skipped, 'report')} that it does not apply to.`;
     const text = undoId ? done : 'There was nothing to change.';
     this.show({ text: joined([text, left], ' '), undoId });
   }
@@ -36,7 +37,7 @@ export default class UndoStore {
       const { count, skipped } = await refresher.act(api.undo(undoId));
       const left =
         skipped > 0 &&
-        `Left alone ${counted(skipped, 'report')} that had changed since.`;
+        `Skipped ${counted(skipped, 'report')} that had changed since.`;
       const done = count > 0 && `Undone for ${counted(count, 'report')}.`;
       this.show({ text: joined([done, left], ' ') || 'Nothing was undone.' });
     } catch (error) {

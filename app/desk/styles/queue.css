@@ -23,6 +23,13 @@
   }
 }
 
+/* When the tabs take two lines, the pager shares the second. */
+@media screen and (width >= 720px) {
+  .strip .tabs {
+    display: contents;
+  }
+}
+
 .filters {
   align-items: end;
   display: grid;
@@ -32,7 +39,7 @@
 }
 
 .rows {
-  min-width: 720px;
+  min-width: 580px;
   table-layout: fixed;
 
   /* A whole page of rows fills the window, and 20 fit a laptop's. */

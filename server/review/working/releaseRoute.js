@@ -7,9 +7,11 @@ import { requireReport } from '../finding/queries.js';
 import { historyEvent, wholeReport } from '../schemas.js';
 import { historyOf, showReport } from './showReport.js';
 
-// The agency's working state, and what only repeats words of the text.
+// The agency's working state, another report's code, and what repeats the text.
 const NEVER_RELEASED = {
   assignee: true,
+  duplicateOf: true,
+  duplicateOfCode: true,
   excerpt: true,
   hold: true,
   priority: true,

@@ -11,7 +11,7 @@ const RECIPIENT = 'The county attorney';
 onEachDatabase('a release copy', ({ newApp }) => {
   const tools = useReviewing(newApp);
   const { agency, change, complain, post, read } = tools;
-  let breach, complaint;
+  let breach, complaint, original;
   const release = async (terms) =>
     post('/releases', {
       ids: [complaint.id, breach.id],
@@ -38,7 +38,11 @@ onEachDatabase('a release copy', ({ newApp }) => {
     await tools.addTo(complaint, 'Rosa again: it is still there.', photos);
     await post(`${complaint.path}/notes`, { text: 'Sting on Friday' });
     await post(`${complaint.path}/messages`, { text: 'Which room?' });
-    await change(complaint, { assignee: 'Vice squad' });
+    original = await complain();
+    await change(complaint, {
+      assignee: 'Vice squad',
+      duplicateOf: original.id,
+    });
   });
 
   it('has the reports and the correspondence, and nothing private', async () => {
@@ -52,6 +56,7 @@ onEachDatabase('a release copy', ({ newApp }) => {
       text,
       /rosa|Ana Ruiz|Onlooker|Sting|Vice squad|123456|@|"photoIds":\["/i,
     );
+    assert.ok(!text.includes(original.refCode));
     assert.deepEqual(await read(`${complaint.path}?reporter=true`), stored);
     for (const report of [complaint, breach]) {
       const [{ actor, detail }] = await trail(report);

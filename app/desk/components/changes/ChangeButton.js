@@ -24,11 +24,11 @@ const DIALOGS = {
   hold: {
     Field: fields.HoldField,
     text: 'A purge never erases a report that is on hold.',
-    title: 'Hold on',
+    title: 'Hold for',
   },
   outcome: {
     Field: fields.OutcomeField,
-    text: 'Whoever filed it sees the outcome. Spam shows only as closed.',
+    text: 'The reporter sees the outcome. For spam, they see only that it is closed.',
     title: 'Close',
   },
   priority: { Field: fields.PriorityField, title: 'Priority of' },

@@ -54,7 +54,7 @@ function ClaimActions({ claim }) {
       {state === 'linked' &&
         action('Revoke', {
           look: 'danger',
-          text: `They can no longer file for ${permit}, or for this holder’s others. With a holder goes everyone who linked after them, unless a letter or a reviewer proved them.`,
+          text: `They can no longer file for ${permit}, or for this holder’s others. Revoking a holder also revokes everyone who linked later, except those linked by a letter or a reviewer.`,
         })}
       <DomainButton holder={{ ...claim, ownerName: business.ownerName }} />
       {isPending &&

@@ -35,7 +35,7 @@ function Batch({ letters }) {
         onClose={() => claims.setLetters([])}
         send={claims.confirmLetters}
         submitTitle="Yes, mark as issued"
-        text="Until you say so they keep waiting, and printing them later gives new codes. Post only the letters that you mark as issued."
+        text="Mail them only if you answer yes. Otherwise they stay on the list, and get new codes when they are printed later."
         title={`Did ${counted(letters.length, 'letter')} come out of the printer?`}
       >
         <Button icon="print" look="link" onClick={print}>
@@ -72,7 +72,7 @@ export default observer(function Letters() {
       >
         {due > 0
           ? `Print ${counted(due, 'waiting letter')}`
-          : 'No letters wait'}
+          : 'No letters waiting'}
       </FormButton>
       {letters.length > 0 && <Batch letters={letters} />}
     </>

@@ -1,16 +1,19 @@
 import { observer } from 'mobx-react';
 import { formatMoment, joined, useStores } from '../../../src/shared.js';
 import Button from '../../common/Button.js';
-import { CATEGORIES, KINDS, OUTCOMES, STATUSES } from '../../labels.js';
+import { KINDS } from '../../labels.js';
 import { reviewerOf, summaryOf, textOf } from '../report/eventText.js';
 import {
+  caseFacts,
   incidentFacts,
   placeFacts,
   reporterFacts,
-  withValues,
 } from '../report/reportFacts.js';
 
-/** A text that can be blacked out. What is hidden of it is never rendered. */
+/**
+ * A text that can be blacked out. What is hidden of it is never rendered. Its `id` is
+ * unique in the whole copy, which an event's id alone is not.
+ */
 export const Passage = observer(function Passage({ as: Tag = 'p', id, text }) {
   const { release } = useStores();
   return <Tag data-passage={id}>{release.textOf(id) ?? text}</Tag>;
@@ -78,15 +81,6 @@ const Photos = observer(function Photos({ ids = [] }) {
   );
 });
 
-const caseFacts = (report) =>
-  withValues([
-    ['Category', CATEGORIES[report.category]],
-    ['Status', STATUSES[report.status]],
-    ['Outcome', OUTCOMES[report.outcome]],
-    ['Closed', report.closedAt && formatMoment(report.closedAt)],
-    ['Case number', report.caseNumber],
-  ]);
-
 /** One report of a release copy. The server has left out what was not chosen. */
 export default function ReleasedReport({ history, report }) {
   const { id, kind, refCode, trial } = report;
@@ -108,18 +102,18 @@ export default function ReleasedReport({ history, report }) {
       {hasReporter && (
         <FactTable facts={reporterFacts(report)} id={id} title="Reporter" />
       )}
-      {history.length > 0 && <h3>Since then</h3>}
+      {history.length > 0 && <h3>History</h3>}
       {history.map((event) => (
         <div className="released-event" key={event.id}>
           <Passage
             as="h4"
-            id={`${event.id} summary`}
+            id={`${id} ${event.id} summary`}
             text={joined(
               [summaryOf(event), formatMoment(event.at), reviewerOf(event)],
               ' · ',
             )}
           />
-          <Passage id={event.id} text={textOf(event)} />
+          <Passage id={`${id} ${event.id}`} text={textOf(event)} />
           <Photos ids={event.data.photoIds} />
         </div>
       ))}

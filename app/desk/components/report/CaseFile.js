@@ -5,33 +5,14 @@ import {
   PrintSheet,
   useStores,
 } from '../../../src/shared.js';
-import {
-  CATEGORIES,
-  KINDS,
-  OUTCOMES,
-  PRIORITIES,
-  STATUSES,
-} from '../../labels.js';
+import { KINDS } from '../../labels.js';
 import { reviewerOf, summaryOf, textOf } from './eventText.js';
 import {
+  caseFacts,
   incidentFacts,
-  withValues,
   placeFacts,
   reporterFacts,
 } from './reportFacts.js';
-
-const caseFacts = (record) =>
-  withValues([
-    ['Category', CATEGORIES[record.category]],
-    ['Status', STATUSES[record.status]],
-    ['Outcome', OUTCOMES[record.outcome]],
-    ['Closed', record.closedAt && formatMoment(record.closedAt)],
-    ['Priority', `${PRIORITIES[record.priority]}. ${record.priorityReason}`],
-    ['Assignee', record.assignee],
-    ['Case number', record.caseNumber],
-    ['Duplicate of', record.duplicateOfCode],
-    ['Hold', record.hold && 'On hold'],
-  ]);
 
 function reporterBlock({ record, reporter }) {
   if (reporter.value) return { facts: reporterFacts(reporter.value.record) };

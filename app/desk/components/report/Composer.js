@@ -118,7 +118,7 @@ export default observer(function Composer({ report: { forms, record } }) {
           ))}
           {!canBeAsked && (
             <span className="muted">
-              It has no follow-up key, so its reporter cannot be asked.
+              This reporter has no follow-up key to read a message with.
             </span>
           )}
         </div>

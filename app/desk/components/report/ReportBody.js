@@ -24,15 +24,16 @@ const TONES = { high: 'warning', urgent: 'urgent' };
 /** What to know before reading. */
 const Tags = observer(function Tags({ report: { record, related } }) {
   const { duplicateOf, duplicateOfCode, id, kind, priority } = record;
-  const { likelyDuplicate } =
-    related.value?.items.find((other) => other.id === id) ?? {};
+  // Its row follows the business's other reports, which do not change its version.
+  const row =
+    record.businessId && related.value?.items.find((other) => other.id === id);
   return (
     <div className="line wraps">
       {TONES[priority] && (
         <Tag text={record.priorityReason} tone={TONES[priority]} />
       )}
       {record.unread && <Tag icon="forum" text="Added to" tone="info" />}
-      <FindingTags report={{ ...record, likelyDuplicate }} />
+      <FindingTags report={row ?? record} />
       {record.trial && <Tag icon="science" text="Trial" tone="plain" />}
       {duplicateOf && (
         <a href={reportHref({ id: duplicateOf, kind })}>
@@ -106,8 +107,8 @@ const Reporter = observer(function Reporter({ report: { record, reporter } }) {
         </Button>
         <span className="muted" id="reporter-note">
           {isShown
-            ? 'While shown, the case file prints these too.'
-            : 'Until then they are masked in the text too. This is recorded.'}
+            ? 'A case file printed now includes these.'
+            : 'This also unmasks them in the text, and is recorded.'}
         </span>
       </div>
       <ErrorText message={reporter.error?.message} />

@@ -1,7 +1,14 @@
 import { answerOf, SECTIONS } from '../../../../rules/breachRecord.js';
 import { translator } from '../../../../rules/messages/translator.js';
 import { formatMoment, joined } from '../../../src/shared.js';
-import { CHANNELS, placeNameOf } from '../../labels.js';
+import {
+  CATEGORIES,
+  CHANNELS,
+  OUTCOMES,
+  placeNameOf,
+  PRIORITIES,
+  STATUSES,
+} from '../../labels.js';
 
 // Each gives `[label, value]` pairs, for the screen and for paper.
 
@@ -17,6 +24,23 @@ export function receivedAt({ anonymous, receivedAt: at, timeZone }) {
   const moment = formatMoment(at, timeZone);
   return anonymous ? `${moment}, to the hour` : moment;
 }
+
+export const caseFacts = (record) =>
+  withValues([
+    ['Category', CATEGORIES[record.category]],
+    ['Status', STATUSES[record.status]],
+    ['Outcome', OUTCOMES[record.outcome]],
+    ['Closed', record.closedAt && formatMoment(record.closedAt)],
+    [
+      'Priority',
+      record.priority &&
+        `${PRIORITIES[record.priority]}. ${record.priorityReason}`,
+    ],
+    ['Assignee', record.assignee],
+    ['Case number', record.caseNumber],
+    ['Duplicate of', record.duplicateOfCode],
+    ['Hold', record.hold && 'On hold'],
+  ]);
 
 export const incidentFacts = (record) =>
   withValues([
