@@ -3,10 +3,10 @@ import { PRIORITIES } from '../../rules/review.js';
 import { zoneOfCounty } from '../../rules/time.js';
 import { groupBy } from '../directory/files/groupBy.js';
 import { findBusiness } from '../directory/licenses/queries.js';
+import { reporterMask } from '../reports/cases/masking.js';
 import { priorityReason } from '../reports/cases/ranking.js';
 import { eventsOf } from '../reports/history/queries.js';
 import { KINDS } from '../reports/kinds.js';
-import { masker } from './masking.js';
 
 const EXCERPT = /^.{0,200}/su;
 
@@ -47,18 +47,15 @@ async function movedTo(db, { businessId }, filed) {
 const hasOtherBusiness = ({ businessId, kind }, filed) =>
   kind === 'complaint' && businessId && businessId !== filed.businessId;
 
-/** Masks the reporter of `filed`, and whoever signed one of its `events`. */
-export const reporterMask = (kind, filed, events) =>
-  masker(
-    [filed, ...events.map(({ data }) => data)].flatMap(KINDS[kind].reporterOf),
-  );
-
 /** Takes the reporter out of a view that has its additions. */
 function hideReporter(view, { fields, mask }) {
   const { additions, reporterFields } = KINDS[view.kind];
   const added = view[additions.field];
   for (const name of fields) view[name] = mask(view[name]);
-  for (const addition of added) addition.text = mask(addition.text);
+  for (const addition of added) {
+    addition.policeCaseNo = mask(addition.policeCaseNo);
+    addition.text = mask(addition.text);
+  }
   for (const part of [view, ...added]) {
     for (const name of reporterFields) part[name] = undefined;
   }
@@ -70,7 +67,7 @@ function viewOf(record, filed, { events, moved, reporter }) {
   const hiding = !reporter &&
     !record.anonymous && {
       fields: [...typedFields(filed), 'priorityWords'],
-      mask: reporterMask(record.kind, filed, events),
+      mask: reporterMask(KINDS[record.kind], filed, events),
     };
   // Spreading so many fields would be a tenth of an export's time.
   const view = Object.assign(filed, viewOfCase(record), {

@@ -8,6 +8,7 @@ import { Problem, valid } from '../../platform/problems.js';
 import { addOnce } from '../history/addOnce.js';
 import { aboutAddendum } from './confirmationEmail.js';
 import { confirm, otherHolders } from './confirmations.js';
+import { BREACH } from './kind.js';
 import { readReport, signatureOf, toAddendum } from './record.js';
 
 const DAILY_LIMIT = {
@@ -46,7 +47,7 @@ export async function addAddendum({ db, settings }, request) {
   const { event, isRepeat } = await addOnce(db, {
     content: { policeCaseNo, text, userId: account.userId },
     id,
-    kind: 'breach',
+    kind: BREACH,
     prepare: () => valid(checkAddendum(body)),
     reportId,
     store: (trx, place, fields) =>

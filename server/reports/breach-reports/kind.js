@@ -41,5 +41,10 @@ export const BREACH = {
   schema: storedReport,
   table: 'breachReports',
   tell: tellFiler,
-  typedFields: () => ['description', 'locationOnPremises', 'policeAgency'],
+  typedFields: () => [
+    'description',
+    'locationOnPremises',
+    'policeAgency',
+    'policeCaseNo',
+  ],
 };

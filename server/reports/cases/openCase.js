@@ -1,5 +1,6 @@
 import { HOUR_MS, texasDay, zoneOfCounty } from '../../../rules/time.js';
 import { localTime } from '../../platform/localTime.js';
+import { reporterMask } from './masking.js';
 import {
   findFiled,
   insertCase,
@@ -27,9 +28,16 @@ const SEARCHED = [
   ...['permitNumber', 'locationOnPremises', 'policeCaseNo'],
 ];
 
-/** What word search knows of a report's row, of either kind. */
-export const searchedText = (row) =>
-  SEARCHED.map((name) => row[name]).join('\n');
+/**
+ * What word search knows of a report's row. It is masked, or a search for a name
+ * would tell, unrecorded, which reports that person has filed.
+ */
+export function searchedText(kind, row, mask = reporterMask(kind, row)) {
+  const typed = kind.typedFields(row);
+  return SEARCHED.map((name) =>
+    typed.includes(name) ? mask(row[name]) : row[name],
+  ).join('\n');
+}
 
 async function describe(db, kind, row) {
   const facts = await kind.caseFacts(db, row);
@@ -42,7 +50,7 @@ async function describe(db, kind, row) {
       occurredAt: row.occurredAt,
       receivedDay: texasDay(Date.parse(facts.receivedAt)),
     },
-    text: searchedText(row),
+    text: searchedText(kind, row),
   };
 }
 

@@ -13,6 +13,7 @@ import { addOnce } from '../history/addOnce.js';
 import { eventsOf } from '../history/queries.js';
 import { additionContent } from './content.js';
 import { withoutKeys } from './followUpKeys.js';
+import { COMPLAINT } from './kind.js';
 import { insertPhotos } from './queries.js';
 
 const ADDITION = 'reporter_message';
@@ -99,7 +100,7 @@ export function addToComplaint({ db }, id, { accept, fields, photos }) {
   return addOnce(db, {
     content: additionContent(fields, photos),
     id: fields.id,
-    kind: 'complaint',
+    kind: COMPLAINT,
     prepare,
     reportId: id,
     store,

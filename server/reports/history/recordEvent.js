@@ -15,14 +15,17 @@ export const REOPENED = {
 };
 
 /** What word search knows of an event. */
-export const searchedTextOfEvent = ({ data }) =>
-  [data.text, data.policeCaseNo, data.caseNumber?.to].join('\n').trim();
+export const searchedTextOfEvent = ({ data }, mask = (text) => text) =>
+  [mask(data.text), mask(data.policeCaseNo), data.caseNumber?.to]
+    .join('\n')
+    .trim();
 
 /**
  * The one way that a locked case changes: `event` (`{ type, actor, data }`)
- * joins its history, and it takes `columns`. Resolves to the case.
+ * joins its history, and it takes `columns`. An event with a text brings the `mask`
+ * of the reporter too. Resolves to the case.
  */
-export async function recordEvent(trx, record, event, columns) {
+export async function recordEvent(trx, record, { mask, ...event }, columns) {
   const version = record.version + 1;
   await insertEvent(trx, {
     at: new Date().toISOString(),
@@ -31,7 +34,7 @@ export async function recordEvent(trx, record, event, columns) {
     caseKey: record.key,
     position: version,
   });
-  const words = searchedTextOfEvent(event);
+  const words = searchedTextOfEvent(event, mask);
   if (words) await addWords(trx, record, words);
   return updateCase(trx, record, { ...columns, version });
 }

@@ -29,7 +29,7 @@ const filtersOf = (kind) => ({
   open: yesOrNo.describe('Any status but closed.'),
   category: oneOf(REPORT_CATEGORIES),
   q: text.describe(
-    'Whole words, all of which must be in the text, place, additions, notes, messages or case number. A reference code among them works as refCode.',
+    'Whole words, all of which must be in the text, place, additions, notes, messages or case number. A report is not found by its own reporter’s name, e-mail or phone. A reference code among them works as refCode.',
   ),
   refCode: text.describe(
     'In either case, with or without dashes. It overrides all other filters.',

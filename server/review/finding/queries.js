@@ -141,6 +141,14 @@ const casesWithIds = (db, account, kind, ids) =>
     .where('id', 'in', ids)
     .$if(Boolean(kind), (query) => query.where('kind', '=', kind));
 
+/** Whether the account would see a report that had this assignee and county. */
+export async function wouldSee(db, account, { assignee, county }) {
+  const cases = sql`(select
+    cast(${assignee} as text) as assignee, cast(${county} as text) as county)`;
+  const query = db.selectFrom(cases.as('cases')).where(visibleTo(account));
+  return (await countOf(query)) > 0;
+}
+
 /** Passes a case on, or throws the 403, 404 or 410. */
 export function requireVisible(record) {
   if (record && !record.visible) throw new Problem('outside_counties');

@@ -15,6 +15,7 @@ import {
   lockReports,
   reportsWhere,
   requireVisible,
+  wouldSee,
 } from '../finding/queries.js';
 import { notifyAssignee } from '../notices/notifyReviewers.js';
 import { planChange, readChange, requireVersion } from './planChange.js';
@@ -164,8 +165,10 @@ async function undoOn(trx, account, record, undoId) {
   if (event.actor !== actor) requireSupervisor(account);
   if (event.version !== record.version) return false;
   const { before, ...changes } = event.data;
-  // These two can themselves have taken it out of the account's sight.
-  if (!record.visible && !changes.businessId && !changes.assignee) return false;
+  // The change itself may have taken it out of the account's sight.
+  const isTheirs =
+    record.visible || (await wouldSee(trx, account, { ...record, ...before }));
+  if (!isTheirs) return false;
 
   const data = mapValues(changes, ({ from, to }) => ({ from: to, to: from }));
   await recordEvent(trx, record, { actor, data, type: 'undone' }, before);

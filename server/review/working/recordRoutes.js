@@ -45,7 +45,7 @@ function write({ db, settings }, { account, body }, record, writing) {
     actor,
     content: { text },
     id,
-    kind,
+    kind: KINDS[kind],
     reportId,
     seen: version,
     async store(trx) {

@@ -1,12 +1,13 @@
 import { findBusiness } from '../../directory/licenses/queries.js';
 import { audit } from '../../platform/audit.js';
 import { Problem } from '../../platform/problems.js';
+import { reporterMask } from '../../reports/cases/masking.js';
 import { findCase, findFiled } from '../../reports/cases/queries.js';
 import { eventsOf } from '../../reports/history/queries.js';
 import { KINDS } from '../../reports/kinds.js';
 import { actorOf } from '../access.js';
 import { casesWithKeys } from '../finding/queries.js';
-import { reporterMask, viewsOf } from '../views.js';
+import { viewsOf } from '../views.js';
 
 /** Whether the reporter is shown, which is recorded first. */
 async function showsReporter(db, account, record, { reporter }) {
@@ -39,7 +40,7 @@ export async function historyOf(db, account, record, options = {}) {
   if (!filed) throw new Problem('report_erased');
   const mask = (await showsReporter(db, account, record, options))
     ? (text) => text
-    : reporterMask(kind, filed, events);
+    : reporterMask(KINDS[kind], filed, events);
 
   async function nameOf(businessId) {
     const business = await findBusiness(db, businessId);
@@ -55,6 +56,7 @@ export async function historyOf(db, account, record, options = {}) {
         ...data,
         businessId: await labelled(data.businessId, 'Name', nameOf),
         duplicateOf: await labelled(data.duplicateOf, 'Code', codeOf),
+        policeCaseNo: mask(data.policeCaseNo),
         reason: mask(data.reason),
         text: mask(data.text),
       },

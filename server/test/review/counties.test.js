@@ -73,6 +73,17 @@ onEachDatabase('reviewers with counties', ({ newApp }) => {
     assert.equal(answered(await agent.get(path), 200).county, 'Travis');
   });
 
+  it('can undo nothing in a county that is no longer theirs', async () => {
+    const former = await tools.reviewerFor('McLennan');
+    const { body } = await former.request('PATCH', `/admin${theirs.path}`, {
+      assignee: 'Waco office',
+    });
+    await addReviewer(agency.db, former.email, { counties: 'Loving' });
+    const undone = await former.post(`/admin/undo/${body.undoId}`);
+    assert.deepEqual(answered(undone, 200), { count: 0, skipped: 1 });
+    await removeReviewer(agency.db, former.email);
+  });
+
   it('may open one reporter, and export none', async () => {
     const opened = await reads(`${ours.path}?reporter=true`);
     assert.equal(opened.reporterName, NAMED.reporterName);

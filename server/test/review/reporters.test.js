@@ -3,7 +3,8 @@ import { it } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { DAY_MS, texasDay } from '../../../rules/time.js';
-import { masker } from '../../review/masking.js';
+import { masker } from '../../reports/cases/masking.js';
+import { indexAgain } from '../../reports/indexAgain.js';
 import { onEachDatabase } from '../support/databases.js';
 import { answered } from '../support/people.js';
 import { useReviewing } from '../support/reviewing.js';
@@ -30,6 +31,18 @@ it('masks a name, an address and a number, however they are written', () => {
     ['La rosada de la barra, 512-555-0199, bar@pub.example'],
   ]) {
     assert.equal(mask(text), expected ?? text);
+  }
+});
+
+it('masks a name that is joined, parted or in another script', () => {
+  for (const [name, text, expected] of [
+    ['Ana De La Cruz', 'Ask Delacruz or @anadelacruz9', 'Ask X or @X9'],
+    ['Ana DeLaCruz', 'la señora de la Cruz', 'la señora de la X'],
+    ['Pat O’Neil', 'Mr O Neil', 'Mr O X'],
+    ['Trần Đức', 'I am Duc Tran', 'I am X'],
+    ['王伟', '我是王伟的朋友', '我是X的朋友'],
+  ]) {
+    assert.equal(masker([name])(text), expected.replaceAll('X', '[reporter]'));
   }
 });
 
@@ -84,16 +97,57 @@ onEachDatabase('reporters and the audit record', ({ newApp }) => {
     assert.equal(opened.additions[0].text, 'Ask for Rosa.');
   });
 
+  it('finds no report by its own reporter, though it finds others that name them', async () => {
+    const own = await complain({
+      ...ROSA,
+      description: 'I am Rosa Peña, 512-555-0142, and I saw a zebra.',
+      placeName: 'Where Rosa works',
+    });
+    await tools.addTo(own, 'Ask for Ms. O’Neil about the zebra’s foal.');
+    await post(`${own.path}/notes`, { text: 'Mailed r.pena@people.example' });
+    const other = await complain({
+      description: 'Rosa Peña served a zebra at the bar.',
+    });
+    async function check() {
+      for (const [words, ...reports] of [
+        ['foal', own],
+        ['rosa+pena', other],
+        ['rosa', other],
+        ['5125550142'],
+        ['oneil'],
+        ['people.example'],
+      ]) {
+        const found = await tools.idsOf(`/reports?q=zebra+${words}`);
+        assert.deepEqual(
+          found,
+          reports.map(({ id }) => id),
+          words,
+        );
+      }
+    }
+    await check();
+    const cases = await agency.rows('cases');
+    await indexAgain(
+      agency.db,
+      cases.map(({ key }) => key),
+    );
+    await check();
+  });
+
   it('masks a breach report’s filer and contact', async () => {
     const holder = await agency.linkedHolder();
     const { path } = await tools.fileBreach(holder, {
       contact: 'Joe Lim, the manager, 512-555-0177',
       description: 'Ana Ruiz and the manager saw it. Ask Joe on 555-0177.',
+      policeCalled: true,
+      policeCaseNo: 'Ana has it',
     });
+    const { description, policeCaseNo } = await read(path);
     assert.equal(
-      (await read(path)).description,
+      description,
       '[reporter] and the manager saw it. Ask [reporter] on [reporter].',
     );
+    assert.equal(policeCaseNo, '[reporter] has it');
   });
 
   it('keeps a report’s trail by its code: opened, printed and exported', async () => {

@@ -1,21 +1,39 @@
+import { plainText } from '../../directory/search/text/plainText.js';
+
 const MASK = '[reporter]';
 
 const ADDRESS = /[^\s@<>(),;:"“”]{1,64}@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*/gu;
 const NUMBER = /[+(]{0,2}\d(?:[\s()./\p{Pd}]{0,3}\d){6,}/gu;
 const WORD = /[\p{L}\p{M}]+(?:['’](?!s\b)[\p{L}\p{M}]+)*/giu;
+const PART_OF_WORD = /['’]|(?=\p{Lu}\p{Ll})/u;
+// In these scripts no space ends a name.
+const UNSPACED =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]{2,}/gu;
 const MASKS_IN_A_ROW = /\[reporter\](?:[ .-]{1,2}\[reporter\])+/g;
 
 // People leave out the area code.
 const LOCAL_DIGITS = 7;
+const MAX_JOINED_PARTS = 4;
 // Parts of names that are everyday words, and name nobody.
 const PARTICLES = new Set('and de del la las los of the van von'.split(' '));
 
 const digitsOf = (text) => text.replace(/\D/g, '');
-const plain = (word) =>
-  word
-    .normalize('NFKD')
-    .replace(/[\p{M}'’]/gu, '')
-    .toLowerCase();
+const plain = (text) => plainText(text).replaceAll(' ', '');
+
+/** People join and part a name as they like: De La Cruz, Delacruz, O’Neil, Neil. */
+function spellingsOf(names) {
+  const words = names.match(WORD) ?? [];
+  const parts = words.flatMap((word) => word.split(PART_OF_WORD)).map(plain);
+  const spellings = words.map(plain);
+  for (const start of parts.keys()) {
+    for (let length = 1; length <= MAX_JOINED_PARTS; length += 1) {
+      spellings.push(parts.slice(start, start + length).join(''));
+    }
+  }
+  return new Set(
+    spellings.filter((word) => word.length > 1 && !PARTICLES.has(word)),
+  );
+}
 
 /** With and without a country code before it, or an extension after it. */
 function localNumbers(number) {
@@ -34,11 +52,8 @@ export function masker(details) {
   const addresses = (known.match(ADDRESS) ?? []).map(plain);
   const rest = known.replace(ADDRESS, ',');
   const numbers = (rest.match(NUMBER) ?? []).flatMap(localNumbers);
-  const names = new Set(
-    (rest.match(WORD) ?? [])
-      .map(plain)
-      .filter((word) => word.length > 1 && !PARTICLES.has(word)),
-  );
+  const names = spellingsOf(rest);
+  const unspaced = rest.match(UNSPACED) ?? [];
 
   const masked = (isKnown) => (found) => (isKnown(found) ? MASK : found);
   const address = masked((found) =>
@@ -48,12 +63,19 @@ export function masker(details) {
     numbers.some((one) => digitsOf(found).includes(one)),
   );
   const name = masked((found) => names.has(plain(found)));
+  const within = (run) =>
+    unspaced.reduce((so, one) => so.replaceAll(one, MASK), run);
   return (text) =>
     text
       ?.replace(ADDRESS, address)
       .replace(NUMBER, number)
+      .replace(UNSPACED, within)
       .split(MASK)
       .map((part) => part.replace(WORD, name))
       .join(MASK)
       .replace(MASKS_IN_A_ROW, MASK) ?? text;
 }
+
+/** Masks the reporter of `filed`, and whoever signed one of its `events`. */
+export const reporterMask = ({ reporterOf }, filed, events = []) =>
+  masker([filed, ...events.map(({ data }) => data)].flatMap(reporterOf));
