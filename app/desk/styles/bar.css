@@ -10,7 +10,7 @@
 
   nav {
     display: flex;
-    flex: 1 1 auto;
+    flex: 1 1 0;
     flex-wrap: wrap;
   }
 
@@ -67,7 +67,17 @@
   }
 }
 
-@media screen and (width < 720px) {
+@media screen and (1000px <= width < 1240px) {
+  .bar a {
+    padding: 0 8px;
+  }
+
+  .who {
+    max-width: 150px;
+  }
+}
+
+@media screen and (width < 1000px) {
   .bar nav {
     flex: 1 0 100%;
     flex-wrap: nowrap;
@@ -80,7 +90,9 @@
   .bar .brand {
     margin-right: auto;
   }
+}
 
+@media screen and (width < 720px) {
   .who {
     display: none;
   }

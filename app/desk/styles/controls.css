@@ -108,7 +108,7 @@
   padding: 6px 10px;
 
   > :is(.grows, :has([type='search'])) {
-    flex: 1 1 200px;
+    flex: 1 1 150px;
   }
 
   &.labeled {
