@@ -5,6 +5,7 @@ const MASK = '[reporter]';
 const ADDRESS = /[^\s@<>(),;:"“”]{1,64}@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*/gu;
 const NUMBER = /[+(]{0,2}\d(?:[\s()./\p{Pd}]{0,3}\d){6,}/gu;
 const WORD = /[\p{L}\p{M}]+(?:['’](?!s\b)[\p{L}\p{M}]+)*/giu;
+const ASCII_WORD = /^[A-Za-z]+$/;
 const PART_OF_WORD = /['’]|(?=\p{Lu}\p{Ll})/u;
 // In these scripts no space ends a name.
 const UNSPACED =
@@ -18,7 +19,11 @@ const MAX_JOINED_PARTS = 4;
 const PARTICLES = new Set('and de del la las los of the van von'.split(' '));
 
 const digitsOf = (text) => text.replace(/\D/g, '');
-const plain = (text) => plainText(text).replaceAll(' ', '');
+// An export puts every word through this, and most need no more than lower case.
+const plain = (text) =>
+  ASCII_WORD.test(text)
+    ? text.toLowerCase()
+    : plainText(text).replaceAll(' ', '');
 
 /** People join and part a name as they like: De La Cruz, Delacruz, O’Neil, Neil. */
 function spellingsOf(names) {

@@ -18,6 +18,8 @@ import { useReviewing } from '../support/reviewing.js';
 const CANARY = 'zyzzyvaqx';
 const text = (what) => `The ${what} tells of a ${CANARY} with a gun.`;
 const email = (name) => `${name}.${CANARY}@people.example`;
+// Another word than the canary itself, since search leaves a reporter's name out.
+const NAME = `Rosa ${CANARY}son`;
 const PHONE = '(512) 555-0142';
 const POSITION = { lat: 30.2671234, lon: -97.7431234 };
 
@@ -37,7 +39,7 @@ const COMPLAINT = {
   placeAddress: `9 ${CANARY} St, Austin, TX 78701`,
   placeName: text('place'),
   reporterEmail: email('reporter'),
-  reporterName: `Rosa ${CANARY}`,
+  reporterName: NAME,
   reporterPhone: PHONE,
 };
 
@@ -60,7 +62,7 @@ onEachDatabase(
         agency.mail,
         email('cook'),
       );
-      const displayName = `Sam ${CANARY}`;
+      const displayName = NAME;
       answered(
         await employee.join(holder.permit, holder.authCode, { displayName }),
         200,
@@ -105,7 +107,7 @@ onEachDatabase(
 
     async function enterAndRelease({ permit }) {
       const how = { channel: 'phone', receivedAt: new Date().toISOString() };
-      const filer = { filerEmail: email('filer'), filerName: text('filer') };
+      const filer = { filerEmail: email('filer'), filerName: NAME };
       const entered = [
         await post('/complaints', newComplaint({ ...COMPLAINT, ...how })),
         await post(
