@@ -8,6 +8,7 @@ import { deleteAllSignIns } from '../people/accounts/queries.js';
 import { audit, OPERATOR } from '../platform/audit.js';
 import { connect, explainFailure } from '../platform/db/connect.js';
 import { copyToPostgres } from '../platform/db/copyToPostgres.js';
+import { emptyLog } from '../platform/db/disk.js';
 import { keyBeside, writeKey } from '../platform/db/encryption/keyFile.js';
 import {
   keyRecordIfAny,
@@ -99,16 +100,16 @@ const loadPostgres = (file, settings, show) =>
       await copyToPostgres(file, trx, (table) => show(`Loading ${table}`));
       await markKeySaved(trx);
     }),
-  ).catch((error) => Promise.reject(explainFailure(settings, error, 'loaded')));
+  );
 
 /** Brings a copy up to date, and only then puts it in place: all of it, or nothing. */
 async function load(file, settings, show) {
   const dataDir = path.join(settings.dataDir, 'restoring');
   const working = { dataDir, keyFile: settings.keyFile };
   const clear = () => rm(dataDir, { force: true, recursive: true });
-  await clear();
-  await mkdir(dataDir, { recursive: true });
   try {
+    await clear();
+    await mkdir(dataDir, { recursive: true });
     show('Reading the backup');
     await unpack(file, working);
     await using(await connect(working), async (db) => {
@@ -117,6 +118,8 @@ async function load(file, settings, show) {
         pauseMs: 0,
       });
       await endAccess(db);
+      // Only the file itself is moved. To close it would not tell of a full disk.
+      await emptyLog(db);
     });
     if (settings.databaseUrl) {
       await loadPostgres(sqliteFile(working), settings, show);
@@ -124,6 +127,8 @@ async function load(file, settings, show) {
       await requireEmpty(settings);
       await rename(sqliteFile(working), sqliteFile(settings));
     }
+  } catch (error) {
+    throw explainFailure(settings, error, 'loaded');
   } finally {
     await clear();
   }
@@ -148,7 +153,7 @@ export async function restore(settings, name, { finish }) {
   if (finish) {
     if (await isEmpty(settings)) {
       throw new OperatorError(
-        'The database has no reports or tables. Run pg_restore first.',
+        'The database has no tables. Run pg_restore first.',
       );
     }
     await withDatabase(({ db }) => endAccess(db))(settings);

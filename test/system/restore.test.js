@@ -128,7 +128,7 @@ onEachDatabase('restore', ({ name, newApp, newDatabase, newEnv }) => {
         [other('half', readFileSync(file).subarray(0, 100_000))],
         /cannot be restored/,
       ],
-      [['--finish'], /no reports/],
+      [['--finish'], /no tables/],
     ]) {
       const { code, stderr } = await runCommand(['restore', ...args], env);
       assert.equal(code, 1);
