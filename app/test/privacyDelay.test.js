@@ -57,17 +57,35 @@ test.each([
   expect(statuses(...reports)).toEqual(['submitted', 'submitted']);
 });
 
-test('a named report waits for an anonymous one whose reply was lost, but not forever', async () => {
-  const { network } = scene.world;
+test.each([
+  ['a named report waits for an anonymous one', {}, NAMED],
+  ['an anonymous report waits for a named one', NAMED, {}],
+])('%s whose reply was lost, but not forever', async (title, first, second) => {
   const complaints = await launch(scene.world);
-  network.set(({ body }) => !body.includes('Rosa') && 'dropReply');
-  await file(complaints);
-  const named = await file(complaints, NAMED);
-  expect(named.entry().status).toBe('queued');
+  scene.world.network.set(
+    ({ body }) => body.includes('Rosa') === (first === NAMED) && 'dropReply',
+  );
+  await file(complaints, first);
+  const waiting = await file(complaints, second);
+  expect(waiting.entry().status).toBe('queued');
 
   now += 61 * MINUTE_MS;
   await complaints.outbox.sender.sendDue();
-  expect(named.entry().status).toBe('submitted');
+  expect(waiting.entry().status).toBe('submitted');
+});
+
+test('a report that is to leave no trace stores no wait and no token when it goes later', async () => {
+  const complaints = await launch(scene.world);
+  phone.setOnline(false);
+  await complaints.draft.keepNothing(true);
+  const report = await file(complaints);
+  await complaints.forget();
+  phone.setOnline(true);
+  await complaints.outbox.sender.restart();
+
+  expect(Object.keys(phone.storage())).toEqual([`complaint:${report.id}`]);
+  const named = await file(complaints, NAMED);
+  expect(statuses(report, named)).toEqual(['submitted', 'queued']);
 });
 
 test('whatever the order of filing, outages and restarts, the two kinds arrive 10 minutes apart', async () => {

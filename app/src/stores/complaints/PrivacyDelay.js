@@ -39,13 +39,14 @@ export default class PrivacyDelay {
     this.dropEnded();
   }
 
-  beginAfter({ anonymous }) {
+  /** A stored wait would tell of a report that is to leave no trace. */
+  async beginAfter({ anonymous, keepNothing }) {
     const { max, min } = this.#waitMs;
     const begun = Object.values(KINDS)
       .filter((kind) => kind !== KINDS[anonymous])
       .map((kind) => [kind, Date.now() + min + Math.random() * (max - min)]);
     this.waits = { ...this.waits, ...Object.fromEntries(begun) };
-    return bestEffort(this.#storage.set(KEY, this.waits));
+    if (!keepNothing) await bestEffort(this.#storage.set(KEY, this.waits));
   }
 
   dropEnded() {

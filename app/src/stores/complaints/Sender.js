@@ -187,12 +187,14 @@ export default class Sender {
   }
 
   #backOff(entry, error, { aborted }) {
-    const { delay, firstRetryMs } = this.#needs;
+    const { delay, firstRetryMs, saved } = this.#needs;
     const retry = nextRetry(this.retries.get(entry.id), error, firstRetryMs);
     if (!aborted) this.retries.set(entry.id, retry);
     // With no answer it may have arrived all the same. Only the first such try
     // counts, or a stuck report would hold the others forever.
-    const isInDoubt = entry.unsent && isUnanswered(retry) && retry.tries === 1;
-    if (isInDoubt && entry.anonymous !== false) delay.beginAfter(entry);
+    const hasLeft =
+      entry.unsent && saved.byId.get(entry.id)?.mayHaveArrived !== false;
+    if (hasLeft && isUnanswered(retry) && retry.tries === 1)
+      delay.beginAfter(entry);
   }
 }

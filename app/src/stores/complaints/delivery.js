@@ -22,16 +22,16 @@ const receiptOf = ({ refCode, trial }) => ({
 /** Returns a function that gives the day's random token for the daily limit. */
 function dailyToken(storage) {
   let today;
-  async function tokenFor(day) {
+  async function tokenFor(day, keepNothing) {
     const stored = await bestEffort(storage.get(TOKEN_KEY));
     if (stored?.day === day) return stored.token;
     const token = newId();
-    await bestEffort(storage.set(TOKEN_KEY, { day, token }));
+    if (!keepNothing) await bestEffort(storage.set(TOKEN_KEY, { day, token }));
     return token;
   }
-  return () => {
+  return ({ keepNothing }) => {
     const day = texasDay(Date.now());
-    if (today?.day !== day) today = { day, token: tokenFor(day) };
+    if (today?.day !== day) today = { day, token: tokenFor(day, keepNothing) };
     return today.token;
   };
 }
@@ -65,7 +65,7 @@ export default function delivery({
       ? api.sendAddition({ ...options, fields: unsent.fields })
       : api.sendComplaint({
           ...options,
-          deviceToken: await deviceToken(),
+          deviceToken: await deviceToken(entry),
           fields: {
             ...unsent.fields,
             followUpKey,
