@@ -13,8 +13,9 @@ import {
   keyRecordIfAny,
   requireKey,
 } from '../platform/db/encryption/unlock.js';
-import { openDatabase, sqliteFile } from '../platform/db/open.js';
+import { openDatabase } from '../platform/db/open.js';
 import OperatorError from '../platform/OperatorError.js';
+import { requireDatabase } from './withDatabase.js';
 
 const NOT_ENCRYPTED =
   'What an earlier release stored is not all encrypted yet, so anyone who gets this backup can read it.';
@@ -25,11 +26,7 @@ function checkBackup(settings, file) {
       'This command copies the embedded database. With DATABASE_URL set, use pg_dump.',
     );
   }
-  if (!existsSync(sqliteFile(settings))) {
-    throw new OperatorError(
-      `There is no database in ${settings.dataDir}. Set DATA_DIR as the server has it.`,
-    );
-  }
+  requireDatabase(settings);
   if (!existsSync(path.dirname(file))) {
     throw new OperatorError(`The folder ${path.dirname(file)} does not exist.`);
   }

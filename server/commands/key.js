@@ -2,9 +2,9 @@ import path from 'node:path';
 import { audit, OPERATOR } from '../platform/audit.js';
 import { readKey, writeKey } from '../platform/db/encryption/keyFile.js';
 import { markKeySaved } from '../platform/db/encryption/unlock.js';
-import { withDatabase } from './withDatabase.js';
+import { withExistingDatabase } from './withDatabase.js';
 
-export const save = withDatabase(async ({ db, settings }, name) => {
+export const save = withExistingDatabase(async ({ db, settings }, name) => {
   const file = path.resolve(name);
   await writeKey(file, await readKey(settings.keyFile));
   await db.transaction().execute(async (trx) => {

@@ -15,7 +15,7 @@ const roleOf = ({ counties, supervisor }) =>
 export const add = withDatabase(async ({ db }, email, options) => {
   const role = await addReviewer(db, email, options);
   console.log(
-    `${email} is a ${roleOf(role)}, and sets up an authenticator app at the first sign-in.`,
+    `${email} is a ${roleOf(role)}. A new reviewer sets up an authenticator app at the first sign-in.`,
   );
 });
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { statSync, writeFileSync } from 'node:fs';
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
 import net from 'node:net';
 import path from 'node:path';
@@ -101,6 +101,17 @@ onSqlite('a command', ({ newEnv }) => {
     writeFileSync(file, 'These are not the bytes of a database. '.repeat(50));
     assertRefused(await start({ DATA_DIR }), /DATA_DIR.*not a database/);
     assertRefused(await start({ DATA_DIR: file }), /DATA_DIR/);
+  });
+
+  it('neither saves a new key nor purges where the server has no database', async () => {
+    const env = await newEnv();
+    for (const args of [
+      ['key', 'save', path.join(env.DATA_DIR, 'saved.key')],
+      ['purge', '--before', '2020-01-01'],
+    ]) {
+      assertRefused(await runCommand(args, env), /no database.*DATA_DIR/);
+    }
+    assert.deepEqual(readdirSync(env.DATA_DIR), []);
   });
 
   it('names a file that is not there, and keeps its own private', async () => {

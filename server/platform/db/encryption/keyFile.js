@@ -3,7 +3,7 @@ import { open, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import OperatorError from '../../OperatorError.js';
 
-export const HOW_TO_MAKE = 'openssl rand -base64 32 > FILE';
+export const HOW_TO_MAKE = '(umask 077; openssl rand -base64 32 > FILE)';
 
 // At least 32 bytes in base64. Hex fits too.
 const KEY = /^[\w+/=-]{43,}$/;
