@@ -13,6 +13,7 @@ const LAYERS = ['platform', 'directory', 'people', 'reports', 'review'];
 const ABOVE_ALL = [
   'app.js',
   'commands',
+  'encryptOldData.js',
   'health',
   'jobs.js',
   'licenseListeners.js',

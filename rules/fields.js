@@ -33,7 +33,7 @@ export const optional = (schema) =>
     .optional();
 
 /** Takes a number, or one as a form or a query string spells it. */
-export const numeric = (schema) =>
+const numeric = (schema) =>
   z.preprocess(
     (value) =>
       typeof value === 'string' &&

@@ -11,15 +11,15 @@ import { validate } from './validate.js';
 const CROCKFORD = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 export const REF_CODE_LENGTH = 8;
-export const FOLLOW_UP_KEY_LENGTH = 16;
-export const MAX_ADDITION_LENGTH = DESCRIPTION_LENGTH.max;
+const FOLLOW_UP_KEY_LENGTH = 16;
+const MAX_ADDITION_LENGTH = DESCRIPTION_LENGTH.max;
 export const ADDITIONS_PER_REPORT_PER_DAY = 10;
 export const MAX_ADDITIONS_PER_REPORT = 50;
 
 /** A report that was closed as spam shows only as closed. */
 export const REPORTER_OUTCOMES = OUTCOMES.filter((one) => one !== 'spam');
 
-export const randomCode = (length) =>
+const randomCode = (length) =>
   Array.from(
     globalThis.crypto.getRandomValues(new Uint8Array(length)),
     (byte) => CROCKFORD[byte % CROCKFORD.length],
@@ -46,7 +46,7 @@ const codeOf = (length, wrong) =>
     .overwrite((typed) => readCode(tidyCode(typed)))
     .length(length, wrong);
 
-export const refCode = codeOf(REF_CODE_LENGTH, 'requests.refCode');
+const refCode = codeOf(REF_CODE_LENGTH, 'requests.refCode');
 export const followUpKey = codeOf(FOLLOW_UP_KEY_LENGTH, 'requests.followUpKey');
 
 export const threadRequest = z.object({ refCode, followUpKey });
@@ -57,7 +57,7 @@ export const reportByCode = z.object({
   followUpKey: optional(followUpKey),
 });
 
-export const additionText = optional(
+const additionText = optional(
   paragraphs('requests.emptyAddition', MAX_ADDITION_LENGTH),
 );
 

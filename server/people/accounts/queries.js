@@ -18,7 +18,7 @@ export const toAccount = (row) =>
   };
 
 /** A closed account gives up its e-mail address. */
-export const openAccounts = (db) =>
+const openAccounts = (db) =>
   db.selectFrom('accounts').where('email', 'is not', null);
 
 const findBy = (column) => async (db, value) =>

@@ -10,7 +10,7 @@ import { REPORTER_OUTCOMES } from '../../../rules/followUp.js';
 
 const status = z.enum(COMPLAINT_STATUSES);
 
-export const listedComplaint = z.object({
+const listedComplaint = z.object({
   id: z.string(),
   refCode: z.string(),
   businessId: z.string().nullable(),

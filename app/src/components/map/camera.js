@@ -10,7 +10,7 @@ const PADDING = { across: 44, down: 80 };
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 18;
 
-export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
+const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** The world's width in screen points. */
 export const scaleAt = (zoom) => 256 * 2 ** zoom;

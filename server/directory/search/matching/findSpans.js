@@ -60,10 +60,10 @@ export function spansCoveringQuery(all, wordCount) {
   );
 }
 
-export const postingsIn = (spans) =>
+const postingsIn = (spans) =>
   spans.reduce((sum, { end, start }) => sum + end - start, 0);
 
-export const spansWith = (word, spans) =>
+const spansWith = (word, spans) =>
   spans.filter(
     ({ firstWord, nextWord }) => firstWord <= word && word < nextWord,
   );
@@ -82,7 +82,7 @@ export function byRarity(all, wordCount) {
  * Which typos count. `shortest` is the fewest letters that the typed text or the
  * one it is taken for must have; `shortestPrefix` is the same for an unfinished word.
  */
-export const TYPOS = {
+const TYPOS = {
   likely: { inFirstLetter: false, shortest: 5, shortestPrefix: Infinity },
   any: { inFirstLetter: true, shortest: 4, shortestPrefix: 6 },
 };
