@@ -118,14 +118,14 @@ onEachDatabase('what 0.2.0 stored', ({ name, newDatabase, newEnv }) => {
 });
 
 /** Leaves pages as years of 0.2.0 do: split, refilled, and freed without being zeroed. */
-function churn(file) {
+function churn(file, count) {
   const sqlite = new Database(file);
   sqlite.pragma('secure_delete = off');
   const add = sqlite.prepare(`
     insert into outbox (rowid, id, sending_id, recipient, subject, text, html, keep, state, due_at, held_until)
     values (random(), ?, '', '', '', ?, '', 1, 'sent', '', '')`);
   sqlite.transaction(() => {
-    for (let n = 0; n < 2000; n += 1) {
+    for (let n = 0; n < count; n += 1) {
       add.run(randomUUID(), 'zyzzyvaqx '.repeat(n % 40 ? n % 90 : 2000));
     }
     sqlite.exec("delete from outbox where sending_id = '' and id < '4'");
@@ -134,14 +134,21 @@ function churn(file) {
 }
 
 onSqlite('what 0.2.0 moved or deleted', ({ newDatabase, newEnv }) => {
-  it('is left in no page of the file or its log, and no row is lost', async () => {
+  async function encryptChurned(count) {
     const env = await newEnv();
     await restoreDatabase(env, {}, '0.2.0');
-    churn(sqliteFile({ dataDir: env.DATA_DIR }));
+    churn(sqliteFile({ dataDir: env.DATA_DIR }), count);
     const { db, settings } = await newDatabase(env);
     const before = await whatIsRead(db);
     await encryptOldData(db, { pauseMs: 0 });
-    await assertNoTrace(settings, ['zyzzyvaqx']);
     assert.deepEqual(await whatIsRead(db), before);
+    return settings;
+  }
+
+  it('is left in no page of the file or its log', async () => {
+    await assertNoTrace(await encryptChurned(2000), ['zyzzyvaqx']);
   });
+
+  it('costs no row of a table that is rewritten in ranges', () =>
+    encryptChurned(3200));
 });

@@ -8,7 +8,8 @@ import { ENCRYPTED, ENCRYPTED_AT_ONCE } from './columns.js';
 // encrypted. VACUUM would clear SQLite of them, but with a second copy on the disk
 // and no writes meanwhile. These generators do it in short steps.
 
-const ROWS_AT_ONCE = 400;
+const SMALL_TABLE = 2000;
+const RANGES = [400, 290];
 const PAGES_AT_ONCE = 256;
 
 // Photos move to new pages as they are encrypted, and cases hold no word of their own.
@@ -32,14 +33,13 @@ function layoutOf(sqlite, table) {
 /**
  * When SQLite moves a row to another page, it may leave a copy in the old page's
  * unused space, which `secure_delete` zeroes only when that page is freed. To
- * delete a range of rows and write it again frees its pages, but for those at its
- * ends. So the ranges overlap by half.
+ * delete a range of `limit` rows and write it again frees all its pages but one or
+ * two at its ends, so the ranges overlap by half. With -1, it frees every page.
  */
-function* rewriteRows(sqlite, table) {
+function* rewriteRows(sqlite, table, limit) {
   const { columns, key } = layoutOf(sqlite, table);
   const marks = (names) => names.map(() => '?');
   const keyOf = (row) => row.slice(0, key.length);
-  const limit = ENCRYPTED_AT_ONCE.includes(table) ? -1 : ROWS_AT_ONCE;
   const bound = (text, ...values) =>
     sqlite
       .prepare(text)
@@ -70,6 +70,19 @@ function* rewriteRows(sqlite, table) {
       start = isLast ? undefined : keyOf(rows[limit / 2]);
     };
   } while (start);
+}
+
+/** A large table goes twice, with its ranges' ends in other places. */
+function* rewriteTable(sqlite, table) {
+  const count = sqlite
+    .prepare(
+      `select count(*) from (select 1 from ${table} limit ${SMALL_TABLE})`,
+    )
+    .pluck()
+    .get();
+  const isSmall = count < SMALL_TABLE || ENCRYPTED_AT_ONCE.includes(table);
+  for (const limit of isSmall ? [-1] : RANGES)
+    yield* rewriteRows(sqlite, table, limit);
 }
 
 /** Earlier releases left deleted rows in free pages. To use a page overwrites it. */
@@ -109,7 +122,7 @@ export async function clearLeftovers(db, pause) {
   try {
     sqlite.exec('pragma foreign_keys = off; pragma secure_delete = on');
     for (const steps of [
-      ...TABLES.map((table) => rewriteRows(sqlite, table)),
+      ...TABLES.map((table) => rewriteTable(sqlite, table)),
       overwriteFreePages(sqlite),
     ]) {
       for (const step of steps) {
