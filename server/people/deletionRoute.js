@@ -36,7 +36,7 @@ export default async function deletionRoute(app) {
     schema: {
       summary: 'Delete the account',
       description:
-        'Ends its links and sign-ins, and erases its name and address. Filed breach reports and the audit record are the agency’s, and stay. A holder that removed or employed this address still knows it. A reviewer gives the second factor first.',
+        'Ends its links and sign-ins, replaces the employees’ codes that it knew, and erases its name and address. Filed breach reports and the audit record are the agency’s, and stay. A holder that removed or employed this address still knows it. A reviewer gives the second factor first.',
       response: { 204: z.undefined() },
     },
     async handler(request, reply) {

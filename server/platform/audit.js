@@ -6,22 +6,30 @@ export const OPERATOR = 'operator';
 export const LICENSE_IMPORT = 'license import';
 
 /**
- * Records who did what to each subject, in the transaction that does it. `detail`
- * is an object. The record outlives a purge, so nothing of a report's text belongs in it.
+ * Records who did what, in the transaction that does it. Each entry is
+ * `{ subjectId, detail }`, and `detail` is an object. The record outlives a purge,
+ * so nothing of a report's text belongs in it.
  */
-export async function auditEach(trx, actor, action, subjectIds, detail) {
-  if (subjectIds.length === 0) return;
-  const entry = {
+export async function auditAll(trx, actor, action, entries) {
+  if (entries.length === 0) return;
+  const at = new Date().toISOString();
+  const rows = entries.map(({ detail, subjectId }) => ({
     action,
     actor,
-    at: new Date().toISOString(),
+    at,
     detail: detail ? JSON.stringify(detail) : null,
-  };
-  await trx
-    .insertInto('auditRecord')
-    .values(subjectIds.map((subjectId) => ({ ...entry, subjectId })))
-    .execute();
+    subjectId,
+  }));
+  await trx.insertInto('auditRecord').values(rows).execute();
 }
+
+export const auditEach = (trx, actor, action, subjectIds, detail) =>
+  auditAll(
+    trx,
+    actor,
+    action,
+    subjectIds.map((subjectId) => ({ detail, subjectId })),
+  );
 
 export const audit = (trx, actor, action, subjectId, detail) =>
   auditEach(trx, actor, action, [subjectId], detail);

@@ -1,7 +1,6 @@
 // How an account becomes a holder.
 import { DAY_MS } from '../../../rules/time.js';
 import { permitsOfHolders } from '../../directory/licenses/queries.js';
-import { audit } from '../../platform/audit.js';
 import { domainOf } from '../../platform/emailAddresses.js';
 import { lasting, spend } from '../../platform/limits/counters.js';
 import { Problem } from '../../platform/problems.js';
@@ -81,10 +80,7 @@ async function linkHolder(trx, settings, actor, { account, permits, proof }) {
     { dismissed: 1, revokedFor: 'became_holder', state: 'revoked' },
   );
   await ensureAuthCodes(trx, numbers);
-  for (const { id, permitNumber } of made) {
-    const detail = { email, permitNumber, proof: proof.proof };
-    await audit(trx, actor, 'holder_linked', id, detail);
-  }
+  await queries.auditLinks(trx, actor, 'holder_linked', made, 'proof');
   // A newcomer could go on to any permit, so every holder hears of the first.
   const told = await (first
     ? queries.linkedHolders(trx, numbers)

@@ -3,7 +3,7 @@ import {
   isOwnHolder,
 } from '../../directory/licenses/holders.js';
 import { findPermits } from '../../directory/licenses/queries.js';
-import { audit, LICENSE_IMPORT } from '../../platform/audit.js';
+import { LICENSE_IMPORT } from '../../platform/audit.js';
 import { takeAccessLock } from '../accounts/guards.js';
 import { closeDemoAccounts } from '../accounts/queries.js';
 import { notify, permitSuspended } from './notices.js';
@@ -62,10 +62,14 @@ async function followHolders(trx, changes, settings) {
 // could be. None may carry over to a real permit or holder of the same number.
 async function retireSample(trx) {
   const live = await queries.findLinks(trx, LIVE);
-  for (const { email, id, permitNumber } of live) {
-    const detail = { email, permitNumber, reason: 'sample_retired' };
-    await audit(trx, LICENSE_IMPORT, 'link_revoked', id, detail);
-  }
+  const ended = live.map((link) => ({ ...link, reason: 'sample_retired' }));
+  await queries.auditLinks(
+    trx,
+    LICENSE_IMPORT,
+    'link_revoked',
+    ended,
+    'reason',
+  );
   const domains = await queries.listDomains(trx);
   await queries.forgetEverything(trx);
   const closedAccounts = await closeDemoAccounts(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { inBatches } from '../../directory/files/batches.js';
+import { auditAll } from '../../platform/audit.js';
 import { mailboxOf } from '../../platform/emailAddresses.js';
 import { pageOf } from '../../platform/paging.js';
 
@@ -57,6 +58,16 @@ export const findLinks = (db, which) =>
 export const findLink = (db, which) =>
   oldestFirst(matching(db, which)).limit(1).executeTakeFirst();
 
+/** All of one account's links. Its details are decrypted once, not for each. */
+export async function findOwnLinks(db, userId) {
+  const { displayName, email, language } =
+    (await findLink(db, { userId })) ?? {};
+  const rows = await selectRows(db, 'permitLinks', { userId });
+  return rows
+    .map((row) => ({ ...row, displayName, email, language }))
+    .sort((a, b) => a.seq - b.seq);
+}
+
 const underHolders = (db, ids, which) =>
   matching(db, which).where((where) =>
     where.or([
@@ -103,6 +114,17 @@ export async function nextLinkedAt(db, provedFor) {
 
 export const updateLinks = (db, which, columns) =>
   db.updateTable('permitLinks').set(columns).where(picking(which)).execute();
+
+/** Records an act on each link, with its account, its permit and its `field`. */
+export async function auditLinks(trx, actor, action, links, field) {
+  const entries = links.map(({ email, id, permitNumber, ...link }) => ({
+    detail: { email, permitNumber, [field]: link[field] },
+    subjectId: id,
+  }));
+  for (const batch of inBatches(entries)) {
+    await auditAll(trx, actor, action, batch);
+  }
+}
 
 export const deleteLinks = (db, which) => deleteRows(db, 'permitLinks', which);
 

@@ -1,5 +1,4 @@
 // Every way in which a link ends. The reasons are the keys of `links.revokedFor`.
-import { audit } from '../../platform/audit.js';
 import { Problem } from '../../platform/problems.js';
 import {
   bySeniority,
@@ -26,13 +25,15 @@ const because = (reason, links) => links.map((link) => ({ ...link, reason }));
 /** Revokes links, each for its `reason`, and tells each account but the actor's. */
 async function revokeLinks(trx, settings, actor, links) {
   const live = links.filter(({ state }) => state !== 'revoked');
-  for (const { email, id, permitNumber, reason, state } of live) {
-    const columns = { ...NO_LETTER, revokedFor: reason, state: 'revoked' };
-    if (state === 'linked') columns.unlinkedAt = new Date().toISOString();
+  const unlinkedAt = new Date().toISOString();
+  const ids = live.map(({ id }) => id);
+  await queries.updateLinks(trx, { id: ids, state: 'linked' }, { unlinkedAt });
+  for (const revokedFor of new Set(live.map(({ reason }) => reason))) {
+    const id = ids.filter((_, at) => live[at].reason === revokedFor);
+    const columns = { ...NO_LETTER, revokedFor, state: 'revoked' };
     await queries.updateLinks(trx, { id }, columns);
-    const detail = { email, permitNumber, reason };
-    await audit(trx, actor, 'link_revoked', id, detail);
   }
+  await queries.auditLinks(trx, actor, 'link_revoked', live, 'reason');
   const told = live.filter(({ email }) => email !== actor);
   await notify(trx, settings, told, linkEnded);
 }
@@ -61,15 +62,12 @@ const accountsLinks = (trx, link) =>
 
 const managedBy = (held) => (link) => held.some((own) => manages(own, link));
 
-async function leave(trx, settings, email, links) {
-  await revokeLinks(trx, settings, email, because('withdrawn', links));
-  const held = permitsOf(links.filter(isLinkedHolder));
-  await replaceAuthCodes(trx, settings, email, held);
-}
-
 /** Withdraws the account's own claim or link, or dismisses a revoked one. */
 export async function withdrawOwnLink(trx, settings, link) {
-  await leave(trx, settings, link.email, [link]);
+  await revokeLinks(trx, settings, link.email, because('withdrawn', [link]));
+  if (isLinkedHolder(link)) {
+    await replaceAuthCodes(trx, settings, link.email, [link.permitNumber]);
+  }
   // Links that were revoked together are dismissed together.
   const { holderId, id, role, state, userId } = link;
   const which =
@@ -80,9 +78,11 @@ export async function withdrawOwnLink(trx, settings, link) {
 /**
  * Ends and forgets the links of an account that is being deleted, within `actAs`.
  * Its holders still know the address of someone whom they removed or employed.
+ * They could no longer remove it, so the codes that it knew are replaced now.
  */
 export async function endAccountLinks(trx, settings, { email, userId }) {
-  await leave(trx, settings, email, await queries.findLinks(trx, { userId }));
+  const links = await queries.findLinks(trx, { userId });
+  await lockOut(trx, settings, email, because('withdrawn', links));
   await queries.deleteLinks(trx, { userId });
 }
 

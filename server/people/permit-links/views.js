@@ -56,7 +56,7 @@ async function countUnlinked(db, held) {
 }
 
 /**
- * Gives each of an account's links as a holder its code and its people. A holder
+ * Gives each of an account's links as a holder its people. A holder
  * or a claim on a permit that the account has not linked is listed on the most
  * senior link that manages it.
  */
@@ -68,9 +68,6 @@ async function addHoldersFields(db, held) {
     Object.assign(link, { claims: [], employees: [], holders: [] });
     link.lastHolder = true;
     link.unlinkedPermits = unlinked.get(link.holderId) ?? 0;
-  }
-  for (const one of await queries.findAuthCodes(db, permitsOf(held))) {
-    byPermit.get(one.permitNumber).authCode = one.code;
   }
 
   const ids = new Set(held.flatMap((link) => [link.holderId, link.provedFor]));
@@ -90,14 +87,19 @@ async function addHoldersFields(db, held) {
   }
 }
 
+async function addCodes(db, held) {
+  const rows = await queries.findAuthCodes(db, permitsOf(held));
+  const codes = new Map(rows.map((row) => [row.permitNumber, row.code]));
+  for (const link of held) link.authCode = codes.get(link.permitNumber);
+}
+
 /** An account's links as it sees them: all of them, or the one with `id`. */
 export async function ownViews(db, userId, id) {
-  const links = await queries.findLinks(db, { userId });
+  const links = await queries.findOwnLinks(db, userId);
   await addHoldersFields(db, links.filter(isLinkedHolder).sort(bySeniority));
-  return withPermits(
-    db,
-    links.filter((link) => (id ? link.id === id : !link.dismissed)),
-  );
+  const shown = links.filter((link) => (id ? link.id === id : !link.dismissed));
+  await addCodes(db, shown.filter(isLinkedHolder));
+  return withPermits(db, shown);
 }
 
 export async function ownView(db, { id, userId }) {

@@ -74,6 +74,25 @@ onEachDatabase('deleting an account', ({ newApp }) => {
     assert.equal(answered(await again.claim(permit), 200).state, 'pending');
   });
 
+  it('replaces each code that it knew, as nobody can remove it any more', async () => {
+    const { owner, permits } = await agency.linkedHolder({}, {});
+    const employee = await agency.signIn();
+    const codes = [];
+    for (const permit of permits) {
+      codes.push(answered(await owner.claim(permit), 200).authCode);
+      answered(await employee.join(permit, codes.at(-1)), 200);
+    }
+    await employee.remove(await employee.linkTo(permits[1]));
+    answered(await deleteAccount(employee), 204);
+
+    const again = await agency.signIn(employee.email);
+    for (const [at, permit] of permits.entries()) {
+      answered(await again.join(permit, codes[at]), 403);
+    }
+    const subjects = (await agency.inboxOf(owner.email)).map((m) => m.subject);
+    assert.match(subjects.join(), /The code for employees has changed/);
+  });
+
   it('takes a reviewer’s second factor, and is recorded', async () => {
     const email = newEmail();
     await addReviewer(agency.db, email);
