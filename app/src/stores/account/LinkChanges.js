@@ -63,12 +63,15 @@ export default class LinkChanges {
 
   /** Removes one of `peopleOf`'s people, from each holder that they are listed under. */
   async remove({ email, linkIds }) {
-    for (const [holderId, id] of linkIds) {
-      await this.#change(this.#api.removeLink(id), (links) => {
+    for (const [at, [holderId, id]] of [...linkIds].entries()) {
+      const isGone = (links) => {
         const held = links.filter((link) => link.permitHolderId === holderId);
         const people = everyOther(held, 'employees', 'holders');
         return people.every((one) => one.email !== email);
-      });
+      };
+      // The file can give one holder two ids, and one removal covers both.
+      if (at > 0 && isGone(this.#list.value)) continue;
+      await this.#change(this.#api.removeLink(id), isGone);
     }
   }
 
