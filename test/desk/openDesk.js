@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { DEMO_REVIEWER_EMAIL } from '../../server/sample/demo.js';
 import { call } from '../support/http.js';
+import { refuseRawKeys } from '../support/rawKeys.js';
 
 /** The desk in a new laptop-sized window, before sign-in. */
 export async function openDesk(browser, world, options) {
@@ -13,6 +14,7 @@ export async function openDesk(browser, world, options) {
     globalThis.prints = 0;
     globalThis.print = () => (globalThis.prints += 1);
   });
+  await refuseRawKeys(context);
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { translator } from '../../../rules/messages/translator.js';
 import { describeInChromium, launchChromium } from '../chromium.js';
 import { eventually } from '../eventually.js';
-import { RAW_KEY } from '../rawKeys.js';
+import { refuseRawKeys } from '../rawKeys.js';
 
 // The journeys' hands and eyes in Chromium. phone.js has the same methods.
 
@@ -27,29 +27,6 @@ function recordOpenedLinks() {
   };
 }
 
-/** Runs in the page. A message's key that gets onto it counts as a crash. */
-function refuseRawKeys(pattern) {
-  const { document, MutationObserver } = globalThis;
-  function check(node) {
-    const words = node.data ?? `${node.ariaLabel} ${node.placeholder}`;
-    const [key] = new RegExp(pattern).exec(words) ?? [];
-    if (key) throw new Error(`The screen shows the key ${key}.`);
-    if (!['SCRIPT', 'STYLE'].includes(node.nodeName))
-      node.childNodes.forEach(check);
-  }
-  new MutationObserver((changes) => {
-    for (const { addedNodes, target, type } of changes) {
-      if (target.parentElement?.closest('head')) continue;
-      (type === 'childList' ? addedNodes : [target]).forEach(check);
-    }
-  }).observe(document, {
-    attributeFilter: ['aria-label'],
-    characterData: true,
-    childList: true,
-    subtree: true,
-  });
-}
-
 export async function openApp(url, { language = 'en', ...device } = {}) {
   const browser = await launchChromium();
   const context = await browser.newContext({
@@ -58,7 +35,7 @@ export async function openApp(url, { language = 'en', ...device } = {}) {
     ...device,
   });
   await context.addInitScript(recordOpenedLinks);
-  await context.addInitScript(refuseRawKeys, RAW_KEY.source);
+  await refuseRawKeys(context);
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error));
