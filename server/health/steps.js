@@ -123,7 +123,7 @@ const machineSteps = async (db, settings) => [
     name: 'A public address',
     faults: unless(
       settings.publicUrl?.startsWith('https:'),
-      'Set PUBLIC_URL to the https address that people open. Mail to reviewers links to it.',
+      'Set PUBLIC_URL to the https address that people open. Letters to permit holders and mail to reviewers give it.',
     ),
   },
   {

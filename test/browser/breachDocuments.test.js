@@ -8,6 +8,7 @@ import {
 import { openBreachForm, staffedPermits } from '../support/breachScenes.js';
 import { describeInChromium } from '../support/chromium.js';
 import { freshStart } from '../support/freshStart.js';
+import { signInFromSettings } from '../support/steps.js';
 
 describeInChromium('what a holder takes away', () => {
   const scene = freshStart();
@@ -49,6 +50,21 @@ describeInChromium('what a holder takes away', () => {
     await page.emulateMedia({ media: 'screen' });
     await app.press('Back');
     await page.locator('.print-sheet').waitFor({ state: 'detached' });
+  });
+
+  test('the employees’ code of each permit, as a CSV', async () => {
+    const { app } = scene;
+    const permits = [DEMO_PERMIT, DEMO_SECOND_PERMIT];
+    const { holder } = await staffedPermits(scene, permits);
+    await signInFromSettings(scene, DEMO_HOLDER_EMAIL);
+    await app.press('My permits');
+    const download = app.page.waitForEvent('download');
+    await app.press('Export codes (CSV)');
+    const file = readFileSync(await (await download).path(), 'utf8');
+    const codes = (rows) => rows.map((row) => [row.permitNumber, row.authCode]);
+    expect(codes(parse(file, { bom: true, columns: true }))).toEqual(
+      codes(await holder.links()),
+    );
   });
 
   test.each([

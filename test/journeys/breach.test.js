@@ -140,6 +140,11 @@ describeJourney('reporting a breach of peace', () => {
     world.mail.refuse();
     await app.press('Submit report');
     await app.see(/^Submitted, confirmation to .* pending$/);
+    await app.until(async () => {
+      // The retries take minutes, and one that is under way undoes this.
+      world.sql(`update outbox set state = 'failed' where state = 'pending'`);
+      return (await app.texts(/^Submitted, but the e-mail .* failed$/))[0];
+    });
     await app.press('Go to My Reports');
     await app.see('Confirmation pending');
     expect(

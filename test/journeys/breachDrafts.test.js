@@ -76,6 +76,7 @@ describeJourney('a breach of peace report that is not filed yet', () => {
     expect(await app.valueOf('Number of persons involved')).toBe('4');
     await app.see(/^Due by /);
     await app.see(/^This is your draft from /);
+    await app.see(/^You never set the date and time/);
   });
 
   test('a reply that comes after Back leaves Home alone, and is told at the form', async () => {

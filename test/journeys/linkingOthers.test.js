@@ -182,7 +182,7 @@ describeJourney('My permits', () => {
     await openWith(OTHER_PERMIT);
     await decide('letter');
     await app.press('Ask for a new letter');
-    await app.see(/^A new letter is due/);
+    await app.see(/^You asked for a new letter/);
     await app.press('Withdraw request');
     await app.press(/^Withdraw$/);
     await app.see('No permits linked');

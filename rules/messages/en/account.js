@@ -12,14 +12,14 @@ export default {
   deletion: {
     done: 'Your account is deleted',
     erased:
-      'Your name and e-mail address, your links to permits, and your sign-in on every device.',
+      'Your account with its name, your links to permits, and your sign-in on every device. Any employees’ code that you knew is replaced, and the permit’s holders are told.',
     erasedTitle: 'What deleting your account erases',
     failed: 'Could not check your permits',
     final: 'The account of {{email}} cannot be brought back.',
     keptComplaints:
       'Violation reports were never part of your account, so they do not change.',
     keptRecord:
-      'The agency keeps a record of who was linked to a permit and who was removed, so that a new account cannot undo a removal.',
+      'If you were linked to a permit, or asked to be, the agency keeps your e-mail address on record. That way a new account cannot undo a removal.',
     keptReports:
       'Breach of peace reports that you filed stay, with your name and e-mail address. They are the agency’s records, and the permit holder’s proof. You will no longer be able to open them.',
     keptTitle: 'What stays, and why',

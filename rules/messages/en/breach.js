@@ -42,11 +42,13 @@ export default {
     otherPremises: 'Find other premises',
     resumed: 'This is a draft from earlier',
     resumedFrom: 'This is your draft from {{time}}',
+    timeNotSet:
+      'You never set the date and time, so they show the present. If the incident was earlier, change them.',
     write: 'Write the report now',
   },
   errors: {
     afterReceipt:
-      'That time has not come yet, by the server’s clock. Your device’s clock may be fast: enter the true date and time.',
+      'That time is in the future. Your device’s clock may be fast: enter the true date and time.',
     dailyLimit:
       'This permit has had its {{max}} reports for today, so this one was not filed. Send it to {{channel}}.',
     emptyAddendum: 'Write what you want to add, or enter a police case number.',
@@ -138,14 +140,14 @@ export default {
     draftOnly:
       'E-mail this to the regulator now, or file it here once you are linked to the permit.',
     inactive:
-      'The state’s file does not list this permit as active, so a report for it will be refused.',
+      'The state’s records do not show this permit as active, so the app cannot file a report for it.',
     maybe:
       'Your last try got no answer, so do not count this report as filed until you see a reference code. Submitting it again never files it twice.',
     noConnection: 'No connection',
     notLinked: 'Your account is not linked to the premises of this report.',
     nothing: 'Nothing has been filed.',
     offline: 'This report needs a connection. What you type is kept.',
-    pending: 'You can file once a link is confirmed.',
+    pending: 'You can file here once your request is approved.',
     revoked: 'Your link to the permit was revoked.',
     unconfirmed: 'Not confirmed',
   },
@@ -158,7 +160,7 @@ export default {
       copied:
         'You must send the e-mail yourself, to {{channel}}. The report is copied: paste it into the e-mail first.',
       inMail:
-        'You must send the e-mail yourself, to {{channel}}. If none opened, take its text from here.',
+        'You must send the e-mail yourself, to {{channel}}. If no mail app opened, share or copy the text.',
       notCopied:
         'You must send the e-mail yourself, to {{channel}}. Copy the report below, and paste it into the e-mail first.',
     },

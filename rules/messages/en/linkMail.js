@@ -35,7 +35,7 @@ export default {
     ifNot:
       'If you do not know the address, give this code to nobody and tell {{breachChannel}}. Without the code they get no access.',
     ifYours:
-      'If that e-mail address is yours, or belongs to someone who acts for you, enter this code in the Liquor Search app, under Settings, “My permits”, or give it to them:',
+      'If that e-mail address is yours, enter this code in the Liquor Search app, under Settings, “My permits”. If it belongs to someone who acts for you, give them the code:',
     until: 'It works only for that account, until {{time}}.',
   },
   more_one: 'And one more. See My permits in the app.',
@@ -48,7 +48,7 @@ export default {
   refused: 'Your request was refused',
   suspended: {
     heading: 'Permit suspended',
-    text: 'The state’s license file now shows a suspension for each permit below. The app takes no breach of peace report for a permit until it is active again.',
+    text: 'The state’s license file now shows each permit below as suspended. Until a permit is active again, you cannot file its breach of peace reports in the app.',
   },
   typedName: 'Name, as they typed it',
   unlinked: 'You are no longer linked',

@@ -10,14 +10,14 @@ export default {
   askForLongCode:
     'Too many wrong codes were tried for this permit. Ask the permit holder for the long code that we e-mailed to them.',
   changedMeanwhile:
-    'Nothing was done, because that had changed in the meantime. Look at the list again.',
+    'Nothing was done: this list was out of date. Check it, and try again if you still need to.',
   claims: {
     approve: 'Approve',
     approveWhom: 'Approve {{email}}',
     approved: '{{email}} is now a holder.',
     asks: '“{{name}}” asks to be a holder for {{owner}}, permit {{permitNumber}}.',
     powers:
-      '{{email}} could read every breach of peace report, let employees in, and link your other permits. Someone who only files reports needs just the employees’ code.',
+      '{{email}} could then read every breach of peace report, let employees in, and link your other permits. To let someone only file reports, give them the employees’ code instead.',
     question: 'Make this account a holder?',
     refuse: 'Refuse',
     refuseWhom: 'Refuse {{email}}',
@@ -32,7 +32,7 @@ export default {
       'To file breach of peace reports for {{name}}, open Liquor Search and link permit {{permitNumber}} as an employee, with code {{authCode}}.',
     label: 'Authorization code for employees',
     share: 'Share code',
-    unknown: 'The code shows here once the server has confirmed it.',
+    unknown: 'Showing the code needs a connection.',
   },
   employees: 'Employees',
   empty: {
@@ -69,7 +69,7 @@ export default {
       employee:
         'You can no longer file reports for it. The reports that you filed stay in My Reports.',
       holder:
-        'You can no longer file or read reports for it. Its code for employees is replaced, and its other holders are told. Everyone else stays linked.',
+        'You will no longer file reports for it, and will see only those that you filed. The employees’ code will change, and any other holders will be told. Everyone else stays linked.',
       pending: 'The code in any letter that was sent will stop working.',
     },
     title: {
@@ -84,7 +84,7 @@ export default {
   letter: {
     ask: 'Ask for a new letter',
     asked:
-      'A new letter is due. Once a reviewer issues it, only its code will work.',
+      'You asked for a new letter. Once a reviewer sends it, only the new code will work.',
     code: 'Code from the letter',
     confirm: 'Confirm code',
     due: 'To confirm that you are the holder, a reviewer will send a letter to the permit’s mailing address in the state’s records. Its code works for {{days}} days.',
@@ -104,11 +104,11 @@ export default {
   noEmployees: 'None yet. Share the code with those who may file reports.',
   noLetterCode: 'Enter the code from the letter.',
   noLetterYet:
-    'That code is wrong: no letter has been issued for this request yet.',
+    'No letter has been sent for this request yet, so there is no code to enter.',
   noRole: 'Choose permit holder or employee.',
   notUpdated: 'Could not update your permits',
   oneByOne:
-    'This link holds for its own permit only. Ask for each of the others by itself.',
+    'You cannot link the other permits all at once. Ask for each one under “Link a permit”.',
   otherHolders: 'Other holders',
   people: {
     count_one: '1 person',
@@ -149,7 +149,7 @@ export default {
       everywhere:
         'They lose access to all of your permits. The codes that they knew are replaced, so that they cannot rejoin; everyone else stays linked.',
       holder:
-        'They lose access to all of this holder’s permits, and the codes that they knew are replaced. Employees stay linked.',
+        'They lose access to all of this business’s permits, and the codes that they knew are replaced. Employees stay linked.',
     },
     title: 'Remove {{name}}?',
     yes: {
@@ -163,11 +163,11 @@ export default {
     changed_hands:
       'The state’s license file shows that the permit has a new owner. If it is still yours, link it again.',
     code_known:
-      'You joined with a code that was known to someone who is no longer linked as a holder. Ask the permit holder for the new code, and link again.',
+      'The code that you joined with was known to a former holder. Ask the permit holder for the new code, and link again.',
     new_code:
       'The permit holder replaced the code, which unlinks all employees. Ask for the new code, and link again.',
     proof_revoked:
-      'You linked after a holder whom a reviewer has since revoked, so you need to link again.',
+      'A reviewer revoked one of this business’s holders. Everyone who joined after that person must link again.',
     refused:
       'Your request to be linked as a permit holder was refused. If you work there, ask the holder for the employees’ code.',
     removed: 'A permit holder removed you.',

@@ -13,16 +13,16 @@ export default {
   deletion: {
     done: 'Su cuenta fue eliminada',
     erased:
-      'Su nombre y su correo, sus vínculos con permisos y su sesión en todos los dispositivos.',
+      'Su cuenta con su nombre, sus vínculos con permisos y su sesión en todos los dispositivos. Se cambian los códigos para empleados que usted conocía y se avisa a los titulares.',
     erasedTitle: 'Lo que se borra al eliminar su cuenta',
     failed: 'No se pudieron revisar sus permisos',
     final: 'La cuenta de {{email}} no se podrá recuperar.',
     keptComplaints:
       'Los reportes de infracciones nunca fueron parte de su cuenta, así que no cambian.',
     keptRecord:
-      'La agencia guarda un registro de quién estuvo vinculado a un permiso y a quién se le quitó, para que una cuenta nueva no anule esa decisión.',
+      'Si se vinculó a un permiso, o lo pidió, la autoridad conserva su correo en sus registros. Así, quien fue retirado no puede volver con una cuenta nueva.',
     keptReports:
-      'Los reportes de alteración del orden que presentó se conservan, con su nombre y su correo. Son registros de la agencia y el comprobante del titular. Usted ya no podrá abrirlos.',
+      'Los reportes de alteración del orden que presentó se conservan, con su nombre y su correo. Son registros de la autoridad y el comprobante del titular. Usted ya no podrá abrirlos.',
     keptTitle: 'Lo que se conserva, y por qué',
     lastHolder_one:
       'Usted es el único titular vinculado de {{name}}. Sin usted, nadie podrá administrar a sus empleados ni leer todos sus reportes. Pida antes que se vincule otro titular.',

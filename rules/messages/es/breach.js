@@ -42,11 +42,13 @@ export default {
     otherPremises: 'Buscar otro local',
     resumed: 'Este es un borrador anterior',
     resumedFrom: 'Este es su borrador del {{time}}',
+    timeNotSet:
+      'Usted no indicó la fecha ni la hora, así que aparecen las actuales. Si el incidente fue antes, cámbielas.',
     write: 'Escribir el reporte ahora',
   },
   errors: {
     afterReceipt:
-      'Según el reloj del servidor, esa hora aún no llega. Puede que el reloj de su dispositivo esté adelantado: escriba la fecha y hora reales.',
+      'Esa hora aún no llega. Puede que el reloj de su dispositivo esté adelantado: escriba la fecha y hora reales.',
     dailyLimit:
       'Este permiso ya tiene sus {{max}} reportes de hoy, así que este no se presentó. Envíelo a {{channel}}.',
     emptyAddendum:
@@ -140,14 +142,14 @@ export default {
     draftOnly:
       'Envíelo ahora por correo a la autoridad, o preséntelo aquí cuando se vincule al permiso.',
     inactive:
-      'El archivo del estado no muestra este permiso como activo, así que se rechazará el reporte.',
+      'El registro estatal no muestra este permiso como activo, así que la aplicación no puede presentar el reporte.',
     maybe:
       'Su último intento no tuvo respuesta. No dé el reporte por presentado hasta ver un código de referencia. Enviarlo otra vez nunca lo duplica.',
     noConnection: 'No hay conexión',
     notLinked: 'Su cuenta no está vinculada al local de este reporte.',
     nothing: 'No se ha presentado nada.',
     offline: 'Este reporte necesita conexión. Lo que escriba se guarda.',
-    pending: 'Podrá reportar cuando se confirme un vínculo.',
+    pending: 'Podrá presentar reportes aquí cuando se apruebe su solicitud.',
     revoked: 'Se revocó su vínculo con el permiso.',
     unconfirmed: 'Sin confirmar',
   },
@@ -160,7 +162,7 @@ export default {
       copied:
         'Usted tiene que enviar el correo a {{channel}}. El reporte está copiado: péguelo primero en el correo.',
       inMail:
-        'Usted tiene que enviar el correo a {{channel}}. Si no se abrió ninguno, tome su texto de aquí.',
+        'Usted tiene que enviar el correo a {{channel}}. Si no se abrió su aplicación de correo, comparta o copie el texto.',
       notCopied:
         'Usted tiene que enviar el correo a {{channel}}. Copie el reporte de abajo y péguelo primero en el correo.',
     },

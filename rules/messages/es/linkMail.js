@@ -36,7 +36,7 @@ export default {
     ifNot:
       'Si no conoce ese correo, no le dé el código a nadie y avise a {{breachChannel}}. Sin el código no tendrá acceso.',
     ifYours:
-      'Si ese correo electrónico es suyo o de alguien que actúa en su nombre, escriba este código en la aplicación Liquor Search, en Configuración, “Mis permisos”, o déselo a esa persona:',
+      'Si ese correo electrónico es suyo, escriba este código en la aplicación Liquor Search, en Configuración, “Mis permisos”. Si es de alguien que actúa en su nombre, dele el código:',
     until: 'Solo sirve para esa cuenta, hasta el {{time}}.',
   },
   more_one: 'Y uno más. Vea Mis permisos en la aplicación.',
@@ -49,7 +49,7 @@ export default {
   refused: 'Se rechazó su solicitud',
   suspended: {
     heading: 'Permiso suspendido',
-    text: 'El registro estatal de licencias indica ahora la suspensión de cada permiso de abajo. La aplicación no acepta reportes de alteración del orden de un permiso hasta que vuelva a estar activo.',
+    text: 'El registro estatal de licencias ahora muestra como suspendido cada permiso de abajo. Mientras un permiso no vuelva a estar activo, no podrá presentar sus reportes de alteración del orden en la aplicación.',
   },
   typedName: 'Nombre, tal como lo escribió',
   unlinked: 'Su cuenta ya no está vinculada',

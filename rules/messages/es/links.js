@@ -10,14 +10,14 @@ export default {
   askForLongCode:
     'Se probaron demasiados códigos incorrectos para este permiso. Pídale al titular el código largo que le enviamos por correo.',
   changedMeanwhile:
-    'No se hizo nada, porque eso ya había cambiado. Revise la lista de nuevo.',
+    'No se hizo nada: esta lista no estaba al día. Revísela y vuelva a intentarlo si todavía hace falta.',
   claims: {
     approve: 'Aprobar',
     approveWhom: 'Aprobar a {{email}}',
     approved: '{{email}} ya es titular.',
     asks: '“{{name}}” pide ser titular de {{owner}}, permiso {{permitNumber}}.',
     powers:
-      '{{email}} podría leer todos los reportes de alteración del orden, dar acceso a empleados y vincular sus otros permisos. Quien solo presenta reportes necesita nada más el código para empleados.',
+      '{{email}} podría leer todos los reportes de alteración del orden, dar acceso a empleados y vincular los demás permisos de usted. Para que alguien solo presente reportes, mejor dele el código para empleados.',
     question: '¿Hacer titular a esta cuenta?',
     refuse: 'Rechazar',
     refuseWhom: 'Rechazar a {{email}}',
@@ -32,7 +32,7 @@ export default {
       'Para presentar reportes de alteración del orden de {{name}}, abra Liquor Search y vincule el permiso {{permitNumber}} como empleado, con el código {{authCode}}.',
     label: 'Código de autorización para empleados',
     share: 'Compartir código',
-    unknown: 'El código aparecerá aquí cuando el servidor lo confirme.',
+    unknown: 'Se necesita conexión para mostrar el código.',
   },
   employees: 'Empleados',
   empty: {
@@ -70,7 +70,7 @@ export default {
       employee:
         'Ya no podrá presentar sus reportes. Los que usted presentó se quedan en Mis reportes.',
       holder:
-        'Ya no podrá presentar ni leer sus reportes. Se cambiará su código para empleados y se avisará a los otros titulares. Los demás siguen vinculados.',
+        'Ya no podrá presentar reportes de este permiso y solo verá los que usted presentó. Se cambiará el código para empleados y se avisará a los otros titulares, si los hay. Los demás siguen vinculados.',
       pending:
         'El código de cualquier carta que se haya enviado dejará de servir.',
     },
@@ -86,7 +86,7 @@ export default {
   letter: {
     ask: 'Pedir una carta nueva',
     asked:
-      'Está pendiente una carta nueva. Cuando un revisor la emita, solo servirá el código de esa carta.',
+      'Usted pidió una carta nueva. Cuando un revisor la envíe, solo servirá el código nuevo.',
     code: 'Código de la carta',
     confirm: 'Confirmar código',
     due: 'Para confirmar que usted es el titular, un revisor enviará una carta a la dirección postal del permiso que consta en el registro estatal. Su código sirve durante {{days}} días.',
@@ -109,11 +109,11 @@ export default {
     'Todavía no hay ninguno. Comparta el código con quienes pueden presentar reportes.',
   noLetterCode: 'Escriba el código que viene en la carta.',
   noLetterYet:
-    'Ese código es incorrecto: todavía no se ha enviado una carta para esta solicitud.',
+    'Todavía no se ha enviado una carta para esta solicitud, así que aún no hay código.',
   noRole: 'Elija titular del permiso o empleado.',
   notUpdated: 'No se pudieron actualizar sus permisos',
   oneByOne:
-    'Este vínculo solo vale para su propio permiso. Pida cada uno de los demás por separado.',
+    'No puede vincular los demás permisos de una vez. Pida cada uno en “Vincular un permiso”.',
   otherHolders: 'Otros titulares',
   people: {
     count_one: '1 persona',
@@ -150,11 +150,11 @@ export default {
     label: 'Quitar a {{name}}',
     text: {
       employee:
-        'Perderá el acceso a todos los permisos de este titular. Se cambian los códigos que conocía, para que no pueda volver a entrar; los demás empleados siguen vinculados.',
+        'Esta persona perderá el acceso a todos los permisos de este titular. Se cambian los códigos que conocía, para que no pueda volver a entrar; los demás empleados siguen vinculados.',
       everywhere:
-        'Perderá el acceso a todos sus permisos. Se cambian los códigos que conocía, para que no pueda volver a entrar; los demás siguen vinculados.',
+        'Esta persona perderá el acceso a todos los permisos de usted. Se cambian los códigos que conocía, para que no pueda volver a entrar; los demás siguen vinculados.',
       holder:
-        'Perderá el acceso a todos los permisos de este titular, y se cambiarán los códigos que conocía. Los empleados siguen vinculados.',
+        'Esta persona perderá el acceso a todos los permisos de este negocio, y se cambiarán los códigos que conocía. Los empleados siguen vinculados.',
     },
     title: '¿Quitar a {{name}}?',
     yes: {
@@ -169,11 +169,11 @@ export default {
     changed_hands:
       'El registro estatal de licencias indica que el permiso tiene un nuevo dueño. Si sigue siendo suyo, vincúlelo de nuevo.',
     code_known:
-      'Usted entró con un código que conocía alguien que ya no está vinculado como titular. Pídale el código nuevo al titular y vincúlese de nuevo.',
+      'Un titular anterior conocía el código con el que usted entró. Pídale el código nuevo al titular y vincúlese de nuevo.',
     new_code:
       'El titular cambió el código, lo que desvincula a todos los empleados. Pida el código nuevo y vincúlese otra vez.',
     proof_revoked:
-      'Usted se vinculó después de un titular al que un revisor revocó, así que debe vincularse de nuevo.',
+      'Un revisor revocó a uno de los titulares de este negocio. Quienes entraron después de esa persona deben vincularse de nuevo.',
     refused:
       'Se rechazó su solicitud para vincularse como titular. Si trabaja ahí, pídale al titular el código para empleados.',
     removed: 'Un titular del permiso quitó su cuenta.',

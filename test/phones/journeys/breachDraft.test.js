@@ -1,3 +1,4 @@
+import { runInAction } from 'mobx';
 import { DAY_MS, MINUTE_MS } from '../../../rules/time.js';
 import {
   DEMO_PERMIT,
@@ -85,6 +86,34 @@ test('a time that was never set is now, and one that was set stays', async () =>
   expect(await (await openForm()).breachDraft.form.submit()).toMatchObject({
     late: true,
   });
+});
+
+test('a form that was left open files the time that it shows', async () => {
+  const { form } = (await write(ANSWERS)).breachDraft;
+  const shown = Date.now() - 3 * DAY_MS;
+  runInAction(() => (form.values.occurredAt = new Date(shown).toISOString()));
+  expect(Date.parse((await form.submit()).occurredAt)).toBe(shown);
+});
+
+test('a draft is its account’s alone, and a guest’s goes to the next account', async () => {
+  await write(ANSWERS);
+  await app.session.signOut();
+  const guests = app.session.breachDraft;
+  guests.begin();
+  expect(guests.started).toBe(false);
+
+  const { holder } = people;
+  const account = (await holder.get('/account')).body;
+  await storage.set('session', { account, token: holder.token });
+  expect((await openForm()).breachDraft.started).toBe(false);
+  guests.form.set({ witnesses: 'Jo' });
+  await saved();
+  expect((await openForm()).breachDraft.form.values).toMatchObject({
+    description: '',
+    witnesses: 'Jo',
+  });
+  await app.session.signOut();
+  expect(app.session.breachDraft.started).toBe(false);
 });
 
 test('a draft stays with its permit when the account moves to another', async () => {

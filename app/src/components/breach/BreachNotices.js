@@ -85,14 +85,16 @@ const Status = observer(function Status({ draft, notFiled }) {
 });
 
 export default observer(function BreachNotices({ draft, notFiled }) {
-  const { filedAs, startedAt } = draft.state;
+  const { filedAs, isTimeSet, startedAt } = draft.state;
   return (
     <>
       <Status draft={draft} notFiled={notFiled} />
       {draft.isResumed && !filedAs && (
         <Notice
           icon="history"
-          text={t('breach.draft.checkTime')}
+          text={t(
+            isTimeSet ? 'breach.draft.checkTime' : 'breach.draft.timeNotSet',
+          )}
           title={t(
             startedAt ? 'breach.draft.resumedFrom' : 'breach.draft.resumed',
             {

@@ -32,7 +32,7 @@ const BLANK = {
   business: undefined,
   /** The reference code, once a version of this report is known to be filed. */
   filedAs: undefined,
-  /** Until the person sets the time, or sends the report, it is the present. */
+  /** Until the person sets the time or sends the report, opening or editing it makes it now. */
   isTimeSet: false,
   /** Null for a draft of an earlier release, which did not keep it. */
   startedAt: undefined,
@@ -162,7 +162,6 @@ export default class BreachDraft {
 
   /** The time that is sent anywhere stays the report's. */
   fixTime() {
-    this.#followClock();
     if (this.started) this.#update({ isTimeSet: true });
   }
 
@@ -227,9 +226,8 @@ export default class BreachDraft {
    */
   #check() {
     const { answers, link, premises, state } = this;
-    const occurredAt = state.isTimeSet ? answers.occurredAt : thisMinute();
     const result = checkBreachReport(
-      { ...answers, occurredAt, permitNumber: link?.permitNumber },
+      { ...answers, permitNumber: link?.permitNumber },
       Date.now(),
     );
     const fields = { ...result.fields };
@@ -249,7 +247,6 @@ export default class BreachDraft {
     const { filedAs, isTimeSet, unconfirmed } = this.state;
     const isSameDraft = () => this.form.values.id === report.id;
     this.#lastTriedLinkId = this.link.id;
-    this.form.values.occurredAt = report.occurredAt;
     await this.#update({ isTimeSet: true, unconfirmed: !filedAs });
     try {
       const receipt = await api.sendBreachReport(report);
