@@ -65,7 +65,7 @@ const managersOf = async (db, link) =>
 /** Links an account to some of one holder's permits. Resolves to the links. */
 async function linkHolder(trx, settings, actor, { account, permits, proof }) {
   if (permits.length === 0) return [];
-  const { email, userId } = account;
+  const { userId } = account;
   const first = await firstLinkAs(trx, userId, proof.provedFor);
   const made = await queries.saveLinks(trx, account, permits, {
     ...LINKED_HOLDER,
