@@ -72,8 +72,12 @@ export async function findStoredBusiness(db, id) {
     .where('id', '=', id)
     .executeTakeFirst();
   const stored = row && fromRow(row);
-  const moved = stored?.movedPermit;
-  return moved ? (await businessesOfPermits(db, [moved])).get(moved) : stored;
+  if (!stored?.movedPermit) return stored;
+  return fromRow(
+    await selectPermits(db)
+      .where('key', '=', permitKey(stored.movedPermit))
+      .executeTakeFirstOrThrow(),
+  );
 }
 
 /** Also finds a business that has left the file, with `listed: false`. Use the `id` that it gives. */
@@ -113,14 +117,13 @@ const selectPermits = (db) =>
 const permitsByKeys = async (db, keys) =>
   (await selectPermits(db).where('key', 'in', keys).execute()).map(toPermit);
 
-/** permit number -> its business, with the private parts */
-export async function businessesOfPermits(db, numbers) {
-  const found = new Map();
-  for (const keys of inBatches([...numbers].map(permitKey))) {
-    const rows = await selectPermits(db).where('key', 'in', keys).execute();
-    for (const row of rows) found.set(row.number, fromRow(row));
-  }
-  return found;
+/** id -> business, for the few that have a permit which has changed hands. */
+export async function soldBusinesses(db) {
+  const rows = await currentRows(db, 'businesses')
+    .select(RECORD)
+    .where('privateRecord', 'like', '%"formerOwners":%')
+    .execute();
+  return new Map(rows.map(fromRow).map((one) => [one.id, one]));
 }
 
 /** permit number -> what `findPermit` gives for it */

@@ -59,7 +59,7 @@ function pinOf({ cases, close, index }, group) {
     locationPrecision: business.locationPrecision,
     status: business.status,
     violationCount: group.reduce((sum, row) => sum + cases.counts[row], 0),
-    latestCase: group.length === 1 ? cases.latest.get(first) : undefined,
+    latestCase: group.length === 1 ? cases.latest[first] : undefined,
     count: group.length,
     bounds: group.length > 1 ? boundsOf(index, group) : undefined,
     closeMatch: close.includes(first) || undefined,

@@ -1,12 +1,13 @@
+import { permitKey } from '../../../rules/permitNumbers.js';
 import { texasDay } from '../../../rules/time.js';
 import { readEdition, VIOLATIONS } from '../editions/editions.js';
 import { currentIds } from '../editions/queries.js';
-import { inBatches } from '../files/batches.js';
 import { groupBy } from '../files/groupBy.js';
 import { hadFormerHolder } from '../licenses/permitHistory.js';
 import {
-  businessesOfPermits,
   findStoredBusiness,
+  permitsOfKeys,
+  soldBusinesses,
 } from '../licenses/queries.js';
 import { everyPermit } from '../licenses/records.js';
 
@@ -38,7 +39,9 @@ const publicCases = (business, rows) =>
       outcome,
       formerHolder: hadFormerHolder(business, permitNumber, date),
     }))
-    .sort((a, b) => b.date.localeCompare(a.date) || a.id.localeCompare(b.id));
+    .sort((a, b) =>
+      (a.date === b.date ? a.id < b.id : a.date > b.date) ? -1 : 1,
+    );
 
 /** Newest first. Cases belong to permits, so they follow them between files. */
 export async function violationsOf(db, businessId) {
@@ -67,17 +70,20 @@ export async function violationSummaries(db) {
   const rows = await shownCases(db)
     .select(['id', 'permitNumber', 'date', 'category'])
     .execute();
-  const byPermit = groupBy(rows, ({ permitNumber }) => permitNumber);
-  const summaries = new Map();
-  for (const numbers of inBatches(byPermit.keys())) {
-    for (const business of (await businessesOfPermits(db, numbers)).values()) {
-      const own = everyPermit(business).flatMap(
-        ({ number }) => byPermit.get(number) ?? [],
-      );
-      summaries.set(business.id, summaryOf(publicCases(business, own)));
-    }
-  }
-  return summaries;
+  const numbers = new Set(rows.map(({ permitNumber }) => permitNumber));
+  const permits = await permitsOfKeys(db, [...numbers].map(permitKey));
+  const sold = await soldBusinesses(db);
+  const byBusiness = groupBy(
+    rows,
+    ({ permitNumber }) => permits.get(permitKey(permitNumber))?.businessId,
+  );
+  byBusiness.delete(undefined);
+  return new Map(
+    [...byBusiness].map(([id, own]) => [
+      id,
+      summaryOf(publicCases(sold.get(id) ?? { id, permitHistory: {} }, own)),
+    ]),
+  );
 }
 
 /** Also finds one that was withdrawn. */

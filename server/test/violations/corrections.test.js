@@ -99,6 +99,31 @@ onEachDatabase('correcting public cases', ({ newDatabase }) => {
     assert.deepEqual(await counts(), { b100002: 1 });
   });
 
+  it('sums up a business by its latest case, marked if from before a sale', async () => {
+    const { db, load } = await setUp();
+    await load(
+      'MB501,1,5,3/8/2024,Sale,Fine,',
+      'MB501,2,5,4/9/2024,Gambling,Fine,',
+      'MB502,3,5,1/2/2023,Sale,Fine,',
+    );
+    const sold = license(1, { master_file_id: '9', owner: 'CHAIN INC' });
+    await importLicenses(db, licenseFile([sold, license(2)]), { force: true });
+    assert.deepEqual(Object.fromEntries(await violationSummaries(db)), {
+      b100001: {
+        latestCase: {
+          category: 'Gambling',
+          date: '2024-04-09',
+          formerHolder: true,
+        },
+        violationCount: 2,
+      },
+      b100002: {
+        latestCase: { category: 'Sale', date: '2023-01-02' },
+        violationCount: 1,
+      },
+    });
+  });
+
   it('marks the cases from before a sale, and not for a new holder id', async () => {
     const { casesOf, db, load } = await setUp();
     const marksAfter = async (changes) => {

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../../../rules/time.js';
+import { remembering } from '../../files/cells.js';
 import TopRows from './TopRows.js';
 
 // In days since 1970, beyond any case's date.
@@ -13,29 +14,29 @@ const inAscii = (json) =>
 /** The public cases of each row. They change without a new index. */
 export default class PublicCases {
   #days;
-  #json;
 
   /** Takes what `violationSummaries` gives. `asOf` is null if none are loaded. */
   constructor(ids, summaries = new Map(), asOf = null) {
+    const dayOf = remembering((date) => Date.parse(date) / DAY_MS);
     this.asOf = asOf;
     this.counts = new Uint32Array(ids.length);
-    this.latest = new Map();
+    this.latest = new Array(ids.length);
     this.#days = new Int32Array(ids.length).fill(-LAST_DAY);
-    this.#json = new Array(ids.length).fill('0');
     ids.forEach((id, row) => {
-      if (!summaries.has(id)) return;
-      const { latestCase, violationCount } = summaries.get(id);
-      this.counts[row] = violationCount;
-      this.latest.set(row, latestCase);
-      this.#days[row] = Date.parse(latestCase.date) / DAY_MS;
-      this.#json[row] =
-        `${violationCount},"latestCase":${inAscii(JSON.stringify(latestCase))}`;
+      const summary = summaries.get(id);
+      if (!summary) return;
+      this.counts[row] = summary.violationCount;
+      this.latest[row] = summary.latestCase;
+      this.#days[row] = dayOf(summary.latestCase.date);
     });
   }
 
   /** What follows `"violationCount":` in a row's JSON. */
   jsonOf(row) {
-    return this.#json[row];
+    const count = this.counts[row];
+    return count === 0
+      ? '0'
+      : `${count},"latestCase":${inAscii(JSON.stringify(this.latest[row]))}`;
   }
 
   /** Lower for a later case, and highest for none. */
