@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { currentDataset } from '../licenses/queries.js';
+import { collectGarbage } from './index/memory.js';
 import { versionsReader } from './queries.js';
 import { readIndex } from './readIndex.js';
 import Searcher from './Searcher.js';
@@ -76,6 +77,7 @@ export default class LiveIndex {
     searcher.setCases(summaries, dataset?.violationsAsOf);
     this.searcher = searcher;
     this.#versions = versions;
+    if (isNew && !isSmall && this.#following) collectGarbage();
   }
 
   async #readInWorker(task) {

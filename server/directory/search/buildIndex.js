@@ -4,6 +4,7 @@ import { buildCells } from './index/cells.js';
 import GrowableArray from './index/GrowableArray.js';
 import HolderNames from './index/HolderNames.js';
 import { buildListings, TYPES } from './index/rowLists.js';
+import { allocate } from './index/memory.js';
 import PhraseList from './index/PhraseList.js';
 import { JsonWriter } from './index/rowJson.js';
 import { pointAt } from './index/sphere.js';
@@ -84,7 +85,7 @@ export async function buildIndex(batches, expectedRows = 0) {
   const [cityOf, isRough, lats, lons, types, zips] = Object.values(added).map(
     (column) => column.toArray().map((_, row) => column.values[order[row]]),
   );
-  const points = new Float64Array(3 * order.length);
+  const points = allocate(Float64Array, 3 * order.length);
   lats.forEach((lat, row) => points.set(pointAt(lat, lons[row]), 3 * row));
 
   const trie = phrases.toTrie(rowOf);

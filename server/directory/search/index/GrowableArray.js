@@ -1,9 +1,11 @@
+import { allocate } from './memory.js';
+
 /** A typed array that grows. Room that is never written takes no memory. */
 export default class GrowableArray {
   length = 0;
 
   constructor(Type, expectedLength) {
-    this.values = new Type(Math.max(16, expectedLength));
+    this.values = allocate(Type, Math.max(16, expectedLength));
   }
 
   /** Makes room for `count` more values, and returns where they go. */
@@ -11,7 +13,7 @@ export default class GrowableArray {
     const at = this.length;
     this.length += count;
     if (this.length > this.values.length) {
-      const larger = new this.values.constructor(this.length * 2);
+      const larger = allocate(this.values.constructor, this.length * 2);
       larger.set(this.values);
       this.values = larger;
     }

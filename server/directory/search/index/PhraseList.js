@@ -1,6 +1,7 @@
 import { addName, eachPhrase, FIELD } from '../text/phrases.js';
 import { buildTrie } from './buildTrie.js';
 import GrowableArray from './GrowableArray.js';
+import { allocate } from './memory.js';
 import { groupRows } from './rowLists.js';
 import { END, FIELD_BITS, SPACE } from './trie.js';
 
@@ -8,7 +9,7 @@ const FIELD_MASK = 2 ** FIELD_BITS - 1;
 
 /** Groups the postings by row. In each, its place among them stands for the row. */
 function phrasesByRow(postings, rowCount) {
-  const rows = new Int32Array(postings.length);
+  const rows = allocate(Int32Array, postings.length);
   for (let i = 0; i < rows.length; i += 1) rows[i] = postings[i] >> FIELD_BITS;
   return groupRows(
     rows,

@@ -1,4 +1,5 @@
 import GrowableArray from './GrowableArray.js';
+import { allocate } from './memory.js';
 import { END, HEAD_SIZE, LONGEST_LABEL } from './trie.js';
 
 /** How many more symbols the phrases from `start` to `end` have in common. */
@@ -21,9 +22,9 @@ function sharedLength(text, unreadAt, start, end) {
 function symbolSorter(text, unreadAt, postings) {
   const places = new Uint32Array(256);
   const seen = new Uint8Array(256);
-  const symbols = new Uint8Array(postings.length);
-  const sortedAt = new Uint32Array(postings.length);
-  const sortedPostings = new Int32Array(postings.length);
+  const symbols = allocate(Uint8Array, postings.length);
+  const sortedAt = allocate(Uint32Array, postings.length);
+  const sortedPostings = allocate(Int32Array, postings.length);
 
   return (start, end, labelLength, onGroup) => {
     // A loop of its own, so that the CPU fetches many symbols at once.

@@ -1,4 +1,5 @@
 import KDBush from 'kdbush';
+import { allocate } from './memory.js';
 import { groupRows, rowsOf } from './rowLists.js';
 import {
   chordTo,
@@ -43,7 +44,7 @@ export function buildCells({ lats, lons, points, typeCount, types }) {
     }
   }
   // A cell's points stand together, where the CPU reads them soonest.
-  const pointsInOrder = new Float64Array(3 * groups.rows.length);
+  const pointsInOrder = allocate(Float64Array, 3 * groups.rows.length);
   groups.rows.forEach((row, i) => {
     pointsInOrder.set(points.subarray(3 * row, 3 * row + 3), 3 * i);
   });

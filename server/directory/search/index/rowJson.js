@@ -1,4 +1,5 @@
 import GrowableArray from './GrowableArray.js';
+import { allocate } from './memory.js';
 
 // Each business is serialized once, up to the value of its `violationCount`, so that
 // what changes and what depends on the search can follow.
@@ -39,7 +40,7 @@ export class JsonWriter {
   /** `order` lists the businesses by row, as numbered by the order they were added in. */
   finish(order) {
     const added = this.#places.values;
-    const places = new Uint32Array(order.length * PLACE_SIZE);
+    const places = allocate(Uint32Array, order.length * PLACE_SIZE);
     order.forEach((place, row) => {
       const at = place * PLACE_SIZE;
       places.set(added.subarray(at, at + PLACE_SIZE), row * PLACE_SIZE);

@@ -1,5 +1,6 @@
 // Lists of row numbers, in typed arrays.
 import { BUSINESS_TYPES } from '../../../../rules/businesses.js';
+import { allocate } from './memory.js';
 
 /** Moves the rows that pass to the front of their list, and returns that part. */
 export function keepIf(rows, passes) {
@@ -31,7 +32,7 @@ export function groupRows(keys, keyCount, entryOf = (row) => row) {
   }
   for (let key = 0; key < keyCount; key += 1) starts[key + 1] += starts[key];
 
-  const rows = new Int32Array(starts[keyCount]);
+  const rows = allocate(Int32Array, starts[keyCount]);
   const next = starts.slice();
   for (let row = 0; row < keys.length; row += 1) {
     if (keys[row] >= 0) rows[next[keys[row]]++] = entryOf(row);
