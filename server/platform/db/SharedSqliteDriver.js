@@ -10,8 +10,7 @@ class Session {
 
   async executeQuery(query) {
     if (this.writer) return this.writer.executeQuery(query);
-    if (this.file.isRead(query.sql))
-      return this.file.reader.executeQuery(query);
+    if (this.file.isRead(query.sql)) return this.file.read(query);
     const { result } = await this.file.takeWriter(query);
     await this.file.releaseWriter();
     return result;

@@ -21,10 +21,10 @@ async function whenUnlocked(attempt, deadline) {
   }
 }
 
-async function driverOf(database) {
-  const driver = new SqliteDriver({ database });
-  await driver.init();
-  return driver;
+function toRow(names, values) {
+  const row = {};
+  for (let i = 0; i < names.length; i += 1) row[names[i]] = values[i];
+  return row;
 }
 
 /** Two connections to one file: a reader that all share, and a writer taken in turns. */
@@ -34,7 +34,6 @@ export default class SqliteFile {
   #reading;
   #writers;
   #writing;
-  reader;
 
   constructor(file) {
     this.#path = file;
@@ -55,9 +54,9 @@ export default class SqliteFile {
       performance.now() + LOCK_WAIT_MS,
     );
     this.#inode = statSync(this.#path).ino;
-    this.#writers = await driverOf(this.#writing);
+    this.#writers = new SqliteDriver({ database: this.#writing });
+    await this.#writers.init();
     this.#reading = new Database(this.#path, { readonly: true });
-    this.reader = await (await driverOf(this.#reading)).acquireConnection();
   }
 
   /** SQLite would go on committing to a deleted file, and lose it all at exit. */
@@ -73,6 +72,14 @@ export default class SqliteFile {
   isRead(sql) {
     if (/^\s*select\b/i.test(sql)) return true;
     return /^\s*with\b/i.test(sql) && this.#reading.prepare(sql).readonly;
+  }
+
+  /** better-sqlite3's own objects take twice as long as its arrays, named here. */
+  read({ parameters, sql }) {
+    const statement = this.#reading.prepare(sql).raw();
+    const rows = statement.all(parameters);
+    const names = statement.columns().map(({ name }) => name);
+    return { rows: rows.map((values) => toRow(names, values)) };
   }
 
   /** Waits for the writer and runs a first query on it. Release it if this resolves. */

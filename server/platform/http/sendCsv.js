@@ -16,7 +16,8 @@ export function sendCsv(reply, { batches, columns, name }) {
   async function* lines() {
     yield BYTE_ORDER_MARK + stringify([columns], OPTIONS);
     for await (const rows of batches) {
-      yield stringify(rows, { ...OPTIONS, columns });
+      const cells = rows.map((row) => columns.map((name) => row[name]));
+      yield stringify(cells, OPTIONS);
     }
   }
   return reply
