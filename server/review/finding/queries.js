@@ -92,21 +92,27 @@ export const casesWhere = (db, account, filters) =>
 
 // A union, so that a reviewer's list costs only as much as their share of the
 // reports. SQLite knows no shares, and has to be told the index.
-function casesInScope(db, account) {
+function casesInScope(db, account, filters, columns) {
   const parts = scopeOf(account).map(({ index, where }) => {
     const hint = index && !isPostgres(db) ? `indexed by ${index}` : '';
-    return sql`select * from cases ${sql.raw(hint)} where ${where} and erased = 0`;
+    return filtered(db.selectFrom(sql`cases ${sql.raw(hint)}`), filters)
+      .where(sql`${where} and erased = 0`)
+      .select(columns);
   });
-  return db.selectFrom(sql`(${sql.join(parts, sql` union all `)})`.as('cases'));
+  const union = parts.reduce((so, part) => so.unionAll(part));
+  return db.selectFrom(union.as('cases'));
 }
 
 /** These filters find fewer reports than any county has. */
 const NARROW = ['businessId', 'caseNumber', 'id', 'refCode'];
 
-/** The same without the erased, and with only those that have the words of `q`. */
-export function reportsWhere(db, account, { q, ...filters }) {
+/**
+ * The same without the erased, and with only those that have the words of `q`. It
+ * is quicker if told that only some `columns` will be used.
+ */
+export function reportsWhere(db, account, { q, ...filters }, columns = sql`*`) {
   if (!q && !NARROW.some((name) => filters[name])) {
-    return filtered(casesInScope(db, account), filters);
+    return casesInScope(db, account, filters, columns);
   }
   const cases = q ? casesWithWords(db, q) : db.selectFrom('cases');
   return filtered(cases.where(visibleTo(account)), filters).where(
@@ -233,8 +239,18 @@ async function pageOfKeys(db, matching, filters, { group, page = 1, sort }) {
   return { items, page, reportTotal, sizes, total: reportTotal - hidden };
 }
 
+/** What a page is ordered and folded by. */
+const PAGING_COLUMNS = ['key', 'urgency', 'status', 'kind', 'businessId'];
+
+// Every match of a word is looked up among the cases, so a search of the open ones
+// passes the years before them. The plus keeps this to the index of statuses.
+const OLDEST_OPEN_KEY = sql`(select min(+key) from cases where ${isOpen} and erased = 0)`;
+
 export async function pageOfCases(db, account, filters, options) {
-  const matching = reportsWhere(db, account, filters);
+  const matching = reportsWhere(db, account, filters, PAGING_COLUMNS).$if(
+    Boolean(filters.q && filters.open),
+    (query) => query.where(keyOf(filters), '>=', OLDEST_OPEN_KEY),
+  );
   const { sizes, ...found } = await pageOfKeys(db, matching, filters, options);
   if (found.items.length === 0) return found;
   const keys = found.items.map(({ key }) => key);

@@ -54,6 +54,9 @@ onEachDatabase('finding reports', ({ newApp }) => {
     await finds('q=pena', named);
     await finds('q=constable', named);
     await finds('q=heron', threat, late);
+    await finds('q=heron&open=true', threat, late);
+    await finds('q=dice&open=true');
+    await finds('q=dice&open=false', plain);
     await finds(`q=${encodeURIComponent('sister" *:&(\\')}`, threat);
     await finds('q=%25');
   });
