@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
 /** Has a screen reader say the text. */
-export const announce = (text) =>
+export function announce(text) {
   AccessibilityInfo.announceForAccessibility(text);
+}
