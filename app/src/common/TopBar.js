@@ -1,12 +1,16 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { isValidElement } from 'react';
+import {
+  useFocusEffect,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import { isValidElement, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isTyping, moveFocus } from '../device/focus.js';
+import { t } from '../i18n.js';
 import { PALETTE, SIZE } from '../theme.js';
 import BodyText from './BodyText.js';
 import GlyphButton from './GlyphButton.js';
-import { t } from '../i18n.js';
-import useHeadingFocus from './useHeadingFocus.js';
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: PALETTE.bar, zIndex: 1 },
@@ -26,6 +30,20 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
 });
+
+/** A ref for the heading, which takes the focus when its screen comes to the front, unless a field has. */
+function useHeadingFocus() {
+  const heading = useRef(null);
+  useFocusEffect(
+    useCallback(() => {
+      const frame = requestAnimationFrame(() => {
+        if (heading.current && !isTyping()) moveFocus(heading.current);
+      });
+      return () => cancelAnimationFrame(frame);
+    }, []),
+  );
+  return heading;
+}
 
 const buttonFor = (action) =>
   isValidElement(action)

@@ -1,11 +1,18 @@
 import { locatePlace } from '../../directory/geocoding/locate.js';
 import { findBusiness } from '../../directory/licenses/queries.js';
+import { eraseMailOf } from '../../platform/mail/outbox.js';
 import { reporterTime } from '../cases/openCase.js';
 import { filedRows } from '../cases/queries.js';
-import { eraseComplaints } from './erase.js';
-import { findComplaint } from './queries.js';
+import { deleteComplaints, deletePhotosOf, findComplaint } from './queries.js';
 import { wholeComplaint } from './schemas.js';
 import { tellReporter } from './tellReporter.js';
+
+/** Deletes these complaints, with all their photos and any mail about them. */
+async function eraseComplaints(trx, ids) {
+  await deletePhotosOf(trx, ids);
+  await deleteComplaints(trx, ids);
+  await eraseMailOf(trx, ids);
+}
 
 // Each encrypted value that is read has to be decrypted.
 const LISTED = [

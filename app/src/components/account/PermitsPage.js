@@ -1,15 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
+import { StyleSheet } from 'react-native';
+import { displayName } from '../../../../rules/licensedNames.js';
+import { message } from '../../../../rules/messages/message.js';
 import ActionButton from '../../common/ActionButton.js';
 import ButtonRow from '../../common/ButtonRow.js';
+import Notice from '../../common/Notice.js';
 import Outcome from '../../common/Outcome.js';
+import TaskButton from '../../common/TaskButton.js';
 import { t } from '../../i18n.js';
+import { useStores } from '../../stores/context.js';
 import ExportButton from '../ExportButton.js';
 import ClaimsPanel from './ClaimsPanel.js';
-import LinkAllNotice from './LinkAllNotice.js';
 import LinkCard from './LinkCard.js';
 import LinksPage from './LinksPage.js';
 import PermitList from './PermitList.js';
+
+const styles = StyleSheet.create({
+  button: { marginTop: 6 },
+});
+
+/** Offers a proved holder the rest of the holder's permits. */
+function LinkAllNotice({ link }) {
+  const { session, toast } = useStores();
+  const { business, unlinkedPermits: count } = link;
+  const owner = displayName(business.ownerName ?? business.tradeName);
+
+  async function linkAll() {
+    await session.accountStores.links.changes.linkAll(link);
+    toast.show(message('links.all.done', { count }));
+  }
+
+  return (
+    <Notice icon="add-link" text={t('links.all.text', { count, owner })}>
+      <TaskButton
+        style={styles.button}
+        task={linkAll}
+        title={t('links.all.button', { count })}
+      />
+    </Notice>
+  );
+}
 
 // So few are shown whole, which saves most people a screen.
 const FEW = 2;

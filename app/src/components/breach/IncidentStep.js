@@ -1,11 +1,33 @@
 import { observer } from 'mobx-react';
+import { breachDeadline } from '../../../../rules/breachDeadline.js';
 import FormChoice from '../../common/form/FormChoice.js';
 import FormTextInput from '../../common/form/FormTextInput.js';
+import Notice from '../../common/Notice.js';
 import Panel from '../../common/Panel.js';
 import { t } from '../../i18n.js';
 import DescriptionInput from '../DescriptionInput.js';
 import IncidentTimeInput from '../IncidentTimeInput.js';
-import DeadlineNotice from './DeadlineNotice.js';
+import { dueBy } from './reportText.js';
+
+/** The rule's deadline, and this incident's own once the answers give it. */
+const DeadlineNotice = observer(function DeadlineNotice({ draft }) {
+  const { occurredAt, serious } = draft.form.values;
+  const { timeZone } = draft;
+  const { dueAt, late } = breachDeadline(
+    { occurredAt, serious, timeZone },
+    Date.now(),
+  );
+  if (!dueAt) return <Notice icon="timer" text={t('terms.breachDeadline')} />;
+  return (
+    <Notice
+      icon="timer"
+      live
+      text={t(late ? 'breach.deadline.passed' : 'breach.deadline.asap')}
+      title={dueBy({ dueAt, timeZone })}
+      tone={late || serious ? 'warning' : 'info'}
+    />
+  );
+});
 
 export default observer(function IncidentStep({ draft }) {
   return (

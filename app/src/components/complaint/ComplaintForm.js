@@ -1,20 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useLayoutEffect, useState } from 'react';
+import { COMPLAINT_CATEGORIES } from '../../../../rules/complaints.js';
 import ConfirmDialog from '../../common/ConfirmDialog.js';
+import FormChoice from '../../common/form/FormChoice.js';
+import { useForm } from '../../common/form/formContext.js';
 import Panel from '../../common/Panel.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import DescriptionInput from '../DescriptionInput.js';
 import DiscardButton from '../DiscardButton.js';
 import IncidentTimeInput from '../IncidentTimeInput.js';
+import HotlineNotice from '../safety/HotlineNotice.js';
 import SafetyCard from '../safety/SafetyCard.js';
 import TrialNotice from '../TrialNotice.js';
-import CategoryStep from './CategoryStep.js';
 import PhotoStep from './PhotoStep.js';
 import PlaceStep from './PlaceStep.js';
 import ReporterStep from './ReporterStep.js';
 import ReportForm from './ReportForm.js';
+
+const options = () =>
+  COMPLAINT_CATEGORIES.map((value) => ({
+    title: t(`terms.categories.${value}`),
+    value,
+  }));
+
+const CategoryStep = observer(function CategoryStep() {
+  const isTrafficking = useForm().form.values.category === 'human_trafficking';
+  return (
+    <>
+      <FormChoice
+        label={t('complaint.steps.category')}
+        labeledAbove
+        name="category"
+        options={options()}
+      />
+      {isTrafficking && <HotlineNotice live />}
+    </>
+  );
+});
 
 /** Opens the draft on a place, and asks first if it holds a report on another. */
 function OtherPlaceQuestion({ business, draft, placeName }) {

@@ -2,18 +2,37 @@ import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
 import { BREACH_STATUSES } from '../../../../rules/breachReports.js';
 import { COMPLAINT_STATUSES } from '../../../../rules/complaints.js';
-import StaticRow from '../../common/StaticRow.js';
+import BodyText from '../../common/BodyText.js';
 import Outcome from '../../common/Outcome.js';
 import Page from '../../common/Page.js';
 import PagedRows from '../../common/PagedRows.js';
 import Pill from '../../common/Pill.js';
 import PillStrip from '../../common/PillStrip.js';
-import ReviewList from '../../stores/account/ReviewList.js';
-import { useStores } from '../../stores/context.js';
-import ReportSummary from './ReportSummary.js';
+import StaticRow from '../../common/StaticRow.js';
+import Tag from '../../common/Tag.js';
+import WrappingRow from '../../common/WrappingRow.js';
 import { formatMoment } from '../../formats.js';
 import { t } from '../../i18n.js';
+import ReviewList from '../../stores/account/ReviewList.js';
+import { useStores } from '../../stores/context.js';
 import { reportTag } from '../statusTags.js';
+
+/** The lines that every listed report has. */
+function ReportSummary({ place, refCode, status, trial, what, when }) {
+  return (
+    <>
+      <WrappingRow spread>
+        <BodyText kind="subtitle" selectable>
+          {refCode ?? t('myReports.noCode')}
+        </BodyText>
+        <Tag {...reportTag(status)} />
+      </WrappingRow>
+      <BodyText kind="label">{place}</BodyText>
+      <BodyText kind="caption">{`${what}\n${when}`}</BodyText>
+      {trial && <Tag text={t('myReports.trial')} tone="warning" />}
+    </>
+  );
+}
 
 const KINDS = {
   complaints: {

@@ -1,15 +1,48 @@
 import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
+import { BUSINESS_TYPES } from '../../../../rules/businesses.js';
 import Page from '../../common/Page.js';
+import Pill from '../../common/Pill.js';
+import PillStrip from '../../common/PillStrip.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import useWhenReachable from '../useWhenReachable.js';
+import { TYPE_ICONS } from '../wording.js';
 import CityPrompt from './CityPrompt.js';
-import Filters from './Filters.js';
 import ResultList from './ResultList.js';
 import ResultMap from './ResultMap.js';
 import SearchBox from './SearchBox.js';
+
+const Filters = observer(function Filters({ search, withCases }) {
+  return (
+    <PillStrip>
+      <Pill
+        icon="near-me"
+        on={search.nearMe.on}
+        onPress={search.toggleNearMe}
+        title={t('search.nearMe')}
+      />
+      {withCases && (
+        <Pill
+          icon="gavel"
+          on={search.hasViolations}
+          onPress={search.toggleHasViolations}
+          title={t('search.withCases')}
+        />
+      )}
+      {BUSINESS_TYPES.map((type) => (
+        <Pill
+          icon={TYPE_ICONS[type]}
+          key={type}
+          on={search.type === type}
+          onPress={() => search.chooseType(type)}
+          title={t(`terms.businessTypes.${type}`)}
+        />
+      ))}
+    </PillStrip>
+  );
+});
 
 /** A whole search page. `onChoose` must keep its identity, or every row renders again. */
 export default observer(function BusinessFinder({

@@ -7,12 +7,41 @@ import { t } from '../../i18n.js';
 import { SIZE } from '../../theme.js';
 import BusinessRow from './BusinessRow.js';
 import GroupHeading, { areaOf } from './GroupHeading.js';
-import HiddenMatches from './HiddenMatches.js';
 import NoResults from './NoResults.js';
 import ResultSummary from './ResultSummary.js';
 
 const styles = StyleSheet.create({
   end: { padding: SIZE.gutter },
+});
+
+/** The key of its messages, and what they name. */
+function wordsFor(filters, { city, type }) {
+  if (filters.length > 1) return ['all'];
+  if (filters[0] === 'nearMe') return [city ? 'city' : 'range', city];
+  const name =
+    filters[0] === 'type' ? `terms.businessTypes.${type}` : 'search.withCases';
+  return ['filter', t(name)];
+}
+
+/** Names each filter that keeps matches from the list, and offers to lift it. */
+const HiddenMatches = observer(function HiddenMatches({ search }) {
+  return search.hidden.map(({ count, filters }) => {
+    const [key, name] = wordsFor(filters, search.query);
+    return (
+      <Notice
+        actions={[
+          {
+            onPress: () => search.turnOff(filters),
+            title: t(`search.hidden.${key}.lift`, { name }),
+          },
+        ]}
+        icon="filter-alt"
+        key={filters.join()}
+        live
+        text={t(`search.hidden.${key}.text`, { count, name })}
+      />
+    );
+  });
 });
 
 /** Only rows that go by distance stand in groups by area. */
