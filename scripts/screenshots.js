@@ -1,8 +1,10 @@
-// Takes the README's pictures from the running app and desk, on the sample.
+// Takes the manual's pictures from the running app and desk, on the sample. The
+// map's streets are those of the Census Bureau's zips that the arguments name.
 import sharp from 'sharp';
 import { openDesk } from '../test/desk/openDesk.js';
 import { launchChromium } from '../test/support/chromium.js';
 import { openApp } from '../test/support/drivers/browser.js';
+import { searchFor } from '../test/support/steps.js';
 import { takeTour } from '../test/support/tour.js';
 import { startWorld } from '../test/support/world.js';
 
@@ -32,6 +34,21 @@ async function takeApp(tour) {
   }
 }
 
+async function takeMap(streetFiles) {
+  const world = await startWorld();
+  await world.server.run('import', 'streets', ...streetFiles);
+  const app = await openApp(world.network.url, { deviceScaleFactor: 2 });
+  try {
+    await searchFor(app, '78701');
+    await app.press('Near me');
+    await app.press('Map');
+    await app.press(/^\d+ businesses/);
+    await save(app.page, 'map');
+  } finally {
+    await Promise.all([app.close(), world.stop()]);
+  }
+}
+
 async function takeDesk() {
   const world = await startWorld({}, { sampleReports: true });
   const browser = await launchChromium();
@@ -46,5 +63,6 @@ async function takeDesk() {
 
 await Promise.all([
   ...['searching', 'writingComplaint', 'breach'].map(takeApp),
+  takeMap(process.argv.slice(2)),
   takeDesk(),
 ]);
