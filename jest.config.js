@@ -30,6 +30,8 @@ const BUSY_GLOBALS = [
   'Error',
 ];
 
+const testEnvironment = './test/support/environment.cjs';
+
 const phoneProject = (platform) => ({
   displayName: platform,
   haste: { ...preset.haste, defaultPlatform: platform },
@@ -47,6 +49,10 @@ const phoneProject = (platform) => ({
   sandboxInjectedGlobals: BUSY_GLOBALS,
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
+  testEnvironment,
+  testEnvironmentOptions: {
+    customExportConditions: ['require', 'react-native'],
+  },
   testMatch: ['**/*.test.js'],
   transform: {
     '\\.(js|mjs|ts|tsx)$': [
@@ -65,7 +71,7 @@ const browserProject = {
     '^journey-driver$': '<rootDir>/test/support/drivers/browser.js',
   },
   roots: ['test/browser', 'test/desk', 'test/journeys', 'test/phones/browser'],
-  testEnvironment: 'node',
+  testEnvironment,
   testMatch: ['**/*.test.js'],
   transform: {
     '\\.js$': [
