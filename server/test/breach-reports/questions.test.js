@@ -76,6 +76,8 @@ onEachDatabase('what follows a breach report', ({ newApp }) => {
         await filedByEmployee();
       await add(owner, { text: 'The window is mended.' });
       await (how === 'leaves' ? employee : owner).remove(employee.link);
+      // The confirmations must have gone, since the report shows their state.
+      await agency.inboxOf(employee.email);
       const then = await read(employee);
       assert.equal(then.addenda.length, 1);
 
