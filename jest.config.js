@@ -30,8 +30,6 @@ const BUSY_GLOBALS = [
   'Error',
 ];
 
-const testEnvironment = './test/support/environment.cjs';
-
 const phoneProject = (platform) => ({
   displayName: platform,
   haste: { ...preset.haste, defaultPlatform: platform },
@@ -49,10 +47,6 @@ const phoneProject = (platform) => ({
   sandboxInjectedGlobals: BUSY_GLOBALS,
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
-  testEnvironment,
-  testEnvironmentOptions: {
-    customExportConditions: ['require', 'react-native'],
-  },
   testMatch: ['**/*.test.js'],
   transform: {
     '\\.(js|mjs|ts|tsx)$': [
@@ -71,7 +65,7 @@ const browserProject = {
     '^journey-driver$': '<rootDir>/test/support/drivers/browser.js',
   },
   roots: ['test/browser', 'test/desk', 'test/journeys', 'test/phones/browser'],
-  testEnvironment,
+  testEnvironment: 'node',
   testMatch: ['**/*.test.js'],
   transform: {
     '\\.js$': [
@@ -91,4 +85,6 @@ export default {
   projects: [browserProject, phoneProject('ios'), phoneProject('android')],
   silent: true,
   testTimeout: 120_000,
+  // A worker of over a gigabyte can need more than Jest's half second to end.
+  workerIdleMemoryLimit: '500MB',
 };
