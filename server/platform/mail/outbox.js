@@ -16,7 +16,7 @@ const isReady = (where) =>
     where('state', 'in', ['pending', 'failed']),
     where('dueAt', '<', NEVER),
     hasEnded('dueAt', LONGEST_WAIT_MS)(where),
-    hasEnded('heldUntil', HOLD_MS)(where),
+    hasEnded('holdEndsAt', HOLD_MS)(where),
   ]);
 
 /**
@@ -31,7 +31,7 @@ export async function enqueue(trx, message, { keep = false, reportId } = {}) {
     .values({
       ...message,
       dueAt: inMs(0),
-      heldUntil: '',
+      holdEndsAt: '',
       id,
       keep: Number(keep),
       reportId,
@@ -100,17 +100,17 @@ const countUndelivered = async (db) =>
 
 /** Resolves to the message for exactly one of the nodes that ask. */
 export const hold = (db, id) =>
-  update(db, id, { heldUntil: inMs(HOLD_MS) })
+  update(db, id, { holdEndsAt: inMs(HOLD_MS) })
     .where(isReady)
     .returningAll()
     .executeTakeFirst();
 
 /** Only ever lengthens a hold, since renewals can arrive out of order. */
 export function keepHolding(db, id) {
-  const heldUntil = inMs(HOLD_MS);
-  return update(db, id, { heldUntil })
-    .where('heldUntil', '!=', '')
-    .where('heldUntil', '<', heldUntil)
+  const holdEndsAt = inMs(HOLD_MS);
+  return update(db, id, { holdEndsAt })
+    .where('holdEndsAt', '!=', '')
+    .where('holdEndsAt', '<', holdEndsAt)
     .execute();
 }
 
@@ -123,7 +123,7 @@ export const settle = (db, message, attempt) =>
         query.where('failures', '=', message.failures),
       )
       .execute();
-    await update(trx, message.id, { heldUntil: '' }).execute();
+    await update(trx, message.id, { holdEndsAt: '' }).execute();
     await trx
       .deleteFrom('outbox')
       .where('id', '=', message.id)

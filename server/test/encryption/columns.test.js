@@ -31,7 +31,7 @@ const PLAIN = {
   employee_mailboxes: 'holder_id',
   erased_complaints: 'ref_code follow_up_key_hash',
   holder_domains: 'holder_id domain',
-  outbox: 'id sending_id state due_at held_until report_id refused_since',
+  outbox: 'id sending_id state due_at hold_ends_at report_id refused_since',
   permit_links: `id user_id permit_number holder_id role state proof
     letter_code_hash letter_issued_at requested_at linked_at proved_for
     letter_asked_at revoked_for proved_owner unlinked_at`,

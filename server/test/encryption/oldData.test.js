@@ -12,7 +12,8 @@ import {
 } from '../../platform/db/encryption/backlog.js';
 import { isEncrypted } from '../../platform/db/encryption/Cipher.js';
 import { ENCRYPTED } from '../../platform/db/encryption/columns.js';
-import { sqliteFile } from '../../platform/db/open.js';
+import { openDatabase, sqliteFile } from '../../platform/db/open.js';
+import { readSettings } from '../../platform/settings.js';
 import { casesWithWords } from '../../reports/cases/wordQueries.js';
 import { onEachDatabase, onSqlite } from '../support/databases.js';
 import { bytesIn, storedValues } from '../support/encryption.js';
@@ -27,6 +28,15 @@ const TRACES = [
   'people.example',
   '555-0142',
   'JFIF',
+];
+const WRITTEN_PLAIN = [
+  'accounts',
+  'auditRecord',
+  'authCodes',
+  'breachReports',
+  'complaints',
+  'outbox',
+  'reportEvents',
 ];
 
 async function whatIsRead(db) {
@@ -103,6 +113,34 @@ onEachDatabase('what 0.2.0 stored', ({ name, newDatabase, newEnv }) => {
       await encryptOldData(db, { pauseMs: 0 });
       assert.equal(await backlogPercent(db), 100);
     });
+
+  it('gains nothing from a node of 0.2.0 that is left running', async (t) => {
+    const env = await newEnv();
+    await restoreDatabase(env, {}, '0.2.0');
+    const oldNode = openDatabase(readSettings(env));
+    t.after(() => oldNode.destroy());
+    const first = (table) =>
+      oldNode.selectFrom(table).selectAll().executeTakeFirstOrThrow();
+    const rows = {};
+    for (const table of WRITTEN_PLAIN) rows[table] = await first(table);
+    await newDatabase(env);
+
+    for (const [table, { heldUntil, ...row }] of Object.entries(rows)) {
+      await assert.rejects(
+        oldNode.insertInto(table).values(row).execute(),
+        /Stop this node/,
+        table,
+      );
+    }
+    await assert.rejects(
+      oldNode.updateTable('accounts').set({ displayName: 'Pat' }).execute(),
+      /Stop this node/,
+    );
+    await assert.rejects(
+      oldNode.updateTable('outbox').set({ heldUntil: '' }).execute(),
+      /held_until/,
+    );
+  });
 
   it('is encrypted once by two nodes that start together', async () => {
     const env = await newEnv();

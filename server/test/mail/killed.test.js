@@ -32,14 +32,14 @@ onEachDatabase('the outbox of a server that is killed', ({ newEnv }) => {
 
     // Sitting out the dead server's hold would only make this test slow.
     const db = await connect(readSettings(env));
-    const { heldUntil } = await db
+    const { holdEndsAt } = await db
       .selectFrom('outbox')
       .selectAll()
       .executeTakeFirst();
-    assert.ok(heldUntil <= new Date(Date.now() + HOLD_MS).toISOString());
+    assert.ok(holdEndsAt <= new Date(Date.now() + HOLD_MS).toISOString());
     await db
       .updateTable('outbox')
-      .set({ heldUntil: new Date(Date.now() + 1000).toISOString() })
+      .set({ holdEndsAt: new Date(Date.now() + 1000).toISOString() })
       .execute();
     await db.destroy();
 

@@ -47,19 +47,19 @@ onEachDatabase('a worker in the middle of a send', ({ newDatabase }) => {
     t.mock.timers.enable({ apis: ['Date', 'setInterval'], now: Date.now() });
     const { db, id, row } = await startSending(t);
     for (let step = 0; step < 6; step += 1) {
-      const { heldUntil } = await row();
+      const { holdEndsAt } = await row();
       t.mock.timers.tick(HOLD_MS / 2);
-      await eventually(async () => (await row()).heldUntil > heldUntil);
+      await eventually(async () => (await row()).holdEndsAt > holdEndsAt);
       assert.equal(await hold(db, id), undefined);
     }
   });
 
   it('keeps its hold whole when an earlier renewal arrives late', async (t) => {
     const { db, id, row } = await startSending(t);
-    const { heldUntil } = await row();
+    const { holdEndsAt } = await row();
     t.mock.timers.enable({ apis: ['Date'], now: Date.now() - HOLD_MS / 2 });
     await keepHolding(db, id);
-    assert.equal((await row()).heldUntil, heldUntil);
+    assert.equal((await row()).holdEndsAt, holdEndsAt);
   });
 
   it('does not send again what it could not record at once', async (t) => {

@@ -57,10 +57,10 @@ onEachDatabase('mail that fails', ({ newApp }) => {
     const id = await queue('filer@people.example', { keep: true });
     await fail(t, [id], 1);
     // As a node leaves it that dies in the middle of a try.
-    const heldUntil = new Date().toISOString();
+    const holdEndsAt = new Date().toISOString();
     await agency.db
       .updateTable('outbox')
-      .set({ heldUntil })
+      .set({ holdEndsAt })
       .where('id', '=', id)
       .execute();
     agency.mail.accept();
