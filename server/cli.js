@@ -46,7 +46,7 @@ imports
 imports
   .command('aliases <file>')
   .description('import other names: Name, with Permit Number or Holder ID')
-  .action(run('aliases', 'aliases'));
+  .action(run('imports', 'aliases'));
 
 const reviewer = program.command('reviewer').description('manage reviewers');
 reviewer

@@ -1,4 +1,5 @@
 import { importAddresses } from '../directory/addresses/importAddresses.js';
+import { importAliases } from '../directory/aliases/importAliases.js';
 import { importLicenses } from '../directory/licenses/importLicenses.js';
 import { importStreets } from '../directory/streets/importStreets.js';
 import { importViolations } from '../directory/violations/importViolations.js';
@@ -20,6 +21,7 @@ const command = (importer) =>
   });
 
 export const addresses = command(importAddresses);
+export const aliases = command(importAliases);
 export const licenses = command(importLicenses);
 export const streets = command(importStreets);
 export const violations = command(importViolations);
