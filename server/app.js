@@ -5,6 +5,7 @@ import breachReportRoutes from './reports/breach-reports/routes.js';
 import businessRoutes from './directory/search/routes.js';
 import complaintRoutes from './reports/complaints/routes.js';
 import { loadSecret } from './platform/db/secret.js';
+import { watchVersion } from './platform/db/watchVersion.js';
 import deletionRoute from './people/deletionRoute.js';
 import healthRoutes from './health/routes.js';
 import { isTrial } from './platform/trial.js';
@@ -57,6 +58,7 @@ export async function buildApp({ db, logger, settings }) {
     trustProxy: settings.trustProxy,
   });
   app.decorate('db', db);
+  app.decorate('databaseVersion', watchVersion(db, app.log));
   app.decorate('settings', settings);
   app.decorate('secret', await loadSecret(db));
   app.decorate('isTrial', () => isTrial(db, settings));

@@ -1,6 +1,5 @@
 import fp from 'fastify-plugin';
 import { isOutage } from '../db/outages.js';
-import { watchVersion } from '../db/watchVersion.js';
 import { invalidInput, Problem } from '../problems.js';
 import { languageOf } from './language.js';
 
@@ -50,7 +49,6 @@ export function replyWithProblem(error, request, reply) {
 }
 
 export default fp(async (app) => {
-  app.decorate('databaseVersion', watchVersion(app.db, app.log));
   app.setErrorHandler(async (error, request, reply) => {
     const isUnexplained = toProblem(error).code === 'internal_error';
     const isOutdated = isUnexplained && (await app.databaseVersion.check());
