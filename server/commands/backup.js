@@ -15,18 +15,18 @@ import {
 } from '../platform/db/encryption/unlock.js';
 import { openDatabase } from '../platform/db/open.js';
 import OperatorError from '../platform/OperatorError.js';
-import { requireDatabase } from './withDatabase.js';
+import { requireDatabase, warnIfNeverServed } from './withDatabase.js';
 
 const NOT_ENCRYPTED =
   'What an earlier release stored is not all encrypted yet, so anyone who gets this backup can read it.';
 
-function checkBackup(settings, file) {
+async function checkBackup(settings, file) {
   if (settings.databaseUrl) {
     throw new OperatorError(
       'This command copies the embedded database. With DATABASE_URL set, use pg_dump.',
     );
   }
-  requireDatabase(settings);
+  await requireDatabase(settings);
   if (!existsSync(path.dirname(file))) {
     throw new OperatorError(`The folder ${path.dirname(file)} does not exist.`);
   }
@@ -46,11 +46,12 @@ async function keepKeyBeside(file, { keyFile }, record) {
 /** Copies the database as it stands, unmigrated: a backup comes before an upgrade. */
 export async function backup(settings, name) {
   const file = path.resolve(name);
-  checkBackup(settings, file);
+  await checkBackup(settings, file);
   const partial = `${file}.${randomUUID()}.partial`;
   const db = openDatabase(settings);
   const notes = [];
   try {
+    await warnIfNeverServed(db, settings);
     const record = await keyRecordIfAny(db);
     if (!record || !(await isBacklogDone(db))) notes.push(NOT_ENCRYPTED);
     // Unlike a copy of pages, this carries over nothing that was deleted.

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { email } from '../../rules/fields.js';
 import { serviceSteps } from '../health/steps.js';
+import { hasDatabase } from '../platform/db/connect.js';
 import { compose, senderOf } from '../platform/mail/compose.js';
 import {
   createTransport,
   greetMailServer,
 } from '../platform/mail/transports.js';
 import OperatorError from '../platform/OperatorError.js';
-import { withDatabase } from './withDatabase.js';
+import { noDatabase, useDatabase, warnIfNeverServed } from './withDatabase.js';
 
 const TEST_EMAIL = {
   subject: 'A test e-mail from Liquor Search',
@@ -36,20 +40,42 @@ async function mailStep(db, settings, to) {
   }
 }
 
+const allSteps = async (db, settings, to) => [
+  ...(await serviceSteps(db, settings)),
+  await mailStep(db, settings, to),
+];
+
+/** Where there is no database it leaves none, and lists the steps of an empty one. */
+async function stepsOf(settings, to) {
+  if (await hasDatabase(settings)) {
+    return useDatabase(settings, async (db) => {
+      await warnIfNeverServed(db, settings);
+      return allSteps(db, settings, to);
+    });
+  }
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'liquor-search-'));
+  const empty = { dataDir, keyFile: path.join(dataDir, 'key') };
+  try {
+    return [
+      { faults: [noDatabase(settings)], name: 'A database' },
+      ...(await useDatabase(empty, (db) => allSteps(db, settings, to))),
+    ];
+  } finally {
+    await rm(dataDir, { recursive: true });
+  }
+}
+
 function markOf({ faults, optional }) {
   if (faults.length === 0) return 'passed ';
   return optional ? 'advised' : 'TO DO  ';
 }
 
-export const check = withDatabase(async ({ db, settings }, { mailTo }) => {
+export async function check(settings, { mailTo }) {
   const to = email.safeParse(mailTo).data;
   if (mailTo !== undefined && !to) {
     throw new OperatorError(`“${mailTo}” is not an e-mail address.`);
   }
-  const steps = [
-    ...(await serviceSteps(db, settings)),
-    await mailStep(db, settings, to),
-  ];
+  const steps = await stepsOf(settings, to);
   for (const step of steps) {
     console.log(`${markOf(step)}  ${step.name}`);
     for (const fault of step.faults) console.log(`         ${fault}`);
@@ -61,4 +87,4 @@ export const check = withDatabase(async ({ db, settings }, { mailTo }) => {
     );
   }
   console.log('This installation is ready for service.');
-});
+}

@@ -6,7 +6,11 @@ import { CamelCasePlugin, Kysely, sql, SqliteDialect } from 'kysely';
 import { encryptOldData } from '../encryptOldData.js';
 import { deleteAllSignIns } from '../people/accounts/queries.js';
 import { audit, OPERATOR } from '../platform/audit.js';
-import { connect, explainFailure } from '../platform/db/connect.js';
+import {
+  connect,
+  explainFailure,
+  hasDatabase,
+} from '../platform/db/connect.js';
 import { copyToPostgres } from '../platform/db/copyToPostgres.js';
 import { emptyLog } from '../platform/db/disk.js';
 import { keyBeside, writeKey } from '../platform/db/encryption/keyFile.js';
@@ -23,7 +27,7 @@ import { restartFeed } from '../reports/cases/queries.js';
 import { withProgress } from './progress.js';
 import { list as listReviewers } from './reviewers.js';
 import { list as listTokens } from './tokens.js';
-import { withDatabase } from './withDatabase.js';
+import { useDatabase } from './withDatabase.js';
 
 async function using(db, work) {
   try {
@@ -33,19 +37,8 @@ async function using(db, work) {
   }
 }
 
-async function isEmpty(settings) {
-  if (!settings.databaseUrl) {
-    const file = sqliteFile(settings);
-    return ![file, `${file}-wal`].some(existsSync);
-  }
-  const tables = await using(openDatabase(settings), (db) =>
-    db.introspection.getTables(),
-  ).catch((error) => Promise.reject(explainFailure(settings, error)));
-  return tables.length === 0;
-}
-
 async function requireEmpty(settings) {
-  if (await isEmpty(settings)) return;
+  if (!(await hasDatabase(settings))) return;
   throw new OperatorError(
     settings.databaseUrl
       ? 'The database that DATABASE_URL names already has tables. Create an empty one.'
@@ -151,12 +144,12 @@ export async function restore(settings, name, { finish }) {
     );
   }
   if (finish) {
-    if (await isEmpty(settings)) {
+    if (!(await hasDatabase(settings))) {
       throw new OperatorError(
         'The database has no tables. Run pg_restore first.',
       );
     }
-    await withDatabase(({ db }) => endAccess(db))(settings);
+    await useDatabase(settings, endAccess);
   } else {
     const file = path.resolve(name);
     if (!existsSync(file)) throw new OperatorError(`${file} does not exist.`);

@@ -5,7 +5,7 @@ import {
   removeReviewer,
   resetSecondFactor,
 } from '../people/accounts/reviewers.js';
-import { withDatabase } from './withDatabase.js';
+import { withDatabase, withExistingDatabase } from './withDatabase.js';
 
 const roleOf = ({ counties, supervisor }) =>
   supervisor
@@ -19,19 +19,19 @@ export const add = withDatabase(async ({ db }, email, options) => {
   );
 });
 
-export const remove = withDatabase(async ({ db }, email) => {
+export const remove = withExistingDatabase(async ({ db }, email) => {
   await removeReviewer(db, email);
   console.log(`${email} is no longer a reviewer.`);
 });
 
-export const reset = withDatabase(async ({ db }, email) => {
+export const reset = withExistingDatabase(async ({ db }, email) => {
   await resetSecondFactor(db, email);
   console.log(
     `${email} is signed out, and sets up an authenticator app at the next sign-in.`,
   );
 });
 
-export const list = withDatabase(async ({ db }) => {
+export const list = withExistingDatabase(async ({ db }) => {
   const reviewers = await listReviewers(db);
   for (const one of reviewers) console.log(`${one.email}\t${roleOf(one)}`);
   if (reviewers.length === 0) console.error(NO_REVIEWER);

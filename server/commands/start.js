@@ -11,7 +11,7 @@ import OperatorError from '../platform/OperatorError.js';
 import { trialLacks } from '../platform/trial.js';
 import { loadSample } from '../sample/loadSample.js';
 import { loadSampleReports } from '../sample/sampleReports.js';
-import { withDatabase } from './withDatabase.js';
+import { useDatabase } from './withDatabase.js';
 
 const GRACE_MS = 8000;
 // Docker sends SIGKILL after 10 seconds.
@@ -44,6 +44,7 @@ async function announce({ db, listeningOrigin, settings }) {
     `Liquor Search is running at ${listeningOrigin}`,
     `The reviewers' desk is at ${listeningOrigin}/desk`,
     `The API's reference is at ${listeningOrigin}/docs`,
+    !settings.databaseUrl && `Its data is in ${settings.dataDir}`,
     !hasBrowserBuild() &&
       'The browser build is missing, so only the API is served. "npm ci" makes it.',
     dataset?.sample && 'The businesses are a fictional sample.',
@@ -82,7 +83,7 @@ async function close(app) {
   clearTimeout(stalled);
 }
 
-export const start = withDatabase(async ({ db, settings }) => {
+async function serve(db, settings) {
   if (!settings.licenseSource && !(await currentDataset(db))) {
     await loadSample(db);
     await loadSampleReports(db);
@@ -95,4 +96,7 @@ export const start = withDatabase(async ({ db, settings }) => {
   } finally {
     await close(app);
   }
-});
+}
+
+export const start = (settings) =>
+  useDatabase(settings, (db) => serve(db, settings));

@@ -1,6 +1,6 @@
 import { listTokens } from '../review/tokens/queries.js';
 import { addToken, removeToken } from '../review/tokens/serviceTokens.js';
-import { withDatabase } from './withDatabase.js';
+import { withDatabase, withExistingDatabase } from './withDatabase.js';
 
 const rights = (mayWrite) => (mayWrite ? 'reads and writes' : 'reads');
 
@@ -10,12 +10,12 @@ export const add = withDatabase(async ({ db }, name, { write }) => {
   console.log(token);
 });
 
-export const remove = withDatabase(async ({ db }, name) => {
+export const remove = withExistingDatabase(async ({ db }, name) => {
   await removeToken(db, name);
   console.log(`The token “${name}” no longer works.`);
 });
 
-export const list = withDatabase(async ({ db }) => {
+export const list = withExistingDatabase(async ({ db }) => {
   const tokens = await listTokens(db);
   for (const { createdAt, mayWrite, name } of tokens) {
     console.log([name, rights(mayWrite), createdAt].join('\t'));

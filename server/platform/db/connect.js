@@ -1,16 +1,35 @@
+import { existsSync } from 'node:fs';
 import OperatorError from '../OperatorError.js';
 import { requireSharedKey, unlock } from './encryption/unlock.js';
 import { migrate } from './migrate.js';
 import { openDatabase, sqliteFile } from './open.js';
 
-export function explainFailure(settings, error, verb = 'opened') {
-  if (error instanceof OperatorError) return error;
-  const name = settings.databaseUrl
+export const databaseName = (settings) =>
+  settings.databaseUrl
     ? 'that DATABASE_URL names'
     : `in DATA_DIR (${sqliteFile(settings)})`;
+
+export function explainFailure(settings, error, verb = 'opened') {
+  if (error instanceof OperatorError) return error;
   return new OperatorError(
-    `The database ${name} cannot be ${verb}: ${error.message || error.code}.`,
+    `The database ${databaseName(settings)} cannot be ${verb}: ${error.message || error.code}.`,
   );
+}
+
+/** Whether there is an SQLite file, or any table in PostgreSQL. It makes neither. */
+export async function hasDatabase(settings) {
+  if (!settings.databaseUrl) {
+    const file = sqliteFile(settings);
+    return [file, `${file}-wal`].some(existsSync);
+  }
+  const db = openDatabase(settings);
+  try {
+    return (await db.introspection.getTables()).length > 0;
+  } catch (error) {
+    throw explainFailure(settings, error);
+  } finally {
+    await db.destroy();
+  }
 }
 
 /** Opens the database, brings its tables up to date, and puts encryption under its queries. */
