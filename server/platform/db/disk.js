@@ -27,8 +27,8 @@ export async function roomForPhotos(db) {
   return (free >= reserve / 2 ? free + reusable : free) - reserve;
 }
 
-/** Empties SQLite's log, which holds old pages. False if a reader stays in the way. */
-export async function emptyLog(db, waitMs) {
+/** Empties SQLite's log, which holds old pages. False if a reader is in the way for `waitMs`. */
+export async function emptyLog(db, waitMs = 0) {
   if (isPostgres(db)) return true;
   for (const end = performance.now() + waitMs; ; await sleep(5)) {
     const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);

@@ -6,6 +6,7 @@ import { restoreDatabase } from '../../../test/release/support/restoreDatabase.j
 import { runTool } from '../../../test/support/postgres.js';
 import { encryptOldData } from '../../encryptOldData.js';
 import { serviceSteps } from '../../health/steps.js';
+import { emptyLog } from '../../platform/db/disk.js';
 import {
   backlogPercent,
   encryptBatch,
@@ -13,6 +14,7 @@ import {
 import { isEncrypted } from '../../platform/db/encryption/Cipher.js';
 import { ENCRYPTED } from '../../platform/db/encryption/columns.js';
 import { openDatabase, sqliteFile } from '../../platform/db/open.js';
+import { loadSecret } from '../../platform/db/secret.js';
 import { readSettings } from '../../platform/settings.js';
 import { casesWithWords } from '../../reports/cases/wordQueries.js';
 import { onEachDatabase, onSqlite } from '../support/databases.js';
@@ -185,6 +187,15 @@ onSqlite('what 0.2.0 moved or deleted', ({ newDatabase, newEnv }) => {
 
   it('is left in no page of the file or its log', async () => {
     await assertNoTrace(await encryptChurned(2000), ['zyzzyvaqx']);
+  });
+
+  it('does not wait out a backup to empty the log, which would hold up a stop', async (t) => {
+    const { db, settings } = await newDatabase();
+    const backup = new Database(sqliteFile(settings));
+    t.after(() => backup.close());
+    backup.exec('begin; select 1 from secrets');
+    await loadSecret(db);
+    assert.equal(await emptyLog(db), false);
   });
 
   it('costs no row of a table that is rewritten in ranges', () =>
