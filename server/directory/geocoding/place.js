@@ -7,6 +7,7 @@ import {
   isNamesake,
   NOWHERE,
   postalCity,
+  zipArea,
   zipsAround,
 } from './centers.js';
 import { cityKey } from './cityNames.js';
@@ -24,7 +25,10 @@ const distinct = (values) => [...new Set(values)];
 function toAddress(spot) {
   const { direction, name, number, suffix } = normalizeAddress(spot.address);
   const city = keyOf(spot.city);
-  return { city, direction, name, number, spot, suffix, zip: spot.zip };
+  // A far ZIP that the city outweighs has a Main St of its own.
+  const isOutweighed = spot.locationPrecision === 'city' && zipArea(spot.zip);
+  const zip = isOutweighed ? '' : spot.zip;
+  return { city, direction, name, number, spot, suffix, zip };
 }
 
 const byName = (streets) => groupBy(streets, ({ name }) => name);

@@ -119,6 +119,13 @@ onEachDatabase('placing an address along a street', ({ newDatabase }) => {
     }
   });
 
+  it('goes by the city when a far ZIP is written beside it', async () => {
+    const found = await locatePlace(db, '150 Church St, Austin 75080');
+    assert.equal(found.locationPrecision, 'city');
+    const { lat } = await locatePlace(db, '150 Elm St, Austin 75080');
+    assert.ok(Math.abs(lat - 30.26) < 0.0002);
+  });
+
   it('goes along the range, up or down, on its side of the street', async () => {
     const [low, across, high, falling] = await Promise.all(
       ['110 Elm St', '111 Elm St', '190 Elm St', '110 Ash St'].map(inAustin),
