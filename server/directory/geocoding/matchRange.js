@@ -56,6 +56,8 @@ const ATTEMPTS = [
   [NEXT_ZIP, onlySuffixDiffers, 0],
 ];
 
+export const isSamePlace = (a, b) => kmBetween(a, b) <= SAME_PLACE_KM;
+
 /**
  * The position that the ranges agree on, or null if they lie far apart. Of those
  * that are nearest to the number, one on its side of the street is taken.
@@ -70,8 +72,7 @@ function agreedPosition(found, number) {
   // "N Main St" and "S Main St" are rivals, whichever has the nearer number.
   const isRival = (range) =>
     miss(range) === miss(best) || range.street !== best.street;
-  const isFar = ({ position }) =>
-    kmBetween(position, best.position) > SAME_PLACE_KM;
+  const isFar = ({ position }) => !isSamePlace(position, best.position);
   return others.filter(isRival).some(isFar) ? null : best.position;
 }
 

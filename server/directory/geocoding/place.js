@@ -12,7 +12,7 @@ import {
 } from './centers.js';
 import { cityKey } from './cityNames.js';
 import { matchPoint } from './matchPoint.js';
-import { matchRange } from './matchRange.js';
+import { isSamePlace, matchRange } from './matchRange.js';
 import { normalizeAddress } from './normalizeAddress.js';
 import { underOtherNames } from './otherNames.js';
 import { editionsInUse, findPoints, findRanges } from './queries.js';
@@ -73,10 +73,11 @@ async function placeByOtherName(db, editions, addresses) {
   const ranges = byName(await findRanges(db, editions.ranges, { zips }));
   const names = [...ranges.keys()];
   for (const address of addresses) {
-    const position = underOtherNames(address, names)
+    const [position, ...rivals] = underOtherNames(address, names)
       .map((other) => matchRange(other, ranges.get(other.name) ?? []))
-      .find((found) => found !== undefined);
-    if (position) pin(address, position, 'street');
+      .filter((found) => found !== undefined);
+    const agrees = (rival) => rival && isSamePlace(rival, position);
+    if (position && rivals.every(agrees)) pin(address, position, 'street');
   }
 }
 

@@ -51,6 +51,9 @@ const BLOCKS = [
   block('Capitol Ave', 100, '78701', east(30.274)),
   block('FM 1960 Rd W', 100, '77090', east(30.02, -95.44)),
   block('I- 410 Access Rd', 1000, '78213', east(29.52, -98.52)),
+  block('North Fwy', 900, '76102', east(32.765, -97.32)),
+  block('North Fwy', 1500, '76102', east(32.775, -97.32)),
+  block('South Fwy', 900, '76102', east(32.735, -97.32)),
   block('Church St', 100, '75080', east(32.95, -96.75)),
   block('Coit Rd', 4000, '75080', east(32.96, -96.76)),
 ];
@@ -78,6 +81,7 @@ const FOUND = {
   '150 S Capitol Ave, Austin 78701': 30.251,
   '150 Cypress Creek Pkwy, Houston 77090': 30.02,
   '1050 NW Loop 410, San Antonio 78213': 29.52,
+  '1550 I-35, Fort Worth 76102': 32.775,
   '4050 Coit Rd, Dallas 75248': 32.96,
 };
 
@@ -91,6 +95,7 @@ const NOT_FOUND = [
   '150 Private Road 14, Austin 78701',
   '150 Elm St, Waco 76701',
   '150 Church St, Dallas 75248',
+  '950 I-35, Fort Worth 76102',
 ];
 
 onEachDatabase('placing an address along a street', ({ newDatabase }) => {
