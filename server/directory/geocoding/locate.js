@@ -14,7 +14,7 @@ const ANOTHER_STATE =
 const COUNTY = /, ?(?:([^,\d]+) county|condado de ([^,\d]+))(?=,|$)/i;
 // What follows one of these is a street, though a town has its name too.
 const BEFORE_A_STREET =
-  /(?:[&/@+]|\b(?:and|at|between|off|on|corner of|y|con|entre|calle|avenida))[ .]*(?:\b(?:[nsew]|north|south|east|west|old)\b[ .]*)*$/i;
+  /(?:[&/@+]|\b(?:and|at|between|off|on|(?:block|corner) of|y|con|entre|calle|avenida))[ .]*(?:\b(?:[nsew]|north|south|east|west|old)\b[ .]*)*$/i;
 const LONGEST_CITY_WORDS = 4;
 
 /** Splits "12 Elm St Fort Worth", which has no comma, before a known city. */

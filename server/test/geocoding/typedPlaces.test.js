@@ -47,6 +47,7 @@ onEachDatabase("a typed place's county and zone", ({ newDatabase }) => {
       'The Owl on San Antonio': null,
       'esquina de 6 y Trinity': null,
       'calle Houston': null,
+      '500 block of Trinity': null,
       '6th and Trinity, Austin': 'Travis',
       '6th and Trinity Austin': 'Travis',
       'Commerce and Houston in Dallas': 'Dallas',
