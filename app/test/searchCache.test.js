@@ -10,8 +10,7 @@ const ARMADILLO_ID = 'b5551001';
 
 const scene = sharedWorld();
 
-function launch() {
-  const api = directoryApi(scene.world.network.url);
+function launch(api = directoryApi(scene.world.network.url)) {
   const directory = new DirectoryStore({
     api,
     storage: new StorageStore(storage),
@@ -60,6 +59,15 @@ test('forgetting a business drops what names it, even an answer on its way', asy
 
   expect(stored()).not.toContain(ARMADILLO_ID);
   expect(stored()).toContain('waco');
+});
+
+test('forgetting a business drops a page that its former id opened', async () => {
+  const api = directoryApi(scene.world.network.url);
+  const directory = launch({ business: () => api.business(ARMADILLO_ID) });
+  await directory.detailOf('b1').load();
+  await eventually(() => stored().includes(ARMADILLO_ID));
+  await directory.forget(ARMADILLO_ID);
+  expect(stored()).not.toContain(ARMADILLO_ID);
 });
 
 test('clearing the cache also drops what another tab has saved', async () => {

@@ -118,7 +118,10 @@ export default class DirectoryStore {
   async forget(id) {
     this.#seen.delete(id);
     await Promise.all([
-      this.#details.forget(({ question }) => question === id),
+      // A page may have been opened by the id of a business that joined this one.
+      this.#details.forget(({ answer, question }) =>
+        [answer.id, question].includes(id),
+      ),
       this.#searches.forget((entry) => rowOf(id, entry)),
     ]);
   }
