@@ -67,6 +67,16 @@ test('a redraw leaves the view alone, and new results move it', () => {
   expect(marker('Bar D, D St')).toBeTruthy();
 });
 
+test('the pins that a pan brings leave the view alone', () => {
+  const onView = jest.fn();
+  const pins = [{ ...PINS[0], locationPrecision: 'street' }];
+  const { update } = show({ around: pins, isOnStreets: true, onView, pins });
+  onView.mockClear();
+
+  update({ pins: [] });
+  expect(onView).not.toHaveBeenCalled();
+});
+
 test('a pin counts for all that it stands for, and names their public cases', () => {
   const group = { ...PINS[0], count: 40, violationCount: 3 };
   show({

@@ -27,14 +27,20 @@ function homeBounds(points, center, leastSpanKm) {
 
 /**
  * Clustered pins, filling the parent. It opens on `center` (`{lat, lon}`), or else
- * on the places `around`. `here` is the user's position. `onSelect` gets the pins
- * on a tapped spot, and none for a tap beside them; `onView` gets the box in view.
+ * on the places `around`, and closer if it `isOnStreets`. `here` is the user's
+ * position. `onSelect` gets the pins on a tapped spot, and none for a tap beside
+ * them; `onView` gets the box in view.
  */
-export default function BusinessMap({ around, center, pins, ...props }) {
+export default function BusinessMap({
+  around,
+  center,
+  isOnStreets,
+  pins,
+  ...props
+}) {
   const [size, onLayout] = useSize();
   const points = useMemo(() => toPoints(pins), [pins]);
 
-  const isOnStreets = pins.some((pin) => pin.locationPrecision === 'street');
   const leastSpanKm = LEAST_SPAN_KM[isOnStreets ? 'blocks' : 'zips'];
   // Equal bounds are the same object, so that a redraw leaves the view alone.
   const boundsText = JSON.stringify(

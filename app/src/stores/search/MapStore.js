@@ -89,9 +89,11 @@ export default class MapStore {
   get home() {
     const reply = this.showsRows ? { items: this.pins } : this.#whole.value;
     const query = reply?.query ?? this.#search.query;
+    const pins = reply?.items ?? [];
     return {
-      around: placesToFrame(reply?.items ?? [], query),
+      around: placesToFrame(pins, query),
       center: (query?.lat == null && reply?.center) || undefined,
+      isOnStreets: pins.some((pin) => pin.locationPrecision === 'street'),
     };
   }
 
