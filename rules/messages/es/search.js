@@ -3,7 +3,7 @@ export default {
   aboutMiles: 'aprox. {{miles}} mi',
   alsoKnownAs: 'También se conoce como {{names}}',
   area: {
-    address: 'Con ubicación exacta',
+    address: 'Con dirección conocida',
     away: 'A {{distance}}',
     city: 'En algún lugar de {{city}}',
     notice:
