@@ -1,9 +1,9 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
-import { currentDataset } from '../directory/licenses/queries.js';
 import {
   claimRefresh,
+  currentDataset,
   lastRefreshFailure,
   releaseRefresh,
 } from '../directory/licenses/queries.js';
