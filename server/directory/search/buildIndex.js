@@ -59,7 +59,7 @@ export async function buildIndex(batches, expectedRows = 0) {
     for (const record of batch) {
       const business = publicBusiness(record);
       const name = plainText(business.tradeName);
-      phrases.add(ids.length, { ...business, otherNames: record.otherNames });
+      phrases.add(ids.length, record);
       holders.add(ids.length, business, name);
       json.add(business);
       ids.push(business.id);

@@ -82,9 +82,10 @@ export function buildTrie(text, unreadAt, postings) {
     const length = node === 0 ? 0 : sharedLength(text, unreadAt, from, to);
     const isLeaf = length > 0 && text[unreadAt[from] + length - 1] === END;
     labelAt.push(unreadAt[from]);
-    heads.push(length);
-    for (let i = 1; i < HEAD_SIZE; i += 1) {
-      heads.push(i <= length ? text[unreadAt[from] + i - 1] : END);
+    const head = heads.extend(HEAD_SIZE);
+    heads.values[head] = length;
+    for (let i = 1; i < HEAD_SIZE && i <= length; i += 1) {
+      heads.values[head + i] = text[unreadAt[from] + i - 1];
     }
     firstChild.push(start.length);
     if (!isLeaf) sortBySymbol(from, to, length, addNode);
