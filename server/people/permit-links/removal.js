@@ -38,19 +38,11 @@ async function revokeLinks(trx, settings, actor, links) {
   await notify(trx, settings, told, linkEnded);
 }
 
-// An employee who leaves by choice takes a working code along.
-const leftWithCode = ({ revokedFor, role }) =>
-  role === 'employee' && revokedFor === 'withdrawn';
-
 /** Revokes links, and replaces the codes with which their accounts could return. */
 async function lockOut(trx, settings, actor, links) {
   await revokeLinks(trx, settings, actor, links);
-  const left = links.filter(leftWithCode);
-  for (const { id, reason } of left) {
-    await queries.updateLinks(trx, { id }, { revokedFor: reason });
-  }
   const linked = links.filter(({ state }) => state === 'linked');
-  await replaceAuthCodes(trx, settings, actor, permitsOf([...linked, ...left]));
+  await replaceAuthCodes(trx, settings, actor, permitsOf(linked));
 }
 
 export const revokeSold = (trx, settings, actor, links) =>
@@ -64,10 +56,7 @@ const managedBy = (held) => (link) => held.some((own) => manages(own, link));
 
 /** Withdraws the account's own claim or link, or dismisses a revoked one. */
 export async function withdrawOwnLink(trx, settings, link) {
-  await revokeLinks(trx, settings, link.email, because('withdrawn', [link]));
-  if (isLinkedHolder(link)) {
-    await replaceAuthCodes(trx, settings, link.email, [link.permitNumber]);
-  }
+  await lockOut(trx, settings, link.email, because('withdrawn', [link]));
   // Links that were revoked together are dismissed together.
   const { holderId, id, role, state, userId } = link;
   const which =
