@@ -1,11 +1,16 @@
+import { permitKey } from '../../../rules/permitNumbers.js';
 import {
   hasChangedHands,
   isOwnHolder,
 } from '../../directory/licenses/holders.js';
-import { findPermits } from '../../directory/licenses/queries.js';
+import {
+  findPermits,
+  permitsOfKeys,
+} from '../../directory/licenses/queries.js';
 import { LICENSE_IMPORT } from '../../platform/audit.js';
 import { takeAccessLock } from '../accounts/guards.js';
 import { closeDemoAccounts } from '../accounts/queries.js';
+import { permitsOf } from './access.js';
 import { notify, permitSuspended } from './notices.js';
 import * as queries from './queries.js';
 import { revokeSold } from './removal.js';
@@ -20,11 +25,21 @@ export const isSoldSince = ({ provedFor, provedOwner }, permit) =>
     permit.business.ownerName,
   );
 
-/** Whether an import gave a permit another holder id or owner's name. */
-export const isChanged = (changes) => (number) =>
-  changes.changedHands.has(number) ||
-  changes.newHolderIds.has(number) ||
-  changes.newOwnerNames.has(number);
+/**
+ * `[row, permit]` for each of the `rows` that `isInDoubt(row, holderId)`, given the
+ * holder id that its permit now has. Reading every permit whole would be slow.
+ */
+export async function rowsInDoubt(trx, rows, isInDoubt) {
+  const keyOf = ({ permitNumber }) => permitKey(permitNumber);
+  const current = await permitsOfKeys(trx, new Set(rows.map(keyOf)));
+  const doubtful = rows.filter((row) =>
+    isInDoubt(row, current.get(keyOf(row))?.holderId),
+  );
+  const permits = await findPermits(trx, permitsOf(doubtful));
+  return doubtful
+    .map((row) => [row, permits.get(row.permitNumber)])
+    .filter(([, permit]) => permit);
+}
 
 // A domain that was recorded for one permit with no holder id neither passes to
 // its buyer nor spreads to a named holder's other permits.
@@ -36,15 +51,23 @@ async function dropOwnDomains(trx, { changedHands, newHolderIds }) {
   }
 }
 
+const hasOtherId = (link, holderId) =>
+  link.holderId !== holderId || link.provedFor !== holderId;
+
 async function followHolders(trx, changes, settings) {
-  const linked = await queries.linkedPermits(trx);
-  const permits = await findPermits(trx, linked.filter(isChanged(changes)));
+  const live = await queries.holdersOfLiveLinks(trx);
   const sold = [];
-  for (const [permitNumber, permit] of permits) {
-    const links = await queries.findLinks(trx, { permitNumber });
-    sold.push(...links.filter((link) => isSoldSince(link, permit)));
+  for (const [link, permit] of await rowsInDoubt(trx, live, hasOtherId)) {
+    const { id } = link;
     const { holderId } = permit;
-    await queries.updateLinks(trx, { ...LIVE, permitNumber }, { holderId });
+    if (isSoldSince(link, permit))
+      sold.push(await queries.findLink(trx, { id }));
+    if (link.holderId !== holderId) {
+      await queries.updateLinks(trx, { id }, { holderId });
+    }
+  }
+  const linked = await queries.linkedPermits(trx);
+  for (const permitNumber of linked) {
     const move = changes.newHolderIds.get(permitNumber);
     if (move) await queries.copyMailboxes(trx, move);
   }
@@ -54,8 +77,7 @@ async function followHolders(trx, changes, settings) {
   const suspended = linked.filter((number) => changes.suspended.has(number));
   const holders = await queries.linkedHolders(trx, suspended);
   await notify(trx, settings, holders, permitSuspended);
-  const ended = sold.filter(({ state }) => state !== 'revoked');
-  return { closedAccounts: 0, revokedLinks: ended.length };
+  return { closedAccounts: 0, revokedLinks: sold.length };
 }
 
 // Every link and domain so far was made on the sample, whose reviewer anyone

@@ -92,6 +92,13 @@ export const linkedHolders = (db, permitNumber) =>
 export const listLinks = (db, which, page) =>
   pageOf(db, matching(db, which), {}, page, oldestFirst);
 
+export const holdersOfLiveLinks = (db) =>
+  db
+    .selectFrom('permitLinks')
+    .select(['id', 'permitNumber', 'holderId', 'provedFor', 'provedOwner'])
+    .where(picking(LIVE))
+    .execute();
+
 export async function linkedPermits(db) {
   const rows = await db
     .selectFrom('permitLinks')

@@ -1,8 +1,7 @@
 import { isSameOwner } from '../../directory/licenses/holders.js';
-import { findPermits } from '../../directory/licenses/queries.js';
 import {
-  isChanged,
   isSoldSince,
+  rowsInDoubt,
 } from '../../people/permit-links/licenseChanges.js';
 import * as queries from './queries.js';
 
@@ -16,6 +15,9 @@ function isOfHolder(report, permit) {
         isSameOwner(provedOwner ?? '', permit.business.ownerName ?? '');
 }
 
+const mayHaveMoved = (report, holderId) =>
+  Boolean(report.ofCurrentHolder) !== (report.holderId === holderId);
+
 /**
  * Keeps an earlier holder's reports from a permit's new one, and the sample's
  * from a real permit of the same number. Their filers and the reviewers still
@@ -27,14 +29,15 @@ export async function followPermitHolders(trx, changes) {
     await queries.forgetHolders(trx);
     return;
   }
-  const numbers = await queries.permitsWithReports(trx);
-  const changed = await findPermits(trx, numbers.filter(isChanged(changes)));
-  for (const permit of changed.values()) {
-    for (const report of await queries.filingHolders(trx, permit.number)) {
-      const isCurrent = isOfHolder(report, permit);
-      if (isCurrent !== Boolean(report.ofCurrentHolder)) {
-        await queries.setOfCurrentHolder(trx, report, isCurrent);
-      }
+  const reports = await queries.filingHolders(trx);
+  for (const [report, permit] of await rowsInDoubt(
+    trx,
+    reports,
+    mayHaveMoved,
+  )) {
+    const isCurrent = isOfHolder(report, permit);
+    if (isCurrent !== Boolean(report.ofCurrentHolder)) {
+      await queries.setOfCurrentHolder(trx, report, isCurrent);
     }
   }
 }

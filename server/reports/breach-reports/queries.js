@@ -140,16 +140,12 @@ export const holdLink = async (trx, { id }) =>
       .executeTakeFirst(),
   );
 
-export const permitsWithReports = async (db) => [
-  ...(await permitsOf(db.selectFrom('breachReports'))),
-];
-
-/** The holders under whom a permit's reports were filed. */
-export const filingHolders = (db, permitNumber) =>
+/** The holder under whom each report was filed. */
+export const filingHolders = (db) =>
   db
     .selectFrom('breachReports')
-    .select(['seq', 'holderId', 'provedOwner', 'ownerName', 'ofCurrentHolder'])
-    .where('permitNumber', '=', permitNumber)
+    .select(['seq', 'permitNumber', 'ofCurrentHolder'])
+    .select(['holderId', 'provedOwner', 'ownerName'])
     .where('holderId', 'is not', null)
     .execute();
 

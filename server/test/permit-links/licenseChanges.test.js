@@ -63,6 +63,24 @@ onEachDatabase('links and the daily license file', ({ newApp }) => {
     });
   }
 
+  it('sees at the next import a sale that an earlier release missed', async () => {
+    const { owner, permit } = await agency.linkedHolder();
+    answered(await owner.file(permit), 201);
+    await agency.licenses.change(permit, soldTo(`9${permit}`));
+    const restore = (table, columns) =>
+      agency.db
+        .updateTable(table)
+        .set(columns)
+        .where('permitNumber', '=', permit)
+        .execute();
+    await restore('permitLinks', { revokedFor: null, state: 'linked' });
+    await restore('breachReports', { ofCurrentHolder: 1, provedOwner: null });
+
+    await agency.licenses.addHolder();
+    answered(await owner.file(permit), 403);
+    assert.deepEqual(await refCodesSeenBy(await approvedHolder(permit)), []);
+  });
+
   it('leaves the buyer’s code alone when the seller removes someone who once worked there', async () => {
     const seller = await agency.linkedHolder({}, {});
     const { owner, permit, permits } = seller;
