@@ -11,7 +11,7 @@ import { validate } from './validate.js';
 const CROCKFORD = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 export const REF_CODE_LENGTH = 8;
-const FOLLOW_UP_KEY_LENGTH = 16;
+export const FOLLOW_UP_KEY_LENGTH = 16;
 const MAX_ADDITION_LENGTH = DESCRIPTION_LENGTH.max;
 export const ADDITIONS_PER_REPORT_PER_DAY = 10;
 export const MAX_ADDITIONS_PER_REPORT = 50;

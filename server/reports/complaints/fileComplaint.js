@@ -57,7 +57,7 @@ export function fileComplaint(
     const complaint = {
       ...form,
       ...(await placeOf(db, form)),
-      description: withoutKeys(form.description, key),
+      description: await withoutKeys({ db, secret }, form.description, key),
       language: form.anonymous ? null : language,
       occurredAt: new Date(form.occurredAt).toISOString(),
       sendMail: form.anonymous || sendMail,

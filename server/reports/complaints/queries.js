@@ -66,6 +66,17 @@ export async function findKeyHash(db, refCode) {
   return row?.followUpKeyHash;
 }
 
+/** `[{ refCode, followUpKeyHash }]` of up to `limit` of these complaints. */
+export const findKeyHashes = async (db, refCodes, limit) =>
+  refCodes.length === 0
+    ? []
+    : db
+        .selectFrom('complaints')
+        .select(['refCode', 'followUpKeyHash'])
+        .where('refCode', 'in', refCodes)
+        .limit(limit)
+        .execute();
+
 /** `owner` is `{ complaintId, additionId? }`. Resolves to the photos' ids. */
 export async function insertPhotos(trx, owner, jpegs) {
   const ids = jpegs.map(() => randomUUID());

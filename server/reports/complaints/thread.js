@@ -80,14 +80,14 @@ async function countAddition(trx, id) {
 }
 
 /** Adds a reporter's words and photos once. Resolves to `{ isRepeat, event }`. */
-export function addToComplaint({ db }, id, { accept, fields, photos }) {
+export function addToComplaint({ db, secret }, id, { accept, fields, photos }) {
   async function prepare() {
     const { followUpKey, text = '' } = valid(
       checkAddition(fields, photos.length),
     );
     return {
       jpegs: await accept(),
-      text: withoutKeys(text, followUpKey),
+      text: await withoutKeys({ db, secret }, text, followUpKey),
     };
   }
 

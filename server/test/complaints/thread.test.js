@@ -162,6 +162,25 @@ onEachDatabase('coming back to a complaint', ({ newApp }) => {
     assert.match(JSON.stringify(history.body), /Or \(\[follow-up key\]\)\./);
   });
 
+  it("hides another report's key that is quoted with its code, however it is spelled", async () => {
+    const { refCode } = await fileWithKey(agency, {
+      followUpKey: 'ABCDEFGHJKMNPQV1',
+    });
+    const quoting = (key) =>
+      `See ${refCode.toLowerCase()}, key ${key}. They took F150 with AR15 guns.`;
+    const report = await fileWithKey(agency, {
+      description: quoting('abcd efgh jkmn pqul'),
+    });
+    answered(await report.add({ text: quoting('ABCDEFGHJKMNPQV1') }), 201);
+    const { body } = await agency.reviewer.get(
+      `/admin/complaints/${report.id}`,
+    );
+    assert.deepEqual(
+      [body.description, body.additions[0].text],
+      [quoting('[follow-up key]'), quoting('[follow-up key]')],
+    );
+  });
+
   it('reads several reports at once, and leaves wrong pairs out', async () => {
     const [asked, other] = await atOnce(2, () =>
       fileWithKey(agency, { followUpKey: 'A'.repeat(16) }),
