@@ -16,7 +16,7 @@ const endOfReviewing = () =>
 export const hashOfToken = (token) =>
   createHash('sha256').update(token).digest('hex');
 
-const newToken = () => randomBytes(32).toString('base64url');
+export const newToken = () => randomBytes(32).toString('base64url');
 
 /** Resolves to the new token. */
 export async function startSession(db, { reviewer, userId }) {

@@ -1,5 +1,5 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { line } from '../../../rules/fields.js';
+import { hashOfToken, newToken } from '../../people/accounts/sessions.js';
 import { audit, OPERATOR } from '../../platform/audit.js';
 import OperatorError from '../../platform/OperatorError.js';
 import { deleteToken, findToken, insertToken } from './queries.js';
@@ -7,8 +7,6 @@ import { deleteToken, findToken, insertToken } from './queries.js';
 // No sign-in token has a dot in it.
 const PREFIX = 'service.';
 const MAX_NAME_LENGTH = 100;
-
-const hashOf = (token) => createHash('sha256').update(token).digest('hex');
 
 function readName(typed) {
   const name = line('fields.invalid', MAX_NAME_LENGTH).safeParse(typed).data;
@@ -21,7 +19,7 @@ function readName(typed) {
 export const isServiceToken = (token) => token?.startsWith(PREFIX);
 
 export async function serviceOf(db, token) {
-  const found = await findToken(db, hashOf(token));
+  const found = await findToken(db, hashOfToken(token));
   return found && { ...found, counties: [], isService: true };
 }
 
@@ -29,12 +27,12 @@ export async function serviceOf(db, token) {
 export const addToken = (db, typedName, { write = false } = {}) =>
   db.transaction().execute(async (trx) => {
     const name = readName(typedName);
-    const token = PREFIX + randomBytes(32).toString('base64url');
+    const token = PREFIX + newToken();
     const inserted = await insertToken(trx, {
       createdAt: new Date().toISOString(),
       mayWrite: Number(write),
       name,
-      tokenHash: hashOf(token),
+      tokenHash: hashOfToken(token),
     });
     if (!inserted) {
       throw new OperatorError(
