@@ -57,47 +57,17 @@ export const repeatedAt = (db, account, businessId) =>
     .having(sql`count(*) > 1`)
     .execute();
 
-const GROUPS = {
-  category: sql`category`,
-  county: sql`county`,
-  month: sql`substr(received_day, 1, 7)`,
-  outcome: sql`outcome`,
-};
-
-/** Counts and mean hours to close, for each value of one of GROUPS. */
-export const tallyBy = (db, account, filters, group) =>
-  casesWhere(db, account, filters)
-    .select([
-      GROUPS[group].as(group),
-      total,
-      sql`count(hours_to_close)`.as('closed'),
-      // Or the order of the rows would show in the last digits.
-      sql`round(avg(hours_to_close) * 1e6) / 1e6`.as('meanHoursToClose'),
-    ])
-    .groupBy(GROUPS[group])
-    .execute();
-
-/** The hours that the middle one or two of `closed` reports took. */
-export const middleHours = (db, account, filters, closed) =>
-  casesWhere(db, account, filters)
-    .select('hoursToClose')
-    .where('hoursToClose', 'is not', null)
-    .orderBy('hoursToClose')
-    .limit(2 - (closed % 2))
-    .offset(Math.floor((closed - 1) / 2))
-    .execute();
-
-// Spam does not count, or anyone could put a business first. Going through the
-// table takes a third of the time that following the businesses' index would.
+// Spam does not count, or anyone could put a business first.
 const COUNTED_AT = sql`case when erased = 0 and coalesce(outcome, '') <> 'spam' then business_id end`;
 
-export const mostReported = (db, account, filters, limit) =>
+/** What the statistics count of the next `limit` cases, past the key `after`. */
+export const factsAfter = (db, account, filters, { after, limit }) =>
   casesWhere(db, account, filters)
-    .select([COUNTED_AT.as('businessId'), total])
-    .where(COUNTED_AT, 'is not', null)
-    .groupBy(COUNTED_AT)
-    .orderBy('total', 'desc')
-    .orderBy(COUNTED_AT)
+    .select(['key', 'category', 'county', 'outcome', 'hoursToClose'])
+    .select(sql`substr(received_day, 1, 7)`.as('month'))
+    .select(COUNTED_AT.as('businessId'))
+    .where('key', '>', BigInt(after))
+    .orderBy('key')
     .limit(limit)
     .execute();
 

@@ -10,8 +10,9 @@ import { requirePerson } from '../access.js';
 import { reportQuery } from '../finding/filters.js';
 import { itemsReply, rowWith } from '../schemas.js';
 import { viewsOf } from '../views.js';
-import { MOST_REPORTED, queueCounts, statistics } from './counts.js';
+import { queueCounts } from './counts.js';
 import { pageAtBusiness, repeatedAt } from './queries.js';
+import { MOST_REPORTED, statistics } from './statistics.js';
 
 const BUSINESS_PAGE = 100;
 

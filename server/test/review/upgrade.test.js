@@ -11,7 +11,7 @@ import { openDatabase } from '../../platform/db/open.js';
 import { readSettings } from '../../platform/settings.js';
 import { nightOf } from '../../reports/cases/openCase.js';
 import { pageOfCases } from '../../review/finding/queries.js';
-import { statistics } from '../../review/overview/counts.js';
+import { statistics } from '../../review/overview/statistics.js';
 import { purgeReports } from '../../review/purge/purge.js';
 import { historyOf } from '../../review/working/showReport.js';
 import { onEachDatabase } from '../support/databases.js';
