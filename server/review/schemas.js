@@ -44,7 +44,7 @@ export const caseView = z.object({
   unread: z
     .boolean()
     .describe(
-      'Its filer has added to it. Cleared by closing, or by an act that names the current version.',
+      'Its filer has added to it. Cleared by closing, or by an act on this one report that names its current version.',
     ),
   category: z.enum(REPORT_CATEGORIES),
   businessId: z.string().nullable(),

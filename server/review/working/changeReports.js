@@ -64,7 +64,7 @@ async function applyChange(trx, act, record, { changes, columns }) {
 
 /** Resolves to `{ record, isAssigned, isChanged }` for each of `ids` that is not skipped. */
 async function changeBatch(trx, act, ids) {
-  const { account, kind, skips, versions = {}, wanted } = act;
+  const { account, hasRead, kind, skips, versions = {}, wanted } = act;
   const toLock = [...ids, wanted.duplicateOf ?? ids[0]];
   const locked = await lockReports(trx, account, kind, toLock);
   const byId = new Map(locked.map((record) => [record.id, record]));
@@ -77,7 +77,7 @@ async function changeBatch(trx, act, ids) {
     try {
       requireVisible(record);
       const seen = versions[id];
-      plan = await planChange(trx, record, wanted, { original, seen });
+      plan = await planChange(trx, record, wanted, { hasRead, original, seen });
     } catch (error) {
       if (skips && error instanceof Problem) continue;
       throw error;
@@ -116,7 +116,8 @@ async function perform(app, account, { fields, kind, ...options }, run) {
 
 /**
  * Makes the same change to each report, or to none. `versions` maps an id to the
- * version that the reviewer saw. Resolves to `{ count, records, undoId }`.
+ * version that the reviewer saw, and one who `hasRead` it has seen its additions.
+ * Resolves to `{ count, records, undoId }`.
  */
 export const changeReports = (app, account, { ids, ...change }) =>
   perform(app, account, change, (act) =>

@@ -74,7 +74,13 @@ function addRecordChanges(app, kind) {
     },
     async handler({ account, body, params: { id }, query }) {
       const { version: seen, ...fields } = body;
-      const change = { fields, ids: [id], kind, versions: { [id]: seen } };
+      const change = {
+        fields,
+        hasRead: seen !== undefined,
+        ids: [id],
+        kind,
+        versions: { [id]: seen },
+      };
       const { count, records, undoId } = await changeReports(
         app,
         account,

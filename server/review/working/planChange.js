@@ -142,7 +142,8 @@ const reranking = (priority) => ({
  * The `changes` that `wanted` makes to a locked case, and the `columns` that they
  * set. It writes nothing, and throws if the report cannot take them.
  */
-export async function planChange(trx, record, wanted, { original, seen }) {
+export async function planChange(trx, record, wanted, context) {
+  const { hasRead, original, seen } = context;
   requireVersion(record, seen);
   const changes = changesOf(record, wanted);
   const { hold, priority, ...plain } = changes;
@@ -153,7 +154,7 @@ export async function planChange(trx, record, wanted, { original, seen }) {
     ...Object.fromEntries(
       Object.entries(plain).map(([name, { to }]) => [name, to]),
     ),
-    ...(seen !== undefined && { unread: 0 }),
+    ...(hasRead && { unread: 0 }),
     ...(hold && { hold: Number(hold.to) }),
     ...(priority && reranking(priority.to)),
     ...(businessId && (await placeColumns(trx, record, businessId.to))),

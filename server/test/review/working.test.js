@@ -222,6 +222,17 @@ onEachDatabase('working on reports', ({ newApp }) => {
     assert.equal((await read(report.path)).unread, false);
   });
 
+  it('leaves an addition unread after a change from the list, which does not show it', async () => {
+    const report = await complain();
+    await tools.addTo(report, 'He is back tonight.');
+    const { id, version } = await read(report.path);
+    const ticked = { hold: true, ids: [id], versions: { [id]: version } };
+    const [row] = answered(await tools.patch('/reports', ticked), 200).items;
+    assert.equal(row.unread, true);
+    const opened = await change(report, { hold: false, version: row.version });
+    assert.equal(opened.unread, false);
+  });
+
   it('reads a report without opening its reporter', async () => {
     const breach = await tools.fileBreach(await agency.linkedHolder());
     for (const { id, path } of [await complain(NAMED), breach]) {
