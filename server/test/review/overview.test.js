@@ -94,6 +94,14 @@ onEachDatabase('the view over many reports', ({ newApp }) => {
     assert.deepEqual([none.total, none.medianHoursToClose], [0, null]);
   });
 
+  it('takes the last day of the calendar for no limit', async () => {
+    for (const list of ['/audit', '/reports', '/stats']) {
+      const { total } = await read(list);
+      assert.ok(total > 0);
+      assert.equal((await read(`${list}?to=9999-12-31`)).total, total);
+    }
+  });
+
   it('takes a late filing as a report of the fight, and another category as no duplicate', async () => {
     const holder = await agency.linkedHolder();
     const occurredAt = night(20, 23);
