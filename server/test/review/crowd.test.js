@@ -93,4 +93,19 @@ onEachDatabase('a crowd', ({ newApp }) => {
     assert.equal(answered(await patch(matching, body), 200).count, SIZE - 2);
     assert.deepEqual(await tools.idsOf(matching), [crowd[1].id]);
   });
+
+  it('on a typed place is one row once it is attached to a business', async () => {
+    const typed = { businessId: undefined, placeAddress: '9 Elm St, Waco' };
+    await atOnce(21, () => complain({ ...typed, placeName: 'The Zebra Room' }));
+    const body = { all: true, businessId: await tools.businessIn('Travis') };
+    assert.equal(
+      answered(await patch('/reports?q=zebra', body), 200).count,
+      21,
+    );
+    const { items } = await read('/reports?q=zebra&group=business');
+    assert.deepEqual(
+      items.map(({ groupSize }) => groupSize),
+      [21],
+    );
+  });
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY_MS, HOUR_MS, texasDay } from '../../../rules/time.js';
+import { inBatches } from '../../directory/files/batches.js';
 import { nightOf } from '../../reports/cases/openCase.js';
 import { endOf, startOf } from '../../review/days.js';
 import { onEachDatabase } from '../support/databases.js';
@@ -114,6 +115,28 @@ onEachDatabase('the view over many reports', ({ newApp }) => {
     assert.deepEqual(
       items.map((row) => row.likelyDuplicate || row.unreportedFight),
       [false, false, false],
+    );
+  });
+
+  it('counts each of some thousands once', async () => {
+    const { total } = await read('/stats');
+    const [model] = await agency.rows('cases');
+    const copies = Array.from({ length: 4001 }, (_, n) => ({
+      ...model,
+      county: 'Bexar',
+      hoursToClose: n,
+      id: `copy ${n}`,
+      key: n + 1,
+      refCode: `COPY${n}`,
+    }));
+    for (const batch of inBatches(copies, 500)) {
+      await agency.db.insertInto('cases').values(batch).execute();
+    }
+    assert.equal((await read('/stats')).total, total + 4001);
+    const bexar = await read('/stats?county=Bexar');
+    assert.deepEqual(
+      [bexar.closed, bexar.meanHoursToClose, bexar.medianHoursToClose],
+      [4001, 2000, 2000],
     );
   });
 });
