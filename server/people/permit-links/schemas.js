@@ -12,6 +12,7 @@ const business = z.object({
   ownerName: z.string().nullish(),
   address: z.string().nullish(),
   city: z.string().nullish(),
+  state: z.string().nullish(),
   zip: z.string().nullish(),
   county: z.string().nullish(),
 });

@@ -23,6 +23,7 @@ onEachDatabase('linking employees', ({ newApp }) => {
       200,
     );
     assert.deepEqual([link.role, link.state], ['employee', 'linked']);
+    assert.equal(link.business.state, 'TX');
     assert.ok(
       !JSON.stringify([link, await employee.links()]).includes(`"${authCode}"`),
     );
