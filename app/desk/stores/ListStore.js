@@ -5,6 +5,8 @@ import { isBlank } from '../../../rules/fields.js';
 import { Loadable, makeStore } from '../../src/shared.js';
 import tabStorage from './tabStorage.js';
 
+// These change at each key, so the list waits for a pause in the typing.
+const TYPED = ['from', 'q', 'to'];
 const PAUSE_MS = 180;
 
 export const withoutBlanks = (values) =>
@@ -81,9 +83,13 @@ export default class ListStore {
   }
 
   filterOnly(filters) {
+    const isTyping = TYPED.some(
+      (name) => filters[name] && filters[name] !== this.filters[name],
+    );
     Object.assign(this, { filters, page: 1 });
     if (this.#keptAs) tabStorage.set(this.#keptAs, filters);
-    this.#loadSoon();
+    if (isTyping) this.#loadSoon();
+    else this.load();
   }
 
   turnTo(page) {

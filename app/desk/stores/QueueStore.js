@@ -137,8 +137,8 @@ export default class QueueStore {
 
   /** Goes to all of a business's reports, or those of them that fit `filters`. */
   showBusiness(businessId, businessName, filters) {
-    this.clearFilters();
-    this.filter({ ...filters, businessId, businessName });
+    const { sort } = this.list.filters;
+    this.list.filterOnly({ ...filters, businessId, businessName, sort });
     this.#desk.route.go(hrefOf('queue'));
   }
 
