@@ -73,6 +73,46 @@ export const inWords = (name) =>
     .toLowerCase()
     .replace(/^./, (letter) => letter.toUpperCase());
 
+/** What the audit record can be filtered by. */
+export const AUDIT_ACTIONS = named(
+  [
+    'report_opened',
+    'reporter_details_opened',
+    'report_printed',
+    'report_entered',
+    'status_changed',
+    'report_changed',
+    'change_undone',
+    'report_reopened',
+    'note_added',
+    'message_sent',
+    'report_erased',
+    'report_released',
+    'reports_exported',
+    'reporter_details_exported',
+    'audit_exported',
+    'violation_withdrawn',
+    'letter_issued',
+    'holder_linked',
+    'employee_linked',
+    'link_revoked',
+    'domain_recorded',
+    'domain_withdrawn',
+    'reviewer_signed_in',
+    'second_factor_set_up',
+    'second_factor_passed',
+    'second_factor_failed',
+    'second_factor_reset',
+    'reviewer_added',
+    'reviewer_removed',
+    'token_added',
+    'token_removed',
+    'key_saved',
+    'database_restored',
+  ],
+  inWords,
+);
+
 /** The name of the place that a report now counts against. */
 export const placeNameOf = ({ businessId, movedTo, placeName }) =>
   businessId ? displayName(movedTo?.name ?? placeName) : placeName;

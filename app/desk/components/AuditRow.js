@@ -2,29 +2,6 @@ import { formatMoment } from '../../src/shared.js';
 import { inWords } from '../labels.js';
 import { reportHref } from '../stores/RouteStore.js';
 
-export const ACTIONS = Object.fromEntries(
-  [
-    ...['report_opened', 'reporter_details_opened', 'report_printed'],
-    ...['report_entered', 'status_changed', 'report_changed', 'change_undone'],
-    ...['report_reopened', 'note_added', 'message_sent', 'report_erased'],
-    ...['report_released', 'reports_exported', 'reporter_details_exported'],
-    ...['audit_exported', 'violation_withdrawn'],
-    ...['letter_issued', 'holder_linked', 'employee_linked', 'link_revoked'],
-    ...['domain_recorded', 'domain_withdrawn'],
-    ...['reviewer_signed_in', 'second_factor_set_up', 'second_factor_passed'],
-    ...[
-      'second_factor_failed',
-      'second_factor_reset',
-      'reviewer_added',
-      'reviewer_removed',
-      'token_added',
-      'token_removed',
-      'key_saved',
-      'database_restored',
-    ],
-  ].map((action) => [action, inWords(action)]),
-);
-
 // It means nothing to a reader. The details name a link's person and permit.
 const UUID = /^[\da-f]{8}-[\da-f-]{27}$/;
 

@@ -5,7 +5,8 @@ import { FormButton } from '../common/FormDialog.js';
 import Loaded from '../common/Loaded.js';
 import Pager from '../common/Pager.js';
 import Table from '../common/Table.js';
-import AuditRow, { ACTIONS } from '../components/AuditRow.js';
+import AuditRow from '../components/AuditRow.js';
+import { AUDIT_ACTIONS } from '../labels.js';
 import { withoutBlanks } from '../stores/ListStore.js';
 
 const COLUMNS = ['When', 'Who', 'What', 'Subject', 'Details'];
@@ -18,7 +19,12 @@ export default observer(function AuditScreen() {
       <div className="card">
         <div className="tools labeled">
           <Filter label="Who" list={list} name="actor" whole />
-          <Filter label="What" list={list} name="action" options={ACTIONS} />
+          <Filter
+            label="What"
+            list={list}
+            name="action"
+            options={AUDIT_ACTIONS}
+          />
           <Filter label="Reference code" list={list} name="refCode" whole />
           <Filter label="From" list={list} name="from" type="date" />
           <Filter label="Until" list={list} name="to" type="date" />

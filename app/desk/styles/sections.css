@@ -7,10 +7,6 @@
     flex-wrap: wrap;
   }
 
-  &.spaced {
-    margin-top: 6px;
-  }
-
   &:empty {
     display: none;
   }

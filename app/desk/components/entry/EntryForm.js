@@ -22,10 +22,6 @@ import Section from '../../common/Section.js';
 import { CATEGORIES, CHANNELS } from '../../labels.js';
 import PlaceFields from './PlaceFields.js';
 
-const Text = (props) => (
-  <FormTextInput autoComplete="off" spellCheck={false} {...props} />
-);
-
 /** The props of a breach report's field, with the label that holders see. */
 const breach = (name) => ({ label: t(`breach.facts.${name}`), name });
 
@@ -58,7 +54,7 @@ const Happened = () => (
 );
 
 const Description = () => (
-  <Text
+  <FormTextInput
     hint="In the reporter’s own words, as far as you have them."
     label="What happened"
     multiline
@@ -86,9 +82,9 @@ const ComplaintFields = observer(function ComplaintFields() {
         <FormCheckbox label="Anonymous" name="anonymous" />
         {!anonymous && (
           <>
-            <Text label="Name" name="reporterName" />
-            <Text label="E-mail" name="reporterEmail" />
-            <Text label="Phone" name="reporterPhone" />
+            <FormTextInput label="Name" name="reporterName" />
+            <FormTextInput label="E-mail" name="reporterEmail" />
+            <FormTextInput label="Phone" name="reporterPhone" />
           </>
         )}
       </Section>
@@ -103,25 +99,25 @@ const BreachFields = observer(function BreachFields() {
       <Section level={2} title="Incident">
         <Happened />
         <FormChoice across {...breach('serious')} />
-        <Text {...breach('locationOnPremises')} />
+        <FormTextInput {...breach('locationOnPremises')} />
         <Description />
-        <Text inputMode="numeric" {...breach('personsInvolved')} />
+        <FormTextInput inputMode="numeric" {...breach('personsInvolved')} />
         <FormChoice across {...breach('injuries')} />
         <FormChoice across {...breach('policeCalled')} />
         {policeCalled && (
           <>
-            <Text
+            <FormTextInput
               hint="If there is none so far, write “not issued yet”."
               {...breach('policeCaseNo')}
             />
-            <Text hint="Optional" {...breach('policeAgency')} />
+            <FormTextInput hint="Optional" {...breach('policeAgency')} />
           </>
         )}
-        <Text hint="Optional" multiline {...breach('witnesses')} />
+        <FormTextInput hint="Optional" multiline {...breach('witnesses')} />
       </Section>
       <Section level={2} title="Filer">
-        <Text label="Name of whoever reported it" name="filerName" />
-        <Text hint="Optional" {...breach('contact')} />
+        <FormTextInput label="Name of whoever reported it" name="filerName" />
+        <FormTextInput hint="Optional" {...breach('contact')} />
       </Section>
     </>
   );

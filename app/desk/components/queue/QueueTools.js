@@ -51,7 +51,7 @@ export default observer(function QueueTools() {
   const { queue } = useStores();
   const { filterCount, list } = queue;
   const { businessName, night } = list.filters;
-  const [hasFilters, setHasFilters] = useState(filterCount > 0);
+  const [showsFilters, setShowsFilters] = useState(filterCount > 0);
   return (
     <>
       <div className="tools" role="search">
@@ -67,9 +67,9 @@ export default observer(function QueueTools() {
           type="search"
         />
         <Button
-          aria-expanded={hasFilters}
+          aria-expanded={showsFilters}
           icon="filter-list"
-          onClick={() => setHasFilters(!hasFilters)}
+          onClick={() => setShowsFilters(!showsFilters)}
         >
           Filters
           {filterCount > 0 && <span className="count">{filterCount}</span>}
@@ -98,7 +98,7 @@ export default observer(function QueueTools() {
           shortcut="j"
         />
       </div>
-      {hasFilters && <QueueFilters />}
+      {showsFilters && <QueueFilters />}
       <div className="strip">
         <Tabs />
         {businessName && (

@@ -65,7 +65,6 @@ const TextForm = observer(function TextForm({
           label={label}
           multiline
           name="text"
-          spellCheck={false}
           style={styles.box}
         />
       </FormContext>
