@@ -49,6 +49,26 @@ describeInChromium('a report on the desk', () => {
     await role('button', 'Show reporter').waitFor();
   });
 
+  test('keeps a shown reporter in the text after a change, until they are hidden', async () => {
+    const { choose, find, page, pane, press, see, signIn } = scene.desk;
+    const { refCode } = await scene.file({
+      anonymous: false,
+      description: 'I am Rosa Vega, and I cook at this bar.',
+      reporterName: 'Rosa Vega',
+      reporterPhone: '512 555 0142',
+    });
+    await signIn();
+    await find(refCode);
+    await press('Show reporter');
+    await see('I am Rosa Vega', pane);
+    await choose('p', 1);
+    await see(/^Priority from .* to Urgent/, pane);
+    await see('I am Rosa Vega', pane);
+    await press('Hide reporter');
+    await see('I am [reporter]', pane);
+    expect(await page.content()).not.toContain('Vega');
+  });
+
   test('asks the reporter, never sends them a note, and shows their answer and photos', async () => {
     const { find, page, pane, press, see, signIn, type } = scene.desk;
     const { url } = scene.world.server;

@@ -92,6 +92,8 @@ export default class ReportStore {
       ({ record }) => {
         this.photos.load(photoIdsOf(record));
         this.#desk.selection.update(record);
+        const shown = this.reporter.value?.record;
+        if (shown && shown.version < record.version) this.reporter.load();
       },
     );
     return () => {
