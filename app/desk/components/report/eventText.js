@@ -4,7 +4,7 @@ import { CHANNELS, OUTCOMES, PRIORITIES, STATUSES } from '../../labels.js';
 
 const ACTS = {
   addendum: 'Addendum from the premises',
-  agency_message: 'Message to the reporter',
+  agency_message: 'Message from the agency',
   entered: 'Entered',
   note: 'Private note',
   reopened: 'Reopened',
