@@ -1,8 +1,8 @@
 import { displayNames } from '../../../../rules/licensedNames.js';
 import { formatDay, joined, useStores } from '../../../src/shared.js';
 import { FormButton } from '../../common/FormDialog.js';
-import { hrefOf } from '../../stores/RouteStore.js';
 import { inWords } from '../../labels.js';
+import { hrefOf } from '../../stores/RouteStore.js';
 import DomainButton from './DomainButton.js';
 
 function statusOf({ letter, letterIssuedAt, proof, revokedFor, state }) {
@@ -20,9 +20,9 @@ function statusOf({ letter, letterIssuedAt, proof, revokedFor, state }) {
   return [titles[letter], issued];
 }
 
-function ClaimActions({ claim }) {
+function ClaimActions({ business, claim }) {
   const { claims } = useStores();
-  const { business, email, id, mailingAddress, permitNumber, state } = claim;
+  const { email, id, mailingAddress, permitNumber, state } = claim;
   const permit = `permit ${permitNumber} (${business.tradeName})`;
   const isPending = state === 'pending';
 
@@ -110,7 +110,7 @@ export default function ClaimRow({ claim }) {
         <small>{detail}</small>
       </td>
       <td>
-        <ClaimActions claim={claim} />
+        <ClaimActions business={business} claim={claim} />
       </td>
     </tr>
   );
