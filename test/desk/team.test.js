@@ -39,6 +39,31 @@ describeInChromium('a desk that is shared', () => {
     expect(await reportWith(refCode)).toMatchObject({ unread: true });
   });
 
+  test('an open report and the tab’s count are never behind the list', async () => {
+    const { find, page, pane, press, role, see, signIn } = scene.desk;
+    const followUpKey = newFollowUpKey();
+    const { refCode } = await scene.file({ followUpKey });
+    await signIn();
+    await find(refCode);
+    // Nothing is then read again by itself.
+    await page.evaluate(() =>
+      Object.defineProperty(globalThis.document, 'hidden', { value: true }),
+    );
+    await role('button', 'Added to 1').waitFor();
+    await call(`${scene.world.server.url}/complaints/messages`, {
+      body: complaintForm({
+        followUpKey,
+        id: randomUUID(),
+        refCode,
+        text: 'It was the tall one',
+      }),
+      method: 'POST',
+    });
+    await press('Added to 1');
+    await see('It was the tall one', pane);
+    await role('button', 'Added to 2').waitFor();
+  });
+
   test('a Close that loses to a colleague stays open, and says what they did', async () => {
     const { desk } = scene;
     await desk.signIn();

@@ -61,6 +61,7 @@ export default class DeskStores {
       refresher.start(),
       refresher.watch(summary),
       reaction(() => queue.list.filters, selection.clear),
+      reaction(() => queue.tab, summary.load),
       reaction(
         () => summary.error?.code === 'reviewer_required',
         () => session.end('This account is no longer a reviewer.'),

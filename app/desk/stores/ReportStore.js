@@ -85,21 +85,32 @@ export default class ReportStore {
 
   /** Returns what stops it. */
   start() {
+    const { queue, selection } = this.#desk;
+    const { file, photos, reporter } = this;
     // The browser's own Print gives the case file too.
     addEventListener('beforeprint', this.#recordPrinting);
-    const stop = reaction(
-      () => this.file.value,
-      ({ record }) => {
-        this.photos.load(photoIdsOf(record));
-        this.#desk.selection.update(record);
-        const shown = this.reporter.value?.record;
-        if (shown && shown.version < record.version) this.reporter.load();
-      },
-    );
+    const stops = [
+      reaction(
+        () => file.value,
+        ({ record }) => {
+          photos.load(photoIdsOf(record));
+          selection.update(record);
+          if (reporter.value?.record.version < record.version) reporter.load();
+        },
+      ),
+      // Its row may be the first to tell of a change.
+      reaction(
+        () => queue.list.items.find(({ id }) => id === this.#which.id)?.version,
+        (version) => {
+          if (!file.loading && file.value?.record.version < version)
+            file.load();
+        },
+      ),
+    ];
     return () => {
-      stop();
+      stops.forEach((stop) => stop());
       removeEventListener('beforeprint', this.#recordPrinting);
-      this.photos.clear();
+      photos.clear();
     };
   }
 
