@@ -82,6 +82,17 @@ describeInChromium('the desk’s queue', () => {
     expect(page.url()).not.toMatch(/Travis|Bexar/);
   });
 
+  test('a county that is typed into the menu adds none that it passes', async () => {
+    const { page, press, role, signIn } = scene.desk;
+    await signIn();
+    await press('Filters');
+    await role('option', 'Travis').waitFor({ state: 'attached' });
+    await role('combobox', 'County').pressSequentially('Tr');
+    await page.keyboard.press('Tab');
+    await role('button', /^Remove /).waitFor();
+    expect(await role('button', /^Remove /).count()).toBe(1);
+  });
+
   test('says that a purged code was erased, and lists unreported fights', async () => {
     const { press, see, signIn, type } = scene.desk;
     await signIn();

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStores } from '../../src/shared.js';
 import Button from '../common/Button.js';
 import Filter from '../common/Filter.js';
@@ -9,6 +9,8 @@ import { useLoadable } from '../common/Loaded.js';
 export default observer(function CountyFilter({ list }) {
   const { api } = useStores();
   const counties = useLoadable(api.counties);
+  // Typing "Travis" into a closed menu passes Tarrant on the way.
+  const [isTyped, setIsTyped] = useState(false);
   useEffect(() => {
     counties.load();
   }, [counties]);
@@ -22,11 +24,13 @@ export default observer(function CountyFilter({ list }) {
         any={chosen.length > 0 ? 'Add another' : 'Any'}
         label="County"
         list={list}
-        name="county"
-        onChange={({ county }) => choose([...chosen, county])}
+        name="added"
+        onChange={({ added }) => added && choose([...chosen, added])}
         onFocus={() => counties.error && counties.load()}
+        onKeyDownCapture={() => setIsTyped(true)}
+        onPointerDown={() => setIsTyped(false)}
         options={Object.fromEntries((others ?? []).map((one) => [one, one]))}
-        value=""
+        whole={isTyped}
       />
       {chosen.map((name) => (
         <Button
