@@ -164,6 +164,9 @@ describeInChromium('a desk that is shared', () => {
     await desk.signIn();
     const bo = await scene.colleague(BO, '--counties', 'Loving');
     const { id, refCode } = await scene.file({ businessId: `b${DEMO_PERMIT}` });
+    await bo.type('Search reports', refCode);
+    await bo.see('A supervisor can search the other counties.');
+    await bo.press('Show all open reports');
     await desk.find(refCode);
     await desk.press(/^Assignee/);
     await desk.type(

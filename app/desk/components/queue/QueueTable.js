@@ -16,7 +16,8 @@ const COLUMNS = [
 ];
 
 const Empty = observer(function Empty() {
-  const { clearFilters, filterCount, list } = useStores().queue;
+  const { queue, summary } = useStores();
+  const { clearFilters, filterCount, list } = queue;
   const { businessId, q } = list.filters;
   if (!businessId && !q && filterCount === 0) {
     return (
@@ -27,9 +28,12 @@ const Empty = observer(function Empty() {
       />
     );
   }
+  const advice = summary.value?.counties.length
+    ? 'Try fewer words or filters. A supervisor can search the other counties.'
+    : 'Try fewer words or filters.';
   const [title, text] = list.value.erased
     ? ['That report was erased', 'It was closed, and a purge has removed it.']
-    : ['No reports match', 'Try fewer words or filters.'];
+    : ['No reports match', advice];
   return (
     <Outcome icon="search-off" text={text} title={title}>
       <Button onClick={clearFilters}>Show all open reports</Button>
