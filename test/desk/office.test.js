@@ -122,6 +122,11 @@ describeInChromium('the desk’s other pages', () => {
     expect(await page.locator('.letter').count()).toBe(1);
     await answer('Yes, mark as issued');
     expect(await due()).toBe(1);
+
+    await scene.desk.type('E-mail address', 'ana');
+    await page.keyboard.press('Enter');
+    await see('Could not load the claims');
+    expect(await page.getByText('No letters waiting').count()).toBe(0);
   });
 
   test('the audit record is filtered by code and day, and exported', async () => {

@@ -86,7 +86,7 @@ export default function ClaimRow({ claim }) {
             ' ',
           )}
         </small>
-        {claim.revokedBefore && (
+        {claim.revokedBefore && claim.state !== 'revoked' && (
           <span className="mark warning">Unlinked from this holder before</span>
         )}
       </td>

@@ -56,24 +56,26 @@ function Batch({ letters }) {
 
 export default observer(function Letters() {
   const { letters, list, writeLetters } = useStores().claims;
-  const due = list.value?.lettersDue ?? 0;
+  const due = list.value?.lettersDue;
   return (
     <>
-      <FormButton
-        disabled={due === 0}
-        form={{
-          send: () => writeLetters(),
-          submitTitle: 'Print',
-          text: 'Print on letter paper, on one side and at actual size, and fold in three for a No. 10 window envelope.',
-          title: `Print ${counted(due, 'letter')}?`,
-        }}
-        icon="print"
-        look="solid"
-      >
-        {due > 0
-          ? `Print ${counted(due, 'waiting letter')}`
-          : 'No letters waiting'}
-      </FormButton>
+      {list.value && (
+        <FormButton
+          disabled={due === 0}
+          form={{
+            send: () => writeLetters(),
+            submitTitle: 'Print',
+            text: 'Print on letter paper, on one side and at actual size, and fold in three for a No. 10 window envelope.',
+            title: `Print ${counted(due, 'letter')}?`,
+          }}
+          icon="print"
+          look="solid"
+        >
+          {due > 0
+            ? `Print ${counted(due, 'waiting letter')}`
+            : 'No letters waiting'}
+        </FormButton>
+      )}
       {letters.length > 0 && <Batch letters={letters} />}
     </>
   );
