@@ -18,7 +18,13 @@ export default observer(function AuditScreen() {
     <div className="page">
       <div className="card">
         <div className="tools labeled">
-          <Filter label="Who" list={list} name="actor" whole />
+          <Filter
+            label="Who"
+            list={list}
+            name="actor"
+            placeholder="Whole e-mail address"
+            whole
+          />
           <Filter
             label="What"
             list={list}
