@@ -73,22 +73,19 @@ const statusOf = (business, wanted) =>
 /**
  * The permits whose holder id is new, as two maps of permit number -> `{from,
  * to}` (holder ids): `changedHands`, and `newHolderIds` where the owner is the
- * same. `newOwnerNames` and `suspended` are sets of permit numbers. An import
- * announces these, with `sampleRetired`.
+ * same. `suspended` is a set of permit numbers. An import announces these, with
+ * `sampleRetired`.
  */
 export function holderChanges(businesses, byPermit) {
   const changes = {
     changedHands: new Map(),
     newHolderIds: new Map(),
-    newOwnerNames: new Set(),
     suspended: new Set(),
   };
   for (const business of businesses) {
     for (const { number, status } of everyPermit(business)) {
       const before = byPermit.get(number);
       if (!before) continue;
-      if (before.ownerName !== business.ownerName)
-        changes.newOwnerNames.add(number);
       if (status === 'suspended' && statusOf(before, number) !== status)
         changes.suspended.add(number);
       const [from, to] = [before.permitHolderId, business.permitHolderId];
