@@ -78,7 +78,7 @@ describeInChromium('the desk’s other pages', () => {
   });
 
   test('statistics follow their filters', async () => {
-    const { go, role, see, signIn, type } = scene.desk;
+    const { go, page, role, see, signIn, type } = scene.desk;
     await signIn();
     await go('Statistics');
     await role('row', /^Gambling 3 1 /).waitFor();
@@ -92,6 +92,9 @@ describeInChromium('the desk’s other pages', () => {
     await role('table', 'Open, by assignee').getByText('Unassigned').waitFor();
     await role('combobox', 'County').selectOption('Loving');
     await see('No reports to count');
+    await page.emulateMedia({ media: 'print' });
+    await role('button', 'Remove Loving').waitFor();
+    await page.emulateMedia({ media: 'screen' });
     await scene.desk.press('Remove Loving');
     await see('By county');
     await type('Received until', '2001-01-01');

@@ -23,7 +23,7 @@
   .release-tools,
   .undo,
   .visually-hidden,
-  .button,
+  .button:not(.chip),
   #announcements {
     display: none;
   }
