@@ -56,7 +56,11 @@ reviewer
     '--supervisor',
     'sees all, decides claims, and reads the audit record',
   )
-  .option('--counties <names>', 'sees only these, as in Travis,Hays')
+  .option(
+    '--counties <names>',
+    'sees only these, as in Travis,Hays',
+    (names, earlier) => (earlier === undefined ? names : `${earlier},${names}`),
+  )
   .action(run('reviewers', 'add'));
 reviewer
   .command('remove <email>')

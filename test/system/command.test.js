@@ -143,6 +143,13 @@ onSqlite('a command', ({ newEnv }) => {
     assertRefused(await start({ DATA_DIR: file }), /DATA_DIR/);
   });
 
+  it('keeps every county when the option is repeated', async () => {
+    const args =
+      'reviewer add pat@agency.example --counties Travis --counties Hays';
+    const { stdout } = await runCommand(args.split(' '), await newEnv());
+    assert.match(stdout, /reviewer for Hays, Travis/);
+  });
+
   it('names a file that is not there, and keeps its own private', async () => {
     const env = await newEnv();
     const args = ['import', 'licenses', 'missing.csv'];
