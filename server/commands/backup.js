@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { access, constants, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { isBacklogDone } from '../platform/db/encryption/backlog.js';
@@ -27,9 +27,12 @@ async function checkBackup(settings, file) {
     );
   }
   await requireDatabase(settings);
-  if (!existsSync(path.dirname(file))) {
-    throw new OperatorError(`The folder ${path.dirname(file)} does not exist.`);
-  }
+  const folder = path.dirname(file);
+  await access(folder, constants.W_OK | constants.X_OK).catch(({ code }) => {
+    const cause =
+      code === 'ENOENT' ? 'does not exist' : 'is not writable by this user';
+    throw new OperatorError(`The folder ${folder} ${cause}.`);
+  });
   if (existsSync(file) && statSync(file).size > 0) {
     throw new OperatorError(`${file} already exists. Choose a new name.`);
   }

@@ -70,6 +70,7 @@ onSqlite('backup', ({ newDatabase, newEnv }) => {
     for (const [name, env, cause] of [
       ['taken', {}, /already exists/],
       ['no/such/folder', {}, /does not exist/],
+      ['taken/copy', {}, /not writable/],
       ['copy', { DATA_DIR: folder }, /no database/],
       ['copy', { DATABASE_URL: 'postgres://127.0.0.1/a' }, /pg_dump/],
       ['copy', { KEY_FILE: path.join(folder, 'none') }, /key is missing/],
