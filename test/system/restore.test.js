@@ -139,6 +139,15 @@ onEachDatabase('restore', ({ name, newApp, newDatabase, newEnv }) => {
   });
 
   if (name === 'PostgreSQL')
+    it('takes a database with only an extension’s view for empty', async () => {
+      const env = await newEnv();
+      const view = 'create view statistics as select 1 as calls';
+      await runTool('psql', '-c', view, env.DATABASE_URL);
+      const { file } = await backupOf('0.2.0');
+      assert.match(await mustRun(['restore', file], env), /^Restored/);
+    });
+
+  if (name === 'PostgreSQL')
     it('takes the same steps after pg_restore', async () => {
       const [source, env] = [await newEnv(), await newEnv()];
       await restoreDatabase(source, {}, '0.2.0');

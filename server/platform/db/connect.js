@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import OperatorError from '../OperatorError.js';
+import { tablesOf } from './dialect.js';
 import { requireSharedKey, unlock } from './encryption/unlock.js';
 import { migrate } from './migrate.js';
 import { openDatabase, sqliteFile } from './open.js';
@@ -24,7 +25,7 @@ export async function hasDatabase(settings) {
   }
   const db = openDatabase(settings);
   try {
-    return (await db.introspection.getTables()).length > 0;
+    return (await tablesOf(db)).length > 0;
   } catch (error) {
     throw explainFailure(settings, error);
   } finally {

@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
+import { tablesOf } from './dialect.js';
 
 // PostgreSQL takes at most 65,535 values in a statement.
 const MAX_VALUES = 10_000;
@@ -54,7 +55,7 @@ async function copyTable(source, raw, table) {
  */
 export async function copyToPostgres(file, trx, onTable) {
   const raw = trx.withoutPlugins();
-  const tables = await raw.introspection.getTables();
+  const tables = await tablesOf(raw);
   const names = tables.map(({ name }) => name);
   const source = new Database(file);
   try {

@@ -5,6 +5,10 @@ export const isPostgres = (db) =>
 
 export const bytesType = (db) => (isPostgres(db) ? 'bytea' : 'blob');
 
+/** Without the views, which a PostgreSQL extension may have put in a new database. */
+export const tablesOf = async (db) =>
+  (await db.introspection.getTables()).filter(({ isView }) => !isView);
+
 /** The code of PostgreSQL's error for a lock that was not waited for. */
 export const LOCK_NOT_AVAILABLE = '55P03';
 
