@@ -7,6 +7,11 @@ import { description, version } from './platform/version.js';
 // All that this process writes, the database and its backups too, is private.
 process.umask(0o077);
 
+// A reader that has gone, such as `head` or a server's logger, stops no work.
+process.stdout.on('error', (error) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 /** An action that loads only its own code. */
 const run =
   (file, name) =>

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
@@ -148,6 +149,15 @@ onSqlite('a command', ({ newEnv }) => {
       'reviewer add pat@agency.example --counties Travis --counties Hays';
     const { stdout } = await runCommand(args.split(' '), await newEnv());
     assert.match(stdout, /reviewer for Hays, Travis/);
+  });
+
+  it('goes on when its output is no longer read', async () => {
+    const env = await newEnv();
+    await runCommand(['reviewer', 'add', 'pat@agency.example'], env);
+    const args = ['server/cli.js', 'restore', '--finish'];
+    const child = spawn(process.execPath, args, { env });
+    child.stdout.destroy();
+    assert.deepEqual(await once(child, 'exit'), [0, null]);
   });
 
   it('names a file that is not there, and keeps its own private', async () => {
