@@ -88,6 +88,57 @@ test('a report that is to leave no trace stores no wait and no token when it goe
   expect(statuses(report, named)).toEqual(['submitted', 'queued']);
 });
 
+describe('with "Keep nothing"', () => {
+  async function filePrivately(complaints) {
+    await complaints.draft.keepNothing(true);
+    const report = await file(complaints);
+    await complaints.forget();
+    return report;
+  }
+
+  test.each([
+    ['was already waiting', false],
+    ['is submitted during the wait', true],
+  ])('a named report that %s is held past a relaunch', async (_, isOnline) => {
+    const complaints = await launch(scene.world);
+    phone.setOnline(isOnline);
+    await filePrivately(complaints);
+    await file(complaints, NAMED);
+    phone.setOnline(true);
+    await complaints.outbox.sender.restart();
+
+    const { outbox } = await launch(scene.world);
+    now += 10 * MINUTE_MS - 1;
+    await outbox.sender.flush();
+    expect(outbox.queued).toMatchObject([{ anonymous: false }]);
+    now += 50 * MINUTE_MS + 2;
+    await outbox.sender.sendDue();
+    expect(outbox.queued).toEqual([]);
+  });
+
+  test('the wait leaves the device with the report that it held', async () => {
+    const complaints = await launch(scene.world);
+    await filePrivately(complaints);
+    const named = await file(complaints, NAMED);
+    const end = String(named.entry().heldUntil);
+    expect(JSON.stringify(phone.storage())).toContain(end);
+    await complaints.outbox.sender.sendNow(named.id);
+    expect(JSON.stringify(phone.storage())).not.toContain(end);
+  });
+
+  test('an ordinary report that goes while it is on still holds the next one', async () => {
+    const complaints = await launch(scene.world);
+    phone.setOnline(false);
+    await file(complaints, NAMED);
+    await complaints.draft.keepNothing(true);
+    phone.setOnline(true);
+    await complaints.outbox.sender.restart();
+
+    const report = await filePrivately(await launch(scene.world));
+    expect(report.entry().status).toBe('queued');
+  });
+});
+
 test('whatever the order of filing, outages and restarts, the two kinds arrive 10 minutes apart', async () => {
   const step = fc.oneof(
     fc.record({ file: fc.constantFrom({}, NAMED) }),

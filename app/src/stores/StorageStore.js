@@ -65,7 +65,7 @@ export default class StorageStore {
       : this.setOnDevice(key, value);
   }
 
-  /** The one way past the switch: for a submitted report, until it is sent. */
+  /** The one way past the switch: for a submitted report until it is sent, and the wait after an ordinary one. */
   setOnDevice(key, value) {
     return this.#inTurn(() => this.#device.set(key, value));
   }

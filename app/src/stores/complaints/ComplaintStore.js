@@ -65,11 +65,8 @@ export default class ComplaintStore {
   /** Takes what is stored under this `key`, or under any, as after another tab has written. */
   async reload(key) {
     const { additions, outbox, saved } = this;
-    await Promise.all([
-      saved.load(),
-      outbox.delay.restore(),
-      additions.findStored(),
-    ]);
+    await saved.load();
+    await Promise.all([outbox.delay.restore(), additions.findStored()]);
     for (const draft of this.#drafts()) {
       if (!key || key === draft.key) await draft.restore();
     }

@@ -19,8 +19,8 @@ export default class Outbox {
 
   /** `waits` may shorten `firstRetryMs` and `delayMs` (`{ min, max }`). */
   constructor({ waits = {}, ...needs }) {
-    const { saved, storage } = needs;
-    const delay = new PrivacyDelay(storage, waits.delayMs);
+    const { saved } = needs;
+    const delay = new PrivacyDelay(needs, waits.delayMs);
     const { deliver, wasFiled } = delivery({ ...needs, delay });
     this.#needs = { ...needs, wasFiled };
     this.delay = delay;
@@ -43,6 +43,7 @@ export default class Outbox {
     await saved.add({
       ...entry,
       createdAt: new Date().toISOString(),
+      heldUntil: this.delay.heldUntil(entry),
       mayHaveArrived: false,
       status: 'queued',
     });

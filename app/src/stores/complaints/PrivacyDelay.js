@@ -12,41 +12,56 @@ const KINDS = { false: 'named', true: 'anonymous', undefined: 'unknown' };
 /**
  * Keeps named and anonymous reports apart in time: after one kind has gone, the
  * other waits a random while. Only the end of the wait is stored, and only until then.
+ * After a "Keep nothing" report it is stored only on the reports that it holds, as
+ * their `heldUntil`: on its own it would be a trace.
  */
 export default class PrivacyDelay {
   /** kind -> when it may go again. */
   waits = {};
+  #saved;
   #storage;
   #waitMs;
 
-  constructor(storage, waitMs = WAIT_MS) {
+  constructor({ saved, storage }, waitMs = WAIT_MS) {
+    this.#saved = saved;
     this.#storage = storage;
     this.#waitMs = waitMs;
     makeStore(this, { waits: observableRef });
   }
 
-  holds({ anonymous }) {
-    return KINDS[anonymous] in this.waits;
+  /** The end of the wait that holds this entry, if one does. */
+  heldUntil({ anonymous }) {
+    return this.waits[KINDS[anonymous]];
   }
 
   /** Takes the stored waits, which another browser tab may have begun. */
   async restore() {
-    const stored = Object.entries((await this.#storage.get(KEY)) ?? {});
-    const later = stored.filter(([kind, end]) => end > (this.waits[kind] ?? 0));
+    const stored = [
+      ...Object.entries((await this.#storage.get(KEY)) ?? {}),
+      ...this.#saved.all.map((each) => [KINDS[each.anonymous], each.heldUntil]),
+    ];
+    const later = stored
+      .filter(([kind, end]) => end > (this.waits[kind] ?? 0))
+      .sort(([, a], [, b]) => a - b);
     runInAction(
       () => (this.waits = { ...this.waits, ...Object.fromEntries(later) }),
     );
     this.dropEnded();
   }
 
-  /** A stored wait would tell of a report that is to leave no trace. */
   async beginAfter({ anonymous, keepNothing }) {
     const { max, min } = this.#waitMs;
-    const begun = Object.values(KINDS)
-      .filter((kind) => kind !== KINDS[anonymous])
-      .map((kind) => [kind, Date.now() + min + Math.random() * (max - min)]);
-    this.waits = { ...this.waits, ...Object.fromEntries(begun) };
-    if (!keepNothing) await bestEffort(this.#storage.set(KEY, this.waits));
+    const begun = Object.fromEntries(
+      Object.values(KINDS)
+        .filter((kind) => kind !== KINDS[anonymous])
+        .map((kind) => [kind, Date.now() + min + Math.random() * (max - min)]),
+    );
+    this.waits = { ...this.waits, ...begun };
+    if (!keepNothing) await bestEffort(this.#storage.setOnDevice(KEY, begun));
+    for (const { anonymous, id, status } of this.#saved.all) {
+      const heldUntil = status === 'queued' && begun[KINDS[anonymous]];
+      if (heldUntil) await bestEffort(this.#saved.update(id, { heldUntil }));
+    }
   }
 
   dropEnded() {

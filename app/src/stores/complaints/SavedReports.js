@@ -16,6 +16,7 @@ export const photosOf = ({ unsent }) => unsent?.form.photos ?? [];
  * - In the outbox, `status` is queued, failed (with `errors`) or cancelling.
  *   `unsent` is `{ fields, form }`: what to send, and the form's values.
  *   `mayHaveArrived` is false while the server is known not to have it.
+ *   `heldUntil` is PrivacyDelay's.
  * - A filed report has a `refCode`, and what FiledReports has learned of it.
  */
 export default class SavedReports {

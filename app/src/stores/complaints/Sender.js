@@ -76,7 +76,7 @@ export default class Sender {
     if (status !== 'queued' || this.attempts.has(id)) return false;
     if (this.#asked.has(id)) return false;
     return (
-      this.#needs.delay.holds(entry) ||
+      this.#needs.delay.heldUntil(entry) !== undefined ||
       [...this.attempts.values()].some((a) => a.anonymous !== anonymous)
     );
   }

@@ -14,6 +14,7 @@ export const withdrawn = (errors) => ({
 });
 
 const receiptOf = ({ refCode, trial }) => ({
+  heldUntil: undefined,
   refCode,
   status: 'submitted',
   trial,
