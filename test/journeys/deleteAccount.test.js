@@ -2,7 +2,7 @@ import { describeJourney } from 'journey-driver';
 import { DEMO_HOLDER_EMAIL } from '../../server/sample/demo.js';
 import { openBreachForm, staffedPermits } from '../support/breachScenes.js';
 import { freshStart } from '../support/freshStart.js';
-import { WHAT_HAPPENED, writeBreachReport } from '../support/steps.js';
+import { signIn, WHAT_HAPPENED, writeBreachReport } from '../support/steps.js';
 
 describeJourney('deleting an account', () => {
   const scene = freshStart();
@@ -37,5 +37,22 @@ describeJourney('deleting an account', () => {
     );
     await app.press('Back');
     await app.see('Sign in or register');
+  });
+
+  test('on another device leaves nothing of it here once its address signs in again, and loses no draft', async () => {
+    const { app } = scene;
+    const stored = async () => JSON.stringify(await app.storage());
+    const { holder } = await staffedPermits(scene);
+    const { userId } = (await holder.get('/account')).body;
+    await openBreachForm(scene, DEMO_HOLDER_EMAIL);
+    await writeBreachReport(app);
+    expect((await holder.request('DELETE', '/account')).status).toBe(204);
+
+    await app.press('Submit report');
+    await app.see(app.t('account.expired'));
+    await signIn(scene, DEMO_HOLDER_EMAIL);
+    await app.press('Continue your draft');
+    expect(await app.valueOf('Description')).toBe(WHAT_HAPPENED);
+    await app.until(async () => !(await stored()).includes(userId));
   });
 });

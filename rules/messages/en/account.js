@@ -18,6 +18,8 @@ export default {
     final: 'The account of {{email}} cannot be brought back.',
     keptComplaints:
       'Violation reports were never part of your account, so they do not change.',
+    keptDrafts:
+      'A draft on another device is saved only there, so discard it there first.',
     keptRecord:
       'If you were linked to a permit, or asked to be, the agency keeps your e-mail address on record. That way a new account cannot undo a removal.',
     keptReports:

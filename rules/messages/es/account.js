@@ -19,6 +19,8 @@ export default {
     final: 'La cuenta de {{email}} no se podrá recuperar.',
     keptComplaints:
       'Los reportes de infracciones nunca fueron parte de su cuenta, así que no cambian.',
+    keptDrafts:
+      'Un borrador en otro dispositivo solo se guarda allí, así que descártelo allí primero.',
     keptRecord:
       'Si se vinculó a un permiso, o lo pidió, la autoridad conserva su correo en sus registros. Así, quien fue retirado no puede volver con una cuenta nueva.',
     keptReports:

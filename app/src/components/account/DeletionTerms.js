@@ -12,6 +12,7 @@ export default function DeletionTerms() {
       <Panel title={t('account.deletion.keptTitle')}>
         <BodyText>{t('account.deletion.keptReports')}</BodyText>
         <BodyText>{t('account.deletion.keptRecord')}</BodyText>
+        <BodyText>{t('account.deletion.keptDrafts')}</BodyText>
         <BodyText>{t('account.deletion.keptComplaints')}</BodyText>
       </Panel>
     </>

@@ -3,7 +3,7 @@ import { preferencesSchema } from '../../../../rules/accounts.js';
 import { validate } from '../../../../rules/validate.js';
 import { deleteSharedFiles } from '../../device/sharing.js';
 import { currentLanguage } from '../../i18n.js';
-import BreachDraft from '../breach/BreachDraft.js';
+import BreachDraft, { breachDraftKey } from '../breach/BreachDraft.js';
 import BreachReports from '../breach/BreachReports.js';
 import FormState from '../FormState.js';
 import { bestEffort } from '../StorageStore.js';
@@ -116,13 +116,28 @@ export default class SessionStore {
 
   /** `onDeleted` runs just before the account leaves the device, with its drafts. */
   async deleteAccount(onDeleted) {
-    const { storage } = this.#shared;
-    const { userId } = this.account;
+    const { account } = this;
     await this.api.deleteAccount();
     onDeleted();
     await this.#leave();
+    await this.#deleteDrafts(account);
+  }
+
+  async #deleteDrafts({ userId }) {
+    const { storage } = this.#shared;
     const drafts = (await storage.entries('draft:')).map(([key]) => key);
     await storage.remove(...drafts.filter((key) => key.includes(userId)));
+  }
+
+  /**
+   * An address gets another id only once its account is gone, as when it was deleted
+   * on another device. The report being written goes to the new one, and the rest is deleted.
+   */
+  async #takeOverFrom(gone, account) {
+    const { storage } = this.#shared;
+    const draft = await storage.get(breachDraftKey(gone));
+    if (draft) await storage.set(breachDraftKey(account), draft);
+    await this.#deleteDrafts(gone);
   }
 
   async #leave() {
@@ -143,6 +158,8 @@ export default class SessionStore {
 
   async #open(account) {
     await this.#close?.();
+    if (account.email === this.account?.email)
+      await bestEffort(this.#takeOverFrom(this.account, account));
     const leaving = new AbortController();
     const api = this.#makeApi(leaving.signal);
     const shared = { ...this.#shared, account, api };

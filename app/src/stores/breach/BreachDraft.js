@@ -8,6 +8,9 @@ import makeStore from '../makeStore.js';
 
 const LINK_REFUSALS = ['link_required', 'permit_not_active'];
 
+export const breachDraftKey = (account) =>
+  `draft:breach:${account?.userId ?? 'guest'}`;
+
 const thisMinute = () => dayjs().startOf('minute').format();
 
 const emptyValues = () => ({
@@ -62,7 +65,7 @@ export default class BreachDraft {
       check: () => this.#check(),
       fromStored: (stored) => this.#readStored(stored),
       initial: emptyValues,
-      key: `draft:breach:${account?.userId ?? 'guest'}`,
+      key: breachDraftKey(account),
       modes: ['id', 'occurredAt', 'permitNumber'],
       onChange: (changes) => this.#edited(changes),
       send: (report) => this.#file(report),
