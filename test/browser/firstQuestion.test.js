@@ -2,18 +2,16 @@ import { DEMO_HOLDER_EMAIL } from '../../server/sample/demo.js';
 import { openBreachForm, staffedPermits } from '../support/breachScenes.js';
 import { describeInChromium } from '../support/chromium.js';
 import { freshStart } from '../support/freshStart.js';
-import { writeBreachReport } from '../support/steps.js';
+import { openArmadillo, writeBreachReport } from '../support/steps.js';
 
 describeInChromium('on a small screen, in Spanish', () => {
   const viewport = { height: 568, width: 320 };
   const scene = freshStart({ language: 'es', viewport });
 
-  /** How much of the premises' panel shows, with the form scrolled to its top. */
-  async function roomForPremises() {
+  /** How much shows of the panel with this title, with the form scrolled to its top. */
+  async function roomFor(title) {
     const { page, t } = scene.app;
-    const heading = page.getByText(t('breach.sections.premises'), {
-      exact: true,
-    });
+    const heading = page.getByText(t(title), { exact: true });
     await page
       .getByRole('main')
       .locator('> [tabindex]')
@@ -29,12 +27,21 @@ describeInChromium('on a small screen, in Spanish', () => {
     await writeBreachReport(app);
     await app.setOnline(false);
     await app.see(app.t('breach.notFiled.noConnection'));
-    expect(await roomForPremises()).toBeGreaterThan(100);
+    expect(await roomFor('breach.sections.premises')).toBeGreaterThan(100);
 
     await app.setOnline(true);
     world.network.set(({ url }) => url === '/breach-reports' && 'dropReply');
     await app.press(app.t('common.submitReport'));
     await app.see(app.t('breach.notFiled.unconfirmed'));
-    expect(await roomForPremises()).toBeGreaterThan(100);
+    expect(await roomFor('breach.sections.premises')).toBeGreaterThan(100);
+  });
+
+  test('with a business chosen, a trial’s notice leaves “What happened?” on the screen', async () => {
+    const { app } = scene;
+    await app.page.setViewportSize({ ...viewport, height: 640 });
+    await openArmadillo(app);
+    await app.press(app.t('business.report'));
+    await app.see(app.t('complaint.place.change'));
+    expect(await roomFor('complaint.steps.category')).toBeGreaterThan(60);
   });
 });

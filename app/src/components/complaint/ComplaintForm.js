@@ -88,10 +88,10 @@ export default observer(function ComplaintForm(place) {
           onFindBusiness={() => navigation.navigate('ChooseBusiness')}
         />
       </Panel>
-      <TrialNotice />
       <Panel step={2} title={t('complaint.steps.category')}>
         <CategoryStep />
       </Panel>
+      <TrialNotice />
       <Panel step={3} title={t('complaint.steps.time')}>
         <IncidentTimeInput
           address={typesPlace ? placeAddress : undefined}
