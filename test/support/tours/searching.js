@@ -19,6 +19,12 @@ export default async function searching({ app, world }, visit) {
   await search('armadillo honky tonk');
   await app.see(t('search.close.title'));
   await visit('search-close');
+  const winery = t('terms.businessTypes.winery');
+  await search('copper armadillo');
+  await app.press(winery);
+  await app.see(t('search.hidden.filter.lift', { name: winery }));
+  await visit('search-hidden');
+  await app.press(t('search.hidden.filter.lift', { name: winery }));
   await search('firefly market way');
   await app.press(t('search.map'));
   await app.press(new RegExp(t('map.oneSpot', { count: 4 })));

@@ -7,6 +7,9 @@ export default async function writingComplaint({ app }, visit) {
 
   await press('common.titles.complaint');
   await visit('report');
+  await press('search.there.ask');
+  await app.see(t('search.there.choose'));
+  await visit('report-nearest');
   await press('common.titles.safety');
   await visit('safety');
   await press('common.back');
