@@ -67,6 +67,20 @@ describeInChromium('what a holder takes away', () => {
     );
   });
 
+  test('a code that the browser will not copy is told of in plain words', async () => {
+    const { app } = scene;
+    await staffedPermits(scene);
+    await signInFromSettings(scene, DEMO_HOLDER_EMAIL);
+    await app.press('My permits');
+    // As on a page that is not served over HTTPS.
+    await app.page.evaluate(() => {
+      delete globalThis.Navigator.prototype.clipboard;
+      delete globalThis.Navigator.prototype.share;
+    });
+    await app.press('Share code');
+    await app.see(app.t('common.failed'));
+  });
+
   test.each([
     ['is copied', ['clipboard-read', 'clipboard-write']],
     ['is shown, where it cannot be copied', []],

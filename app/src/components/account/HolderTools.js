@@ -3,10 +3,10 @@ import BodyText from '../../common/BodyText.js';
 import ButtonRow from '../../common/ButtonRow.js';
 import Panel from '../../common/Panel.js';
 import TaskButton from '../../common/TaskButton.js';
-import { shareText } from '../../device/sharing.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
 import ReferenceCode from '../ReferenceCode.js';
+import ShareButton from '../ShareButton.js';
 import PersonRow from './PersonRow.js';
 
 const AuthCode = observer(function AuthCode({ changes, link }) {
@@ -16,17 +16,15 @@ const AuthCode = observer(function AuthCode({ changes, link }) {
     return <BodyText kind="caption">{t('links.code.unknown')}</BodyText>;
   }
 
-  async function share() {
-    const facts = { authCode, name: business.tradeName, permitNumber };
-    const how = await shareText(t('links.code.invitation', facts));
-    if (how === 'copied') toast.show('common.copied');
-  }
-
+  const facts = { authCode, name: business.tradeName, permitNumber };
   return (
     <>
       <ReferenceCode code={authCode} label={t('links.code.label')} />
       <ButtonRow>
-        <TaskButton icon="share" task={share} title={t('links.code.share')} />
+        <ShareButton
+          text={() => t('links.code.invitation', facts)}
+          title={t('links.code.share')}
+        />
         <TaskButton
           icon="autorenew"
           question={{

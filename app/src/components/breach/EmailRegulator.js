@@ -8,8 +8,8 @@ import { copyText, LONGEST_LINK, openMail } from '../../device/sharing.js';
 import { joined } from '../../formats.js';
 import { t } from '../../i18n.js';
 import { useStores } from '../../stores/context.js';
+import ShareButton from '../ShareButton.js';
 import regulatorEmail from './regulatorEmail.js';
-import ShareButton from './ShareButton.js';
 
 /** One tap to an e-mail that meets the deadline without the app, built from the draft. */
 export default observer(function EmailRegulator({ look = 'outline' }) {

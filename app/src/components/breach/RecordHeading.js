@@ -10,10 +10,10 @@ import WrappingRow from '../../common/WrappingRow.js';
 import { print } from '../../device/printing.js';
 import { t } from '../../i18n.js';
 import ReferenceCode from '../ReferenceCode.js';
+import ShareButton from '../ShareButton.js';
 import { reportTag } from '../statusTags.js';
 import Confirmation from './Confirmation.js';
 import { dueBy, plainText } from './reportText.js';
-import ShareButton from './ShareButton.js';
 
 const styles = StyleSheet.create({
   state: { gap: 6 },

@@ -1,6 +1,6 @@
-import TaskButton from '../../common/TaskButton.js';
-import { shareText } from '../../device/sharing.js';
-import { useStores } from '../../stores/context.js';
+import TaskButton from '../common/TaskButton.js';
+import { shareText } from '../device/sharing.js';
+import { useStores } from '../stores/context.js';
 
 /** Shares `text()`, or copies it in a browser that cannot share. */
 export default function ShareButton({ text, title }) {
