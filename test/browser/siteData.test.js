@@ -1,7 +1,13 @@
+import { writeAsEmployee } from '../support/breachScenes.js';
 import { describeInChromium } from '../support/chromium.js';
 import { freshStart } from '../support/freshStart.js';
 import { makePhoto } from '../support/photos.js';
-import { REF_CODE, WHAT_I_SAW, writeComplaint } from '../support/steps.js';
+import {
+  REF_CODE,
+  WHAT_HAPPENED,
+  WHAT_I_SAW,
+  writeComplaint,
+} from '../support/steps.js';
 import { FOLLOW_UP_KEY } from '../support/steps/followUp.js';
 
 /** Runs in the page, and does what Chromium does when it is set to block site data. */
@@ -110,6 +116,30 @@ describeInChromium('a browser’s storage', () => {
     await press(`Remove ${refCode}`);
     await press('Remove it');
     await app.see('This report is no longer on this device');
+  });
+
+  test('a tab that was left open follows a sign-in, a breach draft and a sign-out', async () => {
+    const { app } = scene;
+    const other = await app.page.context().newPage();
+    await other.goto(app.page.url());
+    await other.getByText(/^This is a trial/).waitFor();
+    await writeAsEmployee(scene);
+
+    await other.getByRole('button', { name: 'Continue it' }).click();
+    const description = other.getByRole('textbox', { name: 'Description' });
+    await app.until(
+      async () => (await description.inputValue()) === WHAT_HAPPENED,
+    );
+    await description.fill('Corrected in the other tab.');
+    await app.until(async () =>
+      (await app.valueOf('Description')).startsWith('Corrected'),
+    );
+
+    await app.press('Back');
+    await app.press('Settings');
+    await app.press(/^Sign out/);
+    await other.getByRole('button', { name: 'Send me a code' }).waitFor();
+    expect(await other.content()).not.toMatch(/Corrected|sam@people/);
   });
 
   test('a video and a damaged photo are told apart, and named', async () => {

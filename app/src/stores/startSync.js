@@ -13,7 +13,7 @@ function every(ms, task) {
 
 /** Makes the stores follow the network, the clock and other tabs. Returns its stop. */
 export default function startSync(stores) {
-  const { apiUrl, complaints, server, storage } = stores;
+  const { apiUrl, complaints, server, session, storage } = stores;
   const { sender } = complaints.outbox;
 
   function catchUp() {
@@ -44,6 +44,7 @@ export default function startSync(stores) {
       (isUnreachable) => isUnreachable || sender.flush(),
     ),
     watchOtherTabs((key) => bestEffort(complaints.reload(key))),
+    watchOtherTabs((key) => bestEffort(session.reload(key))),
     askBeforeUnload(() => storage.isBlocked && complaints.rows.length > 0),
     sender.stop,
   ];

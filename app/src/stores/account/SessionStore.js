@@ -77,6 +77,18 @@ export default class SessionStore {
     else await bestEffort(deleteSharedFiles());
   }
 
+  /** Takes what another tab has stored under this `key`. */
+  async reload(key) {
+    if (key === KEY) {
+      const session = await this.#shared.storage.get(KEY);
+      await (session ? this.#enter(session) : this.#leave());
+    } else if (key === breachDraftKey(null)) {
+      await this.#guestDraft.restore();
+    } else if (key === breachDraftKey(this.account)) {
+      await this.breachDraft.restore();
+    } else await this.accountStores?.breachReports.addenda.reload(key);
+  }
+
   /** Also gives the account the app's language. */
   async refreshAccount() {
     const { api, token } = this;

@@ -15,9 +15,14 @@ export default class AddendumDrafts {
 
   async restore() {
     await this.#upgrade();
-    for (const [key] of await this.#needs.storage.entries(this.#prefix)) {
+    for (const [key] of await this.#needs.storage.entries(this.#prefix))
+      await this.reload(key);
+  }
+
+  /** Takes what is stored under this `key`, if it is one of these drafts'. */
+  async reload(key) {
+    if (key?.startsWith(this.#prefix))
       await this.draftFor(key.slice(this.#prefix.length)).restore();
-    }
   }
 
   draftFor(reportId) {
