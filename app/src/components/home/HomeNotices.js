@@ -10,7 +10,7 @@ import DraftNotice from '../reports/DraftNotice.js';
 import TrialNotice from '../TrialNotice.js';
 import UnsavedNotice from '../UnsavedNotice.js';
 
-const isOpen = ({ keepNothing }) => !keepNothing;
+const isOrdinary = ({ keepNothing }) => !keepNothing;
 
 /**
  * Says so wherever a report has not reached the server. Of a "Keep nothing"
@@ -20,8 +20,8 @@ export default observer(function HomeNotices() {
   const navigation = useNavigation();
   const { complaints, session } = useStores();
   const { draft, filed, outbox } = complaints;
-  const failed = outbox.failed.filter(isOpen).length;
-  const queued = outbox.queued.filter(isOpen).length;
+  const failed = outbox.failed.filter(isOrdinary).length;
+  const queued = outbox.queued.filter(isOrdinary).length;
   const goTo = (screen, title) => [
     { onPress: () => navigation.navigate(screen), title: t(title) },
   ];

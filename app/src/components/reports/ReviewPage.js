@@ -17,20 +17,27 @@ import ReviewList from '../../stores/account/ReviewList.js';
 import { useStores } from '../../stores/context.js';
 import { reportTag } from '../statusTags.js';
 
-/** The lines that every listed report has. */
-function ReportSummary({ place, refCode, status, trial, what, when }) {
+function renderItem({ item }) {
+  const { category, kind, permitNumber, refCode, status, trial } = item;
+  const what =
+    kind === 'breach'
+      ? t('links.permit', { number: permitNumber })
+      : t(`terms.categories.${category}`);
+  const when = t('account.review.happened', {
+    time: formatMoment(item.occurredAt, item.timeZone),
+  });
   return (
-    <>
+    <StaticRow>
       <WrappingRow spread>
         <BodyText kind="subtitle" selectable>
-          {refCode ?? t('myReports.noCode')}
+          {refCode}
         </BodyText>
         <Tag {...reportTag(status)} />
       </WrappingRow>
-      <BodyText kind="label">{place}</BodyText>
+      <BodyText kind="label">{item.placeName ?? item.tradeName}</BodyText>
       <BodyText kind="caption">{`${what}\n${when}`}</BodyText>
       {trial && <Tag text={t('myReports.trial')} tone="warning" />}
-    </>
+    </StaticRow>
   );
 }
 
@@ -44,23 +51,6 @@ const KINDS = {
     title: 'common.titles.breach',
   },
 };
-
-const renderItem = ({ item }) => (
-  <StaticRow>
-    <ReportSummary
-      {...item}
-      place={item.placeName ?? item.tradeName}
-      what={
-        item.kind === 'breach'
-          ? t('links.permit', { number: item.permitNumber })
-          : t(`terms.categories.${item.category}`)
-      }
-      when={t('account.review.happened', {
-        time: formatMoment(item.occurredAt, item.timeZone),
-      })}
-    />
-  </StaticRow>
-);
 
 export default observer(function ReviewPage() {
   const { session } = useStores();
