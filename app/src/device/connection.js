@@ -1,7 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export { watchForeground } from './foreground.js';
-
 let probedUrl;
 
 /** A Wi-Fi login page answers 200 too, but not with JSON. */

@@ -1,5 +1,3 @@
-export { watchForeground } from './foreground.js';
-
 // NetInfo's browser half ignores these two events wherever the Network
 // Information API exists, and that API does not report every reconnection.
 const EVENTS = ['online', 'offline'];

@@ -1,5 +1,6 @@
 import { reaction, runInAction } from 'mobx';
-import { watchConnection, watchForeground } from '../device/connection.js';
+import { watchConnection } from '../device/connection.js';
+import { watchForeground } from '../device/foreground.js';
 import { askBeforeUnload, watchOtherTabs } from '../device/tabs.js';
 import { bestEffort } from './StorageStore.js';
 

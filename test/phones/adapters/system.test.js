@@ -1,5 +1,5 @@
 import { announce } from '../../../app/src/device/announce.js';
-import { watchForeground } from '../../../app/src/device/connection.js';
+import { watchForeground } from '../../../app/src/device/foreground.js';
 import { shareText } from '../../../app/src/device/sharing.js';
 import { reportId } from '../../../rules/incidents.js';
 import { phone } from '../../support/phone/index.js';
