@@ -67,7 +67,7 @@ export default {
     },
     text: {
       employee:
-        'You can no longer file reports for it. The reports that you filed stay in My Reports.',
+        'You can no longer file reports for it. The reports that you filed stay in My Reports. The employees’ code will change, and the holders will be told.',
       holder:
         'You will no longer file reports for it, and will see only those that you filed. The employees’ code will change, and any other holders will be told. Everyone else stays linked.',
       pending: 'The code in any letter that was sent will stop working.',

@@ -68,7 +68,7 @@ export default {
     },
     text: {
       employee:
-        'Ya no podrá presentar sus reportes. Los que usted presentó se quedan en Mis reportes.',
+        'Ya no podrá presentar sus reportes. Los que usted presentó se quedan en Mis reportes. Se cambiará el código para empleados y se avisará a los titulares.',
       holder:
         'Ya no podrá presentar reportes de este permiso y solo verá los que usted presentó. Se cambiará el código para empleados y se avisará a los otros titulares, si los hay. Los demás siguen vinculados.',
       pending:
