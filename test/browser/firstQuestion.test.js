@@ -1,5 +1,9 @@
-import { DEMO_HOLDER_EMAIL } from '../../server/sample/demo.js';
-import { openBreachForm, staffedPermits } from '../support/breachScenes.js';
+import { DEMO_HOLDER_EMAIL, DEMO_PERMIT } from '../../server/sample/demo.js';
+import {
+  openBreachForm,
+  staffedPermits,
+  writeAsEmployee,
+} from '../support/breachScenes.js';
 import { describeInChromium } from '../support/chromium.js';
 import { freshStart } from '../support/freshStart.js';
 import { openArmadillo, writeBreachReport } from '../support/steps.js';
@@ -34,6 +38,22 @@ describeInChromium('on a small screen, in Spanish', () => {
     await app.press(app.t('common.submitReport'));
     await app.see(app.t('breach.notFiled.unconfirmed'));
     expect(await roomFor('breach.sections.premises')).toBeGreaterThan(100);
+  });
+
+  test('a submit that meets a revoked link says at once that nothing was filed', async () => {
+    const { app } = scene;
+    const holder = await writeAsEmployee(scene);
+    await holder.post('/permit-links/regenerate', {
+      permitNumber: DEMO_PERMIT,
+    });
+    await app.press(app.t('common.submitReport'));
+    const revoked = new RegExp(`^${app.t('breach.notFiled.revoked')}`);
+    await app.see(revoked);
+    const { height, y } = await app.page
+      .locator('#root')
+      .getByText(revoked)
+      .boundingBox();
+    expect(y + height).toBeLessThan(viewport.height / 2);
   });
 
   test('with a business chosen, a trial’s notice leaves “What happened?” on the screen', async () => {

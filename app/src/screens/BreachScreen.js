@@ -13,8 +13,8 @@ import OtherChannel from '../components/breach/OtherChannel.js';
 import { t } from '../i18n.js';
 import { useStores } from '../stores/context.js';
 
-const CannotLink = () => (
-  <Panel title={t('breach.otherChannel.title')}>
+const CannotFile = () => (
+  <Panel title={t('breach.otherChannel.cannotFile')}>
     <OtherChannel offersForm />
   </Panel>
 );
@@ -43,8 +43,8 @@ const NextStep = observer(function NextStep({ onFiled }) {
     links.all.length > 0 &&
     (wasLinked ? 'breach.notFiled.revoked' : 'links.revokedFor.refused');
   return (
-    <LinkSteps>
-      {reason ? <NotFiledNotice reason={reason} /> : <CannotLink />}
+    <LinkSteps notice={reason && <NotFiledNotice brief reason={reason} />}>
+      <CannotFile />
     </LinkSteps>
   );
 });
@@ -66,7 +66,7 @@ export default observer(function BreachScreen({ navigation }) {
 
   const isStuck = server.unreachable || session.expired;
   return (
-    <SignedIn note={isStuck ? <NotFiledNotice /> : <CannotLink />}>
+    <SignedIn note={isStuck ? <NotFiledNotice /> : <CannotFile />}>
       <NextStep onFiled={showReceipt} />
     </SignedIn>
   );

@@ -168,7 +168,6 @@ export default {
     shareText: 'Share or copy the text',
     text: 'If you cannot file here in time, report to {{channel}}.',
     textLabel: 'Text of the e-mail',
-    title: 'Cannot link in time?',
     writtenIn: 'Written in the Liquor Search app ({{appAddress}}).',
   },
   outcomes: {

@@ -170,7 +170,6 @@ export default {
     shareText: 'Compartir o copiar el texto',
     text: 'Si no puede presentarlo aquí a tiempo, reporte a {{channel}}.',
     textLabel: 'Texto del correo',
-    title: '¿No puede vincularse a tiempo?',
     writtenIn: 'Escrito en la aplicación Liquor Search ({{appAddress}}).',
   },
   outcomes: {

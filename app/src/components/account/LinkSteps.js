@@ -15,8 +15,8 @@ import { useStores } from '../../stores/context.js';
 import NameSearch from './NameSearch.js';
 import RoleStep from './RoleStep.js';
 
-/** The page that links a permit. Children go below its fields. */
-export default observer(function LinkSteps({ children, onLinked }) {
+/** The page that links a permit. `notice` goes above its fields, and children below. */
+export default observer(function LinkSteps({ children, notice, onLinked }) {
   const { session, toast } = useStores();
   const { flow } = session.accountStores.links;
 
@@ -34,11 +34,12 @@ export default observer(function LinkSteps({ children, onLinked }) {
   return (
     <Page title={t('links.title')}>
       {flow.permit ? (
-        <RoleStep flow={flow} onDone={finish}>
+        <RoleStep flow={flow} notice={notice} onDone={finish}>
           {children}
         </RoleStep>
       ) : (
         <FormBody form={flow.numberForm} submitTitle={t('links.find.button')}>
+          {notice}
           <IntroBand
             text={t('links.find.text', {
               email: emailAsTyped(session.account.email),

@@ -21,7 +21,7 @@ const roles = () =>
     value,
   }));
 
-export default observer(function RoleStep({ children, flow, onDone }) {
+export default observer(function RoleStep({ children, flow, notice, onDone }) {
   const { changePermit, linkForm, permit } = flow;
   if (!permit) return null;
   return (
@@ -30,6 +30,7 @@ export default observer(function RoleStep({ children, flow, onDone }) {
       onDone={onDone}
       submitTitle={t('links.role.submit')}
     >
+      {notice}
       <FailureNotice />
       <Panel>
         <PermitHeading {...asHeading(permit)} />

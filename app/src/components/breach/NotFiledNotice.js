@@ -17,7 +17,7 @@ function whatIsFiled({ form, state, unconfirmed }) {
 
 /**
  * For someone who is stuck: the plain truth, the deadline and the other way to
- * report. A `brief` one leaves those two to the form that it is on. `reason`
+ * report. A `brief` one leaves those two to the page that it is on. `reason`
  * and `title` are messages.
  */
 export default observer(function NotFiledNotice({
