@@ -176,7 +176,7 @@ export default {
       'Un revisor revocó a uno de los titulares de este negocio. Quienes entraron después de esa persona deben vincularse de nuevo.',
     refused:
       'Se rechazó su solicitud para vincularse como titular. Si trabaja ahí, pídale al titular el código para empleados.',
-    removed: 'Un titular del permiso quitó su cuenta.',
+    removed: 'Un titular del permiso le quitó el acceso.',
     reviewer: 'Un revisor revocó este vínculo.',
   },
   role: {
