@@ -155,7 +155,7 @@ export default {
   },
   otherChannel: {
     button: 'Escribir a la autoridad',
-    cannotFile: '¿No puede presentarlo aquí a tiempo?',
+    cannotFile: '¿No puede reportar aquí a tiempo?',
     filedNothing: 'La aplicación no ha presentado nada.',
     intro: 'Reporto una alteración del orden conforme a 16 TAC §35.1.',
     outcomes: {
