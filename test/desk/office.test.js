@@ -223,6 +223,7 @@ describeInChromium('the desk’s other pages', () => {
     await page.clock.fastForward('03:10');
     await see('You were signed out after 30 idle minutes.');
     expect(await page.content()).not.toMatch(/fictional|Half a thought/);
+    expect(await scene.desk.asksBeforeReload()).toBe(true);
     await signIn();
     await see('Unsent draft');
   });

@@ -1,5 +1,10 @@
 import { MINUTE_MS } from '../../../rules/time.js';
-import { makeStore, signInApi, SignInFlow } from '../../src/shared.js';
+import {
+  askBeforeUnload,
+  makeStore,
+  signInApi,
+  SignInFlow,
+} from '../../src/shared.js';
 import deskApi from '../api/deskApi.js';
 import tabStorage from './tabStorage.js';
 
@@ -81,6 +86,7 @@ export default class SessionStore {
 
   watch() {
     setInterval(this.check, CHECK_MS);
+    askBeforeUnload(() => [...this.#drafts.values()].some(({ size }) => size));
     for (const name of ACTIVITY) {
       addEventListener(name, this.touch, { capture: true, passive: true });
     }
