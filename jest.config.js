@@ -47,6 +47,7 @@ const phoneProject = (platform) => ({
   sandboxInjectedGlobals: BUSY_GLOBALS,
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
+  testEnvironment: './test/support/phone/environment.cjs',
   testMatch: ['**/*.test.js'],
   transform: {
     '\\.(js|mjs|ts|tsx)$': [

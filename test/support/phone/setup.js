@@ -67,10 +67,6 @@ Object.defineProperty(globalThis, 'XMLHttpRequest', {
 
 resetState();
 
-// NetInfo goes on probing after the app has closed, which must not keep Jest running.
-const { setTimeout: startTimer } = globalThis;
-globalThis.setTimeout = (...args) => startTimer(...args).unref();
-
 afterAll(() => {
   dropConnections();
   removeFolders();
