@@ -22,7 +22,7 @@ export default {
     text: 'El enlace puede ser viejo o estar mal escrito. Búsquelo por nombre o calle.',
     title: 'Este negocio no está registrado',
   },
-  noMapsApp: 'No se abrió ninguna app de mapas. Copie esta dirección:',
+  noMapsApp: 'No se abrió ninguna aplicación de mapas. Copie esta dirección:',
   noneOnFile: 'Sin registro',
   owner: 'Dueño',
   partlySaved:

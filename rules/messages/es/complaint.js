@@ -42,7 +42,7 @@ export default {
       approximate:
         'Este dispositivo solo dio una ubicación aproximada, así que no se agregó. Active la ubicación precisa, o envíe el reporte sin ella.',
       denied:
-        'La ubicación está desactivada para esta app. Puede enviar el reporte sin ella.',
+        'La ubicación está desactivada para esta aplicación. Puede enviar el reporte sin ella.',
       place_changed: 'Su ubicación se quitó porque cambió el lugar.',
       unavailable:
         'No se pudo encontrar su ubicación. Puede enviar el reporte sin ella.',
@@ -55,9 +55,9 @@ export default {
       'No se envían su nombre ni su cuenta, pero lo que escriba o fotografíe aún puede revelar quién es usted.',
     mailComes: 'A esta dirección llegarán correos sobre este reporte.',
     namedHint:
-      'Dé su nombre y un correo electrónico o un teléfono. Llegan a la agencia, y la app no se los muestra a nadie más.',
+      'Dé su nombre y un correo electrónico o un teléfono. Llegan a la agencia, y la aplicación no se los muestra a nadie más.',
     noMail:
-      'La app no envía correos sobre este reporte, pero un revisor aún podría escribirle.',
+      'La aplicación no envía correos sobre este reporte, pero un revisor aún podría escribirle.',
     phone: 'Teléfono',
   },
   steps: {

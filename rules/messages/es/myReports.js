@@ -1,4 +1,4 @@
-const KEEPS_TRYING = 'La app sigue intentando mientras esté abierta.';
+const KEEPS_TRYING = 'La aplicación sigue intentando mientras esté abierta.';
 
 export default {
   addedByCode: 'Reporte agregado con su código',
@@ -64,7 +64,7 @@ export default {
     title_other: 'No se enviaron {{count}} fotos',
   },
   photosWait:
-    'Sus fotos aún no se envían. Mientras la app esté abierta, las agregará en cuanto el servidor tenga espacio.',
+    'Sus fotos aún no se envían. Mientras la aplicación esté abierta, las agregará en cuanto el servidor tenga espacio.',
   private: 'Privado',
   privateWaiting:
     'En Mis reportes solo aparece como “Privado”. Cuando se envíe, ábralo ahí para ver su código. Después se borra de este dispositivo.',
@@ -76,14 +76,14 @@ export default {
       addition:
         'Se borrará de este dispositivo y no se volverá a enviar. Si ya llegó, se queda en el reporte.',
       cancelling:
-        'La app dejará de comprobarlo, así que usted no sabrá si se presentó.',
+        'La aplicación dejará de comprobarlo, así que usted no sabrá si se presentó.',
       filed:
         'El reporte sigue presentado, pero este dispositivo lo olvidará, junto con su código de referencia y su clave.',
       filedWithAddition:
         '$t(myReports.remove.warnings.filed) Se borrará lo que agregó y aún no se envía.',
       lost: 'Este dispositivo olvidará el reporte y su código de referencia.',
       unsent:
-        'Se borrará de este dispositivo y no se volverá a enviar. Si ya llegó, la app se lo dirá.',
+        'Se borrará de este dispositivo y no se volverá a enviar. Si ya llegó, la aplicación se lo dirá.',
     },
     yes: 'Quitarlo',
   },
@@ -111,19 +111,19 @@ export default {
   unread: { read: 'Leerlo', title: 'Tiene un mensaje nuevo de la agencia' },
   unsent: {
     additionLimit: {
-      text: 'Por ahora no se puede agregar más a este reporte. La app lo volverá a intentar más tarde.',
+      text: 'Por ahora no se puede agregar más a este reporte. La aplicación lo volverá a intentar más tarde.',
       title: 'Se enviará más tarde',
     },
     busy: {
-      text: 'El servidor recibió demasiados reportes desde esta red. La app enviará este más tarde, si está abierta.',
+      text: 'El servidor recibió demasiados reportes desde esta red. La aplicación enviará este más tarde, si está abierta.',
       title: 'Se enviará más tarde',
     },
     dailyLimit: {
-      text: 'Un dispositivo puede enviar {{max}} reportes al día. La app enviará este cuando esté abierta después de la medianoche.',
+      text: 'Un dispositivo puede enviar {{max}} reportes al día. La aplicación enviará este cuando esté abierta después de la medianoche.',
       title: 'Se enviará mañana',
     },
     device: {
-      text: 'Libere espacio si está lleno. La app sigue intentando mientras esté abierta.',
+      text: 'Libere espacio si está lleno. La aplicación sigue intentando mientras esté abierta.',
       title: 'Este dispositivo no pudo leerlo o guardarlo',
     },
     edited: {
@@ -131,7 +131,7 @@ export default {
       title: 'Se detuvo para que pueda editarlo',
     },
     keptApart: {
-      text: 'Si un reporte con nombre y uno anónimo llegan juntos, se podría saber que son de la misma persona. La app enviará este en menos de una hora, si está abierta.',
+      text: 'Si un reporte con nombre y uno anónimo llegan juntos, se podría saber que son de la misma persona. La aplicación enviará este en menos de una hora, si está abierta.',
       title: 'En espera, por su privacidad',
     },
     noRoom: {
@@ -139,7 +139,7 @@ export default {
       title: 'El servidor no tiene espacio para fotos por ahora',
     },
     offline: {
-      text: 'La app lo enviará cuando esté abierta y tenga conexión.',
+      text: 'La aplicación lo enviará cuando esté abierta y tenga conexión.',
       title: 'Se enviará cuando haya conexión',
     },
     refused: {
@@ -148,7 +148,7 @@ export default {
     },
     saved: 'Está guardado en este dispositivo.',
     sending: {
-      text: 'Deje la app abierta hasta que se envíe.',
+      text: 'Deje la aplicación abierta hasta que se envíe.',
       title: 'Enviando…',
     },
     server: {

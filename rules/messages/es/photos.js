@@ -3,7 +3,7 @@ export default {
     canvas_blocked:
       'Los ajustes de privacidad de este navegador no le permiten reducir fotos. Elija un JPEG de hasta {{megabytes}} MB, o permita que este sitio use los datos de imagen de canvas e intente de nuevo.',
     denied:
-      'La cámara está desactivada para esta app. Actívela en los ajustes del teléfono, o elija una foto.',
+      'La cámara está desactivada para esta aplicación. Actívela en los ajustes del teléfono, o elija una foto.',
     needs_jpeg:
       'Este navegador no puede preparar esa foto HEIC. Guárdela como JPEG, o tómele una captura de pantalla, y elija esa.',
     no_camera: 'No hay una cámara disponible. Elija una foto.',
@@ -18,7 +18,7 @@ export default {
   choose: 'Elegir foto',
   damaged: 'La foto {{number}} está dañada o incompleta. Quítela.',
   deletedAtLaunch:
-    'El teléfono cerró la app mientras la cámara estaba abierta, así que esa foto se borró.',
+    'El teléfono cerró la aplicación mientras la cámara estaba abierta, así que esa foto se borró.',
   hint: 'Hasta {{max}}. A cada una se le quitan la ubicación y los datos de la cámara.',
   leftOut_one: 'No se agregó 1 foto',
   leftOut_other: 'No se agregaron {{count}} fotos',
@@ -27,9 +27,9 @@ export default {
   openSettings: 'Abrir ajustes',
   remove: 'Quitar la foto {{number}}',
   reopened: {
-    with: 'La app se cerró mientras agregaba una foto. Su reporte está aquí, con esa foto.',
+    with: 'La aplicación se cerró mientras agregaba una foto. Su reporte está aquí, con esa foto.',
     without:
-      'La app se cerró mientras agregaba una foto. Su reporte está aquí, pero vuelva a agregar esa foto.',
+      'La aplicación se cerró mientras agregaba una foto. Su reporte está aquí, pero vuelva a agregar esa foto.',
   },
   take: 'Tomar foto',
   theFile: 'El archivo',

@@ -6,7 +6,7 @@ export default {
     content:
       'Lo que escriba o fotografíe. Un detalle que solo usted conoce puede revelar quién es, y la ley de registros públicos puede obligar a la agencia a entregar una copia.',
     device:
-      'La app en este teléfono, el sitio en el historial del navegador, sus llamadas y mensajes, y las fotos de su galería.',
+      'La aplicación en este teléfono, el sitio en el historial del navegador, sus llamadas y mensajes, y las fotos de su galería.',
     network:
       'Que usó este servicio. Lo puede ver quien maneja el Wi-Fi o paga el teléfono.',
     timing:
@@ -24,8 +24,9 @@ export default {
     keepNothing:
       'Con “No guardar nada en este teléfono”, no se guarda un borrador, y el reporte se borra de aquí cuando se envía y usted ve su código.',
     photos: 'A las fotos se les quitan la ubicación y los datos de la cámara.',
-    publicity: 'La app nunca muestra su reporte al público ni al negocio.',
-    title: 'Lo que la app oculta',
+    publicity:
+      'La aplicación nunca muestra su reporte al público ni al negocio.',
+    title: 'Lo que la aplicación oculta',
   },
   home: 'Inicio',
   hotline: 'Línea Nacional contra la Trata de Personas',
@@ -52,7 +53,8 @@ export default {
     },
     no: 'Quedarme',
   },
-  noDialer: 'No se abrió ninguna app de teléfono. Marque el número usted.',
+  noDialer:
+    'No se abrió ninguna aplicación de teléfono. Marque el número usted.',
   safer: {
     device:
       'Si alguien podría revisar este teléfono, use un dispositivo fuera de su alcance: una computadora de la biblioteca, o el teléfono de alguien de confianza.',
@@ -68,7 +70,7 @@ export default {
       title: 'Este navegador no guardará nada',
     },
     full: {
-      text: 'Se perderá si se cierra la app. Libere espacio en este dispositivo.',
+      text: 'Se perderá si se cierra la aplicación. Libere espacio en este dispositivo.',
       title: 'Su borrador no está guardado',
     },
   },

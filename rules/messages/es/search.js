@@ -23,7 +23,7 @@ export default {
     label: 'Ciudad',
     why: {
       denied:
-        'La ubicación está desactivada para esta app. Escriba una ciudad.',
+        'La ubicación está desactivada para esta aplicación. Escriba una ciudad.',
       unavailable: 'No se pudo encontrar su ubicación. Escriba una ciudad.',
     },
   },
@@ -108,7 +108,7 @@ export default {
       'De algunos solo se conoce el código postal, así que puede faltar uno más cercano. Si falta, búsquelo por su nombre o su calle.',
     troubles: {
       denied:
-        'La ubicación está desactivada para esta app. Busque el negocio, o escriba un lugar.',
+        'La ubicación está desactivada para esta aplicación. Busque el negocio, o escriba un lugar.',
       none: 'No hay ningún negocio activo a menos de 25 millas. Busque el negocio, o escriba un lugar.',
       offline:
         'No se pudieron cargar los negocios más cercanos. Intente de nuevo, o escriba un lugar.',
